@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { Language, WebUrl } from './common';
+
+const Name = z.string().trim().min(1).max(80);
+const Colour = z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #0055aa');
+const Version = z.string().regex(/^\d+\.\d+\.\d+$/, 'Expected a version such as 1.0.0');
+const NamedLink = z.strictObject({ name: Name, url: WebUrl });
+const Translated = z.partialRecord(Language, z.string().trim().min(1).max(10_000));
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const TimeZone = z.string().refine(isTimeZone, 'Expected a time zone such as Europe/Berlin');
+
+/** `operator.json`: everything about an operator that is not a secret. */
+export const Operator = z.strictObject({
+  name: Name,
+  tagline: Translated.default({}),
+  /** A square SVG: its markup, or a path from this file. It is drawn on graphite. */
+  logo: z.string().min(1),
+  colours: z.strictObject({ brand: Colour }),
+  currency: z
+    .string()
+    .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'Expected a code such as EUR'),
+  timeZone: TimeZone,
+  /** Decides public holidays, and the region of date and number formats. */
+  country: z.string().regex(/^[A-Z]{2}$/, 'Expected a code such as DE'),
+  /** The first is the default. */
+  languages: z.tuple([Language], Language),
+  postalAddress: z.array(Name).max(6).default([]),
+  contacts: z.strictObject({
+    phone: z.string().regex(/^\+?[\d ()/.-]{3,30}$/, 'Expected a phone number'),
+    email: z.email(),
+    website: WebUrl,
+    social: z.array(NamedLink).max(6),
+    video: NamedLink,
+  }),
+  links: z.strictObject({ privacyPolicy: WebUrl, deletionRequest: WebUrl }),
+  app: z.strictObject({
+    id: z.string().regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'Expected an id such as com.operator.care'),
+    urlScheme: z.string().regex(/^[a-z][a-z0-9.-]+$/, 'Expected a scheme such as myoperator'),
+    /** Where the phone builds find the server. */
+    apiUrl: z.url({ protocol: /^https$/ }),
+    buildNumber: z.int().positive().default(1),
+    minimumVersion: Version.default('1.0.0'),
+    stores: z.strictObject({ android: WebUrl.optional(), ios: WebUrl.optional() }).default({}),
+    /** Paths from this file to `google-services.json` and `GoogleService-Info.plist`. */
+    firebase: z.strictObject({ android: z.string().optional(), ios: z.string().optional() }).default({}),
+  }),
+  map: z
+    .strictObject({
+      tileUrl: z.string().regex(/^https?:\/\/.*\{z\}/, 'Expected an address with {z}, {x} and {y}'),
+      attribution: z.string().min(1),
+      maxZoom: z.int().min(1).max(22).default(19),
+    })
+    .optional(),
+  hotspots: z.strictObject({ ssid: Name, loginUrl: WebUrl }),
+  payments: z
+    .strictObject({
+      /** Mollie's method ids. Slow ones, such as bank transfer, hold a bill in `processing` for days. */
+      methods: z.array(z.string().min(1)).min(1).default(['creditcard', 'ideal', 'bancontact']),
+    })
+    .prefault({}),
+  tv: z
+    .strictObject({
+      /** Which of a programme's titles to take. Defaults to `languages`. */
+      languageOrder: z.array(z.string()).optional(),
+      sportWords: z.array(Name).default(['sport', 'football', 'soccer', 'fußball', 'tennis', 'basketball']),
+      /** By the feed's channel id. */
+      channelNumbers: z.record(z.string(), z.int().positive()).default({}),
+    })
+    .prefault({}),
+  forum: z
+    .strictObject({
+      /** Replaces the built-in forum terms. */
+      terms: Translated.default({}),
+      blockedWords: z.array(Name).default([]),
+    })
+    .prefault({}),
+});
+export type Operator = z.infer<typeof Operator>;
+
+/** What the app needs of the operator before its first request. It is written into `index.html`. */
+export type Brand = Pick<
+  Operator,
+  | 'name'
+  | 'tagline'
+  | 'currency'
+  | 'timeZone'
+  | 'country'
+  | 'languages'
+  | 'contacts'
+  | 'links'
+  | 'map'
+  | 'hotspots'
+> & {
+  version: string;
+  /** Empty in the browser build, which talks to the server that sent it. */
+  apiUrl: string;
+  urlScheme: string;
+  stores: Operator['app']['stores'];
+  /** The platforms whose build has Firebase configuration, and so may register for push. */
+  pushPlatforms: ('android' | 'ios')[];
+};
+
+export const AppStatus = z.object({ minimumVersion: Version });
+export type AppStatus = z.infer<typeof AppStatus>;

@@ -1,0 +1,33 @@
+/** Lengths and sizes that both the app's forms and the server enforce. Text is measured by `textLength`. */
+export interface LengthLimit {
+  readonly min: number;
+  readonly max: number;
+}
+
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  username: { min: 1, max: 254 },
+  password: { min: 1, max: 256 },
+  newPassword: { min: 10, max: 256 },
+  deviceName: { min: 1, max: 80 },
+  hotspotUsername: { min: 0, max: 254 },
+  search: { min: 1, max: 200 },
+  nickname: { min: 3, max: 30 },
+  discussionTitle: { min: 5, max: 120 },
+  discussionBody: { min: 10, max: 5000 },
+  replyBody: { min: 2, max: 5000 },
+  abuseReport: { min: 0, max: 500 },
+  faultReport: { min: 10, max: 2000 },
+  newsTitle: { min: 1, max: 200 },
+  newsBody: { min: 1, max: 20_000 },
+  mailSubject: { min: 0, max: 500 },
+  mailBody: { min: 0, max: 200_000 },
+} as const satisfies Record<string, LengthLimit>;
+
+export const RESET_CODE_DIGITS = 8;
+export const MAX_MAIL_RECIPIENTS = 50;
+export const MAX_MAIL_ATTACHMENTS = 20;
+export const MAX_MAIL_ATTACHMENT_BYTES = 10 * MEGABYTE;
+export const MAX_MAIL_MESSAGE_BYTES = 30 * MEGABYTE;
+export const MAX_PAGE_SIZE = 200;
