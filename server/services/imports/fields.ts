@@ -1,0 +1,20 @@
+import type { CellType } from './cells/cell-type';
+
+export interface Field<T = unknown> {
+  readonly type: CellType<T>;
+  /** An optional field may lack its column, and its empty cells are null. */
+  readonly optional?: true;
+  /** What a missing column or an empty cell means, written as in a file. */
+  readonly default?: string;
+  /** Other headers, best first. Case, accents, spaces and punctuation never matter. */
+  readonly aliases?: readonly string[];
+  /** Take the first filled cell among all matching columns, as `phone` and `contact:phone` need. */
+  readonly anyColumn?: true;
+}
+
+export type Fields = Readonly<Record<string, Field>>;
+
+/** A valid row of these fields. */
+export type RowOf<F extends Fields> = {
+  -readonly [Name in keyof F]: F[Name] extends Field<infer T> ? (F[Name] extends { optional: true } ? T | null : T) : never;
+};

@@ -1,0 +1,22 @@
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  uploadBytes: 2048 * MEGABYTE,
+  inflatedBytes: 4096 * MEGABYTE,
+  /** Workbooks and JSON are read whole. This bounds them once unpacked. */
+  inMemoryBytes: 64 * MEGABYTE,
+  rowBytes: MEGABYTE,
+  rows: 30_000_000,
+  columns: 2000,
+  /** Places are compared with each other in memory. */
+  placeRows: 250_000,
+  titleRows: 50,
+  reportedRows: 1000,
+  /** `--replace` needs `--force` to remove more than this share. */
+  removedShare: 0.3,
+  historyDays: 90,
+} as const;
+
+export function formatBytes(bytes: number): string {
+  return bytes >= 1024 * MEGABYTE ? `${bytes / 1024 / MEGABYTE} GB` : `${bytes / MEGABYTE} MB`;
+}

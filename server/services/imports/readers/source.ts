@@ -1,0 +1,121 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdtemp, open, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pipeline as pipe } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { TextDecoder } from 'node:util';
+import { createGunzip } from 'node:zlib';
+import { formatBytes, IMPORT_LIMITS } from '../limits';
+import { ImportRefused } from '../problems';
+
+export type Upload = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+/** An uploaded file. It can be read more than once, and gzip is already undone. */
+export interface Source {
+  bytes(): AsyncGenerator<Uint8Array>;
+  /** Decoded by `--encoding`, else by `encoding`, else as UTF-8. */
+  text(encoding?: string): AsyncGenerator<string>;
+  /** How much the furthest reader has read, from 0 to 1. */
+  progress(): number;
+}
+
+export async function* limited<T extends { length: number }>(chunks: AsyncIterable<T> | Iterable<T>, limit: number, subject: string): AsyncGenerator<T> {
+  let size = 0;
+  for await (const chunk of chunks) {
+    size += chunk.length;
+    if (size > limit) throw tooLarge(subject, limit);
+    yield chunk;
+  }
+}
+
+export function tooLarge(subject: string, limit: number): ImportRefused {
+  return new ImportRefused(
+    `${subject} is larger than ${formatBytes(limit)}. Split it into several files.`,
+    'import_too_large',
+  );
+}
+
+function errorCode(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+async function* decode(chunks: Upload, encoding: string): AsyncGenerator<string> {
+  try {
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
+    yield decoder.decode();
+  } catch (error) {
+    if (!errorCode(error).startsWith('ERR_ENCODING')) throw error;
+    throw new ImportRefused(
+      `The file is not ${encoding} text. Save it as UTF-8, or name its encoding, such as --encoding windows-1252 or --encoding utf-16.`,
+    );
+  }
+}
+
+async function isGzip(path: string): Promise<boolean> {
+  const file = await open(path);
+  try {
+    const { buffer } = await file.read(Buffer.alloc(2), 0, 2, 0);
+    return buffer.readUInt16BE() === 0x1f8b;
+  } finally {
+    await file.close();
+  }
+}
+
+export const UPLOAD_FOLDER_PREFIX = 'telecare-upload-';
+
+/**
+ * Keeps the whole upload in a temporary file while `use` runs, so that a dropped connection never
+ * looks like the end of a file, and a reader can look ahead to settle an ambiguous value.
+ */
+export async function withSource<T>(
+  upload: Upload,
+  { encoding, signal }: { encoding?: string; signal?: AbortSignal },
+  use: (source: Source) => Promise<T>,
+): Promise<T> {
+  const folder = await mkdtemp(join(tmpdir(), UPLOAD_FOLDER_PREFIX));
+  try {
+    const path = join(folder, 'upload');
+    const saved = createWriteStream(path);
+    await pipeline(limited(upload, IMPORT_LIMITS.uploadBytes, 'The file'), saved);
+    if (saved.bytesWritten === 0) throw new ImportRefused('The file is empty. Export it again.');
+    const gzipped = await isGzip(path);
+    let furthest = 0;
+
+    async function* bytes(): AsyncGenerator<Uint8Array> {
+      const file = createReadStream(path);
+      // A failure on either side ends the iteration below with that error.
+      const plain = gzipped ? pipe(file, createGunzip({ chunkSize: 65_536 }), () => undefined) : file;
+      try {
+        for await (const chunk of limited<Uint8Array>(plain, IMPORT_LIMITS.inflatedBytes, 'The unpacked file')) {
+          signal?.throwIfAborted();
+          furthest = Math.max(furthest, file.bytesRead);
+          yield chunk;
+        }
+      } catch (error) {
+        if (!errorCode(error).startsWith('Z_')) throw error;
+        throw new ImportRefused('The gzip file is damaged or cut off. Fetch it again.');
+      }
+    }
+
+    return await use({
+      bytes,
+      text: (declared = 'UTF-8') => decode(bytes(), encoding ?? declared),
+      progress: () => furthest / saved.bytesWritten,
+    });
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+/** The start of a stream: at least `length` bytes or characters, if it has them. */
+export async function startOf<T extends { length: number }>(chunks: AsyncIterable<T>, length: number): Promise<T[]> {
+  const start: T[] = [];
+  let size = 0;
+  for await (const chunk of chunks) {
+    start.push(chunk);
+    if ((size += chunk.length) >= length) break;
+  }
+  return start;
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const RowNote = z.object({ row: z.int(), reason: z.string() });
+export type RowNote = z.infer<typeof RowNote>;
+
+const Counts = z.object({ added: z.int(), changed: z.int(), unchanged: z.int(), removed: z.int() });
+export type Counts = z.infer<typeof Counts>;
+
+export const ImportReport = z.object({
+  id: z.string().nullable().describe('For undo. Null when nothing was applied'),
+  ...Counts.shape,
+  rejected: z.array(RowNote).describe('The first thousand. Rows are numbered as a spreadsheet shows them'),
+  rejectedCount: z.int(),
+  warnings: z.array(RowNote).describe('Rows that were taken with a part left out'),
+  notices: z.array(z.string()).describe('What customers notice'),
+  notes: z.array(z.string()).describe('How the file was read'),
+  refused: z
+    .object({ code: z.enum(['import_refused', 'import_too_large', 'import_conflict']), detail: z.string() })
+    .optional(),
+});
+export type ImportReport = z.infer<typeof ImportReport>;
+
+export const ImportRecord = z.object({
+  id: z.string(),
+  kind: z.string(),
+  fileName: z.string().nullable(),
+  actor: z.string(),
+  createdAt: z.string(),
+  undoneAt: z.string().nullable(),
+  ...Counts.shape,
+  rejectedCount: z.int(),
+});
+export type ImportRecord = z.infer<typeof ImportRecord>;
+
+export interface ImportProgress {
+  step: 'reading' | 'comparing' | 'publishing';
+  /** How much of the file has been read, from 0 to 1. */
+  read: number;
+}
+
+/** One line of the reply to a client that accepts `application/x-ndjson`. */
+export type ImportEvent = { progress: ImportProgress } | { report: ImportReport } | { failure: string };
