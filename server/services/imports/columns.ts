@@ -20,7 +20,10 @@ export function byField(pairs: readonly string[], fields: Fields, flag: string):
     pairs.map((pair) => {
       const written = pair.slice(0, pair.indexOf('='));
       const field = names.find((name) => keyword(name) === keyword(written));
-      if (!field) throw new ImportRefused(`${flag} names the unknown field ${quote(written)}. Use one of: ${names.join(', ')}.`);
+      if (!field)
+        throw new ImportRefused(
+          `${flag} names the unknown field ${quote(written)}. Use one of: ${names.join(', ')}.`,
+        );
       return [field, pair.slice(written.length + 1).trim()];
     }),
   );
@@ -30,7 +33,11 @@ function positionsOf(names: readonly string[], wanted: string): number[] {
   return names.flatMap((name, position) => (name === wanted && name !== '' ? [position] : []));
 }
 
-function match(row: GridRow, fields: Fields, mapped: Map<string, string>): Pick<Layout, 'header' | 'positions'> {
+function match(
+  row: GridRow,
+  fields: Fields,
+  mapped: Map<string, string>,
+): Pick<Layout, 'header' | 'positions'> {
   const header = row.map((cell) => String(cell ?? '').trim());
   const keywords = header.map((name) => keyword(name.slice(0, 200)));
   const positions = new Map<string, number[]>();
@@ -69,12 +76,16 @@ function chooseSheets(grids: Grid[], wanted: string | undefined): Grid[] {
   const chosen = grids.filter(({ sheet }) => sheet?.toLowerCase() === wanted.toLowerCase());
   if (chosen.length > 0) return chosen;
   const sheets = grids.flatMap(({ sheet }) => (sheet === undefined ? [] : quote(sheet)));
-  throw new ImportRefused(`The file has no sheet ${quote(wanted)}. Its sheets: ${sheets.join(', ') || 'none'}.`);
+  throw new ImportRefused(
+    `The file has no sheet ${quote(wanted)}. Its sheets: ${sheets.join(', ') || 'none'}.`,
+  );
 }
 
 export function listColumns(names: readonly string[]): string {
   const named = names.filter(Boolean);
-  return named.slice(0, 40).map(quote).join(', ') + (named.length > 40 ? ` and ${named.length - 40} more` : '');
+  return (
+    named.slice(0, 40).map(quote).join(', ') + (named.length > 40 ? ` and ${named.length - 40} more` : '')
+  );
 }
 
 /** Finds the separator or sheet, and the header below any title: the row that names the most fields. */
@@ -82,7 +93,9 @@ export function findLayout(grids: Grid[], fields: Fields, options: ImportOptions
   const mapped = byField(options.map, fields, '--map');
   const given = byField(options.set, fields, '--set');
   const ranked = chooseSheets(grids, options.sheet)
-    .flatMap((grid) => grid.top.map((row, headerIndex) => ({ grid, headerIndex, ...match(row, fields, mapped) })))
+    .flatMap((grid) =>
+      grid.top.map((row, headerIndex) => ({ grid, headerIndex, ...match(row, fields, mapped) })),
+    )
     .sort((a, b) => score(b) - score(a) || (score(a) === 0 ? filled(b) - filled(a) : 0));
   const [layout] = ranked;
   if (!layout || filled(layout) === 0) throw new ImportRefused('The file is empty. Export it again.');
@@ -97,9 +110,12 @@ export function findLayout(grids: Grid[], fields: Fields, options: ImportOptions
       throw new ImportRefused(`--map names the column ${quote(column)}, which is not there. ${has}`);
     }
     if (first !== undefined && second !== undefined && !field.anyColumn) {
-      throw new ImportRefused(`Columns ${first + 1} and ${second + 1} both stand for ${name}. Rename or remove one.`);
+      throw new ImportRefused(
+        `Columns ${first + 1} and ${second + 1} both stand for ${name}. Rename or remove one.`,
+      );
     }
-    if (first === undefined && !field.optional && field.default === undefined && !given.has(name)) missing.push(name);
+    if (first === undefined && !field.optional && field.default === undefined && !given.has(name))
+      missing.push(name);
   }
   if (missing[0] !== undefined) {
     throw new ImportRefused(

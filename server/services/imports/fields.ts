@@ -16,5 +16,9 @@ export type Fields = Readonly<Record<string, Field>>;
 
 /** A valid row of these fields. */
 export type RowOf<F extends Fields> = {
-  -readonly [Name in keyof F]: F[Name] extends Field<infer T> ? (F[Name] extends { optional: true } ? T | null : T) : never;
+  -readonly [Name in keyof F]: F[Name] extends Field<infer T>
+    ? F[Name] extends { optional: true }
+      ? T | null
+      : T
+    : never;
 };

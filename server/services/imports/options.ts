@@ -2,8 +2,14 @@ import { z } from 'zod';
 import { TimeZone } from '../../../src/shared/contract/operator';
 
 const Flag = z.stringbool().default(false);
-const Name = z.string().regex(/^[^\0]*$/).max(300);
-const Pair = z.string().max(5000).regex(/^[^=]+=[^\0]*$/, 'Expected field=value');
+const Name = z
+  .string()
+  .regex(/^[^\0]*$/)
+  .max(300);
+const Pair = z
+  .string()
+  .max(5000)
+  .regex(/^[^=]+=[^\0]*$/, 'Expected field=value');
 const Pairs = z.union([Pair.transform((pair) => [pair]), z.array(Pair).max(100)]).default([]);
 
 /** The flags of `telecare import`, as they travel in the query string. */

@@ -34,7 +34,9 @@ function tidy(cell: Cell | undefined): Cell | undefined {
 }
 
 function filledPosition({ positions }: Column, cells: GridRow): number | undefined {
-  return positions.length < 2 ? positions[0] : positions.find((position) => tidy(cells[position]) !== undefined);
+  return positions.length < 2
+    ? positions[0]
+    : positions.find((position) => tidy(cells[position]) !== undefined);
 }
 
 function cellOf(column: Column, cells: GridRow): Cell | undefined {
@@ -52,7 +54,12 @@ export class TableReader<F extends Fields> {
     fields: F,
     { options, operator }: { options: ImportOptions; operator: Operator },
   ): Promise<TableReader<F>> {
-    return new TableReader<F>(findLayout(await openGrids(source), fields, options), fields, options, operator);
+    return new TableReader<F>(
+      findLayout(await openGrids(source), fields, options),
+      fields,
+      options,
+      operator,
+    );
   }
 
   private constructor(
@@ -82,7 +89,9 @@ export class TableReader<F extends Fields> {
 
   /** Whether a column, `--set` or a default speaks for the field. */
   has(name: keyof F): boolean {
-    return this.columns.some((column) => column.name === name && (column.positions.length > 0 || !!column.fallback));
+    return this.columns.some(
+      (column) => column.name === name && (column.positions.length > 0 || !!column.fallback),
+    );
   }
 
   get header(): string {
@@ -125,16 +134,21 @@ export class TableReader<F extends Fields> {
 
   private async *dataRows(): AsyncGenerator<[row: number, cells: GridRow][]> {
     const { grid, header, headerIndex } = this.layout;
-    const repeatsHeader = (cells: GridRow): boolean => header.every((name, position) => name === (tidy(cells[position]) ?? ''));
+    const repeatsHeader = (cells: GridRow): boolean =>
+      header.every((name, position) => name === (tidy(cells[position]) ?? ''));
     let index = -1;
     for await (const batch of grid.rows()) {
       const rows: [number, GridRow][] = [];
       for (const cells of batch) {
-        if (++index <= headerIndex || cells.every((cell) => tidy(cell) === undefined) || repeatsHeader(cells)) continue;
+        if (++index <= headerIndex || cells.every((cell) => tidy(cell) === undefined) || repeatsHeader(cells))
+          continue;
         rows.push([grid.isKeyed ? index : index + 1, cells]);
       }
       if (index > IMPORT_LIMITS.rows) {
-        throw new ImportRefused(`The file has over ${formatCount(IMPORT_LIMITS.rows)} rows. Split it.`, 'import_too_large');
+        throw new ImportRefused(
+          `The file has over ${formatCount(IMPORT_LIMITS.rows)} rows. Split it.`,
+          'import_too_large',
+        );
       }
       yield rows;
     }
@@ -154,7 +168,8 @@ export class TableReader<F extends Fields> {
       const cell = cellOf(column, cells);
       values[name] = null;
       if (cell === undefined) {
-        if (!field.optional) problem ??= this.describe(name, cells, `is empty. Fill it in, or pass --set ${name}=VALUE`);
+        if (!field.optional)
+          problem ??= this.describe(name, cells, `is empty. Fill it in, or pass --set ${name}=VALUE`);
         continue;
       }
       context.row = values;

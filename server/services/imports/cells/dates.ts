@@ -47,7 +47,9 @@ function readDay(text: string, order: Convention | undefined): string | Invalid 
   const [, first, separator, second, written] = YEAR_LAST.exec(text) ?? [];
   if (written === undefined) return NOT_A_DAY;
   if (written.length === 2 && order === undefined) {
-    return new Ambiguous('does not show which part is the year. Write YYYY-MM-DD, or pass --date-order dmy or mdy');
+    return new Ambiguous(
+      'does not show which part is the year. Write YYYY-MM-DD, or pass --date-order dmy or mdy',
+    );
   }
   const year = written.length === 2 ? `20${written}` : written;
   const dayFirst = isoDay(year, second, first);
@@ -56,7 +58,9 @@ function readDay(text: string, order: Convention | undefined): string | Invalid 
   // Wherever dates are written with points, the day comes first.
   if (separator === '.') return dayFirst ?? NOT_A_DAY;
   if (dayFirst && monthFirst && dayFirst !== monthFirst) {
-    return new Ambiguous(`could be ${dayFirst} or ${monthFirst}. Write YYYY-MM-DD, or pass --date-order dmy or mdy`);
+    return new Ambiguous(
+      `could be ${dayFirst} or ${monthFirst}. Write YYYY-MM-DD, or pass --date-order dmy or mdy`,
+    );
   }
   return dayFirst ?? monthFirst ?? NOT_A_DAY;
 }
@@ -92,9 +96,13 @@ export const month: CellType<string> = {
     if (typeof cell === 'number' && !Number.isInteger(cell)) return NOT_A_MONTH;
     const text = plain(cell);
     const { year, name } =
-      (/^(?<year>\d{4})(?:[-/. ]|(?=\d\d$))(?<name>\d\d?|\p{L}+)$/u.exec(text) ??
-        /^(?<name>\d\d?|\p{L}+)\.?[-/. ](?<year>\d{4})$/u.exec(text))?.groups ?? {};
-    const date = name ? isoDay(year, MONTHS.get(keyword(name)) ?? name, 1) : readDay(withoutTime(text), convention);
+      (
+        /^(?<year>\d{4})(?:[-/. ]|(?=\d\d$))(?<name>\d\d?|\p{L}+)$/u.exec(text) ??
+        /^(?<name>\d\d?|\p{L}+)\.?[-/. ](?<year>\d{4})$/u.exec(text)
+      )?.groups ?? {};
+    const date = name
+      ? isoDay(year, MONTHS.get(keyword(name)) ?? name, 1)
+      : readDay(withoutTime(text), convention);
     if (date instanceof Ambiguous) return date;
     return typeof date === 'string' ? date.slice(0, 7) : NOT_A_MONTH;
   },
@@ -110,7 +118,8 @@ export function instant({ bareDay = 'start' }: { bareDay?: 'start' | 'end' } = {
     ambiguity: DATE_ORDER,
     parse(cell, { convention, timeZone }) {
       const text = plain(cell);
-      const [, date = text, hours, minutes = '', seconds = '00', fraction = '0', half, zone] = WITH_TIME.exec(text) ?? [];
+      const [, date = text, hours, minutes = '', seconds = '00', fraction = '0', half, zone] =
+        WITH_TIME.exec(text) ?? [];
       const onDay = readDay(date, convention);
       if (onDay === NOT_A_DAY) return new Invalid('is not a time. Write it as YYYY-MM-DD HH:MM');
       if (onDay instanceof Invalid) return onDay;
@@ -125,7 +134,9 @@ export function instant({ bareDay = 'start' }: { bareDay?: 'start' | 'end' } = {
       const time = DateTime.fromISO(`${onDay}T${clock}${offset ?? ''}`, { zone: offset ? 'utc' : timeZone });
       if (!time.isValid) return new Invalid('is not a time of day. Write it as YYYY-MM-DD HH:MM');
       if (!offset && (time.hour !== hour % 24 || time.getPossibleOffsets().length > 1)) {
-        return new Invalid(`is skipped or repeated by a clock change in ${timeZone}. Add its offset, such as +01:00`);
+        return new Invalid(
+          `is skipped or repeated by a clock change in ${timeZone}. Add its offset, such as +01:00`,
+        );
       }
       return time.toJSDate().toISOString();
     },

@@ -1,3 +1,14 @@
 export { day, instant, month } from './dates';
 export { integer, money, number } from './numbers';
-export { boolean, currency, email, identifier, lineNumber, oneOf, refined, text, timeZone, url } from './text';
+export {
+  boolean,
+  currency,
+  email,
+  identifier,
+  lineNumber,
+  oneOf,
+  refined,
+  text,
+  timeZone,
+  url,
+} from './text';

@@ -27,7 +27,9 @@ function expand(whole: string, fraction: string, exponent: number): string {
   const digits = whole + fraction;
   const point = whole.length + exponent;
   if (point <= 0) return `0.${'0'.repeat(-point)}${digits}`;
-  return point >= digits.length ? digits.padEnd(point, '0') : `${digits.slice(0, point)}.${digits.slice(point)}`;
+  return point >= digits.length
+    ? digits.padEnd(point, '0')
+    : `${digits.slice(0, point)}.${digits.slice(point)}`;
 }
 
 /** A number as people write it, as a plain decimal such as `-1234.5`. */
@@ -78,7 +80,10 @@ export function number({ min = -1e15, max = 1e15, unit }: Range = {}): CellType<
     sql: 'double precision',
     ambiguity: DECIMAL_MARK,
     parse(cell, { convention }) {
-      const decimal = readDecimal(suffix && typeof cell === 'string' ? cell.replace(suffix, '') : cell, convention);
+      const decimal = readDecimal(
+        suffix && typeof cell === 'string' ? cell.replace(suffix, '') : cell,
+        convention,
+      );
       if (decimal instanceof Invalid) return decimal;
       const value = Number(decimal);
       if (value < min) return new Invalid(`is too small. Write ${min} or more`);
@@ -94,7 +99,9 @@ export function integer({ min = -(2 ** 31), max = 2 ** 31 - 1, unit }: Range = {
     sql: 'bigint',
     parse(cell, context) {
       const value = base.parse(cell, context);
-      return value instanceof Invalid || Number.isInteger(value) ? value : new Invalid('has decimals. Write a whole number');
+      return value instanceof Invalid || Number.isInteger(value)
+        ? value
+        : new Invalid('has decimals. Write a whole number');
     },
   };
 }
@@ -106,7 +113,11 @@ function currencySigns(currency: string): RegExp {
   let signs = signsByCurrency.get(currency);
   if (!signs) {
     const symbols = (['symbol', 'narrowSymbol'] as const).map((currencyDisplay) => {
-      const parts = new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay }).formatToParts(1);
+      const parts = new Intl.NumberFormat('en', {
+        style: 'currency',
+        currency,
+        currencyDisplay,
+      }).formatToParts(1);
       return (parts.find(({ type }) => type === 'currency')?.value ?? currency).replace(/[$.]/g, '\\$&');
     });
     signs = new RegExp(`\\s?(?:${[currency, ...symbols].join('|')})\\s?`, 'i');
@@ -134,7 +145,9 @@ export function money({ negative = true } = {}): CellType<number> {
       const isBare = typeof cell === 'number' || SIMPLE.test(cell);
       const decimal = readDecimal(isBare ? cell : cell.replace(currencySigns(currency), ''), convention);
       if (decimal === NOT_A_NUMBER) {
-        return new Invalid(`is not an amount in ${currency}. Write digits, such as ${toDecimal(123450, currency)}`);
+        return new Invalid(
+          `is not an amount in ${currency}. Write digits, such as ${toDecimal(123450, currency)}`,
+        );
       }
       if (decimal instanceof Invalid) return decimal;
       if (Math.abs(Number(decimal)) * 10 ** currencyDecimals(currency) > MAX_MINOR) {

@@ -67,6 +67,9 @@ export function centreOf(value: unknown): Point | undefined {
     case 'Polygon':
       return centreOfOutlines(geometry.coordinates.slice(0, 1), true);
     case 'MultiPolygon':
-      return centreOfOutlines(geometry.coordinates.flatMap((rings) => rings.slice(0, 1)), true);
+      return centreOfOutlines(
+        geometry.coordinates.flatMap((rings) => rings.slice(0, 1)),
+        true,
+      );
   }
 }

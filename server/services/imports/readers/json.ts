@@ -48,7 +48,10 @@ export function jsonGrid(text: string): Grid {
     for (const [name, value] of Object.entries(record)) if (value !== undefined) names.add(name);
   }
   if (names.size > IMPORT_LIMITS.columns) {
-    throw new ImportRefused(`The file has over ${IMPORT_LIMITS.columns} property names. Export fewer.`, 'import_too_large');
+    throw new ImportRefused(
+      `The file has over ${IMPORT_LIMITS.columns} property names. Export fewer.`,
+      'import_too_large',
+    );
   }
   const header = [...names];
   return {
@@ -56,7 +59,8 @@ export function jsonGrid(text: string): Grid {
     top: [header],
     *rows(): Generator<GridRow[]> {
       yield [header];
-      for (const batch of inBatches(records)) yield batch.map((record) => header.map((name) => toCell(record[name])));
+      for (const batch of inBatches(records))
+        yield batch.map((record) => header.map((name) => toCell(record[name])));
     },
   };
 }

@@ -14,9 +14,12 @@ const SAMPLE_LENGTH = 128 * 1024;
 /** Tells the format from the content, since names and media types are often wrong. */
 export async function openGrids(source: Source): Promise<Grid[]> {
   const signature = Buffer.concat(await startOf(source.bytes(), 4)).toString('hex', 0, 4);
-  if (signature === ZIP) return workbookGrids(await buffer(limited(source.bytes(), IMPORT_LIMITS.inMemoryBytes, 'The workbook')));
+  if (signature === ZIP)
+    return workbookGrids(await buffer(limited(source.bytes(), IMPORT_LIMITS.inMemoryBytes, 'The workbook')));
   if (signature === OLD_OFFICE) {
-    throw new ImportRefused('The file is an XLS or password-protected workbook. Save it as plain XLSX or CSV.');
+    throw new ImportRefused(
+      'The file is an XLS or password-protected workbook. Save it as plain XLSX or CSV.',
+    );
   }
 
   const start = (await startOf(source.text(), SAMPLE_LENGTH)).join('');

@@ -20,7 +20,11 @@ export interface Source {
   progress(): number;
 }
 
-export async function* limited<T extends { length: number }>(chunks: AsyncIterable<T> | Iterable<T>, limit: number, subject: string): AsyncGenerator<T> {
+export async function* limited<T extends { length: number }>(
+  chunks: AsyncIterable<T> | Iterable<T>,
+  limit: number,
+  subject: string,
+): AsyncGenerator<T> {
   let size = 0;
   for await (const chunk of chunks) {
     size += chunk.length;
@@ -88,7 +92,11 @@ export async function withSource<T>(
       // A failure on either side ends the iteration below with that error.
       const plain = gzipped ? pipe(file, createGunzip({ chunkSize: 65_536 }), () => undefined) : file;
       try {
-        for await (const chunk of limited<Uint8Array>(plain, IMPORT_LIMITS.inflatedBytes, 'The unpacked file')) {
+        for await (const chunk of limited<Uint8Array>(
+          plain,
+          IMPORT_LIMITS.inflatedBytes,
+          'The unpacked file',
+        )) {
           signal?.throwIfAborted();
           furthest = Math.max(furthest, file.bytesRead);
           yield chunk;
@@ -110,7 +118,10 @@ export async function withSource<T>(
 }
 
 /** The start of a stream: at least `length` bytes or characters, if it has them. */
-export async function startOf<T extends { length: number }>(chunks: AsyncIterable<T>, length: number): Promise<T[]> {
+export async function startOf<T extends { length: number }>(
+  chunks: AsyncIterable<T>,
+  length: number,
+): Promise<T[]> {
   const start: T[] = [];
   let size = 0;
   for await (const chunk of chunks) {

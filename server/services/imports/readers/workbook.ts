@@ -21,7 +21,8 @@ function checkUnpackedSize(zip: Buffer): void {
   unzip.register(UnzipInflate);
   for (let start = 0; start < zip.length; start += SLICE_BYTES) {
     unzip.push(zip.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= zip.length);
-    if (size > IMPORT_LIMITS.inMemoryBytes) throw tooLarge('The unpacked workbook', IMPORT_LIMITS.inMemoryBytes);
+    if (size > IMPORT_LIMITS.inMemoryBytes)
+      throw tooLarge('The unpacked workbook', IMPORT_LIMITS.inMemoryBytes);
   }
 }
 

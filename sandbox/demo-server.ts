@@ -1,0 +1,74 @@
+import type { DestinationStream } from 'pino';
+import { AdminClient } from '../server/cli/admin-client';
+import { startServer, type RunningServer } from '../server/server';
+import { findOperatorFile, loadOperator } from '../server/services/operator-file';
+import { readSettings, type SettingValues } from '../server/services/settings';
+import { claimDataFolder } from '../server/storage/data-folder';
+import { newToken } from '../server/utils/tokens';
+import { loadDemoContent } from './demo/content';
+import { DEMO_CUSTOMERS, DEMO_PASSWORD } from './demo/people';
+import { startSandbox, type Sandbox } from './sandbox';
+
+export interface DemoOptions {
+  port: number;
+  /** Without it, data lives in memory. */
+  dataDir?: string | undefined;
+  operatorFile?: string | undefined;
+  empty?: boolean | undefined;
+  mailDir?: string | undefined;
+  adminToken?: string | undefined;
+  clock?: () => Date;
+  print?: (line: string) => void;
+  /** For tests and benchmarks. The environment is never read, so the demo cannot reach anything real. */
+  settings?: SettingValues;
+  logDestination?: DestinationStream;
+}
+
+export interface Demo extends RunningServer {
+  readonly admin: AdminClient;
+  readonly sandbox: Sandbox;
+  readonly empty: boolean;
+}
+
+/** The production server, on loopback, with every outside service played by a stand-in. */
+export async function startDemo(options: DemoOptions): Promise<Demo> {
+  const { dataDir, mailDir, empty = false, clock = () => new Date(), print = () => undefined } = options;
+  const operator = await loadOperator(findOperatorFile(options.operatorFile));
+  const databaseFolder = dataDir && (await claimDataFolder(dataDir, 'demo'));
+  const adminToken = options.adminToken ?? newToken('tca');
+  let server: RunningServer | undefined;
+  const admin = (): AdminClient => new AdminClient(server?.url ?? '', adminToken);
+  const sandbox = await startSandbox({ admin, now: clock, print, dataDir, mailDir, empty });
+  async function close(): Promise<void> {
+    await server?.close();
+    await sandbox.close();
+  }
+
+  try {
+    const given = { TELECARE_ADMIN_TOKEN: adminToken, TELECARE_LOG_LEVEL: 'warn', ...sandbox.settings };
+    const settings = readSettings({ ...given, ...options.settings });
+    const { port, logDestination } = options;
+    server = await startServer({ settings, operator, port, databaseFolder, clock, logDestination });
+    if (!empty) await loadDemoContent({ admin: admin(), url: server.url, operator, now: clock() });
+    return { ...server, admin: admin(), sandbox, empty, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+export function describeDemo({ url, admin, context, empty }: Demo): string {
+  const signIns = DEMO_CUSTOMERS.map(
+    ({ username, story }) => `  Sign in   ${username} / ${DEMO_PASSWORD}   (${story})`,
+  );
+  return [
+    `${context.operator.name} is running at ${url}`,
+    'Everything in it is made up. No money moves, and nothing leaves this machine.',
+    '',
+    ...(empty ? [] : signIns),
+    '  Mailbox   demo@example.test / demo',
+    '',
+    'For staff commands, in another terminal:',
+    `  export TELECARE_URL=${url} TELECARE_ADMIN_TOKEN=${admin.token}`,
+  ].join('\n');
+}

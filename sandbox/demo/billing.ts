@@ -1,0 +1,3 @@
+import type { Seed } from './seed';
+
+export const seedBilling: Seed = () => Promise.resolve();

@@ -1,0 +1,30 @@
+import { seedCustomers } from './customers';
+import { seedPlaces } from './places';
+import { seedBilling } from './billing';
+import { seedOrders } from './orders';
+import { seedUsage } from './usage';
+import { seedTv } from './tv';
+import { seedFaqs } from './faqs';
+import { seedForum } from './forum';
+import { seedContests } from './contests';
+import { seedStatus } from './status';
+import { seedNews } from './news';
+import type { Seed, SeedTarget } from './seed';
+
+const SEEDS: readonly Seed[] = [
+  seedCustomers,
+  seedPlaces,
+  seedBilling,
+  seedOrders,
+  seedUsage,
+  seedTv,
+  seedFaqs,
+  seedForum,
+  seedContests,
+  seedStatus,
+  seedNews,
+];
+
+export async function loadDemoContent(target: SeedTarget): Promise<void> {
+  for (const seed of SEEDS) await seed(target);
+}

@@ -1,0 +1,3 @@
+import type { Seed } from './seed';
+
+export const seedFaqs: Seed = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Seed } from './seed';
+
+export const seedNews: Seed = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Seed } from './seed';
+
+export const seedOrders: Seed = () => Promise.resolve();

@@ -1,0 +1,36 @@
+import type { SettingValues } from '../server/services/settings';
+import { startBackOffice, type BackOffice } from './stand-ins/back-office';
+import { startFcm, type Fcm } from './stand-ins/fcm';
+import { startMailbox, type Mailbox } from './stand-ins/mailbox';
+import { startMollie, type Mollie } from './stand-ins/mollie';
+import { startProvisioning, type Provisioning } from './stand-ins/provisioning';
+import { startRelay, type Relay } from './stand-ins/relay';
+import type { StandIn, StandInOptions } from './stand-ins/stand-in';
+
+export interface Sandbox extends StandIn {
+  readonly mailbox: Mailbox;
+  readonly mollie: Mollie;
+  readonly fcm: Fcm;
+  readonly relay: Relay;
+  readonly backOffice: BackOffice;
+  readonly provisioning: Provisioning;
+}
+
+export async function startSandbox(options: StandInOptions): Promise<Sandbox> {
+  // The mailbox is first, as the only one that can refuse its options: then nothing is left running.
+  const services = {
+    mailbox: await startMailbox(options),
+    mollie: await startMollie(options),
+    fcm: await startFcm(options),
+    relay: await startRelay(options),
+    backOffice: await startBackOffice(options),
+  };
+  const provisioning = startProvisioning(options, services.backOffice);
+  const all: StandIn[] = [provisioning, ...Object.values(services)];
+  return {
+    ...services,
+    provisioning,
+    settings: all.reduce<SettingValues>((settings, standIn) => ({ ...settings, ...standIn.settings }), {}),
+    close: async () => void (await Promise.all(all.map((standIn) => standIn.close()))),
+  };
+}

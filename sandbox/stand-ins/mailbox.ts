@@ -1,0 +1,7 @@
+import type { StandIn, StandInOptions } from './stand-in';
+
+export type Mailbox = StandIn;
+
+export function startMailbox(_options: StandInOptions): Promise<Mailbox> {
+  return Promise.resolve({ settings: {}, close: () => Promise.resolve() });
+}

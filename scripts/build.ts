@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+// `npm run build [app|server]` builds each part whose sources have changed since it was last built.
+
+interface Part {
+  sources: string[];
+  build(): Promise<unknown> | undefined;
+}
+
+const PARTS: Record<string, Part> = {
+  app: {
+    sources: ['src', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.json', 'tsconfig.app.json'],
+    build() {
+      const ng = createRequire(import.meta.url).resolve('@angular/cli/bin/ng.js');
+      const env = { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: '1', NG_CLI_ANALYTICS: 'false' };
+      execFileSync(process.execPath, [ng, 'build'], { env, stdio: ['ignore', 2, 2] });
+      return undefined;
+    },
+  },
+  server: {
+    sources: ['server', 'sandbox', 'src/shared', 'src/utils'],
+    build: () =>
+      build({
+        entryPoints: ['server/telecare.ts'],
+        outdir: 'dist/server',
+        bundle: true,
+        splitting: true,
+        packages: 'external',
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+      }),
+  },
+};
+
+function filesUnder(path: string): string[] {
+  if (!existsSync(path) || path.endsWith('.test.ts')) return [];
+  return statSync(path).isDirectory()
+    ? readdirSync(path).flatMap((name) => filesUnder(join(path, name)))
+    : [path];
+}
+
+function fingerprint(sources: string[]): string {
+  const hash = createHash('sha256');
+  for (const file of [...sources, 'package.json', 'package-lock.json', 'scripts/build.ts'].flatMap(
+    filesUnder,
+  )) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+const wanted = process.argv.slice(2);
+for (const [name, part] of Object.entries(PARTS)) {
+  if (wanted.length > 0 && !wanted.includes(name)) continue;
+  const stampFile = `.cache/built-${name}`;
+  const stamp = fingerprint(part.sources);
+  if (existsSync(`dist/${name}`) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp)
+    continue;
+  console.error(`Building the ${name}…`);
+  for (const stale of [stampFile, `dist/${name}`]) rmSync(stale, { recursive: true, force: true });
+  await part.build();
+  mkdirSync('.cache', { recursive: true });
+  writeFileSync(stampFile, stamp);
+}

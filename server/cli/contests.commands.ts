@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+export function contestsCommands(_program: Command): void {
+  return;
+}

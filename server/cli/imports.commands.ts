@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+export function importsCommands(_program: Command): void {
+  return;
+}

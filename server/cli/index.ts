@@ -1,0 +1,24 @@
+import type { Command } from 'commander';
+import { customerCommands } from './customer.commands';
+import { importsCommands } from './imports.commands';
+import { billingCommands } from './billing.commands';
+import { ordersCommands } from './orders.commands';
+import { forumCommands } from './forum.commands';
+import { contestsCommands } from './contests.commands';
+import { statusCommands } from './status.commands';
+import { newsCommands } from './news.commands';
+import { serverCommands } from './server.commands';
+import { staffCommands } from './staff.commands';
+
+export const COMMANDS: readonly ((program: Command) => void)[] = [
+  serverCommands,
+  customerCommands,
+  importsCommands,
+  billingCommands,
+  ordersCommands,
+  forumCommands,
+  contestsCommands,
+  statusCommands,
+  newsCommands,
+  staffCommands,
+];

@@ -1,0 +1,35 @@
+import { startServer, type RunningServer } from '../server';
+import { EXAMPLE_OPERATOR_FILE, findOperatorFile, loadOperator } from '../services/operator-file';
+import { describeMissingSettings, readSettings } from '../services/settings';
+import { listAdminTokens } from '../services/staff/admin-tokens';
+import { claimDataFolder } from '../storage/data-folder';
+import { SetupError } from '../utils/setup-error';
+
+export async function serve(flags: {
+  port: number;
+  data: string;
+  operator?: string;
+}): Promise<RunningServer> {
+  const settings = readSettings(process.env);
+  if (settings.MOLLIE_API_KEY && !settings.TELECARE_PUBLIC_URL) {
+    throw new SetupError(
+      'TELECARE_PUBLIC_URL must be set, because MOLLIE_API_KEY is: customers return to it.',
+    );
+  }
+  const operatorFile = findOperatorFile(flags.operator);
+  const operator = await loadOperator(operatorFile);
+  const databaseFolder = settings.DATABASE_URL ? undefined : await claimDataFolder(flags.data, 'serve');
+  const server = await startServer({ settings, operator, port: flags.port, databaseFolder });
+
+  const { context } = server;
+  if (!settings.TELECARE_ADMIN_TOKEN && (await listAdminTokens(context)).every((token) => token.revokedAt)) {
+    await server.close();
+    throw new SetupError(
+      'TELECARE_ADMIN_TOKEN must be set until a named token exists; try `openssl rand -hex 32`.',
+    );
+  }
+  if (operatorFile === EXAMPLE_OPERATOR_FILE)
+    context.log.warn('The operator is the made-up one: pass --operator');
+  for (const warning of describeMissingSettings(settings)) context.log.warn(warning);
+  return server;
+}

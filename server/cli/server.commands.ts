@@ -1,0 +1,56 @@
+import { InvalidArgumentError, type Command } from 'commander';
+import { DEFAULT_PORT } from './admin-client';
+
+interface ServerFlags {
+  port: number;
+  data: string;
+  operator?: string;
+}
+
+function parsePort(value: string): number {
+  if (!/^\d+$/.test(value) || Number(value) > 65_535) throw new InvalidArgumentError('Expected 0 to 65535.');
+  return Number(value);
+}
+
+function serverCommand(program: Command, name: string, dataFolder: string): Command {
+  return program
+    .command(name)
+    .option('--port <number>', 'the port to listen on', parsePort, DEFAULT_PORT)
+    .option('--data <folder>', "the embedded database's folder", dataFolder)
+    .option('--operator <file>', 'the operator file (default: ./operator.json)');
+}
+
+function closeOnSignal(server: { close: () => Promise<void> }): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void server.close().then(() => process.exit(0)));
+  }
+}
+
+// The servers are loaded on demand, so that staff commands start quickly and `serve` loads no stand-in.
+export function serverCommands(program: Command): void {
+  serverCommand(program, 'serve', 'data')
+    .description('run the API, the web app and the background jobs')
+    .action(async (flags: ServerFlags) => {
+      const { serve } = await import('./serve');
+      closeOnSignal(await serve(flags));
+    });
+
+  serverCommand(program, 'demo', 'demo-data')
+    .description('run on this machine only, with stand-ins and a made-up operator')
+    .option('--empty', 'load no content')
+    .option('--mail <folder>', 'fill the demo mailbox from .eml files')
+    .action(async (flags: ServerFlags & { empty?: boolean; mail?: string }) => {
+      const { describeDemo, startDemo } = await import('../../sandbox/demo-server');
+      const demo = await startDemo({
+        port: flags.port,
+        dataDir: flags.data,
+        operatorFile: flags.operator,
+        empty: flags.empty,
+        mailDir: flags.mail,
+        adminToken: process.env['TELECARE_ADMIN_TOKEN'],
+        print: console.log,
+      });
+      closeOnSignal(demo);
+      console.log(describeDemo(demo));
+    });
+}

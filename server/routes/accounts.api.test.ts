@@ -1,0 +1,156 @@
+import { afterEach, describe, expect, test } from 'vitest';
+import { sendResetCode } from '../services/accounts/password-reset';
+import { countUse } from '../services/throttle';
+import { useTestServer } from '../testing/test-server';
+import { DAY, MINUTE } from '../utils/durations';
+
+const server = useTestServer({ settings: { TELECARE_TRUSTED_PROXIES: '127.0.0.1' } });
+afterEach(() => server.clock.reset());
+
+const signIn = (username, password, address = '198.51.100.1', headers = {}) =>
+  server.call('POST', '/v1/session', {
+    body: { username, password },
+    headers: { 'x-forwarded-for': address, ...headers },
+  });
+const statusWith = async (token) => (await server.call('GET', '/v1/session', { token })).status;
+
+describe('signing in', () => {
+  test('gives a token that is stored only as a hash, whatever the case of the name', async () => {
+    const customer = await server.addCustomer();
+    const { status, body } = await signIn(` ${customer.username.toUpperCase()}`, customer.password);
+    expect(status).toBe(200);
+    expect(body.userId).toBe(String(customer.id));
+    const profile = await server.call('GET', '/v1/session', { token: body.accessToken });
+    expect(profile.body).toMatchObject({ name: customer.name, expiresAt: body.expiresAt });
+    const stored = JSON.stringify(await server.context.db.selectFrom('sessions').selectAll().execute());
+    expect(stored + server.logs.join()).not.toContain(body.accessToken.slice(4));
+    expect(server.logs.join()).not.toMatch(new RegExp(`${customer.password}|${customer.username}`, 'i'));
+  });
+
+  test('a wrong name and a wrong password look the same', async () => {
+    const customer = await server.addCustomer();
+    const wrongPassword = await signIn(customer.username, 'not it');
+    const wrongName = await signIn('nobody', 'not it');
+    expect(wrongPassword.body).toMatchObject({ status: 401, detail: 'Wrong username or password' });
+    expect(wrongName.body).toEqual(wrongPassword.body);
+  });
+
+  test('refusals and field errors follow Accept-Language', async () => {
+    const german = { 'accept-language': 'de-AT,de;q=0.9,en;q=0.5' };
+    expect((await signIn('niemand', 'x', undefined, german)).body.detail).toMatch(/Passwort ist falsch/);
+    expect((await signIn(' ', 'x', undefined, german)).body.errors).toEqual([
+      { field: 'username', code: 'too_small', message: 'Diese Angabe fehlt.' },
+    ]);
+    expect((await signIn('a\0b', 'x')).status).toBe(422);
+  });
+
+  test('guesses sent side by side get five tries, and shut out neither neighbours nor the owner elsewhere', async () => {
+    const [target, neighbour] = [await server.addCustomer(), await server.addCustomer()];
+    const guesses = await Promise.all(
+      Array.from({ length: 12 }, (_, n) => signIn(target.username, `guess ${n}`)),
+    );
+    expect(guesses.filter(({ status }) => status === 401)).toHaveLength(5);
+    const refused = await signIn(target.username, target.password);
+    expect(refused.status).toBe(429);
+    expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+    expect((await signIn(neighbour.username, neighbour.password)).status).toBe(200);
+    expect((await signIn(target.username, target.password, '203.0.113.9')).status).toBe(200);
+    server.clock.advance(16 * MINUTE);
+    expect((await signIn(target.username, target.password)).status).toBe(200);
+  });
+
+  test('an address that guesses across accounts gets two tries at each, and right passwords still work', async () => {
+    const failures = { name: 'sign-in-failures', limit: 300, windowMs: 15 * MINUTE };
+    for (let n = 0; n < failures.limit; n++) await countUse(server.context, failures, '192.0.2.7');
+    const statuses = [];
+    for (let n = 0; n < 3; n++) statuses.push((await signIn('sprayed', 'guess', '192.0.2.7')).status);
+    expect(statuses).toEqual([401, 401, 429]);
+    const customer = await server.addCustomer();
+    expect((await signIn(customer.username, customer.password, '192.0.2.7')).status).toBe(200);
+  });
+});
+
+describe('a session', () => {
+  test('renews itself while in use, up to a year, and expires when left for 30 days', async () => {
+    const [used, left] = [await server.addCustomer(), await server.addCustomer()];
+    for (let month = 0; month < 12; month++) {
+      server.clock.advance(29 * DAY);
+      expect(await statusWith(used.token)).toBe(200);
+    }
+    expect(await statusWith(left.token)).toBe(401);
+    server.clock.advance(18 * DAY);
+    expect(await statusWith(used.token)).toBe(401);
+  });
+
+  test('can be ended from another device, but not by another customer', async () => {
+    const [customer, stranger] = [await server.addCustomer(), await server.addCustomer()];
+    const { accessToken: token } = (await signIn(customer.username, customer.password)).body;
+    const { items } = (await server.call('GET', '/v1/sessions', { token })).body;
+    const path = `/v1/sessions/${items.find((device) => !device.current).id}`;
+    expect((await server.call('DELETE', path, { token: stranger.token })).status).toBe(404);
+    expect((await server.call('DELETE', path, { token })).status).toBe(204);
+    expect([await statusWith(customer.token), await statusWith(token)]).toEqual([401, 200]);
+    await server.call('DELETE', '/v1/session', { token });
+    expect(await statusWith(token)).toBe(401);
+  });
+});
+
+describe('passwords', () => {
+  const newPassword = 'a brand new password';
+  const confirm = (username, code) =>
+    server.call('POST', '/v1/password-resets/confirmation', { body: { username, code, newPassword } });
+  const codeFor = ({ email }) =>
+    server.sandbox.relay.received.findLast((mail) => mail.to[0].address === email)?.text.match(/\d{8}/)[0];
+
+  test('a change needs the current one, and ends the other sessions', async () => {
+    const { username, password, token } = await server.addCustomer();
+    const other = (await signIn(username, password)).body.accessToken;
+    const change = (currentPassword) =>
+      server.call('PUT', '/v1/password', { token, body: { currentPassword, newPassword } });
+    expect((await change('wrong')).body).toMatchObject({
+      status: 422,
+      errors: [{ field: 'currentPassword' }],
+    });
+    expect((await change(password)).status).toBe(204);
+    expect([await statusWith(token), await statusWith(other)]).toEqual([200, 401]);
+    expect([(await signIn(username, password)).status, (await signIn(username, newPassword)).status]).toEqual(
+      [401, 200],
+    );
+  });
+
+  test('a mailed code sets the first password, once', async () => {
+    const customer = await server.addCustomer();
+    await server.context.db
+      .updateTable('customers')
+      .set({ passwordHash: null })
+      .where('id', '=', customer.id)
+      .execute();
+    const ask = (username) => server.call('POST', '/v1/password-resets', { body: { username } });
+    expect([(await ask(customer.username)).status, (await ask('nobody')).status]).toEqual([202, 202]);
+    await expect.poll(() => codeFor(customer)).toBeDefined();
+    const replies = await Promise.all([1, 2].map(() => confirm(customer.username, codeFor(customer))));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 422]);
+    expect(await statusWith(customer.token)).toBe(401);
+    expect((await signIn(customer.username, newPassword)).status).toBe(200);
+  });
+
+  test('a code dies after five wrong tries or fifteen minutes', async () => {
+    const customer = await server.addCustomer();
+    const send = () => sendResetCode.run(server.context, { username: customer.username, language: 'de' });
+    await send();
+    const wrong = codeFor(customer) === '00000000' ? '11111111' : '00000000';
+    for (let n = 0; n < 5; n++) await confirm(customer.username, wrong);
+    expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
+    await send();
+    server.clock.advance(16 * MINUTE);
+    expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
+  });
+
+  test('staff set one from standard input', async () => {
+    const { username } = await server.addCustomer();
+    expect((await server.telecare(['customer', 'set-password', username], `${newPassword}\n`)).code).toBe(0);
+    expect((await signIn(username, newPassword)).status).toBe(200);
+    const short = await server.telecare(['customer', 'set-password', username], 'short');
+    expect(short).toMatchObject({ code: 1, stderr: expect.stringContaining('at least 10 characters') });
+  });
+});

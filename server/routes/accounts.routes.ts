@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { Id, IdParams, listOf, NoContent } from '../../src/shared/contract/common';
+import {
+  NewPassword,
+  PasswordChange,
+  Profile,
+  ResetConfirmation,
+  ResetRequest,
+  Session,
+  SignedInDevice,
+  SignIn,
+} from '../../src/shared/contract/session';
+import { confirmReset, requestResetCode } from '../services/accounts/password-reset';
+import { changePassword, setPasswordAsStaff } from '../services/accounts/passwords';
+import { endSession, listDevices, readProfile } from '../services/accounts/sessions';
+import { signIn } from '../services/accounts/sign-in';
+import { rowId } from '../utils/ids';
+import { callerOf } from './http/access';
+import type { Routes } from './http/api';
+import { languageOf } from './http/language';
+
+export const accountsRoutes: Routes = (api, context) => {
+  api.post(
+    '/v1/session',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Sign in', body: SignIn, response: { 200: Session } },
+    },
+    (request) => signIn(context, request.body, request.ip),
+  );
+
+  api.get(
+    '/v1/session',
+    { config: { access: 'customer' }, schema: { summary: 'Who is signed in', response: { 200: Profile } } },
+    (request) => readProfile(context, callerOf(request)),
+  );
+
+  api.delete(
+    '/v1/session',
+    { config: { access: 'customer' }, schema: { summary: 'Sign out', response: { 204: NoContent } } },
+    async (request, reply) => {
+      const caller = callerOf(request);
+      await endSession(context, caller, caller.sessionId);
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/v1/sessions',
+    {
+      config: { access: 'customer' },
+      schema: { summary: 'List signed-in devices', response: { 200: listOf(SignedInDevice) } },
+    },
+    async (request) => ({ items: await listDevices(context, callerOf(request)) }),
+  );
+
+  api.delete(
+    '/v1/sessions/:id',
+    {
+      config: { access: 'customer' },
+      schema: { summary: 'Sign a device out', params: IdParams, response: { 204: NoContent } },
+    },
+    async (request, reply) => {
+      await endSession(context, callerOf(request), rowId(request.params.id));
+      return reply.code(204).send();
+    },
+  );
+
+  api.put(
+    '/v1/password',
+    {
+      config: { access: 'customer', replay: false },
+      schema: {
+        summary: 'Change the password and end other sessions',
+        body: PasswordChange,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await changePassword(context, callerOf(request), request.body);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/v1/password-resets',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Mail a one-time code, if the account exists',
+        body: ResetRequest,
+        response: { 202: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await requestResetCode(context, request.body.username, languageOf(context, request));
+      return reply.code(202).send();
+    },
+  );
+
+  api.post(
+    '/v1/password-resets/confirmation',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Set a password with a code, and sign in',
+        body: ResetConfirmation,
+        response: { 200: Session },
+      },
+    },
+    (request) => confirmReset(context, request.body, request.ip),
+  );
+
+  api.put(
+    '/admin/v1/customers/:username/password',
+    {
+      config: { access: { admin: ['customers'] }, replay: false },
+      schema: {
+        summary: "Set a customer's password and end their sessions",
+        params: z.object({ username: Id }),
+        body: z.object({ password: NewPassword }),
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await setPasswordAsStaff(context, request.params.username, request.body.password);
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,96 @@
+import cors from '@fastify/cors';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type RouteOptions,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Context } from '../../services/context';
+import { HOUR, SECOND } from '../../utils/durations';
+import { notFound } from '../../utils/refusal';
+import { guardRoute } from './access';
+import type { Api, Routes } from './api';
+import { collectOpenApi } from './openapi';
+import { sendProblem } from './problems';
+import { trackWrites } from './writes';
+
+/** A route that takes more states its own `bodyLimit`. */
+const BODY_LIMIT_BYTES = 256 * 1024;
+/** The origins of the app inside Capacitor on iOS and on Android. */
+const APP_ORIGINS = ['capacitor://localhost', 'https://localhost'];
+const SLOW_REQUEST_MS = SECOND;
+const READS = new Set(['GET', 'HEAD', 'OPTIONS']);
+
+function useZod(api: Api): void {
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
+    const result = schema.safeParse(data, { reportInput: true });
+    return result.success
+      ? { value: result.data }
+      : { error: new Error('Invalid input', { cause: result.error }) };
+  });
+  // Parsing drops whatever the contract does not name, so a stray column never reaches a client.
+  api.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+}
+
+/** Many clients send `Content-Type: application/json` on a request that has no body. */
+function acceptEmptyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parse(request, body, done);
+  });
+}
+
+export async function createApi(context: Context, features: readonly Routes[]): Promise<Api> {
+  const api = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: HOUR,
+    routerOptions: { maxParamLength: 1000 },
+    trustProxy: context.settings.TELECARE_TRUSTED_PROXIES ?? false,
+    frameworkErrors: (error, request, reply) => sendProblem(context, error, request, reply),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  useZod(api);
+  acceptEmptyJson(api);
+  api.decorateRequest('caller');
+  api.decorateRequest('staff');
+  api.setErrorHandler<FastifyError>((error, request, reply) => sendProblem(context, error, request, reply));
+  api.setNotFoundHandler((request, reply) => sendProblem(context, notFound(), request, reply));
+
+  api.addHook('onRequest', (_request, reply, done) => {
+    // Private unless a route says otherwise.
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    done();
+  });
+  api.addHook('onResponse', (request, reply, done) => {
+    const routine =
+      READS.has(request.method) && reply.statusCode < 500 && reply.elapsedTime < SLOW_REQUEST_MS;
+    const entry = { req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    request.log[routine ? 'debug' : 'info'](entry, 'request');
+    done();
+  });
+  await api.register(cors, {
+    origin: APP_ORIGINS,
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    allowedHeaders: ['authorization', 'content-type', 'idempotency-key', 'accept-language', 'if-none-match'],
+    exposedHeaders: ['etag', 'retry-after', 'content-disposition', 'date'],
+    maxAge: 7200,
+  });
+  await collectOpenApi(api);
+
+  api.addHook('onRoute', (options) => {
+    const route = options as RouteOptions;
+    const access = guardRoute(context, route);
+    if ([route.method].flat().some((method) => !READS.has(method))) trackWrites(context, route, access);
+  });
+  for (const routes of features) await api.register(async (scope: Api) => routes(scope, context));
+  return api;
+}

@@ -1,0 +1,82 @@
+import { STATUS_CODES } from 'node:http';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Language, Problem } from '../../../src/shared/contract/common';
+import type { Context } from '../../services/context';
+import { busy, inLanguage, Refusal, type RefusalKind } from '../../utils/refusal';
+import { toFieldErrors } from './field-errors';
+import { languageOf } from './language';
+
+const STATUS: Record<RefusalKind, number> = {
+  unauthenticated: 401,
+  forbidden: 403,
+  'not-found': 404,
+  conflict: 409,
+  'too-large': 413,
+  invalid: 422,
+  'too-many': 429,
+  unavailable: 503,
+};
+
+const CHECK_INPUT = { en: 'Please check what you entered.', de: 'Bitte prüfen Sie Ihre Eingaben.' };
+const UNEXPECTED = {
+  en: 'Something went wrong on our side. Please try again.',
+  de: 'Bei uns ist etwas schiefgelaufen. Bitte versuchen Sie es erneut.',
+};
+
+/** The database is restarting, full or out of reach: worth another try, unlike a fault in the code. */
+function isDatabaseOutage({ code, message }: FastifyError): boolean {
+  return (
+    /^(ECONNREFUSED|ECONNRESET|EPIPE|57P0\d|53300|08\w{3})$/.test(code) ||
+    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(message)
+  );
+}
+
+type ProblemParts = Pick<Problem, 'status' | 'code' | 'detail' | 'errors'>;
+
+function describe(error: FastifyError | Refusal, request: FastifyRequest, language: Language): ProblemParts {
+  if (error instanceof Refusal) {
+    const { code, details } = error;
+    const detail = inLanguage(error.text, language);
+    const errors =
+      details.field === undefined ? undefined : [{ field: details.field, code, message: detail }];
+    return { ...details.extra, status: STATUS[error.kind], code, detail, errors };
+  }
+  if (error.validationContext && error.cause instanceof z.ZodError) {
+    const errors = toFieldErrors(error.cause, language);
+    return { status: 422, code: 'invalid', detail: CHECK_INPUT[language], errors };
+  }
+  if (error.statusCode === 413) {
+    const limit = request.routeOptions.bodyLimit;
+    const text = {
+      en: `This is over the limit of ${limit} bytes.`,
+      de: `Das überschreitet die Grenze von ${limit} Byte.`,
+    };
+    return { status: 413, code: 'too-large', detail: text[language] };
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return { status: error.statusCode, code: 'bad-request', detail: error.message };
+  }
+  return { status: 500, code: 'unexpected', detail: UNEXPECTED[language] };
+}
+
+export function sendProblem(
+  context: Context,
+  thrown: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const error = !(thrown instanceof Refusal) && isDatabaseOutage(thrown) ? busy(thrown) : thrown;
+  const problem = describe(error, request, languageOf(context, request));
+  if (problem.status === 500) request.log.error({ err: error }, 'request failed');
+  else if (problem.status > 500 && error.cause) request.log.warn({ err: error }, 'request refused');
+
+  const retryAfter = error instanceof Refusal ? error.details.retryAfterSeconds : undefined;
+  if (retryAfter) reply.header('retry-after', retryAfter);
+  if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
+  void reply
+    .code(problem.status)
+    .header('cache-control', 'no-store')
+    .type('application/problem+json')
+    .send(JSON.stringify({ title: STATUS_CODES[problem.status], ...problem }));
+}

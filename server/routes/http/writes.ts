@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { v5 as uuidFromName } from 'uuid';
+import type { Context } from '../../services/context';
+import { beginWrite, finishWrite } from '../../services/idempotency';
+import { recheckPublicContent } from '../../services/public-content';
+import { auditWrite } from '../../services/staff/audit-log';
+import { Refusal } from '../../utils/refusal';
+import { sha256 } from '../../utils/tokens';
+import { bearerToken, staffOf, type Access } from './access';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /**
+     * False keeps a write's body and reply out of the Idempotency-Key table: for those that hold a
+     * secret or a stream, and for those that are safe to repeat and whose answer must be current.
+     */
+    replay?: false;
+  }
+}
+
+const MAX_KEY_LENGTH = 255;
+const KEY_NAMESPACE = '5b0f4f0e-7c0b-4d59-9c5e-6f1f6a1d2c3b';
+
+/**
+ * A UUID that is the same for every retry of one write, and random without an Idempotency-Key. As a
+ * unique column of the new row, it makes the write happen once even if the server dies before replying.
+ */
+export function writeIdOf(request: FastifyRequest): string {
+  const key = request.headers['idempotency-key'];
+  if (typeof key !== 'string') return randomUUID();
+  if (key.length === 0 || key.length > MAX_KEY_LENGTH) {
+    throw new Refusal(
+      'invalid',
+      'bad-idempotency-key',
+      `An Idempotency-Key has 1 to ${MAX_KEY_LENGTH} characters.`,
+    );
+  }
+  const owner = request.caller?.customerId ?? request.staff?.name ?? bearerToken(request);
+  return uuidFromName(JSON.stringify([owner, request.method, request.url, key]), KEY_NAMESPACE);
+}
+
+type Finish = (status: number, body: string | null) => Promise<void>;
+
+/** Adds a step before the handler, which may leave a second step to run before the reply goes out. */
+function around(
+  route: RouteOptions,
+  begin: (request: FastifyRequest, reply: FastifyReply) => Promise<Finish | undefined>,
+): void {
+  const finishes = new WeakMap<FastifyRequest, Finish>();
+  const before = async (request: FastifyRequest, reply: FastifyReply): Promise<void> => {
+    const finish = await begin(request, reply);
+    if (finish) finishes.set(request, finish);
+  };
+  const onSend = async (request: FastifyRequest, reply: FastifyReply, payload: unknown): Promise<unknown> => {
+    // The write itself is done, so a failure to note it must not turn its reply into an error.
+    await finishes
+      .get(request)?.(reply.statusCode, typeof payload === 'string' ? payload : null)
+      .catch((err: unknown) => request.log.error({ err }, 'could not record the outcome of a write'));
+    return payload;
+  };
+  route.preHandler = [route.preHandler ?? [], before].flat();
+  route.onSend = [route.onSend ?? [], onSend].flat();
+}
+
+/** Gives a write route its audit entry, if it is staff's, and its Idempotency-Key handling. */
+export function trackWrites(context: Context, route: RouteOptions, access: Access): void {
+  if (typeof access === 'object') {
+    around(route, async (request) => {
+      const finish = await auditWrite(context, staffOf(request), request.method, request.url);
+      return (status) => {
+        recheckPublicContent(context);
+        return finish(status);
+      };
+    });
+  }
+  if (access === 'public' || route.config?.replay === false) return;
+  around(route, async (request, reply) => {
+    if (request.headers['idempotency-key'] === undefined || !bearerToken(request)) return undefined;
+    const id = writeIdOf(request);
+    const earlier = await beginWrite(context, id, sha256(JSON.stringify(request.body ?? null)));
+    if (!earlier?.status) return (status, body) => finishWrite(context, id, status, body);
+    await reply
+      .code(earlier.status)
+      .header('idempotent-replayed', 'true')
+      .type('application/json')
+      .send(earlier.body ?? undefined);
+    return undefined;
+  });
+}

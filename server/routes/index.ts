@@ -1,0 +1,36 @@
+import { accountsRoutes } from './accounts.routes';
+import type { Routes } from './http/api';
+import { importsRoutes } from './imports.routes';
+import { placesRoutes } from './places.routes';
+import { billingRoutes } from './billing.routes';
+import { ordersRoutes } from './orders.routes';
+import { usageRoutes } from './usage.routes';
+import { tvRoutes } from './tv.routes';
+import { faqsRoutes } from './faqs.routes';
+import { forumRoutes } from './forum.routes';
+import { contestsRoutes } from './contests.routes';
+import { statusRoutes } from './status.routes';
+import { newsRoutes } from './news.routes';
+import { mailRoutes } from './mail.routes';
+import { staffRoutes } from './staff.routes';
+import { systemRoutes } from './system.routes';
+import { webAppRoutes } from './web-app.routes';
+
+export const ROUTES: readonly Routes[] = [
+  systemRoutes,
+  accountsRoutes,
+  staffRoutes,
+  importsRoutes,
+  placesRoutes,
+  billingRoutes,
+  ordersRoutes,
+  usageRoutes,
+  tvRoutes,
+  faqsRoutes,
+  forumRoutes,
+  contestsRoutes,
+  statusRoutes,
+  newsRoutes,
+  mailRoutes,
+  webAppRoutes,
+];

@@ -1,0 +1,96 @@
+import { randomInt } from 'node:crypto';
+import type { Language } from '../../../src/shared/contract/common';
+import type { ResetConfirmation, Session } from '../../../src/shared/contract/session';
+import { RESET_CODE_DIGITS } from '../../../src/shared/limits';
+import { findCustomerByUsername } from '../../storage/accounts/customers.queries';
+import {
+  deleteResetCode,
+  saveResetCode,
+  spendResetAttempt,
+} from '../../storage/accounts/password-resets.queries';
+import { after, HOUR, MINUTE } from '../../utils/durations';
+import { notConfigured, Refusal } from '../../utils/refusal';
+import { normaliseUsername } from '../../utils/username';
+import type { Context, Job } from '../context';
+import { smtpTransport } from '../smtp';
+import { spend, type Throttle } from '../throttle';
+import { hashSecret, matchesHash } from './password-hash';
+import { replacePassword } from './passwords';
+import { openSession } from './sessions';
+import { forgiveSignIns } from './sign-in';
+
+const CODE_LIFE_MINUTES = 15;
+const MAX_ATTEMPTS_PER_CODE = 5;
+const REQUESTS: Throttle = { name: 'reset-request', limit: 5, windowMs: HOUR };
+
+function codeMail(operator: string, code: string): Record<Language, { subject: string; text: string }> {
+  return {
+    en: {
+      subject: `Your ${operator} code`,
+      text: `Enter this code in the ${operator} app to choose a password:\n\n${code}\n\nIt works once, for ${CODE_LIFE_MINUTES} minutes. We will never ask you for it. If you did not ask for a code, you need do nothing.\n`,
+    },
+    de: {
+      subject: `Ihr Code für ${operator}`,
+      text: `Geben Sie diesen Code in der ${operator}-App ein, um ein Passwort zu wählen:\n\n${code}\n\nEr gilt einmal und ${CODE_LIFE_MINUTES} Minuten lang. Wir werden Sie nie danach fragen. Falls Sie keinen Code angefordert haben, müssen Sie nichts tun.\n`,
+    },
+  };
+}
+
+/** The job looks the customer up and makes the code, so the reply shows nothing and the queue holds no secret. */
+export const sendResetCode: Job<{ username: string; language: Language }> = {
+  name: 'send-reset-code',
+  retry: { limit: 4, delaySeconds: 10, maxDelaySeconds: 120 },
+  async run(context, { username, language }) {
+    const { operator, settings } = context;
+    const customer = await findCustomerByUsername(context.db, username);
+    if (!customer?.email || !settings.SMTP_URL) return;
+    const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
+    const expiresAt = after(context.now(), CODE_LIFE_MINUTES * MINUTE);
+    await saveResetCode(context.db, customer.id, await hashSecret(code), expiresAt);
+    await smtpTransport(settings.SMTP_URL).sendMail({
+      from: { name: operator.name, address: operator.contacts.email },
+      to: { name: customer.name, address: customer.email },
+      ...codeMail(operator.name, code)[language],
+    });
+  },
+};
+
+export async function requestResetCode(
+  context: Context,
+  username: string,
+  language: Language,
+): Promise<void> {
+  if (!context.settings.SMTP_URL) throw notConfigured('SMTP_URL');
+  await spend(context, REQUESTS, normaliseUsername(username));
+  await context.jobs.enqueue(context.db, sendResetCode, { username, language });
+}
+
+function wrongCode(): Refusal {
+  const text = {
+    en: 'This code is wrong or has expired.',
+    de: 'Dieser Code ist falsch oder abgelaufen.',
+  };
+  return new Refusal('invalid', 'wrong-code', text, { field: 'code' });
+}
+
+export async function confirmReset(
+  context: Context,
+  reset: ResetConfirmation,
+  address: string,
+): Promise<Session> {
+  const customer = await findCustomerByUsername(context.db, reset.username);
+  const codeHash = await spendResetAttempt(
+    context.db,
+    customer?.id ?? 0,
+    context.now(),
+    MAX_ATTEMPTS_PER_CODE,
+  );
+  if (!(await matchesHash(reset.code, codeHash)) || !customer) throw wrongCode();
+  const passwordHash = await hashSecret(reset.newPassword);
+  await forgiveSignIns(context, customer.username, address);
+  return context.db.transaction().execute(async (trx) => {
+    if ((await deleteResetCode(trx, customer.id)) !== codeHash) throw wrongCode();
+    await replacePassword(trx, customer.id, passwordHash);
+    return openSession(context, trx, customer.id, reset.deviceName);
+  });
+}

@@ -1,0 +1,57 @@
+import ipaddr from 'ipaddr.js';
+import type { Session, SignIn } from '../../../src/shared/contract/session';
+import { findCustomerByUsername, holdPasswordHash } from '../../storage/accounts/customers.queries';
+import { HOUR, MINUTE } from '../../utils/durations';
+import { Refusal } from '../../utils/refusal';
+import { normaliseUsername } from '../../utils/username';
+import type { Context } from '../context';
+import { countUse, forgive, isSpent, spend, type Throttle } from '../throttle';
+import { matchesHash } from './password-hash';
+import { openSession } from './sessions';
+
+// A carrier puts thousands of customers behind one address, so an address is never shut out. One that
+// guesses across many accounts only gets fewer tries at each, and the right password still signs in.
+const PER_NAME_AND_ADDRESS: Throttle = { name: 'sign-in', limit: 5, windowMs: 15 * MINUTE };
+const PER_NAME_AND_NOISY_ADDRESS: Throttle = { ...PER_NAME_AND_ADDRESS, limit: 2 };
+const FAILURES_PER_ADDRESS: Throttle = { name: 'sign-in-failures', limit: 300, windowMs: 15 * MINUTE };
+const PER_NAME: Throttle = { name: 'sign-in-anywhere', limit: 50, windowMs: HOUR };
+
+/** One subscriber holds a whole IPv6 /64. */
+function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
+}
+
+function wrongCredentials(): Refusal {
+  return new Refusal('unauthenticated', 'wrong-credentials', {
+    en: 'Wrong username or password',
+    de: 'Benutzername oder Passwort ist falsch',
+  });
+}
+
+export async function signIn(context: Context, attempt: SignIn, address: string): Promise<Session> {
+  const name = normaliseUsername(attempt.username);
+  const network = networkOf(address);
+  const noisy = await isSpent(context, FAILURES_PER_ADDRESS, network);
+  // Counted before the password is checked, so that guesses sent side by side cannot outrun the count.
+  await spend(context, noisy ? PER_NAME_AND_NOISY_ADDRESS : PER_NAME_AND_ADDRESS, `${network} ${name}`);
+  await spend(context, PER_NAME, name);
+
+  const customer = await findCustomerByUsername(context.db, name);
+  const passwordHash = customer?.passwordHash;
+  if (!(await matchesHash(attempt.password, passwordHash)) || !customer || !passwordHash) {
+    await countUse(context, FAILURES_PER_ADDRESS, network);
+    throw wrongCredentials();
+  }
+  await forgiveSignIns(context, name, address);
+  return context.db.transaction().execute(async (trx) => {
+    if (!(await holdPasswordHash(trx, customer.id, passwordHash))) throw wrongCredentials();
+    return openSession(context, trx, customer.id, attempt.deviceName);
+  });
+}
+
+/** For a customer who has proved who they are. */
+export async function forgiveSignIns(context: Context, username: string, address: string): Promise<void> {
+  await forgive(context, PER_NAME_AND_ADDRESS, `${networkOf(address)} ${username}`);
+  await forgive(context, PER_NAME, username);
+}

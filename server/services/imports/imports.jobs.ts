@@ -1,0 +1,3 @@
+import type { Job } from '../context';
+
+export const importsJobs: Job[] = [];

@@ -1,0 +1,42 @@
+import type { Db } from '../database';
+
+export async function saveResetCode(
+  db: Db,
+  customerId: number,
+  codeHash: string,
+  expiresAt: Date,
+): Promise<void> {
+  await db
+    .insertInto('passwordResets')
+    .values({ customerId, codeHash, expiresAt })
+    .onConflict((conflict) => conflict.column('customerId').doUpdateSet({ codeHash, expiresAt, attempts: 0 }))
+    .execute();
+}
+
+/** Spends one attempt and gives the hash to check, unless the code has expired or has none left. */
+export async function spendResetAttempt(
+  db: Db,
+  customerId: number,
+  now: Date,
+  maxAttempts: number,
+): Promise<string | undefined> {
+  const row = await db
+    .updateTable('passwordResets')
+    .set((eb) => ({ attempts: eb('attempts', '+', 1) }))
+    .where('customerId', '=', customerId)
+    .where('expiresAt', '>', now)
+    .where('attempts', '<', maxAttempts)
+    .returning('codeHash')
+    .executeTakeFirst();
+  return row?.codeHash;
+}
+
+/** Gives the hash of the code that was deleted, if there was one. */
+export async function deleteResetCode(db: Db, customerId: number): Promise<string | undefined> {
+  const row = await db
+    .deleteFrom('passwordResets')
+    .where('customerId', '=', customerId)
+    .returning('codeHash')
+    .executeTakeFirst();
+  return row?.codeHash;
+}

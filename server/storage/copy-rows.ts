@@ -1,0 +1,28 @@
+import type { Engine } from './engine';
+
+/** An object or array goes in as JSON. */
+export type CopyValue = string | number | boolean | Date | object | null | undefined;
+
+const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
+
+function toField(value: CopyValue): string {
+  if (value === null || value === undefined) return '\\N';
+  if (value instanceof Date) return value.toISOString();
+  const text = typeof value === 'object' ? JSON.stringify(value) : String(value);
+  return text.replace(/[\\\t\n\r]/g, (character) => ESCAPES[character] ?? character);
+}
+
+/**
+ * Loads one batch with COPY, outside any transaction. The table and its snake_case columns come
+ * from code, never from input.
+ */
+export async function copyRows(
+  engine: Engine,
+  table: string,
+  columns: readonly string[],
+  rows: readonly (readonly CopyValue[])[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const text = rows.map((row) => `${row.map(toField).join('\t')}\n`).join('');
+  await engine.copy(`${table} (${columns.map((column) => `"${column}"`).join(', ')})`, text);
+}

@@ -1,0 +1,64 @@
+import type { Generated } from 'kysely';
+import type { AdminScope } from '../../src/shared/contract/admin';
+import type { ConnectionKind } from '../../src/shared/contract/common';
+
+export interface CoreTables {
+  customers: {
+    id: Generated<number>;
+    /** Always in the form of `normaliseUsername`. */
+    username: string;
+    name: string;
+    email: string | null;
+    passwordHash: string | null;
+  };
+  connections: {
+    id: Generated<number>;
+    customerId: number;
+    number: string;
+    kind: ConnectionKind;
+    plan: string;
+  };
+  sessions: {
+    id: Generated<number>;
+    tokenHash: string;
+    customerId: number;
+    deviceName: string | null;
+    createdAt: Date;
+    lastSeenAt: Date;
+    expiresAt: Date;
+  };
+  passwordResets: { customerId: number; codeHash: string; attempts: Generated<number>; expiresAt: Date };
+  throttles: { key: string; count: number; resetsAt: Date };
+  idempotentWrites: {
+    id: string;
+    fingerprint: string;
+    claimedAt: Date;
+    status: number | null;
+    body: string | null;
+  };
+  contentVersions: { name: string; version: number };
+  adminTokens: {
+    name: string;
+    tokenHash: string;
+    scopes: AdminScope[];
+    createdAt: Date;
+    revokedAt: Date | null;
+  };
+  auditLog: {
+    id: Generated<number>;
+    at: Date;
+    tokenName: string;
+    method: string;
+    path: string;
+    status: number | null;
+  };
+  events: {
+    id: Generated<number>;
+    messageId: string;
+    type: string;
+    data: Record<string, unknown>;
+    createdAt: Date;
+    deliveredAt: Date | null;
+    lastError: string | null;
+  };
+}

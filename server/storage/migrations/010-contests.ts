@@ -1,0 +1,1 @@
+export default 'select 1';

@@ -1,0 +1,30 @@
+import core from './001-core';
+import imports from './002-imports';
+import places from './003-places';
+import billing from './004-billing';
+import orders from './005-orders';
+import usage from './006-usage';
+import tv from './007-tv';
+import faqs from './008-faqs';
+import forum from './009-forum';
+import contests from './010-contests';
+import status from './011-status';
+import news from './012-news';
+import mail from './013-mail';
+
+/** Applied in order, each once. A released migration is never edited: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '001-core': core,
+  '002-imports': imports,
+  '003-places': places,
+  '004-billing': billing,
+  '005-orders': orders,
+  '006-usage': usage,
+  '007-tv': tv,
+  '008-faqs': faqs,
+  '009-forum': forum,
+  '010-contests': contests,
+  '011-status': status,
+  '012-news': news,
+  '013-mail': mail,
+};

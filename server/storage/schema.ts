@@ -1,0 +1,28 @@
+import type { CoreTables } from './core.tables';
+import type { ImportsTables } from './imports/imports.tables';
+import type { PlacesTables } from './places/places.tables';
+import type { BillingTables } from './billing/billing.tables';
+import type { OrdersTables } from './orders/orders.tables';
+import type { UsageTables } from './usage/usage.tables';
+import type { TvTables } from './tv/tv.tables';
+import type { FaqsTables } from './faqs/faqs.tables';
+import type { ForumTables } from './forum/forum.tables';
+import type { ContestsTables } from './contests/contests.tables';
+import type { StatusTables } from './status/status.tables';
+import type { NewsTables } from './news/news.tables';
+import type { MailTables } from './mail/mail.tables';
+
+/** Names are camelCase here and snake_case in SQL. */
+export type Schema = CoreTables &
+  ImportsTables &
+  PlacesTables &
+  BillingTables &
+  OrdersTables &
+  UsageTables &
+  TvTables &
+  FaqsTables &
+  ForumTables &
+  ContestsTables &
+  StatusTables &
+  NewsTables &
+  MailTables;

@@ -1,0 +1,33 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import type { ConnectionKind } from '../../src/shared/contract/common';
+import { hashSecret } from '../services/accounts/password-hash';
+import { openSession } from '../services/accounts/sessions';
+import type { Context } from '../services/context';
+
+const password = 'a password for tests';
+let passwordHash: Promise<string> | undefined;
+
+/** A new customer, already signed in, with one connection of each kind asked for. */
+export async function addCustomer(context: Context, kinds: ConnectionKind[] = ['mobile']) {
+  const username = `customer-${randomBytes(5).toString('hex')}`;
+  const details = { username, name: `Test ${username}`, email: `${username}@example.test` };
+  const { id } = await context.db
+    .insertInto('customers')
+    .values({ ...details, passwordHash: await (passwordHash ??= hashSecret(password)) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const connections = [];
+  for (const kind of kinds) {
+    const connection = {
+      customerId: id,
+      kind,
+      number: `+49151${randomInt(1e7, 1e8)}`,
+      plan: `Test ${kind} plan`,
+    };
+    connections.push(
+      await context.db.insertInto('connections').values(connection).returningAll().executeTakeFirstOrThrow(),
+    );
+  }
+  const session = await openSession(context, context.db, id);
+  return { id, ...details, password, connections, session, token: session.accessToken };
+}
