@@ -31,6 +31,8 @@ export async function startSandbox(options: StandInOptions): Promise<Sandbox> {
     ...services,
     provisioning,
     settings: all.reduce<SettingValues>((settings, standIn) => ({ ...settings, ...standIn.settings }), {}),
-    close: async () => void (await Promise.all(all.map((standIn) => standIn.close()))),
+    async close() {
+      await Promise.all(all.map((standIn) => standIn.close()));
+    },
   };
 }

@@ -37,7 +37,7 @@ export class AdminClient {
   /** For bodies that are not JSON, in either direction. */
   async fetch(
     path: string,
-    init: RequestInit & { headers?: Record<string, string> } = {},
+    init: Omit<RequestInit, 'headers'> & { headers?: Record<string, string> } = {},
   ): Promise<Response> {
     const headers = { authorization: `Bearer ${this.token}`, 'accept-language': 'en', ...init.headers };
     const response = await fetch(`${this.url}/admin/v1${path}`, {

@@ -40,7 +40,14 @@ export async function openDatabase(
 async function migrate(db: Db): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(
     ([name, statements]) =>
-      [name, { up: async (on: Db) => void (await sql.raw(statements).execute(on)) }] as const,
+      [
+        name,
+        {
+          up: async (on: Db) => {
+            await sql.raw(statements).execute(on);
+          },
+        },
+      ] as const,
   );
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(migrations)) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();

@@ -49,7 +49,7 @@ function acceptEmptyJson(api: Api): void {
 
 export async function createApi(context: Context, features: readonly Routes[]): Promise<Api> {
   const api = Fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
+    loggerInstance: context.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: HOUR,

@@ -1,0 +1,167 @@
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { z } from 'zod';
+import { emitEvent } from '../../services/staff/events';
+import { touchContent } from '../../storage/content-versions.queries';
+import { copyRows } from '../../storage/copy-rows';
+import { callAt, useTestServer } from '../../testing/test-server';
+import { Refusal } from '../../utils/refusal';
+import { createApi } from './create-api';
+import { sendPublic } from './send-encoded';
+
+const server = useTestServer();
+const runs = { writes: 0, builds: 0 };
+let api, url;
+
+beforeAll(async () => {
+  api = await createApi(server.context, [
+    (routes, context) => {
+      const schema = { body: z.object({ text: z.string() }), response: { 200: z.object({ run: z.int() }) } };
+      routes.post('/v1/notes', { config: { access: 'customer' }, schema }, async ({ body }) => {
+        const run = ++runs.writes;
+        await sql`select pg_sleep(0.05)`.execute(context.db);
+        if (body.text === 'refuse') throw new Refusal('conflict', 'no', 'No');
+        if (body.text === 'crash') throw new Error('a fault about someone@example.test');
+        return { run, secret: 'not in the contract' };
+      });
+      routes.get('/v1/things', { config: { access: 'public' } }, (_request, reply) =>
+        sendPublic(context, reply, { content: 'things' }, async () => ({ build: ++runs.builds })),
+      );
+    },
+  ]);
+  url = await api.listen({ host: '127.0.0.1', port: 0 });
+});
+afterAll(() => api.close());
+
+const write = (token, text, key) =>
+  callAt(url, 'POST', '/v1/notes', { token, body: { text }, headers: { 'idempotency-key': key } });
+
+describe('Idempotency-Key', () => {
+  test('simultaneous and later repeats get the one reply, for that customer alone', async () => {
+    const [a, b] = [await server.addCustomer(), await server.addCustomer()];
+    const run = runs.writes + 1;
+    const replies = await Promise.all(Array.from({ length: 8 }, () => write(a.token, 'hello', 'k1')));
+    expect(replies.map(({ body }) => body)).toEqual(Array(8).fill({ run }));
+    expect((await write(a.token, 'hello', 'k1')).headers.get('idempotent-replayed')).toBe('true');
+    expect((await write(a.token, 'other', 'k1')).body.code).toBe('idempotency-key-reused');
+    expect((await write(b.token, 'hello', 'k1')).body).toEqual({ run: run + 1 });
+  });
+
+  test('a refused write may try again with its key', async () => {
+    const { token } = await server.addCustomer();
+    expect((await write(token, 'refuse', 'k2')).status).toBe(409);
+    expect((await write(token, 'better', 'k2')).status).toBe(200);
+  });
+});
+
+test('a route without an access rule stops the server from starting', async () => {
+  const open = (routes) => void routes.get('/v1/open', () => 'hello');
+  await expect(createApi(server.context, [open])).rejects.toThrow('does not say who may call it');
+});
+
+test('bad requests and faults are problem documents that give nothing away', async () => {
+  const { token } = await server.addCustomer();
+  const post = (body) =>
+    fetch(`${url}/v1/notes`, {
+      method: 'POST',
+      body,
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    }).then((response) => response.json());
+  expect(await post('{"text":')).toMatchObject({ status: 400, code: 'bad-request' });
+  expect(await post('')).toMatchObject({ status: 422, code: 'invalid' });
+  expect(await post(JSON.stringify({ text: 'x'.repeat(300_000) }))).toMatchObject({
+    status: 413,
+    code: 'too-large',
+  });
+  const fault = await post('{"text":"crash"}');
+  expect(fault).toMatchObject({ status: 500, code: 'unexpected' });
+  expect(JSON.stringify(fault) + server.logs.join()).not.toContain('someone@');
+  expect((await server.call('GET', '/v1/nothing')).headers.get('content-type')).toMatch(
+    'application/problem+json',
+  );
+});
+
+test('a public list is built once for each version, compressed, and answers 304', async () => {
+  const get = (headers) => callAt(url, 'GET', '/v1/things', { headers });
+  const [first, second] = await Promise.all([
+    get({ 'accept-encoding': 'br' }),
+    get({ 'accept-encoding': 'gzip, br;q=0' }),
+  ]);
+  expect([first.body, second.body]).toEqual([{ build: 1 }, { build: 1 }]);
+  expect([first, second].map(({ headers }) => headers.get('content-encoding'))).toEqual(['br', 'gzip']);
+  const known = { 'if-none-match': first.headers.get('etag') };
+  expect((await get(known)).status).toBe(304);
+  await touchContent(server.context.db, 'things');
+  await expect.poll(async () => (await get(known)).body).toEqual({ build: 2 });
+});
+
+test("the phone apps' origins may call with a token, and no other", async () => {
+  const allowed = async (origin) => {
+    const headers = { origin, 'access-control-request-method': 'DELETE' };
+    return (await server.call('OPTIONS', '/v1/session', { headers })).headers;
+  };
+  for (const origin of ['capacitor://localhost', 'https://localhost']) {
+    const headers = await allowed(origin);
+    expect(headers.get('access-control-allow-origin')).toBe(origin);
+    expect(headers.get('access-control-allow-methods')).toContain('DELETE');
+    expect(headers.get('access-control-allow-headers')).toContain('authorization');
+  }
+  expect((await allowed('https://elsewhere.example')).get('access-control-allow-origin')).toBeNull();
+});
+
+test('health checks answer, and OpenAPI says who may call each route', async () => {
+  for (const path of ['/healthz', '/readyz'])
+    expect((await server.call('GET', path)).body).toEqual({ status: 'ok' });
+  const { paths } = (await server.call('GET', '/openapi.json')).body;
+  expect(paths['/v1/session'].post.security).toEqual([]);
+  expect(paths['/v1/session'].delete.security).toEqual([{ customer: [] }]);
+  expect(paths['/admin/v1/tokens'].get.security).toEqual([{ admin: ['system'] }]);
+});
+
+test('admin tokens are named, scoped and revocable, and their writes are audited', async () => {
+  const { username } = await server.addCustomer();
+  const token = (await server.telecare(['token', 'create', 'crm', 'customers'])).stdout.trim();
+  const path = `/admin/v1/customers/${username}/password`;
+  const setPassword = () => server.call('PUT', path, { token, body: { password: 'set by the crm' } });
+  expect((await setPassword()).status).toBe(204);
+  expect((await server.call('GET', '/admin/v1/tokens', { token })).status).toBe(403);
+  expect((await server.admin.get('/audit-log?limit=1')).items).toMatchObject([
+    { tokenName: 'crm', method: 'PUT', path, status: 204 },
+  ]);
+  await server.admin.delete('/tokens/crm');
+  expect((await setPassword()).status).toBe(401);
+
+  const keeper = await server.admin.post('/tokens', { name: 'keeper', scopes: ['system'] });
+  const wider = { name: 'wider', scopes: ['billing'] };
+  expect((await server.call('POST', '/admin/v1/tokens', { token: keeper.token, body: wider })).status).toBe(
+    403,
+  );
+  expect(await server.admin.all('/audit-log?limit=2')).toEqual((await server.admin.get('/audit-log')).items);
+});
+
+test('an event is signed, retried until taken, and never sent for a transaction that rolled back', async () => {
+  const { context, sandbox } = server;
+  const refusals = [500];
+  sandbox.backOffice.refuse = () => refusals.pop();
+  const lost = context.db.transaction().execute(async (trx) => {
+    await emitEvent(context, trx, 'test.lost', {});
+    throw new Error('roll back');
+  });
+  await expect(lost).rejects.toThrow();
+  await context.db.transaction().execute((trx) => emitEvent(context, trx, 'test.kept', { list: [1] }));
+  await expect
+    .poll(() => sandbox.backOffice.received)
+    .toMatchObject([{ type: 'test.kept', data: { list: [1] } }]);
+  expect(refusals).toEqual([]);
+  await expect.poll(() => server.admin.all('/events?undelivered=true')).toEqual([]);
+});
+
+test('both databases give the same types, and load any text unchanged', async () => {
+  const { db, engine } = server.context;
+  const { rows } = await sql`select 9007199254740991::int8 as big, '2026-11-20'::date as day`.execute(db);
+  expect(rows).toEqual([{ big: 9007199254740991, day: '2026-11-20' }]);
+  const name = 'tab\t line\r\n \\N \\. Ελλάδα';
+  await copyRows(engine, 'customers', ['username', 'name', 'email'], [['copied', name, undefined]]);
+  const copied = db.selectFrom('customers').select(['name', 'email']).where('username', '=', 'copied');
+  expect(await copied.execute()).toEqual([{ name, email: null }]);
+});

@@ -1,0 +1,102 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { openJobRunner } from '../services/job-runner';
+import { createLogger } from '../services/logger';
+import { openDatabase } from './database';
+import { TIDY_EVERY_MS } from './embedded';
+
+const root = fs.mkdtempSync(join(tmpdir(), 'telecare-embedded-'));
+const folder = join(root, 'database');
+const log = createLogger('silent');
+let opened: Awaited<ReturnType<typeof openDatabase>> | undefined;
+const open = async () => (opened = await openDatabase({ folder, poolSize: 1 }, log));
+const one = async (query) => Object.values((await query.execute(opened.db)).rows[0])[0];
+
+afterEach(async () => {
+  await opened?.db.destroy();
+  opened = undefined;
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+  syncBuiltinESMExports();
+});
+afterAll(() => fs.rmSync(root, { recursive: true }));
+
+test('a commit reaches the disk before it is acknowledged', async () => {
+  const { db } = await open();
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  syncBuiltinESMExports();
+  await db.insertInto('customers').values({ username: 'synced', name: 'Synced' }).execute();
+  expect(fsync).toHaveBeenCalled();
+  expect(await one(sql`show fsync`)).toBe('on');
+});
+
+test('a second process is refused, and the folder opens at once after its holder is killed', async () => {
+  const script = `
+    import { openDatabase } from ${JSON.stringify(import.meta.resolve('./database.ts'))};
+    const { db } = await openDatabase({ folder: ${JSON.stringify(folder)}, poolSize: 1 }, console);
+    await db.insertInto('customers').values({ username: 'before-kill', name: 'Kept' }).execute();
+    console.log('written');
+    setInterval(() => {}, 1000);`;
+  const holder = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script]);
+  try {
+    await once(holder.stdout, 'data');
+    await expect(open()).rejects.toThrow(/Another telecare process is using/);
+  } finally {
+    holder.kill('SIGKILL');
+    await once(holder, 'exit');
+  }
+  await open();
+  expect(await one(sql`select name from customers where username = 'before-kill'`)).toBe('Kept');
+});
+
+test('a job queued while another transaction rolls back is kept', async () => {
+  const { db, engine } = await open();
+  const job = { name: 'kept', run: async () => {} };
+  const jobs = await openJobRunner(engine, [job], log);
+  let queued;
+  const rolledBack = db.transaction().execute(async (trx) => {
+    await jobs.enqueue(trx, job, { from: 'inside' });
+    queued = Promise.all([
+      jobs.enqueue(db, job, { from: 'outside' }),
+      engine.bossOptions.db.executeSql("insert into content_versions values ('by pg-boss', 1)"),
+    ]);
+    for (let n = 0; n < 5; n++) await sql`select 1`.execute(trx);
+    throw new Error('roll back');
+  });
+  await expect(rolledBack).rejects.toThrow('roll back');
+  await queued;
+  await jobs.stop();
+  expect(await one(sql`select string_agg(data->>'from', ',') from pgboss.job where name = 'kept'`)).toBe(
+    'outside',
+  );
+  expect(await one(sql`select count(*) from content_versions where name = 'by pg-boss'`)).toBe(1);
+});
+
+test('a run of queries leaves turns for other work', async () => {
+  await open();
+  let turned = false;
+  setImmediate(() => (turned = true));
+  for (let n = 0; n < 3; n++) await one(sql`select 1`);
+  expect(turned).toBe(true);
+});
+
+test('dead rows are vacuumed and the log is checkpointed on a schedule', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const { db } = await open();
+  await sql`create table churn as select n, repeat('x', 200) as filler from generate_series(1, 2000) n`.execute(
+    db,
+  );
+  const size = () => one(sql`select pg_relation_size('churn')`);
+  const checkpoint = () => one(sql`select checkpoint_lsn::text from pg_control_checkpoint()`);
+  const [sizeBefore, checkpointBefore] = [await size(), await checkpoint()];
+  await sql`delete from churn`.execute(db);
+  vi.advanceTimersByTime(TIDY_EVERY_MS);
+  expect(await size()).toBeLessThan(sizeBefore / 10);
+  expect(await checkpoint()).not.toBe(checkpointBefore);
+});
