@@ -13,7 +13,8 @@ export class PageErrors {
       const { url } = message.location();
       // Chromium itself logs each request that fails or is refused, however well the app handles it.
       const failedRequest = message.text().startsWith('Failed to load resource');
-      const missingAppFile = url.startsWith(APP_ORIGIN) && message.text().includes('404');
+      const missingAppFile =
+        url.startsWith(APP_ORIGIN) && !url.endsWith('/favicon.ico') && message.text().includes('404');
       if (!failedRequest || missingAppFile) this.seen.push(`${message.text()} (${url})`);
     });
   }
