@@ -1,1 +1,14 @@
-export type ContestsTables = object;
+export interface ContestsTables {
+  contests: {
+    id: string;
+    title: string;
+    rules: string;
+    prize: string;
+    endsAt: Date;
+    winnerCount: number;
+    /** Made with the contest and secret until its draw. */
+    seed: string;
+  };
+  contestEntries: { contestId: string; ticket: string; customerId: number | null; enteredAt: Date };
+  contestDraws: { contestId: string; drawnAt: Date; ticketsHash: string; winningTickets: string[] };
+}

@@ -1,1 +1,15 @@
-export type FaqsTables = object;
+import type { Language } from '../../../src/shared/contract/common';
+import type { FaqCategory } from '../../../src/shared/contract/faqs';
+
+export interface FaqsTables {
+  faqs: {
+    id: string;
+    language: Language | 'all';
+    category: FaqCategory;
+    question: string;
+    answer: string;
+    /** The order that staff gave. Items without one follow, in the order of their `arrival`. */
+    position: number | null;
+    arrival: number;
+  };
+}

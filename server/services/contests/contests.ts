@@ -1,0 +1,107 @@
+import { randomInt } from 'node:crypto';
+import type { Language, List } from '../../../src/shared/contract/common';
+import type { Contest } from '../../../src/shared/contract/contests';
+import {
+  insertEntry,
+  lockContest,
+  selectContests,
+  type ContestRow,
+} from '../../storage/contests/contests.queries';
+import type { Db } from '../../storage/database';
+import { commitmentTo } from '../../utils/draw';
+import { after, DAY } from '../../utils/durations';
+import { found, Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+
+const LISTED_AFTER_END_MS = 90 * DAY;
+/** Without the characters that are easily misread: 0, O, 1 and I. */
+const TICKET_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+const DISCLAIMER: Record<Language, (operator: string) => string> = {
+  en: (operator) =>
+    `${operator} alone sponsors and runs this contest. Apple and Google are not sponsors of it and are not involved in it in any way.`,
+  de: (operator) =>
+    `Veranstalter und Sponsor dieses Gewinnspiels ist allein ${operator}. Apple und Google sind keine Sponsoren und in keiner Weise daran beteiligt.`,
+};
+
+/** Who asks: a customer or a guest, in a language. */
+export interface Viewer {
+  customerId: number | undefined;
+  language: Language;
+}
+
+function newTicket(): string {
+  const group = (): string =>
+    Array.from({ length: 4 }, () => TICKET_ALPHABET[randomInt(TICKET_ALPHABET.length)]).join('');
+  return `${group()}-${group()}-${group()}`;
+}
+
+export function stateOf(row: ContestRow, now: Date): Contest['state'] {
+  if (row.winningTickets) return 'drawn';
+  return now < row.endsAt ? 'open' : 'closed';
+}
+
+function toContest(context: Context, language: Language, row: ContestRow): Contest {
+  const { id, title, rules, prize, winnerCount, ticket } = row;
+  const winningTickets = row.winningTickets ?? [];
+  return {
+    id,
+    title,
+    rules,
+    prize,
+    winnerCount,
+    winningTickets,
+    disclaimer: DISCLAIMER[language](context.operator.name),
+    endsAt: row.endsAt.toISOString(),
+    state: stateOf(row, context.now()),
+    commitment: commitmentTo(row.seed),
+    entered: ticket !== null,
+    ticket: ticket ?? undefined,
+    won: ticket !== null && winningTickets.includes(ticket),
+  };
+}
+
+export async function findContest(db: Db, id: string, customerId?: number): Promise<ContestRow> {
+  return found((await selectContests(db, customerId, { id }))[0]);
+}
+
+/** Open ones first, soonest end first; then those that ended or were drawn lately. */
+export async function listContests(
+  context: Context,
+  { customerId, language }: Viewer,
+): Promise<List<Contest>> {
+  const endedAfter = after(context.now(), -LISTED_AFTER_END_MS);
+  const rows = await selectContests(context.db, customerId, { endedAfter });
+  const contests = rows.map((row) => toContest(context, language, row));
+  const open = contests.filter(({ state }) => state === 'open').reverse();
+  return { items: [...open, ...contests.filter(({ state }) => state !== 'open')] };
+}
+
+export async function readContest(
+  context: Context,
+  { customerId, language }: Viewer,
+  id: string,
+): Promise<Contest> {
+  return toContest(context, language, await findContest(context.db, id, customerId));
+}
+
+/** Entering again changes nothing and gives the same ticket. */
+export async function enterContest(
+  context: Context,
+  viewer: Viewer & { customerId: number },
+  id: string,
+): Promise<Contest> {
+  const { customerId } = viewer;
+  await context.db.transaction().execute(async (trx) => {
+    await lockContest(trx, id, 'entry');
+    const enteredAt = context.now();
+    if (stateOf(await findContest(trx, id), enteredAt) !== 'open') {
+      throw new Refusal('conflict', 'contest-closed', {
+        en: 'This contest has ended.',
+        de: 'Dieses Gewinnspiel ist beendet.',
+      });
+    }
+    await insertEntry(trx, { contestId: id, customerId, ticket: newTicket(), enteredAt });
+  });
+  return readContest(context, viewer, id);
+}

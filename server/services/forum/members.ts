@@ -1,0 +1,142 @@
+import type { BlockedMember, ForumProfile, ForumProfileChange } from '../../../src/shared/contract/forum';
+import { fold } from '../../../src/utils/fold';
+import { wordsOf } from '../../../src/utils/words';
+import {
+  findMember,
+  insertBlock,
+  saveMember,
+  selectBlocked,
+  deleteBlock,
+  type MemberRow,
+} from '../../storage/forum/members.queries';
+import { HOUR } from '../../utils/durations';
+import { found, Refusal, type Message } from '../../utils/refusal';
+import { readProfile, type Caller } from '../accounts/sessions';
+import type { Context } from '../context';
+import { spend, type Throttle } from '../throttle';
+import { requireCleanWords } from './refusals';
+
+const PROFILE_CHANGES: Throttle = { name: 'forum-profile', limit: 20, windowMs: HOUR };
+const MAX_BLOCKS = 500;
+const STAFF_WORDS = new Set(['admin', 'administrator', 'moderator', 'staff', 'support', 'kundenservice']);
+/** Control characters and those that reverse the writing direction. */
+const UNPRINTABLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/u;
+
+/** Nicknames that differ only in case, accents or punctuation would pass for each other. */
+const keyOf = (nickname: string): string => wordsOf(nickname).join('');
+
+function toProfile(context: Context, member: MemberRow | undefined): ForumProfile {
+  if (!member) return {};
+  const { nickname, banReason: reason, bannedUntil } = member;
+  const over = reason === null || (bannedUntil !== null && bannedUntil <= context.now());
+  return over ? { nickname } : { nickname, ban: { reason, until: bannedUntil?.toISOString() } };
+}
+
+export async function readForumProfile(context: Context, customerId: number): Promise<ForumProfile> {
+  return toProfile(context, await findMember(context.db, 'customerId', customerId));
+}
+
+function refuseIfBanned({ ban }: ForumProfile): void {
+  if (!ban) return;
+  throw new Refusal('forbidden', 'banned', {
+    en: `You cannot post in the forum at the moment. Reason: ${ban.reason}`,
+    de: `Sie können im Forum zurzeit nicht schreiben. Grund: ${ban.reason}`,
+  });
+}
+
+/** The id of a member who may write. */
+export async function requireMember(context: Context, customerId: number): Promise<number> {
+  const member = await findMember(context.db, 'customerId', customerId);
+  if (!member) {
+    throw new Refusal('forbidden', 'profile-required', {
+      en: 'Choose a nickname and accept the forum terms first.',
+      de: 'Wählen Sie zuerst einen Spitznamen und akzeptieren Sie die Forenregeln.',
+    });
+  }
+  refuseIfBanned(toProfile(context, member));
+  return member.id;
+}
+
+function nicknameFault(nickname: string, username: string, operatorName: string): Message | undefined {
+  if (UNPRINTABLE.test(nickname) || keyOf(nickname) === '') {
+    return {
+      en: 'Use letters or digits, on one line.',
+      de: 'Verwenden Sie Buchstaben oder Ziffern, in einer Zeile.',
+    };
+  }
+  if (fold(nickname) === fold(username)) {
+    return {
+      en: 'Everyone sees your nickname, so it must differ from your username.',
+      de: 'Alle sehen Ihren Spitznamen. Er muss sich daher von Ihrem Benutzernamen unterscheiden.',
+    };
+  }
+  const words = wordsOf(nickname);
+  const namesOperator = ` ${words.join(' ')} `.includes(` ${wordsOf(operatorName).join(' ')} `);
+  if (
+    namesOperator ||
+    keyOf(nickname) === keyOf(operatorName) ||
+    words.some((word) => STAFF_WORDS.has(word))
+  ) {
+    return {
+      en: 'This nickname could be mistaken for our staff.',
+      de: 'Dieser Spitzname könnte mit unserem Team verwechselt werden.',
+    };
+  }
+  return undefined;
+}
+
+export async function saveForumProfile(
+  context: Context,
+  caller: Caller,
+  { nickname, acceptsTerms }: ForumProfileChange,
+): Promise<ForumProfile> {
+  const { customerId } = caller;
+  if (!acceptsTerms) {
+    const text = {
+      en: 'Accept the forum terms to take part.',
+      de: 'Akzeptieren Sie die Forenregeln, um mitzumachen.',
+    };
+    throw new Refusal('invalid', 'terms-not-accepted', text, { field: 'acceptsTerms' });
+  }
+  refuseIfBanned(await readForumProfile(context, customerId));
+  requireCleanWords(context, { nickname });
+  const { username } = await readProfile(context, caller);
+  const fault = nicknameFault(nickname, username, context.operator.name);
+  if (fault) throw new Refusal('invalid', 'nickname-not-allowed', fault, { field: 'nickname' });
+  await spend(context, PROFILE_CHANGES, customerId);
+  const termsAcceptedAt = context.now();
+  const member = await saveMember(context.db, {
+    customerId,
+    nickname,
+    nicknameKey: keyOf(nickname),
+    termsAcceptedAt,
+  });
+  if (member) return toProfile(context, member);
+  const taken = { en: 'This nickname is taken.', de: 'Dieser Spitzname ist schon vergeben.' };
+  throw new Refusal('conflict', 'nickname-taken', taken, { field: 'nickname' });
+}
+
+export async function listBlocked(context: Context, customerId: number): Promise<BlockedMember[]> {
+  const rows = await selectBlocked(context.db, customerId);
+  return rows.map(({ id, nickname }) => ({ id: String(id), nickname }));
+}
+
+export async function blockMember(context: Context, customerId: number, memberId: number): Promise<void> {
+  if (found(await findMember(context.db, 'id', memberId)).customerId === customerId) {
+    throw new Refusal('invalid', 'own-profile', {
+      en: 'You cannot block yourself.',
+      de: 'Sie können sich nicht selbst blockieren.',
+    });
+  }
+  if ((await selectBlocked(context.db, customerId)).length >= MAX_BLOCKS) {
+    throw new Refusal('conflict', 'too-many-blocks', {
+      en: `You can block up to ${MAX_BLOCKS} members. Unblock one first.`,
+      de: `Sie können bis zu ${MAX_BLOCKS} Mitglieder blockieren. Heben Sie zuerst eine Blockierung auf.`,
+    });
+  }
+  await insertBlock(context.db, customerId, memberId);
+}
+
+export function unblockMember(context: Context, customerId: number, memberId: number): Promise<void> {
+  return deleteBlock(context.db, customerId, memberId);
+}

@@ -1,0 +1,168 @@
+import { LIMITS } from '../../../src/shared/limits';
+import type { DiscussionDetail, NewDiscussion, Post, PostEdit } from '../../../src/shared/contract/forum';
+import { textLength } from '../../../src/utils/text-length';
+import type { Db } from '../../storage/database';
+import { findDiscussion, insertDiscussion, updateDiscussion } from '../../storage/forum/discussions.queries';
+import {
+  changeForum,
+  deletePostRow,
+  findPost,
+  findPostByWrite,
+  insertPost,
+  updatePostText,
+  type PostRow,
+} from '../../storage/forum/posts.queries';
+import type { Reader } from '../../storage/forum/reader';
+import { HOUR } from '../../utils/durations';
+import { found, notFound, Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+import { emitEvent } from '../staff/events';
+import { countUse, type Throttle } from '../throttle';
+import { requireMember } from './members';
+import { readDiscussion, toPost } from './reading';
+import { discussionLocked, notTheAuthor, requireCleanWords } from './refusals';
+
+const DISCUSSIONS: Throttle = { name: 'forum-discussion', limit: 10, windowMs: HOUR };
+const REPLIES: Throttle = { name: 'forum-reply', limit: 60, windowMs: HOUR };
+const EDITS: Throttle = { name: 'forum-edit', limit: 60, windowMs: HOUR };
+
+/** Who writes, and the id that every retry of this write shares. */
+export interface Write {
+  customerId: number;
+  writeId: string;
+}
+
+/** Checks that the customer may write this now, and gives their member id. */
+async function admit(
+  context: Context,
+  customerId: number,
+  throttle: Throttle,
+  text: { title?: string | undefined; body: string },
+): Promise<number> {
+  const memberId = await requireMember(context, customerId);
+  requireCleanWords(context, { title: text.title, body: text.body });
+  const retryAfterSeconds = await countUse(context, throttle, customerId);
+  if (retryAfterSeconds === 0) return memberId;
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const message = {
+    en: `You have posted a lot in the last hour. You can post again in ${minutes} min.`,
+    de: `Sie haben in der letzten Stunde viel geschrieben. In ${minutes} Min. können Sie wieder schreiben.`,
+  };
+  throw new Refusal('too-many', 'posting-limit', message, { retryAfterSeconds });
+}
+
+/** Inserts a post unless an earlier try of the same write already did. */
+export function postOnce(
+  context: Context,
+  reader: Reader,
+  writeId: string,
+  insert: (trx: Db) => Promise<unknown>,
+): Promise<PostRow> {
+  return changeForum(context.db, async (trx) => {
+    const earlier = await findPostByWrite(trx, reader, writeId);
+    if (earlier) return earlier;
+    await insert(trx);
+    return found(await findPostByWrite(trx, reader, writeId));
+  });
+}
+
+export async function startDiscussion(
+  context: Context,
+  { customerId, writeId }: Write,
+  { category, title, body }: NewDiscussion,
+): Promise<DiscussionDetail> {
+  const authorId = await admit(context, customerId, DISCUSSIONS, { title, body });
+  const post = await postOnce(context, customerId, writeId, async (trx) => {
+    const createdAt = context.now();
+    const discussionId = await insertDiscussion(trx, {
+      authorId,
+      category,
+      title,
+      lastPostId: 0,
+      lastActivity: createdAt,
+    });
+    await insertPost(trx, { discussionId, authorId, title, body, writeId, createdAt });
+    await emitEvent(context, trx, 'discussion.started', {
+      discussionId: String(discussionId),
+      category,
+      title,
+    });
+  });
+  return readDiscussion(context, customerId, post.discussionId);
+}
+
+export async function addReply(
+  context: Context,
+  { customerId, writeId }: Write,
+  discussionId: number,
+  body: string,
+): Promise<Post> {
+  const authorId = await admit(context, customerId, REPLIES, { body });
+  const post = await postOnce(context, customerId, writeId, async (trx) => {
+    if (found(await findDiscussion(trx, customerId, discussionId)).locked) throw discussionLocked();
+    await insertPost(trx, { discussionId, authorId, body, writeId, createdAt: context.now() });
+  });
+  return toPost(context, post);
+}
+
+async function ownPost(trx: Db, customerId: number, id: number): Promise<PostRow> {
+  const post = found(await findPost(trx, customerId, id));
+  if (!post.mine) throw notTheAuthor();
+  return post;
+}
+
+function checkEdit(post: PostRow, { title, body }: PostEdit): void {
+  const { min } = LIMITS.discussionBody;
+  if (post.opening && textLength(body) < min) {
+    const text = { en: `Use at least ${min} characters.`, de: `Verwenden Sie mindestens ${min} Zeichen.` };
+    throw new Refusal('invalid', 'too_small', text, { field: 'body' });
+  }
+  if (!post.opening && title !== undefined) {
+    throw new Refusal('invalid', 'no-title', 'Only an opening post has a title.', { field: 'title' });
+  }
+}
+
+export async function editPost(
+  context: Context,
+  customerId: number,
+  id: number,
+  edit: PostEdit,
+): Promise<Post> {
+  await admit(context, customerId, EDITS, edit);
+  return changeForum(context.db, async (trx) => {
+    const post = await ownPost(trx, customerId, id);
+    checkEdit(post, edit);
+    const discussion = found(await findDiscussion(trx, customerId, post.discussionId));
+    if (discussion.locked) throw discussionLocked();
+    const title = post.opening ? (edit.title ?? discussion.title) : undefined;
+    if (title !== undefined) await updateDiscussion(trx, discussion.id, { title });
+    const editedAt = context.now();
+    await updatePostText(trx, id, { title, body: edit.body }, editedAt);
+    return toPost(context, { ...post, body: edit.body, editedAt });
+  });
+}
+
+/** Allowed even to a banned member and in a closed discussion: the words stay their author's. */
+export function deletePost(context: Context, customerId: number, id: number): Promise<void> {
+  return changeForum(context.db, async (trx) => {
+    await ownPost(trx, customerId, id);
+    await deletePostRow(trx, id);
+  });
+}
+
+export async function chooseSolution(
+  context: Context,
+  customerId: number,
+  discussionId: number,
+  solutionId: number | null,
+): Promise<DiscussionDetail> {
+  await changeForum(context.db, async (trx) => {
+    if (!found(await findDiscussion(trx, customerId, discussionId)).mine) throw notTheAuthor();
+    if (solutionId !== null) {
+      const post = found(await findPost(trx, customerId, solutionId));
+      if (post.discussionId !== discussionId || post.opening) throw notFound();
+    }
+    await updateDiscussion(trx, discussionId, { solutionId });
+  });
+  return readDiscussion(context, customerId, discussionId);
+}

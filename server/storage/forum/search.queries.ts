@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import type { Db } from '../database';
+import { passes, type DiscussionFilter } from './discussions.queries';
+import { notBlocked } from './reader';
+
+/** The sizes, as powers of two, of the stretches of post ids that `forum_marks` names. */
+const STRETCH_BITS = [8, 12, 16, 20];
+
+export interface HitRow {
+  id: number;
+  discussionId: number;
+  body: string;
+}
+
+/**
+ * Each word as a `tsquery` that matches its English or its German stem. Filler words of either
+ * language are left out, unless there is nothing else.
+ */
+export async function stemWords(db: Db, words: string[]): Promise<string[]> {
+  const { rows } = await sql<{ word: string; english: string[] | null; german: string[] | null }>`
+    select word, ts_lexize('english_stem', word) as english, ts_lexize('german_stem', word) as german
+    from unnest(${words}::text[]) word`.execute(db);
+  const telling = rows.filter(({ english, german }) => english?.length && german?.length);
+  return (telling.length > 0 ? telling : rows).map(({ word, english, german }) => {
+    // The word itself too, since the parser leaves one with a digit in it unstemmed.
+    const forms = new Set([word, ...(english ?? []), ...(german ?? [])]);
+    return `(${[...forms].map((form) => `'${form}'`).join(' | ')})`;
+  });
+}
+
+export interface Search extends DiscussionFilter {
+  /** A `tsquery` made of `stemWords`. */
+  query: string;
+  openingOnly?: boolean;
+  beforeId?: number | undefined;
+  limit: number;
+}
+
+async function searchStretch(db: Db, search: Search, marks: string[]): Promise<HitRow[]> {
+  const query = [`(${search.query})`, ...marks, ...(search.openingOnly ? ["'#opening'"] : [])].join(' & ');
+  // The subquery hides the words from the planner and `+ 0` hides the id range, so that it always
+  // takes the search index. `offset 0` keeps the look-ups of discussions behind the sort and the limit.
+  const { rows } = await sql<HitRow>`
+    with matches as materialized (
+      select id, discussion_id from posts
+      where not hidden and words || forum_marks(id, opening) @@ (select ${query}::tsquery)
+        and id + 0 < ${search.beforeId} and ${notBlocked(search.reader, 'posts.authorId')}
+    )
+    select id, discussion_id, (select body from posts where id = newest.id) as body
+    from (select * from matches order by id desc offset 0) newest
+    where exists (
+      select from discussions
+      where discussions.id = newest.discussion_id and not discussions.hidden and ${passes(search)} offset 0)
+    order by id desc limit ${search.limit}`.execute(db);
+  return rows;
+}
+
+/**
+ * The newest matching posts. A GIN index cannot give the newest few of many matches, so the search
+ * looks at the last few hundred posts first and widens sixteenfold until the page is full. A common
+ * word ends in a narrow stretch and a rare one has few matches in any, so neither reads much.
+ */
+export async function searchPosts(db: Db, search: Search): Promise<HitRow[]> {
+  let beforeId = search.beforeId ?? (await newestPostId(db)) + 1;
+  const hits: HitRow[] = [];
+  for (const bits of [...STRETCH_BITS, undefined]) {
+    const last = bits === undefined ? 0 : Math.floor((beforeId - 1) / 2 ** bits);
+    const marks = bits === undefined || last <= 1 ? [] : [`('#${bits}.${last}' | '#${bits}.${last - 1}')`];
+    hits.push(
+      ...(await searchStretch(db, { ...search, beforeId, limit: search.limit - hits.length }, marks)),
+    );
+    if (bits === undefined || last <= 1 || hits.length >= search.limit) break;
+    beforeId = (last - 1) * 2 ** bits;
+  }
+  return hits;
+}
+
+async function newestPostId(db: Db): Promise<number> {
+  const newest = await db.selectFrom('posts').select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
+  return newest?.id ?? 0;
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { Id, Instant, PageQuery, text } from './common';
+import { AbuseReport, Post } from './forum';
+
+export const ModeratedPost = Post.omit({ mine: true }).extend({ title: z.string(), hidden: z.boolean() });
+export type ModeratedPost = z.infer<typeof ModeratedPost>;
+
+export const ModeratedPostQuery = PageQuery.extend({
+  hidden: z.stringbool().default(false).describe('Only hidden posts'),
+  discussionId: Id.optional(),
+});
+export type ModeratedPostQuery = z.infer<typeof ModeratedPostQuery>;
+
+export const OpenReport = AbuseReport.extend({
+  id: Id,
+  reportedAt: Instant,
+  reportedBody: z.string().describe('The post as it read when it was reported'),
+  post: ModeratedPost,
+});
+export type OpenReport = z.infer<typeof OpenReport>;
+
+export const NewBan = z.object({
+  reason: text({ ...LIMITS.abuseReport, min: 1 }).describe('Shown to the member'),
+  days: z.int().min(1).max(3650).optional().describe('Absent for a ban without end'),
+  hidePosts: z.boolean().default(false),
+});
+export type NewBan = z.infer<typeof NewBan>;
