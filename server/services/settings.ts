@@ -41,7 +41,13 @@ const Environment = z.object({
   SMTP_URL: serverUrl('smtp').optional(),
   MAILBOX_IMAP_URL: serverUrl('imap').optional(),
   MAILBOX_SMTP_URL: serverUrl('smtp').optional(),
-  MAILBOX_DOMAIN: z.string().optional(),
+  MAILBOX_DOMAIN: z
+    .string()
+    .toLowerCase()
+    .regex(/^[^\s@,]+(, *[^\s@,]+)*$/, 'must be domains, separated by commas, such as example.com')
+    .transform((list) => list.split(/, */))
+    .optional(),
+  MAILBOX_MAX_CONNECTIONS: z.coerce.number().int().min(1).max(10_000).default(200),
   MAILBOX_SENT_FOLDER: z.string().optional(),
   MAILBOX_TRASH_FOLDER: z.string().optional(),
   MAILBOX_SAVE_SENT: z.stringbool().default(true),

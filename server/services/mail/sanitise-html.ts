@@ -1,0 +1,80 @@
+import xss, { type IFilterXSSOptions } from 'xss';
+
+const { FilterXSS, escapeAttrValue, friendlyAttrValue, safeAttrValue } =
+  xss as unknown as typeof import('xss');
+
+const COMMON = ['style', 'dir', 'lang', 'title', 'align'];
+const BOX = [...COMMON, 'width', 'height', 'valign', 'bgcolor', 'border'];
+const PLAIN_TAGS = `abbr address article aside b bdi bdo big blockquote br caption center cite code dd del div dl dt em
+  figcaption figure footer h1 h2 h3 h4 h5 h6 header hr i ins kbd li main mark nav p pre q s section small span strike
+  strong sub sup tt u ul wbr`;
+const TABLE_TAGS = 'table thead tbody tfoot tr td th col colgroup';
+
+const allow = (tags: string, attributes: string[]): Record<string, string[]> =>
+  Object.fromEntries(tags.split(/\s+/).map((tag) => [tag, attributes]));
+
+const ALLOWED = {
+  ...allow(PLAIN_TAGS, COMMON),
+  ...allow(TABLE_TAGS, [...BOX, 'colspan', 'rowspan', 'span', 'cellpadding', 'cellspacing', 'role']),
+  a: [...COMMON, 'href'],
+  img: [...BOX, 'src', 'alt'],
+  font: [...COMMON, 'color', 'face', 'size'],
+  ol: [...COMMON, 'start', 'type'],
+};
+/** What stands between these is not for reading. Other unknown tags go, and leave their text. */
+const DROPPED_WHOLE = ['script', 'style', 'title', 'xml', 'template', 'textarea', 'select', 'svg', 'iframe'];
+const CSS_PROPERTY =
+  /^(background|border|color|direction|display|float|clear|font|height|letter-spacing|line-height|list-style|margin|(max|min)-(width|height)|opacity|overflow|padding|table-layout|text|vertical-align|visibility|white-space|width|word)(-[a-z-]+)?$/;
+/** Any function but these could fetch something, and a backslash could spell one. */
+const UNSAFE_CSS_VALUE = /\\|(?<!\b(?:rgba?|hsla?|calc|linear-gradient))\(/i;
+const EMBEDDED_IMAGE = /^data:image\/(png|jpe?g|gif|webp);base64,[\w+/= ]*$/i;
+
+export interface SafeHtml {
+  html: string;
+  hasRemoteImages: boolean;
+}
+
+const attribute = (name: string, value: string): string => `${name}="${escapeAttrValue(value)}"`;
+
+/** `inlineImage` gives the data URL for a `cid:` reference, if there is one to show. */
+export function sanitiseHtml(
+  source: string,
+  inlineImage: (contentId: string) => string | undefined,
+): SafeHtml {
+  let hasRemoteImages = false;
+
+  function imageSource(url: string): string {
+    if (/^(https?:)?\/\//i.test(url)) {
+      hasRemoteImages = true;
+      return attribute('data-remote-src', url.replace(/^(https?:)?/i, 'https:'));
+    }
+    const data = /^cid:/i.test(url) ? inlineImage(url.slice(4)) : EMBEDDED_IMAGE.exec(url)?.[0];
+    return data ? attribute('src', data) : '';
+  }
+
+  function linkTarget(url: string): string {
+    if (!/^(https?:\/\/|mailto:|tel:)/i.test(url)) return '';
+    return `${attribute('href', url)} target="_blank" rel="noopener noreferrer"`;
+  }
+
+  const options: IFilterXSSOptions = {
+    allowList: ALLOWED,
+    onIgnoreTag: () => '',
+    stripIgnoreTagBody: DROPPED_WHOLE,
+    css: {
+      whiteList: {},
+      onIgnoreAttr: (name: string, value: string) =>
+        CSS_PROPERTY.test(name) && !UNSAFE_CSS_VALUE.test(value) ? `${name}:${value}` : undefined,
+    },
+    onTagAttr(_tag, name, value, isAllowed) {
+      if (isAllowed && name === 'src') return imageSource(friendlyAttrValue(value));
+      if (isAllowed && name === 'href') return linkTarget(friendlyAttrValue(value));
+      return undefined;
+    },
+    // The browser would decode a named entity such as `&lpar;` after the style has been checked.
+    safeAttrValue: (tag, name, value, cssFilter) =>
+      safeAttrValue(tag, name, name === 'style' ? value.replace(/&(?!quot;|#)/g, '') : value, cssFilter),
+  };
+  const html = new FilterXSS(options).process(source).trim();
+  return { html, hasRemoteImages };
+}
