@@ -1,8 +1,75 @@
+import { AdminRefusal } from '../../server/cli/admin-client';
+import type { Order, OrderResult } from '../../src/shared/contract/services';
+import type { ReportUpdate, StaffReport } from '../../src/shared/contract/status';
 import type { BackOffice } from './back-office';
 import type { StandIn, StandInOptions } from './stand-in';
 
-export type Provisioning = StandIn;
+/** The catalogue item whose activation always fails, to show that path. */
+export const FAILING_SERVICE = 'FIBRE-1000';
+const FAILURE = 'The line to your address cannot carry this speed yet. (The demo always fails this service.)';
+const REPORT_REPLY = 'Thank you. We have looked into this and put it right. (A made-up reply from the demo.)';
 
-export function startProvisioning(_options: StandInOptions, _backOffice: BackOffice): Provisioning {
-  return { settings: {}, close: () => Promise.resolve() };
+export interface Provisioning extends StandIn {
+  /** Every order taken, once each however often it arrived. */
+  readonly orders: Map<string, Order>;
+  /** How long an answer takes. */
+  delayMs: number;
+  /** The result to send, asked again at every reminder. Undefined sends none, as if it were lost. */
+  decide: (order: Order) => OrderResult | undefined;
+  /** The answer to a fault report or bill question. Undefined sends none. */
+  answer: (report: StaffReport) => ReportUpdate | undefined;
+}
+
+export function usualResult({ action, code }: Order): OrderResult {
+  if (action === 'deactivate') return { state: 'ended' };
+  return code === FAILING_SERVICE ? { state: 'failed', reason: FAILURE } : { state: 'active' };
+}
+
+/**
+ * The operator's provisioning and support desk. They hear by webhook and answer through the admin API.
+ * A demo without content leaves reports to whoever is trying the staff commands.
+ */
+export function startProvisioning({ admin, print, empty }: StandInOptions, office: BackOffice): Provisioning {
+  const timers = new Set<NodeJS.Timeout>();
+  let closed = false;
+
+  function answerLater(path: string, body: OrderResult | ReportUpdate | undefined, delayMs: number): void {
+    if (!body || closed) return;
+    const timer = setTimeout(() => {
+      timers.delete(timer);
+      admin()
+        .post(path, body)
+        .catch((error: unknown) => {
+          if (error instanceof AdminRefusal && error.problem.status < 500) print(`${path}: ${error.message}`);
+          else answerLater(path, body, 1000);
+        });
+    }, delayMs);
+    timers.add(timer);
+  }
+
+  for (const type of ['order.placed', 'order.reminder']) {
+    office.on(type, ({ data }) => {
+      const order = data as Order;
+      if (!provisioning.orders.has(order.id)) provisioning.orders.set(order.id, order);
+      answerLater(`/orders/${order.id}/result`, provisioning.decide(order), provisioning.delayMs);
+    });
+  }
+  office.on('report.created', ({ data }) => {
+    const report = data as StaffReport;
+    answerLater(`/reports/${report.id}/updates`, provisioning.answer(report), 2 * provisioning.delayMs);
+  });
+
+  const provisioning: Provisioning = {
+    orders: new Map(),
+    delayMs: 2500,
+    decide: usualResult,
+    answer: () => (empty ? undefined : { state: 'resolved', reply: REPORT_REPLY }),
+    settings: {},
+    close() {
+      closed = true;
+      timers.forEach(clearTimeout);
+      return Promise.resolve();
+    },
+  };
+  return provisioning;
 }

@@ -3,6 +3,7 @@ import { customerCommands } from './customer.commands';
 import { importsCommands } from './imports.commands';
 import { billingCommands } from './billing.commands';
 import { ordersCommands } from './orders.commands';
+import { usageCommands } from './usage.commands';
 import { forumCommands } from './forum.commands';
 import { contestsCommands } from './contests.commands';
 import { statusCommands } from './status.commands';
@@ -16,6 +17,7 @@ export const COMMANDS: readonly ((program: Command) => void)[] = [
   importsCommands,
   billingCommands,
   ordersCommands,
+  usageCommands,
   forumCommands,
   contestsCommands,
   statusCommands,

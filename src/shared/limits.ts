@@ -19,6 +19,7 @@ export const LIMITS = {
   replyBody: { min: 2, max: 5000 },
   abuseReport: { min: 0, max: 500 },
   faultReport: { min: 10, max: 2000 },
+  area: { min: 1, max: 80 },
   newsTitle: { min: 1, max: 200 },
   newsBody: { min: 1, max: 20_000 },
   mailSubject: { min: 0, max: 500 },

@@ -1,3 +1,6 @@
 import type { Job } from '../context';
+import { remindOfOverdueOrders } from './orders';
 
-export const ordersJobs: Job[] = [];
+export const ordersJobs: Job[] = [
+  { name: 'remind-of-orders', cron: '* * * * *', run: remindOfOverdueOrders },
+];

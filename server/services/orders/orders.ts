@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import type { List } from '../../../src/shared/contract/common';
+import type { Order, OrderQuery, OrderResult } from '../../../src/shared/contract/services';
+import { toDecimal } from '../../../src/utils/money';
+import type { Db } from '../../storage/database';
+import {
+  findOrder,
+  lockOrder,
+  lockOrdersToRemind,
+  selectOrders,
+  updateOrder,
+  type OrderRow,
+} from '../../storage/orders/orders.queries';
+import { lockConnection, saveSubscription } from '../../storage/orders/services.queries';
+import { after, DAY, MINUTE } from '../../utils/durations';
+import { readCursor, toPage } from '../../utils/paging';
+import { found, notConfigured, Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+import { emitEvent } from '../staff/events';
+
+const FIRST_REMINDER_MS = 2 * MINUTE;
+const REMINDER_BATCH = 100;
+const CONFIRMED_AS = { activate: 'active', deactivate: 'ended' } as const;
+
+export function toOrder(row: OrderRow): Order {
+  const { action, state, username, number, code, name, currency, reminders } = row;
+  return {
+    id: String(row.id),
+    ...{ action, state, username, number, code, name, currency, reminders },
+    monthlyPrice: toDecimal(row.monthlyPrice, currency),
+    partMonth: toDecimal(row.partMonth, currency),
+    placedAt: row.placedAt.toISOString(),
+    settledAt: row.settledAt?.toISOString(),
+    reason: row.reason ?? undefined,
+  };
+}
+
+export function nextReminder(now: Date, sentSoFar: number): Date {
+  return after(now, Math.min(DAY, FIRST_REMINDER_MS * 2 ** sentSoFar));
+}
+
+export async function getOrder(context: Context, id: number): Promise<Order> {
+  return toOrder(found(await findOrder(context.db, id)));
+}
+
+export async function listOrders(context: Context, query: OrderQuery): Promise<List<Order>> {
+  const { cursor, limit, state, olderThanMinutes } = query;
+  const rows = await selectOrders(context.db, {
+    beforeId: readCursor(cursor, z.int()),
+    state,
+    placedBefore: olderThanMinutes ? after(context.now(), -olderThanMinutes * MINUTE) : undefined,
+    limit: limit + 1,
+  });
+  return toPage(rows, limit, (row) => row.id, toOrder);
+}
+
+function requirePending({ id, state }: OrderRow): void {
+  if (state === 'pending') return;
+  throw new Refusal('conflict', 'order-settled', `Order ${id} is already settled as ${state}.`);
+}
+
+/** An order is settled once. The same result again changes nothing, even after later orders. */
+export function settleOrder(context: Context, id: number, { state, reason }: OrderResult): Promise<Order> {
+  return context.db.transaction().execute(async (trx) => {
+    const { customerId, connectionId } = found(await findOrder(trx, id));
+    // The connection before the order, as in placing one. It may have gone to another customer since.
+    const connection = connectionId && (await lockConnection(trx, customerId, connectionId));
+    const order = found(await lockOrder(trx, id));
+    if (order.state === state) return toOrder(order);
+    requirePending(order);
+    const confirmed = CONFIRMED_AS[order.action];
+    if (state !== 'failed' && state !== confirmed) {
+      const text = `Order ${id} is to ${order.action} a service, so its result is ${confirmed} or failed.`;
+      throw new Refusal('invalid', 'wrong-result', text, { field: 'state' });
+    }
+    const outcome = { state, reason: (state === 'failed' && reason) || null, settledAt: context.now() };
+    await updateOrder(trx, id, outcome);
+    if (state !== 'failed' && connection) {
+      await saveSubscription(trx, [connection.id, order.serviceId], state);
+    }
+    return toOrder({ ...order, ...outcome });
+  });
+}
+
+async function remind(context: Context, trx: Db, order: OrderRow): Promise<void> {
+  const reminders = order.reminders + 1;
+  await updateOrder(trx, order.id, { reminders, remindAt: nextReminder(context.now(), reminders) });
+  await emitEvent(context, trx, 'order.reminder', toOrder({ ...order, reminders }));
+}
+
+export function remindOfOrder(context: Context, id: number): Promise<void> {
+  if (!context.settings.TELECARE_WEBHOOK_URL) throw notConfigured('TELECARE_WEBHOOK_URL');
+  return context.db.transaction().execute(async (trx) => {
+    const order = found(await lockOrder(trx, id));
+    requirePending(order);
+    await remind(context, trx, order);
+  });
+}
+
+/** A webhook that was accepted and then mislaid, or a result that got lost, would leave an order pending for ever. */
+export async function remindOfOverdueOrders(context: Context): Promise<void> {
+  if (!context.settings.TELECARE_WEBHOOK_URL) return;
+  let reminded: number;
+  do {
+    reminded = await context.db.transaction().execute(async (trx) => {
+      const orders = await lockOrdersToRemind(trx, context.now(), REMINDER_BATCH);
+      for (const order of orders) await remind(context, trx, order);
+      return orders.length;
+    });
+  } while (reminded === REMINDER_BATCH);
+}

@@ -1,0 +1,49 @@
+import type { NewReport, ReportSubject } from '../../../src/shared/contract/status';
+import type { Charge } from '../../../src/utils/charges';
+import { parseMinor, toDecimal } from '../../../src/utils/money';
+import { findBill } from '../../storage/billing/bills.queries';
+import { lockConnection } from '../../storage/orders/services.queries';
+import { rowId } from '../../utils/ids';
+import { found, notFound, Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+
+type BillQuestion = Extract<NewReport, { kind: 'bill' }>;
+
+/** A question may have waited offline while its bill was reissued, so the index alone could name another line. */
+function indexOfLine(lines: Charge[], currency: string, { line, seen }: BillQuestion): number {
+  if (!seen) return line;
+  const isSeen = (charge: Charge | undefined): boolean =>
+    charge?.description === seen.description && charge.amount === parseMinor(seen.amount, currency);
+  const index = isSeen(lines[line]) ? line : lines.findIndex(isSeen);
+  if (index >= 0) return index;
+  throw new Refusal('conflict', 'bill-changed', {
+    en: 'The bill has been corrected since, and no longer has this line.',
+    de: 'Die Rechnung wurde inzwischen korrigiert und enthält diesen Posten nicht mehr.',
+  });
+}
+
+/** Checks that the report is about something of this customer's, and notes what that is. */
+export async function subjectOf(
+  context: Context,
+  customerId: number,
+  report: NewReport,
+): Promise<ReportSubject> {
+  if (report.kind === 'fault') {
+    const { number, kind } = found(await lockConnection(context.db, customerId, rowId(report.connectionId)));
+    return { kind: 'fault', number, connectionKind: kind, area: report.area || undefined };
+  }
+  const bill = await findBill(context.db, rowId(report.billId));
+  if (bill?.customerId !== customerId) throw notFound();
+  const { number, period, currency, lines } = bill;
+  const line = indexOfLine(lines, currency, report);
+  const { description, amount } = found(lines[line]);
+  return {
+    kind: 'bill',
+    bill: number,
+    period,
+    line,
+    description,
+    amount: toDecimal(amount, currency),
+    currency,
+  };
+}

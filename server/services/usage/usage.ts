@@ -1,0 +1,27 @@
+import type { DataUsage, UsageReply } from '../../../src/shared/contract/usage';
+import { clampMb } from '../../../src/utils/data-usage';
+import { selectUsage } from '../../storage/usage/usage.queries';
+import type { Context } from '../context';
+import { identifyLine, type NetworkCaller } from './mobile-sessions';
+
+export async function usageByNumber(context: Context, numbers: string[]): Promise<Map<string, DataUsage>> {
+  const rows = await selectUsage(context.db, numbers);
+  return new Map(
+    rows.map(({ number, usedMb, allowanceMb, resetDate, measuredAt }) => [
+      number,
+      {
+        usedMb: clampMb(usedMb),
+        allowanceMb: allowanceMb === null ? undefined : clampMb(allowanceMb),
+        resetDate,
+        measuredAt: measuredAt.toISOString(),
+      },
+    ]),
+  );
+}
+
+/** Figures and nothing else, since a tethered laptop looks just like the phone whose line it shares. */
+export async function usageOfCaller(context: Context, caller: NetworkCaller): Promise<UsageReply> {
+  const number = await identifyLine(context, caller);
+  const usage = number === undefined ? undefined : (await usageByNumber(context, [number])).get(number);
+  return usage ?? { notOnNetwork: true };
+}

@@ -1,0 +1,89 @@
+import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import type { OrderState } from '../../../src/shared/contract/services';
+import type { Db } from '../database';
+import type { Schema } from '../schema';
+import type { ServiceKey } from './services.queries';
+
+export type OrderRow = Selectable<Schema['orders']> & { username: string };
+
+function orders(db: Db): SelectQueryBuilder<Schema, 'orders' | 'customers', OrderRow> {
+  return db
+    .selectFrom('orders')
+    .innerJoin('customers', 'customers.id', 'orders.customerId')
+    .selectAll('orders')
+    .select('customers.username');
+}
+
+/** Undefined when the service already has a pending order, or this write has already made one. */
+export async function insertOrder(db: Db, order: Insertable<Schema['orders']>): Promise<number | undefined> {
+  const row = await db
+    .insertInto('orders')
+    .values(order)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row?.id;
+}
+
+export function findOrder(db: Db, id: number): Promise<OrderRow | undefined> {
+  return orders(db).where('orders.id', '=', id).executeTakeFirst();
+}
+
+export function lockOrder(db: Db, id: number): Promise<OrderRow | undefined> {
+  return orders(db).where('orders.id', '=', id).forNoKeyUpdate('orders').executeTakeFirst();
+}
+
+export async function hasOrderFromWrite(db: Db, writeId: string): Promise<boolean> {
+  const row = await db.selectFrom('orders').select('id').where('writeId', '=', writeId).executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function countOrders(
+  db: Db,
+  [connectionId, serviceId]: ServiceKey,
+  since: Date,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('orders')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('connectionId', '=', connectionId)
+    .where('serviceId', '=', serviceId)
+    .where('placedAt', '>', since)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function updateOrder(db: Db, id: number, change: Updateable<Schema['orders']>): Promise<void> {
+  await db.updateTable('orders').set(change).where('id', '=', id).execute();
+}
+
+export function selectOrders(
+  db: Db,
+  filter: { beforeId?: number; state?: OrderState; placedBefore?: Date; limit: number },
+): Promise<OrderRow[]> {
+  let query = orders(db).orderBy('orders.id', 'desc').limit(filter.limit);
+  if (filter.beforeId !== undefined) query = query.where('orders.id', '<', filter.beforeId);
+  if (filter.state) query = query.where('state', '=', filter.state);
+  if (filter.placedBefore) query = query.where('placedAt', '<=', filter.placedBefore);
+  return query.execute();
+}
+
+/** A customer's orders that have changed, or will change, what they pay. */
+export function selectEffectiveOrders(db: Db, customerId: number, since: Date): Promise<OrderRow[]> {
+  return orders(db)
+    .where('customerId', '=', customerId)
+    .where('placedAt', '>=', since)
+    .where('state', '!=', 'failed')
+    .execute();
+}
+
+export function lockOrdersToRemind(db: Db, now: Date, limit: number): Promise<OrderRow[]> {
+  return orders(db)
+    .where('state', '=', 'pending')
+    .where('remindAt', '<=', now)
+    .orderBy('remindAt')
+    .limit(limit)
+    .forNoKeyUpdate('orders')
+    .skipLocked()
+    .execute();
+}
