@@ -48,8 +48,9 @@ function acceptEmptyJson(api: Api): void {
 }
 
 export async function createApi(context: Context, features: readonly Routes[]): Promise<Api> {
+  const loggerInstance: FastifyBaseLogger = context.log;
   const api = Fastify({
-    loggerInstance: context.log,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: HOUR,
