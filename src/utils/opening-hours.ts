@@ -1,0 +1,105 @@
+import type { OpenSpan, Shop } from '../shared/contract/places';
+import { addDays, dayOf, formatInstant } from './dates';
+
+// All reckoning is on the shop's wall clock, so hours hold on clock-change days as on any other.
+
+const DAY_MINUTES = 24 * 60;
+const DAYS_AHEAD = 8;
+
+type Hours = Pick<Shop, 'hours' | 'exceptions'>;
+
+interface CalendarDay {
+  readonly date: string;
+  readonly weekday: number;
+}
+
+/** A moment in one time zone, worked out once for all the shops there. */
+export interface ShopClock {
+  /** Yesterday, whose hours may run past midnight, then today and the days ahead. */
+  readonly days: readonly CalendarDay[];
+  readonly minute: number;
+}
+
+/** When a shop next opens or closes. */
+export interface Change {
+  readonly date: string;
+  readonly time: string;
+  readonly inMinutes: number;
+  readonly today: boolean;
+}
+
+/** Without `change`, nothing changes within a week. */
+export interface OpenState {
+  readonly open: boolean;
+  readonly change?: Change;
+}
+
+const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
+
+export function shopClock(now: number, timeZone: string): ShopClock {
+  const today = dayOf(now, timeZone);
+  const days = Array.from({ length: DAYS_AHEAD + 2 }, (_, index) => addDays(today, index - 1));
+  return {
+    days: days.map((date) => ({ date, weekday: new Date(date).getUTCDay() })),
+    minute: minutesOf(formatInstant(now, 'en-GB', 'time', timeZone)),
+  };
+}
+
+function spansOn({ hours = [], exceptions }: Hours, { date, weekday }: CalendarDay): OpenSpan[] {
+  return (
+    exceptions.find((each) => each.date === date)?.hours ?? hours.filter((row) => row.weekday === weekday)
+  );
+}
+
+/** Minutes from today's midnight, in order of opening. */
+function intervals(shop: Hours, days: readonly CalendarDay[]): [from: number, to: number][] {
+  const result: [number, number][] = [];
+  for (const [index, day] of days.entries()) {
+    const midnight = (index - 1) * DAY_MINUTES;
+    for (const span of spansOn(shop, day)) {
+      const [open, close] = [minutesOf(span.open), minutesOf(span.close)];
+      result.push([midnight + open, midnight + close + (close <= open ? DAY_MINUTES : 0)]);
+    }
+  }
+  return result.sort(([one], [other]) => one - other);
+}
+
+export function isOpen(shop: Hours, { days, minute }: ShopClock): boolean {
+  return intervals(shop, days.slice(0, 2)).some(([from, to]) => from <= minute && minute < to);
+}
+
+function changeAt(at: number | undefined, { days, minute }: ShopClock): Change | undefined {
+  if (at === undefined || at >= DAYS_AHEAD * DAY_MINUTES) return undefined;
+  const day = Math.floor(at / DAY_MINUTES);
+  const time = `${twoDigits((at % DAY_MINUTES) / 60)}:${twoDigits(at % 60)}`;
+  return { date: days[day + 1]?.date ?? '', time, inMinutes: at - minute, today: day === 0 };
+}
+
+/** Undefined when the hours are unknown, which is not the same as closed. */
+export function openState(shop: Hours, clock: ShopClock): OpenState | undefined {
+  if (!shop.hours) return undefined;
+  const coming = intervals(shop, clock.days).filter(([, to]) => to > clock.minute);
+  let openUntil = clock.minute;
+  for (const [from, to] of coming) if (from <= openUntil) openUntil = Math.max(openUntil, to);
+  const open = openUntil > clock.minute;
+  return { open, change: changeAt(open ? openUntil : coming[0]?.[0], clock) };
+}
+
+export interface DayHours {
+  readonly date: string;
+  readonly spans: readonly OpenSpan[];
+  /** The day departs from the usual week, as a holiday does. */
+  readonly special: boolean;
+}
+
+/** The seven days from today, and after them any later exceptions. */
+export function comingDays(shop: Hours, { days }: ShopClock): DayHours[] {
+  const week = days.slice(1, 8).map((day) => ({
+    date: day.date,
+    spans: spansOn(shop, day),
+    special: shop.exceptions.some(({ date }) => date === day.date),
+  }));
+  const later = shop.exceptions.filter(({ date }) => date > (week.at(-1)?.date ?? ''));
+  return [...week, ...later.map(({ date, hours }) => ({ date, spans: hours, special: true }))];
+}

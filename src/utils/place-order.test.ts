@@ -1,0 +1,68 @@
+import { distance } from '@turf/distance';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { distanceKm } from './distance';
+import { byCity, byDistance } from './place-order';
+import { searchPlaces, searchText } from './place-search';
+
+const place = (name, city = '', lat = 0, lng = 0) => ({ name, city, lat, lng, address: '' });
+const names = (places) => places.map(({ name }) => name);
+
+test('distances agree with Turf, also across the 180th meridian', () => {
+  const degrees = (max) => fc.double({ min: -max, max, noNaN: true });
+  const point = fc.record({ lat: degrees(89), lng: degrees(180) });
+  fc.assert(
+    fc.property(point, point, (a, b) => {
+      expect(distanceKm(a, b)).toBeCloseTo(distance([a.lng, a.lat], [b.lng, b.lat]), 2);
+    }),
+    {
+      seed: 5,
+      examples: [
+        [
+          { lat: -16.8, lng: 179.9 },
+          { lat: -16.7, lng: -179.9 },
+        ],
+      ],
+    },
+  );
+  expect(distanceKm({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(111.2, 1);
+});
+
+test('the nearest comes first, and a tie goes by name', () => {
+  const places = [place('Far', '', 2), place('Zulu', '', 1), place('alpha', '', 1)];
+  expect(names(byDistance(places, { lat: 0, lng: 0 }, 'en'))).toEqual(['alpha', 'Zulu', 'Far']);
+});
+
+test("cities sort by the language's rules, whatever their case", () => {
+  const places = [
+    place('none'),
+    place('z', 'Zürich'),
+    place('ö', 'Örebro'),
+    place('c', 'BARCELONA'),
+    place('b', 'Barcelona'),
+    place('a', 'BARCELONA'),
+  ];
+  expect(names(byCity(places, 'de'))).toEqual(['a', 'b', 'c', 'ö', 'z', 'none']);
+  expect(names(byCity(places, 'sv'))).toEqual(['a', 'b', 'c', 'z', 'ö', 'none']);
+});
+
+test.each([
+  ['MUNCHEN', ['Hauptbahnhof']],
+  ['strasse haupt', ['Hauptbahnhof']],
+  ['αθηνα', ['Σύνταγμα']],
+  [' ', ['Hauptbahnhof', 'Σύνταγμα']],
+  ['paris', []],
+])('searching for "%s" ignores case and accents', (query, expected) => {
+  const places = [
+    { ...place('Hauptbahnhof', 'München'), address: 'Bayerstraße 10' },
+    place('Σύνταγμα', 'Αθήνα'),
+  ];
+  expect(
+    names(
+      searchPlaces(
+        places.map((each) => ({ ...each, text: searchText(each) })),
+        query,
+      ),
+    ),
+  ).toEqual(expected);
+});
