@@ -1,3 +1,106 @@
+import { IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
+import { DeviceRegistration, NewNews, NewsItem, StaffNews } from '../../src/shared/contract/news';
+import {
+  listArchive,
+  listNewsForStaff,
+  NEWS_CONTENT,
+  publishNews,
+  readNewsItem,
+  withdrawNews,
+} from '../services/news/archive';
+import { registerDevice } from '../services/news/devices';
+import { rowId } from '../utils/ids';
+import type { Access } from './http/access';
 import type { Routes } from './http/api';
+import { sendPublic } from './http/send-encoded';
+import { writeIdOf } from './http/writes';
 
-export const newsRoutes: Routes = () => undefined;
+const editors: Access = { admin: ['content'] };
+
+export const newsRoutes: Routes = (api, context) => {
+  api.get(
+    '/v1/news',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'List news and offers, newest first',
+        querystring: PageQuery,
+        response: { 200: listOf(NewsItem) },
+      },
+    },
+    ({ query }, reply) =>
+      sendPublic(
+        context,
+        reply,
+        { content: NEWS_CONTENT, variant: `${query.limit} ${query.cursor ?? ''}` },
+        () => listArchive(context, query),
+      ),
+  );
+
+  api.get(
+    '/v1/news/:id',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Read a news item', params: IdParams, response: { 200: NewsItem } },
+    },
+    ({ params }, reply) =>
+      sendPublic(context, reply, { content: NEWS_CONTENT, variant: params.id }, () =>
+        readNewsItem(context, rowId(params.id)),
+      ),
+  );
+
+  api.put(
+    '/v1/devices',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "Set a device's push topics",
+        body: DeviceRegistration,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await registerDevice(context, request.body, request.ip);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/admin/v1/news',
+    {
+      config: { access: editors },
+      schema: {
+        summary: 'Publish and push an item, now or at a set time',
+        body: NewNews,
+        response: { 201: StaffNews },
+      },
+    },
+    async (request, reply) =>
+      reply.code(201).send(await publishNews(context, request.body, writeIdOf(request))),
+  );
+
+  api.get(
+    '/admin/v1/news',
+    {
+      config: { access: editors },
+      schema: {
+        summary: 'List all items and how their push went',
+        querystring: PageQuery,
+        response: { 200: listOf(StaffNews) },
+      },
+    },
+    (request) => listNewsForStaff(context, request.query),
+  );
+
+  api.delete(
+    '/admin/v1/news/:id',
+    {
+      config: { access: editors },
+      schema: { summary: 'Withdraw an item', params: IdParams, response: { 204: NoContent } },
+    },
+    async (request, reply) => {
+      await withdrawNews(context, rowId(request.params.id));
+      return reply.code(204).send();
+    },
+  );
+};

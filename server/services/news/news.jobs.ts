@@ -1,3 +1,6 @@
 import type { Job } from '../context';
+import { releaseNews } from './archive';
+import { syncDevice, tidyDevices } from './devices';
+import { pushNews } from './push';
 
-export const newsJobs: Job[] = [];
+export const newsJobs: Job[] = [releaseNews, pushNews, syncDevice, tidyDevices];

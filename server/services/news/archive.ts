@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import type { List, PageQuery } from '../../../src/shared/contract/common';
+import type { NewNews, NewsItem, StaffNews } from '../../../src/shared/contract/news';
+import { touchContent } from '../../storage/content-versions.queries';
+import type { Db } from '../../storage/database';
+import { findNews, insertNews, selectNews, updateNews, type NewsRow } from '../../storage/news/news.queries';
+import { readCursor, toPage } from '../../utils/paging';
+import { found } from '../../utils/refusal';
+import type { Context, Job } from '../context';
+import { pushNews } from './push';
+
+export const NEWS_CONTENT = 'news';
+
+const Position = z.tuple([z.iso.datetime().transform((instant) => new Date(instant)), z.int()]);
+
+function toNewsItem({ id, topic, title, body, url, publishAt }: NewsRow): NewsItem {
+  return { id: String(id), topic, title, body, url: url ?? undefined, receivedAt: publishAt.toISOString() };
+}
+
+function toStaffNews(row: NewsRow): StaffNews {
+  const { receivedAt: publishAt, ...item } = toNewsItem(row);
+  const push = { pushedAt: row.pushedAt?.toISOString(), pushError: row.pushError ?? undefined };
+  return { ...item, state: row.state, publishAt, ...push };
+}
+
+/** Puts a scheduled item in the archive and queues its push. Does nothing to any other item. */
+async function release(context: Context, trx: Db, id: number): Promise<NewsRow | undefined> {
+  const row = await updateNews(
+    trx,
+    { id, state: 'scheduled' },
+    { state: 'published', publishAt: context.now() },
+  );
+  if (!row) return undefined;
+  await touchContent(trx, NEWS_CONTENT);
+  if (context.settings.FCM_CREDENTIALS_FILE) await context.jobs.enqueue(trx, pushNews, { id });
+  return row;
+}
+
+export const releaseNews: Job<{ id: number }> = {
+  name: 'release-news',
+  retry: { limit: 50, delaySeconds: 5, maxDelaySeconds: 600 },
+  async run(context, { id }) {
+    await context.db.transaction().execute((trx) => release(context, trx, id));
+  },
+};
+
+export function publishNews(context: Context, news: NewNews, writeId: string): Promise<StaffNews> {
+  const publishAt = news.publishAt ? new Date(news.publishAt) : context.now();
+  return context.db.transaction().execute(async (trx) => {
+    const row = await insertNews(trx, { ...news, writeId, publishAt, state: 'scheduled' });
+    if (!row) return toStaffNews(found(await findNews(trx, { writeId })));
+    if (publishAt <= context.now()) return toStaffNews(found(await release(context, trx, row.id)));
+    await context.jobs.enqueue(trx, releaseNews, { id: row.id }, publishAt);
+    return toStaffNews(row);
+  });
+}
+
+export function withdrawNews(context: Context, id: number): Promise<void> {
+  return context.db.transaction().execute(async (trx) => {
+    found(await updateNews(trx, { id }, { state: 'withdrawn' }));
+    await touchContent(trx, NEWS_CONTENT);
+  });
+}
+
+async function page<Item>(
+  context: Context,
+  { cursor, limit }: PageQuery,
+  publishedOnly: boolean,
+  toItem: (row: NewsRow) => Item,
+): Promise<List<Item>> {
+  const rows = await selectNews(context.db, {
+    publishedOnly,
+    before: readCursor(cursor, Position),
+    limit: limit + 1,
+  });
+  return toPage(rows, limit, (row) => [row.publishAt, row.id], toItem);
+}
+
+export function listArchive(context: Context, query: PageQuery): Promise<List<NewsItem>> {
+  return page(context, query, true, toNewsItem);
+}
+
+export function listNewsForStaff(context: Context, query: PageQuery): Promise<List<StaffNews>> {
+  return page(context, query, false, toStaffNews);
+}
+
+export async function readNewsItem(context: Context, id: number): Promise<NewsItem> {
+  const row = await findNews(context.db, { id });
+  return toNewsItem(found(row?.state === 'published' ? row : undefined));
+}
