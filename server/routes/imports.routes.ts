@@ -1,3 +1,229 @@
-import type { Routes } from './http/api';
+import { PassThrough } from 'node:stream';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { Id, IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
+import { kindOfImport, listImports, undoImport } from '../services/imports/history';
+import { kindFor } from '../services/imports/kinds';
+import { IMPORT_LIMITS } from '../services/imports/limits';
+import { ImportOptions } from '../services/imports/options';
+import { tooLarge } from '../services/imports/readers/source';
+import {
+  changeRecord,
+  deleteRecord,
+  listRecords,
+  readRecord,
+  writeRecord,
+} from '../services/imports/records';
+import {
+  ImportRecord,
+  ImportReport,
+  PROGRESS_TYPE,
+  type ImportEvent,
+  type ImportProgress,
+} from '../services/imports/report';
+import { runImport } from '../services/imports/run-import';
+import { SECOND } from '../utils/durations';
+import { rowId } from '../utils/ids';
+import { Refusal } from '../utils/refusal';
+import { staffOf, type Access } from './http/access';
+import type { Api, Routes } from './http/api';
 
-export const importsRoutes: Routes = () => undefined;
+/** Each kind then asks for its own scope. */
+const access: Access = { admin: ['customers', 'billing', 'content'] };
+const KindParams = z.object({ kind: Id });
+const RecordParams = KindParams.extend({ key: Id });
+const Fields = z.record(z.string(), z.unknown()).describe("The columns of the kind's files");
+const Shown = z.looseObject({ key: z.string().describe('Names the record in a URL') });
+
+/**
+ * Work that ends before it reports progress is answered as usual. Otherwise a client that asks for it
+ * gets a line of JSON for each report and one for the outcome, which keeps proxies from timing out.
+ */
+async function withProgress<T>(
+  reply: FastifyReply,
+  work: (onProgress: (progress: ImportProgress) => void) => Promise<T>,
+): Promise<T> {
+  const { request } = reply;
+  if (!request.headers.accept?.includes(PROGRESS_TYPE)) return work(() => undefined);
+
+  const stream: { lines?: PassThrough } = {};
+  const send = (event: ImportEvent<T>): void => {
+    if (!stream.lines) {
+      stream.lines = new PassThrough();
+      void reply.type(PROGRESS_TYPE).header('x-accel-buffering', 'no').send(stream.lines);
+    }
+    stream.lines.write(`${JSON.stringify(event)}\n`);
+  };
+  try {
+    const result = await work((progress) => send({ progress }));
+    if (!stream.lines) return result;
+    send({ result });
+  } catch (error) {
+    if (!stream.lines) throw error;
+    if (error instanceof Refusal) {
+      send({ problem: { ...error.details.extra, code: error.code, detail: error.message } });
+    } else {
+      request.log.error({ err: error }, 'import failed');
+      send({ problem: { code: 'unexpected', detail: 'It failed on the server. The log has the cause.' } });
+    }
+  }
+  stream.lines.end();
+  return reply as unknown as T;
+}
+
+const fileRoutes: Routes = (api, context) => {
+  // The handler reads the body itself, whatever type the client claims.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', (_request, _body, done) => done(null));
+
+  api.post(
+    '/admin/v1/imports/:kind',
+    {
+      config: { access, replay: false },
+      schema: {
+        summary: 'Import the file in the body',
+        params: KindParams,
+        querystring: ImportOptions,
+        response: { 200: ImportReport },
+      },
+    },
+    (request, reply) => {
+      const staff = staffOf(request);
+      const kind = kindFor(staff, request.params.kind);
+      const { uploadBytes } = IMPORT_LIMITS;
+      if (Number(request.headers['content-length']) > uploadBytes) throw tooLarge('The file', uploadBytes);
+
+      const leaving = new AbortController();
+      reply.raw.once('close', () =>
+        leaving.abort(new Refusal('invalid', 'import-abandoned', 'The client has gone.')),
+      );
+      const upload = request.raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Uint8Array>;
+      return withProgress(reply, (onProgress) =>
+        runImport(context, kind, upload, {
+          actor: staff.name,
+          options: request.query,
+          signal: leaving.signal,
+          onProgress,
+        }),
+      );
+    },
+  );
+};
+
+const historyRoutes: Routes = (api, context) => {
+  api.get(
+    '/admin/v1/imports',
+    {
+      config: { access },
+      schema: {
+        summary: 'List imports, newest first',
+        querystring: PageQuery,
+        response: { 200: listOf(ImportRecord) },
+      },
+    },
+    (request) => listImports(context, staffOf(request), request.query),
+  );
+
+  api.post(
+    '/admin/v1/imports/:id/undo',
+    {
+      config: { access, replay: false },
+      schema: { summary: 'Undo an import', params: IdParams, response: { 200: ImportRecord } },
+    },
+    async (request, reply) => {
+      const id = rowId(request.params.id);
+      const kind = await kindOfImport(context, staffOf(request), id);
+      return withProgress(reply, (onProgress) => {
+        const ticker = setInterval(() => onProgress({ step: 'publishing', read: 1 }), 5 * SECOND);
+        return undoImport(context, kind, id).finally(() => clearInterval(ticker));
+      });
+    },
+  );
+};
+
+const recordRoutes: Routes = (api, context) => {
+  const config = { access };
+  const written = { 200: ImportReport, 201: ImportReport };
+
+  api.get(
+    '/admin/v1/records/:kind',
+    {
+      config,
+      schema: {
+        summary: "List a kind's records",
+        params: KindParams,
+        querystring: PageQuery,
+        response: { 200: listOf(Shown) },
+      },
+    },
+    (request) => listRecords(context, kindFor(staffOf(request), request.params.kind), request.query),
+  );
+
+  api.get(
+    '/admin/v1/records/:kind/:key',
+    { config, schema: { summary: 'Read a record', params: RecordParams, response: { 200: Shown } } },
+    (request) => readRecord(context, kindFor(staffOf(request), request.params.kind), request.params.key),
+  );
+
+  api.post(
+    '/admin/v1/records/:kind',
+    {
+      config,
+      schema: {
+        summary: 'Add a record, or update the one with its key',
+        params: KindParams,
+        body: Fields,
+        response: written,
+      },
+    },
+    async (request, reply) => {
+      const staff = staffOf(request);
+      const report = await writeRecord(
+        context,
+        kindFor(staff, request.params.kind),
+        staff.name,
+        request.body,
+      );
+      return reply.code(report.added > 0 ? 201 : 200).send(report);
+    },
+  );
+
+  api.patch(
+    '/admin/v1/records/:kind/:key',
+    {
+      config,
+      schema: {
+        summary: 'Change some fields of a record',
+        params: RecordParams,
+        body: Fields,
+        response: { 200: ImportReport },
+      },
+    },
+    (request) => {
+      const staff = staffOf(request);
+      return changeRecord(
+        context,
+        kindFor(staff, request.params.kind),
+        staff.name,
+        request.body,
+        request.params.key,
+      );
+    },
+  );
+
+  api.delete(
+    '/admin/v1/records/:kind/:key',
+    { config, schema: { summary: 'Delete a record', params: RecordParams, response: { 204: NoContent } } },
+    async (request, reply) => {
+      const staff = staffOf(request);
+      await deleteRecord(context, kindFor(staff, request.params.kind), staff.name, request.params.key);
+      return reply.code(204).send();
+    },
+  );
+};
+
+export const importsRoutes: Routes = async (api, context) => {
+  for (const routes of [fileRoutes, historyRoutes, recordRoutes]) {
+    await api.register(async (scope: Api) => routes(scope, context));
+  }
+};

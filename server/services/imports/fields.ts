@@ -10,6 +10,8 @@ export interface Field<T = unknown> {
   readonly aliases?: readonly string[];
   /** Take the first filled cell among all matching columns, as `phone` and `contact:phone` need. */
   readonly anyColumn?: true;
+  /** Never quoted in a message, nor shown by the admin API. */
+  readonly secret?: true;
 }
 
 export type Fields = Readonly<Record<string, Field>>;

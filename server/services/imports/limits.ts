@@ -13,8 +13,10 @@ export const IMPORT_LIMITS = {
   titleRows: 50,
   reportedRows: 1000,
   /** `--replace` needs `--force` to remove more than this share. */
-  removedShare: 0.3,
+  removedPercent: 30,
   historyDays: 90,
+  /** In one server process. Further imports wait their turn. */
+  atOnce: 3,
 } as const;
 
 export function formatBytes(bytes: number): string {

@@ -1,10 +1,9 @@
-/** Stops a whole import or undo, with nothing changed. The message names the cause and the remedy. */
-export class ImportRefused extends Error {
-  constructor(
-    message: string,
-    readonly code: 'import_refused' | 'import_too_large' | 'import_conflict' = 'import_refused',
-  ) {
-    super(message);
+import { Refusal, type RefusalKind } from '../../utils/refusal';
+
+/** Stops a whole import, with nothing changed. The message names the cause and the remedy. */
+export class ImportRefused extends Refusal {
+  constructor(message: string, kind: Extract<RefusalKind, 'invalid' | 'too-large' | 'conflict'> = 'invalid') {
+    super(kind, 'import-refused', message);
   }
 }
 
@@ -30,14 +29,4 @@ export class RowProblem<Field extends string = string> {
 export function quote(value: string | number): string {
   const text = String(value);
   return JSON.stringify(text.length > 80 ? `${text.slice(0, 79)}…` : text);
-}
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en');
-}
-
-export type Noun = readonly [one: string, many: string];
-
-export function counted(count: number, [one, many]: Noun): string {
-  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }

@@ -4,7 +4,6 @@ const RowNote = z.object({ row: z.int(), reason: z.string() });
 export type RowNote = z.infer<typeof RowNote>;
 
 const Counts = z.object({ added: z.int(), changed: z.int(), unchanged: z.int(), removed: z.int() });
-export type Counts = z.infer<typeof Counts>;
 
 export const ImportReport = z.object({
   id: z.string().nullable().describe('For undo. Null when nothing was applied'),
@@ -14,9 +13,6 @@ export const ImportReport = z.object({
   warnings: z.array(RowNote).describe('Rows that were taken with a part left out'),
   notices: z.array(z.string()).describe('What customers notice'),
   notes: z.array(z.string()).describe('How the file was read'),
-  refused: z
-    .object({ code: z.enum(['import_refused', 'import_too_large', 'import_conflict']), detail: z.string() })
-    .optional(),
 });
 export type ImportReport = z.infer<typeof ImportReport>;
 
@@ -38,5 +34,8 @@ export interface ImportProgress {
   read: number;
 }
 
-/** One line of the reply to a client that accepts `application/x-ndjson`. */
-export type ImportEvent = { progress: ImportProgress } | { report: ImportReport } | { failure: string };
+export const PROGRESS_TYPE = 'application/x-ndjson';
+
+/** One line of a reply of that type. The last is the result or the problem. */
+export type ImportEvent<Result> =
+  { progress: ImportProgress } | { result: Result } | { problem: { code: string; detail: string } };

@@ -4,7 +4,8 @@ import { byField, findLayout, listColumns, type Layout } from './columns';
 import type { Field, Fields, RowOf } from './fields';
 import { IMPORT_LIMITS } from './limits';
 import type { ImportOptions } from './options';
-import { Ambiguous, formatCount, ImportRefused, Invalid, quote } from './problems';
+import { formatCount } from '../../utils/wording';
+import { Ambiguous, ImportRefused, Invalid, quote } from './problems';
 import type { GridRow } from './readers/grid';
 import { openGrids } from './readers/open-grids';
 import type { Source } from './readers/source';
@@ -114,7 +115,9 @@ export class TableReader<F extends Fields> {
     const isFromFlag = cell !== undefined && (position === undefined || tidy(cells[position]) === undefined);
     const header = position === undefined ? column.name : (this.layout.header[position] ?? '');
     const place = isFromFlag ? `--set ${column.name}` : `Column ${quote(header)}`;
-    return cell === undefined ? `${place} ${reason}.` : `${place}: ${quote(cell)} ${reason}.`;
+    return cell === undefined || column.field.secret
+      ? `${place} ${reason}.`
+      : `${place}: ${quote(cell)} ${reason}.`;
   }
 
   async *batches(): AsyncGenerator<ReadRow<F>[]> {
@@ -147,7 +150,7 @@ export class TableReader<F extends Fields> {
       if (index > IMPORT_LIMITS.rows) {
         throw new ImportRefused(
           `The file has over ${formatCount(IMPORT_LIMITS.rows)} rows. Split it.`,
-          'import_too_large',
+          'too-large',
         );
       }
       yield rows;

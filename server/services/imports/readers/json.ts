@@ -50,7 +50,7 @@ export function jsonGrid(text: string): Grid {
   if (names.size > IMPORT_LIMITS.columns) {
     throw new ImportRefused(
       `The file has over ${IMPORT_LIMITS.columns} property names. Export fewer.`,
-      'import_too_large',
+      'too-large',
     );
   }
   const header = [...names];

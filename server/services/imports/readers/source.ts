@@ -1,9 +1,8 @@
-import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdtemp, open, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pipeline as pipe } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 import { TextDecoder } from 'node:util';
 import { createGunzip } from 'node:zlib';
 import { formatBytes, IMPORT_LIMITS } from '../limits';
@@ -36,7 +35,7 @@ export async function* limited<T extends { length: number }>(
 export function tooLarge(subject: string, limit: number): ImportRefused {
   return new ImportRefused(
     `${subject} is larger than ${formatBytes(limit)}. Split it into several files.`,
-    'import_too_large',
+    'too-large',
   );
 }
 
@@ -57,17 +56,15 @@ async function* decode(chunks: Upload, encoding: string): AsyncGenerator<string>
   }
 }
 
-async function isGzip(path: string): Promise<boolean> {
-  const file = await open(path);
-  try {
-    const { buffer } = await file.read(Buffer.alloc(2), 0, 2, 0);
-    return buffer.readUInt16BE() === 0x1f8b;
-  } finally {
-    await file.close();
-  }
-}
+const CHUNK_BYTES = 65_536;
 
-export const UPLOAD_FOLDER_PREFIX = 'telecare-upload-';
+/** A file that has no name, so that customers' data does not outlive the process, however that ends. */
+async function openNameless(): Promise<FileHandle> {
+  const path = join(tmpdir(), `telecare-upload-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  await unlink(path);
+  return file;
+}
 
 /**
  * Keeps the whole upload in a temporary file while `use` runs, so that a dropped connection never
@@ -78,19 +75,33 @@ export async function withSource<T>(
   { encoding, signal }: { encoding?: string; signal?: AbortSignal },
   use: (source: Source) => Promise<T>,
 ): Promise<T> {
-  const folder = await mkdtemp(join(tmpdir(), UPLOAD_FOLDER_PREFIX));
+  const file = await openNameless();
   try {
-    const path = join(folder, 'upload');
-    const saved = createWriteStream(path);
-    await pipeline(limited(upload, IMPORT_LIMITS.uploadBytes, 'The file'), saved);
-    if (saved.bytesWritten === 0) throw new ImportRefused('The file is empty. Export it again.');
-    const gzipped = await isGzip(path);
+    await writeFile(file, limited(upload, IMPORT_LIMITS.uploadBytes, 'The file'));
+    const { size } = await file.stat();
+    if (size === 0) throw new ImportRefused('The file is empty. Export it again.');
+    const isGzip = (await file.read(Buffer.alloc(2), 0, 2, 0)).buffer.readUInt16BE() === 0x1f8b;
     let furthest = 0;
 
+    async function* stored(): AsyncGenerator<Uint8Array> {
+      for (let position = 0; position < size;) {
+        const { buffer, bytesRead } = await file.read(
+          Buffer.allocUnsafe(CHUNK_BYTES),
+          0,
+          CHUNK_BYTES,
+          position,
+        );
+        position += bytesRead;
+        furthest = Math.max(furthest, position);
+        yield buffer.subarray(0, bytesRead);
+      }
+    }
+
     async function* bytes(): AsyncGenerator<Uint8Array> {
-      const file = createReadStream(path);
-      // A failure on either side ends the iteration below with that error.
-      const plain = gzipped ? pipe(file, createGunzip({ chunkSize: 65_536 }), () => undefined) : file;
+      // A failure on either side of the pipeline ends the iteration below with that error.
+      const plain = isGzip
+        ? pipeline(stored(), createGunzip({ chunkSize: CHUNK_BYTES }), () => undefined)
+        : stored();
       try {
         for await (const chunk of limited<Uint8Array>(
           plain,
@@ -98,7 +109,6 @@ export async function withSource<T>(
           'The unpacked file',
         )) {
           signal?.throwIfAborted();
-          furthest = Math.max(furthest, file.bytesRead);
           yield chunk;
         }
       } catch (error) {
@@ -110,10 +120,10 @@ export async function withSource<T>(
     return await use({
       bytes,
       text: (declared = 'UTF-8') => decode(bytes(), encoding ?? declared),
-      progress: () => furthest / saved.bytesWritten,
+      progress: () => furthest / size,
     });
   } finally {
-    await rm(folder, { recursive: true, force: true });
+    await file.close();
   }
 }
 

@@ -1,0 +1,59 @@
+import { LIMITS } from '../../../src/shared/limits';
+import { normaliseUsername } from '../../utils/username';
+import { identifier, lineNumber, refined } from './cells';
+import type { StoredField } from './stored-field';
+
+// Fields that the files of several kinds share.
+
+export const usernameField = {
+  type: refined(identifier(LIMITS.username.max), normaliseUsername),
+  aliases: [
+    'user',
+    'login',
+    'login name',
+    'benutzername',
+    'customer id',
+    'customer number',
+    'account',
+    'account number',
+    'kundennummer',
+  ],
+} as const satisfies StoredField;
+
+/** A `username` that is stored as `customer_id`. */
+export const customerField = {
+  ...usernameField,
+  aliases: [...usernameField.aliases, 'customer'],
+  references: {
+    table: 'customers',
+    column: 'username',
+    as: 'customer_id',
+    unknown: 'is not a customer. Import the customers first',
+  },
+} as const satisfies StoredField;
+
+export const numberField = {
+  type: lineNumber,
+  aliases: [
+    'connection',
+    'connection number',
+    'msisdn',
+    'phone number',
+    'line number',
+    'phone',
+    'line',
+    'rufnummer',
+    'nummer',
+  ],
+} as const satisfies StoredField;
+
+/** A `number` that is stored as `connection_id`. */
+export const connectionField = {
+  ...numberField,
+  references: {
+    table: 'connections',
+    column: 'number',
+    as: 'connection_id',
+    unknown: 'is not a connection. Import the connections first',
+  },
+} as const satisfies StoredField;

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import type { List, PageQuery } from '../../../src/shared/contract/common';
+import { deleteChanges, findImport, markUndone, selectImports } from '../../storage/imports/imports.queries';
+import type { ImportRow } from '../../storage/imports/imports.tables';
+import { withTargetsLocked } from '../../storage/imports/publish';
+import { revert } from '../../storage/imports/undo';
+import { readCursor, toPage } from '../../utils/paging';
+import { Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+import type { Staff } from '../staff/admin-tokens';
+import { announceChange, withStaging } from './change';
+import type { ImportKind } from './kind';
+import { kindFor, KINDS } from './kinds';
+import { IMPORT_LIMITS } from './limits';
+import type { ImportRecord } from './report';
+
+function toImportRecord({ id, createdAt, undoneAt, ...row }: ImportRow): ImportRecord {
+  return {
+    id: String(id),
+    ...row,
+    createdAt: createdAt.toISOString(),
+    undoneAt: undoneAt?.toISOString() ?? null,
+  };
+}
+
+export async function listImports(
+  context: Context,
+  staff: Staff,
+  { cursor, limit }: PageQuery,
+): Promise<List<ImportRecord>> {
+  const kinds = KINDS.filter(({ scope }) => staff.scopes.includes(scope)).map(({ name }) => name);
+  const rows = await selectImports(context.db, kinds, readCursor(cursor, z.int()), limit + 1);
+  return toPage(rows, limit, ({ id }) => id, toImportRecord);
+}
+
+export async function kindOfImport(context: Context, staff: Staff, id: number): Promise<ImportKind> {
+  const entry = await findImport(context.db, id);
+  if (entry) return kindFor(staff, entry.kind);
+  throw new Refusal(
+    'not-found',
+    'not-found',
+    `There is no import ${id}. The history keeps ${IMPORT_LIMITS.historyDays} days.`,
+  );
+}
+
+/** Restores the records of an import to what they were before it: all of them or none. */
+export function undoImport(context: Context, kind: ImportKind, id: number): Promise<ImportRecord> {
+  const imported = new Set([kind, ...KINDS].flatMap(({ targets }) => targets.map(({ table }) => table)));
+  return withStaging(context, (staging) =>
+    withTargetsLocked(context.db, kind.targets, async (trx) => {
+      const entry = await markUndone(trx, id, context.now());
+      if (!entry) throw new Refusal('conflict', 'undo-refused', `Import ${id} is undone already.`);
+      await revert({ trx, staging, id, importedAt: entry.createdAt, imported }, kind.targets);
+      await announceChange(context, trx, kind, id);
+      await deleteChanges(trx, id);
+      return toImportRecord(entry);
+    }),
+  );
+}

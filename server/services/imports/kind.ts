@@ -1,0 +1,44 @@
+import type { Operator } from '../../../src/shared/contract/operator';
+import type { Context } from '../context';
+import type { ImportRun } from './run';
+import type { Db } from '../../storage/database';
+import type { StoredRecord } from '../../storage/imports/imports.queries';
+import type { Sql } from '../../storage/imports/sql';
+import type { Target } from '../../storage/imports/target';
+
+/** How the admin API finds and shows single records. It writes them as a file of one record. */
+export interface RecordAccess {
+  /** The fields that name a record in a URL. */
+  readonly key: readonly string[];
+  /** A condition on `t`, from those fields as the URL has them. */
+  find(key: readonly string[], operator: Operator): Sql;
+  /** `t` as jsonb, with whatever `show` needs from other tables. */
+  readonly select: Sql;
+  /** The record in the kind's fields, such that importing it changes nothing. */
+  show(stored: StoredRecord, operator: Operator): StoredRecord;
+}
+
+/** Most kinds are made by `tableKind`. One with its own format implements this directly. */
+export interface ImportKind {
+  readonly name: string;
+  readonly scope: 'customers' | 'billing' | 'content';
+  /** Parents before the tables that refer to them. The last is the main one. */
+  readonly targets: readonly [...Target[], Target];
+  /** The public lists that go stale. */
+  readonly content?: readonly string[];
+  /**
+   * Reads `run.source`, and leaves for each target a staged table of the same name with the columns
+   * `row`, `problem`, the key and `columns`. Keys are unique among rows whose `problem` is null. A row
+   * with a problem is rejected, but its key still spares the existing record from removal.
+   */
+  stage(run: ImportRun): Promise<void>;
+  /** Runs first in the publishing transaction, when no other import can touch the targets. It may change staged rows. */
+  match?(trx: Db, run: ImportRun): Promise<void>;
+  /** Runs last in the transaction of an import or undo. `keys` is a relation of the main target's keys that it wrote. */
+  afterChange?(trx: Db, keys: Sql, context: Context): Promise<void>;
+  readonly records?: RecordAccess;
+}
+
+export function mainTarget({ targets }: ImportKind): Target {
+  return targets[targets.length - 1] as Target;
+}

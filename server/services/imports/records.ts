@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { Id, type List, type PageQuery } from '../../../src/shared/contract/common';
+import { planRemoval } from '../../storage/imports/compare';
+import { selectRecords, type StoredRecord } from '../../storage/imports/imports.queries';
+import { withTargetsLocked } from '../../storage/imports/publish';
+import { readCursor, toPage } from '../../utils/paging';
+import { found, notFound, Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+import { withStaging } from './change';
+import { mainTarget, type ImportKind, type RecordAccess } from './kind';
+import type { ImportReport } from './report';
+import { record, runImport } from './run-import';
+
+/** A record under the fields of its kind's files, with the `key` that names it in a URL. */
+export type ShownRecord = StoredRecord & { key: string };
+
+const KEY_SEPARATOR = ',';
+
+function accessOf({ name, records }: ImportKind): RecordAccess {
+  if (records) return records;
+  throw new Refusal('not-found', 'no-single-records', `The kind ${name} comes only as whole files.`);
+}
+
+/** Only the last part of a key may hold the separator. */
+function splitKey({ key: fields }: RecordAccess, key: string): string[] {
+  const parts = key.split(KEY_SEPARATOR);
+  return [...parts.slice(0, fields.length - 1), parts.slice(fields.length - 1).join(KEY_SEPARATOR)];
+}
+
+function show({ operator }: Context, access: RecordAccess, stored: StoredRecord): ShownRecord {
+  const shown = access.show(stored, operator);
+  return { key: access.key.map((name) => String(shown[name])).join(KEY_SEPARATOR), ...shown };
+}
+
+export async function listRecords(
+  context: Context,
+  kind: ImportKind,
+  { cursor, limit }: PageQuery,
+): Promise<List<ShownRecord>> {
+  const access = accessOf(kind);
+  const target = mainTarget(kind);
+  const after = readCursor(cursor, z.array(Id).length(target.key.length));
+  const rows = await selectRecords(context.db, target, { select: access.select, after, limit: limit + 1 });
+  return toPage(
+    rows,
+    limit,
+    ({ position }) => position,
+    (row) => show(context, access, row.record),
+  );
+}
+
+export async function readRecord(context: Context, kind: ImportKind, key: string): Promise<ShownRecord> {
+  const access = accessOf(kind);
+  const where = access.find(splitKey(access, key), context.operator);
+  const [row] = await selectRecords(context.db, mainTarget(kind), { select: access.select, where, limit: 1 });
+  return show(context, access, found(row).record);
+}
+
+/** Adds or updates one record as a file of its own, so that it is checked, recorded and undone like any other. */
+export async function writeRecord(
+  context: Context,
+  kind: ImportKind,
+  actor: string,
+  fields: StoredRecord,
+  key?: string,
+): Promise<ImportReport> {
+  const access = accessOf(kind);
+  const parts = key === undefined ? [] : splitKey(access, key);
+  const named = Object.fromEntries(
+    access.key.slice(0, parts.length).map((name, index) => [name, parts[index]]),
+  );
+  const file = Buffer.from(JSON.stringify([{ ...fields, key: undefined, ...named }]));
+  try {
+    return await runImport(context, kind, [file], { actor });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    // The advice on flags and skipping is for files.
+    const reason = (error.details.extra as ImportReport).rejected[0]?.reason ?? error.message;
+    const plain = reason.replace(/, or pass --.*| Name one with --map.*/, '').replace(/\.?$/, '.');
+    throw new Refusal(error.kind, error.code, plain);
+  }
+}
+
+export async function changeRecord(
+  context: Context,
+  kind: ImportKind,
+  actor: string,
+  fields: StoredRecord,
+  key: string,
+): Promise<ImportReport> {
+  const current = await readRecord(context, kind, key);
+  return writeRecord(context, kind, actor, { ...current, ...fields }, current.key);
+}
+
+export function deleteRecord(context: Context, kind: ImportKind, actor: string, key: string): Promise<void> {
+  const access = accessOf(kind);
+  const target = mainTarget(kind);
+  const condition = access.find(splitKey(access, key), context.operator);
+  return withStaging(context, (staging) =>
+    withTargetsLocked(context.db, kind.targets, async (trx) => {
+      const { removed, kept } = await planRemoval(trx, staging, target, condition, true);
+      if (kept[0]) throw new Refusal('conflict', 'record-in-use', `${kept[0]}.`);
+      if (removed === 0) throw notFound();
+      const plan = { target, added: 0, changed: 0, unchanged: 0, removed, notices: [] };
+      await record(trx, { context, staging }, kind, [plan], { actor, fileName: null, rejectedCount: 0 });
+    }),
+  );
+}

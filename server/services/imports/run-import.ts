@@ -1,0 +1,192 @@
+import type { Db } from '../../storage/database';
+import { compare, type Counts, type Plan } from '../../storage/imports/compare';
+import {
+  countRecords,
+  insertImport,
+  refreshStatistics,
+  selectProblems,
+} from '../../storage/imports/imports.queries';
+import type { ImportRow } from '../../storage/imports/imports.tables';
+import { publish, withTargetsLocked } from '../../storage/imports/publish';
+import { SECOND } from '../../utils/durations';
+import { Refusal } from '../../utils/refusal';
+import { counted, formatCount, inNumber } from '../../utils/wording';
+import type { Context } from '../context';
+import { announceChange, withStaging } from './change';
+import { mainTarget, type ImportKind } from './kind';
+import { IMPORT_LIMITS } from './limits';
+import { DEFAULT_OPTIONS, type ImportOptions } from './options';
+import { ImportRefused } from './problems';
+import { withSource, type Upload } from './readers/source';
+import type { ImportProgress, ImportReport } from './report';
+import { RowNotes, type ImportRun } from './run';
+
+const PROGRESS_EVERY_MS = SECOND / 2;
+const ROWS_WORTH_ANALYSIS = 1000;
+
+export interface ImportRequest {
+  /** Who is importing, for the history: a token's name, or a job's. */
+  actor: string;
+  options?: Partial<ImportOptions>;
+  /** Until the import is committed, an abort leaves everything as it was. */
+  signal?: AbortSignal;
+  /** Called twice a second from when the whole file has arrived, also while it waits its turn. */
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+function total(plans: readonly Plan[]): Counts {
+  const main = plans.filter(({ target }) => !target.isSupporting);
+  const sum = (name: keyof Counts): number => main.reduce((count, plan) => count + plan[name], 0);
+  return {
+    added: sum('added'),
+    changed: sum('changed'),
+    unchanged: sum('unchanged'),
+    removed: sum('removed'),
+  };
+}
+
+type Findings = Pick<ImportRun, 'rejected' | 'warnings' | 'notes'>;
+
+function toReport(
+  { rejected, warnings, notes }: Findings,
+  plans: readonly Plan[],
+  id?: number,
+): ImportReport {
+  return {
+    id: id === undefined ? null : String(id),
+    ...total(plans),
+    rejected: rejected.list(),
+    rejectedCount: rejected.count,
+    warnings: warnings.list(),
+    notices: plans.flatMap(({ notices }) => notices),
+    notes,
+  };
+}
+
+function refuseInvalidRows({ rejected: { count }, options }: ImportRun): void {
+  if (count === 0 || options.skipInvalid) return;
+  throw new ImportRefused(
+    `${counted(count, ['row is', 'rows are'])} invalid. Mend ${inNumber(count, 'it', 'them')}, or pass --skip-invalid to import the rest.`,
+  );
+}
+
+function refuseEmpty({ rejected }: ImportRun, kind: ImportKind, plans: readonly Plan[]): void {
+  const { added, changed, unchanged } = total(plans);
+  if (added + changed + unchanged > 0) return;
+  throw new ImportRefused(
+    rejected.count > 0
+      ? 'The file has no valid rows. Mend them and try again.'
+      : `The file is empty: it has no ${mainTarget(kind).noun[1]}. Export it again.`,
+  );
+}
+
+async function refuseMassRemoval(trx: Db, { options }: ImportRun, plans: readonly Plan[]): Promise<void> {
+  for (const { target, removed } of plans) {
+    if (removed === 0 || target.covers || options.force) continue;
+    const existing = await countRecords(trx, target);
+    if (removed * 100 <= existing * IMPORT_LIMITS.removedPercent) continue;
+    throw new ImportRefused(
+      `--replace would remove ${formatCount(removed)} of ${counted(existing, target.noun)}, which is over ${IMPORT_LIMITS.removedPercent}%. If the file is complete, add --force.`,
+    );
+  }
+}
+
+/** Fills `plans` as it goes, so that a refusal can still report what the file would have done. */
+async function compareAndCheck(trx: Db, run: ImportRun, kind: ImportKind, plans: Plan[]): Promise<void> {
+  const { staging, options, absent } = run;
+  await kind.match?.(trx, run);
+  for (const target of kind.targets) {
+    const problems = await selectProblems(trx, staging, target, IMPORT_LIMITS.reportedRows);
+    run.rejected.addFirst(problems.first, problems.total);
+  }
+  if (!options.dryRun) refuseInvalidRows(run);
+  for (const target of kind.targets) {
+    plans.push(
+      await compare(trx, staging, target, { lock: !options.dryRun, replace: options.replace, absent }),
+    );
+  }
+  refuseInvalidRows(run);
+  refuseEmpty(run, kind, plans);
+  await refuseMassRemoval(trx, run, plans);
+}
+
+/** Publishes the plans under a new entry of the history. */
+export async function record(
+  trx: Db,
+  { context, staging }: Pick<ImportRun, 'context' | 'staging'>,
+  kind: ImportKind,
+  plans: readonly Plan[],
+  entry: Pick<ImportRow, 'actor' | 'fileName' | 'rejectedCount'>,
+): Promise<number> {
+  const id = await insertImport(trx, {
+    kind: kind.name,
+    createdAt: context.now(),
+    ...entry,
+    ...total(plans),
+  });
+  await publish(trx, staging, plans, id);
+  if (plans.some(({ added, changed, removed }) => added + changed + removed > 0)) {
+    await announceChange(context, trx, kind, id);
+  }
+  for (const { target, added, removed } of plans) {
+    if (added + removed >= ROWS_WORTH_ANALYSIS) await refreshStatistics(trx, target);
+  }
+  return id;
+}
+
+/**
+ * Reads, checks, stages, compares and publishes one file: all of it or nothing. A `Refusal` that it
+ * throws has the report in `details.extra`.
+ */
+export async function runImport(
+  context: Context,
+  kind: ImportKind,
+  upload: Upload,
+  request: ImportRequest,
+): Promise<ImportReport> {
+  const { actor, signal, onProgress } = request;
+  const options = { ...DEFAULT_OPTIONS, ...request.options };
+  const findings: Findings = { rejected: new RowNotes(), warnings: new RowNotes(), notes: [] };
+  const plans: Plan[] = [];
+  let step: ImportProgress['step'] = 'reading';
+  let ticker: NodeJS.Timeout | undefined;
+
+  async function apply(run: ImportRun): Promise<number | undefined> {
+    await kind.stage(run);
+    step = 'comparing';
+    return withTargetsLocked(context.db, kind.targets, async (trx) => {
+      await compareAndCheck(trx, run, kind, plans);
+      if (options.dryRun) return undefined;
+      step = 'publishing';
+      const entry = { actor, fileName: options.fileName ?? null, rejectedCount: run.rejected.count };
+      const id = await record(trx, run, kind, plans, entry);
+      signal?.throwIfAborted();
+      return id;
+    });
+  }
+
+  try {
+    const id = await withSource(upload, { encoding: options.encoding, signal }, (source) => {
+      ticker = setInterval(() => onProgress?.({ step, read: source.progress() }), PROGRESS_EVERY_MS);
+      return withStaging(context, (staging) =>
+        apply({
+          context,
+          operator: context.operator,
+          options,
+          source,
+          staging,
+          absent: new Set(),
+          ...findings,
+        }),
+      );
+    });
+    return toReport(findings, plans, id);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(error.kind, error.code, error.text, {
+      extra: toReport(findings, options.dryRun ? plans : []),
+    });
+  } finally {
+    clearInterval(ticker);
+  }
+}

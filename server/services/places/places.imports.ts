@@ -1,0 +1,3 @@
+import type { ImportKind } from '../imports/kind';
+
+export const placesImports: ImportKind[] = [];

@@ -1,0 +1,162 @@
+import { sql } from 'kysely';
+import { counted, formatCount, inNumber } from '../../utils/wording';
+import type { Db } from '../database';
+import { dependantsOf, hasAny, inWords } from './dependants';
+import { column, columnList, countOf, sameKey, type Sql } from './sql';
+import type { Staging } from './staging';
+import type { Notice, Target } from './target';
+
+export interface Counts {
+  added: number;
+  changed: number;
+  unchanged: number;
+  removed: number;
+}
+
+interface Comparison {
+  /** Locks the records that change or go, against payments too, until the transaction ends. */
+  lock: boolean;
+  /** Removes what the file lacks. */
+  replace: boolean;
+  /** Columns in which existing records keep their values. */
+  absent: ReadonlySet<string>;
+}
+
+/** What publishing would do to one table. The rows are in the staged tables named by `changedOf` and `goneOf`. */
+export interface Plan extends Counts {
+  target: Target;
+  notices: string[];
+}
+
+export const changedOf = (target: Target): string => `${target.table}_changed`;
+export const goneOf = (target: Target): string => `${target.table}_gone`;
+
+export function isNew({ table, key }: Target): Sql {
+  return sql`s.problem is null and not exists (select from ${sql.id(table)} t where ${sameKey(key, 't', 's')})`;
+}
+
+function locking(lock: boolean): Sql {
+  return lock ? sql`for update of t` : sql``;
+}
+
+async function describeChanges(trx: Db, staging: Staging, target: Target, notice: Notice): Promise<string[]> {
+  const { rows } = await sql<{ count: number; some: number }>`
+    select count(*)::int as count, (count(*) filter (where ${notice.ofThem?.when ?? sql`false`}))::int as "some"
+    from ${staging.table(changedOf(target))} s join ${sql.id(target.table)} t on ${sameKey(target.key, 't', 's')}
+    where row(${columnList(notice.columns, 't')}) is distinct from row(${columnList(notice.columns, 's')})`.execute(
+    trx,
+  );
+  const { count = 0, some = 0 } = rows[0] ?? {};
+  if (count === 0) return [];
+  const ofThem = notice.ofThem && some > 0 ? `, ${formatCount(some)} of them ${notice.ofThem.are}` : '';
+  return [`${counted(count, target.noun)} ${inNumber(count, 'changes', 'change')} ${notice.what}${ofThem}`];
+}
+
+interface Removal {
+  removed: number;
+  /** What goes with the removed records. */
+  notices: string[];
+  /** Why some records stay. */
+  kept: string[];
+}
+
+/** Stages the keys of the records that meet `condition`, less those that a foreign key holds on to. */
+export async function planRemoval(
+  trx: Db,
+  staging: Staging,
+  target: Target,
+  condition: Sql,
+  lock: boolean,
+): Promise<Removal> {
+  const { key, noun } = target;
+  const table = sql.id(target.table);
+  const gone = staging.table(goneOf(target));
+  await staging.derive(
+    goneOf(target),
+    sql`select ${columnList(key, 't')} from ${table} t where ${condition} ${locking(lock)}`,
+    trx,
+  );
+  const removal: Removal = { removed: await countOf(trx, gone), notices: [], kept: [] };
+  if (removal.removed === 0) return removal;
+
+  const dependants = await dependantsOf(trx, target.table);
+  for (const holder of dependants.filter(({ cascades }) => !cascades)) {
+    const { numAffectedRows } = await sql`
+      delete from ${gone} g using ${table} t where ${sameKey(key, 't', 'g')} and ${hasAny(holder)}`.execute(
+      trx,
+    );
+    const count = Number(numAffectedRows ?? 0);
+    if (count === 0) continue;
+    removal.removed -= count;
+    removal.kept.push(
+      `${counted(count, noun)} ${inNumber(count, 'stays, since it has', 'stay, since they have')} ${inWords(holder.table)}`,
+    );
+  }
+  if (removal.removed === 0) return removal;
+
+  const alongside = new Set<string>();
+  for (const dependant of dependants.filter(({ cascades }) => cascades)) {
+    const first = sql`(select from ${gone} g join ${table} t on ${sameKey(key, 't', 'g')} where ${hasAny(dependant)} limit 1) first`;
+    if ((await countOf(trx, first)) > 0) alongside.add(inWords(dependant.table));
+  }
+  const others =
+    alongside.size > 0
+      ? `, with ${inNumber(removal.removed, 'its', 'their')} ${[...alongside].join(', ')}`
+      : '';
+  removal.notices.push(
+    `${counted(removal.removed, noun)} ${inNumber(removal.removed, 'disappears', 'disappear')}${others}`,
+  );
+  return removal;
+}
+
+function compareMissing(
+  trx: Db,
+  staging: Staging,
+  target: Target,
+  { replace, lock }: Comparison,
+): Promise<Removal> | Removal {
+  if (target.isSupporting || !(replace || target.covers)) return { removed: 0, notices: [], kept: [] };
+  const scope = target.covers?.(staging) ?? sql`true`;
+  const inFile = sql`exists (select from ${staging.table(target.table)} s where ${sameKey(target.key, 't', 's')})`;
+  return planRemoval(trx, staging, target, sql`(${scope}) and not ${inFile}`, lock);
+}
+
+export async function compare(
+  trx: Db,
+  staging: Staging,
+  target: Target,
+  comparison: Comparison,
+): Promise<Plan> {
+  const { key, columns, noun } = target;
+  const staged = staging.table(target.table);
+  const table = sql.id(target.table);
+  const { lock, absent } = comparison;
+  const next = (name: string): Sql =>
+    !target.isSupporting && absent.has(name)
+      ? column('t', name)
+      : (target.merge?.[name] ?? column('s', name));
+
+  await staging.derive(
+    changedOf(target),
+    sql`
+      select ${sql.join([columnList(key, 't'), ...columns.map((name) => sql`${next(name)} as ${sql.id(name)}`)])}
+      from ${staged} s join ${table} t on ${sameKey(key, 't', 's')}
+      where s.problem is null
+        and row(${columnList([...key, ...columns], 't')}) is distinct from row(${sql.join([columnList(key, 't'), ...columns.map(next)])})
+      ${locking(lock)}`,
+    trx,
+  );
+  const valid = await countOf(trx, sql`${staged} s where s.problem is null`);
+  const added = await countOf(trx, sql`${staged} s where ${isNew(target)}`);
+  const changed = await countOf(trx, staging.table(changedOf(target)));
+  const { removed, ...removal } = await compareMissing(trx, staging, target, comparison);
+
+  const notices = added > 0 ? [`${counted(added, noun)} ${inNumber(added, 'is', 'are')} new`] : [];
+  if (changed > 0) {
+    if (!target.notices) notices.push(`${counted(changed, noun)} ${inNumber(changed, 'changes', 'change')}`);
+    for (const notice of target.notices ?? [])
+      notices.push(...(await describeChanges(trx, staging, target, notice)));
+  }
+  notices.push(...removal.notices, ...removal.kept);
+  return { target, added, changed, unchanged: valid - added - changed, removed, notices };
+}

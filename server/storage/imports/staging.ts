@@ -1,0 +1,98 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { copyRows, type CopyValue } from '../copy-rows';
+import type { Db } from '../database';
+import type { Engine } from '../engine';
+import { inBulk, type Sql } from './sql';
+
+const SCHEMA = 'staging';
+const BATCH_ROWS = 5000;
+
+export interface StagedWriter {
+  /** Values in the order of the table's columns. Await each call: that is what bounds memory. */
+  write(rows: Iterable<readonly unknown[]>): Promise<void>;
+  close(): Promise<void>;
+}
+
+/**
+ * The scratch tables of one import. They are unlogged and not temporary, since a temporary table would
+ * tie up a connection, and the embedded database has only one.
+ */
+export class Staging {
+  private readonly prefix: string;
+  private readonly names = new Set<string>();
+  private copying: Promise<void> = Promise.resolve();
+
+  constructor(private readonly context: { db: Db; engine: Engine; now(): Date }) {
+    this.prefix = `i${context.now().getTime()}_${randomBytes(4).toString('hex')}`;
+  }
+
+  table(name: string): Sql {
+    return sql.id(SCHEMA, `${this.prefix}_${name}`);
+  }
+
+  /** `columns` gives each column's PostgreSQL type. */
+  async create(name: string, columns: Readonly<Record<string, string>>): Promise<StagedWriter> {
+    const { db } = this.context;
+    const definitions = Object.entries(columns).map(
+      ([column, type]) => sql`${sql.id(column)} ${sql.raw(type)}`,
+    );
+    this.names.add(name);
+    await sql`create unlogged table ${this.table(name)} (${sql.join(definitions)})`.execute(db);
+
+    let batch: (readonly unknown[])[] = [];
+    // The database loads one batch while the caller parses the next.
+    const flush = async (): Promise<void> => {
+      const rows = batch;
+      batch = [];
+      await this.copying;
+      if (rows.length === 0) return;
+      this.copying = copyRows(
+        this.context.engine,
+        `${SCHEMA}.${this.prefix}_${name}`,
+        Object.keys(columns),
+        rows as CopyValue[][],
+      );
+      this.copying.catch(() => undefined);
+    };
+    return {
+      write: async (rows) => {
+        for (const row of rows) if (batch.push(row) >= BATCH_ROWS) await flush();
+      },
+      close: async () => {
+        await flush();
+        await this.copying;
+        await sql`analyze ${this.table(name)}`.execute(db);
+      },
+    };
+  }
+
+  /** Makes a staged table from a query. Inside `match`, pass its transaction. */
+  async derive(name: string, query: Sql, trx?: Db): Promise<void> {
+    this.names.add(name);
+    const create = async (db: Db): Promise<void> => {
+      await sql`create unlogged table ${this.table(name)} as ${query}`.execute(db);
+      await sql`analyze ${this.table(name)}`.execute(db);
+    };
+    await (trx ? create(trx) : inBulk(this.context.db, create));
+  }
+
+  async drop(): Promise<void> {
+    await this.copying.catch(() => undefined);
+    if (this.names.size === 0) return;
+    await sql`drop table if exists ${sql.join([...this.names].map((name) => this.table(name)))}`.execute(
+      this.context.db,
+    );
+  }
+}
+
+/** Drops what a killed server left behind. A table's name holds the time at which its import began. */
+export async function dropStagingBefore(db: Db, time: number): Promise<void> {
+  const { rows } = await sql<{
+    name: string;
+  }>`select tablename as name from pg_tables where schemaname = ${SCHEMA}`.execute(db);
+  for (const { name } of rows) {
+    if (Number.parseInt(name.slice(1)) < time)
+      await sql`drop table if exists ${sql.id(SCHEMA, name)}`.execute(db);
+  }
+}

@@ -1,0 +1,41 @@
+import type { Noun } from '../../utils/wording';
+import type { Sql } from './sql';
+import type { Staging } from './staging';
+
+/** Gives "37 bills change amount, 2 of them already paid". `t` is the record now, `s` what it becomes. */
+export interface Notice {
+  readonly what: string;
+  /** Counts the records in which any of these columns changes. */
+  readonly columns: readonly string[];
+  readonly ofThem?: { readonly are: string; readonly when: Sql };
+}
+
+/**
+ * A table that a kind writes to. In every piece of SQL here, `t` is its row and `s` the staged one.
+ *
+ * Foreign keys decide what a removal does. A record that another table refers to without a cascade,
+ * at any depth, is kept, and its import cannot be undone. Rows that cascade are saved for undo.
+ */
+export interface Target {
+  readonly table: string;
+  readonly noun: Noun;
+  /** Not null, and under a unique index. */
+  readonly key: readonly string[];
+  /** The other columns that the import writes and compares. The rest are left to their defaults. */
+  readonly columns: readonly string[];
+  /** Further columns of a new record, such as an id that has no default. */
+  readonly onInsert?: Readonly<Record<string, Sql>>;
+  /** For a record that exists, a column's new value where that is not simply `s.column`. */
+  readonly merge?: Readonly<Record<string, Sql>>;
+  /** Columns that the app changes too. A later change to one is kept by undo, and does not stop it. */
+  readonly shared?: readonly string[];
+  readonly notices?: readonly Notice[];
+  /** Only supports the main table: its records are neither counted nor removed. */
+  readonly isSupporting?: boolean;
+  /** A job deletes old records, so one that has gone does not stop an undo. */
+  readonly expires?: boolean;
+  /** Records that meet this are removed when the file lacks them, with or without `--replace`, and no others. */
+  covers?(staging: Staging): Sql;
+  /** Stops an undo. It is checked on every record that the import added or changed, once they are locked. */
+  readonly undoBlock?: { readonly because: string; when(importedAt: Date): Sql };
+}
