@@ -62,14 +62,9 @@ export async function writeRecord(
   kind: ImportKind,
   actor: string,
   fields: StoredRecord,
-  key?: string,
 ): Promise<ImportReport> {
-  const access = accessOf(kind);
-  const parts = key === undefined ? [] : splitKey(access, key);
-  const named = Object.fromEntries(
-    access.key.slice(0, parts.length).map((name, index) => [name, parts[index]]),
-  );
-  const file = Buffer.from(JSON.stringify([{ ...fields, key: undefined, ...named }]));
+  accessOf(kind);
+  const file = Buffer.from(JSON.stringify([{ ...fields, key: undefined }]));
   try {
     return await runImport(context, kind, [file], { actor });
   } catch (error) {
@@ -89,7 +84,25 @@ export async function changeRecord(
   key: string,
 ): Promise<ImportReport> {
   const current = await readRecord(context, kind, key);
-  return writeRecord(context, kind, actor, { ...current, ...fields }, current.key);
+  for (const [field, value] of Object.entries(fields)) {
+    if (!(field in current)) {
+      throw new Refusal(
+        'invalid',
+        'unknown-field',
+        `Use one of: ${Object.keys(current).slice(1).join(', ')}.`,
+        { field },
+      );
+    }
+    if (accessOf(kind).key.includes(field) && value !== current[field]) {
+      throw new Refusal(
+        'invalid',
+        'key-is-fixed',
+        'This names the record. Add a new one, and delete this one.',
+        { field },
+      );
+    }
+  }
+  return writeRecord(context, kind, actor, { ...current, ...fields });
 }
 
 export function deleteRecord(context: Context, kind: ImportKind, actor: string, key: string): Promise<void> {

@@ -32,6 +32,17 @@ export async function* limited<T extends { length: number }>(
   }
 }
 
+/** An upload whose connection breaks is the sender's failure, and not the server's. */
+async function* received(upload: Upload): AsyncGenerator<Uint8Array> {
+  try {
+    yield* upload;
+  } catch (error) {
+    throw errorCode(error) === 'ECONNRESET'
+      ? new ImportRefused('The upload broke off. Send it again.')
+      : error;
+  }
+}
+
 export function tooLarge(subject: string, limit: number): ImportRefused {
   return new ImportRefused(
     `${subject} is larger than ${formatBytes(limit)}. Split it into several files.`,
@@ -77,7 +88,7 @@ export async function withSource<T>(
 ): Promise<T> {
   const file = await openNameless();
   try {
-    await writeFile(file, limited(upload, IMPORT_LIMITS.uploadBytes, 'The file'));
+    await writeFile(file, limited(received(upload), IMPORT_LIMITS.uploadBytes, 'The file'));
     const { size } = await file.stat();
     if (size === 0) throw new ImportRefused('The file is empty. Export it again.');
     const isGzip = (await file.read(Buffer.alloc(2), 0, 2, 0)).buffer.readUInt16BE() === 0x1f8b;
