@@ -19,14 +19,14 @@ export type HoursException = z.infer<typeof HoursException>;
 const Place = z.object({
   id: Id,
   name: z.string(),
-  city: z.string().describe('Empty when unknown'),
+  city: z.string(),
   address: z.string().describe('Empty when unknown'),
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
 });
 
 export const Shop = Place.extend({
-  phone: z.string().describe('One number, ready to dial. Empty when unknown'),
+  phone: z.string().describe('One number, as people write it. Empty when unknown'),
   timeZone: z.string().describe('The IANA zone in which the hours are given'),
   hours: z.array(HoursRow).optional().describe('Absent when unknown, which is not the same as closed'),
   exceptions: z.array(HoursException).describe('Holidays and other departures in the coming weeks, by date'),

@@ -20,7 +20,10 @@ function flatten(item: unknown): Members[] {
   if (!isObject(item)) return [{}];
   if (item['type'] === 'Feature') {
     const properties = isObject(item['properties']) ? item['properties'] : {};
-    return [{ 'feature id': item['id'], ...properties, ...centreOf(item['geometry']) }];
+    const centre = centreOf(item['geometry']);
+    // A geometry in metres gives way to properties, which may hold the degrees.
+    const isDegrees = centre && Math.abs(centre.lat) <= 90;
+    return [{ ...centre, ...properties, ...(isDegrees && centre), 'feature id': item['id'] }];
   }
   const { lines, ...shared } = item;
   return Array.isArray(lines) ? lines.filter(isObject).map((line) => ({ ...shared, ...line })) : [item];
