@@ -32,3 +32,4 @@ export const MAX_MAIL_ATTACHMENTS = 20;
 export const MAX_MAIL_ATTACHMENT_BYTES = 10 * MEGABYTE;
 export const MAX_MAIL_MESSAGE_BYTES = 30 * MEGABYTE;
 export const MAX_PAGE_SIZE = 200;
+export const MAX_PROGRAMME_LOOKUP = 200;

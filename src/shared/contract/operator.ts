@@ -7,6 +7,11 @@ const Version = z.string().regex(/^\d+\.\d+\.\d+$/, 'Expected a version such as 
 const NamedLink = z.strictObject({ name: Name, url: WebUrl });
 const Translated = z.partialRecord(Language, z.string().trim().min(1).max(10_000));
 
+const SPORT_WORDS = (
+  'sport motorsport wintersport radsport deporte esporte football soccer fußball futbol tennis basketball ' +
+  'baseball handball volleyball hockey eishockey rugby cricket golf cycling athletics boxing'
+).split(' ');
+
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
@@ -71,7 +76,9 @@ export const Operator = z.strictObject({
     .strictObject({
       /** Which of a programme's titles to take. Defaults to `languages`. */
       languageOrder: z.array(z.string()).optional(),
-      sportWords: z.array(Name).default(['sport', 'football', 'soccer', 'fußball', 'tennis', 'basketball']),
+      sportWords: z.array(Name).default(SPORT_WORDS),
+      /** For times that the scheduled feed writes without a zone. XMLTV's default is UTC. */
+      feedTimeZone: TimeZone.optional(),
       /** By the feed's channel id. */
       channelNumbers: z.record(z.string(), z.int().positive()).default({}),
     })

@@ -1,0 +1,24 @@
+import type { Db } from '../database';
+import type { ChannelRow, TvTables } from './tv.tables';
+
+export function selectStaffChannels(db: Db): Promise<ChannelRow[]> {
+  return db.selectFrom('channels').selectAll().orderBy('name').orderBy('id').execute();
+}
+
+export function selectFeedChannels(db: Db): Promise<ChannelRow[]> {
+  return db.selectFrom('feedChannels').selectAll().orderBy('position').orderBy('id').execute();
+}
+
+export async function channelExists(db: Db, id: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('channels')
+    .select('id')
+    .where('id', '=', id)
+    .unionAll(db.selectFrom('feedChannels').select('id').where('id', '=', id))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export function selectMovies(db: Db): Promise<TvTables['movies'][]> {
+  return db.selectFrom('movies').selectAll().orderBy('availableFrom', 'desc').orderBy('title').execute();
+}

@@ -1,0 +1,125 @@
+import { sql } from 'kysely';
+import { DAY, HOUR } from '../../utils/durations';
+import { pairMoves, type Slot } from '../../utils/programme-moves';
+import type { Db } from '../database';
+import { countOf, inBulk, type Sql } from '../imports/sql';
+import type { Staging } from '../imports/staging';
+
+/** Tomorrow's edition of a daily show is not today's, moved. A one-off can be put off by days. */
+const SERIES_REACH_MS = 12 * HOUR;
+const ONE_OFF_REACH_MS = 7 * DAY;
+const CHANNELS_PER_QUERY = 10;
+
+/** The programmes `t` that the file replaces: those that start in the time it covers on their channel. */
+export function isCovered(staging: Staging): Sql {
+  return sql`exists (
+    select from ${staging.table('feed_channels')} c
+    where c.id = t.channel_id and t.starts_at >= c.covered_from and t.starts_at < c.covered_to)`;
+}
+
+/** Stages the guide's programmes that overlap the file, each with the staged id of its exact twin, if any. */
+function stageOverlap(trx: Db, staging: Staging): Promise<void> {
+  return staging.derive(
+    'overlap',
+    sql`
+      select t.id, t.channel_id, t.starts_at, t.ends_at, t.title, t.subtitle, s.id as twin,
+        t.starts_at < c.covered_from as straddles
+      from programmes t
+      join ${staging.table('feed_channels')} c on c.id = t.channel_id and t.starts_at < c.covered_to
+        and (t.starts_at >= c.covered_from or t.ends_at > c.covered_from)
+      left join ${staging.table('programmes')} s
+        on (s.channel_id, s.starts_at, s.title, coalesce(s.subtitle, ''))
+          = (t.channel_id, t.starts_at, t.title, coalesce(t.subtitle, ''))`,
+    trx,
+  );
+}
+
+/** Stages what has no twin, on either side, under the titles that could have moved. */
+async function stageCandidates(trx: Db, staging: Staging): Promise<void> {
+  const overlap = staging.table('overlap');
+  await staging.derive(
+    'candidates',
+    sql`
+      with titles as materialized (
+        select channel_id, title, bool_or(twin is not null) as recurs from ${overlap}
+        group by 1, 2 having bool_or(twin is null))
+      select o.channel_id, false as is_new, o.id, o.starts_at, o.title, o.subtitle,
+        case when o.straddles then date_part('epoch', o.ends_at - o.starts_at) * 1000
+          when recurs and o.subtitle is null then ${sql.lit(SERIES_REACH_MS)}
+          else ${sql.lit(ONE_OFF_REACH_MS)} end as reach
+      from ${overlap} o join titles using (channel_id, title) where o.twin is null
+      union all
+      select s.channel_id, true, s.id, s.starts_at, s.title, s.subtitle, 0
+      from ${staging.table('programmes')} s join titles using (channel_id, title)
+      where not exists (select from ${overlap} o where o.twin = s.id)`,
+    trx,
+  );
+  await sql`create index on ${staging.table('candidates')} (channel_id)`.execute(trx);
+}
+
+/** A few channels at a time, so that a feed in which everything moved costs no more memory. */
+async function stageMoves(trx: Db, staging: Staging): Promise<void> {
+  const candidates = staging.table('candidates');
+  await staging.derive('moves', sql`select id, twin from ${staging.table('overlap')} limit 0`, trx);
+  const channels = await sql<{ id: string }>`select distinct channel_id as id from ${candidates} where is_new`.execute(trx);
+
+  while (channels.rows.length > 0) {
+    const ids = channels.rows.splice(0, CHANNELS_PER_QUERY).map(({ id }) => id);
+    const { rows } = await sql<Slot & { channelId: string; isNew: boolean }>`
+      select channel_id, is_new, id, date_part('epoch', starts_at) * 1000 as start, title, subtitle, reach
+      from ${candidates} where channel_id = any(${ids}::text[])`.execute(trx);
+    const side = (id: string, isNew: boolean): Slot[] => rows.filter((row) => row.channelId === id && row.isNew === isNew);
+    const pairs = ids.flatMap((id) => pairMoves(side(id, false), side(id, true)));
+    await sql`
+      insert into ${staging.table('moves')}
+      select * from unnest(${pairs.map(([old]) => old.id)}::bigint[], ${pairs.map(([, next]) => next.id)}::bigint[])`.execute(trx);
+  }
+  await sql`analyze ${staging.table('moves')}`.execute(trx);
+}
+
+/** XMLTV has no ids, so this gives each staged programme the id that it has in the guide, moved or not. */
+export async function keepIds(trx: Db, staging: Staging): Promise<void> {
+  const table = (name: string): Sql => staging.table(name);
+  await stageOverlap(trx, staging);
+  if ((await countOf(trx, table('overlap'))) === 0) return;
+  await stageCandidates(trx, staging);
+  await stageMoves(trx, staging);
+  await sql`
+    update ${table('programmes')} s set id = known.id
+    from (select id, twin from ${table('overlap')} union all select id, twin from ${table('moves')}) known
+    where s.id = known.twin`.execute(trx);
+  // A programme that began before the file's first one, and did not move, now ends where that starts.
+  await sql`
+    insert into ${table('programmes')} (row, id, channel_id, starts_at, ends_at, title, subtitle, category, description, is_sport)
+    select c.row, t.id, t.channel_id, t.starts_at, c.covered_from, t.title, t.subtitle, t.category, t.description, t.is_sport
+    from ${table('overlap')} o join programmes t using (id) join ${table('feed_channels')} c on c.id = o.channel_id
+    where o.straddles and not exists (select from ${table('moves')} m where m.id = o.id)`.execute(trx);
+  await sql`analyze ${table('programmes')}`.execute(trx);
+}
+
+/** Of entries with the same channel, start, title and subtitle, the last one counts. Gives how many went. */
+export async function dropRepeats(db: Db, staging: Staging): Promise<number> {
+  const staged = staging.table('programmes');
+  const { numAffectedRows } = await inBulk(db, (trx) =>
+    sql`
+      delete from ${staged} s using (
+        select channel_id, starts_at, title, coalesce(subtitle, '') as subtitle, max(id) as last
+        from ${staged} group by 1, 2, 3, 4 having count(*) > 1
+      ) r
+      where (s.channel_id, s.starts_at, s.title, coalesce(s.subtitle, ''))
+        = (r.channel_id, r.starts_at, r.title, r.subtitle) and s.id <> r.last`.execute(trx),
+  );
+  return Number(numAffectedRows ?? 0);
+}
+
+/** A channel that has programmes but no record. A foreign key would say so too, at a check for every row. */
+export async function findOrphanedChannel(db: Db): Promise<string | undefined> {
+  const { rows } = await sql<{ id: string }>`
+    with recursive used as (
+      select min(channel_id) as id from programmes
+      union all
+      select (select min(channel_id) from programmes where channel_id > used.id) from used where id is not null)
+    select id from used where id is not null and not exists (select from feed_channels c where c.id = used.id)
+    limit 1`.execute(db);
+  return rows[0]?.id;
+}

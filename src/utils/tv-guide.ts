@@ -1,0 +1,79 @@
+import type { Programme } from '../shared/contract/tv';
+import { addDays, dayOf, startOfDay } from './dates';
+
+/** Today and the six days after it. */
+const GUIDE_DAYS = 7;
+
+/** Epoch milliseconds, with `to` left out. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+export function guideDays(today: string): string[] {
+  return Array.from({ length: GUIDE_DAYS }, (_, index) => addDays(today, index));
+}
+
+/** Whole days on the device's clock, or in `timeZone`. A clock-change day has 23 or 25 hours. */
+export function spanOfDays(first: string, count: number, timeZone?: string): Span {
+  return { from: startOfDay(first, timeZone), to: startOfDay(addDays(first, count), timeZone) };
+}
+
+/** The days of a zone that a span touches. */
+export function daysCovering({ from, to }: Span, timeZone: string): string[] {
+  const days: string[] = [];
+  const last = dayOf(to - 1, timeZone);
+  for (let day = dayOf(from, timeZone); day <= last; day = addDays(day, 1)) days.push(day);
+  return days;
+}
+
+/** The operator's days that hold the guide's week for a phone in any zone. Every phone asks for the same. */
+export function weekSpan(now: number, timeZone: string): Span {
+  return spanOfDays(addDays(dayOf(now, timeZone), -1), GUIDE_DAYS + 2, timeZone);
+}
+
+/** A programme across midnight belongs to both days. */
+export function overlapping(programmes: readonly Programme[], { from, to }: Span): Programme[] {
+  return programmes.filter(({ start, end }) => Date.parse(start) < to && Date.parse(end) > from);
+}
+
+export function byStart(a: Programme, b: Programme): number {
+  return Date.parse(a.start) - Date.parse(b.start);
+}
+
+/** How far a programme has run, from 0 to 1, or undefined when it is not on. */
+export function progressOf({ start, end }: Programme, now: number): number | undefined {
+  const [from, to] = [Date.parse(start), Date.parse(end)];
+  return from <= now && now < to ? (now - from) / (to - from) : undefined;
+}
+
+/** Takes a channel's programmes in order. Of two that share a slot, the later entry is the main one. */
+export function nowAndNext(programmes: readonly Programme[], now: number): { current?: Programme; next?: Programme } {
+  let current: Programme | undefined;
+  for (const programme of programmes) {
+    if (Date.parse(programme.start) > now) return { current, next: programme };
+    if (Date.parse(programme.end) > now) current = programme;
+  }
+  return { current };
+}
+
+export interface Listings {
+  span: Span;
+  programmes: readonly Programme[];
+  fetchedAt: number;
+}
+
+/** Joins copies of one channel's listings. For the time that it covers, the newer copy is the truth. */
+export function mergeListings(copies: readonly Listings[]): Programme[] {
+  let merged: Programme[] = [];
+  for (const { span, programmes } of [...copies].sort((a, b) => a.fetchedAt - b.fetchedAt)) {
+    const older = new Map(merged.map((programme) => [programme.id, programme]));
+    const replaced = new Set([...overlapping(merged, span), ...programmes].map(({ id }) => id));
+    merged = [
+      ...merged.filter(({ id }) => !replaced.has(id)),
+      // The guide of all channels comes without descriptions.
+      ...programmes.map((programme) => ({ description: older.get(programme.id)?.description, ...programme })),
+    ];
+  }
+  return merged.sort(byStart);
+}
