@@ -18,7 +18,9 @@ await new Promise<void>((resolve) => provider.listen(0, '127.0.0.1', resolve));
 const providerHost = `127.0.0.1:${(provider.address() as AddressInfo).port}`;
 afterAll(() => void provider.close());
 
-const server = useTestServer({ settings: { TELECARE_LISTINGS_URL: `http://me:p%40ss@${providerHost}/epg.gz` } });
+const server = useTestServer({
+  settings: { TELECARE_LISTINGS_URL: `http://me:p%40ss@${providerHost}/epg.gz` },
+});
 afterEach(() => server.clock.reset());
 
 const at = (time: string, day = 10) => Date.parse(`2030-03-${day}T${time}:00Z`);
@@ -34,7 +36,9 @@ const get = async (path: string) => (await server.call('GET', `/v1${path}`)).bod
 const guideOf = async (channel: string) =>
   (await get(`/channels/${channel}/programmes?from=2030-03-01T00:00:00Z&to=2030-03-31T00:00:00Z`)).items;
 const slotsOf = async (channel: string) =>
-  (await guideOf(channel)).map(({ title, start, end }) => `${start.slice(11, 16)}-${end.slice(11, 16)} ${title}`);
+  (await guideOf(channel)).map(
+    ({ title, start, end }) => `${start.slice(11, 16)}-${end.slice(11, 16)} ${title}`,
+  );
 const channelOf = async (id: string) => (await get('/channels')).items.find((channel) => channel.id === id);
 
 describe('importing listings', () => {
@@ -42,7 +46,11 @@ describe('importing listings', () => {
     const args = ['import', 'listings', packagePath('docs/templates/listings.xml'), '--json'];
     const { code, stdout } = await server.telecare(args);
     expect([code, JSON.parse(stdout)]).toMatchObject([0, { added: 2, rejected: [] }]);
-    expect(await send(gzipSync(await readFile(args[2])))).toMatchObject({ added: 0, changed: 0, unchanged: 2 });
+    expect(await send(gzipSync(await readFile(args[2])))).toMatchObject({
+      added: 0,
+      changed: 0,
+      unchanged: 2,
+    });
     expect(await channelOf('one.example')).toMatchObject({ number: 1, name: 'Meridian One' });
     expect((await get('/sports?from=2027-01-15T00:00:00Z')).items).toMatchObject([
       { title: 'Northern League', subtitle: 'Nordhafen v Eisental', start: '2027-01-15T19:30:00.000Z' },
@@ -52,13 +60,20 @@ describe('importing listings', () => {
   it('keeps the id of a programme moved from 21:00 to 21:30, also through undo', async () => {
     await load([show('move', 'Quiz', '20:00', '21:00'), show('move', 'Film', '21:00', '22:00')]);
     const [quiz, film] = await guideOf('move');
-    const moved = [show('move', 'Quiz', '20:00', '21:00'), show('move', 'Special', '21:00', '21:30'), show('move', 'Film', '21:30', '22:30')];
+    const moved = [
+      show('move', 'Quiz', '20:00', '21:00'),
+      show('move', 'Special', '21:00', '21:30'),
+      show('move', 'Film', '21:30', '22:30'),
+    ];
 
     expect(await load(moved, { dryRun: true })).toMatchObject({ id: null, added: 1, changed: 1 });
     expect(await guideOf('move')).toEqual([quiz, film]);
     const report = await load(moved);
     expect(report).toMatchObject({ added: 1, changed: 1, unchanged: 1, removed: 0 });
-    expect(await get(`/programmes/${film.id}`)).toMatchObject({ title: 'Film', start: '2030-03-10T21:30:00.000Z' });
+    expect(await get(`/programmes/${film.id}`)).toMatchObject({
+      title: 'Film',
+      start: '2030-03-10T21:30:00.000Z',
+    });
 
     await undoImport(server.admin, report.id);
     expect(await guideOf('move')).toEqual([quiz, film]);
@@ -70,7 +85,10 @@ describe('importing listings', () => {
     await load([show('alone', 'Film', '21:30', '22:30')]);
     expect(await guideOf('alone')).toMatchObject([{ id, start: '2030-03-10T21:30:00.000Z' }]);
     await load([show('alone', 'Match', '21:00', '23:59'), show('alone', 'Film', '00:15', '01:15', 11)]);
-    expect(await guideOf('alone')).toMatchObject([{ title: 'Match' }, { id, start: '2030-03-11T00:15:00.000Z' }]);
+    expect(await guideOf('alone')).toMatchObject([
+      { title: 'Match' },
+      { id, start: '2030-03-11T00:15:00.000Z' },
+    ]);
   });
 
   it('does not take a later edition of a daily show for a cancelled one', async () => {
@@ -103,10 +121,20 @@ describe('importing listings', () => {
       show('odd', 'Last', '20:00'),
     ]);
     expect(report).toMatchObject({ added: 4, rejected: [], warnings: [] });
-    expect(await slotsOf('odd')).toEqual(['18:00-19:30 Open', '19:30-20:00 Bulletin', '19:30-20:00 Soap', '20:00-21:00 Last']);
+    expect(await slotsOf('odd')).toEqual([
+      '18:00-19:30 Open',
+      '19:30-20:00 Bulletin',
+      '19:30-20:00 Soap',
+      '20:00-21:00 Last',
+    ]);
     await load([show('odd', 'Next file', '22:15', '23:00')]);
     expect(await slotsOf('odd')).toContain('20:00-22:15 Last');
-    expect(await channelOf('odd')).toEqual({ id: 'odd', name: 'odd', number: expect.any(Number), logoUrl: '' });
+    expect(await channelOf('odd')).toEqual({
+      id: 'odd',
+      name: 'odd',
+      number: expect.any(Number),
+      logoUrl: '',
+    });
   });
 
   it('honours the encoding, the language order and --time-zone, and fetches no DOCTYPE', async () => {
@@ -117,7 +145,12 @@ describe('importing listings', () => {
         lines</desc><category>Transport</category></programme></tv>`;
     await send(Buffer.from(file, 'latin1'), { timeZone: 'Europe/Athens' });
     expect(await guideOf('zone')).toMatchObject([
-      { title: 'Küche <b>', description: 'Two & more lines', start: '2030-03-10T19:00:00.000Z', isSport: false },
+      {
+        title: 'Küche <b>',
+        description: 'Two & more lines',
+        start: '2030-03-10T19:00:00.000Z',
+        isSport: false,
+      },
     ]);
     expect(feed.requests).toEqual([]);
   });
@@ -132,7 +165,11 @@ describe('importing listings', () => {
     ['an entity of its own', `<!DOCTYPE tv [<!ENTITY a "b">]><tv>&a;</tv>`, /undefined entity/],
     ['deep nesting', `<tv>${'<a>'.repeat(40)}`, /nested/],
     ['an endless element', `<tv><programme><desc>${'x'.repeat(1_200_000)}`, /larger than 1 MB/],
-    ['a bad start', whole.replace(/start="[^"]*"/, 'start="tonight"'), /Row 3: start: "tonight" is not a time/],
+    [
+      'a bad start',
+      whole.replace(/start="[^"]*"/, 'start="tonight"'),
+      /Row 3: start: "tonight" is not a time/,
+    ],
   ])('refuses a file with %s, and the guide stays as it was', async (_name, file, message) => {
     await load([show('safe', 'Original', '20:00', '21:00')]);
     await expect(send(file)).rejects.toThrow(message);
@@ -180,20 +217,29 @@ describe('channels and films', () => {
 describe('reading the guide', () => {
   it("lists a programme across the operator's midnight on both days", async () => {
     await load([show('night', 'Across', '22:30', '23:30', 20)]);
-    for (const day of ['20', '21']) expect((await get(`/guide/2030-03-${day}`)).items).toMatchObject([{ title: 'Across' }]);
+    for (const day of ['20', '21'])
+      expect((await get(`/guide/2030-03-${day}`)).items).toMatchObject([{ title: 'Across' }]);
     expect((await get('/guide/2030-03-22')).items).toEqual([]);
   });
 
   it('pages through sport that has not ended', async () => {
     const heats = Array.from({ length: 2002 }, (_, index) => {
       const start = at('00:00', 25) + index * 60_000;
-      return { channel: 'sport', title: `Heat ${index}`, category: 'Sports event', start, stop: start + 60_000 };
+      return {
+        channel: 'sport',
+        title: `Heat ${index}`,
+        category: 'Sports event',
+        start,
+        stop: start + 60_000,
+      };
     });
     await load(heats);
     server.clock.set(new Date(at('00:01', 25)));
     const first = await get('/sports');
     const rest = await get(`/sports?cursor=${first.next}`);
-    expect([...first.items, ...rest.items].map(({ title }) => title)).toEqual(heats.slice(1).map(({ title }) => title));
+    expect([...first.items, ...rest.items].map(({ title }) => title)).toEqual(
+      heats.slice(1).map(({ title }) => title),
+    );
     expect(rest.next).toBeUndefined();
   });
 
@@ -201,7 +247,10 @@ describe('reading the guide', () => {
     server.clock.set(new Date(at('12:00', 15)));
     const search = async (q: string) => (await get(`/programmes/search?q=${encodeURIComponent(q)}`)).items;
     expect(await search('cafe')).toEqual([]);
-    await load([show('find', 'Café Society', '10:00', '11:00', 15), show('find', 'Café Society', '20:00', '21:00', 15)]);
+    await load([
+      show('find', 'Café Society', '10:00', '11:00', 15),
+      show('find', 'Café Society', '20:00', '21:00', 15),
+    ]);
     expect(await search('SOC cafe')).toMatchObject([{ start: '2030-03-15T20:00:00.000Z' }]);
     expect(await search('%')).toEqual([]);
   });
@@ -236,7 +285,11 @@ describe('jobs', () => {
   });
 
   it('drops programmes over two weeks old, and channels that are left with none', async () => {
-    await load([show('aged', 'Old', '20:00', '21:00', 10), show('aged', 'Recent', '20:00', '21:00', 12), show('gone', 'Old', '20:00', '21:00', 10)]);
+    await load([
+      show('aged', 'Old', '20:00', '21:00', 10),
+      show('aged', 'Recent', '20:00', '21:00', 12),
+      show('gone', 'Old', '20:00', '21:00', 10),
+    ]);
     server.clock.set(new Date(at('12:00', 25)));
     await pruneListings.run(server.context, {});
     expect(await slotsOf('aged')).toEqual(['20:00-21:00 Recent']);

@@ -34,7 +34,8 @@ export const tvRoutes: Routes = (api, context) => {
   api.get(
     '/v1/channels',
     { config, schema: { summary: 'List channels by number', response: { 200: listOf(Channel) } } },
-    (_request, reply) => sendPublic(context, reply, guide(), async () => ({ items: await listChannels(context) })),
+    (_request, reply) =>
+      sendPublic(context, reply, guide(), async () => ({ items: await listChannels(context) })),
   );
 
   api.get(
@@ -58,20 +59,31 @@ export const tvRoutes: Routes = (api, context) => {
 
   api.get(
     '/v1/guide/:day',
-    { config, schema: { summary: "List one day's programmes on every channel", params: GuideParams, response } },
+    {
+      config,
+      schema: { summary: "List one day's programmes on every channel", params: GuideParams, response },
+    },
     ({ params }, reply) =>
-      sendPublic(context, reply, guide(params.day), async () => ({ items: await listGuide(context, params.day) })),
+      sendPublic(context, reply, guide(params.day), async () => ({
+        items: await listGuide(context, params.day),
+      })),
   );
 
   api.get(
     '/v1/sports',
     {
       config,
-      schema: { summary: 'List sport that is on now or to come, soonest first', querystring: SportsQuery, response },
+      schema: {
+        summary: 'List sport that is on now or to come, soonest first',
+        querystring: SportsQuery,
+        response,
+      },
     },
     ({ query }, reply) => {
       const span = spanOf(context, query);
-      return sendPublic(context, reply, guide(span, query.cursor), () => listSports(context, span, query.cursor));
+      return sendPublic(context, reply, guide(span, query.cursor), () =>
+        listSports(context, span, query.cursor),
+      );
     },
   );
 
@@ -90,7 +102,10 @@ export const tvRoutes: Routes = (api, context) => {
 
   api.get(
     '/v1/programmes/search',
-    { config, schema: { summary: 'Search the next 14 days by title', querystring: ProgrammeSearch, response } },
+    {
+      config,
+      schema: { summary: 'Search the next 14 days by title', querystring: ProgrammeSearch, response },
+    },
     async ({ query }) => ({ items: await searchProgrammes(context, query.q) }),
   );
 
@@ -102,8 +117,13 @@ export const tvRoutes: Routes = (api, context) => {
 
   api.get(
     '/v1/movies',
-    { config, schema: { summary: 'List pay-per-view films, latest first', response: { 200: listOf(Movie) } } },
+    {
+      config,
+      schema: { summary: 'List pay-per-view films, latest first', response: { 200: listOf(Movie) } },
+    },
     (_request, reply) =>
-      sendPublic(context, reply, { content: MOVIES_CONTENT }, async () => ({ items: await listMovies(context) })),
+      sendPublic(context, reply, { content: MOVIES_CONTENT }, async () => ({
+        items: await listMovies(context),
+      })),
   );
 };

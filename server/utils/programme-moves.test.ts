@@ -13,7 +13,10 @@ const slot = (hour: number, subtitle: string | null = null, title = 'News') => (
 const moves = (before, after) => pairMoves(before, after).map(([old, next]) => [old.id, next.id]);
 
 it('keeps the order of showings that all slipped', () => {
-  expect(moves([slot(21), slot(22)], [slot(21.75), slot(22.75)])).toEqual([[21, 21.75], [22, 22.75]]);
+  expect(moves([slot(21), slot(22)], [slot(21.75), slot(22.75)])).toEqual([
+    [21, 21.75],
+    [22, 22.75],
+  ]);
 });
 
 it('takes the nearest when a showing was also added or dropped', () => {
@@ -22,14 +25,19 @@ it('takes the nearest when a showing was also added or dropped', () => {
 });
 
 it('follows an episode before its slot, and a slot whose subtitle was filled in', () => {
-  expect(moves([slot(20, 'A'), slot(21, 'B')], [slot(20, 'B'), slot(21, 'A')])).toEqual([[20, 21], [21, 20]]);
+  expect(moves([slot(20, 'A'), slot(21, 'B')], [slot(20, 'B'), slot(21, 'A')])).toEqual([
+    [20, 21],
+    [21, 20],
+  ]);
   expect(moves([slot(20)], [slot(20, 'Final')])).toEqual([[20, 20]]);
   expect(moves([slot(12, 'A')], [slot(20, 'B')])).toEqual([]);
 });
 
 it('pairs a showing at most once, under its own title and within its reach', () => {
   const slots = fc.array(
-    fc.tuple(fc.nat(48), fc.constantFrom(null, 'A'), fc.constantFrom('News', 'Film')).map((parts) => slot(...parts)),
+    fc
+      .tuple(fc.nat(48), fc.constantFrom(null, 'A'), fc.constantFrom('News', 'Film'))
+      .map((parts) => slot(...parts)),
   );
   fc.assert(
     fc.property(slots, slots, (before, after) => {

@@ -32,7 +32,7 @@ function distance(a: Slot | undefined, b: Slot | undefined): number {
 /** Pairs showings in their order. The side that has more gives up those that have a nearer rival. */
 function align(before: readonly Slot[], after: readonly Slot[], maxReach: number): Pair[] {
   const pairs: Pair[] = [];
-  for (let i = 0, j = 0; ; ) {
+  for (let i = 0, j = 0; ;) {
     const [old, next] = [before[i], after[j]];
     if (!old || !next) return pairs;
     const gap = distance(old, next);
@@ -50,9 +50,16 @@ function align(before: readonly Slot[], after: readonly Slot[], maxReach: number
   }
 }
 
-function pairBy(before: readonly Slot[], after: readonly Slot[], keyOf: (slot: Slot) => string, maxReach: number): Pair[] {
+function pairBy(
+  before: readonly Slot[],
+  after: readonly Slot[],
+  keyOf: (slot: Slot) => string,
+  maxReach: number,
+): Pair[] {
   const arrivals = groupBy(after, keyOf);
-  return [...groupBy(before, keyOf)].flatMap(([key, slots]) => align(slots, arrivals.get(key) ?? [], maxReach));
+  return [...groupBy(before, keyOf)].flatMap(([key, slots]) =>
+    align(slots, arrivals.get(key) ?? [], maxReach),
+  );
 }
 
 /** Among one channel's programmes that left their slot and those that are new, finds the ones that moved. */

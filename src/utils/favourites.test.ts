@@ -10,7 +10,9 @@ it('moves the third to the top', () => {
 });
 
 it('tells a film from a channel with the same id', () => {
-  expect(withFavouriteAt(withFavouriteAt([], channel('1')), { ...channel('1'), kind: 'movie' })).toHaveLength(2);
+  expect(withFavouriteAt(withFavouriteAt([], channel('1')), { ...channel('1'), kind: 'movie' })).toHaveLength(
+    2,
+  );
 });
 
 it('numbers favourites 0…n−1, each once, after any changes', () => {
@@ -18,7 +20,8 @@ it('numbers favourites 0…n−1, each once, after any changes', () => {
   fc.assert(
     fc.property(fc.array(change), (changes) => {
       const list = changes.reduce<Favourite[]>(
-        (before, [id, to]) => (to === null ? withoutFavourite(before, channel(id)) : withFavouriteAt(before, channel(id), to)),
+        (before, [id, to]) =>
+          to === null ? withoutFavourite(before, channel(id)) : withFavouriteAt(before, channel(id), to),
         [],
       );
       expect(list.map(({ favOrder }) => favOrder)).toEqual([...list.keys()]);

@@ -21,7 +21,11 @@ export function withoutFavourite(favourites: readonly Favourite[], item: Starred
 }
 
 /** Adds or moves an item, by default to the end. */
-export function withFavouriteAt(favourites: readonly Favourite[], item: Starred, position = Infinity): Favourite[] {
+export function withFavouriteAt(
+  favourites: readonly Favourite[],
+  item: Starred,
+  position = Infinity,
+): Favourite[] {
   const others: Starred[] = withoutFavourite(favourites, item);
   others.splice(Math.max(0, position), 0, item);
   return renumbered(others);

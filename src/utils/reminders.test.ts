@@ -10,7 +10,13 @@ const film = (start: string, title = 'Film') => ({
   end: new Date(at(start) + 3_600_000).toISOString(),
   isSport: false,
 });
-const reminder = { programmeId: '1', fireAt: at('20:45'), localNotificationId: 7, programme: film('21:00'), channelName: 'One' };
+const reminder = {
+  programmeId: '1',
+  fireAt: at('20:45'),
+  localNotificationId: 7,
+  programme: film('21:00'),
+  channelName: 'One',
+};
 
 describe('planReminder', () => {
   it('rings 15 minutes before the start, unless that moment has come', () => {
@@ -36,12 +42,17 @@ describe('followSchedule', () => {
   });
 
   it('rings again when the programme is put back after the reminder rang', () => {
-    expect(followSchedule([reminder], ['1'], [film('21:30')], at('21:05')).reminders).toMatchObject([{ fireAt: at('21:15') }]);
+    expect(followSchedule([reminder], ['1'], [film('21:30')], at('21:05')).reminders).toMatchObject([
+      { fireAt: at('21:15') },
+    ]);
   });
 
   it('reports a dropped programme, also when its id now names another', () => {
     for (const found of [[], [film('21:00', 'Other')]]) {
-      expect(followSchedule([reminder], ['1'], found, at('12:00'))).toEqual({ reminders: [], changes: [{ kind: 'dropped', reminder }] });
+      expect(followSchedule([reminder], ['1'], found, at('12:00'))).toEqual({
+        reminders: [],
+        changes: [{ kind: 'dropped', reminder }],
+      });
     }
   });
 

@@ -26,7 +26,11 @@ it('puts a programme across midnight on both days, and one that ends at midnight
 
 it("needs one more of the operator's days abroad", () => {
   expect(daysCovering(spanOfDays('2030-03-10', 2, BERLIN), BERLIN)).toEqual(['2030-03-10', '2030-03-11']);
-  expect(daysCovering(spanOfDays('2030-03-10', 2, 'Asia/Tokyo'), BERLIN)).toEqual(['2030-03-09', '2030-03-10', '2030-03-11']);
+  expect(daysCovering(spanOfDays('2030-03-10', 2, 'Asia/Tokyo'), BERLIN)).toEqual([
+    '2030-03-09',
+    '2030-03-10',
+    '2030-03-11',
+  ]);
 });
 
 it('finds what is on and what follows, also in a gap', () => {
@@ -40,8 +44,15 @@ it('lets the newer copy rule the time that it covers, and keeps descriptions', (
   const week = {
     span: { from: hour(0), to: hour(168) },
     fetchedAt: 1,
-    programmes: [{ ...show('moved', 30, 31), description: 'Kept' }, show('dropped', 20, 21), show('later', 40, 41)],
+    programmes: [
+      { ...show('moved', 30, 31), description: 'Kept' },
+      show('dropped', 20, 21),
+      show('later', 40, 41),
+    ],
   };
   const day = { span: { from: hour(0), to: hour(24) }, fetchedAt: 2, programmes: [show('moved', 20, 21)] };
-  expect(mergeListings([day, week])).toEqual([{ ...show('moved', 20, 21), description: 'Kept' }, show('later', 40, 41)]);
+  expect(mergeListings([day, week])).toEqual([
+    { ...show('moved', 20, 21), description: 'Kept' },
+    show('later', 40, 41),
+  ]);
 });

@@ -48,7 +48,10 @@ export function progressOf({ start, end }: Programme, now: number): number | und
 }
 
 /** Takes a channel's programmes in order. Of two that share a slot, the later entry is the main one. */
-export function nowAndNext(programmes: readonly Programme[], now: number): { current?: Programme; next?: Programme } {
+export function nowAndNext(
+  programmes: readonly Programme[],
+  now: number,
+): { current?: Programme; next?: Programme } {
   let current: Programme | undefined;
   for (const programme of programmes) {
     if (Date.parse(programme.start) > now) return { current, next: programme };

@@ -26,11 +26,16 @@ function time(name: string, instant: number | undefined): string {
   return ` ${name}="${new Date(instant).toISOString().replace(/\D/g, '').slice(0, 14)} +0000"`;
 }
 
-export function toXmltv(channels: readonly { id: string; name: string }[], listings: readonly Listing[]): string {
+export function toXmltv(
+  channels: readonly { id: string; name: string }[],
+  listings: readonly Listing[],
+): string {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<tv>',
-    ...channels.map(({ id, name }) => `<channel id="${escapeXml(id)}">${element('display-name', name)}</channel>`),
+    ...channels.map(
+      ({ id, name }) => `<channel id="${escapeXml(id)}">${element('display-name', name)}</channel>`,
+    ),
     ...listings.map(
       ({ channel, start, stop, title, subtitle, description, category }) =>
         `<programme${time('start', start)}${time('stop', stop)} channel="${escapeXml(channel)}">` +
@@ -42,7 +47,13 @@ export function toXmltv(channels: readonly { id: string; name: string }[], listi
 }
 
 /** Plays shows in turn. The last one is stretched to the end of the block, so none is cut to a stub. */
-function fillBlock(channel: DemoChannel, shows: readonly Show[], from: number, to: number, turn: number): Listing[] {
+function fillBlock(
+  channel: DemoChannel,
+  shows: readonly Show[],
+  from: number,
+  to: number,
+  turn: number,
+): Listing[] {
   const listings: Listing[] = [];
   for (let start = from, index = turn; start < to; index++) {
     const show = shows[index % shows.length];
@@ -82,6 +93,8 @@ function broadcastDay(channel: DemoChannel, day: string, timeZone: string): List
 export function demoListings(now: Date, timeZone: string): string {
   const yesterday = addDays(dayOf(now.getTime(), timeZone), -1);
   const days = Array.from({ length: DAYS_AHEAD + 2 }, (_, index) => addDays(yesterday, index));
-  const listings = DEMO_CHANNELS.flatMap((channel) => days.flatMap((day) => broadcastDay(channel, day, timeZone)));
+  const listings = DEMO_CHANNELS.flatMap((channel) =>
+    days.flatMap((day) => broadcastDay(channel, day, timeZone)),
+  );
   return toXmltv(DEMO_CHANNELS, listings);
 }

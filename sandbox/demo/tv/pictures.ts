@@ -16,7 +16,13 @@ const MARKS: Record<Mark, string> = {
   bolt: `<path d='M55 15L31 41h14l-4 18 24-26H51z' fill='#fff'/>`,
 };
 
-function picture(width: number, height: number, [top, bottom]: readonly string[], reach: number, body: string): string {
+function picture(
+  width: number,
+  height: number,
+  [top, bottom]: readonly string[],
+  reach: number,
+  body: string,
+): string {
   const svg =
     `<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 ${width} ${height}'>` +
     `<linearGradient id='g' x2='0' y2='${reach}'><stop stop-color='${top ?? ''}'/><stop offset='1' stop-color='${bottom ?? ''}'/></linearGradient>` +
@@ -26,23 +32,40 @@ function picture(width: number, height: number, [top, bottom]: readonly string[]
 
 export function drawLogo(word: string, mark: Mark, colours: readonly string[]): string {
   const size = word.length > 5 ? 16 : 21;
-  return picture(96, 96, colours, 1, `${MARKS[mark]}<text x='48' y='81' font-size='${size}' font-weight='800' ${FONT}>${word}</text>`);
+  return picture(
+    96,
+    96,
+    colours,
+    1,
+    `${MARKS[mark]}<text x='48' y='81' font-size='${size}' font-weight='800' ${FONT}>${word}</text>`,
+  );
 }
 
 /** Repeats a shape. `scatter` is a fixed number from 0 to 1 that looks random. */
 function repeat(count: number, draw: (index: number, scatter: (salt: number) => number) => string): string {
   const shapes = Array.from({ length: count }, (_, index) =>
-    draw(index, (salt) => Math.round(Math.abs((Math.sin((index + 1) * (12.9 + salt)) * 43_758) % 1) * 100) / 100),
+    draw(
+      index,
+      (salt) => Math.round(Math.abs((Math.sin((index + 1) * (12.9 + salt)) * 43_758) % 1) * 100) / 100,
+    ),
   );
   return shapes.join('').replace(/(\.\d\d)\d+/g, '$1');
 }
 
 function stars(count: number): string {
-  return repeat(count, (_, r) => `<circle cx='${r(1) * 200}' cy='${r(2) * 150}' r='${0.4 + r(3) * 0.7}' fill='#fff' opacity='.8'/>`);
+  return repeat(
+    count,
+    (_, r) =>
+      `<circle cx='${r(1) * 200}' cy='${r(2) * 150}' r='${0.4 + r(3) * 0.7}' fill='#fff' opacity='.8'/>`,
+  );
 }
 
 function glow(x: number, y: number, radius: number, light: string): string {
-  return repeat(4, (ring) => `<circle cx='${x}' cy='${y}' r='${radius * (1 + ring * 0.42)}' fill='${light}' opacity='${ring ? 0.1 : 1}'/>`);
+  return repeat(
+    4,
+    (ring) =>
+      `<circle cx='${x}' cy='${y}' r='${radius * (1 + ring * 0.42)}' fill='${light}' opacity='${ring ? 0.1 : 1}'/>`,
+  );
 }
 
 function pines(count: number, ground: number, height: number): string {
@@ -65,11 +88,19 @@ const SCENES: Record<Scene, (light: string, dark: string) => string> = {
     `<path d='M0 212q100-36 200 0v88H0z' fill='${dark}'/><path d='M97 196l1-15h4l1 15z' fill='${dark}'/><circle cx='100' cy='178' r='2.6' fill='${dark}'/>`,
   sea: (light, dark) =>
     `${glow(122, 140, 30, light)}<path d='M0 160h200v140H0z' fill='${dark}'/>` +
-    repeat(7, (row, r) => `<rect x='${92 + row * 3 + r(1) * 6}' y='${165 + row * 7}' width='${56 - row * 7}' height='2' rx='1' fill='${light}' opacity='${0.8 - row * 0.1}'/>`) +
+    repeat(
+      7,
+      (row, r) =>
+        `<rect x='${92 + row * 3 + r(1) * 6}' y='${165 + row * 7}' width='${56 - row * 7}' height='2' rx='1' fill='${light}' opacity='${0.8 - row * 0.1}'/>`,
+    ) +
     `<path d='M64 150V78q26 38 30 72zM60 150V92q-8 34-26 58zM32 153h66l-9 9H40z' fill='${dark}'/>`,
   city: (light, dark) =>
     `${stars(14)}${glow(132, 74, 24, light)}<path d='${skyline(11, 160, 70)}' fill='${dark}' opacity='.45'/><path d='${skyline(8, 176, 56)}' fill='${dark}'/>` +
-    repeat(34, (_, r) => `<rect x='${Math.round(r(4) * 31) * 6.25 + 2}' y='${178 + Math.round(r(5) * 4) * 8}' width='2.5' height='4' fill='${light}' opacity='${0.3 + r(6) * 0.7}'/>`),
+    repeat(
+      34,
+      (_, r) =>
+        `<rect x='${Math.round(r(4) * 31) * 6.25 + 2}' y='${178 + Math.round(r(5) * 4) * 8}' width='2.5' height='4' fill='${light}' opacity='${0.3 + r(6) * 0.7}'/>`,
+    ),
   peaks: (light, dark) =>
     `${glow(146, 72, 20, light)}<path d='M0 170l34-44 16 16 38-76 44 82 20-24 48 56v120H0z' fill='${dark}' opacity='.55'/>` +
     `<path d='M88 66l-17 34 12-7 6 13 7-14 11 9z' fill='${light}'/><path d='M0 196l44-36 40 32 62-38 54 46v100H0z' fill='${dark}'/>`,
@@ -80,7 +111,11 @@ const SCENES: Record<Scene, (light: string, dark: string) => string> = {
     `<path d='M98 150L36 218h128l-62-68z' fill='${light}' opacity='.16'/><path d='M100 153v62' stroke='${light}' stroke-width='2' stroke-dasharray='4 5 8 7 13 9 16'/>`,
 };
 
-export function drawPoster(lines: readonly string[], scene: Scene, palette: readonly [string, string, string, string]): string {
+export function drawPoster(
+  lines: readonly string[],
+  scene: Scene,
+  palette: readonly [string, string, string, string],
+): string {
   const [, , light, dark] = palette;
   const title = lines.map(
     (line, index) =>

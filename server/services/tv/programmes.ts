@@ -41,7 +41,11 @@ export function spanOf(context: Context, query: SpanQuery): Span {
   return { from, to: query.to ? new Date(query.to) : after(from, DEFAULT_SPAN_MS) };
 }
 
-export async function listChannelProgrammes({ db }: Context, channelId: string, span: Span): Promise<Programme[]> {
+export async function listChannelProgrammes(
+  { db }: Context,
+  channelId: string,
+  span: Span,
+): Promise<Programme[]> {
   const rows = await selectChannelProgrammes(db, channelId, span);
   if (rows.length === 0 && !(await channelExists(db, channelId))) throw notFound();
   return rows.map(toProgramme);

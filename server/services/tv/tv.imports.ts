@@ -57,7 +57,10 @@ const movies = tableKind({
       optional: true,
       aliases: ['description', 'summary', 'plot', 'overview', 'beschreibung', 'inhalt'],
     },
-    availableFrom: { type: day, aliases: ['available', 'from', 'release date', 'start date', 'verfügbar ab'] },
+    availableFrom: {
+      type: day,
+      aliases: ['available', 'from', 'release date', 'start date', 'verfügbar ab'],
+    },
   },
   refine(row) {
     row.id ??= row.title;

@@ -31,7 +31,8 @@ export const pruneListings: Job = {
 async function download(address: string): Promise<AsyncIterable<Uint8Array>> {
   const url = new URL(address);
   // fetch refuses an address with a user and password in it.
-  const login = url.username && Buffer.from(decodeURIComponent(`${url.username}:${url.password}`)).toString('base64');
+  const login =
+    url.username && Buffer.from(decodeURIComponent(`${url.username}:${url.password}`)).toString('base64');
   url.username = url.password = '';
   const response = await fetch(url, {
     headers: login ? { authorization: `Basic ${login}` } : {},
@@ -51,8 +52,15 @@ export const fetchListings: Job = {
     const address = context.settings.TELECARE_LISTINGS_URL;
     if (!address) return;
     // Nobody is there to mend a bad entry, and one must not keep the whole guide out of date.
-    const options = { skipInvalid: true, timeZone: context.operator.tv.feedTimeZone, fileName: new URL(address).host };
-    const report = await runImport(context, listings, await download(address), { actor: 'listings feed', options });
+    const options = {
+      skipInvalid: true,
+      timeZone: context.operator.tv.feedTimeZone,
+      fileName: new URL(address).host,
+    };
+    const report = await runImport(context, listings, await download(address), {
+      actor: 'listings feed',
+      options,
+    });
     const { id, added, changed, removed, rejectedCount, rejected } = report;
     const summary = { id, added, changed, removed, rejectedCount, firstRejected: rejected[0] };
     context.log[rejectedCount > 0 ? 'warn' : 'info'](summary, 'listings imported');

@@ -61,18 +61,23 @@ async function stageCandidates(trx: Db, staging: Staging): Promise<void> {
 async function stageMoves(trx: Db, staging: Staging): Promise<void> {
   const candidates = staging.table('candidates');
   await staging.derive('moves', sql`select id, twin from ${staging.table('overlap')} limit 0`, trx);
-  const channels = await sql<{ id: string }>`select distinct channel_id as id from ${candidates} where is_new`.execute(trx);
+  const channels = await sql<{
+    id: string;
+  }>`select distinct channel_id as id from ${candidates} where is_new`.execute(trx);
 
   while (channels.rows.length > 0) {
     const ids = channels.rows.splice(0, CHANNELS_PER_QUERY).map(({ id }) => id);
     const { rows } = await sql<Slot & { channelId: string; isNew: boolean }>`
       select channel_id, is_new, id, date_part('epoch', starts_at) * 1000 as start, title, subtitle, reach
       from ${candidates} where channel_id = any(${ids}::text[])`.execute(trx);
-    const side = (id: string, isNew: boolean): Slot[] => rows.filter((row) => row.channelId === id && row.isNew === isNew);
+    const side = (id: string, isNew: boolean): Slot[] =>
+      rows.filter((row) => row.channelId === id && row.isNew === isNew);
     const pairs = ids.flatMap((id) => pairMoves(side(id, false), side(id, true)));
     await sql`
       insert into ${staging.table('moves')}
-      select * from unnest(${pairs.map(([old]) => old.id)}::bigint[], ${pairs.map(([, next]) => next.id)}::bigint[])`.execute(trx);
+      select * from unnest(${pairs.map(([old]) => old.id)}::bigint[], ${pairs.map(([, next]) => next.id)}::bigint[])`.execute(
+      trx,
+    );
   }
   await sql`analyze ${staging.table('moves')}`.execute(trx);
 }

@@ -90,7 +90,11 @@ export interface Showings {
   showings: [id: number, start: number, end: number][];
 }
 
-export function selectShowingsByTitle(db: Db, channelIds: readonly string[], span: Span): Promise<Showings[]> {
+export function selectShowingsByTitle(
+  db: Db,
+  channelIds: readonly string[],
+  span: Span,
+): Promise<Showings[]> {
   return rowsOf(
     db,
     sql`select concat_ws(' ', p.title, p.subtitle) as text, json_agg(json_build_array(
@@ -106,7 +110,11 @@ export async function reserveProgrammeIds(db: Db): Promise<number> {
 }
 
 export async function deleteProgrammesBefore(db: Db, channelId: string, before: Date): Promise<void> {
-  await db.deleteFrom('programmes').where('channelId', '=', channelId).where('startsAt', '<', before).execute();
+  await db
+    .deleteFrom('programmes')
+    .where('channelId', '=', channelId)
+    .where('startsAt', '<', before)
+    .execute();
 }
 
 /** A channel that has left the feed goes with its last programme. */

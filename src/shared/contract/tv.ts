@@ -38,16 +38,14 @@ const Bound = z
   .pipe(Instant)
   .refine((instant) => /^(19|2\d)/.test(instant), 'Expected a year from 1900 to 2999');
 
-export const SpanQuery = z
-  .object({ from: Bound.optional(), to: Bound.optional() })
-  .refine(
-    ({ from, to }) => {
-      if (to === undefined) return true;
-      const length = Date.parse(to) - Date.parse(from ?? '');
-      return length > 0 && length <= MAX_SPAN_MS;
-    },
-    { path: ['to'], error: '`to` needs `from`, and must be after it by at most 31 days.' },
-  );
+export const SpanQuery = z.object({ from: Bound.optional(), to: Bound.optional() }).refine(
+  ({ from, to }) => {
+    if (to === undefined) return true;
+    const length = Date.parse(to) - Date.parse(from ?? '');
+    return length > 0 && length <= MAX_SPAN_MS;
+  },
+  { path: ['to'], error: '`to` needs `from`, and must be after it by at most 31 days.' },
+);
 export type SpanQuery = z.infer<typeof SpanQuery>;
 
 export const SportsQuery = SpanQuery.safeExtend({ cursor: z.string().max(500).optional() });

@@ -95,7 +95,10 @@ export class EntryReader {
     const channelId = this.channelId(element, 'channel');
     if (channelId === undefined) return undefined;
     const written = attributes['start'] ?? '';
-    const start = this.readTime(written, this.previous?.channelId === channelId ? this.previous.start : undefined);
+    const start = this.readTime(
+      written,
+      this.previous?.channelId === channelId ? this.previous.start : undefined,
+    );
     if (start instanceof Invalid) {
       this.notes.rejected.add(line, `start: ${quote(written)} ${start.reason}.`);
       return undefined;
@@ -122,7 +125,10 @@ export class EntryReader {
   private channelId({ attributes, line }: Element, attribute: string): string | undefined {
     const id = attributes[attribute]?.trim() ?? '';
     if (id !== '' && id.length <= MAX_ID_LENGTH) return id;
-    this.notes.rejected.add(line, `${attribute}: ${quote(id)} is not a channel id of 1 to ${MAX_ID_LENGTH} characters.`);
+    this.notes.rejected.add(
+      line,
+      `${attribute}: ${quote(id)} is not a channel id of 1 to ${MAX_ID_LENGTH} characters.`,
+    );
     return undefined;
   }
 
@@ -134,7 +140,10 @@ export class EntryReader {
     if (typeof end === 'number' && end > start && end - start <= MAX_PROGRAMME_DAYS * DAY) return end;
     const reason =
       end instanceof Invalid ? end.reason : `is not within ${MAX_PROGRAMME_DAYS} days after the start`;
-    this.notes.warnings.add(line, `stop: ${quote(written)} ${reason}. The programme runs until the next one.`);
+    this.notes.warnings.add(
+      line,
+      `stop: ${quote(written)} ${reason}. The programme runs until the next one.`,
+    );
     return null;
   }
 

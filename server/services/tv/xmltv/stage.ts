@@ -30,13 +30,21 @@ interface FoundChannel {
 }
 
 function tooMany(limit: number, things: string): ImportRefused {
-  return new ImportRefused(`The file has over ${formatCount(limit)} ${things}. Split it into several files.`, 'too-large');
+  return new ImportRefused(
+    `The file has over ${formatCount(limit)} ${things}. Split it into several files.`,
+    'too-large',
+  );
 }
 
 /** Every programme gets a fresh id here. Those that the guide already has get theirs back later. */
 async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel>> {
   const reader = new EntryReader(run.operator, run.options.timeZone, run);
-  const writer = await run.staging.create('programmes', { row: 'integer', problem: 'text', id: 'bigint', ...PROGRAMME_COLUMNS });
+  const writer = await run.staging.create('programmes', {
+    row: 'integer',
+    problem: 'text',
+    id: 'bigint',
+    ...PROGRAMME_COLUMNS,
+  });
   const channels = new Map<string, FoundChannel>();
   const channelOf = (id: string, line: number): FoundChannel => {
     let channel = channels.get(id);
@@ -61,7 +69,18 @@ async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel
       channel.to = Math.max(channel.to, end ?? start + 1);
       if (count++ % PROGRAMME_ID_BLOCK === 0) nextId = await reserveProgrammeIds(run.context.db);
       const times = [new Date(start), end === null ? null : new Date(end)];
-      rows.push([element.line, null, nextId++, channelId, ...times, title, subtitle, category, description, isSport]);
+      rows.push([
+        element.line,
+        null,
+        nextId++,
+        channelId,
+        ...times,
+        title,
+        subtitle,
+        category,
+        description,
+        isSport,
+      ]);
     }
     if (count > IMPORT_LIMITS.rows) throw tooMany(IMPORT_LIMITS.rows, 'programmes');
     await writer.write(rows);
@@ -102,6 +121,8 @@ async function stageChannels({ staging, notes }: ImportRun, found: Map<string, F
 export async function stageListings(run: ImportRun): Promise<void> {
   await stageChannels(run, await stageProgrammes(run));
   const repeats = await dropRepeats(run.context.db, run.staging);
-  if (repeats > 0) run.notes.push(`${counted(repeats, ['repeated entry was', 'repeated entries were'])} left out.`);
-  if (run.options.replace) run.notes.push('Listings replace only what the file covers, with or without --replace.');
+  if (repeats > 0)
+    run.notes.push(`${counted(repeats, ['repeated entry was', 'repeated entries were'])} left out.`);
+  if (run.options.replace)
+    run.notes.push('Listings replace only what the file covers, with or without --replace.');
 }

@@ -18,10 +18,15 @@ it.each([
   expect(createTimeReader()(written)).toBe(Date.parse(instant));
 });
 
-it.each(['', 'soon', '20270230120000', '20270115256000', '202701152', '20270115210000 +9900', '20270115210000 IST'])(
-  'refuses "%s"',
-  (written) => expect(createTimeReader()(written)).toBeInstanceOf(Invalid),
-);
+it.each([
+  '',
+  'soon',
+  '20270230120000',
+  '20270115256000',
+  '202701152',
+  '20270115210000 +9900',
+  '20270115210000 IST',
+])('refuses "%s"', (written) => expect(createTimeReader()(written)).toBeInstanceOf(Invalid));
 
 it('uses the given zone only where the file names none that is known', () => {
   const read = createTimeReader('Asia/Kolkata');

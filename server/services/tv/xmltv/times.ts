@@ -4,7 +4,8 @@ import { Invalid } from '../../imports/problems';
 import { detached } from './elements';
 
 /** XMLTV's `YYYYMMDDhhmmss` or a prefix of it, then perhaps a zone. Some providers add ISO 8601's separators. */
-const TIME = /^(\d{4})(?:-?(\d\d)(?:-?(\d\d)(?:[T ]?(\d\d)(?::?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?)?)?)?\s*(\D.*)?$/;
+const TIME =
+  /^(\d{4})(?:-?(\d\d)(?:-?(\d\d)(?:[T ]?(\d\d)(?::?(\d\d)(?::?(\d\d)(?:\.\d+)?)?)?)?)?)?\s*(\D.*)?$/;
 const OFFSET = /^(?:UTC|GMT)?\s*([+-])(\d\d?)(?::?([0-5]\d))?$/i;
 
 /** Hours east of UTC. Names with rival meanings, such as IST, are left out; the North American ones are RFC 822's. */
