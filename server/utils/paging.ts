@@ -12,6 +12,10 @@ export function readCursor<T>(cursor: string | undefined, position: z.ZodType<T>
   }
 }
 
+export function writeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
 /** Makes a page of rows that were fetched with `limit + 1`; the extra row only says that there is more. */
 export function toPage<Row, Item>(
   rows: Row[],
@@ -22,5 +26,5 @@ export function toPage<Row, Item>(
   const items = rows.slice(0, limit).map(toItem);
   const last = rows[limit - 1];
   if (rows.length <= limit || last === undefined) return { items };
-  return { items, next: Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') };
+  return { items, next: writeCursor(positionOf(last)) };
 }

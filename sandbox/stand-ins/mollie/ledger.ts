@@ -1,0 +1,141 @@
+import { randomBytes } from 'node:crypto';
+import { appendFileSync, existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { toDecimal, toMinor } from '../../../src/utils/money';
+
+const EXPIRY_MS = 15 * 60_000;
+
+export interface Amount {
+  currency: string;
+  value: string;
+}
+
+export type Status = 'open' | 'pending' | 'authorized' | 'paid' | 'failed' | 'canceled' | 'expired';
+export type ReversalKind = 'refunds' | 'chargebacks';
+
+export interface Reversal {
+  id: string;
+  paymentId: string;
+  amount: Amount;
+  createdAt: string;
+}
+
+export interface StoredPayment extends Record<ReversalKind, Reversal[]> {
+  id: string;
+  status: Status;
+  amount: Amount;
+  description: string;
+  redirectUrl: string;
+  webhookUrl?: string | undefined;
+  methods: string[];
+  locale?: string | undefined;
+  metadata: unknown;
+  createdAt: string;
+  expiresAt: string;
+  endedAt?: string;
+  /** The Idempotency-Key that made it, and the request that came with that key. */
+  idempotency?: { key: string; request: string } | undefined;
+}
+
+type NewPayment = Omit<StoredPayment, 'id' | 'status' | 'createdAt' | 'expiresAt' | ReversalKind>;
+
+export function isLive({ status }: StoredPayment): boolean {
+  return ['open', 'pending', 'authorized'].includes(status);
+}
+
+export function totalOf(reversals: Reversal[], currency: string): Amount {
+  const minor = reversals.reduce((sum, { amount }) => sum + toMinor(amount.value, currency), 0);
+  return { currency, value: toDecimal(minor, currency) };
+}
+
+const newId = (prefix: string): string => `${prefix}_${randomBytes(8).toString('hex')}`;
+
+/** Mollie's side of every payment. With a folder, each new state is appended to a file there. */
+export class Ledger {
+  private readonly payments = new Map<string, StoredPayment>();
+  private readonly idsByKey = new Map<string, string>();
+  private readonly file: string | undefined;
+
+  constructor(
+    folder: string | undefined,
+    private readonly now: () => Date,
+    private readonly announce: (payment: StoredPayment) => Promise<void>,
+  ) {
+    this.file = folder && join(folder, 'mollie.jsonl');
+    if (!this.file || !existsSync(this.file)) return;
+    const lines = readFileSync(this.file, 'utf8').split('\n').slice(0, -1);
+    for (const line of lines) this.remember(JSON.parse(line) as StoredPayment);
+  }
+
+  /** Oldest first. */
+  all(): StoredPayment[] {
+    return [...this.payments.values()];
+  }
+
+  find(id: string): StoredPayment | undefined {
+    return this.payments.get(id);
+  }
+
+  findByKey(key: string): StoredPayment | undefined {
+    return this.find(this.idsByKey.get(key) ?? '');
+  }
+
+  create(details: NewPayment): StoredPayment {
+    const now = this.now();
+    return this.save({
+      ...details,
+      id: newId('tr'),
+      status: 'open',
+      createdAt: now.toISOString(),
+      expiresAt: new Date(now.getTime() + EXPIRY_MS).toISOString(),
+      refunds: [],
+      chargebacks: [],
+    });
+  }
+
+  update(id: string, changes: Partial<StoredPayment>): StoredPayment {
+    return this.save({ ...this.get(id), ...changes });
+  }
+
+  /** Resolves once the webhook has been tried. Mollie sends none for `open` and `pending`. */
+  async setStatus(id: string, status: Status): Promise<void> {
+    const payment = this.update(id, { status, endedAt: this.now().toISOString() });
+    if (status !== 'open' && status !== 'pending') await this.announce(payment);
+  }
+
+  /** The payment stays `paid`. Without a value, all of it goes back. */
+  async reverse(kind: ReversalKind, id: string, value?: string): Promise<void> {
+    const payment = this.get(id);
+    if (payment.status !== 'paid') throw new Error(`${id} is ${payment.status}, not paid`);
+    const reversal = {
+      id: newId(kind === 'refunds' ? 're' : 'chb'),
+      paymentId: id,
+      amount: { ...payment.amount, ...(value && { value }) },
+      createdAt: this.now().toISOString(),
+    };
+    await this.announce(this.update(id, { [kind]: [...payment[kind], reversal] }));
+  }
+
+  async expireOverdue(): Promise<void> {
+    const now = this.now().toISOString();
+    const overdue = this.all().filter(({ status, expiresAt }) => status === 'open' && expiresAt <= now);
+    await Promise.all(overdue.map(({ id }) => this.setStatus(id, 'expired')));
+  }
+
+  private get(id: string): StoredPayment {
+    const payment = this.find(id);
+    if (!payment) throw new Error(`The Mollie stand-in has no payment ${id}`);
+    return payment;
+  }
+
+  private remember(payment: StoredPayment): void {
+    this.payments.set(payment.id, payment);
+    if (payment.idempotency) this.idsByKey.set(payment.idempotency.key, payment.id);
+  }
+
+  private save(payment: StoredPayment): StoredPayment {
+    if (this.file) appendFileSync(this.file, `${JSON.stringify(payment)}\n`);
+    this.remember(payment);
+    return payment;
+  }
+}
