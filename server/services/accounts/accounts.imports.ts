@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import type { ConnectionKind } from '../../../src/shared/contract/common';
-import { email, oneOf, refined, text } from '../imports/cells';
-import { customerField, numberField, usernameField } from '../imports/common-fields';
+import { email, refined, text } from '../imports/cells';
+import { connectionKindField, customerField, numberField, usernameField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
 import { Invalid } from '../imports/problems';
 import { tableKind } from '../imports/table-kind';
@@ -54,15 +53,7 @@ const connections = tableKind({
   fields: {
     username: customerField,
     number: numberField,
-    kind: {
-      type: oneOf<ConnectionKind>({
-        fixed: ['landline', 'fixed line', 'telephony', 'festnetz'],
-        mobile: ['cell', 'cellular', 'mobil', 'mobilfunk'],
-        internet: ['broadband', 'dsl', 'fibre', 'fiber'],
-        tv: ['television', 'iptv', 'fernsehen'],
-      }),
-      aliases: ['type', 'connection type', 'art', 'typ'],
-    },
+    kind: connectionKindField,
     plan: { type: text(), aliases: ['plan name', 'tariff', 'package', 'product', 'tarif'] },
   },
   notices: [

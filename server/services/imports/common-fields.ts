@@ -1,6 +1,7 @@
+import type { ConnectionKind } from '../../../src/shared/contract/common';
 import { LIMITS } from '../../../src/shared/limits';
 import { normaliseUsername } from '../../utils/username';
-import { identifier, lineNumber, refined } from './cells';
+import { identifier, lineNumber, oneOf, refined } from './cells';
 import type { StoredField } from './stored-field';
 
 // Fields that the files of several kinds share.
@@ -56,4 +57,14 @@ export const connectionField = {
     as: 'connection_id',
     unknown: 'is not a connection. Import the connections first',
   },
+} as const satisfies StoredField;
+
+export const connectionKindField = {
+  type: oneOf<ConnectionKind>({
+    fixed: ['landline', 'fixed line', 'telephony', 'festnetz'],
+    mobile: ['cell', 'cellular', 'mobil', 'mobilfunk'],
+    internet: ['broadband', 'dsl', 'fibre', 'fiber'],
+    tv: ['television', 'iptv', 'fernsehen'],
+  }),
+  aliases: ['type', 'connection type', 'art', 'typ'],
 } as const satisfies StoredField;

@@ -1,3 +1,83 @@
+import { sql } from 'kysely';
+import { keepRecentActivations } from '../../storage/orders/subscriptions.queries';
+import type { SubscriptionState } from '../../storage/orders/orders.tables';
+import { after, DAY } from '../../utils/durations';
+import { boolean, identifier, money, oneOf, refined, text } from '../imports/cells';
+import { connectionField, connectionKindField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
+import { tableKind } from '../imports/table-kind';
 
-export const ordersImports: ImportKind[] = [];
+const codeField = {
+  type: refined(identifier(64), (code) => code.toUpperCase()),
+  aliases: ['service code', 'product code', 'option code', 'sku', 'service', 'artikelnummer'],
+};
+
+const services = tableKind({
+  name: 'services',
+  scope: 'content',
+  table: 'services',
+  noun: ['service', 'services'],
+  key: ['code'],
+  fields: {
+    code: codeField,
+    kind: connectionKindField,
+    name: { type: text(), aliases: ['service name', 'title', 'bezeichnung'] },
+    description: { type: text(2000, { multiline: true }), aliases: ['details', 'beschreibung'] },
+    monthlyPrice: {
+      type: money({ negative: false }),
+      aliases: ['price', 'price per month', 'monthly fee', 'monatspreis', 'preis'],
+    },
+    onSale: { type: boolean, default: 'yes' },
+  },
+  notices: [
+    { what: 'price', columns: ['monthly_price'] },
+    { what: 'name, kind or description', columns: ['name', 'kind', 'description'] },
+    { what: 'between on and off sale', columns: ['on_sale'] },
+  ],
+});
+
+const subscriptions = tableKind({
+  name: 'subscriptions',
+  scope: 'customers',
+  table: 'subscriptions',
+  noun: ['subscription', 'subscriptions'],
+  key: ['number', 'code'],
+  fields: {
+    number: connectionField,
+    code: {
+      ...codeField,
+      references: {
+        table: 'services',
+        column: 'code',
+        as: 'service_id',
+        unknown: 'is not in the catalogue. Import the services first',
+      },
+    },
+    state: {
+      type: oneOf<SubscriptionState>({
+        active: ['aktiv'],
+        pending: ['ordered', 'beauftragt'],
+        ended: ['available', 'inactive', 'cancelled', 'canceled', 'failed', 'inaktiv', 'beendet'],
+      }),
+      default: 'active',
+      aliases: ['status'],
+    },
+  },
+  checks: [
+    {
+      when: sql`(select kind from connections where id = s.connection_id) <> (select kind from services where id = s.service_id)`,
+      reason: sql`format('The service "%s" is for another kind of connection than "%s".', s.code, s.number)`,
+    },
+  ],
+  shared: ['state'],
+  async match(trx, { absent, options, staging, notes, context }) {
+    // Being listed means active, also for a service that the customer once ended.
+    absent.delete('state');
+    if (!options.replace) return;
+    const kept = await keepRecentActivations(trx, staging.table('subscriptions'), after(context.now(), -DAY));
+    if (kept > 0)
+      notes.push(`Activated in the app within a day, and kept though the file lacks them: ${kept}.`);
+  },
+});
+
+export const ordersImports: ImportKind[] = [services, subscriptions];

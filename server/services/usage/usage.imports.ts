@@ -1,3 +1,43 @@
+import { keepNewerFigures, stampUnmeasured } from '../../storage/usage/usage-import.queries';
+import { day, instant, number } from '../imports/cells';
+import type { CellType } from '../imports/cells/cell-type';
+import { numberField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
+import { tableKind } from '../imports/table-kind';
 
-export const usageImports: ImportKind[] = [];
+const UNLIMITED = /^(unlimited|unbegrenzt|flat(rate)?|∞)$/i;
+const megabytes = number({ min: -1e12, max: 1e12, unit: 'MB' });
+const allowance: CellType<number | null> = {
+  ...megabytes,
+  parse: (cell, context) => (UNLIMITED.test(String(cell)) ? null : megabytes.parse(cell, context)),
+};
+
+const usage = tableKind({
+  name: 'usage',
+  scope: 'customers',
+  table: 'usage',
+  noun: ['usage record', 'usage records'],
+  key: ['number'],
+  fields: {
+    number: numberField,
+    usedMb: { type: megabytes, aliases: ['used', 'usage mb', 'data used', 'verbrauch mb', 'verbraucht'] },
+    allowanceMb: {
+      type: allowance,
+      optional: true,
+      aliases: ['allowance', 'limit mb', 'quota mb', 'volumen mb'],
+    },
+    resetDate: { type: day, aliases: ['reset', 'resets on', 'renewal date', 'stichtag'] },
+    measuredAt: { type: instant(), optional: true, aliases: ['measured', 'as of', 'timestamp', 'stand'] },
+  },
+  expires: true,
+  async match(trx, { absent, staging, notes, context }) {
+    // A row is one whole measurement, so nothing of the one before may stay.
+    absent.clear();
+    const staged = staging.table('usage');
+    await stampUnmeasured(trx, staged, context.now());
+    const older = await keepNewerFigures(trx, staged, context.now());
+    if (older > 0) notes.push(`Rows left aside, since newer figures are stored: ${older}.`);
+  },
+});
+
+export const usageImports: ImportKind[] = [usage];
