@@ -1,0 +1,18 @@
+import { inject } from '@angular/core';
+import { Router, type CanActivateFn } from '@angular/router';
+import { SessionStore } from '../store/session.store';
+import { SettingsStore } from '../store/settings.store';
+import { returnPath } from '../utils/app-path';
+
+/** Sends a guest to Sign in, and from there back to this route. */
+export const signedIn: CanActivateFn = (_route, { url }) =>
+  inject(SessionStore).signedIn() ||
+  inject(Router).createUrlTree(['/sign-in'], { queryParams: { returnUrl: url } });
+
+export const guestsOnly: CanActivateFn = ({ queryParamMap }) =>
+  !inject(SessionStore).signedIn() ||
+  inject(Router).parseUrl(returnPath(queryParamMap.get('returnUrl') ?? undefined));
+
+export const welcomed: CanActivateFn = (_route, { url }) =>
+  inject(SettingsStore).welcomed.value() ||
+  inject(Router).createUrlTree(['/welcome'], { queryParams: { returnUrl: url } });

@@ -1,0 +1,11 @@
+import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { Page } from '../../../shared/ui/page';
+import { TextPipe } from '../../../shared/ui/pipes';
+
+@Component({
+  selector: 'app-mail-page',
+  imports: [Page, TextPipe],
+  template: `<app-page back="/more" [heading]="'more.mail' | t" />`,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class MailPage {}

@@ -1,0 +1,68 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import chartPie from 'lucide-static/icons/chart-pie.svg';
+import headset from 'lucide-static/icons/headset.svg';
+import mail from 'lucide-static/icons/mail.svg';
+import megaphone from 'lucide-static/icons/megaphone.svg';
+import settings from 'lucide-static/icons/settings-2.svg';
+import { BRAND } from '../../shared/brand';
+import { Translator } from '../../shared/i18n/translator';
+import { Icon } from '../../shared/ui/icon';
+import { Page } from '../../shared/ui/page';
+import { TextPipe } from '../../shared/ui/pipes';
+import { SessionStore } from '../../store/session.store';
+import { UNREAD_NEWS } from '../../store/unread-news';
+import { SignInGate } from '../sign-in-gate';
+
+@Component({
+  selector: 'app-more-page',
+  imports: [Icon, Page, RouterLink, TextPipe],
+  template: `
+    <app-page [heading]="'shell.tabs.more' | t">
+      <section class="console">
+        @if (session.signedIn()) {
+          <p class="console-label">{{ 'more.signedIn' | t }}</p>
+          <h2 class="console-title">{{ session.customer()?.name ?? brand.name }}</h2>
+          <p class="quiet">{{ session.customer()?.username }}</p>
+        } @else {
+          <h2 class="console-title">{{ brand.name }}</h2>
+          <p class="quiet">{{ brand.tagline[language()] }}</p>
+          <button type="button" class="btn primary" (click)="gate.pass('/account')">
+            {{ 'shell.signIn' | t }}
+          </button>
+        }
+      </section>
+      <div class="rows">
+        @for (entry of entries; track entry.name) {
+          <a class="row" [routerLink]="'/more/' + entry.name">
+            <app-icon [svg]="entry.icon" />
+            <span class="row-main">
+              <span class="row-title">{{ 'more.' + entry.name | t }}</span>
+              <span class="row-sub">{{ 'more.about.' + entry.name | t }}</span>
+            </span>
+            @if (entry.name === 'news' && unread() > 0) {
+              <span class="badge" aria-hidden="true">{{ unread() }}</span>
+              <span class="sr-only">{{ 'shell.unread' | t: { count: unread() } }}</span>
+            }
+          </a>
+        }
+      </div>
+    </app-page>
+  `,
+  styles: '.rows { margin-top: 20px; }',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class MorePage {
+  protected readonly brand = inject(BRAND);
+  protected readonly language = inject(Translator).language;
+  protected readonly session = inject(SessionStore);
+  protected readonly gate = inject(SignInGate);
+  protected readonly unread = inject(UNREAD_NEWS);
+  protected readonly entries = [
+    { name: 'news', icon: megaphone },
+    { name: 'usage', icon: chartPie },
+    { name: 'mail', icon: mail },
+    { name: 'contact', icon: headset },
+    { name: 'settings', icon: settings },
+  ];
+}

@@ -1,0 +1,26 @@
+import type { Routes } from '@angular/router';
+import { withTexts } from '../../shared/i18n/with-texts';
+import { signedIn } from '../guards';
+import { MorePage } from './more.page';
+
+export const moreRoutes: Routes = [
+  {
+    path: '',
+    canActivate: [withTexts('more')],
+    children: [
+      { path: '', pathMatch: 'full', component: MorePage },
+      { path: 'news', loadChildren: async () => (await import('./news/news.routes')).newsRoutes },
+      { path: 'usage', loadChildren: async () => (await import('./usage/usage.routes')).usageRoutes },
+      {
+        path: 'mail',
+        canActivateChild: [signedIn],
+        loadChildren: async () => (await import('./mail/mail.routes')).mailRoutes,
+      },
+      { path: 'contact', loadComponent: async () => (await import('./contact.page')).ContactPage },
+      {
+        path: 'settings',
+        loadChildren: async () => (await import('./settings/settings.routes')).settingsRoutes,
+      },
+    ],
+  },
+];

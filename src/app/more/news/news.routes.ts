@@ -1,0 +1,5 @@
+import type { Routes } from '@angular/router';
+
+export const newsRoutes: Routes = [
+  { path: '', pathMatch: 'full', loadComponent: async () => (await import('./news.page')).NewsPage },
+];

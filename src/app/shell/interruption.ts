@@ -1,0 +1,96 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  DestroyRef,
+  ElementRef,
+  inject,
+} from '@angular/core';
+import { Router } from '@angular/router';
+import circleArrowUp from 'lucide-static/icons/circle-arrow-up.svg';
+import circleAlert from 'lucide-static/icons/circle-alert.svg';
+import { BackHandlers } from '../../shared/ui/back-handlers';
+import { EmptyState } from '../../shared/ui/empty-state';
+import { TextPipe } from '../../shared/ui/pipes';
+import { ShellStore } from '../../store/shell.store';
+import { Faults } from './faults';
+
+/** "Please update" and the error screen. They ship with the shell, as loading may be what failed. */
+@Component({
+  selector: 'app-interruption',
+  imports: [EmptyState, TextPipe],
+  template: `
+    <h1 class="sr-only">{{ 'shell.brand' | t }}</h1>
+    @if (shell.mustUpdate()) {
+      <app-empty
+        [icon]="icons.circleArrowUp"
+        [heading]="'shell.update.title' | t"
+        [text]="'shell.update.text' | t"
+      >
+        @if (shell.updates.storeUrl; as url) {
+          <a class="btn primary" target="_blank" rel="noopener" [href]="url">{{
+            'shell.update.action' | t
+          }}</a>
+        } @else {
+          <button type="button" class="btn primary" (click)="shell.updates.reloadNewest()">
+            {{ 'shell.update.action' | t }}
+          </button>
+        }
+      </app-empty>
+    } @else {
+      <app-empty
+        role="alert"
+        [icon]="icons.circleAlert"
+        [heading]="(faults.current()?.url ? 'shell.fault.unopened' : 'shell.failed') | t"
+        [text]="(faults.current()?.url ? 'shell.offlineHint' : 'shell.fault.text') | t"
+      >
+        <button type="button" class="btn primary" (click)="reload()">{{ 'shell.retry' | t }}</button>
+        <button type="button" class="btn link" (click)="dismiss()">{{ 'shell.fault.back' | t }}</button>
+      </app-empty>
+    }
+  `,
+  styles: `
+    :host {
+      position: absolute;
+      inset: 0;
+      z-index: 10;
+      display: grid;
+      align-items: center;
+      padding: var(--safe-top) 0 var(--safe-bottom);
+      overflow-y: auto;
+      background: var(--ground);
+    }
+  `,
+  host: { role: 'main', tabindex: '-1' },
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class Interruption {
+  private readonly router = inject(Router);
+  protected readonly shell = inject(ShellStore);
+  protected readonly faults = inject(Faults);
+  protected readonly icons = { circleAlert, circleArrowUp };
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    afterNextRender(() => {
+      document.getElementById('splash')?.remove();
+      for (const dialog of document.querySelectorAll('dialog')) dialog.close();
+      host.focus();
+    });
+    const onBack = (): void =>
+      this.shell.mustUpdate() ? void this.shell.lifecycle.minimise() : this.dismiss();
+    inject(DestroyRef).onDestroy(inject(BackHandlers).add(onBack));
+  }
+
+  /** A browser remembers a module that failed to load, so only a new page can fetch it again. */
+  protected reload(): void {
+    const url = this.faults.current()?.url;
+    if (url) history.replaceState(null, '', url);
+    location.reload();
+  }
+
+  protected dismiss(): void {
+    if (this.router.navigated) this.faults.current.set(undefined);
+    else location.assign('/');
+  }
+}

@@ -1,0 +1,50 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonTabBar } from '@ionic/angular/ion-tab-bar';
+import { IonTabButton } from '@ionic/angular/ion-tab-button';
+import { IonTabs } from '@ionic/angular/ion-tabs';
+import gauge from 'lucide-static/icons/gauge.svg';
+import layoutGrid from 'lucide-static/icons/layout-grid.svg';
+import lifeBuoy from 'lucide-static/icons/life-buoy.svg';
+import mapPin from 'lucide-static/icons/map-pin.svg';
+import tv from 'lucide-static/icons/tv.svg';
+import { Icon } from '../../shared/ui/icon';
+import { TextPipe } from '../../shared/ui/pipes';
+import { UNREAD_NEWS } from '../../store/unread-news';
+
+@Component({
+  selector: 'app-tabs',
+  imports: [IonTabs, IonTabBar, IonTabButton, Icon, TextPipe],
+  template: `
+    <ion-tabs>
+      <nav class="graphite" [attr.aria-label]="'shell.brand' | t">
+        <div class="brand"><img src="logo.svg" alt="" width="32" height="32" />{{ 'shell.brand' | t }}</div>
+        <ion-tab-bar slot="bottom">
+          @for (tab of tabs; track tab.name) {
+            <ion-tab-button [tab]="tab.name" [href]="'/' + tab.name">
+              <span class="tab">
+                <app-icon [svg]="tab.icon" />
+                <span class="name">{{ 'shell.tabs.' + tab.name | t }}</span>
+                @if (tab.name === 'more' && unread() > 0) {
+                  <span class="badge" aria-hidden="true">{{ unread() > 99 ? '99+' : unread() }}</span>
+                  <span class="sr-only">{{ 'shell.unread' | t: { count: unread() } }}</span>
+                }
+              </span>
+            </ion-tab-button>
+          }
+        </ion-tab-bar>
+      </nav>
+    </ion-tabs>
+  `,
+  styleUrl: './tabs.css',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class Tabs {
+  protected readonly unread = inject(UNREAD_NEWS);
+  protected readonly tabs = [
+    { name: 'account', icon: gauge },
+    { name: 'find', icon: mapPin },
+    { name: 'tv', icon: tv },
+    { name: 'help', icon: lifeBuoy },
+    { name: 'more', icon: layoutGrid },
+  ];
+}

@@ -1,0 +1,11 @@
+import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { Page } from '../../shared/ui/page';
+import { TextPipe } from '../../shared/ui/pipes';
+
+@Component({
+  selector: 'app-tv-page',
+  imports: [Page, TextPipe],
+  template: `<app-page [heading]="'shell.tabs.tv' | t" />`,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class TvPage {}

@@ -1,0 +1,50 @@
+import { inject, Injectable } from '@angular/core';
+import { ReplaySubject, Subject } from 'rxjs';
+import { BRAND } from '../../shared/brand';
+import { isPhone } from '../../shared/platform';
+import { pathOfLink } from '../../utils/app-path';
+
+@Injectable({ providedIn: 'root' })
+export class Lifecycle {
+  private readonly scheme = inject(BRAND).urlScheme;
+
+  /** The app came back to the foreground. */
+  readonly resumed = new Subject<void>();
+  /** A deep link's path. A late subscriber gets the latest, so also the one that started the app. */
+  readonly linkOpened = new ReplaySubject<string>(1);
+  /** Android's back button. */
+  readonly backPressed = new Subject<void>();
+
+  constructor() {
+    if (isPhone()) {
+      void this.listenToPhone();
+      return;
+    }
+    document.addEventListener('visibilitychange', () => {
+      if (!document.hidden) this.resumed.next();
+    });
+  }
+
+  /** What Android does when Back is pressed on an app's first screen. */
+  async minimise(): Promise<void> {
+    await (await import('@capacitor/app')).App.minimizeApp();
+  }
+
+  private async listenToPhone(): Promise<void> {
+    const { App } = await import('@capacitor/app');
+    let latest: string | undefined;
+    const open = (url: string): void => {
+      latest = url;
+      const path = pathOfLink(url, this.scheme);
+      if (path) this.linkOpened.next(path);
+    };
+    await Promise.all([
+      App.addListener('resume', () => this.resumed.next()),
+      App.addListener('backButton', () => this.backPressed.next()),
+      App.addListener('appUrlOpen', ({ url }) => open(url)),
+    ]);
+    // A link that starts the app usually arrives both ways.
+    const launch = await App.getLaunchUrl();
+    if (launch?.url && launch.url !== latest) open(launch.url);
+  }
+}

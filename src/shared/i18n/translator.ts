@@ -1,0 +1,100 @@
+import { inject, Injectable, signal, computed, untracked, type EnvironmentProviders } from '@angular/core';
+import {
+  provideTransloco,
+  provideTranslocoTranspiler,
+  TranslocoService,
+  type Translation,
+  type TranslocoTranspiler,
+  type TranspileParams,
+} from '@jsverse/transloco';
+import { localeFor } from '../../utils/locale';
+import { BRAND } from '../brand';
+import type { Language } from '../contract/common';
+
+export type TextParams = Record<string, string | number | undefined>;
+
+/** Transloco's own transpiler reads a parameter's text again, so a post titled "{{title}}" would hang it. */
+@Injectable()
+class SinglePassTranspiler implements TranslocoTranspiler {
+  transpile({ value, params }: TranspileParams): string {
+    const values = params as TextParams;
+    return String(value).replace(/{{\s*(\w+)\s*}}/g, (_, name: string) => String(values[name] ?? ''));
+  }
+}
+
+export function provideTexts(): EnvironmentProviders[] {
+  return [
+    ...provideTransloco({ config: { availableLangs: ['en', 'de'] } }),
+    provideTranslocoTranspiler(SinglePassTranspiler),
+  ];
+}
+
+/** A key's first part names its file: `tv.reminders.title` is in `texts/tv.en.json`. */
+@Injectable({ providedIn: 'root' })
+export class Translator {
+  private readonly transloco = inject(TranslocoService);
+  private readonly brand = inject(BRAND);
+  private readonly active = signal(this.brand.languages[0]);
+  private readonly filesLoaded = signal(0);
+  private readonly files = new Map<string, Promise<void>>();
+  private readonly features = new Set(['shell']);
+  private readonly plurals = computed(() => new Intl.PluralRules(this.locale()));
+  private readonly numbers = computed(() => new Intl.NumberFormat(this.locale()));
+  private wanted = this.active();
+
+  readonly language = this.active.asReadonly();
+  readonly locale = computed(() => localeFor(this.language(), this.brand.country));
+
+  /** Switches once the texts are there, so that no screen goes blank. */
+  async use(language: Language): Promise<void> {
+    this.wanted = language;
+    await Promise.all([...this.features].map((feature) => this.loadFile(feature, language)));
+    if (this.wanted === language) this.active.set(language);
+  }
+
+  /** Await this before `t` where the text leaves the app, as in a notification. */
+  async load(feature: string): Promise<void> {
+    this.features.add(feature);
+    await Promise.all([untracked(this.active), this.wanted].map((each) => this.loadFile(feature, each)));
+  }
+
+  /**
+   * Reads signals, so a template or `computed` follows the language. A `count` picks the key's `one`
+   * or `other` form, and `{{brand}}` is always the operator's name.
+   */
+  t(key: string, params: TextParams = {}): string {
+    this.filesLoaded();
+    const language = this.language();
+    const texts = this.transloco.getTranslation(language);
+    const { count } = params;
+    const counted = typeof count === 'number';
+    const forms = counted ? [`${key}.${this.plurals().select(count)}`, `${key}.other`, key] : [key];
+    const found = forms.find((form) => form in texts);
+    if (!found) return this.missing(key);
+    const values = {
+      brand: this.brand.name,
+      ...params,
+      count: counted ? this.numbers().format(count) : count,
+    };
+    return this.transloco.translate(found, values, language);
+  }
+
+  private missing(key: string): string {
+    const [feature = ''] = key.split('.');
+    // Offline, a file that fails to arrive leaves its texts empty; the screens that need it say so.
+    if (!this.features.has(feature)) this.load(feature).catch(() => undefined);
+    return '';
+  }
+
+  private loadFile(feature: string, language: Language): Promise<void> {
+    const name = `${feature}.${language}`;
+    const loading =
+      this.files.get(name) ??
+      import(`./texts/${name}.json`).then((file: { default: Translation }) => {
+        this.transloco.setTranslation({ [feature]: file.default }, language, { emitChange: false });
+        this.filesLoaded.update((count) => count + 1);
+      });
+    this.files.set(name, loading);
+    return loading;
+  }
+}

@@ -1,0 +1,24 @@
+import { ChangeDetectionStrategy, Component, effect, ElementRef, inject, input } from '@angular/core';
+
+const parsed = new Map<string, DocumentFragment>();
+
+/** Decoration only: the control around it carries the name. */
+@Component({
+  selector: 'app-icon',
+  template: '',
+  host: { 'aria-hidden': 'true' },
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class Icon {
+  /** An import from `lucide-static/icons`. It is not sanitised, so never pass anything else. */
+  readonly svg = input.required<string>();
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    effect(() => {
+      const drawing = parsed.get(this.svg()) ?? document.createRange().createContextualFragment(this.svg());
+      parsed.set(this.svg(), drawing);
+      host.replaceChildren(drawing.cloneNode(true));
+    });
+  }
+}

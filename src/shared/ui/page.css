@@ -1,0 +1,98 @@
+:host {
+  padding: var(--safe-top) var(--safe-right) var(--keyboard, 0px) var(--page-left, var(--safe-left));
+  background: var(--ground);
+  container: page / inline-size;
+}
+
+.column {
+  max-width: var(--content-width);
+  margin-inline: auto;
+}
+
+/* With large text, the header must leave room for the screen. */
+header {
+  flex: none;
+  max-height: 50%;
+  overflow-y: auto;
+}
+
+.bar {
+  display: flex;
+  align-items: center;
+  min-height: 56px;
+  padding: 4px 6px 4px var(--margin);
+}
+
+h1 {
+  flex: 1;
+  min-width: 0;
+  font-size: min(1.375rem, 8cqi);
+  line-height: 1.2;
+  letter-spacing: -0.01em;
+}
+
+.back {
+  margin-inline: -10px 2px;
+  color: var(--text);
+}
+
+.refresh {
+  --icon-size: 20px;
+}
+
+.turning app-icon {
+  animation: spin 800ms linear infinite;
+}
+
+.toolbar {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding: 0 var(--margin) 8px;
+}
+
+.toolbar:empty,
+footer:empty {
+  display: none;
+}
+
+ion-content {
+  flex: 1;
+  min-height: 0;
+}
+
+.scroller {
+  position: relative;
+  height: 100%;
+  overflow: hidden auto;
+  overscroll-behavior-y: contain;
+  outline-offset: -2px;
+}
+
+.content {
+  padding-bottom: calc(24px + var(--page-bottom, var(--safe-bottom)));
+}
+
+.fill .content {
+  display: flex;
+  flex-direction: column;
+  max-width: none;
+  height: 100%;
+  padding: 0;
+}
+
+footer {
+  display: grid;
+  flex: none;
+  max-height: 50%;
+  padding: 8px max(var(--margin), (100% - var(--content-width)) / 2 + var(--margin))
+    calc(8px + var(--page-bottom, var(--safe-bottom)));
+  overflow-y: auto;
+  border-top: 1px solid var(--hairline);
+}
+
+@media (min-width: 60rem) {
+  .bar {
+    margin-top: 16px;
+  }
+}

@@ -1,0 +1,158 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  ElementRef,
+  EnvironmentInjector,
+  inject,
+  input,
+  signal,
+  untracked,
+  viewChild,
+  ViewContainerRef,
+  type EffectCleanupRegisterFn,
+  type OnInit,
+} from '@angular/core';
+import { Router } from '@angular/router';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { NavController } from '@ionic/angular/nav-controller';
+import arrowLeft from 'lucide-static/icons/arrow-left.svg';
+import rotateCw from 'lucide-static/icons/rotate-cw.svg';
+import { BRAND } from '../brand';
+import type { Source } from '../source';
+import { APP_SETTLED } from './app-settled';
+import { BackHandlers } from './back-handlers';
+import { Icon } from './icon';
+import { TextPipe } from './pipes';
+import { Toasts } from './toasts';
+
+/**
+ * The frame of every screen, and the root element of its template. Slots: `pageActions` in the header,
+ * `pageToolbar` under it, `pageFooter` at the bottom.
+ */
+@Component({
+  selector: 'app-page',
+  imports: [IonContent, Icon, TextPipe],
+  templateUrl: './page.html',
+  styleUrl: './page.css',
+  host: { class: 'ion-page', role: 'main' },
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class Page implements OnInit {
+  readonly heading = input.required<string>();
+  /** Shows a back button. It leads here when no earlier screen is on the stack. */
+  readonly back = input<string>();
+  /** Loaded and kept fresh while the screen shows, and refreshed by pulling down. */
+  readonly sources = input<readonly Source[]>([]);
+  /** The content fills the frame and does not scroll, as a map does. */
+  readonly fill = input(false);
+
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly outlet = inject(IonRouterOutlet, { optional: true });
+  private readonly nav = inject(NavController);
+  private readonly router = inject(Router);
+  private readonly toasts = inject(Toasts);
+  private readonly showing = signal(true);
+  private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
+  private readonly refresherSlot = viewChild.required('refresherSlot', { read: ViewContainerRef });
+  private readonly canPull = computed(() => this.sources().length > 0 && !this.fill());
+  private lastFocused: HTMLElement | undefined;
+
+  readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
+  /** False while the screen waits in the back stack or in another tab. */
+  readonly active = this.showing.asReadonly();
+
+  protected readonly icons = { arrowLeft, rotateCw };
+  protected readonly refreshing = signal(false);
+
+  constructor() {
+    const { name } = inject(BRAND);
+    const backHandlers = inject(BackHandlers);
+    const settled = inject(APP_SETTLED);
+
+    this.whileShowing((onCleanup) => {
+      for (const source of this.sources()) onCleanup(untracked(() => source.watch()));
+    });
+    this.whileShowing((onCleanup) => {
+      if (this.back()) onCleanup(backHandlers.add(() => void this.goBack()));
+    });
+    effect(() => {
+      if (this.showing()) document.title = `${this.heading()} · ${name}`;
+    });
+    effect((onCleanup) => {
+      if (settled() && this.canPull()) onCleanup(this.addRefresher());
+    });
+    afterNextRender(() => {
+      if (!this.host.contains(document.activeElement)) this.takeFocus();
+    });
+  }
+
+  ngOnInit(): void {
+    // Ionic tells the routed component's element, which is this one's parent.
+    const screen = this.host.parentElement;
+    screen?.addEventListener('ionViewWillEnter', () => this.showing.set(true));
+    screen?.addEventListener('ionViewDidEnter', () => {
+      if (!this.host.contains(document.activeElement)) this.takeFocus();
+    });
+    screen?.addEventListener('ionViewWillLeave', () => {
+      const focused = document.activeElement;
+      this.lastFocused =
+        focused?.matches('a, button') && this.host.contains(focused) ? (focused as HTMLElement) : undefined;
+      this.showing.set(false);
+    });
+  }
+
+  async goBack(): Promise<void> {
+    const fallback = this.back() ?? '/';
+    if (!this.outlet) await this.router.navigateByUrl(fallback, { replaceUrl: true });
+    else if (!(await this.outlet.pop())) await this.nav.navigateBack(fallback);
+  }
+
+  scrollToTop(): void {
+    this.scroller().nativeElement.scrollTop = 0;
+  }
+
+  protected async refresh(): Promise<void> {
+    this.refreshing.set(true);
+    await Promise.all(this.sources().map((source) => source.refresh()));
+    this.refreshing.set(false);
+    if (this.sources().every((source) => !source.state().failure)) this.toasts.announce('shell.refreshed');
+  }
+
+  private takeFocus(): void {
+    (this.lastFocused?.isConnected ? this.lastFocused : this.title().nativeElement).focus({
+      preventScroll: true,
+    });
+  }
+
+  /** Ionic detaches a hidden screen's view, which would halt a view's effect before its clean-up. */
+  private whileShowing(run: (onCleanup: EffectCleanupRegisterFn) => void): void {
+    const running = effect(
+      (onCleanup) => {
+        if (this.showing()) run(onCleanup);
+      },
+      { injector: inject(EnvironmentInjector) },
+    );
+    inject(DestroyRef).onDestroy(() => running.destroy());
+  }
+
+  private addRefresher(): () => void {
+    const slot = this.refresherSlot();
+    let wanted = true;
+    import('./pull-to-refresh').then(
+      ({ PullToRefresh }) => {
+        if (wanted) slot.createComponent(PullToRefresh).setInput('refresh', () => this.refresh());
+      },
+      // The header's button still refreshes.
+      () => undefined,
+    );
+    return () => {
+      wanted = false;
+      slot.clear();
+    };
+  }
+}

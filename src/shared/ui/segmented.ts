@@ -1,0 +1,91 @@
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { TextPipe } from './pipes';
+
+export interface Segment<T> {
+  value: T;
+  /** A text key. */
+  label: string;
+}
+
+let groups = 0;
+
+/** One choice of a few, as radio buttons. It shows `value`, so the owner may turn a choice down. */
+@Component({
+  selector: 'app-segmented',
+  imports: [TextPipe],
+  template: `
+    @for (option of options(); track option.value) {
+      <label [class.chosen]="option.value === value()">
+        <input
+          type="radio"
+          [name]="name"
+          [checked]="option.value === value()"
+          (click)="choose(option.value, $event)"
+        />
+        {{ option.label | t }}
+      </label>
+    }
+  `,
+  styles: `
+    :host {
+      display: flex;
+      flex-wrap: wrap;
+      border-radius: 8px;
+      background: var(--surface);
+      box-shadow: inset 0 0 0 1px var(--hairline);
+    }
+    label {
+      position: relative;
+      display: grid;
+      flex: 1 1 auto;
+      place-items: center;
+      min-height: 44px;
+      padding: 4px 8px;
+      border: 1px solid transparent;
+      border-radius: 8px;
+      color: var(--quiet);
+      font-size: 0.875rem;
+      font-weight: 600;
+      text-align: center;
+    }
+    label:active {
+      background: var(--raised);
+    }
+    .chosen {
+      border-color: var(--accent);
+      background: color-mix(in srgb, var(--accent) 8%, var(--surface));
+      color: var(--text);
+    }
+    input[type='radio'] {
+      position: absolute;
+      inset: 0;
+      width: 100%;
+      height: 100%;
+      border-radius: 8px;
+      outline-offset: -3px;
+      appearance: none;
+      cursor: pointer;
+    }
+  `,
+  host: { role: 'radiogroup', '[attr.aria-label]': 'label()' },
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class Segmented<T> {
+  readonly label = input.required<string>();
+  readonly options = input.required<readonly Segment<T>[]>();
+  readonly value = input.required<T>();
+  readonly valueChange = output<T>();
+
+  protected readonly name = `segments-${++groups}`;
+
+  protected choose(value: T, { target }: Event): void {
+    this.valueChange.emit(value);
+    // The browser has moved the check already, and a binding that did not change will not move it back.
+    const radios = (target as HTMLElement).closest('app-segmented')?.querySelectorAll('input');
+    requestAnimationFrame(() =>
+      setTimeout(() =>
+        radios?.forEach((radio, at) => (radio.checked = this.options()[at]?.value === this.value())),
+      ),
+    );
+  }
+}

@@ -1,0 +1,2 @@
+/** The values of `data-tone`. */
+export type Tone = 'neutral' | 'accent' | 'good' | 'waiting' | 'bad';

@@ -1,0 +1,124 @@
+import { inject, Injectable } from '@angular/core';
+import { CACHE_FILES, PREFERENCES, SECURE_STORAGE, type Backend } from './backends';
+import { INSTALLED, OWNER } from './keys/shell.keys';
+import { WIPED_PREFIX, type StorageKey } from './storage-key';
+
+interface Envelope<T> {
+  version: number;
+  owner?: string;
+  value: T;
+}
+
+/** Everything that the app keeps on the device goes through here, by a key from `keys/`. */
+@Injectable({ providedIn: 'root' })
+export class DeviceStorage {
+  private readonly preferences = inject(PREFERENCES);
+  private readonly secure = inject(SECURE_STORAGE);
+  private readonly files = inject(CACHE_FILES);
+  private readonly queues = new Map<Backend, Promise<unknown>>();
+  private customer: string | undefined;
+
+  /** Never rejects: what is corrupt, outdated or another customer's reads as missing. */
+  async read<T>(key: StorageKey<T>): Promise<T | undefined> {
+    const owner = this.ownerOf(key);
+    try {
+      const text = await this.inTurn(this.backendOf(key), (backend) => backend.get(key.name));
+      const envelope = JSON.parse(text ?? 'null') as Envelope<T> | null;
+      return envelope?.version === key.version && envelope.owner === owner ? envelope.value : undefined;
+    } catch {
+      return undefined;
+    }
+  }
+
+  /** False when the value could not be kept. */
+  async write<T>(key: StorageKey<T>, value: T): Promise<boolean> {
+    const owner = this.ownerOf(key);
+    if (key.place === 'private' && owner === undefined) return false;
+    const text = JSON.stringify({ version: key.version, owner, value } satisfies Envelope<T>);
+    const writing = this.inTurn(this.backendOf(key), (backend) =>
+      backend.set(key.name, text).catch(async (error: unknown) => {
+        if (key.place === 'cache') throw error;
+        // The disk may be full. Cached content can be fetched again, and this cannot.
+        await this.removeWhere(this.files, () => true);
+        await backend.set(key.name, text);
+      }),
+    );
+    return succeeds(writing);
+  }
+
+  async remove(key: StorageKey<unknown>): Promise<boolean> {
+    if (key.place === 'private' && this.customer === undefined) return false;
+    return succeeds(this.inTurn(this.backendOf(key), (backend) => backend.remove(key.name)));
+  }
+
+  /** The ids of a family's stored members. */
+  async members(family: StorageKey<unknown>): Promise<string[]> {
+    const prefix = `${family.name}/`;
+    const names = await this.inTurn(this.backendOf(family), (backend) => backend.names()).catch(() => []);
+    return names.filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
+  }
+
+  /** Removes the members of a family that `keep` turns down. */
+  async prune(family: StorageKey<unknown>, keep: (id: string) => boolean): Promise<void> {
+    const prefix = `${family.name}/`;
+    await this.removeWhere(
+      this.backendOf(family),
+      (name) => name.startsWith(prefix) && !keep(name.slice(prefix.length)),
+    );
+  }
+
+  /** The iOS keychain outlives uninstalling, so a new installation must not trust what it finds there. */
+  async clearEarlierInstallation(): Promise<void> {
+    if (await this.read(INSTALLED)) return;
+    await this.removeWhere(this.secure, () => true);
+    await this.write(INSTALLED, true);
+  }
+
+  /** Opens private data to this customer, after wiping what another left behind. */
+  async unlock(customer: string): Promise<void> {
+    const owner = await this.read(OWNER);
+    if (owner !== undefined && owner !== customer) await this.wipe();
+    if (owner !== customer) await this.write(OWNER, customer);
+    this.customer = customer;
+  }
+
+  /** Hides private data until its customer is back. */
+  lock(): void {
+    this.customer = undefined;
+  }
+
+  async wipe(): Promise<void> {
+    this.lock();
+    await this.removeWhere(this.secure, (name) => name.startsWith(WIPED_PREFIX) || name === OWNER.name);
+  }
+
+  private ownerOf(key: StorageKey<unknown>): string | undefined {
+    return key.place === 'private' ? this.customer : undefined;
+  }
+
+  private backendOf({ place }: StorageKey<unknown>): Backend {
+    if (place === 'device') return this.preferences;
+    return place === 'cache' ? this.files : this.secure;
+  }
+
+  private async removeWhere(from: Backend, matches: (name: string) => boolean): Promise<void> {
+    const removing = this.inTurn(from, async (backend) => {
+      await Promise.allSettled((await backend.names()).filter(matches).map((name) => backend.remove(name)));
+    });
+    await succeeds(removing);
+  }
+
+  /** One operation at a time in each store, so that a slow write cannot land after a wipe. */
+  private inTurn<T>(backend: Backend, operation: (backend: Backend) => Promise<T>): Promise<T> {
+    const result = (this.queues.get(backend) ?? Promise.resolve()).then(() => operation(backend));
+    this.queues.set(backend, succeeds(result));
+    return result;
+  }
+}
+
+function succeeds(operation: Promise<unknown>): Promise<boolean> {
+  return operation.then(
+    () => true,
+    () => false,
+  );
+}

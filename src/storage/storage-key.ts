@@ -1,0 +1,42 @@
+/**
+ * A key's place decides its fate. What sign-out wipes shares one prefix, so it goes even when the
+ * feature that wrote it was never loaded.
+ */
+export interface StorageKey<T> {
+  readonly place: 'device' | 'private' | 'personal' | 'secret' | 'cache';
+  readonly name: string;
+  /** Raise it when the type changes: a value of another version reads as missing. */
+  readonly version: number;
+  /** Never set; it carries the value's type. */
+  readonly type?: T;
+}
+
+export const WIPED_PREFIX = 'private.';
+
+/** Preferences. Stays at sign-out: settings, favourites, reminders, read marks. */
+export function deviceKey<T>(name: string, version = 1): StorageKey<T> {
+  return { place: 'device', name: `device.${name}`, version };
+}
+
+/**
+ * Secure storage, bound to the signed-in customer: account data, drafts, the mail token. Hidden while
+ * the session is expired. Wiped at sign-out and when another customer signs in.
+ */
+export function privateKey<T>(name: string, version = 1): StorageKey<T> {
+  return { place: 'private', name: WIPED_PREFIX + name, version };
+}
+
+/** Wiped like a private key, but a guest can use it too. */
+export function personalKey<T>(name: string, version = 1): StorageKey<T> {
+  return { place: 'personal', name: WIPED_PREFIX + name, version };
+}
+
+/** Public content in a cache file. Stays at sign-out, but is given up when the disk is full. */
+export function cacheKey<T>(name: string, version = 1): StorageKey<T> {
+  return { place: 'cache', name, version };
+}
+
+/** One member of a family of keys, such as the draft for one discussion. */
+export function memberKey<T>(family: StorageKey<T>, id: string): StorageKey<T> {
+  return { ...family, name: `${family.name}/${id}` };
+}

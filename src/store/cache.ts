@@ -1,0 +1,76 @@
+import { effect, inject, Injectable, signal, untracked } from '@angular/core';
+import type { Snapshot } from '../shared/source';
+import { DeviceStorage } from '../storage/device-storage';
+import { memberKey, type StorageKey } from '../storage/storage-key';
+import { Resource, type ResourceOptions } from './resource';
+import { SessionStore } from './session.store';
+import { WAKE_UPS } from './wake-ups';
+
+/**
+ * Where the last reply is kept: a `cacheKey` for public content, a `privateKey` for account data, or
+ * memory. The last two are forgotten the moment a session begins or ends.
+ */
+export type Keeping<T> = StorageKey<T> | 'memory';
+
+const PUBLIC_EPOCH = signal(0);
+const MEMBERS_IN_MEMORY = 100;
+
+/** The one way to hold server data. */
+@Injectable({ providedIn: 'root' })
+export class Cache {
+  private readonly storage = inject(DeviceStorage);
+  private readonly epoch = inject(SessionStore).epoch;
+  private readonly watched = new Set<{ catchUp(): Promise<void> }>();
+
+  constructor() {
+    inject(WAKE_UPS).subscribe(() => this.catchUp());
+    let seen = untracked(this.epoch);
+    effect(() => {
+      if (this.epoch() === seen) return;
+      seen = this.epoch();
+      untracked(() => this.catchUp());
+    });
+  }
+
+  resource<T>(keeping: Keeping<T>, fetch: () => Promise<T>, options?: ResourceOptions<T>): Resource<T> {
+    const key = keeping === 'memory' ? undefined : (keeping as StorageKey<Snapshot<T>>);
+    return new Resource({
+      ...options,
+      fetch,
+      read: async () => key && this.storage.read(key),
+      write: async (snapshot) => key && this.storage.write(key, snapshot),
+      epoch: key?.place === 'cache' ? PUBLIC_EPOCH : this.epoch,
+      watched: this.watched,
+    });
+  }
+
+  /** A resource for each id, such as a bill or a channel's day. `DeviceStorage.prune` trims its files. */
+  family<T>(
+    keeping: Keeping<T>,
+    fetch: (id: string) => Promise<T>,
+    options?: ResourceOptions<T>,
+  ): (id: string) => Resource<T> {
+    return keyed((id) =>
+      this.resource(keeping === 'memory' ? keeping : memberKey(keeping, id), () => fetch(id), options),
+    );
+  }
+
+  private catchUp(): void {
+    for (const resource of this.watched) void resource.catchUp();
+  }
+}
+
+/** Gives the same member for the same id, and lets go of those not asked for in a long while. */
+export function keyed<M extends { isWatched: boolean }>(create: (id: string) => M): (id: string) => M {
+  const members = new Map<string, M>();
+  return (id) => {
+    const member = members.get(id) ?? create(id);
+    members.delete(id);
+    for (const [oldId, old] of members) {
+      if (members.size < MEMBERS_IN_MEMORY) break;
+      if (!old.isWatched) members.delete(oldId);
+    }
+    members.set(id, member);
+    return member;
+  };
+}

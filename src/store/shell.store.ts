@@ -1,0 +1,57 @@
+import { computed, effect, inject, Injectable, signal } from '@angular/core';
+import { SessionApi } from '../services/api/session.api';
+import { AppUpdates } from '../services/device/app-updates';
+import { Lifecycle } from '../services/device/lifecycle';
+import { whenSettled } from '../services/device/settled';
+import { matchSystemBars } from '../services/device/system-bars';
+import { BRAND } from '../shared/brand';
+import { isOlderVersion } from '../utils/version';
+import { SessionStore } from './session.store';
+import { SettingsStore } from './settings.store';
+import { WAKE_UPS } from './wake-ups';
+
+/** The app as a whole: its start, its theme, and whether it is too old for the server. */
+@Injectable({ providedIn: 'root' })
+export class ShellStore {
+  private readonly api = inject(SessionApi);
+  private readonly session = inject(SessionStore);
+  private readonly settings = inject(SettingsStore);
+  private readonly version = inject(BRAND).version;
+  private readonly darkQuery = matchMedia('(prefers-color-scheme: dark)');
+  private readonly systemIsDark = signal(this.darkQuery.matches);
+  private readonly tooOld = signal(false);
+
+  readonly lifecycle = inject(Lifecycle);
+  readonly updates = inject(AppUpdates);
+  readonly mustUpdate = this.tooOld.asReadonly();
+  readonly theme = computed(() => {
+    const chosen = this.settings.theme();
+    if (chosen !== 'system') return chosen;
+    return this.systemIsDark() ? 'dark' : 'light';
+  });
+
+  constructor() {
+    this.darkQuery.addEventListener('change', ({ matches }) => this.systemIsDark.set(matches));
+    effect(() => void matchSystemBars(this.theme()));
+    inject(WAKE_UPS).subscribe(() => {
+      void this.session.renew();
+      void this.checkVersion();
+    });
+  }
+
+  async restore(): Promise<void> {
+    await Promise.all([this.session.restore(), this.settings.restore()]);
+  }
+
+  /** Call after the first paint. Resolves when background work may start. */
+  async settle(): Promise<void> {
+    void this.checkVersion();
+    await whenSettled();
+    void this.updates.keepOffline();
+  }
+
+  private async checkVersion(): Promise<void> {
+    const status = await this.api.appStatus().catch(() => undefined);
+    if (status) this.tooOld.set(isOlderVersion(this.version, status.minimumVersion));
+  }
+}

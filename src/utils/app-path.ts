@@ -1,0 +1,12 @@
+/** The screen that a link such as `myoperator://app/account/bills/7` names. */
+export function pathOfLink(link: string, scheme: string): string | undefined {
+  const prefix = `${scheme}://app/`;
+  return link.toLowerCase().startsWith(prefix)
+    ? `/${link.slice(prefix.length).replace(/^\/+/, '')}`
+    : undefined;
+}
+
+/** Where to go after a detour. It comes from the address bar, so only a screen in the tabs is taken. */
+export function returnPath(requested: string | undefined): string {
+  return requested && /^\/(account|find|tv|help|more)([/?#]|$)/.test(requested) ? requested : '/account';
+}
