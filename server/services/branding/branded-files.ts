@@ -1,0 +1,111 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Brand, Operator } from '../../../src/shared/contract/operator';
+import { VERSION } from '../../utils/package';
+import { readableAccent } from './accents';
+import { contentPolicy } from './content-policy';
+
+interface Target {
+  /** Empty for the browser build. */
+  apiUrl: string;
+  native?: boolean;
+}
+
+interface WorkerManifest {
+  assetGroups: { urls: string[] }[];
+  hashTable: Record<string, string>;
+}
+
+const GRAPHITE = '#0c0f13';
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function brandOf(operator: Operator, { apiUrl, native }: Target): Brand {
+  const { name, tagline, currency, timeZone, country, languages, contacts, links, map, hotspots, app } =
+    operator;
+  return {
+    ...{ name, tagline, currency, timeZone, country, languages, contacts, links, map, hotspots },
+    version: VERSION,
+    apiUrl,
+    urlScheme: app.urlScheme,
+    stores: app.stores,
+    pushPlatforms: (['android', 'ios'] as const).filter((platform) => native && app.firebase[platform]),
+  };
+}
+
+function head(operator: Operator, target: Target): string {
+  const { brand } = operator.colours;
+  const tagline = operator.tagline[operator.languages[0]] ?? operator.name;
+  const forPhones = [
+    `<meta http-equiv="Content-Security-Policy" content="${escapeHtml(contentPolicy(operator, target.apiUrl))}">`,
+  ];
+  const forBrowsers = [
+    `<meta name="description" content="${escapeHtml(tagline)}">`,
+    '<link rel="manifest" href="manifest.webmanifest">',
+  ];
+  return [
+    `<title>${escapeHtml(operator.name)}</title>`,
+    ...(target.native ? forPhones : forBrowsers),
+    `<style>:root{--accent-on-dark:${readableAccent(brand, 'dark')};--accent-on-light:${readableAccent(brand, 'light')}}</style>`,
+    `<script type="application/json" id="brand">${JSON.stringify(brandOf(operator, target)).replaceAll('<', '\\u003c')}</script>`,
+  ].join('\n');
+}
+
+/** The logo on graphite, inside the circle that every launcher's mask keeps. */
+function appIcon({ logo }: Operator): string {
+  const picture = `data:image/svg+xml;base64,${Buffer.from(logo).toString('base64')}`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 512 512"><rect width="512" height="512" fill="${GRAPHITE}"/><image x="112" y="112" width="288" height="288" href="${picture}"/></svg>`;
+}
+
+function webManifest({ name, languages }: Operator): string {
+  return JSON.stringify({
+    id: '/',
+    name,
+    short_name: name,
+    lang: languages[0],
+    start_url: '/account',
+    scope: '/',
+    display: 'standalone',
+    background_color: GRAPHITE,
+    theme_color: GRAPHITE,
+    icons: ['any', 'maskable'].map((purpose) => ({
+      src: 'icon.svg',
+      sizes: 'any',
+      type: 'image/svg+xml',
+      purpose,
+    })),
+  });
+}
+
+/** The service worker refuses a file whose hash differs, and takes a new hash for a new version. */
+async function workerManifest(appDir: string, files: Map<string, Buffer>): Promise<string> {
+  const manifest = JSON.parse(await readFile(join(appDir, 'ngsw.json'), 'utf8')) as WorkerManifest;
+  for (const [name, content] of files) {
+    if (!(`/${name}` in manifest.hashTable)) manifest.assetGroups[0]?.urls.push(`/${name}`);
+    manifest.hashTable[`/${name}`] = createHash('sha1').update(content).digest('hex');
+  }
+  return JSON.stringify(manifest);
+}
+
+/** The files that make the one built app an operator's own, by name. They replace or join those in `appDir`. */
+export async function brandedFiles(
+  appDir: string,
+  operator: Operator,
+  target: Target,
+): Promise<Map<string, Buffer>> {
+  const page = (await readFile(join(appDir, 'index.html'), 'utf8'))
+    .replace(/<!--.*?-->\s*/gs, '')
+    .replace(/<html lang="\w+"/, `<html lang="${operator.languages[0]}"`)
+    .replace(/<title>.*?<\/title>/, () => head(operator, target));
+  const files = new Map([
+    ['index.html', Buffer.from(page)],
+    ['logo.svg', Buffer.from(operator.logo)],
+  ]);
+  if (target.native) return files;
+  files.set('icon.svg', Buffer.from(appIcon(operator)));
+  files.set('manifest.webmanifest', Buffer.from(webManifest(operator)));
+  return files.set('ngsw.json', Buffer.from(await workerManifest(appDir, files)));
+}
