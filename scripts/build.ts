@@ -26,7 +26,10 @@ const PARTS: Record<string, Part> = {
     sources: ['server', 'sandbox', 'src/shared', 'src/utils'],
     build: () =>
       build({
-        entryPoints: ['server/telecare.ts'],
+        entryPoints: {
+          telecare: 'server/telecare.ts',
+          'mail-parser': 'server/services/mail/parser.worker.ts',
+        },
         outdir: 'dist/server',
         bundle: true,
         splitting: true,

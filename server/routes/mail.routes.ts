@@ -150,7 +150,7 @@ export const mailRoutes: Routes = (api, context) => {
         .type('application/octet-stream')
         .header('content-disposition', contentDisposition(name))
         .header('content-security-policy', "sandbox; default-src 'none'")
-        .send(content);
+        .send(Buffer.from(content));
     },
   );
 };

@@ -40,7 +40,7 @@ export function addresseesOf(mail: OutgoingMail): Addressees {
 
 async function filesOf(context: Context, mailbox: Mailbox, mail: OutgoingMail): Promise<MailFile[]> {
   const { forward, attachments = [] } = mail;
-  const files = attachments.map(({ name, type, data }) => ({
+  const files: MailFile[] = attachments.map(({ name, type, data }) => ({
     name: safeFileName(name),
     type: safeMediaType(type),
     content: Buffer.from(data, 'base64'),
@@ -89,7 +89,7 @@ export async function composeMessage(
     references,
     attachments: files.map(({ name, type, content }) => ({
       filename: name,
-      content,
+      content: Buffer.from(content),
       // As a multipart, a file's bytes would be read as parts of the message itself.
       contentType: type.startsWith('multipart/') ? safeMediaType() : type,
       contentDisposition: 'attachment',

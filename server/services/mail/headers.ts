@@ -2,10 +2,10 @@ import type { FetchMessageObject } from 'imapflow';
 import PostalMime, { type Address, type Email } from 'postal-mime';
 import type { MailSummary } from '../../../src/shared/contract/mail';
 import { distinctAddresses, joinNameAndAddress, type NamedAddress } from '../../../src/utils/mail-address';
-import { idOf, type MessagePlace } from './folders';
+import { idOf, type MessagePlace } from './message-id';
 
 export const SUMMARY_HEADERS = ['from', 'to', 'subject', 'date', 'content-type'];
-const MAX_HEADER_BYTES = 256 * 1024;
+const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_LINE_LENGTH = 1000;
 const MAX_LISTED_ADDRESSES = 200;
 
@@ -33,33 +33,41 @@ function senderOf({ from }: Email): string {
   return joinNameAndAddress({ name: oneLine(name), address: oneLine(address) });
 }
 
-/** The date that the message states, else that of its arrival. */
-function dateOf(email: Email, { internalDate }: FetchMessageObject): string {
-  const dates = [email.date, internalDate].map((value) => new Date(value ?? NaN));
-  const date = dates.find(
-    (candidate) => candidate.getUTCFullYear() > 0 && candidate.getUTCFullYear() < 10_000,
-  );
-  return (date ?? new Date(0)).toISOString();
+function instantOf(value: string | Date | undefined): string | undefined {
+  const date = new Date(value ?? NaN);
+  return date.getUTCFullYear() > 0 && date.getUTCFullYear() < 10_000 ? date.toISOString() : undefined;
 }
 
 /** Reads only the headers. Headers past all reason are cut, so that their message still lists. */
-export function parseHeaders(source: Buffer = Buffer.alloc(0)): Promise<Email> {
-  const start = source.subarray(0, MAX_HEADER_BYTES);
+export function parseHeaders(source: Uint8Array = Buffer.alloc(0)): Promise<Email> {
+  const start = Buffer.from(source.subarray(0, MAX_HEADER_BYTES));
   const end = start.indexOf('\r\n\r\n');
   return PostalMime.parse(end < 0 ? start : start.subarray(0, end + 4));
 }
 
-export function summarise(place: MessagePlace, email: Email, fetched: FetchMessageObject): MailSummary {
+/** What a message's headers say of it. This never changes. */
+export interface Heading extends Pick<MailSummary, 'from' | 'to' | 'subject' | 'hasAttachments'> {
+  date: string | undefined;
+}
+
+export function headingOf(email: Email): Heading {
   const type = email.headers.find(({ key }) => key === 'content-type')?.value ?? '';
   return {
-    id: idOf(place),
-    folder: place.folder,
     from: senderOf(email),
     to: addressesOf(email.to),
     subject: oneLine(email.subject ?? ''),
-    date: dateOf(email, fetched),
-    seen: fetched.flags?.has('\\Seen') ?? false,
+    date: instantOf(email.date),
     // Judged from the outermost type alone, which spares the mail server opening every listed message.
     hasAttachments: /^(multipart\/mixed|application\/|image\/)/i.test(type),
+  };
+}
+
+export function summarise(place: MessagePlace, heading: Heading, fetched: FetchMessageObject): MailSummary {
+  return {
+    ...heading,
+    id: idOf(place),
+    folder: place.folder,
+    date: heading.date ?? instantOf(fetched.internalDate) ?? new Date(0).toISOString(),
+    seen: fetched.flags?.has('\\Seen') ?? false,
   };
 }

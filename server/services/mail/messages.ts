@@ -5,10 +5,13 @@ import { MAX_MAIL_MESSAGE_BYTES } from '../../../src/shared/limits';
 import { SECOND } from '../../utils/durations';
 import { busy, found } from '../../utils/refusal';
 import { perServer, type Context } from '../context';
-import { ensureFolder, placeOf, selectMessage } from './folders';
-import { addressesOf, parseHeaders, summarise } from './headers';
+import { ensureFolder, selectMessage } from './folders';
+import { parseHeaders, summarise } from './headers';
 import { withMailbox, type Mailbox } from './mail-sessions';
-import { contentOf, parseMessage, type MailFile, type ParsedMessage } from './parse-message';
+import { placeOf } from './message-id';
+import type { MailFile } from './parse-message';
+import { parseFiles, parseView } from './parser-pool';
+import type { Download } from './parser.worker';
 import { messageGone } from './refusals';
 
 const BY_UID = { uid: true };
@@ -42,38 +45,31 @@ async function locate(context: Context, client: ImapFlow, id: string): Promise<F
   return fetched;
 }
 
-function download(
+function download<T>(
   context: Context,
   client: ImapFlow,
   { uid, size = 0 }: FetchMessageObject,
-): Promise<ParsedMessage> {
+  parse: (context: Context, download: Download) => Promise<T>,
+): Promise<T> {
   const cutShort = size > MAX_MAIL_MESSAGE_BYTES;
-  async function read(): Promise<ParsedMessage> {
+  async function read(): Promise<T> {
     const { source } = await fetchMessage(client, uid, {
       source: cutShort ? { maxLength: OPENING_BYTES } : true,
     });
-    return parseMessage(source ?? Buffer.alloc(0), cutShort);
+    return parse(context, { source: source ?? Buffer.alloc(0), cutShort });
   }
   return size > OPENING_BYTES && !cutShort ? largeReads(context).runExclusive(read) : read();
 }
 
 /** Opening a message marks it as read. */
-export async function readMessage(context: Context, mailbox: Mailbox, id: string): Promise<MailMessage> {
-  const { fetched, parsed, seen } = await withMailbox(context, mailbox, async (client) => {
+export function readMessage(context: Context, mailbox: Mailbox, id: string): Promise<MailMessage> {
+  return withMailbox(context, mailbox, async (client) => {
     const fetched = await locate(context, client, id);
-    const parsed = await download(context, client, fetched);
-    const seen =
-      fetched.flags?.has('\\Seen') || (await client.messageFlagsAdd(fetched.uid, ['\\Seen'], BY_UID));
-    return { fetched, parsed, seen };
+    const { heading, content } = await download(context, client, fetched, parseView);
+    const summary = summarise(placeOf(id), heading, fetched);
+    const seen = summary.seen || (await client.messageFlagsAdd(fetched.uid, ['\\Seen'], BY_UID));
+    return { ...summary, ...content, seen };
   });
-  const { email } = parsed;
-  return {
-    ...summarise(placeOf(id), email, fetched),
-    ...contentOf(parsed),
-    seen,
-    cc: addressesOf(email.cc),
-    replyTo: addressesOf(email.replyTo),
-  };
 }
 
 export async function readAttachments(
@@ -82,8 +78,8 @@ export async function readAttachments(
   id: string,
   attachmentIds: readonly string[],
 ): Promise<MailFile[]> {
-  const { files } = await withMailbox(context, mailbox, async (client) =>
-    download(context, client, await locate(context, client, id)),
+  const files = await withMailbox(context, mailbox, async (client) =>
+    download(context, client, await locate(context, client, id), parseFiles),
   );
   return attachmentIds.map((attachmentId) => found(files[Number(attachmentId) - 1]));
 }

@@ -21,11 +21,11 @@ const EXTENSIONS: Partial<Record<string, string>> = {
 export interface MailFile {
   readonly name: string;
   readonly type: string;
-  readonly content: Buffer;
+  readonly content: Uint8Array;
   readonly contentId?: string | undefined;
 }
 
-export interface ParsedMessage {
+interface ParsedMessage {
   readonly email: Email;
   readonly files: MailFile[];
   readonly partial: boolean;
@@ -41,7 +41,7 @@ export function safeFileName(name: string): string {
     .replace(/[/\\:*?"<>|]/g, '_')
     .replace(/^[. ]+/, '')
     .slice(-120)
-    .toWellFormed();
+    .replace(/\p{Surrogate}/gu, '');
 }
 
 function toFile({ filename, mimeType, content, contentId }: Attachment, index: number): MailFile {
@@ -50,13 +50,13 @@ function toFile({ filename, mimeType, content, contentId }: Attachment, index: n
   return {
     name: safeFileName(filename ?? '') || `attachment-${index + 1}.${extension}`,
     type,
-    content: Buffer.from(content as ArrayBuffer),
+    content: new Uint8Array(content as ArrayBuffer),
     contentId: contentId?.replace(/^<|>$/g, ''),
   };
 }
 
 /** Of a message that was cut short, or that the parser refuses, this keeps what can be trusted. */
-export async function parseMessage(source: Buffer, cutShort: boolean): Promise<ParsedMessage> {
+export async function parseMessage(source: Uint8Array, cutShort: boolean): Promise<ParsedMessage> {
   const email = await PostalMime.parse(source, PARSER_OPTIONS).catch(() => undefined);
   if (!email) return { email: await parseHeaders(source), files: [], partial: true };
   return { email, files: cutShort ? [] : email.attachments.map(toFile), partial: cutShort };
@@ -73,7 +73,7 @@ const htmlToText = compile({
   ],
 });
 
-type Content = Pick<
+export type Content = Pick<
   MailMessage,
   'body' | 'html' | 'hasRemoteImages' | 'attachments' | 'hasAttachments' | 'partial'
 >;
@@ -89,7 +89,7 @@ export function contentOf({ email, files, partial }: ParsedMessage): Content {
     if (!file || !IMAGE_TYPE.test(file.type) || file.content.length > room) return undefined;
     room -= file.content.length;
     shown.add(file);
-    return `data:${file.type};base64,${file.content.toString('base64')}`;
+    return `data:${file.type};base64,${Buffer.from(file.content).toString('base64')}`;
   }
 
   const { html, hasRemoteImages } = sanitiseHtml(source.slice(0, MAX_HTML_LENGTH), inlineImage);
