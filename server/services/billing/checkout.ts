@@ -87,7 +87,7 @@ async function takeTurn(context: Context, trx: Db, order: PayOrder): Promise<Pay
     await notePayments(trx, [live.id], { leasedUntil });
     return live;
   }
-  if (live) await recordChange(context, trx, live, { status: 'abandoned' });
+  if (live) await recordChange(context, trx, live, { status: 'abandoned', nextCheckAt: now });
   if ((await countAttemptsSince(trx, bill.id, after(now, -HOUR))) >= MAX_ATTEMPTS_PER_HOUR) {
     throw refuse.tooManyAttempts();
   }
