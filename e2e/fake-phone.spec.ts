@@ -34,7 +34,7 @@ const PAGE = `<!doctype html><meta name="viewport" content="width=device-width">
     const events = [];
     const hear = (plugin, name) => plugins[plugin].addListener(name, (data) => events.push({ name, data }));
   </script>
-  <ion-app><a href="tel:123">Call</a> <a href="https://operator.example/" target="_blank">Site</a></ion-app>`;
+  <main><a href="tel:123">Call</a> <a href="https://operator.example/" target="_blank">Site</a></main>`;
 
 const test = base.extend({
   platform: ['android', { scope: 'worker', option: true }],

@@ -77,7 +77,7 @@ export class Device {
 
   protected async start(path: string) {
     await this.page.goto(path);
-    await expect(this.page.locator('ion-app'), 'the app starts').toBeAttached();
+    await expect(this.page.locator('#splash'), 'the app draws its first screen').toHaveCount(0);
     await this.cdp.send('Page.resetNavigationHistory');
   }
 
