@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 const DIALLED = /^\(?\+?[\d\s()/.\-‐-―]+$/;
 
@@ -14,7 +14,14 @@ export function canonicalLineNumber(written: string, country: string): string {
   // The library takes some 50 µs a number, which a bill file of millions of rows would feel.
   if (digits.startsWith('+')) return digits;
 
-  const phone = parsePhoneNumberFromString(digits, isSupportedCountry(country) ? country : undefined);
+  const home = isSupportedCountry(country) ? country : undefined;
+  // Networks write a mobile number with its country code and without the plus.
+  if (home && digits.startsWith(getCountryCallingCode(home))) {
+    const international = parsePhoneNumberFromString(`+${digits}`);
+    if (international?.getType() === 'MOBILE') return international.number;
+  }
+
+  const phone = parsePhoneNumberFromString(digits, home);
   if (!phone?.isValid()) return digits;
   // Bare digits may be a contract number that only resembles a landline without its trunk prefix.
   const isPhone =

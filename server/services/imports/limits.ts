@@ -5,6 +5,7 @@ export const IMPORT_LIMITS = {
   inflatedBytes: 4096 * MEGABYTE,
   /** Workbooks and JSON are read whole. This bounds them once unpacked. */
   inMemoryBytes: 64 * MEGABYTE,
+  workbookCells: 10_000_000,
   rowBytes: MEGABYTE,
   rows: 30_000_000,
   columns: 2000,

@@ -171,8 +171,7 @@ export class TableReader<F extends Fields> {
       const cell = cellOf(column, cells);
       values[name] = null;
       if (cell === undefined) {
-        if (!field.optional)
-          problem ??= this.describe(name, cells, `is empty. Fill it in, or pass --set ${name}=VALUE`);
+        if (!field.optional) problem ??= this.describe(name, cells, this.emptyReason(name, cells));
         continue;
       }
       context.row = values;
@@ -186,6 +185,18 @@ export class TableReader<F extends Fields> {
       if (!field.type.readsRow) column.lastCell = cell;
     }
     return { row, cells, problem, values } as ReadRow<F>;
+  }
+
+  /** A row that is mostly empty is likely a total, a row of units or a footnote. */
+  private emptyReason(name: string, cells: GridRow): string {
+    const filled = cells.filter((cell) => tidy(cell) !== undefined);
+    const isSparse = filled.length * 2 <= this.layout.header.length && !this.layout.grid.isKeyed;
+    const first = cells.findIndex((cell) => tidy(cell) !== undefined);
+    const isSecret = this.columns.some(({ field, positions }) => field.secret && positions.includes(first));
+    const remedy = `it in, or pass --set ${name}=VALUE`;
+    return isSparse && !isSecret
+      ? `is empty in the row that begins ${quote(filled[0] ?? '')}. If that is a total or a note, remove it. Otherwise fill ${remedy}`
+      : `is empty. Fill ${remedy}`;
   }
 
   /** Reads the whole file once more. A column whose other values all point one way is read that way. */

@@ -4,7 +4,7 @@ import { Invalid } from '../imports/problems';
 import { centreOf, type Point } from '../imports/readers/geometry';
 
 const SEXAGESIMAL = /^(\d{1,3})° ?(\d\d?(?:[.,]\d+)?)['′’] ?(?:(\d\d?(?:[.,]\d+)?)(?:"|″|”|''|′′))?$/;
-const PAIRS = [/^([^;]+);([^;]+)$/, /^([^,]+[.°][^,]*),([^,]+[.°][^,]*)$/, /^(\S+?),? (\S+)$/];
+const PAIRS = [/^([^;]+);([^;]+)$/, /^([^,]+[.°][^,]*),([^,]+[.°][^,]*)$/, /^(\S+[.,]\d+),? (\S+[.,]\d+)$/];
 const NOT_DEGREES = new Invalid('is not a coordinate. Write decimal degrees, such as 52.5200');
 const MAX_LENGTH = 80;
 
@@ -23,7 +23,7 @@ export function readDegrees(cell: Cell, axis: keyof Point): number | Invalid {
       (Number(degrees) + Number(minutes.replace(',', '.')) / 60 + Number(seconds.replace(',', '.')) / 3600)
     );
   const decimal = readDecimal(text.replace(/ ?°$/, ''), text.includes(',') ? ',' : '.');
-  if (decimal instanceof Invalid) return NOT_DEGREES;
+  if (decimal instanceof Invalid || /[.,].*[.,]/.test(text)) return NOT_DEGREES;
   return sign < 0 ? -Math.abs(Number(decimal)) : Number(decimal);
 }
 

@@ -137,7 +137,7 @@ export function scheduleOf(written: string, area: HolidayArea, now: Date): Sched
     );
     const rules = parsed.prettifyValue();
     // Days without times would read as open around the clock.
-    if (!/\d\d:\d\d|24\/7|off|closed/.test(rules)) return undefined;
+    if (!rules.split(';').every((rule) => /\d\d:\d\d|24\/7|off|closed/.test(rule))) return undefined;
 
     const read = dayReader(rules, area);
     const days = Array.from({ length: 7 * (parsed.isWeekStable() ? 1 : WEEKS_AHEAD) }, (_, index) => {

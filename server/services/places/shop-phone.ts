@@ -1,14 +1,14 @@
 import { isValidPhoneNumber } from 'libphonenumber-js/max';
 
 const MAX_DIGITS = 15;
-const BETWEEN_NUMBERS = /[;,|\n]| \/ (?=[+(\d\s-]{9})| (?:or|oder|ext\.?|x) ?|(?<=\d)[ /]+(?=\(?\+)/i;
+const BETWEEN_NUMBERS = /[;,|\n]| (?:or|oder|ext\.?|x) ?|(?<=\d)[ /]+(?=\(?\+)/i;
 const DIALLABLE = /^\(?\+?[\d ()/.-]+$/;
 
 const digitsIn = (text: string): number => text.replace(/\D/g, '').length;
 
-/** Numbers that only spaces keep apart: the first ends where it is valid, or where they divide evenly. */
+/** Numbers that only spaces or a slash keep apart: the first ends where it is valid, or where they divide evenly. */
 function beforeTheNext(text: string): string | undefined {
-  const words = text.split(' ');
+  const words = text.split(/[ /]+/);
   const starts = words
     .map((_, index) => words.slice(0, index + 1).join(' '))
     .filter((start) => digitsIn(start) >= 7 && digitsIn(start) <= MAX_DIGITS);

@@ -10,7 +10,8 @@ import type { Cell, CellType } from './cell-type';
 const PLAIN = /^[!-~]+(?: [!-~]+)*$/;
 // eslint-disable-next-line no-control-regex -- colour codes, controls and broken pairs are what it removes
 const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\u200b\p{Cs}]/gu;
-const SPREADSHEET_ERROR = /^#(?:N\/A|NV|(?:REF|VALUE|DIV\/0|NUM|NULL|WERT|BEZUG|ZAHL)!|NAME\?)$/;
+const SPREADSHEET_ERROR =
+  /^#(?:N\/A|NV|(?:REF|VALUE|DIV\/0|NUM|NULL|WERT|BEZUG|ZAHL|SPILL|CALC|UNCALCULATED)!|NAME\?)$/;
 const ROUNDED_BY_SPREADSHEET = /^\d[.,]\d+E\+\d+$/i;
 
 /** Names and keywords are compared in this form, so that case, accents and punctuation do not matter. */
@@ -32,7 +33,8 @@ export function text(max = 200, { multiline = false } = {}): CellType<string> {
     parse(cell) {
       const value = tidy(cell, multiline);
       if (value === '') return new Invalid('has no printable characters. Fill it in');
-      if (SPREADSHEET_ERROR.test(value)) return new Invalid('is a spreadsheet error. Mend the formula');
+      if (SPREADSHEET_ERROR.test(value))
+        return new Invalid('is a spreadsheet error. Mend or recalculate the formula');
       const isTooLong = value.length > max && textLength(value) > max;
       return isTooLong ? new Invalid(`is longer than ${max} characters. Shorten it`) : value;
     },
@@ -55,11 +57,16 @@ export function refined<A, B>(
 
 /** Text that identifies a record. */
 export function identifier(max = 200): CellType<string> {
-  return refined(text(max), (value) =>
-    ROUNDED_BY_SPREADSHEET.test(value)
-      ? new Invalid('was rounded by a spreadsheet. Format the column as text and export it again')
-      : value,
-  );
+  const base = text(max);
+  return {
+    ...base,
+    parse(cell, context) {
+      const isRounded = typeof cell === 'number' ? Math.abs(cell) >= 1e15 : ROUNDED_BY_SPREADSHEET.test(cell);
+      return isRounded
+        ? new Invalid('was rounded by a spreadsheet. Format the column as text and export it again')
+        : base.parse(cell, context);
+    },
+  };
 }
 
 /** One of the keys of `spellings`, or of the other words listed for it, in any letter case. */

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { scheduleOf } from './shop-hours';
+
+const now = new Date('2026-12-15T12:00:00Z');
+const germany = { country: 'DE', region: null };
+const week = (rules: string, area = germany) =>
+  scheduleOf(rules, area, now)
+    ?.hours?.map(({ weekday, open, close }) => `${weekday} ${open}-${close}`)
+    .join(', ');
+
+test.each([
+  ['Mo 20:00-02:00', '1 20:00-02:00'],
+  ['Mo 20:00-26:00', '1 20:00-02:00'],
+  ['Sa 18:00-03:00; Su off', '6 18:00-03:00'],
+  ['Mo 20:00-02:00; Tu 09:00-17:00', '1 20:00-02:00, 2 09:00-17:00'],
+  ['Mo 09:00-13:00,15:00-19:00', '1 09:00-13:00, 1 15:00-19:00'],
+  ['Mo 6:00-00:00, Tu 07:00-24:00', '1 06:00-24:00, 2 07:00-24:00'],
+  ['Mon-Tue 9am – 5:30pm', '1 09:00-17:30, 2 09:00-17:30'],
+  ['Montag 10-19 Uhr\nSamstag geschlossen', '1 10:00-19:00'],
+  ['Mo 0900-1700', '1 09:00-17:00'],
+  ['24/7', [0, 1, 2, 3, 4, 5, 6].map((weekday) => `${weekday} 00:00-24:00`).join(', ')],
+  ['closed', ''],
+])('%j', (rules, rows) => expect(week(rules)).toBe(rows));
+
+test.each([
+  'Open until late',
+  'Mo-Fr',
+  'Mo-Fr; Su off',
+  'Mo 9-5',
+  'Mo 10:00+',
+  'Mo sunrise-sunset',
+  'Sa "by appointment"',
+])('%j is unknown', (rules) => expect(week(rules)).toBeUndefined());
+
+test('holidays and dated rules become exceptions, and leave the week alone', () => {
+  const rules = 'Th-Fr 09:00-18:00; PH off; Dec 24 09:00-13:00; 2027-01-07 closed';
+  expect(week(rules)).toBe('4 09:00-18:00, 5 09:00-18:00');
+  expect(scheduleOf(rules, germany, now)?.exceptions).toEqual([
+    { date: '2026-12-24', hours: [{ open: '09:00', close: '13:00' }] },
+    { date: '2026-12-25', hours: [] },
+    { date: '2027-01-01', hours: [] },
+    { date: '2027-01-07', hours: [] },
+  ]);
+});
+
+test.each([
+  'Mo,PH 09:00-18:00',
+  'PH, Mo 09:00-18:00',
+  'PH off; Mo 09:00-18:00',
+  'Mo 09:00-18:00; PH 10:00-12:00, 14:00-16:00',
+])('%j keeps its week where holidays are not known', (rules) =>
+  expect(week(rules, { country: 'AQ', region: null })).toBe('1 09:00-18:00'),
+);
