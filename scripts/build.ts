@@ -3,6 +3,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 import { build } from 'esbuild';
 
 // `npm run build [app|server]` builds each part whose sources have changed since it was last built.
@@ -19,7 +21,7 @@ const PARTS: Record<string, Part> = {
       const ng = createRequire(import.meta.url).resolve('@angular/cli/bin/ng.js');
       const env = { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: '1', NG_CLI_ANALYTICS: 'false' };
       execFileSync(process.execPath, [ng, 'build'], { env, stdio: ['ignore', 2, 2] });
-      return undefined;
+      return compressApp();
     },
   },
   server: {
@@ -40,6 +42,21 @@ const PARTS: Record<string, Part> = {
       }),
   },
 };
+
+/** Beside the app and not in it, because the phone projects copy `dist/app` whole. */
+async function compressApp(): Promise<void> {
+  rmSync('dist/app-brotli', { recursive: true, force: true });
+  mkdirSync('dist/app-brotli');
+  const hashed = readdirSync('dist/app').filter((name) => /^(main|chunk|styles)-/.test(name));
+  await Promise.all(
+    hashed.map(async (name) => {
+      writeFileSync(
+        `dist/app-brotli/${name}`,
+        await promisify(brotliCompress)(readFileSync(`dist/app/${name}`)),
+      );
+    }),
+  );
+}
 
 function filesUnder(path: string): string[] {
   if (!existsSync(path) || path.endsWith('.test.ts')) return [];

@@ -11,8 +11,9 @@ export function sendEncoded(
   reply: FastifyReply,
   type: string,
   body: EncodedBody,
+  caching = 'public, no-cache',
 ): FastifyReply {
-  reply.headers({ etag: body.etag, vary: 'Origin, Accept-Encoding', 'cache-control': 'public, no-cache' });
+  reply.headers({ etag: body.etag, vary: 'Origin, Accept-Encoding', 'cache-control': caching });
   if (request.headers['if-none-match']?.includes(body.etag)) return reply.code(304).send();
   const accepted = request.headers['accept-encoding'] ?? '';
   reply.header('content-type', type);

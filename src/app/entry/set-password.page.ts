@@ -1,11 +1,94 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  signal,
+  viewChild,
+  type ElementRef,
+} from '@angular/core';
+import {
+  NonNullableFormBuilder,
+  ReactiveFormsModule,
+  type AbstractControl,
+  type ValidationErrors,
+} from '@angular/forms';
+import { Router } from '@angular/router';
+import mailCheck from 'lucide-static/icons/mail-check.svg';
+import { BRAND } from '../../shared/brand';
+import { LIMITS, RESET_CODE_DIGITS } from '../../shared/limits';
+import { Banner } from '../../shared/ui/banner';
+import { FailureBanner } from '../../shared/ui/failure-banner';
+import { Field } from '../../shared/ui/field';
+import { invalid, lengthWithin, submission } from '../../shared/ui/forms';
 import { Page } from '../../shared/ui/page';
+import { newPassword } from '../../shared/ui/password-rules';
 import { TextPipe } from '../../shared/ui/pipes';
+import { Toasts } from '../../shared/ui/toasts';
+import { SignInStore } from '../../store/sign-in.store';
+import { returnPath } from '../../utils/app-path';
 
+/** People group the digits as they copy them. */
+function digitsOf(code: string): string {
+  return code.replace(/[\s-]/g, '');
+}
+
+function wholeCode({ value }: AbstractControl<string>): ValidationErrors | null {
+  const digits = digitsOf(value);
+  return /^\d+$/.test(digits) && digits.length === RESET_CODE_DIGITS
+    ? null
+    : invalid('entry.code.incomplete', { count: RESET_CODE_DIGITS });
+}
+
+/** A forgotten password and a first one are set the same way, by a one-time code. */
 @Component({
   selector: 'app-set-password-page',
-  imports: [Page, TextPipe],
-  template: `<app-page [heading]="'shell.brand' | t" />`,
+  imports: [Banner, FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
+  templateUrl: './set-password.page.html',
+  host: { class: 'narrow' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class SetPasswordPage {}
+export class SetPasswordPage {
+  readonly why = input<string>();
+  readonly returnUrl = input<string>();
+
+  private readonly store = inject(SignInStore);
+  private readonly router = inject(Router);
+  private readonly toasts = inject(Toasts);
+  private readonly forms = inject(NonNullableFormBuilder);
+  private readonly codeField = viewChild<ElementRef<HTMLElement>>('code');
+
+  protected readonly icons = { mailCheck };
+  protected readonly limits = LIMITS;
+  protected readonly phone = inject(BRAND).contacts.phone;
+  protected readonly back = computed(
+    () => `/sign-in?returnUrl=${encodeURIComponent(returnPath(this.returnUrl()))}`,
+  );
+  /** The username for which a code was asked. */
+  protected readonly sentFor = signal('');
+
+  protected readonly request = this.forms.group({
+    username: [this.store.takeTypedUsername(), lengthWithin(LIMITS.username)],
+  });
+  protected readonly sendCode = submission(this.request, async ({ username }) => {
+    await this.store.requestCode(username);
+    if (this.sentFor()) this.toasts.show('entry.code.sentAgain');
+    this.sentFor.set(username.trim());
+  });
+
+  protected readonly confirmation = this.forms.group({
+    code: ['', wholeCode],
+    newPassword: ['', newPassword],
+  });
+  protected readonly save = submission(this.confirmation, async (typed) => {
+    await this.store.setPassword({ ...typed, username: this.sentFor(), code: digitsOf(typed.code) });
+    this.toasts.show('entry.code.saved');
+    await this.router.navigateByUrl(returnPath(this.returnUrl()), { replaceUrl: true });
+  });
+
+  constructor() {
+    afterRenderEffect(() => this.codeField()?.nativeElement.focus());
+  }
+}

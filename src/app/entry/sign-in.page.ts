@@ -1,11 +1,92 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { Router } from '@angular/router';
+import { LIMITS } from '../../shared/limits';
+import { Banner } from '../../shared/ui/banner';
+import { FailureBanner } from '../../shared/ui/failure-banner';
+import { Field } from '../../shared/ui/field';
+import { lengthWithin, submission } from '../../shared/ui/forms';
 import { Page } from '../../shared/ui/page';
+import { anyPassword } from '../../shared/ui/password-rules';
 import { TextPipe } from '../../shared/ui/pipes';
+import { SignInStore } from '../../store/sign-in.store';
+import { returnPath } from '../../utils/app-path';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [Page, TextPipe],
-  template: `<app-page [heading]="'shell.signIn' | t" />`,
+  imports: [Banner, FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
+  template: `
+    <app-page [back]="back()" [heading]="'shell.signIn' | t">
+      <section class="console">
+        <p class="cluster console-title">
+          <img src="logo.svg" alt="" width="36" height="36" />{{ 'shell.brand' | t }}
+        </p>
+        <p class="quiet">{{ 'entry.signIn.text' | t }}</p>
+      </section>
+      <form class="pad stack" [formGroup]="form" (ngSubmit)="signIn.run()">
+        @if (reason() && !signIn.failure()) {
+          <app-banner>{{
+            (reason() === 'expired' ? 'entry.signIn.expired' : 'entry.signIn.signedOut') | t
+          }}</app-banner>
+        }
+        <app-field [label]="'entry.username' | t">
+          <input
+            formControlName="username"
+            autocomplete="username"
+            autocapitalize="none"
+            spellcheck="false"
+          />
+        </app-field>
+        <app-field [label]="'entry.password' | t">
+          <input
+            formControlName="password"
+            type="password"
+            autocomplete="current-password"
+            autocapitalize="none"
+            enterkeyhint="go"
+          />
+        </app-field>
+        <app-failure [of]="signIn.failure()" />
+        <button class="btn primary" [attr.aria-busy]="signIn.busy()">{{ 'shell.signIn' | t }}</button>
+        <div class="actions">
+          <button type="button" class="btn link compact" (click)="choosePassword('forgotten')">
+            {{ 'entry.signIn.forgot' | t }}
+          </button>
+          <button type="button" class="btn link compact" (click)="choosePassword('first')">
+            {{ 'entry.signIn.first' | t }}
+          </button>
+        </div>
+      </form>
+    </app-page>
+  `,
+  host: { class: 'narrow' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class SignInPage {}
+export class SignInPage {
+  readonly returnUrl = input<string>();
+  /** A screen that a guest may see, to go back to. */
+  readonly from = input<string>();
+  readonly reason = input<string>();
+
+  private readonly store = inject(SignInStore);
+  private readonly router = inject(Router);
+
+  // The screen to return to may need an account, so without `from` the way back is to its tab.
+  protected readonly back = computed(() =>
+    this.from() ? returnPath(this.from()) : /^\/\w+/.exec(returnPath(this.returnUrl()))?.[0],
+  );
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    username: [this.store.takeTypedUsername(), lengthWithin(LIMITS.username)],
+    password: ['', anyPassword],
+  });
+  protected readonly signIn = submission(this.form, async (credentials) => {
+    await this.store.signIn(credentials);
+    await this.router.navigateByUrl(returnPath(this.returnUrl()), { replaceUrl: true });
+  });
+
+  protected choosePassword(why: 'forgotten' | 'first'): void {
+    this.store.typedUsername = this.form.controls.username.value;
+    const queryParams = { why, returnUrl: this.returnUrl() };
+    void this.router.navigate(['/sign-in/password'], { queryParams, replaceUrl: true });
+  }
+}

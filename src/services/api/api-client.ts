@@ -61,9 +61,8 @@ export class ApiClient {
     try {
       return await this.send<T>('POST', path, body, { ...options, idempotencyKey: attempt.key });
     } catch (error) {
-      // A 409 can mean that the first attempt is still running.
       const { kind, problem } = (error as RequestError).failure;
-      answered = kind === 'refused' && problem?.status !== 409;
+      answered = kind === 'refused' && problem?.code !== 'in-progress';
       throw error;
     } finally {
       if (answered && this.unanswered === attempt) this.unanswered = undefined;
@@ -129,5 +128,5 @@ export class ApiClient {
 
 /** A route that checks a password as well, such as the mailbox's sign-in, has its own 401. */
 function rejectsToken({ failure: { problem } }: RequestError): boolean {
-  return problem?.status === 401 && !/credentials|password|mail/.test(problem.code);
+  return problem?.status === 401 && !problem.code.includes('wrong-');
 }

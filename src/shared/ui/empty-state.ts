@@ -28,8 +28,9 @@ import { Icon } from './icon';
       position: relative;
       display: grid;
       place-items: center;
-      width: 168px;
-      height: 168px;
+      width: var(--rings, 168px);
+      max-width: 100%;
+      aspect-ratio: 1;
       color: var(--accent);
       --icon-size: 32px;
     }
@@ -43,8 +44,11 @@ import { Icon } from './icon';
         currentColor 16.75px 17.25px,
         transparent 18px
       );
-      mask-image: radial-gradient(circle, transparent 26px, #000 27px, transparent 84px);
+      mask-image: radial-gradient(closest-side, transparent 26px, #000 27px, transparent);
       opacity: 0.7;
+    }
+    h2 {
+      font-size: var(--heading, 1.125rem);
     }
     p {
       margin: -4px 0 4px;

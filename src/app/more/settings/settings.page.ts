@@ -1,11 +1,84 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import arrowUpRight from 'lucide-static/icons/arrow-up-right.svg';
+import bellOff from 'lucide-static/icons/bell-off.svg';
+import keyRound from 'lucide-static/icons/key-round.svg';
+import logIn from 'lucide-static/icons/log-in.svg';
+import logOut from 'lucide-static/icons/log-out.svg';
+import smartphone from 'lucide-static/icons/smartphone.svg';
+import { BRAND } from '../../../shared/brand';
+import { LIMITS } from '../../../shared/limits';
+import { Banner } from '../../../shared/ui/banner';
+import { Confirm } from '../../../shared/ui/confirm';
+import { Icon } from '../../../shared/ui/icon';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
+import { Segmented, type Segment } from '../../../shared/ui/segmented';
+import { ToggleRow } from '../../../shared/ui/toggle-row';
+import { PermissionsStore } from '../../../store/permissions.store';
+import { SessionStore } from '../../../store/session.store';
+import { SettingsStore, type Settings } from '../../../store/settings.store';
+import { SignInGate } from '../../sign-in-gate';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [Page, TextPipe],
-  template: `<app-page back="/more" [heading]="'more.settings' | t" />`,
+  imports: [Banner, Icon, Page, RouterLink, Segmented, TextPipe, ToggleRow],
+  templateUrl: './settings.page.html',
+  styles: `
+    app-banner {
+      margin: 0 var(--margin) 12px;
+    }
+    .row.stack {
+      align-items: stretch;
+      gap: 8px;
+      padding-block: 12px;
+    }
+  `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class SettingsPage {}
+export class SettingsPage {
+  private readonly confirm = inject(Confirm);
+
+  protected readonly brand = inject(BRAND);
+  protected readonly settings = inject(SettingsStore);
+  protected readonly session = inject(SessionStore);
+  protected readonly permissions = inject(PermissionsStore);
+  protected readonly gate = inject(SignInGate);
+  protected readonly icons = { arrowUpRight, bellOff, keyRound, logIn, logOut, smartphone };
+  protected readonly limits = LIMITS;
+  protected readonly languages: Segment<Settings['language']>[] = (
+    ['system', ...this.brand.languages] as const
+  ).map((value) => ({ value, label: `settings.languages.${value}` }));
+  protected readonly themes: Segment<Settings['theme']>[] = (['system', 'light', 'dark'] as const).map(
+    (value) => ({
+      value,
+      label: `settings.themes.${value}`,
+    }),
+  );
+  protected readonly legal = [
+    { label: 'settings.privacy', url: this.brand.links.privacyPolicy },
+    { label: 'settings.deletion', url: this.brand.links.deletionRequest },
+  ];
+  /** What keeps the notifications that were asked for from arriving. */
+  protected readonly obstacle = computed(() => {
+    const access = this.permissions.notifications();
+    const wanted = this.settings.notifyNews() || this.settings.notifyOffers();
+    return wanted && access !== 'granted' ? access : undefined;
+  });
+
+  protected async notify(change: Partial<Settings>): Promise<void> {
+    await this.settings.change(change);
+    if (Object.values(change).includes(true) && this.obstacle() === 'prompt') {
+      await this.permissions.askForNotifications();
+    }
+  }
+
+  protected async signOut(): Promise<void> {
+    const question = {
+      title: 'settings.signOutTitle',
+      message: 'settings.signOutText',
+      confirm: 'settings.signOut',
+    };
+    if (await this.confirm.ask({ ...question, danger: true })) await this.session.signOut();
+  }
+}

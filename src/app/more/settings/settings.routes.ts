@@ -1,5 +1,12 @@
 import type { Routes } from '@angular/router';
+import { withTexts } from '../../../shared/i18n/with-texts';
+import { signedIn } from '../../guards';
+import { DevicesPage } from './devices.page';
+import { PasswordPage } from './password.page';
+import { SettingsPage } from './settings.page';
 
 export const settingsRoutes: Routes = [
-  { path: '', pathMatch: 'full', loadComponent: async () => (await import('./settings.page')).SettingsPage },
+  { path: '', pathMatch: 'full', component: SettingsPage, canActivate: [withTexts('settings')] },
+  { path: 'password', component: PasswordPage, canActivate: [signedIn, withTexts('settings', 'entry')] },
+  { path: 'devices', component: DevicesPage, canActivate: [signedIn, withTexts('settings')] },
 ];

@@ -3,6 +3,11 @@
   padding: 12px var(--margin);
 }
 
+/* On a screen that is one short form. */
+.narrow {
+  --content-width: 28rem;
+}
+
 .stack {
   display: flex;
   flex-direction: column;

@@ -25,6 +25,11 @@
   color: var(--quiet);
 }
 
+/* The arrow on a link that leaves the app. */
+.leaves {
+  --icon-size: 18px;
+}
+
 .row-main {
   display: flex;
   flex: 1;

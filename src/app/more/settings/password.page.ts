@@ -1,0 +1,68 @@
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { LIMITS } from '../../../shared/limits';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Field } from '../../../shared/ui/field';
+import { submission } from '../../../shared/ui/forms';
+import { Page } from '../../../shared/ui/page';
+import { anyPassword, newPassword } from '../../../shared/ui/password-rules';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { Toasts } from '../../../shared/ui/toasts';
+import { SecurityStore } from '../../../store/security.store';
+import { SessionStore } from '../../../store/session.store';
+
+@Component({
+  selector: 'app-password-page',
+  imports: [FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
+  template: `
+    <app-page back="/more/settings" [heading]="'settings.password.title' | t">
+      <form class="pad stack" [formGroup]="form" (ngSubmit)="save.run()">
+        <p class="quiet">{{ 'settings.password.text' | t }}</p>
+        <!-- Tells a password manager whose password this is. -->
+        <input hidden autocomplete="username" [value]="session.customer()?.username ?? ''" />
+        <app-field [label]="'settings.password.current' | t">
+          <input
+            formControlName="currentPassword"
+            type="password"
+            autocomplete="current-password"
+            autocapitalize="none"
+          />
+        </app-field>
+        <app-field
+          [label]="'entry.newPassword' | t"
+          [hint]="'entry.newPasswordHint' | t: { count: limits.newPassword.min }"
+        >
+          <input
+            formControlName="newPassword"
+            type="password"
+            autocomplete="new-password"
+            autocapitalize="none"
+          />
+        </app-field>
+        <app-failure [of]="save.failure()" />
+        <button class="btn primary" [attr.aria-busy]="save.busy()">
+          {{ 'settings.password.title' | t }}
+        </button>
+      </form>
+    </app-page>
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class PasswordPage {
+  private readonly store = inject(SecurityStore);
+  private readonly toasts = inject(Toasts);
+  private readonly page = viewChild.required(Page);
+
+  protected readonly session = inject(SessionStore);
+  protected readonly limits = LIMITS;
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    currentPassword: ['', anyPassword],
+    newPassword: ['', newPassword],
+  });
+  protected readonly save = submission(this.form, async (change) => {
+    await this.store.changePassword(change);
+    this.form.reset();
+    this.toasts.show('settings.password.changed');
+    if (this.page().active()) await this.page().goBack();
+  });
+}
