@@ -75,7 +75,8 @@ export function drawContest(context: Context, id: string): Promise<List<Winner>>
 
 export async function readDrawRecord(context: Context, id: string): Promise<DrawRecord> {
   const draw = found(await findDraw(context.db, id));
-  const { seed, winnerCount } = await findContest(context.db, id);
+  const { seed } = await findContest(context.db, id);
+  const winnerCount = draw.winningTickets.length;
   const tickets = await selectTickets(context.db, id);
   return {
     ...draw,

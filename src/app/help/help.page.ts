@@ -1,11 +1,57 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
+import { ResourceView } from '../../shared/ui/resource-view';
+import { SearchField } from '../../shared/ui/search-field';
+import { FaqsStore } from '../../store/faqs.store';
+import { CATEGORY_ICONS, FAQ_CATEGORIES } from './categories';
+import { FaqResults } from './faqs/faq-results';
+import { MoreHelp } from './more-help';
 
 @Component({
   selector: 'app-help-page',
-  imports: [Page, TextPipe],
-  template: `<app-page [heading]="'shell.tabs.help' | t" />`,
+  imports: [FaqResults, Icon, MoreHelp, Page, ResourceView, RouterLink, SearchField, TextPipe],
+  template: `
+    <app-page #page [heading]="'shell.tabs.help' | t" [sources]="[store.source]">
+      <app-search
+        pageToolbar
+        [label]="'help.search' | t"
+        [(value)]="query"
+        (valueChange)="page.scrollToTop()"
+      />
+      @if (query().trim()) {
+        <app-faq-results [query]="query()" />
+      } @else {
+        <h2 class="section-label">{{ 'help.answers' | t }}</h2>
+        <app-resource [of]="store.source">
+          <div class="rows">
+            @for (category of categories(); track category.name) {
+              <a class="row" [routerLink]="['/help/faqs', category.name]">
+                <app-icon [svg]="category.icon" />
+                <span class="row-main"
+                  ><span class="row-title">{{ 'help.category.' + category.name | t }}</span
+                  ><span class="row-sub">{{ 'help.questions' | t: { count: category.count } }}</span></span
+                >
+              </a>
+            }
+          </div>
+        </app-resource>
+      }
+      <app-more-help />
+    </app-page>
+  `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class HelpPage {}
+export class HelpPage {
+  protected readonly store = inject(FaqsStore);
+  protected readonly query = signal('');
+  protected readonly categories = computed(() =>
+    FAQ_CATEGORIES.map((name) => ({
+      name,
+      icon: CATEGORY_ICONS[name],
+      count: this.store.items().filter((item) => item.category === name).length,
+    })),
+  );
+}

@@ -1,0 +1,47 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import externalLink from 'lucide-static/icons/external-link.svg';
+import gift from 'lucide-static/icons/gift.svg';
+import ticket from 'lucide-static/icons/ticket.svg';
+import { action } from '../../../shared/ui/action';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Icon } from '../../../shared/ui/icon';
+import { Page } from '../../../shared/ui/page';
+import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { ContestsStore } from '../../../store/contests.store';
+import { SignInGate } from '../../sign-in-gate';
+import { RichText } from '../rich-text';
+import { ContestLamp } from './contest-lamp';
+
+@Component({
+  selector: 'app-contest-page',
+  imports: [ContestLamp, FailureBanner, Icon, InstantPipe, Page, ResourceView, RichText, TextPipe],
+  templateUrl: './contest.page.html',
+  styles: `
+    .text {
+      flex-direction: column;
+      align-items: stretch;
+      gap: 8px;
+      padding-block: 16px;
+    }
+    .code {
+      font-family: var(--mono);
+      font-weight: 500;
+    }
+    [role='status']:empty {
+      margin-top: -8px;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class ContestPage {
+  readonly id = input.required<string>();
+
+  private readonly gate = inject(SignInGate);
+  protected readonly store = inject(ContestsStore);
+  protected readonly icons = { externalLink, gift, ticket };
+  protected readonly source = computed(() => this.store.contest(this.id()));
+  protected readonly enter = action(async () => {
+    if (this.gate.pass()) await this.store.enter(this.id());
+  });
+}

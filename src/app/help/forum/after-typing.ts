@@ -1,0 +1,16 @@
+import type { Signal } from '@angular/core';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { debounceTime, map } from 'rxjs';
+
+const PAUSE_MS = 250;
+
+/** The trimmed text, once the typing pauses: for what goes to the server. */
+export function afterTyping(text: Signal<string>): Signal<string> {
+  return toSignal(
+    toObservable(text).pipe(
+      debounceTime(PAUSE_MS),
+      map((typed) => typed.trim()),
+    ),
+    { initialValue: '' },
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  inject,
+  input,
+  output,
+  signal,
+  untracked,
+} from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import {
+  NonNullableFormBuilder,
+  ReactiveFormsModule,
+  Validators,
+  type AbstractControl,
+} from '@angular/forms';
+import { LIMITS } from '../../../shared/limits';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Field } from '../../../shared/ui/field';
+import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { ForumProfileStore } from '../../../store/forum-profile.store';
+import { RichText } from '../rich-text';
+
+@Component({
+  selector: 'app-nickname-form',
+  imports: [FailureBanner, Field, ReactiveFormsModule, ResourceView, RichText, TextPipe],
+  template: `
+    <form class="stack" [formGroup]="form" (ngSubmit)="save.run()">
+      <app-field [label]="'forum.nickname' | t" [hint]="'forum.nicknameHint' | t"
+        ><input formControlName="nickname" autocomplete="nickname"
+      /></app-field>
+      <h3 class="console-label">{{ 'forum.terms' | t }}</h3>
+      <app-resource [of]="store.terms">
+        @if (store.terms.value(); as terms) {
+          <app-rich-text class="small" [text]="terms.text" />
+          @if (!joined()) {
+            <label class="accept"
+              ><input
+                type="checkbox"
+                formControlName="acceptsTerms"
+                aria-describedby="terms-error"
+                [attr.aria-invalid]="unaccepted()"
+              />{{ 'forum.accept' | t }}</label
+            >
+            @if (unaccepted()) {
+              <p id="terms-error" class="small toned" data-tone="bad" role="alert">
+                {{ 'forum.acceptNeeded' | t }}
+              </p>
+            }
+          }
+          <app-failure [of]="save.failure()" />
+          <button type="submit" class="btn primary" [attr.aria-busy]="save.busy()" (click)="tried.set(true)">
+            {{ submitLabel() }}
+          </button>
+        }
+      </app-resource>
+    </form>
+  `,
+  styles: `
+    .accept {
+      display: flex;
+      align-items: center;
+      gap: 12px;
+      min-height: 44px;
+      font-weight: 600;
+    }
+    h3,
+    #terms-error {
+      margin-block: -8px;
+    }
+    h3 {
+      margin-top: 0;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class NicknameForm {
+  readonly submitLabel = input.required<string>();
+  readonly saved = output();
+
+  protected readonly store = inject(ForumProfileStore);
+  private readonly nickname = computed(() => this.store.profile.value()?.nickname);
+  protected readonly joined = computed(() => this.nickname() !== undefined);
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    nickname: ['', lengthWithin(LIMITS.nickname)],
+    acceptsTerms: [false, (control: AbstractControl) => Validators.requiredTrue(control)],
+  });
+  private readonly accepted = toSignal(this.form.controls.acceptsTerms.valueChanges);
+  protected readonly tried = signal(false);
+  protected readonly unaccepted = computed(() => this.tried() && !this.accepted());
+  protected readonly save = submission(this.form, async (change) => {
+    await this.store.save(change);
+    this.saved.emit();
+  });
+
+  constructor() {
+    inject(DestroyRef).onDestroy(this.store.terms.watch());
+    effect(() => {
+      const value = { nickname: this.nickname() ?? '', acceptsTerms: this.joined() };
+      untracked(() => this.form.reset(value));
+    });
+  }
+}

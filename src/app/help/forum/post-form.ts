@@ -1,0 +1,167 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  output,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import type { ForumCategory, NewDiscussion } from '../../../shared/contract/forum';
+import { problemCode } from '../../../shared/failure';
+import { LIMITS } from '../../../shared/limits';
+import { Confirm } from '../../../shared/ui/confirm';
+import { Dialog } from '../../../shared/ui/dialog';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Field } from '../../../shared/ui/field';
+import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { ForumDraftsStore } from '../../../store/forum-drafts.store';
+import { SessionStore } from '../../../store/session.store';
+import { FORUM_CATEGORIES } from '../categories';
+import { NicknameForm } from './nickname-form';
+
+/** Every form that writes to the forum. It keeps a draft, and asks for a nickname when the server wants one. */
+@Component({
+  selector: 'app-post-form',
+  imports: [Dialog, FailureBanner, Field, NicknameForm, ReactiveFormsModule, TextPipe],
+  template: `
+    <form class="stack" [class.brief]="kind() === 'reply'" [formGroup]="form" (ngSubmit)="submit.run()">
+      @if (kind() === 'discussion') {
+        <app-field [label]="'forum.category' | t">
+          <select formControlName="category">
+            @for (category of categories; track category) {
+              <option [value]="category">{{ 'help.category.' + category | t }}</option>
+            }
+          </select>
+        </app-field>
+      }
+      @if (kind() !== 'reply') {
+        <app-field [label]="'forum.title' | t" [counter]="limits.discussionTitle"
+          ><input formControlName="title" autocomplete="off"
+        /></app-field>
+      }
+      <ng-content />
+      <app-field
+        [label]="(kind() === 'reply' ? 'forum.yourReply' : 'forum.body') | t"
+        [hint]="'forum.public' | t"
+        [counter]="bodyLimit()"
+      >
+        <textarea #body formControlName="body" [rows]="kind() === 'reply' ? 3 : 6"></textarea>
+      </app-field>
+      <app-failure [of]="submit.failure()" />
+      <div class="actions">
+        <button type="button" class="btn" (click)="discard()">{{ 'shell.cancel' | t }}</button>
+        <button type="submit" class="btn primary" [attr.aria-busy]="submit.busy()">
+          {{ submitLabel() }}
+        </button>
+      </div>
+    </form>
+    @if (joining()) {
+      <app-dialog [heading]="'forum.join' | t" (dismissed)="joining.set(false)">
+        <app-nickname-form
+          [submitLabel]="'forum.joinAndPost' | t"
+          (saved)="joining.set(false); submit.run()"
+        />
+      </app-dialog>
+    }
+  `,
+  styles: `
+    .brief {
+      --gap: 8px;
+    }
+    .actions > * {
+      flex-basis: 5rem;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class PostForm {
+  /** A new discussion, the opening post of one that exists, or a reply. */
+  readonly kind = input.required<'discussion' | 'opening' | 'reply'>();
+  /** The name under which the text is kept on the device until it is sent. */
+  readonly draftName = input.required<string>();
+  readonly initial = input<Partial<NewDiscussion>>();
+  readonly submitLabel = input.required<string>();
+  readonly send = input.required<(fields: NewDiscussion, idempotencyKey: string) => Promise<void>>();
+  /** Sent, or given up. */
+  readonly closed = output();
+
+  private readonly drafts = inject(ForumDraftsStore);
+  private readonly confirm = inject(Confirm);
+  private readonly body = viewChild.required<ElementRef<HTMLElement>>('body');
+  protected readonly categories = FORUM_CATEGORIES;
+  protected readonly limits = LIMITS;
+  protected readonly bodyLimit = computed(() =>
+    this.kind() === 'reply' ? LIMITS.replyBody : LIMITS.discussionBody,
+  );
+  protected readonly joining = signal(false);
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    category: ['general' as ForumCategory],
+    title: [''],
+    body: [''],
+  });
+  readonly title = toSignal(this.form.controls.title.valueChanges, { initialValue: '' });
+
+  protected readonly submit = submission(this.form, async (fields) => {
+    try {
+      await this.drafts.send(this.draftName(), fields, (key) => this.send()(fields, key));
+      this.finish();
+    } catch (error) {
+      if (problemCode(error) !== 'profile-required') throw error;
+      this.joining.set(true);
+    }
+  });
+
+  constructor() {
+    const { epoch } = inject(SessionStore);
+    // Also when the session changes, so that one customer's words never show to the next.
+    effect(() => {
+      epoch();
+      const name = this.draftName();
+      untracked(() => void this.restore(name));
+    });
+    this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => {
+      if (this.form.dirty) void this.drafts.save(this.draftName(), this.form.getRawValue());
+    });
+  }
+
+  focus(): void {
+    this.body().nativeElement.focus();
+  }
+
+  protected async discard(): Promise<void> {
+    const { title, body } = this.form.getRawValue();
+    const { title: titleBefore = '', body: bodyBefore = '' } = this.initial() ?? {};
+    const written = title.trim() !== titleBefore || body.trim() !== bodyBefore;
+    const question = {
+      title: 'forum.discardTitle',
+      confirm: 'forum.discard',
+      cancel: 'forum.keepWriting',
+      danger: true,
+    };
+    if (written && !(await this.confirm.ask(question))) return;
+    await this.drafts.draft(this.draftName()).clear();
+    this.finish();
+  }
+
+  private async restore(name: string): Promise<void> {
+    const { title, body } = this.form.controls;
+    title.setValidators(this.kind() === 'reply' ? null : lengthWithin(LIMITS.discussionTitle));
+    body.setValidators(lengthWithin(this.bodyLimit()));
+    this.form.reset(this.initial());
+    const draft = await this.drafts.draft(name).load();
+    if (draft && this.form.pristine) this.form.reset(draft.fields);
+  }
+
+  private finish(): void {
+    this.form.reset(this.initial());
+    this.closed.emit();
+  }
+}
