@@ -1,6 +1,7 @@
 import { text } from 'node:stream/consumers';
 import type { Command } from 'commander';
 import { AdminClient } from './admin-client';
+import { printJson } from './output';
 
 export function customerCommands(program: Command): void {
   const customer = program.command('customer').description('look after one customer');
@@ -14,5 +15,21 @@ export function customerCommands(program: Command): void {
       const password = (await text(process.stdin)).replace(/\r?\n$/, '');
       await admin.put(`/customers/${encodeURIComponent(username)}/password`, { password });
       console.log('The password is set.');
+    });
+
+  customer
+    .command('export <username>')
+    .description('print everything held about the customer, as JSON')
+    .action(async (username: string) => {
+      printJson(await AdminClient.fromEnvironment().post(`/customers/${encodeURIComponent(username)}/export`));
+    });
+
+  customer
+    .command('erase <username>')
+    .description('erase the customer for good, keeping bills, payments and orders under a pseudonym')
+    .action(async (username: string) => {
+      const path = `/customers/${encodeURIComponent(username)}/erasure`;
+      const { keptAs } = await AdminClient.fromEnvironment().post<{ keptAs: string }>(path);
+      console.log(`Erased. The financial records remain under ${keptAs}.`);
     });
 }

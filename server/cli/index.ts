@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { customerCommands } from './customer.commands';
 import { importsCommands } from './imports.commands';
 import { billingCommands } from './billing.commands';
+import { operationsCommands } from './operations.commands';
 import { ordersCommands } from './orders.commands';
 import { usageCommands } from './usage.commands';
 import { forumCommands } from './forum.commands';
@@ -23,4 +24,5 @@ export const COMMANDS: readonly ((program: Command) => void)[] = [
   statusCommands,
   newsCommands,
   staffCommands,
+  operationsCommands,
 ];

@@ -3,6 +3,7 @@ import type { Routes } from './http/api';
 import { importsRoutes } from './imports.routes';
 import { placesRoutes } from './places.routes';
 import { billingRoutes } from './billing.routes';
+import { operationsRoutes } from './operations.routes';
 import { ordersRoutes } from './orders.routes';
 import { usageRoutes } from './usage.routes';
 import { tvRoutes } from './tv.routes';
@@ -20,6 +21,7 @@ export const ROUTES: readonly Routes[] = [
   systemRoutes,
   accountsRoutes,
   staffRoutes,
+  operationsRoutes,
   importsRoutes,
   placesRoutes,
   billingRoutes,

@@ -29,6 +29,7 @@ const Environment = z.object({
   TELECARE_ADMIN_TOKEN: secret.optional(),
   TELECARE_METRICS_TOKEN: secret.optional(),
   TELECARE_TRUSTED_PROXIES: addressRanges.optional(),
+  TELECARE_MAX_REQUESTS: z.coerce.number().int().min(1).default(1000),
   TELECARE_LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TELECARE_WEBHOOK_URL: secureUrl.optional(),
   TELECARE_WEBHOOK_SECRET: z
@@ -95,8 +96,6 @@ const FEATURES: [keyof Settings, string][] = [
   ['MAILBOX_IMAP_URL', 'e-mail is off'],
 ];
 
-export function describeMissingSettings(settings: Settings): string[] {
-  return FEATURES.filter(([name]) => !settings[name]).map(
-    ([name, effect]) => `${name} is not set: ${effect}`,
-  );
+export function describeMissingSettings(settings: Settings): { name: string; effect: string }[] {
+  return FEATURES.filter(([name]) => !settings[name]).map(([name, effect]) => ({ name, effect }));
 }

@@ -15,6 +15,8 @@ export interface DatabaseLocation {
   poolSize: number;
   /** The embedded database's folder. With neither this nor `url`, data lives in memory. */
   folder?: string | undefined;
+  /** The migration to stop at, for loading an older backup. */
+  upTo?: string;
 }
 
 export async function openDatabase(
@@ -29,7 +31,7 @@ export async function openDatabase(
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {
-    await migrate(db);
+    await migrate(db, where.upTo);
   } catch (error) {
     await engine.pool.end();
     throw error;
@@ -37,8 +39,8 @@ export async function openDatabase(
   return { db, engine };
 }
 
-async function migrate(db: Db): Promise<void> {
-  const migrations = Object.entries(MIGRATIONS).map(
+async function migrate(db: Db, upTo?: string): Promise<void> {
+  const migrations = Object.entries(MIGRATIONS).filter(([name]) => !upTo || name <= upTo).map(
     ([name, statements]) =>
       [
         name,

@@ -9,7 +9,8 @@ import { Refusal } from '../../utils/refusal';
 import { createApi } from './create-api';
 import { sendPublic } from './send-encoded';
 
-const server = useTestServer();
+const server = useTestServer({ settings: { TELECARE_MAX_REQUESTS: '10' } });
+const stuck: (() => void)[] = [];
 const runs = { writes: 0, builds: 0 };
 let api, url;
 
@@ -24,6 +25,7 @@ beforeAll(async () => {
         if (body.text === 'crash') throw new Error('a fault about someone@example.test');
         return { run, secret: 'not in the contract' };
       });
+      routes.get('/v1/stuck', { config: { access: 'public' } }, () => new Promise((resolve) => stuck.push(() => resolve({}))));
       routes.get('/v1/things', { config: { access: 'public' } }, (_request, reply) =>
         sendPublic(context, reply, { content: 'things' }, async () => ({ build: ++runs.builds })),
       );
@@ -93,6 +95,20 @@ test('a public list is built once for each version, compressed, and answers 304'
   expect((await get(known)).status).toBe(304);
   await touchContent(server.context.db, 'things');
   await expect.poll(async () => (await get(known)).body).toEqual({ build: 2 });
+});
+
+test('an overloaded route sheds with 503, leaves the others alone, and recovers', async () => {
+  const waiting = Array.from({ length: 10 }, () => callAt(url, 'GET', '/v1/stuck'));
+  await expect.poll(() => stuck.length).toBe(10);
+  const shed = await callAt(url, 'GET', '/v1/stuck');
+  expect([shed.status, shed.headers.get('retry-after')]).toEqual([503, '2']);
+  expect((await callAt(url, 'GET', '/v1/things')).status).toBe(200);
+  for (const release of stuck.splice(0)) release();
+  await Promise.all(waiting);
+  const later = callAt(url, 'GET', '/v1/stuck');
+  await expect.poll(() => stuck.length).toBe(1);
+  stuck[0]();
+  expect((await later).status).toBe(200);
 });
 
 test("the phone apps' origins may call with a token, and no other", async () => {

@@ -8,12 +8,14 @@ import Fastify, {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Context } from '../../services/context';
+import { metricsOf } from '../../services/operations/metrics';
 import { HOUR, SECOND } from '../../utils/durations';
 import { notFound } from '../../utils/refusal';
 import { guardRoute } from './access';
 import type { Api, Routes } from './api';
 import { collectOpenApi } from './openapi';
 import { sendProblem } from './problems';
+import { shedOverload } from './shedding';
 import { trackWrites } from './writes';
 
 /** A route that takes more states its own `bodyLimit`. */
@@ -47,6 +49,17 @@ function acceptEmptyJson(api: Api): void {
   });
 }
 
+function observeRequests(api: Api, context: Context): void {
+  const timings = context.settings.TELECARE_METRICS_TOKEN ? metricsOf(context).requests : undefined;
+  api.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    const { method } = request;
+    timings?.observe({ method, route: request.routeOptions.url ?? 'none', status }, elapsedTime / SECOND);
+    const routine = READS.has(method) && status < 500 && elapsedTime < SLOW_REQUEST_MS;
+    request.log[routine ? 'debug' : 'info']({ req: request, status, ms: Math.round(elapsedTime) }, 'request');
+    done();
+  });
+}
+
 export async function createApi(context: Context, features: readonly Routes[]): Promise<Api> {
   const loggerInstance: FastifyBaseLogger = context.log;
   const api = Fastify({
@@ -71,13 +84,7 @@ export async function createApi(context: Context, features: readonly Routes[]): 
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
-  api.addHook('onResponse', (request, reply, done) => {
-    const routine =
-      READS.has(request.method) && reply.statusCode < 500 && reply.elapsedTime < SLOW_REQUEST_MS;
-    const entry = { req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
-    request.log[routine ? 'debug' : 'info'](entry, 'request');
-    done();
-  });
+  observeRequests(api, context);
   await api.register(cors, {
     origin: APP_ORIGINS,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -90,6 +97,7 @@ export async function createApi(context: Context, features: readonly Routes[]): 
   api.addHook('onRoute', (options) => {
     const route = options as RouteOptions;
     const access = guardRoute(context, route);
+    shedOverload(route, context.settings.TELECARE_MAX_REQUESTS);
     if ([route.method].flat().some((method) => !READS.has(method))) trackWrites(context, route, access);
   });
   for (const routes of features) await api.register(async (scope: Api) => routes(scope, context));

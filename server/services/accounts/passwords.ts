@@ -1,7 +1,6 @@
 import type { PasswordChange } from '../../../src/shared/contract/session';
 import {
   findCustomer,
-  findCustomerByUsername,
   updatePasswordHash,
 } from '../../storage/accounts/customers.queries';
 import { deleteResetCode } from '../../storage/accounts/password-resets.queries';
@@ -11,6 +10,7 @@ import { MINUTE } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
 import { spend, type Throttle } from '../throttle';
+import { requireCustomer } from './customers';
 import { hashSecret, matchesHash } from './password-hash';
 import type { Caller } from './sessions';
 
@@ -50,8 +50,7 @@ export async function setPasswordAsStaff(
   username: string,
   password: string,
 ): Promise<void> {
-  const customer = await findCustomerByUsername(context.db, username);
-  if (!customer) throw new Refusal('not-found', 'not-found', `There is no customer "${username}".`);
+  const customer = await requireCustomer(context, username);
   const passwordHash = await hashSecret(password);
   await context.db.transaction().execute((trx) => replacePassword(trx, customer.id, passwordHash));
 }

@@ -47,3 +47,10 @@ export const OperatorEvent = z.object({
   lastError: z.string().optional(),
 });
 export type OperatorEvent = z.infer<typeof OperatorEvent>;
+
+export const Check = z.object({
+  name: z.string(),
+  result: z.enum(['ok', 'failed', 'not set']),
+  detail: z.string().optional(),
+});
+export type Check = z.infer<typeof Check>;

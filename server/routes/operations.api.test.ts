@@ -1,0 +1,102 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { createLogger } from '../services/logger';
+import { runChecks } from '../services/operations/doctor';
+import { openDatabase } from '../storage/database';
+import { personalRows } from '../storage/operations/privacy.queries';
+import { listTables, readUnfinishedJobs } from '../storage/operations/snapshot.queries';
+import { createTestDatabase, onPostgres } from '../testing/test-database';
+import { runTelecare, useTestServer } from '../testing/test-server';
+
+const metricsToken = 'a-token-for-the-metrics';
+const server = useTestServer({ empty: false, settings: { TELECARE_METRICS_TOKEN: metricsToken } });
+const folder = mkdtempSync(join(tmpdir(), 'telecare-operations-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function everything(db, except = []) {
+  const tables = {};
+  for (const table of (await listTables(db)).filter((name) => !except.includes(name))) {
+    const { rows } = await sql`select to_jsonb(t)::text as row from ${sql.id(table)} t order by 1`.execute(db);
+    tables[table] = rows.map(({ row }) => row);
+  }
+  return tables;
+}
+
+test('metrics need their own token, and name routes but no ids', async () => {
+  await server.call('GET', '/v1/news/987654321');
+  for (const token of [undefined, server.admin.token]) expect((await server.call('GET', '/metrics', { token })).status).toBe(401);
+  const { body } = await server.call('GET', '/metrics', { token: metricsToken });
+  expect(body).toContain('telecare_request_seconds_count{method="GET",route="/v1/news/:id",status="404"} 1');
+  expect(body).toMatch(/telecare_backlog\{kind="live_payments"\} \d/);
+  expect(body).not.toMatch(/route="[^"]*(987654321|demo)/);
+});
+
+test('doctor passes each service that answers, and names the one that does not', async () => {
+  const { code, stdout } = await server.telecare(['doctor']);
+  expect(stdout).not.toMatch(/failed|not set/);
+  expect([code, stdout.match(/^ok /gm).length]).toEqual([0, 7]);
+  const { settings } = server.context;
+  const broken = { ...settings, MOLLIE_API_KEY: 'test_wrong', MAILBOX_IMAP_URL: 'imap://127.0.0.1:1', SMTP_URL: undefined };
+  expect((await runChecks({ ...server.context, settings: broken })).filter(({ result }) => result !== 'ok')).toMatchObject([
+    { name: 'MOLLIE_API_KEY', result: 'failed', detail: expect.stringContaining('401') },
+    { name: 'MAILBOX_IMAP_URL', result: 'failed' },
+    { name: 'SMTP_URL', result: 'not set' },
+  ]);
+});
+
+// The embedded run restores into PostgreSQL where there is one, and the PostgreSQL run into a folder.
+test('a backup restores whole into the other database, and only a whole backup into an empty one', async () => {
+  const later = { topic: 'news', title: 'Later', body: 'Text', publishAt: '2099-01-01T00:00:00.000Z' };
+  const scheduled = await server.admin.post('/news', later);
+  const [file, cut, data] = ['backup.gz', 'cut.gz', 'data'].map((name) => join(folder, name));
+  expect((await server.telecare(['backup', file])).code).toBe(0);
+  const changing = ['audit_log', 'news', 'events', 'content_versions'];
+  const original = await everything(server.context.db, changing);
+
+  const postgres = !onPostgres && process.env.TEST_DATABASE_URL ? await createTestDatabase() : undefined;
+  const restore = (from) => runTelecare(['restore', from, '--data', data], { DATABASE_URL: postgres?.url ?? '' });
+  writeFileSync(cut, readFileSync(file).subarray(0, -4));
+  expect(await restore(cut)).toMatchObject({ code: 1, stderr: expect.stringContaining('Cannot read the backup') });
+  expect(await restore(file)).toMatchObject({ code: 0, stderr: '' });
+  expect(await restore(file)).toMatchObject({ code: 1, stderr: expect.stringContaining('Restore into an empty one') });
+
+  const { db } = await openDatabase({ url: postgres?.url, poolSize: 2, folder: join(data, 'database') }, createLogger('silent'));
+  onTestFinished(() => db.destroy().then(() => postgres?.drop()));
+  expect(original.bills.length).toBeGreaterThan(10);
+  expect(await everything(db, changing)).toEqual(original);
+  expect(await readUnfinishedJobs(db)).toContainEqual({
+    name: 'release-news',
+    data: { id: Number(scheduled.id) },
+    startAfter: new Date(later.publishAt),
+  });
+  await db.insertInto('customers').values({ username: 'after-restore', name: 'New' }).execute();
+  const orphan = { customerId: 99_999, number: '1', kind: 'tv', plan: 'None' };
+  await expect(db.insertInto('connections').values(orphan).execute()).rejects.toThrow(/foreign key/);
+}, 180_000);
+
+test('every table that points at a customer is in the export', async () => {
+  const { rows } = await sql`
+    select conrelid::regclass::text as name from pg_constraint where confrelid = 'customers'::regclass
+  `.execute(server.context.db);
+  expect(rows.map(({ name }) => name).filter((name) => !(name in personalRows(1)))).toEqual(['password_resets']);
+});
+
+test('a customer is exported without secrets, then erased except for the financial records', async () => {
+  const { accessToken: token } = (await server.call('POST', '/v1/session', { body: { username: 'demo2', password: 'demo-password' } })).body;
+  await server.call('PUT', '/v1/forum/profile', { token, body: { nickname: 'SoonGone', acceptsTerms: true } });
+  await server.call('POST', '/v1/discussions', { token, body: { category: 'general', title: 'Soon gone title', body: 'Soon gone body text' } });
+  const { stdout } = await server.telecare(['customer', 'export', 'demo2']);
+  const exported = JSON.parse(stdout);
+  expect(exported).toMatchObject({ customers: [{ name: 'Demo Student' }], posts: [{ body: 'Soon gone body text' }] });
+  expect(stdout).not.toMatch(/argon2|token_hash|Demo Household/);
+
+  expect((await server.telecare(['customer', 'erase', 'demo2'])).stdout).toMatch(/remain under erased-\d+/);
+  expect((await server.call('GET', '/v1/session', { token })).status).toBe(401);
+  expect(JSON.stringify(await everything(server.context.db))).not.toMatch(/demo2|Demo Student|Soon ?gone/i);
+  const kept = await server.admin.post(`/customers/erased-${exported.customers[0].id}/export`);
+  expect(exported.bills.length).toBeGreaterThan(0);
+  expect(kept).toMatchObject({ bills: exported.bills, connections: [], sessions: [] });
+});

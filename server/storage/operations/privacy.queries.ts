@@ -1,0 +1,85 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../database';
+
+/** Secrets and bookkeeping, which say nothing about the person. */
+const LEFT_OUT = ['password_hash', 'token_hash', 'write_id', 'attempt_key', 'request', 'checkout_url', 'words'];
+
+const numbersOf = (id: number): RawBuilder<unknown> => sql`(select number from connections where customer_id = ${id})`;
+
+/** Every table that holds something about a customer, and which of its rows do. */
+export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
+  const own = sql`customer_id = ${id}`;
+  const authored = sql`author_id in (select id from forum_members where ${own})`;
+  return {
+    customers: sql`id = ${id}`,
+    connections: own,
+    subscriptions: sql`connection_id in (select id from connections where ${own})`,
+    usage: sql`number in ${numbersOf(id)}`,
+    mobile_sessions: sql`number in ${numbersOf(id)}`,
+    sessions: own,
+    bills: own,
+    payments: own,
+    orders: own,
+    reports: own,
+    forum_members: own,
+    discussions: authored,
+    posts: authored,
+    forum_blocks: own,
+    forum_reports: own,
+    contest_entries: own,
+  };
+}
+
+export async function selectPersonalData(db: Db, id: number): Promise<Record<string, Record<string, unknown>[]>> {
+  const data: Record<string, Record<string, unknown>[]> = {};
+  for (const [table, condition] of Object.entries(personalRows(id))) {
+    const { rows } = await sql<{ row: Record<string, unknown> }>`
+      select to_jsonb(t) - ${LEFT_OUT}::text[] as row from ${sql.id(table)} t where ${condition}
+    `.execute(db);
+    data[table] = rows.map(({ row }) => row);
+  }
+  return data;
+}
+
+export async function hasBusinessUnderWay(trx: Db, id: number): Promise<boolean> {
+  // The lock makes a payment or order that starts now wait, since its foreign key needs the row.
+  await trx.selectFrom('customers').select('id').where('id', '=', id).forUpdate().execute();
+  const { rows } = await sql<{ underWay: boolean }>`
+    select exists (select from payments where customer_id = ${id} and status in ('starting', 'open'))
+      or exists (select from orders where customer_id = ${id} and state = 'pending') as under_way
+  `.execute(trx);
+  return rows[0]?.underWay === true;
+}
+
+/** In an order in which each condition still finds its rows. */
+const ERASED = ['usage', 'mobile_sessions', 'connections', 'sessions', 'reports', 'forum_blocks', 'forum_reports'];
+
+/** Leaves bills, payments and orders, under a customer row that names nobody. */
+export async function erasePersonalData(trx: Db, id: number, username: string, pseudonym: string): Promise<void> {
+  const rows = personalRows(id);
+  const identifiers = sql`(select ${username}::text as text union all select number from connections where customer_id = ${id})`;
+  const mentions = (column: string): RawBuilder<unknown> =>
+    sql`exists (select from ${identifiers} known where strpos(${sql.ref(column)}::text, to_jsonb(known.text)::text) > 0)`;
+  // Otherwise undoing an import could bring the customer back.
+  await sql`
+    delete from import_changes where table_name in ('customers', 'connections', 'usage')
+      and (${mentions('key')} or ${mentions('before')} or ${mentions('after')})
+  `.execute(trx);
+  await sql`delete from events where delivered_at is not null and ${mentions('data')}`.execute(trx);
+  const [named, renamed] = [username, pseudonym].map((name) => `/customers/${encodeURIComponent(name)}/`);
+  await sql`
+    update audit_log set path = rtrim(replace(lower(path) || '/', lower(${named}), ${renamed}), '/')
+    where strpos(lower(path) || '/', lower(${named})) > 0
+  `.execute(trx);
+
+  // Others' replies stay, so the title that the customer wrote above them is blanked.
+  await sql`update discussions set title = '…' where ${rows['discussions']}`.execute(trx);
+  for (const table of [...ERASED, 'forum_members']) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
+  await sql`update contest_entries set customer_id = null where customer_id = ${id}`.execute(trx);
+  await trx.deleteFrom('passwordResets').where('customerId', '=', id).execute();
+  await trx
+    .updateTable('customers')
+    .set({ username: pseudonym, name: pseudonym, email: null, passwordHash: null })
+    .where('id', '=', id)
+    .execute();
+}
