@@ -5,10 +5,10 @@ import { OverviewPage } from './overview.page';
 
 /** This file and the overview are part of the first screen: load every other page lazily. */
 export const accountRoutes: Routes = [
-  { path: '', pathMatch: 'full', component: OverviewPage, canActivate: [withTexts('shell')] },
+  { path: '', pathMatch: 'full', component: OverviewPage, canActivate: [withTexts('account')] },
   {
     path: '',
     canActivateChild: [signedIn],
-    loadChildren: async () => (await import('./services/services.routes')).servicesRoutes,
+    loadChildren: async () => (await import('./inner.routes')).innerRoutes,
   },
 ];

@@ -1,15 +1,45 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  signal,
+  viewChild,
+  ViewContainerRef,
+} from '@angular/core';
+import type { Source } from '../../shared/source';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
+import { ResourceView } from '../../shared/ui/resource-view';
+import { BillsStore } from '../../store/bills.store';
 import { SessionStore } from '../../store/session.store';
+import { AmountDueConsole } from './amount-due-console';
+import { BillRow } from './bills/bill-row';
 import { SignInInvitation } from './sign-in-invitation';
+
+const LATEST_SHOWN = 3;
+const MOST_SHOWN = 8;
 
 @Component({
   selector: 'app-overview-page',
-  imports: [Page, SignInInvitation, TextPipe],
+  imports: [AmountDueConsole, BillRow, Page, ResourceView, SignInInvitation, TextPipe],
   template: `
-    <app-page [heading]="'shell.tabs.account' | t">
-      @if (!session.signedIn()) {
+    <app-page [heading]="'shell.tabs.account' | t" [sources]="sources()">
+      @if (session.signedIn()) {
+        <app-resource skeleton="console" [of]="bills">
+          <app-amount-due [bills]="bills.items()" />
+          @if (shown().length > 0) {
+            <h2 class="section-label">{{ 'account.bills' | t }}</h2>
+            <div class="rows">
+              @for (bill of shown(); track bill.id) {
+                <app-bill-row [bill]="bill" />
+              }
+            </div>
+          }
+        </app-resource>
+        <ng-container #rest />
+      } @else {
         <app-sign-in-invitation />
       }
     </app-page>
@@ -18,4 +48,30 @@ import { SignInInvitation } from './sign-in-invitation';
 })
 export class OverviewPage {
   protected readonly session = inject(SessionStore);
+  protected readonly bills = inject(BillsStore).list;
+
+  private readonly restSlot = viewChild('rest', { read: ViewContainerRef });
+  private readonly restSources = signal<readonly Source[]>([]);
+
+  protected readonly sources = computed(() =>
+    this.session.signedIn() ? [this.bills, ...this.restSources()] : [],
+  );
+  protected readonly shown = computed(() =>
+    this.bills
+      .items()
+      .filter(({ status }, index) => index < LATEST_SHOWN || status !== 'paid')
+      .slice(0, MOST_SHOWN),
+  );
+
+  constructor() {
+    // What stands below the bills stays out of the first download. `@defer` would cost more than it saves.
+    effect((onCleanup) => {
+      let slot = this.restSlot();
+      onCleanup(() => (slot = undefined));
+      if (!slot) return;
+      void import('./overview-rest').then(({ OverviewRest }) => {
+        if (slot) this.restSources.set(slot.createComponent(OverviewRest).instance.sources);
+      });
+    });
+  }
 }

@@ -1,4 +1,7 @@
+import { inject } from '@angular/core';
+import { PaymentsStore } from '../../store/payments.store';
+
 /** Follows up a payment after a deep link, a closed checkout, a resume or a cold start. */
 export function startPayments(): void {
-  // The shell calls this once, after the first paint, in an injection context.
+  inject(PaymentsStore).followReturns();
 }

@@ -1,0 +1,22 @@
+import type { Routes } from '@angular/router';
+import { withTexts } from '../../shared/i18n/with-texts';
+import { servicesRoutes } from './services/services.routes';
+
+const canActivate = [withTexts('account', 'bills')];
+
+/** The screens behind the overview, all for signed-in customers. */
+export const innerRoutes: Routes = [
+  { path: 'bills', canActivate, loadComponent: async () => (await import('./bills/bills.page')).BillsPage },
+  { path: 'bills/:id', canActivate, loadComponent: async () => (await import('./bills/bill.page')).BillPage },
+  {
+    path: 'payments',
+    canActivate,
+    loadComponent: async () => (await import('./payments/payments.page')).PaymentsPage,
+  },
+  {
+    path: 'payments/:id',
+    canActivate,
+    loadComponent: async () => (await import('./payments/receipt.page')).ReceiptPage,
+  },
+  ...servicesRoutes,
+];

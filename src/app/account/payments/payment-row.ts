@@ -1,0 +1,29 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { Payment } from '../../../shared/contract/billing';
+import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
+import { paymentLamp } from './payment-lamp';
+
+@Component({
+  selector: 'app-payment-row',
+  imports: [DayPipe, InstantPipe, MoneyPipe, RouterLink, TextPipe],
+  template: `
+    @let it = payment();
+    <a class="row" [routerLink]="['/account/payments', it.id]">
+      <span class="row-main">
+        <span class="row-title">{{ it.paidAt ?? it.createdAt | instant }}</span>
+        <span class="row-sub">{{ 'bills.billFor' | t: { month: it.period | day: 'month' } }}</span>
+      </span>
+      <span class="row-end">
+        <span class="figure">{{ it.amount | money: it.currency }}</span>
+        <span class="lamp" [attr.data-tone]="lamp().tone">{{ lamp().text | t }}</span>
+      </span>
+    </a>
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class PaymentRow {
+  readonly payment = input.required<Payment>();
+
+  protected readonly lamp = computed(() => paymentLamp(this.payment()));
+}
