@@ -1,4 +1,7 @@
-/** Sends the reports that wait for a connection. */
+import { inject } from '@angular/core';
+import { ReportsStore } from '../../store/reports.store';
+
+/** Once it exists, the store sends the reports that wait for a connection. */
 export function startReports(): void {
-  // The shell calls this once, after the first paint, in an injection context.
+  inject(ReportsStore);
 }

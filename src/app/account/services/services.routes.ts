@@ -1,4 +1,28 @@
 import type { Routes } from '@angular/router';
+import { withTexts } from '../../../shared/i18n/with-texts';
 
-/** Mounted at `/account`, for signed-in customers: `connections/:id`, `services/:id`. */
-export const servicesRoutes: Routes = [];
+const canActivate = [withTexts('services', 'usage')];
+
+/** Mounted at `/account`, for signed-in customers. */
+export const servicesRoutes: Routes = [
+  {
+    path: 'connections',
+    canActivate,
+    loadComponent: async () => (await import('./connections.page')).ConnectionsPage,
+  },
+  {
+    path: 'connections/:id',
+    canActivate,
+    loadComponent: async () => (await import('./connection.page')).ConnectionPage,
+  },
+  {
+    path: 'services',
+    canActivate,
+    loadComponent: async () => (await import('./services.page')).ServicesPage,
+  },
+  {
+    path: 'services/:id',
+    canActivate,
+    loadComponent: async () => (await import('./service.page')).ServicePage,
+  },
+];

@@ -1,5 +1,19 @@
 import type { Routes } from '@angular/router';
+import { withTexts } from '../../../shared/i18n/with-texts';
+import { signedIn } from '../../guards';
+
+const texts = withTexts('status', 'services');
 
 export const statusRoutes: Routes = [
-  { path: '', pathMatch: 'full', loadComponent: async () => (await import('./status.page')).StatusPage },
+  {
+    path: '',
+    pathMatch: 'full',
+    canActivate: [texts],
+    loadComponent: async () => (await import('./status.page')).StatusPage,
+  },
+  {
+    path: 'reports',
+    canActivate: [signedIn, texts],
+    loadComponent: async () => (await import('./reports.page')).ReportsPage,
+  },
 ];

@@ -1,11 +1,62 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import wifiOff from 'lucide-static/icons/wifi-off.svg';
+import { EmptyState } from '../../../shared/ui/empty-state';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { UsageGauge } from '../../../shared/ui/usage-gauge';
+import { Row, VirtualList } from '../../../shared/ui/virtual-list';
+import { ServicesStore } from '../../../store/services.store';
+import { SessionStore } from '../../../store/session.store';
+import { UsageStore } from '../../../store/usage.store';
+import { ConnectionRow } from '../../account/services/connection-row';
+import { SignInGate } from '../../sign-in-gate';
 
 @Component({
   selector: 'app-usage-page',
-  imports: [Page, TextPipe],
-  template: `<app-page back="/more" [heading]="'more.usage' | t" />`,
+  imports: [ConnectionRow, EmptyState, Page, ResourceView, Row, TextPipe, UsageGauge, VirtualList],
+  template: `
+    <app-page back="/more" [heading]="'more.usage' | t" [sources]="sources()">
+      <app-resource skeleton="console" [of]="store.reply" [empty]="!store.figures()">
+        <app-empty [icon]="icons.wifiOff" [heading]="'usage.guidance' | t" [text]="'usage.vpn' | t">
+          <button
+            type="button"
+            class="btn"
+            [attr.aria-busy]="store.reply.state().loading"
+            (click)="store.reply.refresh()"
+          >
+            {{ 'usage.checkAgain' | t }}
+          </button>
+          @if (!signedIn()) {
+            <button type="button" class="btn link" (click)="gate.pass()">{{ 'usage.signIn' | t }}</button>
+          }
+        </app-empty>
+        @if (store.figures(); as figures) {
+          <app-usage-gauge [usage]="figures" [label]="'usage.thisLine' | t" />
+        }
+      </app-resource>
+      @if (lines().length > 0) {
+        <h2 class="section-label">{{ 'usage.yourLines' | t }}</h2>
+        <app-virtual-list [label]="'usage.yourLines' | t">
+          <app-connection-row *appRow="let line of lines()" [connection]="line" />
+        </app-virtual-list>
+      }
+    </app-page>
+  `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class UsagePage {}
+export class UsagePage {
+  private readonly connections = inject(ServicesStore).connections;
+
+  protected readonly store = inject(UsageStore);
+  protected readonly gate = inject(SignInGate);
+  protected readonly signedIn = inject(SessionStore).signedIn;
+  protected readonly icons = { wifiOff };
+  protected readonly sources = computed(() => [
+    this.store.reply,
+    ...(this.signedIn() ? [this.connections] : []),
+  ]);
+  protected readonly lines = computed(
+    () => this.connections.value()?.filter(({ kind }) => kind === 'mobile') ?? [],
+  );
+}

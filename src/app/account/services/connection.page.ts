@@ -1,0 +1,81 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import unplug from 'lucide-static/icons/unplug.svg';
+import wrench from 'lucide-static/icons/wrench.svg';
+import { EmptyState } from '../../../shared/ui/empty-state';
+import { Icon } from '../../../shared/ui/icon';
+import { Page } from '../../../shared/ui/page';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { UsageGauge } from '../../../shared/ui/usage-gauge';
+import { Row, VirtualList } from '../../../shared/ui/virtual-list';
+import { ServicesStore } from '../../../store/services.store';
+import { ServiceRow } from './service-row';
+
+@Component({
+  selector: 'app-connection-page',
+  imports: [
+    EmptyState,
+    Icon,
+    Page,
+    ResourceView,
+    RouterLink,
+    Row,
+    ServiceRow,
+    TextPipe,
+    UsageGauge,
+    VirtualList,
+  ],
+  template: `
+    @let line = store.connection(id());
+    <app-page
+      back="/account"
+      [heading]="line?.number ?? ('services.connection' | t)"
+      [sources]="store.sources"
+    >
+      <app-resource skeleton="console" [of]="store.sources" [empty]="!line">
+        <app-empty [icon]="icons.unplug" [heading]="'services.connectionGone' | t">
+          <a class="btn" routerLink="/account">{{ 'services.toAccount' | t }}</a>
+        </app-empty>
+        @if (line) {
+          @let kind = 'services.kind.' + line.kind | t;
+          @if (line.usage) {
+            <app-usage-gauge [usage]="line.usage" [label]="kind + ' · ' + line.plan" />
+          } @else {
+            <section class="console">
+              <p class="console-label">{{ kind }}</p>
+              <h2 class="console-title">{{ line.plan }}</h2>
+              @if (line.kind === 'mobile') {
+                <p class="quiet">{{ 'usage.notMeasured' | t }}</p>
+              }
+            </section>
+          }
+          <h2 class="section-label">{{ 'services.title' | t }}</h2>
+          <app-virtual-list [label]="'services.title' | t">
+            <app-service-row *appRow="let service of services()" [service]="service" />
+          </app-virtual-list>
+          @if (services().length === 0) {
+            <p class="footnote">{{ 'services.none' | t }}</p>
+          }
+          <h2 class="section-label">{{ 'shell.tabs.help' | t }}</h2>
+          <div class="rows">
+            <a class="row" routerLink="/help/status/report" [queryParams]="{ connection: line.id }">
+              <app-icon [svg]="icons.wrench" />
+              <span class="row-main row-title">{{ 'services.reportFault' | t }}</span>
+            </a>
+          </div>
+        }
+      </app-resource>
+    </app-page>
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class ConnectionPage {
+  readonly id = input.required<string>();
+
+  protected readonly store = inject(ServicesStore);
+  protected readonly icons = { unplug, wrench };
+  protected readonly services = computed(() =>
+    this.store.ranked().filter(({ connectionId }) => connectionId === this.id()),
+  );
+}

@@ -1,0 +1,64 @@
+@let item = service();
+<app-page back="/account" [heading]="item?.name ?? ('services.service' | t)" [sources]="store.sources">
+  <app-resource skeleton="console" [of]="store.sources" [empty]="!item">
+    <app-empty [icon]="icons.packageX" [heading]="'services.notOffered' | t">
+      <a class="btn" routerLink="/account">{{ 'services.toAccount' | t }}</a>
+    </app-empty>
+    @if (item) {
+      <section class="console">
+        <h2 class="console-label">{{ 'services.monthlyPrice' | t }}</h2>
+        <p class="console-figure">{{ item.monthlyPrice | money: item.currency }}</p>
+        <div class="stack" role="status" style="--gap: 12px">
+          <app-service-lamp [state]="item.state" />
+          @if (item.state === 'pending') {
+            <p class="cluster progress-note">
+              @if (orders.isFollowing(item.id)) {
+                <app-ring tone="waiting" [label]="'shell.loading' | t" />
+                {{ (item.order?.action === 'deactivate' ? 'services.ending' : 'services.starting') | t }}
+              } @else {
+                {{ 'services.slow' | t }}
+              }
+            </p>
+          } @else if (item.order) {
+            <p>
+              <strong>{{
+                (item.state === 'active' ? 'services.endFailed' : 'services.startFailed') | t
+              }}</strong>
+              {{ item.reason }}
+            </p>
+          }
+        </div>
+        @if (item.state !== 'pending') {
+          <app-failure [of]="ask.failure()" />
+          @if (item.state === 'active') {
+            <button type="button" class="btn" [attr.aria-busy]="ask.busy()" (click)="ask.run(item)">
+              {{ 'services.deactivate' | t }}
+            </button>
+          } @else if (item.onSale) {
+            <button type="button" class="btn primary" [attr.aria-busy]="ask.busy()" (click)="ask.run(item)">
+              {{ (item.state === 'failed' ? 'shell.retry' : 'services.activate') | t }}
+            </button>
+          } @else {
+            <p class="quiet">{{ 'services.notOffered' | t }}</p>
+          }
+        }
+      </section>
+      <h2 class="section-label">{{ 'services.about' | t }}</h2>
+      <p class="prose description">{{ item.description }}</p>
+      @if (connection(); as line) {
+        <h2 class="section-label">{{ 'services.connection' | t }}</h2>
+        <div class="rows"><app-connection-row [connection]="line" /></div>
+      }
+    }
+  </app-resource>
+  @if (offer(); as offered) {
+    <app-activation-dialog
+      [offer]="offered"
+      [number]="connection()?.number"
+      [busy]="accept.busy()"
+      [failure]="tried() ? accept.failure() : undefined"
+      (confirmed)="accept.run(offered)"
+      (cancelled)="offer.set(undefined)"
+    />
+  }
+</app-page>

@@ -1,0 +1,114 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  signal,
+  untracked,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
+import packageX from 'lucide-static/icons/package-x.svg';
+import type { Service } from '../../../shared/contract/services';
+import { problemCode } from '../../../shared/failure';
+import { action } from '../../../shared/ui/action';
+import { Confirm } from '../../../shared/ui/confirm';
+import { EmptyState } from '../../../shared/ui/empty-state';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Page } from '../../../shared/ui/page';
+import { MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { Ring } from '../../../shared/ui/ring';
+import { OrdersStore } from '../../../store/orders.store';
+import { ServicesStore } from '../../../store/services.store';
+import { ActivationDialog, type Offer } from './activation-dialog';
+import { ConnectionRow } from './connection-row';
+import { ServiceLamp } from './service-lamp';
+
+@Component({
+  selector: 'app-service-page',
+  imports: [
+    ActivationDialog,
+    ConnectionRow,
+    EmptyState,
+    FailureBanner,
+    MoneyPipe,
+    Page,
+    ResourceView,
+    Ring,
+    RouterLink,
+    ServiceLamp,
+    TextPipe,
+  ],
+  templateUrl: './service.page.html',
+  styles: `
+    .progress-note {
+      flex-wrap: nowrap;
+      --gap: 12px;
+      --size: 24px;
+      --stroke: 8;
+    }
+    .description {
+      padding: 0 var(--margin);
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class ServicePage {
+  readonly id = input.required<string>();
+
+  private readonly confirm = inject(Confirm);
+  protected readonly store = inject(ServicesStore);
+  protected readonly orders = inject(OrdersStore);
+  protected readonly icons = { packageX };
+  protected readonly service = computed(() =>
+    this.store.services.value()?.find(({ id }) => id === this.id()),
+  );
+  protected readonly connection = computed(() => this.store.connection(this.service()?.connectionId ?? ''));
+  protected readonly offer = signal<Offer | undefined>(undefined);
+
+  /** The main button: it asks whether to end an active service, or to activate any other. */
+  protected readonly ask = action((service: Service) =>
+    service.state === 'active' ? this.askToEnd(service) : this.makeOffer(service),
+  );
+
+  protected readonly accept = action(async ({ service }: Offer) => {
+    this.tried.set(true);
+    try {
+      await this.orders.order('activate', service);
+      this.offer.set(undefined);
+    } catch (error) {
+      if (problemCode(error) !== 'price-changed') throw error;
+      await this.makeOffer(service);
+    }
+  });
+  /** Keeps the failure of an earlier dialog out of a new one. */
+  protected readonly tried = signal(false);
+
+  constructor() {
+    const state = computed(() => this.service()?.state);
+    effect(() => {
+      if (state() === 'pending') untracked(() => this.orders.follow(this.id()));
+      if (state() === 'pending' || state() === 'active') this.offer.set(undefined);
+    });
+  }
+
+  private async makeOffer(seen: Service): Promise<void> {
+    const { quote, ...service } = await this.orders.check(seen.id);
+    const formerPrice = service.monthlyPrice === seen.monthlyPrice ? undefined : seen.monthlyPrice;
+    this.tried.set(false);
+    this.offer.set(quote && { service, quote, formerPrice });
+  }
+
+  private async askToEnd(service: Service): Promise<void> {
+    const confirmed = await this.confirm.ask({
+      title: 'services.end.title',
+      message: service.onSale ? 'services.end.text' : 'services.end.forGood',
+      confirm: 'services.deactivate',
+      params: { name: service.name, number: this.connection()?.number },
+      danger: true,
+    });
+    if (confirmed) await this.orders.order('deactivate', service);
+  }
+}

@@ -1,0 +1,112 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, type OnInit } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import type { Connection } from '../../../shared/contract/services';
+import { LIMITS } from '../../../shared/limits';
+import { Clock } from '../../../shared/ui/clock';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Field } from '../../../shared/ui/field';
+import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { StatusStore } from '../../../store/status.store';
+import { matchingNotices } from '../../../utils/notices';
+import { NoticeView } from './notice-view';
+import { reportForm } from './report-form';
+
+const MATCHES_SHOWN = 3;
+
+@Component({
+  selector: 'app-fault-form',
+  imports: [FailureBanner, Field, NoticeView, ReactiveFormsModule, TextPipe],
+  template: `
+    <form [formGroup]="form" (ngSubmit)="send.run()">
+      <div class="pad stack">
+        <app-field [label]="'services.connection' | t">
+          <select formControlName="connectionId">
+            <option value="" disabled>{{ 'status.report.choose' | t }}</option>
+            @for (line of connections(); track line.id) {
+              <option [value]="line.id">{{ 'services.kind.' + line.kind | t }} · {{ line.number }}</option>
+            }
+          </select>
+        </app-field>
+        <app-field [label]="'status.place' | t" [hint]="'status.report.placeHint' | t">
+          <input formControlName="area" autocomplete="address-level2" />
+        </app-field>
+      </div>
+      <div aria-live="polite">
+        @if (matches().length > 0) {
+          <h2 class="section-label" data-tone="waiting">{{ 'status.report.known' | t }}</h2>
+          <div class="rows">
+            @for (notice of matches().slice(0, shown); track notice.id) {
+              <app-notice [notice]="notice" />
+            }
+          </div>
+          <p class="footnote">
+            @if (matches().length > shown) {
+              {{ 'status.report.moreKnown' | t: { count: matches().length - shown } }}
+            }
+            {{ 'status.report.knownHint' | t }}
+          </p>
+        }
+      </div>
+      <div class="pad stack">
+        <app-field [label]="'status.report.what' | t" [hint]="'status.report.whatHint' | t" [counter]="limit">
+          <textarea formControlName="description" rows="4"></textarea>
+        </app-field>
+        <app-failure [of]="send.failure()" />
+        <button class="btn primary" [attr.aria-busy]="send.busy()">
+          {{ (matches().length > 0 ? 'status.report.sendAnyway' : 'status.report.send') | t }}
+        </button>
+      </div>
+    </form>
+  `,
+  styles: '.section-label { padding-top: 8px; color: var(--tone); }',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class FaultForm implements OnInit {
+  readonly connections = input.required<Connection[]>();
+  /** The connection to start with. */
+  readonly chosen = input<string>();
+
+  private readonly status = inject(StatusStore);
+  private readonly now = inject(Clock).now;
+  private readonly report = reportForm(() => 'fault');
+
+  protected readonly limit = LIMITS.faultReport;
+  protected readonly shown = MATCHES_SHOWN;
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    connectionId: ['', lengthWithin({ min: 1, max: Infinity })],
+    area: ['', lengthWithin({ ...LIMITS.area, min: 0 })],
+    description: this.report.description,
+  });
+
+  private readonly entered = toSignal(this.form.valueChanges);
+  private readonly line = computed(() =>
+    this.connections().find(({ id }) => id === this.entered()?.connectionId),
+  );
+
+  protected readonly matches = computed(() => {
+    const line = this.line();
+    return line ? matchingNotices(this.status.all(), line.kind, this.entered()?.area ?? '', this.now()) : [];
+  });
+
+  protected readonly send = submission(this.form, async ({ description, ...value }) => {
+    const line = this.line();
+    if (!line) return this.form.controls.connectionId.setValue('');
+    const area = value.area.trim() || undefined;
+    void this.status.place.set(area ?? '');
+    await this.report.submit(
+      { kind: 'fault', connectionId: line.id, area, description },
+      { kind: 'fault', number: line.number, connectionKind: line.kind, area },
+    );
+  });
+
+  ngOnInit(): void {
+    const { connectionId, area } = this.form.controls;
+    const lines = this.connections();
+    connectionId.setValue(lines.find(({ id }) => lines.length === 1 || id === this.chosen())?.id ?? '');
+    void this.status.place.load().then((place) => {
+      if (area.pristine) area.setValue(place);
+    });
+  }
+}

@@ -1,0 +1,53 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { FormGroup, ReactiveFormsModule } from '@angular/forms';
+import type { Bill, BillLine } from '../../../shared/contract/billing';
+import { LIMITS } from '../../../shared/limits';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Field } from '../../../shared/ui/field';
+import { submission } from '../../../shared/ui/forms';
+import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
+import { reportForm } from './report-form';
+
+@Component({
+  selector: 'app-question-form',
+  imports: [DayPipe, FailureBanner, Field, MoneyPipe, ReactiveFormsModule, TextPipe],
+  template: `
+    <section class="console">
+      <h2 class="console-label">{{ 'status.billOf' | t: { month: bill().period | day: 'month' } }}</h2>
+      <p class="console-figure">{{ line().amount | money: bill().currency }}</p>
+      <p>{{ line().description }}</p>
+      @if (line().connection) {
+        <p class="quiet small">{{ line().connection }}</p>
+      }
+    </section>
+    <form class="pad stack" [formGroup]="form" (ngSubmit)="send.run()">
+      <app-field [label]="'status.report.yourQuestion' | t" [counter]="limit">
+        <textarea formControlName="description" rows="4"></textarea>
+      </app-field>
+      <app-failure [of]="send.failure()" />
+      <button class="btn primary" [attr.aria-busy]="send.busy()">
+        {{ 'status.report.sendQuestion' | t }}
+      </button>
+    </form>
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class QuestionForm {
+  readonly bill = input.required<Bill>();
+  readonly index = input.required<number>();
+  readonly line = input.required<BillLine>();
+
+  private readonly report = reportForm(() => `bill-${this.bill().id}-${this.index()}`);
+
+  protected readonly limit = LIMITS.faultReport;
+  protected readonly form = new FormGroup({ description: this.report.description });
+  protected readonly send = submission(this.form, ({ description }) => {
+    const { id, number, period, currency } = this.bill();
+    const seen = { description: this.line().description, amount: this.line().amount };
+    const line = this.index();
+    return this.report.submit(
+      { kind: 'bill', billId: id, line, seen, description },
+      { kind: 'bill', bill: number, period, line, currency, ...seen },
+    );
+  });
+}

@@ -1,0 +1,117 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import clipboardList from 'lucide-static/icons/clipboard-list.svg';
+import { Confirm } from '../../../shared/ui/confirm';
+import { EmptyState } from '../../../shared/ui/empty-state';
+import { LoadMore } from '../../../shared/ui/load-more';
+import { Page } from '../../../shared/ui/page';
+import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { Row, VirtualList } from '../../../shared/ui/virtual-list';
+import { ReportsStore } from '../../../store/reports.store';
+import { ReportView } from './report-view';
+
+@Component({
+  selector: 'app-reports-page',
+  imports: [
+    EmptyState,
+    InstantPipe,
+    LoadMore,
+    Page,
+    ReportView,
+    ResourceView,
+    RouterLink,
+    Row,
+    TextPipe,
+    VirtualList,
+  ],
+  template: `
+    <app-page back="/help" [heading]="'status.reports.title' | t" [sources]="[store.sent]">
+      @if (store.waiting().length > 0) {
+        <h2 class="section-label">{{ 'status.reports.onDevice' | t }}</h2>
+        <div class="rows waiting">
+          @for (item of store.waiting(); track item.id) {
+            @let sending = store.sending() === item.id;
+            <app-report
+              [subject]="item.subject"
+              [description]="item.report.description"
+              [at]="item.writtenAt"
+              [state]="item.refusal ? 'refused' : sending ? 'sending' : 'waiting'"
+            >
+              <p class="row-sub">{{ item.refusal ?? ('status.reports.waitingHint' | t) }}</p>
+              <div class="cluster">
+                @if (!item.refusal) {
+                  <button
+                    type="button"
+                    class="btn compact"
+                    [attr.aria-busy]="sending"
+                    (click)="store.sendWaiting()"
+                  >
+                    {{ 'status.reports.sendNow' | t }}
+                  </button>
+                }
+                <button type="button" class="btn compact link" (click)="discard(item.id)">
+                  {{ 'status.reports.delete' | t }}
+                </button>
+              </div>
+            </app-report>
+          }
+        </div>
+      }
+      @if (store.sent.items().length > 0 || store.waiting().length === 0) {
+        <app-resource [of]="store.sent" [empty]="store.sent.items().length === 0">
+          <app-empty
+            [icon]="icons.clipboardList"
+            [heading]="'status.reports.none' | t"
+            [text]="'status.reports.noneHint' | t"
+          >
+            <a class="btn" routerLink="/help/status/report">{{ 'status.report.fault' | t }}</a>
+          </app-empty>
+          <h2 class="section-label">{{ 'status.reports.withUs' | t }}</h2>
+          <app-virtual-list [label]="'status.reports.withUs' | t">
+            <app-report
+              *appRow="let report of store.sent.items()"
+              [subject]="report.subject"
+              [description]="report.description"
+              [at]="report.createdAt"
+              [state]="report.state"
+              [reference]="report.id"
+            >
+              @for (reply of report.replies; track $index) {
+                <div class="reply">
+                  <p class="row-sub">
+                    {{ 'status.reports.reply' | t: { time: reply.at | instant: 'dayTime' } }}
+                  </p>
+                  <p class="prose">{{ reply.body }}</p>
+                </div>
+              }
+            </app-report>
+          </app-virtual-list>
+          <app-load-more [of]="store.sent" />
+        </app-resource>
+      }
+    </app-page>
+  `,
+  styles: `
+    .waiting {
+      margin-bottom: 12px;
+    }
+    .reply {
+      margin-top: 4px;
+      padding-inline-start: 12px;
+      border-inline-start: 2px solid var(--accent);
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class ReportsPage {
+  private readonly confirm = inject(Confirm);
+
+  protected readonly store = inject(ReportsStore);
+  protected readonly icons = { clipboardList };
+
+  protected async discard(id: string): Promise<void> {
+    const question = { title: 'status.reports.deleteTitle', confirm: 'status.reports.delete', danger: true };
+    if (await this.confirm.ask(question)) await this.store.discard(id);
+  }
+}
