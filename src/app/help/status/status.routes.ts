@@ -12,6 +12,11 @@ export const statusRoutes: Routes = [
     loadComponent: async () => (await import('./status.page')).StatusPage,
   },
   {
+    path: 'report',
+    canActivate: [signedIn, texts],
+    loadComponent: async () => (await import('./report.page')).ReportPage,
+  },
+  {
     path: 'reports',
     canActivate: [signedIn, texts],
     loadComponent: async () => (await import('./reports.page')).ReportsPage,

@@ -1,0 +1,68 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import unplug from 'lucide-static/icons/unplug.svg';
+import { EmptyState } from '../../../shared/ui/empty-state';
+import { Page } from '../../../shared/ui/page';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { BillsStore } from '../../../store/bills.store';
+import { ServicesStore } from '../../../store/services.store';
+import { StatusStore } from '../../../store/status.store';
+import { FaultForm } from './fault-form';
+import { QuestionForm } from './question-form';
+
+/** A fault, perhaps on `?connection=`, or a question about `?bill=` and `?line=`. */
+@Component({
+  selector: 'app-report-page',
+  imports: [EmptyState, FaultForm, Page, QuestionForm, ResourceView, RouterLink, TextPipe],
+  template: `
+    <app-page
+      back="/help"
+      [heading]="(bill() ? 'status.report.question' : 'status.report.fault') | t"
+      [sources]="sources()"
+    >
+      <app-resource
+        [of]="billSource() ?? connections"
+        [empty]="bill() ? !question() : !connections.value()?.length"
+      >
+        <app-empty
+          [icon]="icons.unplug"
+          [heading]="(bill() ? 'status.report.noLine' : 'services.noConnections') | t"
+        >
+          <a class="btn" routerLink="/more/contact">{{ 'status.report.contact' | t }}</a>
+        </app-empty>
+        @if (question(); as about) {
+          <app-question-form [bill]="about.bill" [index]="about.index" [line]="about.line" />
+        } @else if (!bill() && connections.value()?.length) {
+          <app-fault-form [connections]="connections.value() ?? []" [chosen]="connection()" />
+        }
+      </app-resource>
+    </app-page>
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class ReportPage {
+  readonly connection = input<string>();
+  readonly bill = input<string>();
+  readonly line = input<string>();
+
+  private readonly bills = inject(BillsStore);
+  private readonly notices = inject(StatusStore).notices;
+
+  protected readonly connections = inject(ServicesStore).connections;
+  protected readonly icons = { unplug };
+  protected readonly billSource = computed(() => {
+    const id = this.bill();
+    return id ? this.bills.bill(id) : undefined;
+  });
+  protected readonly sources = computed(() => {
+    const bill = this.billSource();
+    return bill ? [bill] : [this.connections, this.notices];
+  });
+  protected readonly question = computed(() => {
+    const bill = this.billSource()?.value();
+    const index = Number(this.line());
+    const line = bill?.lines[index];
+    return bill && line && { bill, index, line };
+  });
+}
