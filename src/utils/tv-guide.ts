@@ -80,3 +80,22 @@ export function mergeListings(copies: readonly Listings[]): Programme[] {
   }
   return merged.sort(byStart);
 }
+
+export interface DatedProgramme {
+  id: string;
+  programme: Programme;
+  /** Set on the first programme of each day. */
+  day?: string;
+}
+
+/** Takes programmes in order. One that began before today is listed under today. */
+export function withDayHeadings(programmes: readonly Programme[], now: number): DatedProgramme[] {
+  let dayEnd = -Infinity;
+  return programmes.map((programme) => {
+    const start = Math.max(Date.parse(programme.start), now);
+    if (start < dayEnd) return { id: programme.id, programme };
+    const day = dayOf(start);
+    dayEnd = spanOfDays(day, 1).to;
+    return { id: programme.id, programme, day };
+  });
+}

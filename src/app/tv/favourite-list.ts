@@ -1,0 +1,114 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  Injector,
+  signal,
+  viewChild,
+  type ElementRef,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonItemOption } from '@ionic/angular/ion-item-option';
+import { IonItemOptions } from '@ionic/angular/ion-item-options';
+import { IonItemSliding } from '@ionic/angular/ion-item-sliding';
+import { IonReorder } from '@ionic/angular/ion-reorder';
+import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
+import arrowDown from 'lucide-static/icons/arrow-down.svg';
+import arrowUp from 'lucide-static/icons/arrow-up.svg';
+import grip from 'lucide-static/icons/grip-vertical.svg';
+import trash from 'lucide-static/icons/trash-2.svg';
+import { Icon } from '../../shared/ui/icon';
+import { TextPipe } from '../../shared/ui/pipes';
+import { Toasts } from '../../shared/ui/toasts';
+import { FavouritesStore } from '../../store/favourites.store';
+import { GuideStore } from '../../store/guide.store';
+import { favouriteKey, type Favourite } from '../../utils/favourites';
+import { Availability } from './availability';
+import { ChannelRow } from './channel-row';
+import { Picture } from './picture';
+import { movieLink, scheduleLink } from './tv-links';
+
+interface Drop {
+  from: number;
+  to: number;
+  complete(reorder: boolean): unknown;
+}
+
+/** Dragging needs every row in the page, so this list is not virtual. */
+@Component({
+  selector: 'app-favourite-list',
+  imports: [
+    Availability,
+    ChannelRow,
+    Icon,
+    IonItem,
+    IonItemOption,
+    IonItemOptions,
+    IonItemSliding,
+    IonReorder,
+    IonReorderGroup,
+    Picture,
+    RouterLink,
+    TextPipe,
+  ],
+  templateUrl: './favourite-list.html',
+  styleUrls: ['./rows.css', './favourite-list.css'],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class FavouriteList {
+  private readonly favourites = inject(FavouritesStore);
+  private readonly guide = inject(GuideStore);
+  private readonly toasts = inject(Toasts);
+  private readonly injector = inject(Injector);
+  private readonly editButton = viewChild.required<ElementRef<HTMLElement>>('editButton');
+
+  protected readonly icons = { arrowDown, arrowUp, grip, trash };
+  protected readonly editing = signal(false);
+  protected readonly items = computed(() =>
+    this.favourites.all().map((favourite) => {
+      const { kind, id } = favourite;
+      const channel = kind === 'channel' ? this.guide.channel(id) : undefined;
+      const movie = kind === 'movie' ? this.guide.movies.value()?.find((each) => each.id === id) : undefined;
+      const list = kind === 'channel' ? this.guide.channels : this.guide.movies;
+      return {
+        key: favouriteKey(favourite),
+        favourite: { ...favourite, name: channel?.name ?? movie?.title ?? favourite.name },
+        link: kind === 'channel' ? scheduleLink(id) : movieLink(id),
+        channel,
+        movie,
+        isWithdrawn: list.value() !== undefined && !channel && !movie,
+      };
+    }),
+  );
+
+  protected async drop(drop: Drop): Promise<void> {
+    const item = this.items()[drop.from];
+    // Angular moves the rows, so Ionic must not.
+    drop.complete(false);
+    if (item && drop.from !== drop.to) await this.move(item.favourite, drop.to);
+  }
+
+  protected async step(favourite: Favourite, by: number, button: HTMLElement): Promise<void> {
+    const position = favourite.favOrder + by;
+    if (position < 0 || position >= this.items().length) return;
+    await this.move(favourite, position);
+    // A row that is moved in the page loses the focus.
+    afterNextRender(() => button.focus(), { injector: this.injector });
+  }
+
+  protected async remove(favourite: Favourite): Promise<void> {
+    this.editButton().nativeElement.focus({ preventScroll: true });
+    const undo = { label: 'tv.undo', run: () => void this.favourites.place(favourite, favourite.favOrder) };
+    this.toasts.show('tv.favourites.removed', { name: favourite.name }, undo);
+    await this.favourites.remove(favourite);
+  }
+
+  private async move(favourite: Favourite, position: number): Promise<void> {
+    await this.favourites.place(favourite, position);
+    const params = { name: favourite.name, position: position + 1, count: this.items().length };
+    this.toasts.announce('tv.favourites.moved', params);
+  }
+}

@@ -1,0 +1,57 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import clapperboard from 'lucide-static/icons/clapperboard.svg';
+import { EmptyState } from '../../shared/ui/empty-state';
+import { Page } from '../../shared/ui/page';
+import { TextPipe } from '../../shared/ui/pipes';
+import { ResourceView } from '../../shared/ui/resource-view';
+import { GuideStore } from '../../store/guide.store';
+import { Availability } from './availability';
+import { FavouriteStar } from './favourite-star';
+import { Picture } from './picture';
+
+@Component({
+  selector: 'app-movie-page',
+  imports: [Availability, EmptyState, FavouriteStar, Page, Picture, ResourceView, RouterLink, TextPipe],
+  template: `
+    <app-page back="/tv" [heading]="'tv.views.movies' | t" [sources]="sources">
+      @if (movie(); as movie) {
+        <app-favourite-star pageActions [item]="{ kind: 'movie', id: movie.id, name: movie.title }" />
+      }
+      <app-resource skeleton="console" [of]="sources" [empty]="!movie()">
+        <app-empty [icon]="clapperboard" [heading]="'tv.withdrawn' | t">
+          <a class="btn" routerLink="/tv">{{ 'tv.browse' | t }}</a>
+        </app-empty>
+        @if (movie(); as movie) {
+          <section class="console">
+            <app-picture class="poster" [src]="movie.posterUrl" [name]="movie.title" />
+            <h2 class="console-title">{{ movie.title }}</h2>
+            <app-availability [from]="movie.availableFrom" />
+          </section>
+          <p class="pad prose">{{ movie.synopsis }}</p>
+        }
+      </app-resource>
+    </app-page>
+  `,
+  styles: `
+    .console {
+      align-items: center;
+      text-align: center;
+    }
+    app-picture {
+      margin-block: 4px 12px;
+      outline: 1px solid var(--hairline);
+      --width: 184px;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class MoviePage {
+  readonly id = input.required<string>();
+
+  private readonly movies = inject(GuideStore).movies;
+
+  protected readonly clapperboard = clapperboard;
+  protected readonly sources = [this.movies];
+  protected readonly movie = computed(() => this.movies.value()?.find(({ id }) => id === this.id()));
+}

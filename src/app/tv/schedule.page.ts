@@ -1,0 +1,103 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
+import calendarOff from 'lucide-static/icons/calendar-off.svg';
+import type { Source } from '../../shared/source';
+import { Clock } from '../../shared/ui/clock';
+import { EmptyState } from '../../shared/ui/empty-state';
+import { Page } from '../../shared/ui/page';
+import { DayPipe, TextPipe } from '../../shared/ui/pipes';
+import { ResourceView } from '../../shared/ui/resource-view';
+import { Row, VirtualList } from '../../shared/ui/virtual-list';
+import { GuideStore } from '../../store/guide.store';
+import { guideDays, nowAndNext, overlapping, spanOfDays } from '../../utils/tv-guide';
+import { Airing } from './airing';
+import { DayNamePipe } from './day-name';
+import { FavouriteStar } from './favourite-star';
+import { Picture } from './picture';
+import { ProgrammeRow } from './programme-row';
+import { ReminderNotices } from './reminder-notices';
+import { programmeLink } from './tv-links';
+
+@Component({
+  selector: 'app-schedule-page',
+  imports: [
+    Airing,
+    DayNamePipe,
+    DayPipe,
+    EmptyState,
+    FavouriteStar,
+    Page,
+    Picture,
+    ProgrammeRow,
+    ReminderNotices,
+    ResourceView,
+    RouterLink,
+    Row,
+    TextPipe,
+    VirtualList,
+  ],
+  templateUrl: './schedule.page.html',
+  styleUrls: ['./console.css', './schedule.page.css'],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class SchedulePage {
+  readonly channelId = input.required<string>();
+
+  private readonly guide = inject(GuideStore);
+  private readonly clock = inject(Clock);
+  private readonly week = computed(() => this.guide.week(this.channelId()));
+  private readonly listings = computed(() => this.guide.listings(this.channelId()));
+  private readonly span = computed(
+    () => {
+      // The day's bounds move when the phone changes time zone, and the clock ticks on resume.
+      this.clock.now();
+      return spanOfDays(this.day(), 1);
+    },
+    { equal: (a, b) => a.from === b.from && a.to === b.to },
+  );
+  private readonly ofDay = computed(() => overlapping(this.listings(), this.span()));
+
+  protected readonly calendarOff = calendarOff;
+  protected readonly programmeLink = programmeLink;
+  protected readonly channel = computed(() => this.guide.channel(this.channelId()));
+  protected readonly days = computed(() => guideDays(this.guide.today()));
+  /** The chosen day outlasts midnight, unless it has become yesterday. */
+  protected readonly day = linkedSignal<string, string>({
+    source: this.guide.today,
+    computation: (today, chosen) => (chosen && chosen.value > today ? chosen.value : today),
+  });
+  protected readonly showsEarlier = signal(false);
+
+  protected readonly sources = computed<Source[]>(() => [
+    this.guide.channels,
+    this.week(),
+    ...this.guide.nearDays(),
+  ]);
+  /** Until the channel's own week is here, the guide of all channels has today and tomorrow. */
+  protected readonly shownSources = computed<Source[]>(() => {
+    const near = this.week().value() ? undefined : this.guide.nearDaysFor(this.span());
+    const isKept = near?.every((day) => day.value()) && this.guide.channels.value();
+    return near && isKept ? [this.guide.channels, ...near] : [this.week()];
+  });
+  protected readonly current = computed(() =>
+    this.day() === this.guide.today() ? nowAndNext(this.listings(), this.clock.now()).current : undefined,
+  );
+  protected readonly programmes = computed(() => {
+    if (this.showsEarlier() || this.day() !== this.guide.today()) return this.ofDay();
+    return this.ofDay().filter((each) => each !== this.current() && Date.parse(each.end) > this.clock.now());
+  });
+  protected readonly isEmpty = computed(() => this.ofDay().length === 0);
+  protected readonly hasEarlier = computed(
+    () =>
+      this.day() === this.guide.today() &&
+      this.ofDay().some(({ end }) => Date.parse(end) <= this.clock.now()),
+  );
+}

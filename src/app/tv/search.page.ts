@@ -1,0 +1,77 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import cloudOff from 'lucide-static/icons/cloud-off.svg';
+import search from 'lucide-static/icons/search.svg';
+import searchX from 'lucide-static/icons/search-x.svg';
+import { debounceTime } from 'rxjs';
+import type { Source } from '../../shared/source';
+import { Banner } from '../../shared/ui/banner';
+import { EmptyState } from '../../shared/ui/empty-state';
+import { Page } from '../../shared/ui/page';
+import { TextPipe } from '../../shared/ui/pipes';
+import { SearchField } from '../../shared/ui/search-field';
+import { FavouritesStore } from '../../store/favourites.store';
+import { GuideStore } from '../../store/guide.store';
+import { fold } from '../../utils/fold';
+import { matcherOf, MAX_SEARCH_RESULTS } from '../../utils/tv-search';
+import { MovieList } from './movie-list';
+import { ProgrammeList } from './programme-list';
+
+const TYPING_PAUSE_MS = 200;
+
+@Component({
+  selector: 'app-tv-search-page',
+  imports: [Banner, EmptyState, MovieList, Page, ProgrammeList, SearchField, TextPipe],
+  templateUrl: './search.page.html',
+  styles: 'app-banner { margin: 4px var(--margin) 8px; } .films { padding-top: 16px; }',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class SearchPage {
+  private readonly guide = inject(GuideStore);
+  private readonly field = viewChild.required<SearchField, ElementRef<HTMLElement>>(SearchField, {
+    read: ElementRef,
+  });
+  private readonly favouriteIds = signal<string[]>([]);
+
+  protected readonly icons = { cloudOff, search, searchX };
+  protected readonly maxResults = MAX_SEARCH_RESULTS;
+  protected readonly typed = signal('');
+
+  private readonly settled = toSignal(toObservable(this.typed).pipe(debounceTime(TYPING_PAUSE_MS)), {
+    initialValue: '',
+  });
+
+  protected readonly query = computed(() => this.settled().trim());
+  protected readonly answer = computed(() => (this.query() ? this.guide.search(this.query()) : undefined));
+  protected readonly sources = computed<Source[]>(() => {
+    const answer = this.answer();
+    return answer ? [answer] : [this.guide.channels, this.guide.movies];
+  });
+  /** What the device keeps answers at once, and the server's answer then takes its place. */
+  protected readonly programmes = computed(() =>
+    this.query() ? (this.answer()?.value() ?? this.guide.searchKept(this.query(), this.favouriteIds())) : [],
+  );
+  protected readonly movies = computed(() => {
+    const matches = matcherOf(this.query());
+    return this.guide.movies.value()?.filter(({ title }) => matches(fold(title))) ?? [];
+  });
+
+  constructor() {
+    afterNextRender(() => this.field().nativeElement.querySelector('input')?.focus({ preventScroll: true }));
+    void inject(FavouritesStore)
+      .channelIds()
+      .then((ids) => {
+        this.favouriteIds.set(ids);
+        return this.guide.restore(ids);
+      });
+  }
+}

@@ -1,0 +1,66 @@
+<app-page #page [heading]="'shell.tabs.tv' | t" [sources]="sources()">
+  <a pageActions class="icon-btn" routerLink="/tv/search" [attr.aria-label]="'tv.search.title' | t">
+    <app-icon [svg]="icons.search" />
+  </a>
+  <a pageActions class="icon-btn" routerLink="/tv/reminders">
+    <app-icon [svg]="icons.bell" />
+    <span class="sr-only">{{ 'tv.reminders.title' | t }}</span>
+    @if (reminders().length; as count) {
+      <span class="badge">{{ count }}</span>
+    }
+  </a>
+  <app-segmented
+    pageToolbar
+    [label]="'tv.views.label' | t"
+    [options]="views"
+    [value]="view()"
+    (valueChange)="view.set($event); page.scrollToTop()"
+  />
+
+  <app-reminder-notices />
+  @switch (view()) {
+    @case ('channels') {
+      @let channels = guide.channels.value() ?? [];
+      <app-resource [of]="channelSources()" [empty]="channels.length === 0">
+        <app-empty [icon]="icons.tv" [heading]="'tv.channels.empty' | t" [text]="'tv.checkLater' | t" />
+        <app-virtual-list [label]="'tv.views.channels' | t">
+          <app-channel-row *appRow="let channel of channels" [channel]="channel">
+            <app-favourite-star [item]="{ kind: 'channel', id: channel.id, name: channel.name }" />
+          </app-channel-row>
+        </app-virtual-list>
+      </app-resource>
+    }
+    @case ('sports') {
+      <app-resource [of]="guide.sports" [empty]="sports().length === 0">
+        <app-empty [icon]="icons.trophy" [heading]="'tv.sports.empty' | t" [text]="'tv.checkLater' | t" />
+        <app-programme-list [programmes]="sports()" [label]="'tv.views.sports' | t" />
+      </app-resource>
+    }
+    @case ('movies') {
+      @let movies = guide.movies.value() ?? [];
+      <app-resource [of]="guide.movies" [empty]="movies.length === 0">
+        <app-empty
+          [icon]="icons.clapperboard"
+          [heading]="'tv.movies.empty' | t"
+          [text]="'tv.checkLater' | t"
+        />
+        <app-movie-list [movies]="movies" />
+      </app-resource>
+    }
+    @case ('favourites') {
+      @if (favourites().length === 0) {
+        <app-empty [icon]="icons.star" [heading]="'tv.favourites.empty' | t">
+          <button type="button" class="btn" (click)="view.set('channels')">{{ 'tv.browse' | t }}</button>
+        </app-empty>
+      } @else {
+        @if (guide.channels.value()) {
+          <app-resource [of]="channelSources()" />
+        }
+        <!-- Ionic's dragging and swiping are most of this tab's code. -->
+        @defer (on immediate) {
+          <app-favourite-list />
+        }
+      }
+    }
+  }
+</app-page>
