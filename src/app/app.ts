@@ -7,6 +7,7 @@ import { Faults } from './shell/faults';
 import { Interruption } from './shell/interruption';
 import { followAppEvents } from './shell/navigation';
 import { afterFirstScreen } from './shell/start';
+import { Tabs } from './shell/tabs';
 
 /**
  * The outlet here is Angular's own, which keeps nothing. Leaving the tabs for Sign in therefore destroys
@@ -17,7 +18,9 @@ import { afterFirstScreen } from './shell/start';
   imports: [RouterOutlet, Interruption, ToastOutlet],
   template: `
     @let interrupted = shell.mustUpdate() || faults.current() !== undefined;
-    <div class="ion-page" [inert]="interrupted"><router-outlet /></div>
+    <div class="ion-page" [inert]="interrupted">
+      <router-outlet (activate)="shell.tabBarShows.set(isTabs($event))" />
+    </div>
     @if (interrupted) {
       <app-interruption />
     }
@@ -40,5 +43,9 @@ export class App {
     });
     followAppEvents();
     afterFirstScreen();
+  }
+
+  protected isTabs(screen: unknown): boolean {
+    return screen instanceof Tabs;
   }
 }

@@ -23,6 +23,9 @@ export class SessionStore {
   readonly epoch = this.changes.asReadonly();
   readonly ended = new Subject<'expired' | 'signed-out'>();
 
+  /** Tells the shell of a session that ended before it was listening. */
+  hasExpired = false;
+
   async restore(): Promise<void> {
     await this.storage.clearEarlierInstallation();
     const session = await this.storage.read(SESSION);
@@ -67,6 +70,7 @@ export class SessionStore {
 
   private async adopt(session: Session): Promise<void> {
     if (this.session()) this.change(undefined);
+    this.hasExpired = false;
     await this.storage.unlock(session.userId);
     this.change(session, await this.storage.read(CUSTOMER));
   }
@@ -74,6 +78,7 @@ export class SessionStore {
   private expire(): void {
     this.change(undefined);
     void this.storage.remove(SESSION);
+    this.hasExpired = true;
     this.ended.next('expired');
   }
 

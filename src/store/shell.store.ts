@@ -23,6 +23,8 @@ export class ShellStore {
 
   readonly lifecycle = inject(Lifecycle);
   readonly updates = inject(AppUpdates);
+  /** The tab bar is graphite in both themes, and lies under Android's navigation bar. */
+  readonly tabBarShows = signal(false);
   readonly mustUpdate = this.tooOld.asReadonly();
   readonly theme = computed(() => {
     const chosen = this.settings.theme();
@@ -32,7 +34,7 @@ export class ShellStore {
 
   constructor() {
     this.darkQuery.addEventListener('change', ({ matches }) => this.systemIsDark.set(matches));
-    effect(() => void matchSystemBars(this.theme()));
+    effect(() => void matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme()));
     inject(WAKE_UPS).subscribe(() => {
       void this.session.renew();
       void this.checkVersion();

@@ -41,7 +41,7 @@ import { Faults } from './faults';
       <app-empty
         role="alert"
         [icon]="icons.circleAlert"
-        [heading]="(faults.current()?.url ? 'shell.fault.unopened' : 'shell.failed') | t"
+        [heading]="heading() | t"
         [text]="(faults.current()?.url ? 'shell.offlineHint' : 'shell.fault.text') | t"
       >
         <button type="button" class="btn primary" (click)="reload()">{{ 'shell.retry' | t }}</button>
@@ -80,6 +80,11 @@ export class Interruption {
     const onBack = (): void =>
       this.shell.mustUpdate() ? void this.shell.lifecycle.minimise() : this.dismiss();
     inject(DestroyRef).onDestroy(inject(BackHandlers).add(onBack));
+  }
+
+  protected heading(): string {
+    if (!this.faults.current()?.url) return 'shell.failed';
+    return navigator.onLine ? 'shell.fault.unopened' : 'shell.noConnection';
   }
 
   /** A browser remembers a module that failed to load, so only a new page can fetch it again. */

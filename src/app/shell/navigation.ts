@@ -1,3 +1,4 @@
+import { Location } from '@angular/common';
 import { inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
@@ -10,19 +11,23 @@ import { ShellStore } from '../../store/shell.store';
 /** Moves between screens when the cause is not a tap on one: a session's end, a link, the back button. */
 export function followAppEvents(): void {
   const router = inject(Router);
+  const location = inject(Location);
+  const session = inject(SessionStore);
   const nav = inject(NavController);
   const toasts = inject(Toasts);
   const backHandlers = inject(BackHandlers);
   const clock = inject(Clock);
   const { lifecycle } = inject(ShellStore);
 
-  inject(SessionStore).ended.subscribe((how) => {
+  const toSignIn = (reason: 'expired' | 'signed-out'): void => {
     toasts.dismiss();
     const heading = router.currentNavigation();
-    const here = heading ? router.serializeUrl(heading.finalUrl ?? heading.extractedUrl) : router.url;
-    const queryParams = how === 'expired' ? { returnUrl: here, reason: how } : { reason: how };
+    const here = heading ? router.serializeUrl(heading.finalUrl ?? heading.extractedUrl) : location.path();
+    const queryParams = reason === 'expired' ? { returnUrl: here, reason } : { reason };
     void router.navigate(['/sign-in'], { queryParams, replaceUrl: true });
-  });
+  };
+  session.ended.subscribe(toSignIn);
+  if (session.hasExpired) toSignIn('expired');
 
   lifecycle.resumed.subscribe(() => clock.tick());
   lifecycle.linkOpened.subscribe((path) => void router.navigateByUrl(path));

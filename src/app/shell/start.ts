@@ -24,7 +24,6 @@ export function afterFirstScreen(): void {
     performance.mark('first-screen');
     await shell.settle();
     settled.set(true);
-    performance.mark('settled');
     await Promise.all(
       BACKGROUND.map(async (load) => {
         // A browser that lost its connection this early does without; the screens still work.

@@ -16,7 +16,12 @@ body {
   background: var(--ground);
   color: var(--text);
   font:
-    1rem/1.4 system-ui,
+    1rem/1.4 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    'Helvetica Neue',
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -63,12 +68,12 @@ button {
   cursor: pointer;
 }
 
-:focus-visible {
+:where(:focus-visible) {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
 
-[tabindex='-1']:focus {
+:is(h1, h2, [role='main'])[tabindex='-1']:focus {
   outline: none;
 }
 

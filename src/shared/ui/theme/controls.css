@@ -32,6 +32,10 @@
   color: var(--accent);
 }
 
+.actions > .btn.link {
+  flex-basis: auto;
+}
+
 .btn.compact {
   min-height: 44px;
   padding: 4px 12px;

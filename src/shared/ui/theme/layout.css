@@ -50,6 +50,10 @@
   padding: 24px var(--margin) 8px;
 }
 
+.content > .section-label:first-child {
+  padding-top: 8px;
+}
+
 .footnote {
   padding: 8px var(--margin);
   color: var(--quiet);
@@ -89,6 +93,13 @@
 
 .console > :is(.btn, .actions) {
   margin-top: 8px;
+}
+
+@container page (min-width: 44rem) {
+  .console > .btn {
+    align-self: flex-start;
+    min-width: 14rem;
+  }
 }
 
 .console-figure {

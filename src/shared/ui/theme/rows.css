@@ -106,6 +106,10 @@ a.row:not([target], .plain)::after {
 }
 
 @container page (min-width: 44rem) {
+  .rows {
+    margin-inline: var(--margin);
+  }
+
   .row {
     border-inline: 1px solid var(--hairline);
   }

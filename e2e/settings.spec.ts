@@ -1,0 +1,98 @@
+import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { button, heading } from './support/screens';
+
+test(
+  'Contact opens its six targets, offline on a fresh install',
+  { tag: '@phones' },
+  async ({ phone, page, shot }) => {
+    await phone.setNetwork('offline');
+    await phone.launch('/more/contact', { theme: 'dark' });
+    for (const name of ['Call', 'E-mail', 'Website', 'Facebook', 'Instagram', 'YouTube']) {
+      await page.getByRole('link', { name }).click();
+    }
+    await shot('contact');
+    await expect
+      .poll(() => phone.openedLinks)
+      .toEqual([
+        'tel:+493023125000',
+        'mailto:care@auroria.example',
+        'https://auroria.example/',
+        'https://social.example/auroria',
+        'https://photos.example/auroria',
+        'https://video.example/auroria',
+      ]);
+  },
+);
+
+test(
+  'settings take effect at once and outlive a restart',
+  { tag: '@phones' },
+  async ({ phone, page, shot }) => {
+    await phone.launch('/more/settings');
+    await expect(page.getByRole('switch', { name: 'Offers' })).not.toBeChecked();
+    await expect.poll(() => phone.systemBars.style).toEqual({ StatusBar: 'LIGHT', NavigationBar: 'DARK' });
+    await page.getByRole('switch', { name: 'Offers' }).click();
+    await page.getByLabel('Hotspot username').fill('anna@net');
+    await page.getByRole('radio', { name: 'Dark' }).click();
+    await page.getByRole('radio', { name: 'Deutsch' }).click();
+    await expect(page).toHaveTitle('Einstellungen · Auroria');
+    await expect.poll(() => phone.systemBars.style.StatusBar).toBe('DARK');
+
+    await phone.restart('/more/settings');
+    await expect(page.getByRole('switch', { name: 'Angebote' })).toBeChecked();
+    await expect(page.getByLabel('Hotspot-Benutzername')).toHaveValue('anna@net');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+    await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(12, 15, 19)');
+    await shot('settings');
+  },
+);
+
+test('Settings says when the system blocks notifications', async ({ phone, page }) => {
+  await phone.launch('/more/settings');
+  await phone.background();
+  phone.notifications.permission.state = 'denied';
+  await phone.foreground();
+  await expect(page.getByText('Notifications are blocked')).toBeVisible();
+});
+
+test('changing the password needs the current one', async ({ phone, page, customer, demo }) => {
+  await phone.launch('/more/settings/password', { as: customer });
+  await page.getByLabel('Current password').fill('not the password');
+  await page.getByLabel('New password').fill('a new and longer one');
+  await button(page, 'Change password').click();
+  await expect(page.getByLabel('Current password')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('Current password').fill(customer.password);
+  await button(page, 'Change password').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await expect(heading(page, 'Settings')).toBeVisible();
+
+  const data = { username: customer.username, password: 'a new and longer one' };
+  const reply = await fetch(`${demo.url}/v1/session`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(data),
+  });
+  expect(reply.ok).toBe(true);
+});
+
+test('another device is signed out from here', async ({ phone, page, customer, demo }) => {
+  await phone.launch('/more/settings/devices', { as: { ...customer, session: undefined } });
+  await expect(page.getByRole('listitem')).toHaveCount(2);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+  const reply = await fetch(`${demo.url}/v1/session`, {
+    headers: { authorization: `Bearer ${customer.token}` },
+  });
+  expect(reply.status).toBe(401);
+});
+
+for (const path of ['/more', '/more/contact', '/more/settings', '/more/settings/devices']) {
+  test(`${path} is accessible, and whole in large German`, async ({ phone, page, customer }) => {
+    await phone.launch(path, { as: customer, language: 'de' });
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await expectAccessible(page);
+    await expectNothingCutOff(page);
+  });
+}
