@@ -19,5 +19,7 @@ test('the spans always join to the text', () => {
 
 test('an excerpt starts near the match and splits no emoji', () => {
   const text = `${'filler '.repeat(30)}router\n${'📶'.repeat(50)}`;
-  expect(excerpt(text, resembling(['router']), 45)).toBe(`…${'filler '.repeat(5)}router 📶📶📶…`);
+  const cut = (length) => excerpt(text, resembling(['router']), length);
+  expect(cut(45)).toBe(`…${'filler '.repeat(5)}router…`);
+  expect(cut(67)).toBe(`…${'filler '.repeat(5)}router ${'📶'.repeat(25)}…`);
 });

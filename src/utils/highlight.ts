@@ -35,10 +35,11 @@ export function excerpt(text: string, test: WordTest, length: number): string {
   const line = text.replace(/\s+/g, ' ').trim();
   const first = matchesIn(line, test).next().value?.index ?? 0;
   const start = first <= LEAD_IN ? 0 : Math.min(first, line.indexOf(' ', first - LEAD_IN) + 1 || first);
-  const characters = Array.from(line.slice(start));
-  return (
-    (start > 0 ? '…' : '') + characters.slice(0, length).join('') + (characters.length > length ? '…' : '')
-  );
+  const rest = line.slice(start);
+  const kept = Array.from(rest).slice(0, length).join('');
+  // Ends on a whole word, unless that word is very long.
+  const shown = kept === rest ? kept : `${kept.replace(/ [^ ]{0,20}$/u, '')}…`;
+  return start > 0 ? `…${shown}` : shown;
 }
 
 /** Finds the words and their near forms, such as "routers" for "router", where the stemmer is out of reach. */

@@ -55,7 +55,9 @@ export function parseRichText(text: string, links: LinkStyle): Block[] {
   return blocks;
 }
 
-/** The text without its links' markup. */
+/** The words alone, on one line: no step numbers, bullets or addresses behind labels. */
 export function plainText(text: string): string {
-  return text.replace(LINKS.labelled, (written, label?: string) => label ?? written);
+  return parseRichText(text, 'labelled')
+    .flatMap((block) => block.lines.map((line) => line.map((part) => part.text).join('')))
+    .join(' ');
 }

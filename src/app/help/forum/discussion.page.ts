@@ -4,13 +4,13 @@ import {
   Component,
   computed,
   effect,
-  ElementRef,
   inject,
   Injector,
   input,
   linkedSignal,
   signal,
   viewChild,
+  type ElementRef,
 } from '@angular/core';
 import eyeOff from 'lucide-static/icons/eye-off.svg';
 import reply from 'lucide-static/icons/reply.svg';

@@ -34,10 +34,12 @@ import { RichText } from '../rich-text';
       <app-field [label]="'forum.nickname' | t" [hint]="'forum.nicknameHint' | t"
         ><input formControlName="nickname" autocomplete="nickname"
       /></app-field>
-      <h3 class="console-label">{{ 'forum.terms' | t }}</h3>
       <app-resource [of]="store.terms">
         @if (store.terms.value(); as terms) {
-          <app-rich-text class="small" [text]="terms.text" />
+          <details [open]="!joined()">
+            <summary>{{ 'forum.terms' | t }}</summary>
+            <app-rich-text class="small" [text]="terms.text" />
+          </details>
           @if (!joined()) {
             <label class="accept"
               ><input
@@ -69,12 +71,16 @@ import { RichText } from '../rich-text';
       min-height: 44px;
       font-weight: 600;
     }
-    h3,
-    #terms-error {
+    summary {
+      padding-block: 12px;
+      font-weight: 600;
+      cursor: pointer;
+    }
+    details {
       margin-block: -8px;
     }
-    h3 {
-      margin-top: 0;
+    #terms-error {
+      margin-top: -16px;
     }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,

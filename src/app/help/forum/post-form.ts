@@ -3,16 +3,16 @@ import {
   Component,
   computed,
   effect,
-  ElementRef,
   inject,
   input,
   output,
   signal,
   untracked,
   viewChild,
+  type ElementRef,
 } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
-import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { FormControl, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import type { ForumCategory, NewDiscussion } from '../../../shared/contract/forum';
 import { problemCode } from '../../../shared/failure';
 import { LIMITS } from '../../../shared/limits';
@@ -103,7 +103,7 @@ export class PostForm {
   );
   protected readonly joining = signal(false);
   protected readonly form = inject(NonNullableFormBuilder).group({
-    category: ['general' as ForumCategory],
+    category: new FormControl<ForumCategory>('general', { nonNullable: true }),
     title: [''],
     body: [''],
   });

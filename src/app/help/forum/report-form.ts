@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
-import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { FormControl, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import type { AbuseReason } from '../../../shared/contract/forum';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -54,7 +54,7 @@ export class ReportForm {
   protected readonly reasons: AbuseReason[] = ['spam', 'abuse', 'personal-data', 'other'];
   protected readonly limit = LIMITS.abuseReport;
   protected readonly form = inject(NonNullableFormBuilder).group({
-    reason: ['spam' as AbuseReason],
+    reason: new FormControl<AbuseReason>('spam', { nonNullable: true }),
     note: ['', lengthWithin(this.limit)],
   });
   protected readonly send = submission(this.form, async (report) => {

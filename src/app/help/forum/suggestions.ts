@@ -23,7 +23,6 @@ const FAQS_SHOWN = 2;
     @for (hit of faqs(); track hit.item.id) {
       <app-faq-row
         [item]="hit.item"
-        [words]="hit.words"
         [open]="opened() === hit.item.id"
         (toggled)="opened.set(opened() === hit.item.id ? undefined : hit.item.id)"
       />
