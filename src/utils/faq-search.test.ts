@@ -24,6 +24,7 @@ describe('FAQ search', () => {
     ['pasword', ['wifi']],
     ['ruoter', ['reset', 'lights']],
     ['passw', ['wifi']],
+    ['p', ['wifi']],
     ['wifi', ['wifi']],
     ['wi-fi', ['wifi']],
     ['how can I reset my router', ['reset']],

@@ -12,6 +12,8 @@ export interface FaqHit {
 
 const MAX_HITS = 100;
 const MAX_QUERY_WORDS = 12;
+/** A letter or two begin a word in nearly every answer. */
+const TOO_SHORT_FOR_ANSWERS = /^[a-z]{1,2}$/;
 const FILLER = new Set(
   `a an and are can do does for how i in is it my not of on the to what when where why with
    das der die ein eine einen ich im ist kann mein meine meinen meinem mit nicht und warum was wie wo zu`.split(
@@ -21,10 +23,11 @@ const FILLER = new Set(
 
 const OPTIONS: SearchOptions = {
   boost: { question: 4 },
-  prefix: (word) => word.length > 1,
+  prefix: true,
   // Two swapped letters are two edits. A figure is never guessed at.
   fuzzy: (word) => (word.length < 4 || /\d/.test(word) ? 0 : word.length < 6 ? 1 : 2),
-  tokenize: (query) => query.split(' '),
+  tokenize: (word) => [word],
+  processTerm: (word) => word,
 };
 
 /** A category that has nothing in the language is shown in the operator's first one. */
@@ -39,7 +42,7 @@ export class FaqIndex {
   private readonly index = new MiniSearch<{ id: number; question: string; answer: string }>({
     fields: ['question', 'answer'],
     tokenize: indexWordsOf,
-    processTerm: (word) => word,
+    processTerm: (word, field) => (field === 'answer' && FILLER.has(word) ? null : word),
     searchOptions: OPTIONS,
   });
 
@@ -68,7 +71,10 @@ export class FaqIndex {
     const telling = typed.filter((word) => !FILLER.has(word));
     const words = telling.length > 0 ? telling : typed;
     if (words.length === 0) return [];
-    const any = this.index.search(words.join(' '));
+    const queries = words.map((word) =>
+      TOO_SHORT_FOR_ANSWERS.test(word) ? { queries: [word], fields: ['question'] } : word,
+    );
+    const any = this.index.search({ queries });
     const every = any.filter(({ queryTerms }) => queryTerms.length === words.length);
     return (every.length > 0 ? every : any).slice(0, MAX_HITS).flatMap(({ id, terms }) => {
       const item = this.items[id as number];

@@ -9,12 +9,17 @@ export interface Span {
 export type WordTest = (word: string) => boolean;
 
 const WRITTEN_WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:[-‑][\p{L}\p{N}][\p{L}\p{M}\p{N}]*)*/gu;
+const PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const LEAD_IN = 40;
 const SHORTEST_STEM = 4;
 const LONGEST_ENDING = 3;
 
 function* matchesIn(text: string, test: WordTest): Generator<RegExpExecArray, undefined> {
-  for (const match of text.matchAll(WRITTEN_WORD)) if (indexWordsOf(match[0]).some(test)) yield match;
+  for (const match of text.matchAll(WRITTEN_WORD)) {
+    const [word] = match;
+    // Folding is slow enough to show at each keystroke, and most words need none.
+    if (PLAIN_WORD.test(word) ? test(word.toLowerCase()) : indexWordsOf(word).some(test)) yield match;
+  }
 }
 
 /** Splits a text into spans that join to the same text, with the found words marked. */

@@ -23,7 +23,7 @@ const LINKS = {
 /** Customers' posts get `bare` links only, so that a link always shows where it leads. */
 export type LinkStyle = keyof typeof LINKS;
 
-function parseLine(line: string, links: LinkStyle): Inline[] {
+export function parseLine(line: string, links: LinkStyle): Inline[] {
   const parts: Inline[] = [];
   let done = 0;
   for (const { 0: written, index, groups } of line.matchAll(LINKS[links])) {

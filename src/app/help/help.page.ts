@@ -6,15 +6,17 @@ import { TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
 import { SearchField } from '../../shared/ui/search-field';
 import { FaqsStore } from '../../store/faqs.store';
+import { StatusStore } from '../../store/status.store';
 import { CATEGORY_ICONS, FAQ_CATEGORIES } from './categories';
 import { FaqResults } from './faqs/faq-results';
 import { MoreHelp } from './more-help';
+import { StatusSummary } from './status/status-summary';
 
 @Component({
   selector: 'app-help-page',
-  imports: [FaqResults, Icon, MoreHelp, Page, ResourceView, RouterLink, SearchField, TextPipe],
+  imports: [FaqResults, Icon, MoreHelp, Page, ResourceView, RouterLink, SearchField, StatusSummary, TextPipe],
   template: `
-    <app-page #page [heading]="'shell.tabs.help' | t" [sources]="[store.source]">
+    <app-page #page [heading]="'shell.tabs.help' | t" [sources]="sources">
       <app-search
         pageToolbar
         [label]="'help.search' | t"
@@ -24,6 +26,7 @@ import { MoreHelp } from './more-help';
       @if (query().trim()) {
         <app-faq-results [query]="query()" />
       } @else {
+        <app-status-summary />
         <h2 class="section-label">{{ 'help.answers' | t }}</h2>
         <app-resource [of]="store.source">
           <div class="rows">
@@ -46,6 +49,7 @@ import { MoreHelp } from './more-help';
 })
 export class HelpPage {
   protected readonly store = inject(FaqsStore);
+  protected readonly sources = [this.store.source, inject(StatusStore).notices];
   protected readonly query = signal('');
   protected readonly categories = computed(() =>
     FAQ_CATEGORIES.map((name) => ({

@@ -50,7 +50,7 @@
   }
   @case ('report') {
     <app-dialog [heading]="'forum.report' | t" (dismissed)="closed.emit()"
-      ><app-report-form [postId]="item.id" (closed)="closed.emit()"
+      ><app-abuse-form [postId]="item.id" (closed)="closed.emit()"
     /></app-dialog>
   }
 }

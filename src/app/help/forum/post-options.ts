@@ -15,12 +15,12 @@ import { Toasts } from '../../../shared/ui/toasts';
 import { ForumStore } from '../../../store/forum.store';
 import { SignInGate } from '../../sign-in-gate';
 import { PostForm } from './post-form';
-import { ReportForm } from './report-form';
+import { AbuseForm } from './abuse-form';
 
 /** What a customer can do with one post. */
 @Component({
   selector: 'app-post-options',
-  imports: [Dialog, FailureBanner, Icon, PostForm, ReportForm, TextPipe],
+  imports: [Dialog, FailureBanner, Icon, PostForm, AbuseForm, TextPipe],
   templateUrl: './post-options.html',
   styles: `
     .rows {

@@ -10,7 +10,7 @@ import { Toasts } from '../../../shared/ui/toasts';
 import { ForumStore } from '../../../store/forum.store';
 
 @Component({
-  selector: 'app-report-form',
+  selector: 'app-abuse-form',
   imports: [FailureBanner, Field, ReactiveFormsModule, TextPipe],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="send.run()">
@@ -45,7 +45,7 @@ import { ForumStore } from '../../../store/forum.store';
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class ReportForm {
+export class AbuseForm {
   readonly postId = input.required<string>();
   readonly closed = output();
 
