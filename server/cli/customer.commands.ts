@@ -21,7 +21,9 @@ export function customerCommands(program: Command): void {
     .command('export <username>')
     .description('print everything held about the customer, as JSON')
     .action(async (username: string) => {
-      printJson(await AdminClient.fromEnvironment().post(`/customers/${encodeURIComponent(username)}/export`));
+      printJson(
+        await AdminClient.fromEnvironment().post(`/customers/${encodeURIComponent(username)}/export`),
+      );
     });
 
   customer

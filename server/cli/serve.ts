@@ -30,7 +30,8 @@ export async function serve(flags: {
   }
   if (operatorFile === EXAMPLE_OPERATOR_FILE)
     context.log.warn('The operator is the made-up one: pass --operator');
-  for (const { name, effect } of describeMissingSettings(settings)) context.log.warn(`${name} is not set: ${effect}`);
+  for (const { name, effect } of describeMissingSettings(settings))
+    context.log.warn(`${name} is not set: ${effect}`);
   context.log.info(`${operator.name} is ready at ${server.url}`);
   return server;
 }

@@ -15,7 +15,11 @@ import type { Routes } from './http/api';
 const params = z.object({ username: Id });
 
 export const operationsRoutes: Routes = (api, context) => {
-  function checkMetricsToken(request: FastifyRequest, _reply: FastifyReply, done: HookHandlerDoneFunction): void {
+  function checkMetricsToken(
+    request: FastifyRequest,
+    _reply: FastifyReply,
+    done: HookHandlerDoneFunction,
+  ): void {
     const expected = context.settings.TELECARE_METRICS_TOKEN;
     if (expected && sha256(bearerToken(request) ?? '') === sha256(expected)) done();
     else done(new Refusal('unauthenticated', 'bad-metrics-token', 'This needs TELECARE_METRICS_TOKEN.'));
@@ -23,7 +27,11 @@ export const operationsRoutes: Routes = (api, context) => {
 
   api.get(
     '/metrics',
-    { config: { access: 'metrics' }, onRequest: checkMetricsToken, schema: { summary: "This process's Prometheus metrics" } },
+    {
+      config: { access: 'metrics' },
+      onRequest: checkMetricsToken,
+      schema: { summary: "This process's Prometheus metrics" },
+    },
     async (_request, reply) => {
       const { registry } = metricsOf(context);
       return reply.type(registry.contentType).send(await registry.metrics());

@@ -40,17 +40,19 @@ export async function openDatabase(
 }
 
 async function migrate(db: Db, upTo?: string): Promise<void> {
-  const migrations = Object.entries(MIGRATIONS).filter(([name]) => !upTo || name <= upTo).map(
-    ([name, statements]) =>
-      [
-        name,
-        {
-          up: async (on: Db) => {
-            await sql.raw(statements).execute(on);
+  const migrations = Object.entries(MIGRATIONS)
+    .filter(([name]) => !upTo || name <= upTo)
+    .map(
+      ([name, statements]) =>
+        [
+          name,
+          {
+            up: async (on: Db) => {
+              await sql.raw(statements).execute(on);
+            },
           },
-        },
-      ] as const,
-  );
+        ] as const,
+    );
   const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(migrations)) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error as Error;

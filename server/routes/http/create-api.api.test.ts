@@ -25,7 +25,11 @@ beforeAll(async () => {
         if (body.text === 'crash') throw new Error('a fault about someone@example.test');
         return { run, secret: 'not in the contract' };
       });
-      routes.get('/v1/stuck', { config: { access: 'public' } }, () => new Promise((resolve) => stuck.push(() => resolve({}))));
+      routes.get(
+        '/v1/stuck',
+        { config: { access: 'public' } },
+        () => new Promise((resolve) => stuck.push(() => resolve({}))),
+      );
       routes.get('/v1/things', { config: { access: 'public' } }, (_request, reply) =>
         sendPublic(context, reply, { content: 'things' }, async () => ({ build: ++runs.builds })),
       );

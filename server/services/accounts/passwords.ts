@@ -1,8 +1,5 @@
 import type { PasswordChange } from '../../../src/shared/contract/session';
-import {
-  findCustomer,
-  updatePasswordHash,
-} from '../../storage/accounts/customers.queries';
+import { findCustomer, updatePasswordHash } from '../../storage/accounts/customers.queries';
 import { deleteResetCode } from '../../storage/accounts/password-resets.queries';
 import { deleteSessionsExcept } from '../../storage/accounts/sessions.queries';
 import type { Db } from '../../storage/database';

@@ -10,7 +10,9 @@ export const BackupStart = z.object({ format: z.literal(1), version: z.string(),
 
 export const BackupEnd = z.object({
   sequences: z.record(z.string(), z.int()),
-  jobs: z.array(z.object({ name: z.string(), data: z.looseObject({}).nullable(), startAfter: z.coerce.date() })),
+  jobs: z.array(
+    z.object({ name: z.string(), data: z.looseObject({}).nullable(), startAfter: z.coerce.date() }),
+  ),
 });
 
 export function toLine(label: string, json: string): string {

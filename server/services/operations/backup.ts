@@ -17,11 +17,17 @@ import type { Context } from '../context';
 import { BACKUP_END, BACKUP_START, toLine } from './backup-format';
 
 async function* snapshotLines(trx: Db): AsyncGenerator<string> {
-  yield toLine(BACKUP_START, JSON.stringify({ format: 1, version: VERSION, migration: await latestMigration(trx) }));
+  yield toLine(
+    BACKUP_START,
+    JSON.stringify({ format: 1, version: VERSION, migration: await latestMigration(trx) }),
+  );
   for (const table of await listTables(trx)) {
     for await (const rows of readTable(trx, table)) yield toLine(table, rows);
   }
-  yield toLine(BACKUP_END, JSON.stringify({ sequences: await readSequences(trx), jobs: await readUnfinishedJobs(trx) }));
+  yield toLine(
+    BACKUP_END,
+    JSON.stringify({ sequences: await readSequences(trx), jobs: await readUnfinishedJobs(trx) }),
+  );
 }
 
 /** One moment of the whole database. It goes through a file, so that a slow download holds no transaction. */

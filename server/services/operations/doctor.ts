@@ -22,13 +22,16 @@ async function expectOk(url: string, headers: Record<string, string> = {}): Prom
 /** A webhook's receiver acts on what it is sent, so it is only connected to. */
 async function expectListener(url: string): Promise<void> {
   const { hostname, port, protocol } = new URL(url);
-  const socket = connect(Number(port) || (protocol === 'https:' ? 443 : 80), hostname.replace(/^\[|\]$/g, ''));
+  const socket = connect(
+    Number(port) || (protocol === 'https:' ? 443 : 80),
+    hostname.replace(/^\[|\]$/g, ''),
+  );
   await once(socket, 'connect', { signal: AbortSignal.timeout(TIMEOUT_MS) }).finally(() => socket.destroy());
 }
 
 /** With no password the client gets as far as the greeting and TLS, and then stops by itself. */
 async function expectImap(url: string): Promise<void> {
-  const client = createImapClient(url, { username: '', password: '' });
+  const client = createImapClient(url, { username: '', password: '', clientAddress: '127.0.0.1' });
   await client.connect().catch((error: unknown) => {
     if (!(error as { authenticationFailed?: boolean }).authenticationFailed) throw error;
   });
@@ -38,7 +41,11 @@ async function expectImap(url: string): Promise<void> {
 /** None of these sends a message or moves money. */
 const PROBES: [keyof Settings, Probe][] = [
   ['TELECARE_PUBLIC_URL', (url) => expectOk(`${url}/healthz`)],
-  ['MOLLIE_API_KEY', (key, { settings }) => expectOk(`${settings.MOLLIE_API_URL}/v2/payments?limit=1`, { authorization: `Bearer ${key}` })],
+  [
+    'MOLLIE_API_KEY',
+    (key, { settings }) =>
+      expectOk(`${settings.MOLLIE_API_URL}/v2/payments?limit=1`, { authorization: `Bearer ${key}` }),
+  ],
   ['SMTP_URL', (url) => smtpTransport(url).verify()],
   ['TELECARE_WEBHOOK_URL', expectListener],
   ['FCM_CREDENTIALS_FILE', (_file, context) => authoriseFcm(context)],
@@ -53,16 +60,26 @@ async function check(name: string, probe: Promise<unknown>): Promise<Check> {
     return { name, result: 'ok' };
   } catch (error) {
     const { message, cause } = error as Error;
-    return { name, result: 'failed', detail: cause instanceof Error ? `${message}: ${cause.message}` : message };
+    return {
+      name,
+      result: 'failed',
+      detail: cause instanceof Error ? `${message}: ${cause.message}` : message,
+    };
   }
 }
 
 /** Tries each configured service from where the server runs, and names those that are not set up. */
 export async function runChecks(context: Context): Promise<Check[]> {
   const { settings } = context;
-  const probes = PROBES.filter(([name]) => settings[name]).map(([name, probe]) => check(name, probe(String(settings[name]), context)));
+  const probes = PROBES.filter(([name]) => settings[name]).map(([name, probe]) =>
+    check(name, probe(String(settings[name]), context)),
+  );
   return [
     ...(await Promise.all([check(`${context.engine.kind} database`, checkDatabase(context)), ...probes])),
-    ...describeMissingSettings(settings).map(({ name, effect }): Check => ({ name, result: 'not set', detail: effect })),
+    ...describeMissingSettings(settings).map(({ name, effect }): Check => ({
+      name,
+      result: 'not set',
+      detail: effect,
+    })),
   ];
 }

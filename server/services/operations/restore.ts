@@ -5,7 +5,13 @@ import { createGunzip } from 'node:zlib';
 import type { Logger } from 'pino';
 import { openDatabase, type DatabaseLocation, type Db } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
-import { isUnused, listTables, loadRows, prepareForLoading, setSequences } from '../../storage/operations/snapshot.queries';
+import {
+  isUnused,
+  listTables,
+  loadRows,
+  prepareForLoading,
+  setSequences,
+} from '../../storage/operations/snapshot.queries';
 import { SetupError } from '../../utils/setup-error';
 import type { JobQueue } from '../context';
 import { openJobRunner } from '../job-runner';

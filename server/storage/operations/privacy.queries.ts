@@ -2,9 +2,18 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database';
 
 /** Secrets and bookkeeping, which say nothing about the person. */
-const LEFT_OUT = ['password_hash', 'token_hash', 'write_id', 'attempt_key', 'request', 'checkout_url', 'words'];
+const LEFT_OUT = [
+  'password_hash',
+  'token_hash',
+  'write_id',
+  'attempt_key',
+  'request',
+  'checkout_url',
+  'words',
+];
 
-const numbersOf = (id: number): RawBuilder<unknown> => sql`(select number from connections where customer_id = ${id})`;
+const numbersOf = (id: number): RawBuilder<unknown> =>
+  sql`(select number from connections where customer_id = ${id})`;
 
 /** Every table that holds something about a customer, and which of its rows do. */
 export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
@@ -30,7 +39,10 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
   };
 }
 
-export async function selectPersonalData(db: Db, id: number): Promise<Record<string, Record<string, unknown>[]>> {
+export async function selectPersonalData(
+  db: Db,
+  id: number,
+): Promise<Record<string, Record<string, unknown>[]>> {
   const data: Record<string, Record<string, unknown>[]> = {};
   for (const [table, condition] of Object.entries(personalRows(id))) {
     const { rows } = await sql<{ row: Record<string, unknown> }>`
@@ -52,10 +64,23 @@ export async function hasBusinessUnderWay(trx: Db, id: number): Promise<boolean>
 }
 
 /** In an order in which each condition still finds its rows. */
-const ERASED = ['usage', 'mobile_sessions', 'connections', 'sessions', 'reports', 'forum_blocks', 'forum_reports'];
+const ERASED = [
+  'usage',
+  'mobile_sessions',
+  'connections',
+  'sessions',
+  'reports',
+  'forum_blocks',
+  'forum_reports',
+];
 
 /** Leaves bills, payments and orders, under a customer row that names nobody. */
-export async function erasePersonalData(trx: Db, id: number, username: string, pseudonym: string): Promise<void> {
+export async function erasePersonalData(
+  trx: Db,
+  id: number,
+  username: string,
+  pseudonym: string,
+): Promise<void> {
   const rows = personalRows(id);
   const identifiers = sql`(select ${username}::text as text union all select number from connections where customer_id = ${id})`;
   const mentions = (column: string): RawBuilder<unknown> =>
@@ -74,7 +99,8 @@ export async function erasePersonalData(trx: Db, id: number, username: string, p
 
   // Others' replies stay, so the title that the customer wrote above them is blanked.
   await sql`update discussions set title = '…' where ${rows['discussions']}`.execute(trx);
-  for (const table of [...ERASED, 'forum_members']) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
+  for (const table of [...ERASED, 'forum_members'])
+    await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
   await sql`update contest_entries set customer_id = null where customer_id = ${id}`.execute(trx);
   await trx.deleteFrom('passwordResets').where('customerId', '=', id).execute();
   await trx

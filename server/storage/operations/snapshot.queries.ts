@@ -20,7 +20,9 @@ export async function latestMigration(db: Db): Promise<string> {
 
 /** Batches of rows, each the text of a JSON array: parsed here, a 64-bit number would lose digits. */
 export async function* readTable(trx: Db, table: string): AsyncGenerator<string> {
-  await sql`declare snapshot no scroll cursor for select to_jsonb(t)::text as json from ${sql.id(table)} t`.execute(trx);
+  await sql`declare snapshot no scroll cursor for select to_jsonb(t)::text as json from ${sql.id(table)} t`.execute(
+    trx,
+  );
   for (;;) {
     const { rows } = await sql<{ json: string }>`fetch ${sql.lit(ROWS_PER_FETCH)} from snapshot`.execute(trx);
     if (rows.length === 0) break;
@@ -79,7 +81,9 @@ export async function prepareForLoading(trx: Db, tables: string[]): Promise<() =
 
 export async function loadRows(trx: Db, table: string, json: string): Promise<void> {
   const name = sql.id(table);
-  await sql`insert into ${name} select * from jsonb_populate_recordset(null::${name}, ${json}::text::jsonb)`.execute(trx);
+  await sql`insert into ${name} select * from jsonb_populate_recordset(null::${name}, ${json}::text::jsonb)`.execute(
+    trx,
+  );
 }
 
 export async function setSequences(trx: Db, values: Record<string, number>): Promise<void> {

@@ -1,4 +1,24 @@
+import { effect, inject } from '@angular/core';
+import { Router } from '@angular/router';
+import { Toasts } from '../../shared/ui/toasts';
+import { NewsStore } from '../../store/news.store';
+import { PushStore } from '../../store/push.store';
+import { UNREAD_NEWS } from '../../store/unread-news';
+
 /** Registers for push, opens a tapped item, and keeps the unread badge right. */
 export function startNews(): void {
-  // The shell calls this once, after the first paint, in an injection context.
+  const news = inject(NewsStore);
+  const badge = inject(UNREAD_NEWS);
+  const router = inject(Router);
+  const toasts = inject(Toasts);
+
+  news.archive.watch();
+  effect(() => badge.set(news.badgeCount()));
+
+  inject(PushStore).arrivals.subscribe(({ item, tapped }) => {
+    const open = (): void => void router.navigate(['/more/news', item.id]);
+    // The system shows nothing for a push that arrives while the app is open.
+    if (tapped) open();
+    else toasts.show('news.arrived', { title: item.title }, { label: 'news.open', run: open });
+  });
 }

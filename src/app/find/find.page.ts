@@ -1,11 +1,124 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import { Router } from '@angular/router';
+import clock from 'lucide-static/icons/clock.svg';
+import list from 'lucide-static/icons/list.svg';
+import map from 'lucide-static/icons/map.svg';
+import mapPin from 'lucide-static/icons/map-pin.svg';
+import navigation from 'lucide-static/icons/navigation.svg';
+import searchX from 'lucide-static/icons/search-x.svg';
+import type { PlaceKind } from '../../shared/contract/places';
+import { action } from '../../shared/ui/action';
+import { Banner } from '../../shared/ui/banner';
+import { EmptyState } from '../../shared/ui/empty-state';
+import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
+import { ResourceView } from '../../shared/ui/resource-view';
+import { SearchField } from '../../shared/ui/search-field';
+import { Segmented, type Segment } from '../../shared/ui/segmented';
+import { Toasts } from '../../shared/ui/toasts';
+import { Row, VirtualList } from '../../shared/ui/virtual-list';
+import { PlacesStore, type PlaceSort } from '../../store/places.store';
+import { MapView } from './map-view';
+import { PlaceRow } from './place-row';
 
 @Component({
   selector: 'app-find-page',
-  imports: [Page, TextPipe],
-  template: `<app-page [heading]="'shell.tabs.find' | t" />`,
+  imports: [
+    Banner,
+    EmptyState,
+    Icon,
+    MapView,
+    Page,
+    PlaceRow,
+    ResourceView,
+    Row,
+    SearchField,
+    Segmented,
+    TextPipe,
+    VirtualList,
+  ],
+  templateUrl: './find.page.html',
+  styles: `
+    .controls {
+      padding: 0 var(--margin) 8px;
+    }
+    .controls app-segmented,
+    [pageToolbar] app-search {
+      flex: 1 1 10rem;
+    }
+    app-banner {
+      margin: 0 var(--margin) 8px;
+    }
+    .city {
+      padding-top: 16px;
+      border-bottom: 1px solid var(--hairline);
+    }
+    .nearest {
+      padding-inline: 8px;
+    }
+    @container page (max-width: 16rem) {
+      .nearest span {
+        position: absolute;
+        opacity: 0;
+        font-size: 0;
+      }
+    }
+  `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class FindPage {}
+export class FindPage {
+  private readonly router = inject(Router);
+  private readonly toasts = inject(Toasts);
+  private readonly page = viewChild.required(Page);
+
+  protected readonly store = inject(PlacesStore);
+  protected readonly icons = { clock, list, map, mapPin, navigation, searchX };
+  protected readonly onMap = signal(false);
+  protected readonly sources = computed(() => [this.store.list().source]);
+  protected readonly kinds: Segment<PlaceKind>[] = [
+    { value: 'shops', label: 'find.shops' },
+    { value: 'hotspots', label: 'find.hotspots' },
+  ];
+  protected readonly sorts: Segment<PlaceSort>[] = [
+    { value: 'city', label: 'find.city' },
+    { value: 'distance', label: 'find.distance' },
+  ];
+
+  protected readonly nearest = action(async () => {
+    const place = await this.store.findNearest();
+    if (place) await this.router.navigate(['/find', this.store.kind(), place.id]);
+    else if (this.store.position())
+      this.toasts.show(this.store.list().source.state().failure ?? 'find.noNearest');
+    else this.page().scrollToTop();
+  });
+
+  constructor() {
+    void this.store.locateQuietly();
+    effect(() => {
+      this.store.kind();
+      this.store.sort();
+      const narrowed = this.store.query() !== '' || this.store.openOnly();
+      untracked(() => {
+        this.page().scrollToTop();
+        if (narrowed) this.toasts.announce('find.results', { count: this.store.shown().length });
+      });
+    });
+  }
+
+  protected startsCity(index: number): boolean {
+    const shown = this.store.shown();
+    return (
+      this.store.inCityOrder() && shown[index]?.city.toLowerCase() !== shown[index - 1]?.city.toLowerCase()
+    );
+  }
+}

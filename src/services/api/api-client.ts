@@ -2,7 +2,7 @@ import { inject, Injectable, untracked } from '@angular/core';
 import { BRAND } from '../../shared/brand';
 import { RequestError } from '../../shared/failure';
 import { Translator } from '../../shared/i18n/translator';
-import { exchange } from './exchange';
+import { exchange, type Reply } from './exchange';
 import { newIdempotencyKey } from './idempotency-key';
 
 const READ_TIMEOUT_MS = 10_000;
@@ -46,8 +46,13 @@ export class ApiClient {
     return this.send('GET', path, undefined, options);
   }
 
-  getFile(path: string, options?: RequestOptions): Promise<Blob> {
-    return this.send('GET', path, undefined, options, 'file');
+  /** For a public list so long that parsing it again would be felt. No body means no change. */
+  getIfChanged<T>(path: string, etag: string | undefined): Promise<Reply<T | undefined>> {
+    return this.request('GET', path, undefined, { auth: 'none', etag });
+  }
+
+  async getFile(path: string, options?: RequestOptions): Promise<Blob> {
+    return (await this.request<Blob>('GET', path, undefined, options, 'file')).body;
   }
 
   /** Repeating a customer's POST that got no answer reuses its key, so it takes effect once. */
@@ -81,13 +86,23 @@ export class ApiClient {
     return this.send('DELETE', path, undefined, options);
   }
 
-  private async send<T>(
+  private async send<T>(method: string, path: string, body: unknown, options?: RequestOptions): Promise<T> {
+    return (await this.request<T>(method, path, body, options)).body;
+  }
+
+  private async request<T>(
     method: string,
     path: string,
     body: unknown,
-    { auth = 'required', query = {}, idempotencyKey, timeoutMs }: RequestOptions = {},
+    {
+      auth = 'required',
+      query = {},
+      idempotencyKey,
+      timeoutMs,
+      etag,
+    }: RequestOptions & { etag?: string } = {},
     expected: 'json' | 'file' = 'json',
-  ): Promise<T> {
+  ): Promise<Reply<T>> {
     const { account } = this;
     if (auth === 'required' && !account) throw new RequestError({ kind: 'signed-out' });
     const asAccount = auth === 'required' || auth === 'optional' ? account : undefined;
@@ -96,6 +111,7 @@ export class ApiClient {
     const headers = new Headers({ 'Accept-Language': untracked(this.language) });
     if (token) headers.set('Authorization', `Bearer ${token}`);
     if (body !== undefined) headers.set('Content-Type', 'application/json');
+    if (etag) headers.set('If-None-Match', etag);
     if (idempotencyKey) headers.set('Idempotency-Key', idempotencyKey);
     // The service worker would report a lost connection as a 504.
     if (!this.origin && 'serviceWorker' in navigator && navigator.serviceWorker.controller) {
@@ -116,7 +132,7 @@ export class ApiClient {
 
     const [outcome] = await Promise.allSettled([exchange(url, init, patience, expected)]);
     if (auth !== 'none' && this.account !== account) throw new RequestError({ kind: 'signed-out' });
-    if (outcome.status === 'fulfilled') return outcome.value as T;
+    if (outcome.status === 'fulfilled') return outcome.value as Reply<T>;
     const error = outcome.reason as RequestError;
     if (asAccount && rejectsToken(error)) {
       asAccount.onRejected();

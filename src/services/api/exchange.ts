@@ -1,6 +1,12 @@
 import type { Problem } from '../../shared/contract/common';
 import { RequestError } from '../../shared/failure';
 
+export interface Reply<T = unknown> {
+  /** Undefined for 202, 204 and 304. */
+  body: T;
+  etag?: string;
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -30,7 +36,7 @@ export async function exchange(
   init: RequestInit,
   timeoutMs: number,
   expected: 'json' | 'file',
-): Promise<unknown> {
+): Promise<Reply> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const restartTimer = (): void => {
@@ -51,13 +57,15 @@ export async function exchange(
   }
 
   const { ok, status, redirected } = response;
+  if (status === 304) return { body: undefined };
   const isPage = content.type.startsWith('text/html');
   if (ok && !redirected && !isPage) {
-    if (expected === 'file') return content;
-    if (content.size === 0 && (status === 202 || status === 204)) return undefined;
+    if (expected === 'file') return { body: content };
+    if (content.size === 0 && (status === 202 || status === 204)) return { body: undefined };
   }
   const body = parseJson(await content.text());
-  if (ok && !redirected && body !== undefined) return body;
+  if (ok && !redirected && body !== undefined)
+    return { body, etag: response.headers.get('ETag') ?? undefined };
   if (isProblem(body)) throw new RequestError({ kind: status < 500 ? 'refused' : 'server', problem: body });
   // Our server always explains itself. A bare 5xx is its proxy; anything else, and 511, is a portal.
   throw new RequestError({ kind: status >= 500 && status !== 511 ? 'server' : 'portal' });

@@ -35,3 +35,10 @@ export type Shop = z.infer<typeof Shop>;
 
 export const Hotspot = Place.extend({ ssid: z.string(), loginUrl: z.string() });
 export type Hotspot = z.infer<typeof Hotspot>;
+
+export interface Places {
+  shops: Shop;
+  hotspots: Hotspot;
+}
+export type PlaceKind = keyof Places;
+export type AnyPlace = Places[PlaceKind];

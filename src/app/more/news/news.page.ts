@@ -1,11 +1,101 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import checkCheck from 'lucide-static/icons/check-check.svg';
+import newspaper from 'lucide-static/icons/newspaper.svg';
+import share from 'lucide-static/icons/share-2.svg';
+import { EmptyState } from '../../../shared/ui/empty-state';
+import { Icon } from '../../../shared/ui/icon';
+import { LoadMore } from '../../../shared/ui/load-more';
 import { Page } from '../../../shared/ui/page';
-import { TextPipe } from '../../../shared/ui/pipes';
+import { RelativePipe, TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { Toasts } from '../../../shared/ui/toasts';
+import { Row, VirtualList } from '../../../shared/ui/virtual-list';
+import { NewsStore } from '../../../store/news.store';
 
 @Component({
   selector: 'app-news-page',
-  imports: [Page, TextPipe],
-  template: `<app-page back="/more" [heading]="'more.news' | t" />`,
+  imports: [
+    EmptyState,
+    Icon,
+    LoadMore,
+    Page,
+    RelativePipe,
+    ResourceView,
+    RouterLink,
+    Row,
+    TextPipe,
+    VirtualList,
+  ],
+  template: `
+    <app-page back="/more" [heading]="'more.news' | t" [sources]="sources">
+      <button
+        pageActions
+        type="button"
+        class="icon-btn"
+        [attr.aria-label]="'news.markAllRead' | t"
+        (click)="markAllRead()"
+      >
+        <app-icon [svg]="icons.checkCheck" />
+      </button>
+      <app-resource [of]="store.archive" [empty]="store.inbox().length === 0">
+        <app-empty [icon]="icons.newspaper" [heading]="'news.none' | t" [text]="'news.noneHint' | t" />
+      </app-resource>
+      <app-virtual-list [label]="'more.news' | t">
+        <div *appRow="let item of store.inbox()" class="row" [class.unread]="!store.read().has(item.id)">
+          <a class="row-main" [routerLink]="['/more/news', item.id]">
+            <span class="cluster row-sub">
+              @if (!store.read().has(item.id)) {
+                <span class="lamp" data-tone="accent">{{ 'news.unread' | t }}</span>
+              }
+              <span>
+                @if (item.topic) {
+                  {{ 'news.kind.' + item.topic | t }} ·
+                }
+                {{ item.receivedAt | relative }}
+              </span>
+            </span>
+            <span class="row-title">{{ item.title }}</span>
+            <span class="row-sub start" aria-hidden="true" data-truncates>{{ item.body.slice(0, 240) }}</span>
+          </a>
+          <button
+            type="button"
+            class="icon-btn"
+            [attr.aria-label]="'news.shareItem' | t: { title: item.title }"
+            (click)="store.share(item)"
+          >
+            <app-icon [svg]="icons.share" />
+          </button>
+        </div>
+      </app-virtual-list>
+      <app-load-more [of]="store.archive" />
+    </app-page>
+  `,
+  styles: `
+    .row {
+      padding-block: 12px;
+    }
+    .unread .row-title {
+      font-weight: 700;
+    }
+    .start {
+      display: -webkit-box;
+      overflow: hidden;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 2;
+    }
+  `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class NewsPage {}
+export class NewsPage {
+  private readonly toasts = inject(Toasts);
+
+  protected readonly store = inject(NewsStore);
+  protected readonly icons = { checkCheck, newspaper, share };
+  protected readonly sources = [this.store.archive];
+
+  protected async markAllRead(): Promise<void> {
+    await this.store.markRead(this.store.unread().map(({ id }) => id));
+    this.toasts.announce('news.allRead');
+  }
+}

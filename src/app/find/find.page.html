@@ -1,0 +1,103 @@
+@let places = store.list();
+<app-page [heading]="'shell.tabs.find' | t" [sources]="sources()" [fill]="onMap()">
+  <button
+    pageActions
+    type="button"
+    class="btn link compact nearest"
+    [attr.aria-busy]="nearest.busy()"
+    [attr.aria-label]="'find.nearest' | t"
+    (click)="nearest.run()"
+  >
+    @if (!nearest.busy()) {
+      <app-icon [svg]="icons.navigation" />
+    }
+    <span>{{ 'find.nearest' | t }}</span>
+  </button>
+  <app-segmented
+    pageToolbar
+    [label]="'find.kind' | t"
+    [options]="kinds"
+    [value]="store.kind()"
+    (valueChange)="store.kind.set($event)"
+  />
+  <div pageToolbar class="cluster">
+    <app-search [label]="'find.search' | t" [(value)]="store.query" />
+    <button type="button" class="btn compact" (click)="onMap.set(!onMap())">
+      <app-icon [svg]="onMap() ? icons.list : icons.map" />{{ (onMap() ? 'find.list' : 'find.map') | t }}
+    </button>
+  </div>
+
+  @if (!onMap() || store.kind() === 'shops') {
+    <div class="controls cluster">
+      @if (!onMap()) {
+        <app-segmented
+          [label]="'find.sort' | t"
+          [options]="sorts"
+          [value]="store.sort()"
+          (valueChange)="store.sortBy($event)"
+        />
+      }
+      @if (store.kind() === 'shops') {
+        <button
+          type="button"
+          class="chip"
+          [attr.aria-pressed]="store.openOnly()"
+          (click)="store.openOnly.set(!store.openOnly())"
+        >
+          <app-icon [svg]="icons.clock" />{{ 'find.openNow' | t }}
+        </button>
+      }
+    </div>
+  }
+
+  @if (store.refusal(); as refusal) {
+    <app-banner tone="waiting" [icon]="icons.mapPin">
+      {{ 'find.location.' + refusal | t }}
+      <button
+        type="button"
+        class="btn link compact"
+        [attr.aria-busy]="store.locating()"
+        (click)="store.locate()"
+      >
+        {{ (refusal === 'denied' ? 'find.location.allow' : 'shell.retry') | t }}
+      </button>
+    </app-banner>
+  } @else if (store.position()?.approximate) {
+    <app-banner [icon]="icons.mapPin">{{ 'find.location.approximate' | t }}</app-banner>
+  }
+
+  <app-resource [of]="places.source" [empty]="store.shown().length === 0 && !onMap()">
+    @if (places.items().length === 0) {
+      <app-empty
+        [icon]="icons.mapPin"
+        [heading]="'find.none.' + store.kind() | t"
+        [text]="'find.none.hint' | t"
+      />
+    } @else {
+      <app-empty [icon]="icons.searchX" [heading]="'find.noMatch' | t" [text]="'find.noMatchHint' | t">
+        <button type="button" class="btn" (click)="store.query.set(''); store.openOnly.set(false)">
+          {{ 'find.showAll' | t }}
+        </button>
+      </app-empty>
+    }
+    @if (!places.complete() && places.source.state().failure) {
+      <app-banner tone="waiting">{{ 'find.partial' | t: { count: places.items().length } }}</app-banner>
+    }
+    @if (onMap()) {
+      @defer (on immediate) {
+        <app-map-view />
+      } @error {
+        <p class="footnote" role="alert">{{ 'shell.noConnection' | t }}</p>
+      }
+    } @else {
+      <app-virtual-list [label]="'find.' + store.kind() | t">
+        <ng-container *appRow="let place of store.shown(); index as index">
+          @if (startsCity(index)) {
+            <h2 class="section-label city">{{ place.city || ('find.elsewhere' | t) }}</h2>
+          }
+          <app-place-row [place]="place" [withCity]="!store.inCityOrder()" />
+        </ng-container>
+      </app-virtual-list>
+    }
+  </app-resource>
+</app-page>

@@ -1,0 +1,71 @@
+import { ChangeDetectionStrategy, Component, inject, input, output, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { Hotspot } from '../../shared/contract/places';
+import { Dialog } from '../../shared/ui/dialog';
+import { TextPipe } from '../../shared/ui/pipes';
+import { PlacesStore } from '../../store/places.store';
+import { SettingsStore } from '../../store/settings.store';
+
+@Component({
+  selector: 'app-how-to-connect',
+  imports: [Dialog, RouterLink, TextPipe],
+  template: `
+    <app-dialog [heading]="'find.connect.title' | t" (dismissed)="dismissed.emit()">
+      <ol class="stack">
+        <li>{{ 'find.connect.join' | t: { ssid: hotspot().ssid } }}</li>
+        <li>{{ 'find.connect.open' | t }}</li>
+        <li>{{ 'find.connect.logIn' | t }}</li>
+      </ol>
+      <div class="cluster spread username">
+        @if (username(); as username) {
+          <span class="row-main">
+            <span class="console-label">{{ 'find.connect.username' | t }}</span>
+            <span class="figure">{{ username }}</span>
+          </span>
+          <button type="button" class="btn link compact" aria-live="polite" (click)="copy(username)">
+            {{ 'find.connect.' + copying() | t }}
+          </button>
+        } @else {
+          <a class="btn link compact" routerLink="/more/settings">{{ 'find.connect.save' | t }}</a>
+        }
+      </div>
+      <div class="actions">
+        <button type="button" class="btn" (click)="dismissed.emit()">{{ 'find.close' | t }}</button>
+        <button type="button" class="btn primary" (click)="store.openLoginPage(hotspot())">
+          {{ 'find.connect.loginPage' | t }}
+        </button>
+      </div>
+    </app-dialog>
+  `,
+  styles: `
+    ol {
+      --gap: 8px;
+      margin: 0;
+      padding-inline-start: 1.75rem;
+    }
+    li::marker {
+      color: var(--accent);
+      font-family: var(--mono);
+    }
+    .username {
+      padding-block: 8px;
+      border-block: 1px solid var(--hairline);
+    }
+    .username .row-main {
+      min-width: 7rem;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class HowToConnect {
+  readonly hotspot = input.required<Hotspot>();
+  readonly dismissed = output();
+
+  protected readonly store = inject(PlacesStore);
+  protected readonly username = inject(SettingsStore).hotspotUsername.value;
+  protected readonly copying = signal<'copy' | 'copied' | 'failed'>('copy');
+
+  protected async copy(username: string): Promise<void> {
+    this.copying.set(await this.store.copy(username));
+  }
+}

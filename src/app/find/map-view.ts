@@ -1,0 +1,45 @@
+import { ChangeDetectionStrategy, Component, inject, linkedSignal } from '@angular/core';
+import type { AnyPlace } from '../../shared/contract/places';
+import { PlaceMap } from '../../shared/ui/map/place-map';
+import { PlacesStore } from '../../store/places.store';
+import { PlaceRow } from './place-row';
+
+/** The map, and under it the places behind the pin that was chosen. */
+@Component({
+  selector: 'app-map-view',
+  imports: [PlaceMap, PlaceRow],
+  template: `
+    <app-place-map
+      [places]="store.shown()"
+      [position]="store.position()"
+      [(chosen)]="chosen"
+      (locate)="store.locate()"
+    />
+    <div class="chosen" aria-live="polite">
+      @for (place of chosen(); track place.id) {
+        <app-place-row [place]="place" />
+      }
+    </div>
+  `,
+  styles: `
+    :host {
+      display: flex;
+      flex: 1;
+      flex-direction: column;
+      min-height: 0;
+    }
+    .chosen {
+      flex: none;
+      max-height: 45%;
+      overflow-y: auto;
+    }
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class MapView {
+  protected readonly store = inject(PlacesStore);
+  protected readonly chosen = linkedSignal<string, readonly AnyPlace[]>({
+    source: () => `${this.store.kind()} ${this.store.query()}`,
+    computation: () => [],
+  });
+}

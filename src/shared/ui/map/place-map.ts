@@ -1,0 +1,210 @@
+import {
+  afterNextRender,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  effect,
+  inject,
+  input,
+  model,
+  output,
+  signal,
+  untracked,
+  viewChild,
+  ViewEncapsulation,
+  type ElementRef,
+} from '@angular/core';
+import {
+  latLngBounds,
+  layerGroup,
+  map as createMap,
+  tileLayer,
+  type Map as LeafletMap,
+  type Marker,
+} from 'leaflet/dist/leaflet-src.esm.js';
+import locateFixed from 'lucide-static/icons/locate-fixed.svg';
+import minus from 'lucide-static/icons/minus.svg';
+import plus from 'lucide-static/icons/plus.svg';
+import Supercluster from 'supercluster';
+import { cityLabels } from '../../../utils/city-labels';
+import type { Point } from '../../../utils/distance';
+import { BRAND } from '../../brand';
+import type { AnyPlace } from '../../contract/places';
+import { Translator } from '../../i18n/translator';
+import { Icon } from '../icon';
+import { TextPipe } from '../pipes';
+import { drawCountries } from './base-map';
+import { cityMarks, pinMark, positionMark } from './marks';
+
+const MAX_ZOOM = 17;
+const NEIGHBOURHOOD_ZOOM = 13;
+/** How many of the places that share one spot are offered. */
+const MAX_AT_ONE_SPOT = 50;
+
+type Clusters = Supercluster<{ place: AnyPlace }>;
+
+@Component({
+  selector: 'app-place-map',
+  imports: [Icon, TextPipe],
+  template: `
+    <div
+      #canvas
+      class="map-canvas"
+      role="group"
+      [class.tiled]="tiled()"
+      [attr.aria-label]="'find.map' | t"
+    ></div>
+    <div class="map-controls">
+      <button type="button" class="icon-btn" [attr.aria-label]="'find.zoomIn' | t" (click)="map()?.zoomIn()">
+        <app-icon [svg]="icons.plus" />
+      </button>
+      <button
+        type="button"
+        class="icon-btn"
+        [attr.aria-label]="'find.zoomOut' | t"
+        (click)="map()?.zoomOut()"
+      >
+        <app-icon [svg]="icons.minus" />
+      </button>
+      <button type="button" class="icon-btn" [attr.aria-label]="'find.showMe' | t" (click)="showMe()">
+        <app-icon [svg]="icons.locateFixed" />
+      </button>
+    </div>
+    <p class="map-credit">{{ tiled() ? tiles?.attribution : ('find.outlineCredit' | t) }}</p>
+  `,
+  styleUrl: './place-map.css',
+  // Leaflet makes its own elements, which scoped styles would not reach.
+  encapsulation: ViewEncapsulation.None,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class PlaceMap {
+  readonly places = input.required<readonly AnyPlace[]>();
+  readonly position = input<Point>();
+  readonly chosen = model<readonly AnyPlace[]>([]);
+  /** The customer wants to see where they are. */
+  readonly locate = output();
+
+  private readonly translator = inject(Translator);
+  private readonly destroyed = inject(DestroyRef);
+  private readonly canvas = viewChild.required<ElementRef<HTMLElement>>('canvas');
+  private readonly moves = signal(0);
+  private readonly following = signal(false);
+  // "Open now" makes a new list at each tick of the clock, which must not move the map.
+  private readonly steadyPlaces = computed(() => this.places(), {
+    equal: (a, b) => a.length === b.length && a.every((place, index) => place === b[index]),
+  });
+  private readonly cities = computed(() => cityLabels(this.steadyPlaces()));
+  private readonly clusters = computed<Clusters>(() =>
+    new Supercluster<{ place: AnyPlace }>({ radius: 64, extent: 256, maxZoom: MAX_ZOOM }).load(
+      this.steadyPlaces().map((place) => ({
+        type: 'Feature',
+        properties: { place },
+        geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
+      })),
+    ),
+  );
+
+  protected readonly icons = { locateFixed, minus, plus };
+  protected readonly tiles = inject(BRAND).map;
+  protected readonly map = signal<LeafletMap | undefined>(undefined);
+  protected readonly tiled = signal(false);
+
+  constructor() {
+    afterNextRender(() => this.map.set(this.open(this.canvas().nativeElement)));
+
+    effect(() => {
+      const points = this.steadyPlaces().map(({ lat, lng }) => ({ lat, lng }));
+      if (points.length === 0) return;
+      this.map()?.fitBounds(latLngBounds(points), {
+        padding: [40, 40],
+        maxZoom: NEIGHBOURHOOD_ZOOM,
+        animate: false,
+      });
+    });
+    effect(() => {
+      const position = this.position();
+      if (!position || !this.following()) return;
+      untracked(() => this.map()?.setView([position.lat, position.lng], NEIGHBOURHOOD_ZOOM));
+      this.following.set(false);
+    });
+    effect((onCleanup) => {
+      this.moves();
+      const map = this.map();
+      if (!map) return;
+      const position = this.position();
+      const marks = layerGroup([
+        ...(this.tiled() ? [] : cityMarks(map, this.cities())),
+        ...(position ? [positionMark(position, this.translator.t('find.youAreHere'))] : []),
+        ...this.pins(map, this.clusters()),
+      ]).addTo(map);
+      onCleanup(() => {
+        // A pin that has the keyboard's focus is about to go.
+        if (document.activeElement?.closest('.leaflet-marker-icon')) map.getContainer().focus();
+        marks.remove();
+      });
+    });
+  }
+
+  protected showMe(): void {
+    this.following.set(true);
+    this.locate.emit();
+  }
+
+  private open(element: HTMLElement): LeafletMap {
+    // Leaflet's animations end on timers that throw once the map has been removed.
+    const calm = { zoomAnimation: false, fadeAnimation: false };
+    const map = createMap(element, {
+      ...calm,
+      zoomControl: false,
+      attributionControl: false,
+      minZoom: 2,
+      maxZoom: MAX_ZOOM,
+      worldCopyJump: true,
+    })
+      .setView([30, 0], 2)
+      .on('moveend', () => this.moves.update((count) => count + 1));
+    if (this.tiles) {
+      tileLayer(this.tiles.tileUrl, { maxNativeZoom: this.tiles.maxZoom, referrerPolicy: 'strict-origin' })
+        .on('tileload', () => this.tiled.set(true))
+        .on('tileerror', () => this.tiled.set(false))
+        .addTo(map);
+    }
+    // Pins and tiles work without the outline, which a browser may not have stored yet.
+    drawCountries(map, () => !this.destroyed.destroyed).catch(() => undefined);
+    const resizing = new ResizeObserver(() => element.clientHeight > 0 && map.invalidateSize({ pan: false }));
+    resizing.observe(element);
+    this.destroyed.onDestroy(() => {
+      resizing.disconnect();
+      map.remove();
+    });
+    return map;
+  }
+
+  private pins(map: LeafletMap, clusters: Clusters): Marker[] {
+    const view = map.getBounds();
+    const inView = clusters.getClusters(
+      [view.getWest(), view.getSouth(), view.getEast(), view.getNorth()],
+      map.getZoom(),
+    );
+    return inView.map(
+      ({
+        properties,
+        geometry: {
+          coordinates: [lng = 0, lat = 0],
+        },
+      }) => {
+        if ('place' in properties) {
+          const { place } = properties as { place: AnyPlace };
+          return pinMark(place, place.name, '', () => this.chosen.set([place]));
+        }
+        const { cluster_id: id, point_count: count, point_count_abbreviated: short } = properties;
+        return pinMark({ lat, lng }, this.translator.t('find.results', { count }), String(short), () => {
+          const zoom = clusters.getClusterExpansionZoom(id);
+          if (zoom <= MAX_ZOOM) map.setView([lat, lng], zoom);
+          else this.chosen.set(clusters.getLeaves(id, MAX_AT_ONE_SPOT).map((leaf) => leaf.properties.place));
+        });
+      },
+    );
+  }
+}

@@ -1,0 +1,12 @@
+import type { List } from '../../shared/contract/common';
+import type { DeviceRegistration, NewsItem } from '../../shared/contract/news';
+import type { PushedItem } from '../../utils/news';
+import { cacheKey, deviceKey } from '../storage-key';
+
+export const NEWS_ARCHIVE = cacheKey<List<NewsItem>>('news');
+export const PUSHED_NEWS = deviceKey<PushedItem[]>('pushed-news');
+export const READ_NEWS = deviceKey<string[]>('read-news');
+/** What the server was last told, and when. */
+export const PUSH_REGISTRATION = deviceKey<(DeviceRegistration & { at: number }) | undefined>(
+  'push-registration',
+);

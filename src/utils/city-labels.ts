@@ -1,0 +1,19 @@
+import type { Point } from './distance';
+
+export interface CityLabel extends Point {
+  readonly name: string;
+}
+
+/** Each city at the middle one of its places by latitude, so never out at sea. The largest come first. */
+export function cityLabels(places: readonly (Point & { city: string })[]): CityLabel[] {
+  const cities = new Map<string, (Point & { city: string })[]>();
+  for (const place of places) {
+    const key = place.city.toLowerCase();
+    if (!cities.get(key)?.push(place)) cities.set(key, [place]);
+  }
+  cities.delete('');
+  return [...cities.values()]
+    .sort((a, b) => b.length - a.length)
+    .flatMap((group) => group.sort((a, b) => a.lat - b.lat).slice(group.length >> 1, (group.length >> 1) + 1))
+    .map(({ city, lat, lng }) => ({ name: city, lat, lng }));
+}
