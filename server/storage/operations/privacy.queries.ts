@@ -98,6 +98,9 @@ export async function erasePersonalData(
   `.execute(trx);
 
   // Others' replies stay, so the title that the customer wrote above them is blanked.
+  await sql`
+    delete from events where data->>'discussionId' in (select id::text from discussions where ${rows['discussions']})
+  `.execute(trx);
   await sql`update discussions set title = '…' where ${rows['discussions']}`.execute(trx);
   for (const table of [...ERASED, 'forum_members'])
     await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
