@@ -22,18 +22,15 @@ interface Comparison {
   absent: ReadonlySet<string>;
 }
 
-/** What publishing would do to one table. The rows are in the staged tables named by `changedOf` and `goneOf`. */
+/** What publishing would do to one table. The rows are in the staged tables named below. */
 export interface Plan extends Counts {
   target: Target;
   notices: string[];
 }
 
 export const changedOf = (target: Target): string => `${target.table}_changed`;
+export const newOf = (target: Target): string => `${target.table}_new`;
 export const goneOf = (target: Target): string => `${target.table}_gone`;
-
-export function isNew({ table, key }: Target): Sql {
-  return sql`s.problem is null and not exists (select from ${sql.id(table)} t where ${sameKey(key, 't', 's')})`;
-}
 
 function locking(lock: boolean): Sql {
   return lock ? sql`for update of t` : sql``;
@@ -147,7 +144,15 @@ export async function compare(
     trx,
   );
   const valid = await countOf(trx, sql`${staged} s where s.problem is null`);
-  const added = await countOf(trx, sql`${staged} s where ${isNew(target)}`);
+  // Found before the insert and not by it: planned for an empty table, that would scan it anew for every row it adds.
+  await staging.derive(
+    newOf(target),
+    sql`
+    select ${columnList(key, 's')} from ${staged} s
+    where s.problem is null and not exists (select from ${table} t where ${sameKey(key, 't', 's')})`,
+    trx,
+  );
+  const added = await countOf(trx, staging.table(newOf(target)));
   const changed = await countOf(trx, staging.table(changedOf(target)));
   const { removed, ...removal } = await compareMissing(trx, staging, target, comparison);
 

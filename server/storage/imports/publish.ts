@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { Refusal } from '../../utils/refusal';
 import type { Db } from '../database';
-import { changedOf, goneOf, isNew, type Plan } from './compare';
+import { changedOf, goneOf, newOf, type Plan } from './compare';
 import { dependantsOf } from './dependants';
 import { column, columnList, inBulk, jsonOf, sameKey, type Sql } from './sql';
 import type { Staging } from './staging';
@@ -83,14 +83,23 @@ async function update(trx: Db, staging: Staging, target: Target, id: number): Pr
     ${remember(id, 'changed', target.table, history, sql`updated`)}`.execute(trx);
 }
 
-async function insert(trx: Db, staging: Staging, target: Target, id: number): Promise<void> {
+async function insert(
+  trx: Db,
+  staging: Staging,
+  { target, changed, unchanged }: Plan,
+  id: number,
+): Promise<void> {
   const { key, columns, onInsert = {} } = target;
+  const isNew =
+    changed + unchanged === 0
+      ? sql`true`
+      : sql`exists (select from ${staging.table(newOf(target))} n where ${sameKey(key, 'n', 's')})`;
   const copied = [...key, ...columns];
   await sql`
     with added as (
       insert into ${sql.id(target.table)} as t (${columnList([...copied, ...Object.keys(onInsert)])})
       select ${sql.join([columnList(copied, 's'), ...Object.values(onInsert)])}
-      from ${staging.table(target.table)} s where ${isNew(target)}
+      from ${staging.table(target.table)} s where s.problem is null and ${isNew}
       returning ${jsonOf(key, 't')} as key, ${fingerprint(target, 't')} as fingerprint
     )
     ${remember(id, 'added', target.table, { key: sql`key`, fingerprint: sql`fingerprint` }, sql`added`)}`.execute(
@@ -103,9 +112,9 @@ export async function publish(trx: Db, staging: Staging, plans: readonly Plan[],
   for (const { target, removed } of plans.toReversed()) {
     if (removed > 0) await remove(trx, staging, target, id);
   }
-  for (const { target, added, changed } of plans) {
-    if (changed > 0) await update(trx, staging, target, id);
-    if (added > 0) await insert(trx, staging, target, id);
+  for (const plan of plans) {
+    if (plan.changed > 0) await update(trx, staging, plan.target, id);
+    if (plan.added > 0) await insert(trx, staging, plan, id);
   }
 }
 

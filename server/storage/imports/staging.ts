@@ -6,7 +6,7 @@ import type { Engine } from '../engine';
 import { inBulk, type Sql } from './sql';
 
 const SCHEMA = 'staging';
-const BATCH_ROWS = 5000;
+const BATCH_ROWS = 2000;
 
 export interface StagedWriter {
   /** Values in the order of the table's columns. Await each call: that is what bounds memory. */
