@@ -47,12 +47,9 @@ async function runAll(): Promise<Tally[]> {
   ]);
   if (build.failed) return [build, ...checked];
 
-  const suites = [
-    vitest('unit and API'),
-    playwright('browser'),
-    vitest('native and package', '--config e2e/vitest.config.ts'),
-  ];
-  return [build, ...checked, ...(await runSteps(suites, 1))];
+  const suites = [vitest('native and package', '--config e2e/vitest.config.ts'), vitest('unit and API')];
+  const tested = await runSteps(suites, cores >= 4 ? 2 : 1);
+  return [build, ...checked, ...tested, await runStep(playwright('browser'))];
 }
 
 const tallies = await runAll().catch((error: unknown): Tally[] => {
