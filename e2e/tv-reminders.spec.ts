@@ -189,6 +189,19 @@ test('with notifications off, no bell is lit', { tag: '@phones' }, async ({ phon
   await expect(bellOf(page, 'Film')).toHaveAccessibleName('Remind me: Film, 21:00');
 });
 
+test("turning off Android's channel for reminders counts as notifications off", async ({
+  phone,
+  page,
+  station,
+}) => {
+  await station.publish(['Film', at('21:00')]);
+  await phone.launch(station.path, { now: at('12:00') });
+  await remind(page, 'Film');
+  Object.assign(phone.notifications.channels.get('reminders')!, { importance: 0 });
+  await resume(phone);
+  await expect(bellOf(page, 'Film')).toHaveAccessibleName(/will not ring/);
+});
+
 test('times hold across midnight, a clock change and a journey', async ({ phone, page, station }) => {
   // In Berlin, 02:00 becomes 03:00 on 30 March 2031.
   const spring = new Date('2031-03-30T03:05:00+02:00');

@@ -170,3 +170,22 @@ test('a picture that fails to load gives way to initials in the same space', asy
   await expect(picture.locator('[data-initials="MO"]')).toBeVisible();
   expect(await picture.boundingBox()).toEqual(box);
 });
+
+test('stepping to the next channel keeps the day, also after a look at a programme', async ({
+  phone,
+  page,
+}) => {
+  await phone.launch('/tv');
+  await page.getByRole('link', { name: /Meridian One/ }).click();
+  await page.getByRole('button', { name: 'Tomorrow' }).click();
+  await page.getByRole('button', { name: 'Next channel: Meridian Two' }).click();
+  await expect(page.getByRole('heading', { name: 'Meridian Two' })).toBeVisible();
+  await page.getByRole('list', { name: 'Tomorrow' }).getByRole('link').first().click();
+  await expect(page.getByRole('link', { name: /Meridian Two See the channel/ })).toBeVisible();
+
+  await phone.pressBack();
+  await expect(page.getByRole('heading', { name: 'Meridian Two' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Tomorrow' })).toHaveAttribute('aria-pressed', 'true');
+  await phone.pressBack();
+  await expect(page.getByRole('list', { name: 'Channels' })).toBeVisible();
+});

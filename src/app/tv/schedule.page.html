@@ -50,4 +50,7 @@
       <app-programme-row *appRow="let programme of programmes()" [programme]="programme" />
     </app-virtual-list>
   </app-resource>
+  @if (canStep() && channel(); as channel) {
+    <app-channel-stepper pageFooter [channelId]="channel.id" (chosen)="stepTo($event); page.scrollToTop()" />
+  }
 </app-page>

@@ -7,7 +7,7 @@ import {
   linkedSignal,
   signal,
 } from '@angular/core';
-import { RouterLink } from '@angular/router';
+import { Router, RouterLink } from '@angular/router';
 import calendarOff from 'lucide-static/icons/calendar-off.svg';
 import type { Source } from '../../shared/source';
 import { Clock } from '../../shared/ui/clock';
@@ -15,10 +15,12 @@ import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
 import { DayPipe, TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
+import { Toasts } from '../../shared/ui/toasts';
 import { Row, VirtualList } from '../../shared/ui/virtual-list';
 import { GuideStore } from '../../store/guide.store';
 import { guideDays, nowAndNext, overlapping, spanOfDays } from '../../utils/tv-guide';
 import { Airing } from './airing';
+import { ChannelStepper } from './channel-stepper';
 import { DayNamePipe } from './day-name';
 import { FavouriteStar } from './favourite-star';
 import { Picture } from './picture';
@@ -30,6 +32,7 @@ import { programmeLink } from './tv-links';
   selector: 'app-schedule-page',
   imports: [
     Airing,
+    ChannelStepper,
     DayNamePipe,
     DayPipe,
     EmptyState,
@@ -50,11 +53,16 @@ import { programmeLink } from './tv-links';
 })
 export class SchedulePage {
   readonly channelId = input.required<string>();
+  /** The channel that the customer stepped to. As a query parameter, it keeps this screen and its day. */
+  readonly on = input<string>();
 
   private readonly guide = inject(GuideStore);
+  private readonly router = inject(Router);
+  private readonly toasts = inject(Toasts);
   private readonly clock = inject(Clock);
-  private readonly week = computed(() => this.guide.week(this.channelId()));
-  private readonly listings = computed(() => this.guide.listings(this.channelId()));
+  private readonly shownId = computed(() => this.on() ?? this.channelId());
+  private readonly week = computed(() => this.guide.week(this.shownId()));
+  private readonly listings = computed(() => this.guide.listings(this.shownId()));
   private readonly span = computed(
     () => {
       // The day's bounds move when the phone changes time zone, and the clock ticks on resume.
@@ -67,7 +75,8 @@ export class SchedulePage {
 
   protected readonly calendarOff = calendarOff;
   protected readonly programmeLink = programmeLink;
-  protected readonly channel = computed(() => this.guide.channel(this.channelId()));
+  protected readonly channel = computed(() => this.guide.channel(this.shownId()));
+  protected readonly canStep = computed(() => (this.guide.channels.value()?.length ?? 0) > 1);
   protected readonly days = computed(() => guideDays(this.guide.today()));
   /** The chosen day outlasts midnight, unless it has become yesterday. */
   protected readonly day = linkedSignal<string, string>({
@@ -100,4 +109,9 @@ export class SchedulePage {
       this.day() === this.guide.today() &&
       this.ofDay().some(({ end }) => Date.parse(end) <= this.clock.now()),
   );
+
+  protected async stepTo(on: string): Promise<void> {
+    await this.router.navigate([], { queryParams: { on }, replaceUrl: true });
+    this.toasts.announce('tv.schedule.showing', { name: this.channel()?.name });
+  }
 }
