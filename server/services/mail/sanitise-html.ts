@@ -27,6 +27,8 @@ const CSS_PROPERTY =
   /^(background|border|color|direction|display|float|clear|font|height|letter-spacing|line-height|list-style|margin|(max|min)-(width|height)|opacity|overflow|padding|table-layout|text|vertical-align|visibility|white-space|width|word)(-[a-z-]+)?$/;
 /** Any function but these could fetch something, and a backslash could spell one. */
 const UNSAFE_CSS_VALUE = /\\|(?<!\b(?:rgba?|hsla?|calc|linear-gradient))\(/i;
+/** The app makes the frame as tall as its content, which must not then grow with the frame. */
+const VIEWPORT_UNIT = /\d[sld]?(v[hb]|vmin|vmax|cq[a-z]+)\b/i;
 const EMBEDDED_IMAGE = /^data:image\/(png|jpe?g|gif|webp);base64,[\w+/= ]*$/i;
 
 export interface SafeHtml {
@@ -64,7 +66,9 @@ export function sanitiseHtml(
     css: {
       whiteList: {},
       onIgnoreAttr: (name: string, value: string) =>
-        CSS_PROPERTY.test(name) && !UNSAFE_CSS_VALUE.test(value) ? `${name}:${value}` : undefined,
+        CSS_PROPERTY.test(name) && !UNSAFE_CSS_VALUE.test(value) && !VIEWPORT_UNIT.test(value)
+          ? `${name}:${value}`
+          : undefined,
     },
     onTagAttr(_tag, name, value, isAllowed) {
       if (isAllowed && name === 'src') return imageSource(friendlyAttrValue(value));

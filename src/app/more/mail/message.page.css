@@ -1,0 +1,64 @@
+h2.subject {
+  font-size: 1.25rem;
+  line-height: 1.25;
+}
+
+.head {
+  overflow-wrap: anywhere;
+  --gap: 12px;
+}
+
+.sender {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0 12px;
+}
+
+time {
+  font-size: 0.75rem;
+}
+
+dl {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  gap: 2px 8px;
+  margin: 2px 0 0;
+}
+
+dd {
+  margin: 0;
+}
+
+dt {
+  white-space: nowrap;
+}
+
+.body {
+  border-block: 1px solid var(--hairline);
+  background: var(--surface);
+}
+
+.text {
+  padding: 16px var(--margin);
+  line-height: 1.55;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+  user-select: text;
+}
+
+.row-title {
+  overflow-wrap: anywhere;
+}
+
+.actions > .btn {
+  flex: 1 1 auto;
+  padding-inline: 12px;
+}
+
+@container page (min-width: 44rem) {
+  .body {
+    border-inline: 1px solid var(--hairline);
+  }
+}

@@ -1,0 +1,127 @@
+@let mail = message();
+<app-page back="/more/mail" [heading]="'mail.message.title' | t" [sources]="sources()">
+  @if (mail) {
+    <ng-container pageActions>
+      <button
+        type="button"
+        class="icon-btn"
+        [attr.aria-label]="'mail.message.markUnread' | t"
+        [attr.aria-busy]="busyWith() === 'unread'"
+        (click)="markUnread(mail)"
+      >
+        <app-icon [svg]="icons.mailDot" />
+      </button>
+      <button
+        type="button"
+        class="icon-btn"
+        [attr.aria-label]="'mail.delete.action' | t"
+        [attr.aria-busy]="busyWith() === 'delete'"
+        (click)="delete(mail)"
+      >
+        <app-icon [svg]="icons.trash" />
+      </button>
+    </ng-container>
+  }
+
+  @if (session.signedIn()) {
+    <app-resource [of]="resource()">
+      @if (mail) {
+        <div class="head pad stack">
+          <h2 class="subject" dir="auto">{{ mail.subject || ('mail.noSubject' | t) }}</h2>
+          <div>
+            <div class="sender">
+              <strong
+                ><bdi>{{ sender().name || sender().address || ('mail.noSender' | t) }}</bdi></strong
+              >
+              <time class="figure quiet" [dateTime]="mail.date">{{ mail.date | instant }}</time>
+            </div>
+            <dl class="quiet small">
+              @if (sender().name && sender().address) {
+                <dt>{{ 'mail.from' | t }}</dt>
+                <dd>{{ sender().address }}</dd>
+              }
+              @if (mail.to.length > 0) {
+                <dt>{{ 'mail.to' | t }}</dt>
+                <dd>{{ mail.to.join(', ') }}</dd>
+              }
+              @if (mail.cc.length > 0) {
+                <dt>{{ 'mail.cc' | t }}</dt>
+                <dd>{{ mail.cc.join(', ') }}</dd>
+              }
+            </dl>
+          </div>
+          @if (mail.partial) {
+            <app-banner tone="waiting">{{ 'mail.message.partial' | t }}</app-banner>
+          }
+          @if (mail.hasRemoteImages && !remoteImages()) {
+            <app-banner [icon]="icons.imageOff">
+              {{ 'mail.message.imagesHidden' | t }}
+              <button type="button" class="btn link compact" (click)="remoteImages.set(true)">
+                {{ 'mail.message.showImages' | t }}
+              </button>
+            </app-banner>
+          }
+        </div>
+
+        <div class="body">
+          @if (mail.html) {
+            <app-html-frame [html]="mail.html" [remoteImages]="remoteImages()" />
+          } @else if (mail.body) {
+            <p class="text" dir="auto">
+              @for (part of text(); track $index) {
+                @if (part.href) {
+                  <a target="_blank" rel="noopener noreferrer" [href]="part.href">{{ part.text }}</a>
+                } @else {
+                  <ng-container>{{ part.text }}</ng-container>
+                }
+              }
+            </p>
+          } @else {
+            <p class="pad quiet">{{ 'mail.message.noText' | t }}</p>
+          }
+        </div>
+
+        @if (files().length > 0) {
+          <h2 class="section-label">{{ 'mail.attachments' | t }}</h2>
+          <ul class="rows">
+            @for (file of files(); track file.id) {
+              <li>
+                <button
+                  type="button"
+                  class="row"
+                  [attr.aria-busy]="busyWith() === file.id"
+                  (click)="openFile(mail, file)"
+                >
+                  <app-icon [svg]="icons.file" />
+                  <span class="row-main">
+                    <span class="row-title">{{ file.name }}</span>
+                    <span class="row-sub figure">
+                      {{ busyWith() === file.id ? ('shell.loading' | t) : (file.size | fileSize) }}
+                    </span>
+                  </span>
+                  <app-icon [svg]="icons.download" />
+                </button>
+              </li>
+            }
+          </ul>
+        }
+      }
+    </app-resource>
+  } @else {
+    <app-mail-sign-in />
+  }
+
+  @if (mail) {
+    <div pageFooter class="actions">
+      <button type="button" class="btn primary" (click)="reply(mail, false)">
+        {{ 'mail.message.reply' | t }}
+      </button>
+      @if (hasOthers()) {
+        <button type="button" class="btn" (click)="reply(mail, true)">
+          {{ 'mail.message.replyAll' | t }}
+        </button>
+      }
+      <button type="button" class="btn" (click)="forward(mail)">{{ 'mail.message.forward' | t }}</button>
+    </div>
+  }
+</app-page>
