@@ -15,6 +15,8 @@ export interface Mailbox extends StandIn {
   /** What the SMTP server has taken. */
   readonly submitted: Submitted[];
   deliver(mail: StoredMail): void;
+  /** Starts afresh with this mail, and drops every connection as a restart would. */
+  refill(mails: StoredMail[]): void;
 }
 
 async function readMailFolder(folder: string): Promise<StoredMail[]> {
@@ -80,6 +82,12 @@ export async function startMailbox({ mailDir, empty, now, print }: StandInOption
   return {
     submitted,
     deliver,
+    refill(fresh) {
+      for (const socket of sockets) socket.destroy();
+      for (const folder of ['INBOX', 'Sent', 'Trash']) imap.getMailbox(folder).messages = [];
+      submitted.length = 0;
+      fresh.forEach(deliver);
+    },
     settings: {
       MAILBOX_IMAP_URL: `imap://127.0.0.1:${(imap.server.address() as AddressInfo).port}`,
       MAILBOX_SMTP_URL: smtp.url,

@@ -26,6 +26,7 @@ declare module 'hoodiecrow-imap' {
     server: Server;
     setMaxListeners(count: number): void;
     setCommandHandler(command: string, handler: CommandHandler): void;
+    getMailbox(folder: string): { messages: Message[] };
     appendMessage(folder: string, flags: string[], date: Date, raw: string): void;
   }
 

@@ -1,4 +1,5 @@
 import xss, { type IFilterXSSOptions } from 'xss';
+import { leadsOutside } from '../../../src/utils/outside-link';
 
 const { FilterXSS, escapeAttrValue, friendlyAttrValue, safeAttrValue } =
   xss as unknown as typeof import('xss');
@@ -36,7 +37,10 @@ export interface SafeHtml {
   hasRemoteImages: boolean;
 }
 
-const attribute = (name: string, value: string): string => `${name}="${escapeAttrValue(value)}"`;
+/** Every `&` is escaped, so that the browser reads exactly the value that was checked. */
+function attribute(name: string, value: string): string {
+  return `${name}="${escapeAttrValue(value.replace(/&(amp;)?/g, '&amp;'))}"`;
+}
 
 /** `inlineImage` gives the data URL for a `cid:` reference, if there is one to show. */
 export function sanitiseHtml(
@@ -47,15 +51,17 @@ export function sanitiseHtml(
 
   function imageSource(url: string): string {
     if (/^(https?:)?\/\//i.test(url)) {
+      const secure = url.replace(/^(https?:)?/i, 'https:');
+      if (!leadsOutside(secure)) return '';
       hasRemoteImages = true;
-      return attribute('data-remote-src', url.replace(/^(https?:)?/i, 'https:'));
+      return attribute('data-remote-src', secure);
     }
     const data = /^cid:/i.test(url) ? inlineImage(url.slice(4)) : EMBEDDED_IMAGE.exec(url)?.[0];
     return data ? attribute('src', data) : '';
   }
 
   function linkTarget(url: string): string {
-    if (!/^(https?:\/\/|mailto:|tel:)/i.test(url)) return '';
+    if (!/^(https?:\/\/|mailto:|tel:)/i.test(url) || !leadsOutside(url)) return '';
     return `${attribute('href', url)} target="_blank" rel="noopener noreferrer"`;
   }
 

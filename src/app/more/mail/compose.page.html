@@ -70,33 +70,34 @@
       <app-field [label]="'mail.compose.subject' | t">
         <input formControlName="subject" dir="auto" autocomplete="off" [readOnly]="sending" />
       </app-field>
+      <!-- Above the text, under which a long quotation would hide them. -->
+      @if (draft().files.length > 0) {
+        <ul class="rows" [attr.aria-label]="'mail.attachments' | t">
+          @for (file of draft().files; track file.id) {
+            <li class="row">
+              <app-icon [svg]="icons.file" />
+              <span class="row-main">
+                <span class="row-title">{{ file.name }}</span>
+                <span class="row-sub figure">{{ file.size | fileSize }}</span>
+              </span>
+              <button
+                type="button"
+                class="icon-btn"
+                [attr.aria-label]="'mail.compose.remove' | t: { name: file.name }"
+                [disabled]="sending"
+                (click)="removeFile(file)"
+              >
+                <app-icon [svg]="icons.x" />
+              </button>
+            </li>
+          }
+        </ul>
+      }
       <app-field [label]="'mail.compose.body' | t">
         <textarea #bodyField formControlName="body" dir="auto" rows="10" [readOnly]="sending"></textarea>
       </app-field>
     </form>
 
-    @if (draft().files.length > 0) {
-      <ul class="rows" [attr.aria-label]="'mail.attachments' | t">
-        @for (file of draft().files; track file.id) {
-          <li class="row">
-            <app-icon [svg]="icons.file" />
-            <span class="row-main">
-              <span class="row-title">{{ file.name }}</span>
-              <span class="row-sub figure">{{ file.size | fileSize }}</span>
-            </span>
-            <button
-              type="button"
-              class="icon-btn"
-              [attr.aria-label]="'mail.compose.remove' | t: { name: file.name }"
-              [disabled]="sending"
-              (click)="removeFile(file)"
-            >
-              <app-icon [svg]="icons.x" />
-            </button>
-          </li>
-        }
-      </ul>
-    }
     <p class="footnote cluster spread">
       <span>{{ 'mail.compose.limit' | t: { count: limits.files, size: limits.bytes | fileSize } }}</span>
       @if (isSaved()) {

@@ -104,6 +104,9 @@ function recipients(least: number): ValidatorFn {
       line-height: 1.5;
       field-sizing: content;
     }
+    .rows {
+      margin: 0 calc(-1 * var(--margin)) 8px;
+    }
     .row-title {
       overflow-wrap: anywhere;
     }
@@ -223,13 +226,14 @@ export class ComposePage {
   }
 
   private async deliver(): Promise<void> {
-    this.cancelSave();
+    this.saveNow();
     this.tooLarge.set(undefined);
     let result: SendResult;
     try {
       result = await this.drafts.send(this.draft());
     } catch (error) {
       const message = ASK_BEFORE_RESENDING[problemCode(error) ?? ''];
+      if (!this.page().active()) return this.toasts.show('mail.outcome.notSent');
       if (!message) throw error;
       if (!(await this.confirm.ask({ title: 'mail.again.title', message, confirm: 'mail.again.action' })))
         return;

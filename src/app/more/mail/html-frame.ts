@@ -1,16 +1,25 @@
-import { ChangeDetectionStrategy, Component, computed, DestroyRef, inject, input } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  viewChild,
+  type ElementRef,
+} from '@angular/core';
 import { DomSanitizer } from '@angular/platform-browser';
 import { TextPipe } from '../../../shared/ui/pipes';
 
 /** Below this, a message laid out for a desktop scrolls sideways instead of shrinking further. */
 const MIN_ZOOM = 0.5;
+const REFIT_WHILE_LOADING_MS = 250;
 
 // Senders choose their colours for a white page, so it is white in both themes.
 const PAPER = `
   html { overflow-y: hidden; background: #fff; color: #11161c; -webkit-text-size-adjust: 100%; }
   body { display: flow-root; margin: 0; padding: 16px; font-family: system-ui, sans-serif; line-height: 1.5; overflow-wrap: break-word; }
   img { max-width: 100%; object-fit: contain; }
-  img[src] { height: auto !important; }
   pre { white-space: pre-wrap; }
   blockquote { margin-inline: 0; padding-inline-start: 12px; border-inline-start: 2px solid #d5dbe2; }`;
 
@@ -32,7 +41,11 @@ function pageOf(html: string, remoteImages: boolean): string {
     <body dir="auto">${remoteImages ? withRemoteImages(html) : html}`;
 }
 
-function fit(frame: HTMLIFrameElement, { body, documentElement: root }: Document): void {
+/** Makes the frame as tall as its content, so that the screen scrolls as one. */
+function fit(frame: HTMLIFrameElement): void {
+  const body = frame.contentDocument?.querySelector<HTMLElement>('body[dir]');
+  const root = body?.parentElement;
+  if (!body || !root || frame.clientWidth === 0) return;
   root.style.fontSize = getComputedStyle(frame).fontSize;
   body.style.zoom = '';
   body.style.zoom = String(Math.max(MIN_ZOOM, Math.min(1, root.clientWidth / root.scrollWidth)));
@@ -55,7 +68,6 @@ function fit(frame: HTMLIFrameElement, { body, documentElement: root }: Document
         sandbox="allow-same-origin allow-popups allow-popups-to-escape-sandbox"
         [title]="'mail.message.content' | t"
         [srcdoc]="page"
-        (load)="follow(frame)"
       ></iframe>
     }
   `,
@@ -75,25 +87,30 @@ export class HtmlFrame {
   readonly remoteImages = input(false);
 
   private readonly sanitizer = inject(DomSanitizer);
-  private observer: ResizeObserver | undefined;
+  private readonly frame = viewChild<ElementRef<HTMLIFrameElement>>('frame');
 
   protected readonly page = computed(() =>
     this.sanitizer.bypassSecurityTrustHtml(pageOf(this.html(), this.remoteImages())),
   );
 
   constructor() {
-    inject(DestroyRef).onDestroy(() => this.observer?.disconnect());
-  }
-
-  /** Keeps the frame as tall as its content, so that the screen scrolls as one. */
-  protected follow(frame: HTMLIFrameElement): void {
-    const refit = (): void => {
-      if (frame.contentDocument && frame.clientWidth > 0) fit(frame, frame.contentDocument);
-    };
-    this.observer?.disconnect();
-    // A frame later, since resizing within the observer's own callback is reported as an error.
-    this.observer = new ResizeObserver(() => requestAnimationFrame(refit));
-    this.observer.observe(frame);
-    refit();
+    effect((onCleanup) => {
+      const frame = this.frame()?.nativeElement;
+      if (!frame) return;
+      const refit = (): void => fit(frame);
+      // `load` waits for every image, and a remote one may never come.
+      const loading = setInterval(refit, REFIT_WHILE_LOADING_MS);
+      frame.addEventListener('load', () => {
+        if (frame.contentDocument?.URL === 'about:srcdoc') clearInterval(loading);
+        refit();
+      });
+      // A frame later, since resizing within the observer's own callback is reported as an error.
+      const observer = new ResizeObserver(() => requestAnimationFrame(refit));
+      observer.observe(frame);
+      onCleanup(() => {
+        clearInterval(loading);
+        observer.disconnect();
+      });
+    });
   }
 }

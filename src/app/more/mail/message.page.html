@@ -54,10 +54,15 @@
             <app-banner tone="waiting">{{ 'mail.message.partial' | t }}</app-banner>
           }
           @if (mail.hasRemoteImages && !remoteImages()) {
-            <app-banner [icon]="icons.imageOff">
+            <app-banner tone="accent" [icon]="icons.imageOff">
               {{ 'mail.message.imagesHidden' | t }}
-              <button type="button" class="btn link compact" (click)="remoteImages.set(true)">
-                {{ 'mail.message.showImages' | t }}
+              <button
+                type="button"
+                class="btn link compact"
+                [attr.aria-label]="'mail.message.showImages' | t"
+                (click)="remoteImages.set(true)"
+              >
+                {{ 'mail.message.show' | t }}
               </button>
             </app-banner>
           }

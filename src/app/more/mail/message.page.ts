@@ -29,7 +29,8 @@ import { MailStore } from '../../../store/mail.store';
 import { formatInstant } from '../../../utils/dates';
 import { splitNameAndAddress } from '../../../utils/mail-address';
 import { forwardOf, replyRecipients, replyTo, type DraftContent } from '../../../utils/mail-draft';
-import { parseLine } from '../../../utils/rich-text';
+import { leadsOutside } from '../../../utils/outside-link';
+import { parseLine, type Inline } from '../../../utils/rich-text';
 import { FileSizePipe } from './file-size.pipe';
 import { HtmlFrame } from './html-frame';
 import { MailSignIn } from './mail-sign-in';
@@ -71,9 +72,12 @@ export class MessagePage {
   protected readonly files = computed(
     () => this.message()?.attachments.filter(({ inline }) => !inline) ?? [],
   );
-  protected readonly text = computed(() => {
+  protected readonly text = computed((): Inline[] => {
     const text = this.message()?.body ?? '';
-    return text.length > MAX_LINKED_LENGTH ? [{ text }] : parseLine(text, 'bare');
+    if (text.length > MAX_LINKED_LENGTH) return [{ text }];
+    return parseLine(text, 'bare').map((part) =>
+      part.href && !leadsOutside(part.href) ? { text: part.text } : part,
+    );
   });
   protected readonly hasOthers = computed(() => {
     const message = this.message();
