@@ -6,7 +6,7 @@ import { isLoopback } from '../../utils/loopback';
 
 export interface MailLogin extends Credentials {
   /** Where the customer's request came from. */
-  readonly clientAddress: string;
+  readonly clientAddress?: string;
 }
 
 /** TLS is required off this machine. */

@@ -1,8 +1,9 @@
-import xss, { type IFilterXSSOptions } from 'xss';
+import xss from 'xss';
+import type * as Xss from 'xss';
 import { leadsOutside } from '../../../src/utils/outside-link';
 
-const { FilterXSS, escapeAttrValue, friendlyAttrValue, safeAttrValue } =
-  xss as unknown as typeof import('xss');
+// Node finds only some of this CommonJS module's exports by name.
+const { FilterXSS, escapeAttrValue, friendlyAttrValue, safeAttrValue } = xss as unknown as typeof Xss;
 
 const COMMON = ['style', 'dir', 'lang', 'title', 'align'];
 const BOX = [...COMMON, 'width', 'height', 'valign', 'bgcolor', 'border'];
@@ -65,7 +66,7 @@ export function sanitiseHtml(
     return `${attribute('href', url)} target="_blank" rel="noopener noreferrer"`;
   }
 
-  const options: IFilterXSSOptions = {
+  const options: Xss.IFilterXSSOptions = {
     allowList: ALLOWED,
     onIgnoreTag: () => '',
     stripIgnoreTagBody: DROPPED_WHOLE,

@@ -68,7 +68,7 @@ export async function submitMessage(
   const raw = Readable.from([message], { objectMode: false });
   const envelope = { from: mailbox.address, to: recipients, size: message.length };
   try {
-    const { rejected } = await transport.sendMail({
+    const { rejected = [] } = await transport.sendMail({
       raw,
       envelope,
       signal: AbortSignal.timeout(DEADLINE_MS),
