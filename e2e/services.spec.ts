@@ -42,6 +42,7 @@ test(
 
     await button(dialog, 'Confirm purchase').dblclick();
     await expect(stateOn(page)).toContainText('Pending');
+    await expect(stateOn(page)).toBeFocused();
     await shot('service-pending');
     const orders = await ordersOf(demo, customer);
     expect(orders).toHaveLength(1);

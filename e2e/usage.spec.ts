@@ -22,14 +22,14 @@ test(
   async ({ phone, page, demo, customer, network, shot }) => {
     // As on another phone's hotspot, the server would know this address.
     network.address = await putOnNetwork(demo, customer, { usedMb: 450, allowanceMb: 900 });
-    await phone.setNetwork('wifi');
+    await phone.setNetwork('online', 'wifi');
     await phone.launch('/more', { now: NOW });
     await page.getByRole('link', { name: /Data usage/ }).click();
     await expect(page.getByRole('heading', { name: GUIDANCE })).toBeVisible();
     expect(network.requests).not.toContain('GET /v1/usage');
     await shot('usage-guidance');
 
-    await phone.setNetwork('cellular');
+    await phone.setNetwork('online', 'cellular');
     await expect(page.getByText('450 / 900 MB used')).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Allowance used' })).toHaveAttribute(
       'aria-valuenow',
@@ -40,7 +40,7 @@ test(
     await expect(page.getByText('As of 11 Nov, 00:00')).toBeVisible();
     await shot('usage');
 
-    await phone.setNetwork('wifi');
+    await phone.setNetwork('online', 'wifi');
     await expect(page.getByRole('heading', { name: GUIDANCE })).toBeVisible();
   },
 );
@@ -70,7 +70,7 @@ test(
 
 test('a signed-in customer sees their own line on Wi-Fi', async ({ phone, page, demo, customer, shot }) => {
   await putOnNetwork(demo, customer, { usedMb: 161_240 });
-  await phone.setNetwork('wifi');
+  await phone.setNetwork('online', 'wifi');
   await phone.launch('/more/usage', { as: customer, now: NOW });
   await page.getByRole('link', { name: /Test mobile plan/ }).click();
   await expect(page.getByText('Unlimited data')).toBeVisible();

@@ -236,8 +236,17 @@ describe('the subscriptions import', () => {
     await subscribe([`${customer.number},data`]);
     expect((await customer.activate()).status).toBe(409);
     await settle(await customer.deactivate(), 'ended');
+    server.clock.advance(DAY + MINUTE);
     await subscribe([`${customer.number},DATA`]);
     expect((await customer.read()).state).toBe('active');
+  });
+
+  test("last night's export does not bring back what was ended today", async () => {
+    const customer = await shopper();
+    await subscribe([`${customer.number},DATA`]);
+    await settle(await customer.deactivate(), 'ended');
+    expect((await subscribe([`${customer.number},DATA`])).notes.join()).toContain('left that way: 1');
+    expect((await customer.read()).state).toBe('available');
   });
 
   test('an unknown service, or one for another kind of line, is named', async () => {

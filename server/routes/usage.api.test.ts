@@ -143,7 +143,7 @@ describe('mobile sessions', () => {
 });
 
 test("the line header counts only from the gateway, and not against the network's own report", async () => {
-  const headers = { 'x-msisdn': ONE };
+  const headers = { 'x-msisdn': ONE.slice(1) };
   expect(await seenFrom(GATEWAY, headers)).toBe(1);
   expect(await seenFrom(PROXY, { ...headers, 'x-forwarded-for': GATEWAY })).toBe(1);
   expect(await seenFrom(GATEWAY, { 'x-msisdn': `${ONE}, ${TWO}` })).toBe(OFF);

@@ -22,6 +22,7 @@ export class OrdersStore {
   async order(action: OrderAction, service: Service): Promise<void> {
     try {
       await this.show(await this.api[action](service));
+      this.follow(service.id);
     } catch (error) {
       // The order may have been placed with only its reply lost, or from another device.
       void this.services.reload();
@@ -35,6 +36,7 @@ export class OrdersStore {
   }
 
   follow(id: string): void {
+    if (this.isFollowing(id)) return;
     void this.poller.run(`service ${id}`, async () => {
       const service = await this.api.service(id);
       if (service.state === 'pending') return false;

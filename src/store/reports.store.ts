@@ -9,6 +9,7 @@ import { memberKey } from '../storage/storage-key';
 import { Cache } from './cache';
 import { PagedList } from './paged-list';
 import { Persistence, type Persisted } from './persistence';
+import { Poller } from './poller';
 import { SessionStore } from './session.store';
 import { WAKE_UPS } from './wake-ups';
 
@@ -24,6 +25,7 @@ export class ReportsStore {
   private readonly api = inject(StatusApi);
   private readonly session = inject(SessionStore);
   private readonly persistence = inject(Persistence);
+  private readonly poller = inject(Poller);
   private readonly toasts = inject(Toasts);
   private readonly outbox = this.persistence.value(WAITING_REPORTS, []);
   private readonly inFlight = signal<string | undefined>(undefined);
@@ -77,6 +79,14 @@ export class ReportsStore {
     this.retry = setTimeout(() => void this.sendWaiting(), RETRY_MS);
   }
 
+  /** A ticket system often answers within the minute, while the customer still looks at the report. */
+  private awaitAnswer({ id }: Report): void {
+    void this.poller.run('report', async () => {
+      if (this.sent.isWatched) await this.sent.refresh();
+      return this.sent.items().some((report) => report.id === id && report.state !== 'received');
+    });
+  }
+
   /** False when it should be tried again later. */
   private async send({ id, report }: WaitingReport): Promise<boolean> {
     this.inFlight.set(id);
@@ -86,7 +96,7 @@ export class ReportsStore {
         this.sent.update((all) => [filed, ...all.filter((each) => each.id !== filed.id)]),
         this.discard(id),
       ]);
-      if (!this.sent.state().snapshot) void this.sent.reload();
+      this.awaitAnswer(filed);
       this.toasts.show('status.reports.sent');
       return true;
     } catch (error) {

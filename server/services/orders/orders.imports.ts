@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { keepRecentActivations } from '../../storage/orders/subscriptions.queries';
+import { keepRecentResults } from '../../storage/orders/subscriptions.queries';
 import type { SubscriptionState } from '../../storage/orders/orders.tables';
 import { after, DAY } from '../../utils/durations';
 import { boolean, identifier, money, oneOf, refined, text } from '../imports/cells';
@@ -73,10 +73,9 @@ const subscriptions = tableKind({
   async match(trx, { absent, options, staging, notes, context }) {
     // Being listed means active, also for a service that the customer once ended.
     absent.delete('state');
-    if (!options.replace) return;
-    const kept = await keepRecentActivations(trx, staging.table('subscriptions'), after(context.now(), -DAY));
-    if (kept > 0)
-      notes.push(`Activated in the app within a day, and kept though the file lacks them: ${kept}.`);
+    const since = after(context.now(), -DAY);
+    const kept = await keepRecentResults(trx, staging.table('subscriptions'), since, options.replace);
+    if (kept > 0) notes.push(`Started or ended in the app within a day, and left that way: ${kept}.`);
   },
 });
 

@@ -3,16 +3,32 @@ import type { Db } from '../database';
 import type { Sql } from '../imports/sql';
 
 /**
- * Adds to a staged file the subscriptions that were confirmed since `since`. An export made before
- * then lacks them, and removing them would put them on sale to the same customer again.
+ * Mends a staged file with the results that came in since `since`. An export made before then would
+ * bring back what was ended or, by `replacing`, put on sale again what was bought. A row that says
+ * `ended` is believed, so that staff can always end a service. Gives the number of subscriptions kept.
  */
-export async function keepRecentActivations(trx: Db, staged: Sql, since: Date): Promise<number> {
-  const { numAffectedRows } = await sql`
-    insert into ${staged} ("row", connection_id, service_id, state)
-    select distinct 0, connection_id, service_id, held.state
-    from subscriptions held join orders o using (connection_id, service_id)
-    where held.state = 'active' and o.state = 'active' and o.settled_at > ${since} and not exists (
-      select from ${staged} s where (s.connection_id, s.service_id) = (held.connection_id, held.service_id)
-    )`.execute(trx);
-  return Number(numAffectedRows ?? 0);
+export async function keepRecentResults(
+  trx: Db,
+  staged: Sql,
+  since: Date,
+  replacing: boolean,
+): Promise<number> {
+  const { rows } = await sql<{ kept: number }>`
+    with recent as (
+      select distinct connection_id, service_id, state
+      from subscriptions join orders using (connection_id, service_id, state)
+      where settled_at > ${since}
+    ), overruled as (
+      update ${staged} s set state = r.state from recent r
+      where (s.connection_id, s.service_id) = (r.connection_id, r.service_id) and s.state not in (r.state, 'ended')
+      returning 1
+    ), restored as (
+      insert into ${staged} ("row", connection_id, service_id, state)
+      select 0, r.* from recent r where ${replacing}::boolean and r.state = 'active' and not exists (
+        select from ${staged} s where (s.connection_id, s.service_id) = (r.connection_id, r.service_id)
+      )
+      returning 1
+    )
+    select ((select count(*) from overruled) + (select count(*) from restored))::int as kept`.execute(trx);
+  return rows[0]?.kept ?? 0;
 }

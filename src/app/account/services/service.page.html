@@ -8,7 +8,7 @@
       <section class="console">
         <h2 class="console-label">{{ 'services.monthlyPrice' | t }}</h2>
         <p class="console-figure">{{ item.monthlyPrice | money: item.currency }}</p>
-        <div class="stack" role="status" style="--gap: 12px">
+        <div #status class="stack" role="status" tabindex="-1" [style.--gap.px]="12">
           <app-service-lamp [state]="item.state" />
           @if (item.state === 'pending') {
             <p class="cluster progress-note">

@@ -1,16 +1,20 @@
 import {
+  afterNextRender,
   ChangeDetectionStrategy,
   Component,
   computed,
   effect,
   inject,
+  Injector,
   input,
   signal,
   untracked,
+  viewChild,
+  type ElementRef,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import packageX from 'lucide-static/icons/package-x.svg';
-import type { Service } from '../../../shared/contract/services';
+import type { OrderAction, Service } from '../../../shared/contract/services';
 import { problemCode } from '../../../shared/failure';
 import { action } from '../../../shared/ui/action';
 import { Confirm } from '../../../shared/ui/confirm';
@@ -59,6 +63,8 @@ export class ServicePage {
   readonly id = input.required<string>();
 
   private readonly confirm = inject(Confirm);
+  private readonly injector = inject(Injector);
+  private readonly status = viewChild<ElementRef<HTMLElement>>('status');
   protected readonly store = inject(ServicesStore);
   protected readonly orders = inject(OrdersStore);
   protected readonly icons = { packageX };
@@ -76,8 +82,7 @@ export class ServicePage {
   protected readonly accept = action(async ({ service }: Offer) => {
     this.tried.set(true);
     try {
-      await this.orders.order('activate', service);
-      this.offer.set(undefined);
+      await this.order('activate', service);
     } catch (error) {
       if (problemCode(error) !== 'price-changed') throw error;
       await this.makeOffer(service);
@@ -92,6 +97,13 @@ export class ServicePage {
       if (state() === 'pending') untracked(() => this.orders.follow(this.id()));
       if (state() === 'pending' || state() === 'active') this.offer.set(undefined);
     });
+  }
+
+  private async order(kind: OrderAction, service: Service): Promise<void> {
+    await this.orders.order(kind, service);
+    this.offer.set(undefined);
+    // The button that had the focus is gone while the order is pending.
+    afterNextRender(() => this.status()?.nativeElement.focus(), { injector: this.injector });
   }
 
   private async makeOffer(seen: Service): Promise<void> {
@@ -109,6 +121,6 @@ export class ServicePage {
       params: { name: service.name, number: this.connection()?.number },
       danger: true,
     });
-    if (confirmed) await this.orders.order('deactivate', service);
+    if (confirmed) await this.order('deactivate', service);
   }
 }
