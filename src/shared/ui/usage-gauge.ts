@@ -39,6 +39,11 @@ const NEARLY_USED = 0.9;
     .rows {
       margin-top: 16px;
     }
+    @container page (max-width: 16rem) {
+      app-ring {
+        display: none;
+      }
+    }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })

@@ -74,6 +74,10 @@ export interface Offer {
       padding-block: 12px;
       border-bottom: 1px solid var(--hairline);
     }
+    /* Side by side, a phone is too narrow for the German words on the confirming button. */
+    .actions > * {
+      flex-basis: 12rem;
+    }
     dt {
       display: flex;
       flex: 1 1 8rem;
