@@ -8,6 +8,7 @@ import type { Operator } from '../../../src/shared/contract/operator';
 import { balanceOf } from '../../../src/utils/bill-balance';
 import { byConnection, sumOf } from '../../../src/utils/charges';
 import { formatDay, formatInstant } from '../../../src/utils/dates';
+import { localeFor } from '../../../src/utils/locale';
 import { formatMoney, toDecimal } from '../../../src/utils/money';
 import { readBillHolder, type BillRow } from '../../storage/billing/bills.queries';
 import { MINUTE } from '../../utils/durations';
@@ -170,7 +171,7 @@ export async function renderBill(context: Context, bill: BillRow, language: Lang
   const { operator } = context;
   const { name } = await readBillHolder(context.db, bill.customerId);
   const words = PDF_WORDS[language];
-  const locale = `${language}-${operator.country}`;
+  const locale = localeFor(language, operator.country);
   const doc = new PdfDocument({
     size: 'A4',
     margin: LEFT,

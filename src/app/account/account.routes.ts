@@ -5,7 +5,7 @@ import { OverviewPage } from './overview.page';
 
 /** This file and the overview are part of the first screen: load every other page lazily. */
 export const accountRoutes: Routes = [
-  { path: '', pathMatch: 'full', component: OverviewPage, canActivate: [withTexts('account')] },
+  { path: '', pathMatch: 'full', component: OverviewPage, canActivate: [withTexts('account', 'services')] },
   {
     path: '',
     canActivateChild: [signedIn],

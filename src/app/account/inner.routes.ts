@@ -2,7 +2,7 @@ import type { Routes } from '@angular/router';
 import { withTexts } from '../../shared/i18n/with-texts';
 import { servicesRoutes } from './services/services.routes';
 
-const canActivate = [withTexts('account', 'bills')];
+const canActivate = [withTexts('account', 'bills', 'services')];
 
 /** The screens behind the overview, all for signed-in customers. */
 export const innerRoutes: Routes = [

@@ -1,17 +1,17 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import chartColumn from 'lucide-static/icons/chart-no-axes-column.svg';
-import receipt from 'lucide-static/icons/receipt.svg';
-import type { Source } from '../../shared/source';
+import receipt from 'lucide-static/icons/receipt-text.svg';
 import { Icon } from '../../shared/ui/icon';
 import { MoneyPipe, TextPipe } from '../../shared/ui/pipes';
 import { BillsStore } from '../../store/bills.store';
 import { spendingOf } from '../../utils/spending';
+import { AccountServices } from './services/account-services';
 
 /** The overview below its bills. */
 @Component({
   selector: 'app-overview-rest',
-  imports: [Icon, MoneyPipe, RouterLink, TextPipe],
+  imports: [AccountServices, Icon, MoneyPipe, RouterLink, TextPipe],
   template: `
     @if (spending(); as spending) {
       <a class="row" routerLink="/account/bills">
@@ -28,14 +28,15 @@ import { spendingOf } from '../../utils/spending';
         <span class="row-main row-title">{{ 'account.history' | t }}</span>
       </a>
     }
+    <!-- Without the bills, the overview already says why there is nothing to show. -->
+    @if (bills.state().snapshot) {
+      <app-account-services />
+    }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class OverviewRest {
-  private readonly bills = inject(BillsStore).list;
-
-  /** For the overview to load and refresh with its own. */
-  readonly sources: readonly Source[] = [];
+  protected readonly bills = inject(BillsStore).list;
 
   protected readonly icons = { chartColumn, receipt };
   protected readonly spending = computed(() => spendingOf(this.bills.items()));

@@ -4,15 +4,14 @@ import {
   computed,
   effect,
   inject,
-  signal,
   viewChild,
   ViewContainerRef,
 } from '@angular/core';
-import type { Source } from '../../shared/source';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
 import { BillsStore } from '../../store/bills.store';
+import { ServicesStore } from '../../store/services.store';
 import { SessionStore } from '../../store/session.store';
 import { AmountDueConsole } from './amount-due-console';
 import { BillRow } from './bills/bill-row';
@@ -51,10 +50,10 @@ export class OverviewPage {
   protected readonly bills = inject(BillsStore).list;
 
   private readonly restSlot = viewChild('rest', { read: ViewContainerRef });
-  private readonly restSources = signal<readonly Source[]>([]);
+  private readonly services = inject(ServicesStore);
 
   protected readonly sources = computed(() =>
-    this.session.signedIn() ? [this.bills, ...this.restSources()] : [],
+    this.session.signedIn() ? [this.bills, ...this.services.sources] : [],
   );
   protected readonly shown = computed(() =>
     this.bills
@@ -70,7 +69,7 @@ export class OverviewPage {
       onCleanup(() => (slot = undefined));
       if (!slot) return;
       void import('./overview-rest').then(({ OverviewRest }) => {
-        if (slot) this.restSources.set(slot.createComponent(OverviewRest).instance.sources);
+        slot?.createComponent(OverviewRest);
       });
     });
   }

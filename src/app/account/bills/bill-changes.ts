@@ -4,6 +4,7 @@ import { Translator } from '../../../shared/i18n/translator';
 import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { sumAmounts, unsigned } from '../../../utils/amount-sums';
 import { formatMoney } from '../../../utils/money';
+import { ConnectionName } from './connection-name';
 
 const MOST_SHOWN = 15;
 
@@ -25,7 +26,7 @@ function sentenceOf({ cause, kind, before, after, amount }: BillChange): string 
 /** Why a bill is more or less than the one before, in sentences whose amounts add up to the difference. */
 @Component({
   selector: 'app-bill-changes',
-  imports: [DayPipe, MoneyPipe, TextPipe],
+  imports: [ConnectionName, DayPipe, MoneyPipe, TextPipe],
   template: `
     @let it = bill();
     @if (it.previous; as previous) {
@@ -44,7 +45,7 @@ function sentenceOf({ cause, kind, before, after, amount }: BillChange): string 
               <span class="row-main">
                 <span>{{ row.sentence }}</span>
                 @if (row.connection) {
-                  <span class="row-sub figure">{{ row.connection }}</span>
+                  <app-connection-name class="row-sub" [number]="row.connection" />
                 }
               </span>
               <span class="row-end figure toned" [attr.data-tone]="row.saves ? 'good' : 'waiting'">{{

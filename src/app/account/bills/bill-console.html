@@ -14,7 +14,7 @@
   </p>
 
   @if (notice(); as notice) {
-    <app-banner [tone]="notice.tone">
+    <app-banner [tone]="notice.tone" [icon]="notice.tone === 'good' ? icons.circleCheck : undefined">
       {{
         notice.text
           | t
@@ -37,22 +37,25 @@
   <app-failure [of]="settled ? undefined : progress().failure" />
 
   @if (!settled) {
-    <div class="actions">
+    @if (open()?.checkoutUrl) {
       <button
         type="button"
         class="btn primary"
-        [disabled]="open()"
-        [attr.aria-busy]="phase === 'starting' && !open()"
+        [attr.aria-busy]="phase === 'starting'"
         (click)="payments.pay(it)"
       >
-        {{ 'account.pay' | t: { amount: it.owed | money: it.currency } }}
+        {{ 'bills.continue' | t }}
       </button>
-      @if (open()?.checkoutUrl) {
-        <button type="button" class="btn" [attr.aria-busy]="phase === 'starting'" (click)="payments.pay(it)">
-          {{ 'bills.continue' | t }}
-        </button>
-      }
-    </div>
+    }
+    <button
+      type="button"
+      class="btn primary"
+      [disabled]="open()"
+      [attr.aria-busy]="phase === 'starting' && !open()"
+      (click)="payments.pay(it)"
+    >
+      {{ 'account.pay' | t: { amount: it.owed | money: it.currency } }}
+    </button>
   } @else if (receipt(); as receipt) {
     <a class="btn" [routerLink]="['/account/payments', receipt.id]">{{ 'bills.viewReceipt' | t }}</a>
   }

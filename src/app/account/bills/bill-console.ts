@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import circleCheck from 'lucide-static/icons/circle-check.svg';
 import type { BillDetail } from '../../../shared/contract/billing';
 import { Banner } from '../../../shared/ui/banner';
 import { Clock } from '../../../shared/ui/clock';
@@ -24,6 +25,9 @@ import { billLamp } from './bill-lamp';
       --size: 28px;
       --stroke: 8;
     }
+    .btn + .btn {
+      margin-top: 0;
+    }
     app-banner,
     app-failure {
       margin-top: 4px;
@@ -37,6 +41,7 @@ export class BillConsole {
   private readonly clock = inject(Clock);
   protected readonly payments = inject(PaymentsStore);
 
+  protected readonly icons = { circleCheck };
   protected readonly lamp = computed(() => billLamp(this.bill()));
   protected readonly open = computed(() => openPaymentOf(this.bill()));
   protected readonly progress = computed(() => this.payments.progressOf(this.bill().id));

@@ -2,8 +2,12 @@
 <ng-template #row let-entry>
   @if (entry.index === undefined) {
     <div class="row group">
-      <h3 class="row-main row-title" [class.figure]="entry.connection">
-        {{ entry.connection ?? ('bills.wholeAccount' | t) }}
+      <h3 class="row-main row-title">
+        @if (entry.connection) {
+          <app-connection-name [number]="entry.connection" />
+        } @else {
+          {{ 'bills.wholeAccount' | t }}
+        }
       </h3>
       <span class="row-end figure">{{ entry.amount | money: it.currency }}</span>
       <span class="progress" [style.--value]="entry.share"></span>

@@ -16,6 +16,7 @@ import { DayPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { BillsStore } from '../../../store/bills.store';
 import { PaymentsStore } from '../../../store/payments.store';
+import { ServicesStore } from '../../../store/services.store';
 import { openPaymentOf } from '../../../utils/amount-due';
 import { PaymentRow } from '../payments/payment-row';
 import { BillChanges } from './bill-changes';
@@ -86,6 +87,7 @@ export class BillPage {
   protected readonly pdf = action(() => this.payments.openPdf(this.id()));
 
   constructor() {
+    void inject(ServicesStore).connections.restore();
     // A browser that is back from the checkout starts here, as does a payment begun on another device.
     effect(() => {
       const { snapshot, loading } = this.source().state();

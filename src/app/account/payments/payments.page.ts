@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import receipt from 'lucide-static/icons/receipt.svg';
+import receipt from 'lucide-static/icons/receipt-text.svg';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { LoadMore } from '../../../shared/ui/load-more';
 import { Page } from '../../../shared/ui/page';

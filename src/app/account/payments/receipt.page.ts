@@ -33,6 +33,10 @@ const METHOD_BRANDS: Partial<Record<string, string>> = {
     dt {
       color: var(--quiet);
     }
+    dd,
+    .row-sub {
+      white-space: normal;
+    }
     dd {
       min-width: 0;
       margin: 0;
