@@ -13,7 +13,7 @@ export const UsageReply = z.union([DataUsage, z.object({ notOnNetwork: z.literal
 export type UsageReply = z.infer<typeof UsageReply>;
 
 export const MAX_PORT = 65_535;
-export const MAX_SESSION_BATCH = 1000;
+const MAX_SESSION_BATCH = 1000;
 const Port = z.int().min(0).max(MAX_PORT);
 
 export const MobileSession = z
