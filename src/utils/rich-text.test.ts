@@ -54,3 +54,9 @@ test('any text keeps its characters as a post, and no other scheme becomes a lin
     { seed: 6, numRuns: 500 },
   );
 });
+
+test("an address of the app's own web view stays text", () => {
+  expect(inlines('See https://localhost/account', 'bare')).toEqual([
+    { text: 'See https://localhost/account' },
+  ]);
+});

@@ -1,3 +1,5 @@
+import { leadsOutside } from './outside-link';
+
 export interface Inline {
   readonly text: string;
   /** Only ever an `http:`, `https:`, `mailto:` or `tel:` address. */
@@ -27,8 +29,10 @@ export function parseLine(line: string, links: LinkStyle): Inline[] {
   const parts: Inline[] = [];
   let done = 0;
   for (const { 0: written, index, groups } of line.matchAll(LINKS[links])) {
+    const href = groups?.['address'] ?? written;
+    if (!leadsOutside(href)) continue;
     if (index > done) parts.push({ text: line.slice(done, index) });
-    parts.push({ text: groups?.['label'] ?? written, href: groups?.['address'] ?? written });
+    parts.push({ text: groups?.['label'] ?? written, href });
     done = index + written.length;
   }
   if (done < line.length) parts.push({ text: line.slice(done) });
