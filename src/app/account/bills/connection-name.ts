@@ -8,7 +8,7 @@ import { ServicesStore } from '../../../store/services.store';
   imports: [TextPipe],
   template: `
     @if (kind(); as kind) {
-      {{ 'services.kind.' + kind | t }}
+      {{ 'services.kind.' + kind | t }} ·
     }
     <span class="figure quiet small">{{ number() }}</span>
   `,
