@@ -79,8 +79,8 @@ export async function importFile(
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
   const query = new URLSearchParams();
-  for (const [name, values] of Object.entries<unknown>(options)) {
-    for (const value of [values ?? []].flat()) query.append(name, String(value as string | boolean));
+  for (const [name, values] of Object.entries<string | string[] | boolean | undefined>(options)) {
+    for (const value of [values ?? []].flat()) query.append(name, String(value));
   }
   try {
     return await follow(
