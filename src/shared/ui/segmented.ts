@@ -48,6 +48,12 @@ let groups = 0;
       font-weight: 600;
       text-align: center;
     }
+    @container page (max-width: 26rem) {
+      :host(:has(label:nth-child(4))) label {
+        padding-inline: 4px;
+        font-size: 0.8125rem;
+      }
+    }
     label:active {
       background: var(--raised);
     }
