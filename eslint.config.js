@@ -41,6 +41,8 @@ export default defineConfig(
     extends: [angular.configs.tsRecommended],
     processor: angular.processInlineTemplates,
     rules: {
+      // Angular's EnvironmentInjector implements the abstract Injector without extending it.
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       '@angular-eslint/prefer-on-push-component-change-detection': 'error',
       '@typescript-eslint/no-restricted-imports': [
         'error',

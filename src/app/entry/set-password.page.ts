@@ -62,7 +62,7 @@ export class SetPasswordPage {
 
   protected readonly icons = { mailCheck };
   protected readonly limits = LIMITS;
-  protected readonly phone = inject(BRAND).contacts.phone;
+  protected readonly phone = inject(BRAND).contacts.phone.replaceAll(' ', '\u00a0');
   protected readonly back = computed(
     () => `/sign-in?returnUrl=${encodeURIComponent(returnPath(this.returnUrl()))}`,
   );

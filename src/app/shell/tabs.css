@@ -3,6 +3,8 @@
 }
 
 nav {
+  /* Above a screen that is sliding in. */
+  z-index: 1;
   padding: 0 var(--safe-right) var(--safe-bottom) var(--safe-left);
   border-top: 1px solid var(--hairline);
   background: var(--tab-bar);

@@ -23,6 +23,7 @@ import { Icon } from './icon';
       margin-inline: auto;
       padding: 32px var(--margin);
       text-align: center;
+      text-wrap: balance;
     }
     .rings {
       position: relative;

@@ -26,7 +26,7 @@ header {
 h1 {
   flex: 1;
   min-width: 0;
-  font-size: min(1.375rem, 8cqi);
+  font-size: min(1.375rem, 9cqi);
   line-height: 1.2;
   letter-spacing: -0.01em;
 }
@@ -67,6 +67,10 @@ ion-content {
   overflow: hidden auto;
   overscroll-behavior-y: contain;
   outline-offset: -2px;
+}
+
+.scroller[tabindex='-1'] {
+  outline: none;
 }
 
 .content {

@@ -23,7 +23,7 @@
 </header>
 <ion-content role="none" [scrollY]="false">
   <ng-container #refresherSlot />
-  <div #scroller class="scroller ion-content-scroll-host" [class.fill]="fill()" [tabindex]="fill() ? -1 : 0">
+  <div #scroller class="scroller ion-content-scroll-host" [class.fill]="fill()">
     <div class="content column"><ng-content /></div>
   </div>
 </ion-content>

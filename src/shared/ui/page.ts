@@ -1,4 +1,5 @@
 import {
+  afterEveryRender,
   afterNextRender,
   ChangeDetectionStrategy,
   Component,
@@ -86,6 +87,14 @@ export class Page implements OnInit {
     effect((onCleanup) => {
       if (settled() && this.canPull()) onCleanup(this.addRefresher());
     });
+    afterEveryRender(() => {
+      // A screen of text alone needs a tab stop to be scrolled by keyboard. Any other would gain a useless one.
+      const scroller = this.scroller().nativeElement;
+      const tabIndex = scroller.querySelector('a[href], button:enabled, input, textarea, summary')
+        ? '-1'
+        : '0';
+      if (scroller.getAttribute('tabindex') !== tabIndex) scroller.setAttribute('tabindex', tabIndex);
+    });
     afterNextRender(() => {
       if (!this.host.contains(document.activeElement)) this.takeFocus();
     });
@@ -98,11 +107,11 @@ export class Page implements OnInit {
     screen?.addEventListener('ionViewDidEnter', () => {
       if (!this.host.contains(document.activeElement)) this.takeFocus();
     });
-    screen?.addEventListener('ionViewWillLeave', () => {
-      const focused = document.activeElement;
-      this.lastFocused =
-        focused?.matches('a, button') && this.host.contains(focused) ? (focused as HTMLElement) : undefined;
-      this.showing.set(false);
+    screen?.addEventListener('ionViewWillLeave', () => this.showing.set(false));
+    this.host.addEventListener('focusin', (event) => {
+      // Going back to a field would raise the keyboard.
+      const target = event.target as HTMLElement;
+      this.lastFocused = target.matches('a, button') ? target : undefined;
     });
   }
 

@@ -109,7 +109,7 @@
 
 /* An answer in words, where there is no figure. */
 .console-title {
-  font-size: min(1.5rem, 12cqi);
+  font-size: min(1.5rem, 14cqi);
   font-weight: 700;
   line-height: 1.2;
 }
