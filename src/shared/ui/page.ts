@@ -60,7 +60,9 @@ export class Page implements OnInit {
   private readonly showing = signal(true);
   private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
   private readonly refresherSlot = viewChild.required('refresherSlot', { read: ViewContainerRef });
-  private readonly canPull = computed(() => this.sources().length > 0 && !this.fill());
+  private readonly canPull = computed(
+    () => navigator.maxTouchPoints > 0 && this.sources().length > 0 && !this.fill(),
+  );
   private lastFocused: HTMLElement | undefined;
 
   readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
