@@ -7,6 +7,8 @@ const TEXT = 'The router shows <script>no light</script>';
 const reportsOf = async (demo, { username }): Promise<StaffReport[]> =>
   (await demo.admin.all('/reports')).filter((report) => report.username === username);
 
+const savedOn = (phone) => [...phone.secureStorage.values.values()].join();
+
 test.beforeEach(({ demo }) => void (demo.sandbox.provisioning.answer = () => undefined));
 
 async function writeOffline(phone, page, customer) {
@@ -37,6 +39,8 @@ test('a guest sees outages by area, and the last known state offline', async ({ 
   await page.getByRole('searchbox', { name: 'Town or postcode' }).pressSequentially('leipzig');
   await expect(page.getByRole('heading', { name: 'No known problems' })).toBeVisible();
   await page.getByRole('button', { name: 'Show 1 notice for other areas' }).click();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await expect.poll(() => savedOn(phone)).not.toContain('"value":"l');
 
   await phone.setNetwork('offline');
   await phone.restart('/help');
@@ -163,6 +167,7 @@ test('a question about a bill line keeps its draft through a restart', async ({
 
   await phone.launch(path, { as: customer });
   await page.getByLabel('Your question').fill('I was not abroad in October.');
+  await expect.poll(() => savedOn(phone)).toContain('not abroad');
   await shot('question');
   await expectAccessible(page);
   await expectNothingCutOff(page);
@@ -171,6 +176,7 @@ test('a question about a bill line keeps its draft through a restart', async ({
   await page.getByRole('button', { name: 'Send question' }).click();
   await expect(page.getByRole('article')).toContainText(/Roaming.*12[.,]50.*Received.*October 2026/);
 
+  await expect.poll(() => savedOn(phone)).not.toContain('"value":"I was');
   await phone.restart(path);
   await expect(page.getByLabel('Your question')).toHaveValue('');
 });
