@@ -79,7 +79,7 @@ export function isBlank({ to, cc, subject, body, files }: DraftContent): boolean
   return files.length === 0 && (to + cc + subject + body).trim() === '';
 }
 
-export function totalSize(files: readonly { size: number }[]): number {
+function totalSize(files: readonly { size: number }[]): number {
   return files.reduce((sum, { size }) => sum + size, 0);
 }
 

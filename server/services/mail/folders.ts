@@ -37,7 +37,7 @@ export async function ensureFolder(
 const selectedFolders = new WeakMap<MailboxObject, MailFolder>();
 
 /** Selects the folder anew, so that what it says is current. Undefined when there is no Sent folder yet. */
-export async function selectFolder(
+async function selectFolder(
   client: ImapFlow,
   settings: Settings,
   folder: MailFolder,

@@ -107,6 +107,11 @@ function recipients(least: number): ValidatorFn {
     .rows {
       margin: 0 calc(-1 * var(--margin)) 8px;
     }
+    @container page (min-width: 44rem) {
+      .rows {
+        margin-inline: 0;
+      }
+    }
     .row-title {
       overflow-wrap: anywhere;
     }

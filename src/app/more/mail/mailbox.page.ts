@@ -53,6 +53,9 @@ const TYPING_PAUSE_MS = 400;
     .drafts {
       margin-bottom: 16px;
     }
+    .drafts .row {
+      padding-inline-start: calc(var(--margin) + 16px);
+    }
     [data-truncates] {
       overflow: hidden;
       text-overflow: ellipsis;

@@ -35,6 +35,10 @@ dt {
   white-space: nowrap;
 }
 
+.reply-all {
+  margin: 0 -12px -12px;
+}
+
 .body {
   border-block: 1px solid var(--hairline);
   background: var(--surface);
@@ -59,6 +63,7 @@ dt {
 
 @container page (min-width: 44rem) {
   .body {
+    margin-inline: var(--margin);
     border-inline: 1px solid var(--hairline);
   }
 }

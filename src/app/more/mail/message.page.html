@@ -9,7 +9,7 @@
         [attr.aria-busy]="busyWith() === 'unread'"
         (click)="markUnread(mail)"
       >
-        <app-icon [svg]="icons.mailDot" />
+        <app-icon [svg]="icons.unread" />
       </button>
       <button
         type="button"
@@ -49,6 +49,12 @@
                 <dd>{{ mail.cc.join(', ') }}</dd>
               }
             </dl>
+            @if (hasOthers()) {
+              <button type="button" class="btn link compact reply-all" (click)="reply(mail, true)">
+                <app-icon [svg]="icons.replyAll" />
+                {{ 'mail.message.replyAll' | t }}
+              </button>
+            }
           </div>
           @if (mail.partial) {
             <app-banner tone="waiting">{{ 'mail.message.partial' | t }}</app-banner>
@@ -121,11 +127,6 @@
       <button type="button" class="btn primary" (click)="reply(mail, false)">
         {{ 'mail.message.reply' | t }}
       </button>
-      @if (hasOthers()) {
-        <button type="button" class="btn" (click)="reply(mail, true)">
-          {{ 'mail.message.replyAll' | t }}
-        </button>
-      }
       <button type="button" class="btn" (click)="forward(mail)">{{ 'mail.message.forward' | t }}</button>
     </div>
   }

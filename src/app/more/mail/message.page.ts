@@ -11,7 +11,8 @@ import { Router } from '@angular/router';
 import download from 'lucide-static/icons/download.svg';
 import file from 'lucide-static/icons/file.svg';
 import imageOff from 'lucide-static/icons/image-off.svg';
-import mailDot from 'lucide-static/icons/mail.svg';
+import unread from 'lucide-static/icons/mail.svg';
+import replyAll from 'lucide-static/icons/reply-all.svg';
 import trash from 'lucide-static/icons/trash-2.svg';
 import type { MailAttachment, MailMessage } from '../../../shared/contract/mail';
 import { toFailure } from '../../../shared/failure';
@@ -57,7 +58,7 @@ export class MessagePage {
   private readonly page = viewChild.required(Page);
   protected readonly session = inject(MailSessionStore);
 
-  protected readonly icons = { download, file, imageOff, mailDot, trash };
+  protected readonly icons = { download, file, imageOff, replyAll, trash, unread };
   protected readonly resource = computed(() => {
     this.session.address();
     return this.store.message(this.id());
