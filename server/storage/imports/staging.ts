@@ -7,6 +7,7 @@ import { inBulk, type Sql } from './sql';
 
 const SCHEMA = 'staging';
 const BATCH_ROWS = 2000;
+const BATCHES_IN_FLIGHT = 2;
 
 export interface StagedWriter {
   /** Values in the order of the table's columns. Await each call: that is what bounds memory. */
@@ -21,7 +22,7 @@ export interface StagedWriter {
 export class Staging {
   private readonly prefix: string;
   private readonly names = new Set<string>();
-  private copying: Promise<void> = Promise.resolve();
+  private readonly copies: Promise<void>[] = [];
 
   constructor(private readonly context: { db: Db; engine: Engine; now(): Date }) {
     this.prefix = `i${context.now().getTime()}_${randomBytes(4).toString('hex')}`;
@@ -41,19 +42,20 @@ export class Staging {
     await sql`create unlogged table ${this.table(name)} (${sql.join(definitions)})`.execute(db);
 
     let batch: (readonly unknown[])[] = [];
-    // The database loads one batch while the caller parses the next.
+    // The database loads earlier batches while the caller parses the next.
     const flush = async (): Promise<void> => {
       const rows = batch;
       batch = [];
-      await this.copying;
-      if (rows.length === 0) return;
-      this.copying = copyRows(
+      if (this.copies.length >= BATCHES_IN_FLIGHT) await this.copies.shift();
+      const copy = copyRows(
         this.context.engine,
         `${SCHEMA}.${this.prefix}_${name}`,
         Object.keys(columns),
         rows as CopyValue[][],
       );
-      this.copying.catch(() => undefined);
+      // A failure is met when its turn comes to be awaited.
+      copy.catch(() => undefined);
+      this.copies.push(copy);
     };
     return {
       write: async (rows) => {
@@ -61,7 +63,7 @@ export class Staging {
       },
       close: async () => {
         await flush();
-        await this.copying;
+        await Promise.all(this.copies);
         await sql`analyze ${this.table(name)}`.execute(db);
       },
     };
@@ -78,7 +80,7 @@ export class Staging {
   }
 
   async drop(): Promise<void> {
-    await this.copying.catch(() => undefined);
+    await Promise.allSettled(this.copies);
     if (this.names.size === 0) return;
     await sql`drop table if exists ${sql.join([...this.names].map((name) => this.table(name)))}`.execute(
       this.context.db,

@@ -3,6 +3,7 @@ import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { TextDecoder } from 'node:util';
 import { createGunzip } from 'node:zlib';
 import { formatBytes, IMPORT_LIMITS } from '../limits';
@@ -67,6 +68,8 @@ async function* decode(chunks: Upload, encoding: string): AsyncGenerator<string>
   }
 }
 
+/** Reads are large, since each waits for another thread. Chunks are small, so that other requests get their turn. */
+const READ_BYTES = 1024 * 1024;
 const CHUNK_BYTES = 65_536;
 
 /** A file that has no name, so that customers' data does not outlive the process, however that ends. */
@@ -97,14 +100,17 @@ export async function withSource<T>(
     async function* stored(): AsyncGenerator<Uint8Array> {
       for (let position = 0; position < size;) {
         const { buffer, bytesRead } = await file.read(
-          Buffer.allocUnsafe(CHUNK_BYTES),
+          Buffer.allocUnsafe(READ_BYTES),
           0,
-          CHUNK_BYTES,
+          READ_BYTES,
           position,
         );
         position += bytesRead;
         furthest = Math.max(furthest, position);
-        yield buffer.subarray(0, bytesRead);
+        for (let start = 0; start < bytesRead; start += CHUNK_BYTES) {
+          yield buffer.subarray(start, Math.min(start + CHUNK_BYTES, bytesRead));
+          await nextTurn();
+        }
       }
     }
 
