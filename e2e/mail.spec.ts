@@ -4,8 +4,8 @@ import { madeUpMail } from '../sandbox/stand-ins/mailbox/made-up-mail';
 import { plainMail } from '../server/testing/test-mail';
 import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { button } from './support/screens';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const row = (page, name) => page.getByRole('link', { name });
 
@@ -267,10 +267,22 @@ test('pages on, searches, and deletes only after confirmation', async ({
   for (let n = 1; n <= 120; n++) demo.sandbox.mailbox.deliver({ raw: plainMail(`Note ${n}.`) });
   await button(page, 'Refresh').click();
   await expect(row(page, 'Note 120.')).toBeVisible();
-  await expect(async () => {
-    await page.getByRole('listitem').last().scrollIntoViewIfNeeded({ timeout: 1000 });
-    expect(await row(page, 'Note 1.').count()).toBe(1);
-  }).toPass({ intervals: [50] });
+  // Each flick to the end brings one more page, and leaves the reader where they were.
+  const flick = () =>
+    page
+      .locator('.scroller')
+      .last()
+      .evaluate((scroller) => (scroller.scrollTop = scroller.scrollHeight));
+  for (const [loaded, lastRead] of [
+    ['100', 'Note 71.'],
+    ['120', 'Note 21.'],
+  ]) {
+    await flick();
+    await expect(page.getByRole('listitem').first()).toHaveAttribute('aria-setsize', loaded);
+    await expect(row(page, lastRead)).toBeInViewport();
+  }
+  await flick();
+  await expect(row(page, 'Note 1.')).toBeInViewport();
   expect(await page.getByRole('listitem').count()).toBeLessThan(50);
 
   await row(page, 'Note 2.').click();

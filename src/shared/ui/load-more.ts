@@ -26,7 +26,8 @@ import { TextPipe } from './pipes';
       </div>
     }
   `,
-  styles: ':host { display: block; }',
+  // As the scroll anchor, this would stay in view while rows arrive above it, and so load every page.
+  styles: ':host { display: block; overflow-anchor: none; }',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class LoadMore {

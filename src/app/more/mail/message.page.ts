@@ -30,7 +30,6 @@ import { MailStore } from '../../../store/mail.store';
 import { formatInstant } from '../../../utils/dates';
 import { splitNameAndAddress } from '../../../utils/mail-address';
 import { forwardOf, replyRecipients, replyTo, type DraftContent } from '../../../utils/mail-draft';
-import { leadsOutside } from '../../../utils/outside-link';
 import { parseLine, type Inline } from '../../../utils/rich-text';
 import { FileSizePipe } from './file-size.pipe';
 import { HtmlFrame } from './html-frame';
@@ -76,9 +75,7 @@ export class MessagePage {
   protected readonly text = computed((): Inline[] => {
     const text = this.message()?.body ?? '';
     if (text.length > MAX_LINKED_LENGTH) return [{ text }];
-    return parseLine(text, 'bare').map((part) =>
-      part.href && !leadsOutside(part.href) ? { text: part.text } : part,
-    );
+    return parseLine(text, 'bare');
   });
   protected readonly hasOthers = computed(() => {
     const message = this.message();
