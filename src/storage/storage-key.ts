@@ -5,7 +5,7 @@
 export interface StorageKey<T> {
   readonly place: 'device' | 'private' | 'personal' | 'secret' | 'cache';
   readonly name: string;
-  /** Raise it when the type changes: a value of another version reads as missing. */
+  /** A value of another version reads as missing, so raising it for what customers made needs a conversion. */
   readonly version: number;
   /** Never set; it carries the value's type. */
   readonly type?: T;
