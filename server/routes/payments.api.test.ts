@@ -77,6 +77,7 @@ describe('starting a payment', () => {
     [1610, 'EUR', '16.10'],
     [123450, 'EUR', '1234.50'],
     [4800, 'JPY', '4800'],
+    [499000, 'HUF', '4990.00'],
   ])('%i minor units of %s reach Mollie as "%s"', async (amount, currency, value) => {
     const { pay, atMollie } = await billed({ amount, currency });
     await pay();

@@ -9,6 +9,9 @@ test.each([
   [0, 'EUR', '0.00'],
   [1500, 'JPY', '1500'],
   [1500, 'KWD', '1.500'],
+  [1500, 'ISK', '1500'],
+  [499000, 'HUF', '4990.00'],
+  [129950, 'RSD', '1299.50'],
 ])('%i minor units of %s are %s', (minor, currency, decimal) => {
   expect(toDecimal(minor, currency)).toBe(decimal);
   expect(toMinor(decimal, currency)).toBe(minor);
@@ -33,4 +36,9 @@ test('every amount survives the trip over the wire', () => {
 test('amounts follow the locale', () => {
   expect(formatMoney('1234.50', 'EUR', 'en')).toBe('€1,234.50');
   expect(formatMoney('1234.50', 'EUR', 'de')).toBe('1.234,50\u00a0€');
+});
+
+test('an amount is shown unrounded, also where people usually drop the decimals', () => {
+  expect(formatMoney('4990.50', 'HUF', 'en')).toBe('HUF\u00a04,990.50');
+  expect(formatMoney('1500', 'JPY', 'en')).toBe('¥1,500');
 });

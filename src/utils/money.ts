@@ -1,15 +1,13 @@
 /** Money is a decimal string on the wire ("16.10") and an integer of minor units (1610) in arithmetic. */
 
-const decimalsByCurrency = new Map<string, number>();
+// ISO 4217's minor units, which Mollie follows. Intl gives the decimals that people usually show, and
+// those differ between runtimes and their versions: stored forints would grow a hundredfold on an update.
+const WITHOUT_DECIMALS = /^(BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF)$/;
+const WITH_THREE_DECIMALS = /^(BHD|IQD|JOD|KWD|LYD|OMR|TND)$/;
 
 export function currencyDecimals(currency: string): number {
-  let decimals = decimalsByCurrency.get(currency);
-  if (decimals === undefined) {
-    const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-    decimals = format.resolvedOptions().maximumFractionDigits ?? 2;
-    decimalsByCurrency.set(currency, decimals);
-  }
-  return decimals;
+  if (WITHOUT_DECIMALS.test(currency)) return 0;
+  return WITH_THREE_DECIMALS.test(currency) ? 3 : 2;
 }
 
 export function toDecimal(minor: number, currency: string): string {
@@ -40,7 +38,13 @@ const formats = new Map<string, Intl.NumberFormat>();
 
 export function formatMoney(decimal: string, currency: string, locale: string): string {
   const key = `${locale} ${currency}`;
-  const format = formats.get(key) ?? new Intl.NumberFormat(locale, { style: 'currency', currency });
+  const format =
+    formats.get(key) ??
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: currencyDecimals(currency),
+    });
   formats.set(key, format);
   return format.format(decimal as `${number}`);
 }
