@@ -134,7 +134,7 @@ describe('passwords', () => {
     expect((await signIn(customer.username, newPassword)).status).toBe(200);
   });
 
-  test('a code dies after five wrong tries or fifteen minutes', async () => {
+  test('a code dies after five wrong tries or ten minutes', async () => {
     const customer = await server.addCustomer();
     const send = () => sendResetCode.run(server.context, { username: customer.username, language: 'de' });
     await send();
@@ -142,7 +142,7 @@ describe('passwords', () => {
     for (let n = 0; n < 5; n++) await confirm(customer.username, wrong);
     expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
     await send();
-    server.clock.advance(16 * MINUTE);
+    server.clock.advance(11 * MINUTE);
     expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
   });
 
@@ -153,4 +153,22 @@ describe('passwords', () => {
     const short = await server.telecare(['customer', 'set-password', username], 'short');
     expect(short).toMatchObject({ code: 1, stderr: expect.stringContaining('at least 10 characters') });
   });
+});
+
+test('a password that a guesser would try first is refused, however it is set', async () => {
+  const { username, password, token } = await server.addCustomer();
+  const change = (newPassword) =>
+    server.call('PUT', '/v1/password', { token, body: { currentPassword: password, newPassword } });
+  const refused = (field) => [{ field, code: 'weak-password' }];
+  const operator = `${server.context.operator.name} 2027`;
+  for (const weak of ['1234567890', 'Qwertyuiop', 'Sunshine2027!', 'xyxyxyxyxy', username, operator]) {
+    expect((await change(weak)).body.errors, weak).toMatchObject(refused('newPassword'));
+  }
+  const reset = { username, code: '00000000', newPassword: 'password123' };
+  const confirmed = await server.call('POST', '/v1/password-resets/confirmation', { body: reset });
+  expect(confirmed.body.errors).toMatchObject(refused('newPassword'));
+  await expect(
+    server.admin.put(`/customers/${username}/password`, { password: 'password123' }),
+  ).rejects.toMatchObject({ problem: { errors: refused('password') } });
+  expect((await change('sunshine over the harbour')).status).toBe(204);
 });

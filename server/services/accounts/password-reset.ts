@@ -15,11 +15,12 @@ import type { Context, Job } from '../context';
 import { smtpTransport } from '../smtp';
 import { spend, type Throttle } from '../throttle';
 import { hashSecret, matchesHash } from './password-hash';
+import { requireStrongPassword } from './password-strength';
 import { replacePassword } from './passwords';
 import { openSession } from './sessions';
 import { forgiveSignIns } from './sign-in';
 
-const CODE_LIFE_MINUTES = 15;
+const CODE_LIFE_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 const REQUESTS: Throttle = { name: 'reset-request', limit: 5, windowMs: HOUR };
 
@@ -78,6 +79,8 @@ export async function confirmReset(
   reset: ResetConfirmation,
   address: string,
 ): Promise<Session> {
+  // Before the code, so that choosing again costs none of its tries.
+  await requireStrongPassword(context, reset.newPassword, { username: reset.username, field: 'newPassword' });
   const customer = await findCustomerByUsername(context.db, reset.username);
   const codeHash = await spendResetAttempt(
     context.db,

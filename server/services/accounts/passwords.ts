@@ -9,6 +9,7 @@ import type { Context } from '../context';
 import { spend, type Throttle } from '../throttle';
 import { requireCustomer } from './customers';
 import { hashSecret, matchesHash } from './password-hash';
+import { requireStrongPassword } from './password-strength';
 import type { Caller } from './sessions';
 
 const CHANGES: Throttle = { name: 'password-change', limit: 10, windowMs: 15 * MINUTE };
@@ -36,6 +37,7 @@ export async function changePassword(
     const text = { en: 'This is not your current password.', de: 'Das ist nicht Ihr aktuelles Passwort.' };
     throw new Refusal('invalid', 'wrong-password', text, { field: 'currentPassword' });
   }
+  await requireStrongPassword(context, change.newPassword, { ...customer, field: 'newPassword' });
   const passwordHash = await hashSecret(change.newPassword);
   await context.db
     .transaction()
@@ -48,6 +50,7 @@ export async function setPasswordAsStaff(
   password: string,
 ): Promise<void> {
   const customer = await requireCustomer(context, username);
+  await requireStrongPassword(context, password, { ...customer, field: 'password' });
   const passwordHash = await hashSecret(password);
   await context.db.transaction().execute((trx) => replacePassword(trx, customer.id, passwordHash));
 }
