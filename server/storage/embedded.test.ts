@@ -15,7 +15,7 @@ const root = fs.mkdtempSync(join(tmpdir(), 'telecare-embedded-'));
 const folder = join(root, 'database');
 const log = createLogger('silent');
 let opened: Awaited<ReturnType<typeof openDatabase>> | undefined;
-const open = async () => (opened = await openDatabase({ folder, poolSize: 1 }, log));
+const open = async (where = folder) => (opened = await openDatabase({ folder: where, poolSize: 1 }, log));
 const one = async (query) => Object.values((await query.execute(opened.db)).rows[0])[0];
 
 afterEach(async () => {
@@ -53,6 +53,24 @@ test('a second process is refused, and the folder opens at once after its holder
   }
   await open();
   expect(await one(sql`select name from customers where username = 'before-kill'`)).toBe('Kept');
+});
+
+test('a first start that is killed at its worst moment leaves a folder that opens', async () => {
+  const fresh = join(root, 'fresh');
+  // PG_VERSION, by which PGlite knows a finished database, is written before the settings.
+  const script = `
+    import fs from 'node:fs';
+    import { openDatabase } from ${JSON.stringify(import.meta.resolve('./database.ts'))};
+    const { writeFileSync } = fs;
+    fs.writeFileSync = (...args) =>
+      fs.existsSync(${JSON.stringify(join(fresh, 'PG_VERSION'))}) ? process.kill(process.pid, 'SIGKILL') : writeFileSync(...args);
+    (await import('node:module')).syncBuiltinESMExports();
+    await openDatabase({ folder: ${JSON.stringify(fresh)}, poolSize: 1 }, console);
+    process.exit();`;
+  const first = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script]);
+  expect(await once(first, 'exit')).toEqual([null, 'SIGKILL']);
+  await open(fresh);
+  expect(await one(sql`select count(*) from customers`)).toBe(0);
 });
 
 test('a job queued while another transaction rolls back is kept', async () => {
