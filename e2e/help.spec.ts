@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { importRecords } from '../server/cli/import-client';
 import { addCustomer } from '../server/testing/test-customers';
-import { callAt } from '../server/testing/test-server';
+import { callAt } from '../server/testing/call';
 import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
 

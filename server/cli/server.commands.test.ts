@@ -5,7 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { afterAll, expect, test } from 'vitest';
-import { callAt, runTelecare, TELECARE } from '../testing/test-server';
+import { callAt } from '../testing/call';
+import { runTelecare, TELECARE } from '../testing/test-server';
 
 const folder = mkdtempSync(join(tmpdir(), 'telecare-serve-'));
 const data = join(folder, 'data');

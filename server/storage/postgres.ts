@@ -16,6 +16,8 @@ export function openPostgres(connectionString: string, poolSize: number, log: Lo
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // The system's default is two hours, for which a query to a host that vanished would hold its place.
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
     application_name: 'telecare',
   });
   // Without listeners, a database restart would end the process. The next query gets a new connection.

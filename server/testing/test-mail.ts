@@ -1,4 +1,5 @@
-import type { CallOptions, TestServer } from './test-server';
+import type { CallOptions } from './call';
+import type { TestServer } from './test-server';
 
 /** A new customer, signed in to a mailbox. `call` takes paths under /v1/mail and sends the mail token. */
 export async function openMailbox(server: TestServer, login: { username: string; password: string }) {

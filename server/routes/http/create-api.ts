@@ -13,13 +13,12 @@ import { HOUR, SECOND } from '../../utils/durations';
 import { notFound } from '../../utils/refusal';
 import { guardRoute } from './access';
 import type { Api, Routes } from './api';
+import { BODY_LIMIT_BYTES, boundBodies, parseJsonBodies } from './bodies';
 import { collectOpenApi } from './openapi';
 import { sendProblem } from './problems';
 import { shedOverload } from './shedding';
 import { trackWrites } from './writes';
 
-/** A route that takes more states its own `bodyLimit`. */
-const BODY_LIMIT_BYTES = 256 * 1024;
 /** The origins of the app inside Capacitor on iOS and on Android. */
 const APP_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 const SLOW_REQUEST_MS = SECOND;
@@ -40,12 +39,21 @@ function useZod(api: Api): void {
   );
 }
 
-/** Many clients send `Content-Type: application/json` on a request that has no body. */
-function acceptEmptyJson(api: Api): void {
-  const parse = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else void parse(request, body, done);
+/** Replies are private and cannot be framed, unless a route says otherwise. */
+function setSafeHeaders(api: Api, context: Context): void {
+  const headers = {
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': "frame-ancestors 'none'",
+    // Map tile servers ask for the origin, and get no more.
+    'referrer-policy': 'strict-origin',
+    ...(context.settings.TELECARE_PUBLIC_URL?.startsWith('https:') && {
+      'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    }),
+  };
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
 }
 
@@ -73,17 +81,13 @@ export async function createApi(context: Context, features: readonly Routes[]): 
   }).withTypeProvider<ZodTypeProvider>();
 
   useZod(api);
-  acceptEmptyJson(api);
+  parseJsonBodies(api);
   api.decorateRequest('caller');
   api.decorateRequest('staff');
   api.setErrorHandler<FastifyError>((error, request, reply) => sendProblem(context, error, request, reply));
   api.setNotFoundHandler((request, reply) => sendProblem(context, notFound(), request, reply));
 
-  api.addHook('onRequest', (_request, reply, done) => {
-    // Private unless a route says otherwise.
-    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-    done();
-  });
+  setSafeHeaders(api, context);
   observeRequests(api, context);
   await api.register(cors, {
     origin: APP_ORIGINS,
@@ -98,7 +102,9 @@ export async function createApi(context: Context, features: readonly Routes[]): 
     const route = options as RouteOptions;
     const access = guardRoute(context, route);
     shedOverload(route, context.settings.TELECARE_MAX_REQUESTS);
-    if ([route.method].flat().some((method) => !READS.has(method))) trackWrites(context, route, access);
+    if ([route.method].flat().every((method) => READS.has(method))) return;
+    boundBodies(route);
+    trackWrites(context, route, access);
   });
   for (const routes of features) await api.register(async (scope: Api) => routes(scope, context));
   return api;

@@ -11,6 +11,7 @@ const STATUS: Record<RefusalKind, number> = {
   unauthenticated: 401,
   forbidden: 403,
   'not-found': 404,
+  'too-slow': 408,
   conflict: 409,
   'too-large': 413,
   invalid: 422,
@@ -25,9 +26,10 @@ const UNEXPECTED = {
 };
 
 /** The database is restarting, full or out of reach: worth another try, unlike a fault in the code. */
-function isDatabaseOutage({ code, message }: FastifyError): boolean {
+function isDatabaseOutage({ code = '', message, syscall = '' }: NodeJS.ErrnoException): boolean {
   return (
-    /^(ECONNREFUSED|ECONNRESET|EPIPE|57P0\d|53300|08\w{3})$/.test(code) ||
+    ['connect', 'getaddrinfo'].includes(syscall) ||
+    /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|57P0\d|53300|08\w{3})$/.test(code) ||
     /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(message)
   );
 }

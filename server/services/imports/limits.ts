@@ -6,6 +6,7 @@ export const IMPORT_LIMITS = {
   /** Workbooks and JSON are read whole. This bounds them once unpacked. */
   inMemoryBytes: 64 * MEGABYTE,
   workbookCells: 10_000_000,
+  json: { depth: 32, values: 5_000_000, records: 1_000_000 },
   rowBytes: MEGABYTE,
   rows: 30_000_000,
   columns: 2000,

@@ -1,3 +1,5 @@
+import { exceededJsonLimit } from '../../../utils/json-shape';
+import { formatCount } from '../../../utils/wording';
 import type { Cell } from '../cells/cell-type';
 import { IMPORT_LIMITS } from '../limits';
 import { ImportRefused } from '../problems';
@@ -15,21 +17,48 @@ function toCell(value: unknown): Cell | undefined {
   return typeof value === 'string' || typeof value === 'number' ? value : undefined;
 }
 
+function overLimit(limit: keyof typeof IMPORT_LIMITS.json): ImportRefused {
+  const what = limit === 'depth' ? 'levels of nesting' : limit;
+  return new ImportRefused(
+    `The JSON has over ${formatCount(IMPORT_LIMITS.json[limit])} ${what}. Split it, or export it as CSV.`,
+    'too-large',
+  );
+}
+
 /** A feature is its properties and its centre; a record with `lines` is a row for each of them. */
-function flatten(item: unknown): Members[] {
-  if (!isObject(item)) return [{}];
-  if (item['type'] === 'Feature') {
+function* flatten(item: unknown): Generator<Members> {
+  if (!isObject(item)) {
+    yield {};
+  } else if (item['type'] === 'Feature') {
     const properties = isObject(item['properties']) ? item['properties'] : {};
     const centre = centreOf(item['geometry']);
     // A geometry in metres gives way to properties, which may hold the degrees.
     const isDegrees = centre && Math.abs(centre.lat) <= 90;
-    return [{ ...centre, ...properties, ...(isDegrees && centre), 'feature id': item['id'] }];
+    yield { ...centre, ...properties, ...(isDegrees && centre), 'feature id': item['id'] };
+  } else if (Array.isArray(item['lines'])) {
+    const { lines, ...shared } = item;
+    for (const line of lines as unknown[]) if (isObject(line)) yield { ...shared, ...line };
+  } else {
+    yield item;
   }
-  const { lines, ...shared } = item;
-  return Array.isArray(lines) ? lines.filter(isObject).map((line) => ({ ...shared, ...line })) : [item];
+}
+
+/** Values are counted again, since each of a record's lines repeats what they share. */
+function recordsOf(items: unknown[]): Members[] {
+  const records: Members[] = [];
+  let values = 0;
+  for (const item of items) {
+    for (const record of flatten(item)) {
+      if (records.push(record) > IMPORT_LIMITS.json.records) throw overLimit('records');
+      if ((values += Object.keys(record).length) > IMPORT_LIMITS.json.values) throw overLimit('values');
+    }
+  }
+  return records;
 }
 
 function parseItems(text: string): unknown[] {
+  const exceeded = exceededJsonLimit(text, IMPORT_LIMITS.json);
+  if (exceeded) throw overLimit(exceeded);
   let document: unknown;
   try {
     document = JSON.parse(text);
@@ -44,7 +73,7 @@ function parseItems(text: string): unknown[] {
 
 /** GeoJSON, or plain records with a kind's fields as their members. */
 export function jsonGrid(text: string): Grid {
-  const records = parseItems(text).flatMap(flatten);
+  const records = recordsOf(parseItems(text));
   if (records.length === 0) throw new ImportRefused('The file is empty: it has no records. Export it again.');
   const names = new Set<string>();
   for (const record of records) {
