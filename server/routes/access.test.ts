@@ -1,0 +1,180 @@
+import { beforeAll, expect, test } from 'vitest';
+import { DEMO_MAILBOX } from '../../sandbox/stand-ins/mailbox';
+import { AdminScope } from '../../src/shared/contract/admin';
+import { importRecords } from '../cli/import-client';
+import { openSession } from '../services/accounts/sessions';
+import { KINDS } from '../services/imports/kinds';
+import { KIND_SCOPES, ROUTE_RULES } from '../testing/access-rules';
+import { openMailbox, plainMail } from '../testing/test-mail';
+import { useTestServer } from '../testing/test-server';
+
+const METRICS_TOKEN = 'the-token-for-metrics';
+const ADDRESS = '203.0.113.77';
+const UNKNOWN_ID = '999999';
+const [BILL, FAULT, SUBJECT] = ['R-OWNERS-BILL', 'The router in my attic blinks', 'A private letter'];
+
+const server = useTestServer({
+  settings: { TELECARE_METRICS_TOKEN: METRICS_TOKEN, TELECARE_TRUSTED_PROXIES: '127.0.0.1' },
+});
+let document, owner, stranger, tokens, ids, bodies, personal;
+
+const call = (route: string, token?: string, body?: unknown) =>
+  server.call(...route.split(' '), { token, body, headers: { 'x-forwarded-for': ADDRESS } });
+
+async function succeed(route: string, token?: string, body?: unknown) {
+  const reply = await call(route, token, body);
+  expect(reply.status, `${route} ${JSON.stringify(reply.body)}`).toBeLessThan(300);
+  return reply.body;
+}
+
+/** A customer with one of everything, and a stranger who may do all that a customer may. */
+beforeAll(async () => {
+  document = await succeed('GET /openapi.json');
+  [owner, stranger] = [await server.addCustomer(), await server.addCustomer()];
+  const { username, token, connections } = owner;
+  const month = { period: '2026-10', dueDate: '2026-11-20', currency: 'EUR' };
+  const bill = { username, ...month, description: 'Calls', amount: '9.99' };
+  await importRecords(server.admin, 'bills', [{ ...bill, bill: BILL }]);
+  const undoable = await importRecords(server.admin, 'bills', [{ ...bill, bill: 'R-2', period: '2026-09' }]);
+  const extra = { kind: 'mobile', name: 'Extra', description: 'More', monthlyPrice: '1.00' };
+  await importRecords(server.admin, 'services', [{ ...extra, code: 'EXTRA' }]);
+  await importRecords(server.admin, 'subscriptions', [{ number: connections[0].number, code: 'EXTRA' }]);
+  server.sandbox.provisioning.decide = () => undefined;
+
+  const [{ id: billId }] = (await succeed('GET /v1/bills', token)).items;
+  await succeed('PUT /v1/forum/profile', token, { nickname: 'Owner', acceptsTerms: true });
+  await succeed('PUT /v1/forum/profile', stranger.token, { nickname: 'Stranger', acceptsTerms: true });
+  const question = { category: 'general', title: 'A question', body: 'Is anyone here?' };
+  const discussion = await succeed('POST /v1/discussions', token, question);
+  await openSession(server.context, server.context.db, owner.id);
+  ids = {
+    '/v1/bills/': billId,
+    '/v1/payments/': (await succeed(`POST /v1/bills/${billId}/payments`, token)).id,
+    '/v1/services/': (await succeed('GET /v1/services', token)).items[0].id,
+    '/v1/sessions/': (await succeed('GET /v1/sessions', token)).items.find(({ current }) => !current).id,
+    '/v1/discussions/': discussion.id,
+    '/v1/posts/': (await succeed(`POST /v1/discussions/${discussion.id}/posts`, token, { body: 'Hello?' }))
+      .id,
+    '/admin/v1/imports/': undoable.id,
+  };
+  bodies = {
+    'POST /v1/services/{id}/activation': { monthlyPrice: '1.00' },
+    'PUT /v1/posts/{id}': { body: 'Changed' },
+    'PUT /v1/discussions/{id}/solution': { postId: null },
+    'POST /v1/reports': { kind: 'fault', connectionId: String(connections[0].id), description: FAULT },
+  };
+
+  server.sandbox.mailbox.refill([{ raw: plainMail(SUBJECT) }]);
+  const mailbox = await openMailbox(server, DEMO_MAILBOX);
+  tokens = {
+    guest: undefined,
+    forger: 'tcs_made-up',
+    stranger: stranger.token,
+    mailbox: mailbox.token,
+    metrics: METRICS_TOKEN,
+  };
+  for (const scope of AdminScope.options) {
+    tokens[scope] = (await server.admin.post('/tokens', { name: scope, scopes: [scope] })).token;
+  }
+  Object.assign(tokens, { 'all-scopes': server.admin.token, owner: token });
+  personal = [username, connections[0].number.slice(3), BILL, FAULT, SUBJECT];
+});
+
+const operations = () =>
+  Object.entries(document.paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, operation]) => [`${method.toUpperCase()} ${path}`, operation]),
+  );
+
+function isAdmitted(caller: string, callers: string[]) {
+  if (callers.includes('anyone') || callers.includes(caller)) return true;
+  if (caller === 'owner' || caller === 'stranger') return callers.includes('customer');
+  return caller === 'all-scopes' && AdminScope.options.some((scope) => callers.includes(scope));
+}
+
+/** Routes for every kind become one for each. Those that end something come last. */
+function cases() {
+  const endsSomething = ({ route }) =>
+    Number(route.startsWith('DELETE')) + Number(/DELETE .*session$/.test(route));
+  return ROUTE_RULES.flatMap(({ route, callers }) =>
+    callers.includes('by-kind')
+      ? Object.entries(KIND_SCOPES).map(([kind, scope]) => ({
+          route: route.replace('{kind}', kind),
+          callers: [scope],
+        }))
+      : [{ route, callers }],
+  ).sort((a, b) => endsSomething(a) - endsSomething(b));
+}
+
+test('every route and every import kind has one rule', () => {
+  const described = operations().map(([route]) => route);
+  expect(ROUTE_RULES.map(({ route }) => route).sort()).toEqual(described.sort());
+  expect(Object.keys(KIND_SCOPES).sort()).toEqual(KINDS.map(({ name }) => name).sort());
+});
+
+test('every list states its largest page, and refuses a larger one', async () => {
+  const paged = operations().flatMap(([route, { parameters = [], security }]) => {
+    const limit = parameters.find(({ name }) => name === 'limit');
+    return limit
+      ? [{ route, most: limit.schema.maximum, caller: Object.keys(security.at(-1) ?? {})[0] }]
+      : [];
+  });
+  expect(paged.length).toBeGreaterThan(15);
+  for (const { route, most, caller } of paged) {
+    expect(most, route).toBeLessThanOrEqual(1000);
+    const token = { admin: server.admin.token, mailbox: tokens.mailbox }[caller] ?? owner.token;
+    const { body } = await call(`${route.replace(/\{\w+\}/, '1')}?limit=${most + 1}`, token);
+    expect(body.errors, route).toContainEqual(expect.objectContaining({ field: 'limit', code: 'too_big' }));
+  }
+});
+
+test("each route takes exactly the callers of its rule, and shows no one else a customer's data", async () => {
+  const wrong: string[] = [];
+  for (const { route, callers } of cases()) {
+    const id = ids[Object.keys(ids).find((prefix) => route.includes(` ${prefix}`))] ?? UNKNOWN_ID;
+    const body = route.startsWith('GET') ? undefined : (bodies[route] ?? {});
+    const isOwned = callers.includes('owner');
+    // The owner is last, and shows that the id and the body were good.
+    for (const [caller, token] of Object.entries<string>(tokens)) {
+      const reply = await call(route.replace(/\{\w+\}/g, id), token, body);
+      const { status } = reply;
+      const isAllowed = isAdmitted(caller, callers);
+      const gotIn = isOwned
+        ? ![401, 403, 404].includes(status) && status !== 422
+        : ![401, 403].includes(status);
+      const isStaff = route.includes(' /admin/') && isAllowed;
+      const mayRead = isStaff || caller === 'owner' || (caller === 'mailbox' && callers.includes('mailbox'));
+      const leaks = !mayRead && personal.some((text) => JSON.stringify(reply.body).includes(text));
+      if (gotIn !== isAllowed || leaks || status >= 500) {
+        wrong.push(`${route} as ${caller}: ${status} ${JSON.stringify(reply.body).slice(0, 200)}`);
+      }
+    }
+  }
+  expect(wrong).toEqual([]);
+});
+
+test('after all that, the logs and the metrics hold no secret and nothing personal', async () => {
+  const { username, password, email } = owner;
+  await call('POST /v1/session', undefined, { username, password: 'a mistyped password' });
+  const { accessToken } = await succeed('POST /v1/session', undefined, { username, password });
+  const { pdfUrl } = await succeed(`GET /v1/bills/${ids['/v1/bills/']}`, accessToken);
+  await succeed(`GET ${pdfUrl.replace(server.url, '')}`);
+  await succeed('GET /v1/forum/search?q=embarrassing');
+  await succeed(`POST /admin/v1/customers/${username}/export`, server.admin.token);
+  await succeed('POST /v1/password-resets', undefined, { username });
+  await expect.poll(() => server.sandbox.relay.received).toHaveLength(1);
+
+  const { MOLLIE_API_KEY, TELECARE_WEBHOOK_SECRET } = server.context.settings;
+  const secrets = [
+    ...[password, 'a mistyped password', accessToken, MOLLIE_API_KEY, TELECARE_WEBHOOK_SECRET],
+    ...Object.values(tokens).filter(Boolean),
+    /\d{8}/.exec(server.sandbox.relay.received[0].text)[0],
+    new URL(pdfUrl).searchParams.get('link'),
+  ];
+  const logs = server.logs.join('');
+  const metrics = await succeed('GET /metrics', METRICS_TOKEN);
+  // Without the measurements, whose digits could spell the code by chance.
+  const written = (logs + metrics).replace(/ [\d.e+-]+$/gm, '');
+  for (const text of [logs, metrics]) expect(text).toContain('/v1/bills/:id/pdf');
+  const hidden = [...secrets, ...personal, email, DEMO_MAILBOX.username, ADDRESS, 'embarrassing'];
+  expect(hidden.filter((text) => written.includes(text))).toEqual([]);
+});

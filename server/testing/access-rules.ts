@@ -1,0 +1,87 @@
+// Who may call what, written down apart from the routes so that a slip in either shows.
+
+const RULES: Record<string, string> = {
+  anyone: `
+    GET /healthz; GET /readyz; GET /openapi.json; GET /v1/app
+    POST /v1/session; POST /v1/password-resets; POST /v1/password-resets/confirmation
+    GET /v1/shops; GET /v1/hotspots; GET /v1/usage; GET /v1/status; POST /v1/webhooks/mollie
+    GET /v1/channels; GET /v1/channels/{id}/programmes; GET /v1/guide/{day}; GET /v1/sports; GET /v1/movies
+    GET /v1/programmes; GET /v1/programmes/search; GET /v1/programmes/{id}
+    GET /v1/faqs; GET /v1/forum/terms; GET /v1/contests/{id}/draw
+    GET /v1/news; GET /v1/news/{id}; PUT /v1/devices`,
+  'guest customer': `
+    GET /v1/discussions; GET /v1/discussions/{id}; GET /v1/discussions/{id}/posts; GET /v1/posts/{id}
+    GET /v1/forum/search; GET /v1/forum/similar; GET /v1/contests; GET /v1/contests/{id}`,
+  customer: `
+    GET /v1/session; DELETE /v1/session; GET /v1/sessions; PUT /v1/password
+    GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
+    POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
+    GET /v1/forum/profile; PUT /v1/forum/profile
+    GET /v1/forum/blocks; PUT /v1/forum/blocks/{id}; DELETE /v1/forum/blocks/{id}
+    POST /v1/contests/{id}/entry; POST /v1/mail/session`,
+  // The one customer whose record it is.
+  owner: `
+    DELETE /v1/sessions/{id}
+    GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
+    GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
+    PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports`,
+  mailbox: `
+    DELETE /v1/mail/session; GET /v1/mail/messages; POST /v1/mail/messages
+    GET /v1/mail/messages/{id}; PATCH /v1/mail/messages/{id}; DELETE /v1/mail/messages/{id}
+    GET /v1/mail/messages/{id}/attachments/{attachmentId}`,
+  metrics: 'GET /metrics',
+  'all-scopes': 'POST /admin/v1/backups',
+  system: `
+    GET /admin/v1/tokens; POST /admin/v1/tokens; DELETE /admin/v1/tokens/{name}; GET /admin/v1/audit-log
+    GET /admin/v1/events; POST /admin/v1/events/{id}/delivery; GET /admin/v1/checks`,
+  customers: `
+    PUT /admin/v1/customers/{username}/password
+    POST /admin/v1/customers/{username}/export; POST /admin/v1/customers/{username}/erasure`,
+  billing: 'GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo',
+  'customers billing content': 'GET /admin/v1/imports',
+  'by-kind': `
+    POST /admin/v1/imports/{kind}; GET /admin/v1/records/{kind}; POST /admin/v1/records/{kind}
+    GET /admin/v1/records/{kind}/{key}; PATCH /admin/v1/records/{kind}/{key}; DELETE /admin/v1/records/{kind}/{key}`,
+  orders: `
+    GET /admin/v1/orders; GET /admin/v1/orders/{id}
+    POST /admin/v1/orders/{id}/result; POST /admin/v1/orders/{id}/reminder`,
+  network: 'POST /admin/v1/mobile-sessions; POST /admin/v1/mobile-sessions/batch',
+  'network support': `
+    GET /admin/v1/notices; PUT /admin/v1/notices/{id}; DELETE /admin/v1/notices/{id}
+    POST /admin/v1/notices/{id}/resolution`,
+  support: 'GET /admin/v1/reports; GET /admin/v1/reports/{id}; POST /admin/v1/reports/{id}/updates',
+  moderation: `
+    GET /admin/v1/forum/reports; GET /admin/v1/forum/posts
+    PUT /admin/v1/forum/posts/{id}/hidden; DELETE /admin/v1/forum/posts/{id}/hidden
+    PUT /admin/v1/forum/discussions/{id}/lock; DELETE /admin/v1/forum/discussions/{id}/lock
+    POST /admin/v1/forum/discussions/{id}/posts
+    PUT /admin/v1/forum/members/{id}/ban; DELETE /admin/v1/forum/members/{id}/ban`,
+  content: `
+    GET /admin/v1/draws; GET /admin/v1/draws/{id}; POST /admin/v1/draws/{id}; GET /admin/v1/draws/{id}/entries
+    GET /admin/v1/news; POST /admin/v1/news; DELETE /admin/v1/news/{id}`,
+};
+
+/** The scope that each import kind needs. */
+export const KIND_SCOPES = {
+  customers: 'customers',
+  connections: 'customers',
+  subscriptions: 'customers',
+  usage: 'customers',
+  bills: 'billing',
+  services: 'content',
+  shops: 'content',
+  hotspots: 'content',
+  channels: 'content',
+  listings: 'content',
+  movies: 'content',
+  faqs: 'content',
+  contests: 'content',
+};
+
+/** Each route, as `GET /v1/bills`, with the callers that it takes. */
+export const ROUTE_RULES = Object.entries(RULES).flatMap(([callers, routes]) =>
+  routes
+    .trim()
+    .split(/\s*[;\n]\s*/)
+    .map((route) => ({ route, callers: callers.split(' ') })),
+);
