@@ -1,0 +1,110 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isLive, totalOf, type StoredPayment } from '../../sandbox/stand-ins/mollie/ledger';
+import { FAILING_SERVICE } from '../../sandbox/stand-ins/provisioning';
+import type { Customer } from './customers';
+import { countUnfinished } from './settle';
+import type { Site } from './site';
+
+export interface Finding {
+  kind: string;
+  detail: string;
+}
+
+type Compare = (kind: string, subject: string, found: unknown, expected: unknown) => void;
+
+const cents = (value: unknown) => Math.round(Number(value) * 100);
+
+function moneyOf({ status, amount, refunds, chargebacks }: StoredPayment) {
+  const [refunded, chargedBack] = [refunds, chargebacks].map((list) => cents(totalOf(list, 'EUR').value));
+  return { status, amount: cents(amount.value), refunded, chargedBack };
+}
+
+function groupBy<T>(items: Iterable<T>, keyOf: (item: T) => unknown) {
+  const groups = new Map<unknown, T[]>();
+  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
+  return (key: unknown) => groups.get(key) ?? [];
+}
+
+/** What the back office took, once for each `webhook-id`. */
+const eventsTaken = ({ sandbox }: Site) => new Map(sandbox.backOffice.received.map((one) => [one.id, one]));
+
+async function auditPayments(site: Site, customers: Customer[], compare: Compare) {
+  const theirs = site.sandbox.mollie.payments();
+  const ours = await site.db.selectFrom('payments').selectAll().execute();
+  const oursWithId = groupBy(ours, (payment) => payment.providerPaymentId);
+  const eventsAbout = groupBy(eventsTaken(site).values(), ({ data }) => data.providerPaymentId);
+  for (const payment of theirs) {
+    const money = moneyOf(payment);
+    const recorded = oursWithId(payment.id).map(({ status, amount, refunded, chargedBack }) => {
+      return { status, amount, refunded, chargedBack };
+    });
+    compare(recorded.length > 0 ? 'payment differs' : 'payment lost', payment.id, recorded, [money]);
+    const events = eventsAbout(payment.id);
+    const highest = (sum: string) => Math.max(0, ...events.map(({ data }) => cents(data[sum])));
+    const told = [events.filter(({ type }) => type === 'payment.paid').length];
+    told.push(highest('refunded'), highest('chargedBack'));
+    const happened = [Number(money.status === 'paid'), money.refunded, money.chargedBack];
+    compare('operator told wrongly', `paid, refunded, charged back of ${payment.id}`, told, happened);
+  }
+  const known = new Set(theirs.map(({ id }) => id));
+  const unknown = ours.filter((one) => one.status !== 'abandoned' && !known.has(one.providerPaymentId));
+  compare('payment differs', 'payments that Mollie lacks', unknown.length, 0);
+  compare('stuck', 'live checkouts at Mollie', theirs.filter(isLive).length, 0);
+
+  const bills = groupBy(await site.db.selectFrom('bills').selectAll().execute(), ({ number }) => number);
+  const paidFor = groupBy(
+    theirs.filter(({ status }) => status === 'paid'),
+    ({ description }) => description.split(' ')[0],
+  );
+  for (const { bill, amount, habit } of customers) {
+    const charges = paidFor(bill).map(moneyOf);
+    const due = habit === 'walks away' ? [] : [cents(amount)];
+    const taken = charges.map((charge) => charge.amount);
+    compare(taken.length > 1 ? 'charged twice' : 'charged wrongly', bill, taken, due);
+    const net = charges.reduce((sum, one) => sum + one.amount - one.refunded - one.chargedBack, 0);
+    compare('bill differs', bill, bills(bill)[0].paidInApp, net);
+  }
+}
+
+async function auditOrders({ db, sandbox }: Site, customers: Customer[], compare: Compare) {
+  const ours = groupBy(await db.selectFrom('orders').selectAll().execute(), ({ number }) => number);
+  const theirs = groupBy(sandbox.provisioning.orders.values(), ({ number }) => number);
+  const subscriptions = await db
+    .selectFrom('subscriptions')
+    .innerJoin('connections', 'connections.id', 'connectionId')
+    .select(['number', 'state'])
+    .execute();
+  const subscribed = groupBy(subscriptions, ({ number }) => number);
+  for (const { number, code } of customers) {
+    const orders = ours(number);
+    const states = (rows: { state: string }[]) => rows.map(({ state }) => state);
+    const ids = (rows: { id: unknown }[]) => rows.map(({ id }) => String(id)).sort();
+    const fails = code === FAILING_SERVICE;
+    const outcome = [fails ? 'failed' : 'active'];
+    compare(orders.length > 1 ? 'ordered twice' : 'order differs', number, states(orders), outcome);
+    compare('order lost', `at provisioning for ${number}`, ids(theirs(number)), ids(orders));
+    compare('subscription differs', number, states(subscribed(number)), fails ? [] : outcome);
+  }
+}
+
+/** Compares our records with the stand-ins', and both with what each customer meant to do. */
+export async function audit(site: Site, customers: Customer[]) {
+  const findings: Finding[] = [];
+  const compare: Compare = (kind, subject, found, expected) => {
+    if (isDeepStrictEqual(found, expected)) return;
+    findings.push({ kind, detail: `${subject}: ${JSON.stringify(found)}, not ${JSON.stringify(expected)}` });
+  };
+  await auditPayments(site, customers, compare);
+  await auditOrders(site, customers, compare);
+
+  const taken = eventsTaken(site);
+  for (const { messageId, type } of await site.db.selectFrom('events').selectAll().execute()) {
+    compare('event lost', messageId, taken.get(messageId)?.type, type);
+  }
+  for (const [what, count] of Object.entries(await countUnfinished(site.db))) {
+    compare('stuck', `unfinished ${what}`, count, 0);
+  }
+  const failures = site.history.flatMap(({ logs }) => logs.filter((line) => line.includes('request failed')));
+  compare('server error', 'requests answered with 500', failures.slice(0, 3), []);
+  return findings;
+}

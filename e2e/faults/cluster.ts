@@ -1,0 +1,42 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+export const POSTGRES_BIN = process.env.TEST_POSTGRES_BIN;
+
+/** PostgreSQL will not run as root. */
+function unprivileged() {
+  if (process.getuid?.() !== 0) return undefined;
+  const id = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
+  return { uid: id('-u'), gid: id('-g') };
+}
+
+/** A PostgreSQL of the caller's own. It listens on a socket file, so a restart cannot lose its port to another. */
+export async function startCluster() {
+  if (!POSTGRES_BIN) throw new Error('Set TEST_POSTGRES_BIN to the folder of initdb and pg_ctl.');
+  const folder = mkdtempSync(join(tmpdir(), 'telecare-pg-'));
+  const user = unprivileged();
+  if (user) chownSync(folder, user.uid, user.gid);
+  const env = { PATH: process.env.PATH, PGDATA: join(folder, 'data') };
+  const run = (program: string, ...args: string[]) =>
+    promisify(execFile)(join(POSTGRES_BIN, program), args, { ...user, cwd: folder, env });
+  // Only processes crash here, never the machine, so syncing would add nothing but time.
+  const options = `-h '' -k ${folder} -c fsync=off`;
+  const start = () => run('pg_ctl', 'start', '--wait', '--log', join(folder, 'log'), '--options', options);
+  /** Without a checkpoint or a word to its clients, so the next start has to recover. */
+  const crash = () => run('pg_ctl', 'stop', '--wait', '--mode', 'immediate');
+
+  await run('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--no-sync');
+  await start();
+  return {
+    url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
+    start,
+    crash,
+    async close() {
+      await crash().catch(() => undefined);
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FAILING_SERVICE } from '../../sandbox/stand-ins/provisioning';
+import { importRecords } from '../../server/cli/import-client';
+import { openSession } from '../../server/services/accounts/sessions';
+import type { Context } from '../../server/services/context';
+import { callAt } from '../../server/testing/call';
+import { diceFor } from './dice';
+import type { Site } from './site';
+
+const PRICE = '4.99';
+const RETRY_MS = 400;
+const PATIENCE_MS = 180_000;
+
+type Habit = 'pays' | 'cancels first' | 'is declined first' | 'is refunded' | 'charges back' | 'walks away';
+
+/** Customers with a line and a bill each, imported and signed in. */
+export async function addCustomers({ admin, db, clock }: Site, count: number, seed: number) {
+  const dice = diceFor(seed, 'customers');
+  const habit = dice.deck<Habit>(
+    [10, 'pays'],
+    [1, 'cancels first'],
+    [1, 'is declined first'],
+    [2, 'is refunded'],
+    [1, 'charges back'],
+    [1, 'walks away'],
+  );
+  const wish = dice.deck([7, 'EXTRA'], [1, FAILING_SERVICE]);
+  const people = Array.from({ length: count }, (_, n) => ({
+    username: `customer-${n}`,
+    number: `NET-${n}`,
+    bill: `B-${n}`,
+    amount: `${10 + dice.below(90)}.${10 + dice.below(90)}`,
+    habit: habit(),
+    code: wish(),
+  }));
+  const load = (kind: string, row: (person: (typeof people)[0]) => object) =>
+    importRecords(admin, kind, people.map(row));
+  const month = { period: '2026-10', dueDate: '2026-11-20', currency: 'EUR', description: 'Fibre' };
+  await load('customers', ({ username }) => ({ username, name: username }));
+  await load('connections', ({ username, number }) => ({
+    username,
+    number,
+    kind: 'internet',
+    plan: 'Fibre',
+  }));
+  await load('bills', ({ username, bill, amount }) => ({ username, bill, amount, ...month }));
+  const service = (code) => ({ code, kind: 'internet', name: code, description: code, monthlyPrice: PRICE });
+  await importRecords(admin, 'services', ['EXTRA', FAILING_SERVICE].map(service));
+
+  const rows = await db.selectFrom('customers').select(['id', 'username']).execute();
+  const ids = new Map(rows.map(({ id, username }) => [username, id]));
+  return Promise.all(
+    people.map(async (person) => {
+      const session = await openSession({ now: clock.now } as Context, db, ids.get(person.username));
+      return { ...person, token: session.accessToken };
+    }),
+  );
+}
+
+export type Customer = Awaited<ReturnType<typeof addCustomers>>[number];
+
+/** Pays the bill and orders a service, tapping everything twice and trying again until there is an answer. */
+export async function act({ balancer, sandbox: { mollie } }: Site, customer: Customer) {
+  const { token, habit, code } = customer;
+  const patience = AbortSignal.timeout(PATIENCE_MS);
+  const pause = () => sleep(RETRY_MS, undefined, { signal: patience });
+
+  async function insist(method: string, path: string, body?: object, key: string = randomUUID()) {
+    const options = { token, body, headers: { 'idempotency-key': key } };
+    for (;;) {
+      const reply = await callAt(balancer.url, method, path, options).catch(() => undefined);
+      if (reply?.status === 200 || reply?.status === 409) return reply.body;
+      if (reply && reply.status < 500) throw new Error(`${method} ${path}: ${JSON.stringify(reply.body)}`);
+      await pause();
+    }
+  }
+
+  const visited = new Set<string>();
+  /** Goes through every checkout that the taps bring up and that is new. False if there was none. */
+  async function tapPay(billId: string, status: string | undefined) {
+    const tap = () => insist('POST', `/v1/bills/${billId}/payments`, { amount: customer.amount });
+    const before = visited.size;
+    for (const { checkoutUrl, providerPaymentId } of await Promise.all([tap(), tap()])) {
+      if (!checkoutUrl || visited.has(providerPaymentId)) continue;
+      visited.add(providerPaymentId);
+      const form = { method: 'POST', body: new URLSearchParams({ status }), redirect: 'manual' } as const;
+      if (status) await (await fetch(checkoutUrl, form)).arrayBuffer();
+    }
+    return visited.size > before;
+  }
+
+  async function pay() {
+    const [{ id }] = (await insist('GET', '/v1/bills')).items;
+    const first = { 'cancels first': ['canceled'], 'is declined first': ['failed'] }[habit] ?? [];
+    for (const status of [...first, habit === 'walks away' ? undefined : 'paid']) {
+      while (!(await tapPay(id, status))) await pause();
+    }
+    if (habit === 'walks away') return;
+    const paid = [...visited].at(-1);
+    // The bill may not say "paid" yet, so they try once more, and would pay again if they were let.
+    await tapPay(id, 'paid');
+    if (habit === 'is refunded') await mollie.refund(paid, '1.00').then(() => mollie.refund(paid, '2.50'));
+    if (habit === 'charges back') await mollie.chargeBack(paid);
+  }
+
+  async function order() {
+    const { id } = (await insist('GET', '/v1/services')).items.find((service) => service.code === code);
+    const tap = (key: string) =>
+      insist('POST', `/v1/services/${id}/activation`, { monthlyPrice: PRICE }, key);
+    const key = randomUUID();
+    // After a failed order, a tap with a new key is a new wish. A repeat of the first request never is.
+    await Promise.all([tap(key), tap(code === FAILING_SERVICE ? key : randomUUID())]);
+    await pause();
+    await tap(key);
+  }
+
+  await Promise.all([pay(), order()]);
+}

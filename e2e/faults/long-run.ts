@@ -1,0 +1,24 @@
+import { randomInt } from 'node:crypto';
+import { runEmbeddedKills } from './embedded-kills';
+import { runFaults } from './fault-run';
+
+// `npm run faults [SEED]`
+
+const seed = Number(process.argv[2] ?? randomInt(1e9));
+if (!Number.isInteger(seed)) throw new Error('The seed must be a whole number.');
+const waves = 25;
+const onWave = (wave: number) => console.error(`Wave ${wave} of ${waves}`);
+const RUNS = {
+  'Three processes on PostgreSQL': () => runFaults({ seed, waves, waveSize: 40, onWave }),
+  'The embedded database': () => runEmbeddedKills({ seed, kills: 20 }),
+};
+
+for (const [name, run] of Object.entries(RUNS)) {
+  console.log(`${name}, seed ${seed}`);
+  const started = Date.now();
+  const { findings, figures } = await run();
+  console.log(figures);
+  for (const { kind, detail } of findings) console.log(`${kind}: ${detail}`);
+  console.log(`${findings.length} findings, ${Math.round((Date.now() - started) / 1000)} s\n`);
+  if (findings.length > 0) process.exitCode = 1;
+}
