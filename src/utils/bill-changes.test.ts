@@ -85,12 +85,18 @@ test.each([
   ['Grundpreis 01.02.2026 - 28.02.2026', 'Grundpreis 01.03.2026 - 31.03.2026'],
   ['Plan 2026-02', 'PLAN 2026-03'],
   ['Handset 3 of 24', 'Handset 4 of 24'],
+  ['Handset (23/24)', 'Handset (24/24)'],
 ])('"%s" continues as "%s"', (before, after) => {
   expect(causes([line(before, 999)], [line(after, 999)])).toEqual([]);
 });
 
-test('another plan is not a price change', () => {
-  expect(causes([line('Fibre 300', 3999)], [line('Fibre 1000', 5999)])).toEqual([
+test.each([
+  ['Fibre 300', 'Fibre 1000'],
+  ['VDSL 50/10', 'VDSL 100/40'],
+  ['Data 1.5 GB', 'Data 15 GB'],
+  ['TV', 'TV+'],
+])('"%s" to "%s" is another plan, not a price change', (before, after) => {
+  expect(causes([line(before, 3999)], [line(after, 5999)])).toEqual([
     ['new-charge', 5999],
     ['ended-charge', -3999],
   ]);

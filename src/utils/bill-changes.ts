@@ -11,15 +11,18 @@ export interface Change extends Omit<BillChange, 'before' | 'after' | 'amount'> 
 const MONTH_NAMES =
   /\b(jan(uary?)?|feb(ruary?)?|mar(ch|z)?|apr(il)?|ma[iy]|jun[ei]?|jul[iy]?|aug(ust)?|sep(t|tember)?|o[ck]t(ober)?|nov(ember)?|de[cz](ember)?)\b\.?( (19|20)\d\d\b)?/g;
 const NUMERIC_DATES = /\b(\d{4}-\d\d(-\d\d)?|\d\d?[./]\d\d?[./](\d{4}|\d\d)?|\d\d?[./]\d{4})/g;
-const INSTALMENT = /\b\d{1,3} ?(of|von|\/) ?\d{1,2}\b/g;
+const INSTALMENT = /\b(\d{1,2}) ?(?:of|von|\/) ?(\d{1,2})\b/g;
+/** Letters, figures and what else tells products apart: 1.5 GB is not 15 GB, nor TV+ TV. */
+const NAME_PARTS = /\d+(?:[.,]\d+)*|[\p{L}\p{N}+]/gu;
 
 /** "Fibre 300, March" continues "Fibre 300, February", and "Calls, 12 min" continues "Calls, 90 min". */
 function identityOf(charge: Charge, kind: ChargeKind): string {
   const undated = fold(charge.description)
     .replace(MONTH_NAMES, '')
     .replace(NUMERIC_DATES, '')
-    .replace(INSTALMENT, '');
-  const name = undated.replace(kind === 'usage' ? /\P{L}/gu : /[^\p{L}\p{N}]/gu, '');
+    // 3/24 counts instalments, but 50/10 is a line's speed.
+    .replace(INSTALMENT, (all, nth: string, count: string) => (Number(nth) <= Number(count) ? '' : all));
+  const name = undated.match(kind === 'usage' ? /\p{L}/gu : NAME_PARTS)?.join('');
   return JSON.stringify([charge.connection, kind, name]);
 }
 
