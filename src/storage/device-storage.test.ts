@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { deferred, startStores } from '../../e2e/support/stores';
 import { DeviceStorage } from './device-storage';
-import { cacheKey, deviceKey, memberKey, privateKey } from './storage-key';
+import { cacheKey, deviceKey, keptFileKey, memberKey, privateKey } from './storage-key';
 
 const STARS = deviceKey('stars');
 const DRAFT = privateKey('draft');
@@ -33,6 +33,20 @@ it('gives up the cache to save what the customer made, and never the reverse', a
   files.set = () => Promise.reject(new Error('No space'));
   expect(await storage.write(GUIDE, 'listings')).toBe(false);
   expect(await storage.read(STARS)).toEqual([1]);
+});
+
+it("keeps the cache when only a browser's web storage is full, and a draft's files always", async () => {
+  const { storage, files, preferences } = setUp();
+  const attachment = keptFileKey('attachment');
+  await storage.write(GUIDE, 'listings');
+  await storage.write(attachment, 'photo');
+  preferences.set = () => Promise.reject(new DOMException('Full', 'QuotaExceededError'));
+  expect(await storage.write(STARS, [1])).toBe(false);
+  expect(await storage.read(GUIDE)).toBe('listings');
+
+  preferences.set = () => Promise.reject(new Error('No space'));
+  await storage.write(STARS, [1]);
+  expect([...files.values.keys()]).toEqual([attachment.name]);
 });
 
 it('lets no slow write land after a wipe', async () => {

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { CACHE_FILES, PREFERENCES, SECURE_STORAGE, type Backend } from './backends';
 import { INSTALLED, OWNER } from './keys/shell.keys';
-import { WIPED_PREFIX, type StorageKey } from './storage-key';
+import { KEPT_PREFIX, WIPED_PREFIX, type StorageKey } from './storage-key';
 
 interface Envelope<T> {
   version: number;
@@ -37,9 +37,10 @@ export class DeviceStorage {
     const text = JSON.stringify({ version: key.version, owner, value } satisfies Envelope<T>);
     const writing = this.inTurn(this.backendOf(key), (backend) =>
       backend.set(key.name, text).catch(async (error: unknown) => {
-        if (key.place === 'cache') throw error;
+        // A browser's web storage has a quota of its own, which removing files does nothing for.
+        if (key.place === 'cache' || error instanceof DOMException) throw error;
         // The disk may be full. Cached content can be fetched again, and this cannot.
-        await this.removeWhere(this.files, () => true);
+        await this.removeWhere(this.files, (name) => !name.startsWith(KEPT_PREFIX));
         await backend.set(key.name, text);
       }),
     );

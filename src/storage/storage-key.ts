@@ -12,6 +12,7 @@ export interface StorageKey<T> {
 }
 
 export const WIPED_PREFIX = 'private.';
+export const KEPT_PREFIX = 'kept-';
 
 /** Preferences. Stays at sign-out: settings, favourites, reminders, read marks. */
 export function deviceKey<T>(name: string, version = 1): StorageKey<T> {
@@ -34,6 +35,11 @@ export function personalKey<T>(name: string, version = 1): StorageKey<T> {
 /** Public content in a cache file. Stays at sign-out, but is given up when the disk is full. */
 export function cacheKey<T>(name: string, version = 1): StorageKey<T> {
   return { place: 'cache', name, version };
+}
+
+/** Beside the cache files, but never given up: it cannot be fetched again. */
+export function keptFileKey<T>(name: string, version = 1): StorageKey<T> {
+  return cacheKey(KEPT_PREFIX + name, version);
 }
 
 /** One member of a family of keys, such as the draft for one discussion. */

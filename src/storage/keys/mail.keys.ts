@@ -1,5 +1,5 @@
 import type { Draft } from '../../utils/mail-draft';
-import { cacheKey, privateKey } from '../storage-key';
+import { keptFileKey, privateKey } from '../storage-key';
 
 export interface SavedMailbox {
   username: string;
@@ -11,4 +11,4 @@ export interface SavedMailbox {
 export const MAILBOX = privateKey<SavedMailbox | undefined>('mail.session');
 export const MAIL_DRAFTS = privateKey<Draft[]>('mail.drafts');
 /** A family. Each is encrypted with a secret that only its draft holds. */
-export const MAIL_DRAFT_FILE = cacheKey<string>('mail-draft-file');
+export const MAIL_DRAFT_FILE = keptFileKey<string>('mail-draft-file');
