@@ -35,6 +35,25 @@ it('wipes private data at sign-out, offline and with the feature never loaded, a
   expect(await (await start(disk)).saved()).toEqual(['', '', [7]]);
 });
 
+it('ends the session on the server once a sign-out made offline can reach it', async () => {
+  const { disk, server } = await startAsAnna();
+  const { get, wakeUps } = startStores(disk);
+  const session = get(SessionStore);
+  await session.restore();
+  await session.signOut();
+  server.mockClear().mockResolvedValue(new Response(null, { status: 204 }));
+  await vi.waitFor(() => {
+    wakeUps.next();
+    expect(server).toHaveBeenCalledOnce();
+  });
+  const [[url, { method, headers }]] = server.mock.calls as [[string, RequestInit]];
+  expect([method, url, new Headers(headers).get('authorization')]).toEqual([
+    'DELETE',
+    'http://127.0.0.1/v1/session',
+    'Bearer token of anna',
+  ]);
+});
+
 it('hides private data while the session is expired, until the same customer is back', async () => {
   const { server, session, draft, saved } = await startAsAnna();
   server.mockResolvedValueOnce(problem(401, 'session-ended'));

@@ -1,16 +1,19 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { Subject } from 'rxjs';
+import { Subject, take } from 'rxjs';
 import { ApiClient } from '../services/api/api-client';
 import { SessionApi } from '../services/api/session.api';
 import type { Session } from '../shared/contract/session';
+import { toFailure } from '../shared/failure';
 import { DeviceStorage } from '../storage/device-storage';
 import { CUSTOMER, SESSION, type Customer } from '../storage/keys/shell.keys';
+import { WAKE_UPS } from './wake-ups';
 
 @Injectable({ providedIn: 'root' })
 export class SessionStore {
   private readonly client = inject(ApiClient);
   private readonly api = inject(SessionApi);
   private readonly storage = inject(DeviceStorage);
+  private readonly wakeUps = inject(WAKE_UPS);
   private readonly session = signal<Session | undefined>(undefined);
   private readonly knownCustomer = signal<Customer | undefined>(undefined);
   private readonly changes = signal(0);
@@ -45,7 +48,7 @@ export class SessionStore {
   async signOut(): Promise<void> {
     const token = this.session()?.accessToken;
     this.change(undefined);
-    if (token) this.api.signOut(token).catch(() => undefined);
+    if (token) this.revoke(token);
     await Promise.all([this.storage.remove(SESSION), this.storage.wipe()]);
     this.ended.next('signed-out');
   }
@@ -66,6 +69,14 @@ export class SessionStore {
     this.session.set(renewed);
     this.knownCustomer.set(customer);
     await Promise.all([this.storage.write(SESSION, renewed), this.storage.write(CUSTOMER, customer)]);
+  }
+
+  /** Until the server has heard, the token is held in memory only, so that the device keeps none. */
+  private revoke(token: string): void {
+    this.api.signOut(token).catch((error: unknown) => {
+      if (toFailure(error).problem?.status === 401) return;
+      this.wakeUps.pipe(take(1)).subscribe(() => this.revoke(token));
+    });
   }
 
   private async adopt(session: Session): Promise<void> {
