@@ -193,6 +193,50 @@ describe('the bills import', () => {
     );
   });
 
+  test('refuses a bill that is in the file twice, and charges like lines that are meant', async () => {
+    const [a, b] = [await server.addCustomer(), await server.addCustomer()];
+    await expect(load(row(a, '5'), row(b, '7'), row(a, '5'))).rejects.toThrow('in the file twice');
+    await expect(load(row(a, '5'), row(a, '6'), HEADER, row(a, '5'), row(a, '6'))).rejects.toThrow(
+      'in the file twice',
+    );
+    await load(row(a, '5'), row(a, '5'));
+    expect((await billOf(a)).amount).toBe('10.00');
+    await load(row(a, '6', '12,'), row(b, '7'), row(a, '6'));
+    expect((await billOf(a)).amount).toBe('12.00');
+    await load(row(a, '6'), row(b, '7'), row(a, '6'), row(a, '1'));
+    expect((await billOf(a)).amount).toBe('13.00');
+  });
+
+  test('a number in another case or without its leading zeros makes no second bill', async () => {
+    const customer = await server.addCustomer();
+    const numbered = (number: string) => row(customer, '5').replace(`B-${customer.username}`, number);
+    await load(numbered('00471A'));
+    for (const number of ['471A', '00471a'])
+      await expect(load(numbered(number))).rejects.toThrow('Write its number as before');
+    expect((await get('/bills', customer)).items).toHaveLength(1);
+  });
+
+  test('an unquoted comma never shortens an amount, and a trailing one does no harm', async () => {
+    const customer = await server.addCustomer();
+    const header = HEADER.replace('total,paidElsewhere', 'connection,category');
+    const loadAmount = (amount: string, rest?: string) =>
+      importFile(server.admin, 'bills', `${header}\n${row(customer, amount, rest)}`);
+    for (const amount of ['1,234.50', '12,50', '-1,200'])
+      await expect(loadAmount(amount)).rejects.toThrow('Put quotation marks');
+    await loadAmount('12', '01713920011,,');
+    expect((await billOf(customer)).amount).toBe('12.00');
+  });
+
+  test('skipping invalid rows drops a totals row, but never a line that lacks its bill', async () => {
+    const customer = await server.addCustomer();
+    const loadWith = (last: string) =>
+      importFile(server.admin, 'bills', [HEADER, row(customer, '30'), last].join('\n'), {
+        skipInvalid: true,
+      });
+    await expect(loadWith(',,,,,Loyalty discount,-10,,')).rejects.toThrow('Row 3 cannot be skipped');
+    expect(await loadWith(',,,,,Grand total,30,,')).toMatchObject({ added: 1, rejectedCount: 1 });
+  });
+
   test('a bill with payments keeps its customer and currency', async () => {
     const [a, b] = [await server.addCustomer(), await server.addCustomer()];
     await load(row(a, '5'));

@@ -58,6 +58,7 @@ const bills = tableKind({
       total: sql`case when min(r.total) <> sum(r.amount) or max(r.total) <> sum(r.amount) then null else sum(r.amount)::bigint end`,
       paid_elsewhere: sql`case when min(r.paid_elsewhere) <> max(r.paid_elsewhere) then null else coalesce(max(r.paid_elsewhere), 0) end`,
     },
+    facts: { scattered_without_total: sql`max(r.row) - min(r.row) >= count(*) and count(r.total) = 0` },
   },
   checks: [
     {
@@ -71,6 +72,19 @@ const bills = tableKind({
     {
       when: sql`jsonb_array_length(s.lines) > ${sql.lit(MAX_LINES)}`,
       reason: sql`format('Bill "%s" has over %s lines. Sum up single calls.', s.bill, ${sql.lit(MAX_LINES)})`,
+    },
+    {
+      // Like lines are real charges, but a whole bill repeated further down is two exports that overlap.
+      when: sql`case when s.scattered_without_total then not exists (
+        select from jsonb_array_elements(s.lines) line group by line having count(*) = 1) end`,
+      reason: sql`format('Bill "%s" seems to be in the file twice. Remove one copy or, if every line is meant more than once, give its total.', s.bill)`,
+    },
+    {
+      // A spreadsheet drops leading zeros, and the customer would then owe both.
+      when: sql`not exists (select from bills t where t.number = s.bill) and exists (
+        select from bills t where t.customer_id = s.customer_id and t.period = s.period
+          and ltrim(lower(t.number), '0') = ltrim(lower(s.bill), '0'))`,
+      reason: sql`format('Bill "%s" is already here in another letter case or with other leading zeros. Write its number as before.', s.bill)`,
     },
     {
       // A trigger holds the same rule against a payment that begins after this check.

@@ -14,6 +14,8 @@ export interface Grouping<Name> {
   readonly perRow: readonly Name[];
   /** Columns of the record, as aggregates over its rows `r`. Order lists by `r.row`. */
   readonly aggregates: Readonly<Record<string, Sql>>;
+  /** Aggregates that only `checks` read. They are not stored. */
+  readonly facts?: Readonly<Record<string, Sql>>;
 }
 
 export interface TableKindSpec<F extends Fields>

@@ -10,6 +10,8 @@ import type { GridRow } from './readers/grid';
 import { openGrids } from './readers/open-grids';
 import type { Source } from './readers/source';
 
+const SPLIT_NUMBER = /^[^.,]*\d,(\d{1,2}|\d{3}(\.\d+)?)\D*$/;
+
 /** A row with a problem still has the values that could be read. The others are null. */
 export type ReadRow<F extends Fields> = { row: number; cells: GridRow } & (
   | { problem: null; values: RowOf<F> }
@@ -162,7 +164,10 @@ export class TableReader<F extends Fields> {
     const values: Record<string, unknown> = {};
     const width = this.layout.header.length;
     let problem: string | null = null;
-    if (cells.length > width && cells.slice(width).some((cell) => tidy(cell) !== undefined)) {
+    if (
+      cells.length > width &&
+      (cells.slice(width).some((cell) => tidy(cell) !== undefined) || this.splitsNumber(cells))
+    ) {
       problem = `The row has ${cells.length} cells and the header ${width}. Put quotation marks around values that hold the separator.`;
     }
 
@@ -185,6 +190,17 @@ export class TableReader<F extends Fields> {
       if (!field.type.readsRow) column.lastCell = cell;
     }
     return { row, cells, problem, values } as ReadRow<F>;
+  }
+
+  /** An unquoted 1,234.50 would read as 1, unnoticed where it pushes only an empty cell off the row's end. */
+  private splitsNumber(cells: GridRow): boolean {
+    if (this.layout.grid.separator !== ',') return false;
+    const numeric = this.columns.flatMap(({ field, positions }) =>
+      field.type.ambiguity?.flag === 'decimalMark' ? positions : [],
+    );
+    return numeric.some(
+      (at) => !numeric.includes(at + 1) && SPLIT_NUMBER.test(cells.slice(at, at + 2).join(',')),
+    );
   }
 
   /** A row that is mostly empty is likely a total, a row of units or a footnote. */

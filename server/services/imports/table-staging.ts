@@ -8,6 +8,7 @@ import type { AnyTableKindSpec as Spec, Grouping } from './table-kind';
 import { TableReader } from './table-reader';
 
 const ROWS = 'rows';
+const NAMES_A_TOTAL = /total|\bsum\b|summe|gesamt/i;
 
 function recordFields({ fields, key, group }: Spec): string[] {
   return Object.keys(fields).filter((name) => !key.includes(name) && !group?.perRow.includes(name));
@@ -17,11 +18,13 @@ function recordFields({ fields, key, group }: Spec): string[] {
 function groupConsequence(spec: Spec, row: number, problem: string, values: Record<string, unknown>): string {
   const key = spec.key.map((name) => values[name]);
   if (!key.includes(null)) return ` The whole ${spec.noun[0]} ${quote(key.join(', '))} is left out.`;
-  // A totals row has nothing but figures. Any other could be a line that some record would now lack.
-  const isPartOfRecord = recordFields(spec).some(
-    (name) => spec.fields[name]?.references && values[name] !== null,
-  );
-  if (!isPartOfRecord) return '';
+  // A totals row has nothing but figures and its label. Any other could be a line that some record would
+  // now lack, as where a spreadsheet gives the key on a record's first row only.
+  const hasOwner = recordFields(spec).some((name) => spec.fields[name]?.references && values[name] !== null);
+  const texts = (spec.group?.perRow ?? [])
+    .map((name) => values[name])
+    .filter((value) => typeof value === 'string');
+  if (!hasOwner && texts.every((text) => NAMES_A_TOTAL.test(text))) return '';
   throw new ImportRefused(
     `Row ${row} cannot be skipped, since nothing tells which ${spec.noun[0]} would lack it. ${problem}`,
   );
@@ -83,7 +86,7 @@ async function settleRepeats(run: ImportRun, spec: Spec): Promise<void> {
   });
 }
 
-function grouped(run: ImportRun, spec: Spec, { aggregates }: Grouping<string>): Sql {
+function grouped(run: ImportRun, spec: Spec, { aggregates, facts }: Grouping<string>): Sql {
   // Byte order is several times quicker to sort by than a language's.
   const bytewise = (name: string): Sql =>
     sql`${column('r', stagedColumn(name))} ${spec.fields[name]?.type.sql === 'text' ? sql`collate "C"` : sql``}`;
@@ -102,7 +105,9 @@ function grouped(run: ImportRun, spec: Spec, { aggregates }: Grouping<string>): 
       case when count(r.problem) > 0 then ${sql.lit(REPORTED)} ${sql.join(disagreements, sql` `)} end as problem,
       ${sql.join([
         ...[...spec.key, ...shared].map((name) => named(name, sql`min(${bytewise(name)})`)),
-        ...Object.entries(aggregates).map(([name, value]) => sql`${value} as ${sql.id(name)}`),
+        ...Object.entries({ ...aggregates, ...facts }).map(
+          ([name, value]) => sql`${value} as ${sql.id(name)}`,
+        ),
       ])}
     from ${run.staging.table(ROWS)} r group by ${sql.join(spec.key.map(bytewise))})`;
 }

@@ -48,6 +48,7 @@ async function* readRows(source: Source, separator: string): AsyncGenerator<Grid
 /** The file under each usual separator. The one that yields a header is the right one. */
 export function delimitedGrids(source: Source, start: string): Grid[] {
   return SEPARATORS.map((separator) => ({
+    separator,
     top: parseAll(start, {
       ...dialect(separator),
       to: IMPORT_LIMITS.titleRows + 1,

@@ -5,6 +5,7 @@ export type GridRow = readonly (Cell | undefined)[];
 /** One way to see a file as rows of cells: a sheet of a workbook, or text split by one separator. */
 export interface Grid {
   readonly sheet?: string;
+  readonly separator?: string;
   /** Enough rows to find the header among. */
   readonly top: readonly GridRow[];
   /** Set where the header is made up by the reader, so that the first record is row 1. */
