@@ -31,6 +31,7 @@ const checks: Step[] = [
   { name: 'lint', command: 'eslint --max-warnings 0 .' },
   { name: 'app types', command: 'tsc -p tsconfig.app.json --noEmit' },
   { name: 'server types', command: 'tsc -p tsconfig.server.json --noEmit' },
+  { name: 'benchmark types', command: 'tsc -p bench/app' },
   { name: 'import rules', command: 'depcruise src server sandbox' },
   { name: 'formatting', command: 'prettier --check .' },
 ];

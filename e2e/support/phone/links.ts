@@ -14,7 +14,10 @@ function catchLinks(keepsWebLinks: boolean) {
   const open = window.open.bind(window);
   window.open = (href = 'about:blank', ...rest) => (handsOver(href) ? null : open(href, ...rest));
   addEventListener('click', (event) => {
-    const link = event.composedPath().find((node) => node instanceof HTMLAnchorElement && node.href);
+    const link = event
+      .composedPath()
+      .filter((node) => node instanceof HTMLAnchorElement)
+      .find(({ href }) => href);
     if (link && !event.defaultPrevented && handsOver(link.href)) event.preventDefault();
   });
   globalThis.navigation.addEventListener('navigate', (event) => {

@@ -48,7 +48,7 @@ function takeKey(rest: Argument[]): Test {
 
 async function search(messages: Message[], criteria: Argument[]): Promise<number[]> {
   const test = takeAll(criteria);
-  const uids = [];
+  const uids: number[] = [];
   for (const message of [...messages]) {
     const email = await PostalMime.parse(Buffer.from(message.raw, 'latin1')).catch(() =>
       PostalMime.parse(''),
