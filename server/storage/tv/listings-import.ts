@@ -8,6 +8,10 @@ import type { Staging } from '../imports/staging';
 /** Tomorrow's edition of a daily show is not today's, moved. A one-off can be put off by days. */
 const SERIES_REACH_MS = 12 * HOUR;
 const ONE_OFF_REACH_MS = 7 * DAY;
+/** How far a programme may move across the edge of the time that a file covers. */
+const EDGE_REACH = sql`interval '3 hours'`;
+/** A file that covers less than this on a channel is a correction, and not the next instalment. */
+const CORRECTION_SPAN = sql`interval '6 hours'`;
 const CHANNELS_PER_QUERY = 10;
 
 /** The programmes `t` that the file replaces: those that start in the time it covers on their channel. */
@@ -82,13 +86,57 @@ async function stageMoves(trx: Db, staging: Staging): Promise<void> {
   await sql`analyze ${staging.table('moves')}`.execute(trx);
 }
 
+/** The programmes of `table` that are the only one of their kind around an edge of the covered time. */
+function aloneAtEdges(staging: Staging, table: Sql): Sql {
+  return sql`
+    select e.is_start, p.channel_id, p.title, coalesce(p.subtitle, '') as subtitle,
+      md5(coalesce(p.description, '')) as description, min(p.id) as id, min(p.starts_at) as starts_at
+    from ${staging.table('feed_channels')} c
+    cross join lateral (values (true, c.covered_from), (false, c.covered_to)) e (is_start, edge)
+    join ${table} p on p.channel_id = c.id and p.starts_at > e.edge - ${EDGE_REACH} and p.starts_at < e.edge + ${EDGE_REACH}
+    group by 1, 2, 3, 4, 5 having count(*) = 1`;
+}
+
+/**
+ * A move can take the edge of a file with it, and so leave the old slot outside. The next day's file may
+ * also open with the show that closed this one's, but it is long, and the guide has nothing past that show.
+ */
+async function stageMovesAcrossEdges(trx: Db, staging: Staging): Promise<void> {
+  const [moves, overlap] = [staging.table('moves'), staging.table('overlap')];
+  await sql`
+    with known as (
+      select channel_id, min(starts_at) as first, max(starts_at) as last from ${overlap} where not straddles group by 1)
+    insert into ${moves}
+    select distinct on (s.id) t.id, s.id
+    from ${staging.table('neighbours')} t
+    join (${aloneAtEdges(staging, staging.table('programmes'))}) s using (is_start, channel_id, title, subtitle, description)
+    join ${staging.table('feed_channels')} c on c.id = t.channel_id
+    left join known k on k.channel_id = c.id
+    where greatest(s.starts_at - t.starts_at, t.starts_at - s.starts_at) < ${EDGE_REACH}
+      and (c.covered_to - c.covered_from < ${CORRECTION_SPAN}
+        or case when is_start then k.last >= s.starts_at else k.first <= s.starts_at end)
+      and not exists (select from ${moves} m where m.id = t.id)
+      and not exists (select from ${moves} m where m.twin = s.id)
+      and not exists (select from ${overlap} o where o.twin = s.id)
+    order by s.id, t.starts_at`.execute(trx);
+}
+
 /** XMLTV has no ids, so this gives each staged programme the id that it has in the guide, moved or not. */
 export async function keepIds(trx: Db, staging: Staging): Promise<void> {
   const table = (name: string): Sql => staging.table(name);
   await stageOverlap(trx, staging);
-  if ((await countOf(trx, table('overlap'))) === 0) return;
+  await staging.derive(
+    'neighbours',
+    sql`
+      select t.* from (${aloneAtEdges(staging, sql`programmes`)}) t join ${table('feed_channels')} c on c.id = t.channel_id
+      where case when is_start then t.starts_at < c.covered_from else t.starts_at >= c.covered_to end`,
+    trx,
+  );
+  const hasNeighbours = (await countOf(trx, table('neighbours'))) > 0;
+  if (!hasNeighbours && (await countOf(trx, table('overlap'))) === 0) return;
   await stageCandidates(trx, staging);
   await stageMoves(trx, staging);
+  if (hasNeighbours) await stageMovesAcrossEdges(trx, staging);
   await sql`
     update ${table('programmes')} s set id = known.id
     from (select id, twin from ${table('overlap')} union all select id, twin from ${table('moves')}) known
