@@ -91,6 +91,50 @@ describe('importing listings', () => {
     ]);
   });
 
+  it.each([
+    ['later', ['21:00', '21:30'], ['21:30', '22:00']],
+    ['earlier', ['21:00', '21:30'], ['20:15', '20:45']],
+    ['open-ended', ['21:00'], ['21:30']],
+  ])('follows a lone programme that moves clear of its old slot: %s', async (channel, before, after) => {
+    await load([show(channel, 'Film', ...before)]);
+    const [film] = await guideOf(channel);
+    const report = await load([show(channel, 'Film', ...after)]);
+    expect(await guideOf(channel)).toMatchObject([{ id: film.id, start: `2030-03-10T${after[0]}:00.000Z` }]);
+    await undoImport(server.admin, report.id);
+    expect(await guideOf(channel)).toEqual([film]);
+  });
+
+  it('follows the first programme of a long file out of the time that it covers', async () => {
+    const morning = show('first', 'Morning', '09:00', '10:00', 11);
+    await load([show('first', 'Film', '21:00', '21:30'), morning]);
+    const moved = await load([show('first', 'Film', '21:30', '22:00'), morning]);
+    expect(moved).toMatchObject({ added: 0, changed: 1, unchanged: 1 });
+  });
+
+  it("does not take the neighbouring day's file, or another episode, for a move", async () => {
+    const day = (date: number) => [
+      show('days', 'Sitcom', '00:00', '00:30', date),
+      show('days', 'Daytime', '00:30', '23:30', date),
+      show('days', 'Sitcom', '23:30', '23:59', date),
+    ];
+    for (const date of [11, 12, 10, 14, 13])
+      expect(await load(day(date))).toMatchObject({ added: 3, changed: 0 });
+
+    const episode = (subtitle: string, from: string, to: string) => ({
+      ...show('series', 'Soap', from, to),
+      subtitle,
+    });
+    await load([episode('One', '21:00', '21:30')]);
+    expect(await load([episode('Two', '21:30', '22:00')])).toMatchObject({ added: 1, changed: 0 });
+    await load([show('hourly', 'News', '19:00', '20:00'), show('hourly', 'News', '20:00', '21:00')]);
+    expect(await load([show('hourly', 'News', '21:00', '22:00')])).toMatchObject({ added: 1, changed: 0 });
+    await load([show('nightly', 'News', '21:00', '21:30')]);
+    expect(await load([show('nightly', 'News', '21:00', '21:30', 11)])).toMatchObject({
+      added: 1,
+      changed: 0,
+    });
+  });
+
   it('does not take a later edition of a daily show for a cancelled one', async () => {
     const news = (day: number) => show('daily', 'News', '20:00', '20:30', day);
     await load([news(10), news(11)]);
@@ -153,6 +197,18 @@ describe('importing listings', () => {
       },
     ]);
     expect(feed.requests).toEqual([]);
+  });
+
+  it("takes a web script's slips in escaping, wherever a chunk of the file ends", async () => {
+    const title = 'R&B &amp; Caf&eacute;\x1a &amp;#34;Live&#x22; <![CDATA[Q&A]]>';
+    const programme = (index: number) =>
+      `<programme channel="A&E" start="${2030_03_10_00_00 + Math.floor(index / 60) * 100 + (index % 60)}"><title>${title}</title><desc>${'&nbsp;&amp;'.repeat(index % 90)}</desc></programme>`;
+    const channel = '<channel id="A&#38;E"><icon src="https://logos.example/?a=1&copy=2"/></channel>';
+    await send(`<tv>${channel}${Array.from({ length: 1400 }, (_, index) => programme(index)).join('')}</tv>`);
+    const guide = await guideOf('A%26E');
+    expect(new Set(guide.map(({ title }) => title))).toEqual(new Set(['R&B & Café "Live" Q&A']));
+    expect(guide.map(({ description }) => description).join('')).toMatch(/^[ &]+$/);
+    expect(await channelOf('A&E')).toMatchObject({ logoUrl: 'https://logos.example/?a=1&copy=2' });
   });
 
   const whole = toXmltv([], [show('safe', 'Replacement', '20:00', '21:00')]);

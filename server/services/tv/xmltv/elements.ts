@@ -2,6 +2,7 @@ import { SaxesParser } from 'saxes';
 import { IMPORT_LIMITS } from '../../imports/limits';
 import { ImportRefused, quote } from '../../imports/problems';
 import { startOf, tooLarge, type Source } from '../../imports/readers/source';
+import { unescaped, withSlipsEscaped } from './escaping';
 
 const MAX_DEPTH = 32;
 const DECLARED_ENCODING = /^\s*<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)["']/;
@@ -69,13 +70,13 @@ export async function* readElements(source: Source): AsyncGenerator<Element[]> {
     depth--;
   });
   const addText = (text: string): void => {
-    if (part) part.text += text;
+    if (part) part.text += unescaped(text);
   };
   parser.on('text', addText);
   parser.on('cdata', addText);
 
   let read = 0;
-  for await (const chunk of source.text(await encodingOf(source))) {
+  for await (const chunk of withSlipsEscaped(source.text(await encodingOf(source)))) {
     // Feeds made by web scripts often begin with blank lines, which XML forbids before its declaration.
     const text = read === 0 ? chunk.trimStart() : chunk;
     parser.write(text);

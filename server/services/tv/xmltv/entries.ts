@@ -6,6 +6,7 @@ import { DAY } from '../../../utils/durations';
 import { Invalid, quote } from '../../imports/problems';
 import type { RowNotes } from '../../imports/run';
 import { detached, type Element, type Part } from './elements';
+import { unescaped } from './escaping';
 import { createTimeReader, type TimeReader } from './times';
 
 const MAX_ID_LENGTH = 200;
@@ -86,7 +87,7 @@ export class EntryReader {
       id: detached(id),
       name: detached(this.best(names, 'display-name') ?? number?.text.trim() ?? id),
       number: number ? Number(number.text) : null,
-      logoUrl: icon ? detached(icon) : null,
+      logoUrl: icon ? detached(unescaped(icon)) : null,
     };
   }
 
@@ -123,7 +124,7 @@ export class EntryReader {
   }
 
   private channelId({ attributes, line }: Element, attribute: string): string | undefined {
-    const id = attributes[attribute]?.trim() ?? '';
+    const id = unescaped(attributes[attribute] ?? '').trim();
     if (id !== '' && id.length <= MAX_ID_LENGTH) return id;
     this.notes.rejected.add(
       line,
