@@ -1,11 +1,10 @@
-import { Info } from 'luxon';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
 import type { OpenSpan, Shop } from '../../../src/shared/contract/places';
+import { isUncertain, respell } from './hours-spelling';
 
 /** Exceptions reach this far, so that a phone that stays offline for weeks is still right. */
 const WEEKS_AHEAD = 8;
 const SPAN = /(\d\d:\d\d)-(\d\d):(\d\d)/g;
-const MONTHS = Info.months('short', { locale: 'en-US' });
 
 /** Whose public holidays `PH` means. */
 export interface HolidayArea {
@@ -43,32 +42,6 @@ function withoutHolidays(rules: string): string {
     .replace(/^ ?[;,]/, '');
 }
 
-/** Rewrites the common spellings that the library does not take. */
-function respell(written: string): string {
-  return written
-    .normalize('NFKC')
-    .replace(/[‐-―−]/g, '-')
-    .replace(/\s*\n\s*/g, '; ')
-    .replace(
-      /\b(\d{4})-(0[1-9]|1[0-2])-(\d\d)\b/g,
-      (_, year: string, month: string, day: string) => `${year} ${MONTHS[Number(month) - 1] ?? ''} ${day}`,
-    )
-    .replace(
-      /\b(\d\d?)(?:[:.](\d\d))? ?([ap])\.?m\b\.?/gi,
-      (_, hour: string, minute: string | undefined, half: string) =>
-        `${String((Number(hour) % 12) + (half.toLowerCase() === 'p' ? 12 : 0)).padStart(2, '0')}:${minute ?? '00'}`,
-    )
-    .replace(/\b([01]\d)([0-5]\d) ?- ?([0-2]\d)([0-5]\d)\b/g, '$1:$2-$3:$4')
-    .replace(/(\d\d?:\d\d):00\b/g, '$1');
-}
-
-/** "9-5" may end at five in the afternoon or in the morning. */
-function hasTwelveHourClose(rules: string): boolean {
-  return [...rules.matchAll(/(?<![\d:.])(\d\d?)(?:[:.]\d\d)? ?(?:-|to|bis) ?([1-9])(?!\d)/g)].some(
-    ([, open, close]) => Number(open) <= 12 && Number(close) < Number(open),
-  );
-}
-
 function clock(time: Date): string {
   return time.toTimeString().slice(0, 5);
 }
@@ -79,8 +52,8 @@ function spansOn(rules: OpeningHours, day: Date): OpenSpan[] {
     (days) => new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate() + days),
   ) as [Date, Date];
   const spans: OpenSpan[] = [];
-  for (const [start, end, isUncertain] of rules.getOpenIntervals(from, to)) {
-    if (isUncertain) throw new RangeError('The rules leave open whether the shop is open');
+  for (const [start, end, isUnknown] of rules.getOpenIntervals(from, to)) {
+    if (isUnknown) throw new RangeError('The rules leave open whether the shop is open');
     const [open, close] = [clock(start), end >= to ? '24:00' : clock(end)];
     const last = spans.at(-1);
     if (last?.close === open) last.close = close;
@@ -129,7 +102,7 @@ function commonest(weeks: OpenSpan[][]): OpenSpan[] {
  */
 export function scheduleOf(written: string, area: HolidayArea, now: Date): Schedule | undefined {
   const respelt = respell(written);
-  if (hasTwelveHourClose(respelt) || /sunrise|sunset|dawn|dusk/i.test(respelt)) return undefined;
+  if (isUncertain(respelt)) return undefined;
   try {
     const parsed = parse(
       /\bPH\b/.test(respelt) && !knowsHolidays(area) ? withoutHolidays(respelt) : respelt,
