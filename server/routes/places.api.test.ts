@@ -143,6 +143,56 @@ test('reads GeoJSON with OpenStreetMap tags, and shows unreadable hours as unkno
   expect(b).not.toHaveProperty('hours');
 });
 
+const site = (name: string, lng: number) => ({ name, city: 'Ulm', lat: 48.4, lng });
+const sites = [site('A', 9.9), site('B', 10)];
+const feature = ({ lat, lng, ...properties }) => ({
+  properties,
+  geometry: { type: 'Point', coordinates: [lng, lat] },
+});
+
+test.each([
+  [
+    'a feature on each line',
+    sites.map((each) => JSON.stringify({ type: 'Feature', ...feature(each) })).join('\r\n'),
+  ],
+  ['features without a type', { features: sites.map(feature) }],
+  [
+    "Overpass's answer",
+    {
+      elements: [
+        { type: 'node', id: 1, lat: 48.4, lon: 9.9, tags: { name: 'A', 'addr:city': 'Ulm' } },
+        { type: 'way', id: 1, center: { lat: 48.4, lon: 10 }, tags: { name: 'B', 'addr:city': 'Ulm' } },
+        { type: 'node', id: 2, lat: 48.5, lon: 10 },
+      ],
+    },
+  ],
+  [
+    "ArcGIS's answer",
+    { features: sites.map(({ lat, lng, ...attributes }) => ({ attributes, geometry: { x: lng, y: lat } })) },
+  ],
+  [
+    "a store locator's records",
+    sites.map(({ name, city, lat, lng }) => ({
+      name,
+      brand: { id: 7, name: 'Chain' },
+      address: { city },
+      coordinates: { latitude: lat, longitude: lng },
+      timezone: 'GMT+01:00 Europe/Berlin',
+    })),
+  ],
+  [
+    'metres beside degrees',
+    'Name;Gemeinde;X;Y;WKT\nA;Ulm;566600;5361200;POINT (9.9 48.4)\nB;Ulm;574000;5361300;POINT (10 48.4)',
+  ],
+  [
+    'metres before WGS 84',
+    'Name,Suburb,X,Y,X_WGS84,Y_WGS84\nA,Ulm,566600,5361200,9.9,48.4\nB,Ulm,574000,5361300,10,48.4',
+  ],
+])('reads %s', async (_name, file) => {
+  await send('shops', [typeof file === 'string' ? file : JSON.stringify(file)]);
+  expect(await shops()).toMatchObject(sites);
+});
+
 test('reads a column per weekday, and a dry run counts changed hours', async () => {
   const file = (saturday: string) => [
     'name,city,lat,lng,Mon,Tue,Sat,Sun',

@@ -12,12 +12,25 @@ import { readDegrees, readPoint } from './coordinates';
 /** A cell that is read together with others of its row. */
 export const unread: CellType<Cell> = { sql: 'text', parse: (cell) => cell };
 
+function inWgs84(...names: string[]): string[] {
+  return names.flatMap((name) => [`${name} wgs84`, `wgs84 ${name}`]);
+}
+
 // The aliases are OpenStreetMap's tags and the headers of open-data portals in several languages.
 export const PLACE_FIELDS = {
   id: {
     type: identifier(),
     optional: true,
-    aliases: ['osm id', 'shop id', 'store id', 'hotspot id', 'site id', 'register id', 'feature id'],
+    aliases: [
+      'osm id',
+      'shop id',
+      'store id',
+      'hotspot id',
+      'site id',
+      'register id',
+      'store number',
+      'feature id',
+    ],
   },
   name: {
     type: text(300),
@@ -63,6 +76,11 @@ export const PLACE_FIELDS = {
       'città',
       'comune',
       'plaats',
+      'gemeinde',
+      'gemeente',
+      'localidad',
+      'cidade',
+      'suburb',
     ],
   },
   address: {
@@ -76,6 +94,9 @@ export const PLACE_FIELDS = {
       'full address',
       'address 1',
       'address line 1',
+      'street address line 1',
+      'endereço',
+      'domicilio',
       'adresse',
       'anschrift',
       'dirección',
@@ -93,12 +114,32 @@ export const PLACE_FIELDS = {
   houseNumber: {
     type: text(),
     optional: true,
-    aliases: ['addr:housenumber', 'street number', 'addresses start street number', 'hausnummer'],
+    aliases: [
+      'addr:housenumber',
+      'street number',
+      'addresses start street number',
+      'hausnummer',
+      'hausnr',
+      'huisnummer',
+      'civico',
+    ],
   },
   lat: {
     type: unread,
     optional: true,
-    aliases: ['latitude', 'breitengrad', 'breite', 'latitud', 'latitudine', 'geo lat', 'gps lat', 'y'],
+    aliases: [
+      'latitude',
+      'breitengrad',
+      'breite',
+      'latitud',
+      'latitudine',
+      'geo lat',
+      'gps lat',
+      'breedtegraad',
+      ...inWgs84('lat', 'latitude', 'y'),
+      'point y',
+      'y',
+    ],
   },
   lng: {
     type: unread,
@@ -115,6 +156,9 @@ export const PLACE_FIELDS = {
       'geo lon',
       'gps lng',
       'gps lon',
+      'lengtegraad',
+      ...inWgs84('lng', 'lon', 'long', 'longitude', 'x'),
+      'point x',
       'x',
     ],
   },
@@ -163,7 +207,9 @@ function locate({ lat, lng, coordinates, address }: PlaceCells): Point | RowProb
   const point = { lat: readDegrees(lat, 'lat'), lng: readDegrees(lng, 'lng') };
   if (point.lat instanceof Invalid) return new RowProblem('lat', point.lat.reason);
   if (point.lng instanceof Invalid) return new RowProblem('lng', point.lng.reason);
-  return { lat: point.lat, lng: point.lng };
+  // X and Y are often a national grid's metres, beside a cell that has the degrees.
+  const inDegrees = Math.abs(point.lat) > 180 && coordinates !== null ? readPoint(coordinates) : undefined;
+  return inDegrees ?? { lat: point.lat, lng: point.lng };
 }
 
 function checkRange(point: Point, cells: PlaceCells): RowProblem | undefined {

@@ -74,7 +74,14 @@ const shops = placeKind({
       optional: true,
       aliases: ['holidays', 'holiday hours', 'special hours', 'ausnahmen', 'feiertage'],
     },
-    timeZone: { type: timeZone, optional: true, aliases: ['tz', 'zeitzone'] },
+    // Store locators write it as "GMT+01:00 Europe/Berlin".
+    timeZone: {
+      type: refined(text(), (zone, context) =>
+        timeZone.parse(/\b[A-Za-z]+\/\S+$/.exec(zone)?.[0] ?? zone, context),
+      ),
+      optional: true,
+      aliases: ['tz', 'zeitzone'],
+    },
     // Only holidays depend on it, so a name that is not known is no reason to reject a shop.
     country: {
       type: refined(text(), (name) => COUNTRY_CODES.get(name.toUpperCase()) ?? null),

@@ -25,12 +25,33 @@ function overLimit(limit: keyof typeof IMPORT_LIMITS.json): ImportRefused {
   );
 }
 
+/** Members in which Overpass, ArcGIS, Opendatasoft and store locators keep a record's own values. */
+const WRAPPERS = new Set([
+  ...['tags', 'center', 'attributes', 'geometry', 'fields', 'geo_point_2d'],
+  ...['address', 'location', 'coordinates', 'position'],
+]);
+
+/** A nested value is a column `outer.inner`, or plain `inner` when it is in a wrapper and that name is free. */
+function unnest(record: Members): Members {
+  if (!Object.values(record).some(isObject)) return record;
+  const lifted: [string, unknown][] = [];
+  const own = Object.entries(record).filter(([outer, value]) => {
+    if (!isObject(value)) return true;
+    for (const [inner, nested] of Object.entries(centreOf(value) ?? value)) {
+      const isFree = WRAPPERS.has(outer) && (record[inner] === undefined || isObject(record[inner]));
+      lifted.push([isFree ? inner : `${outer}.${inner}`, nested]);
+    }
+    return false;
+  });
+  return Object.fromEntries([...own, ...lifted]);
+}
+
 /** A feature is its properties and its centre; a record with `lines` is a row for each of them. */
 function* flatten(item: unknown): Generator<Members> {
   if (!isObject(item)) {
     yield {};
-  } else if (item['type'] === 'Feature') {
-    const properties = isObject(item['properties']) ? item['properties'] : {};
+  } else if (item['type'] === 'Feature' || (isObject(item['properties']) && 'geometry' in item)) {
+    const properties = isObject(item['properties']) ? unnest(item['properties']) : {};
     const centre = centreOf(item['geometry']);
     // A geometry in metres gives way to properties, which may hold the degrees.
     const isDegrees = centre && Math.abs(centre.lat) <= 90;
@@ -39,7 +60,7 @@ function* flatten(item: unknown): Generator<Members> {
     const { lines, ...shared } = item;
     for (const line of lines as unknown[]) if (isObject(line)) yield { ...shared, ...line };
   } else {
-    yield item;
+    yield unnest(item);
   }
 }
 
@@ -56,17 +77,35 @@ function recordsOf(items: unknown[]): Members[] {
   return records;
 }
 
+/** Overpass also lists the bare nodes of each outline, and numbers nodes and ways apart. */
+function fromOverpass(elements: unknown): unknown {
+  if (!Array.isArray(elements)) return undefined;
+  return elements
+    .filter(isObject)
+    .filter(({ tags }) => tags)
+    .map(({ type, id, ...element }) => ({ ...element, id: `${String(type)}/${String(id)}` }));
+}
+
+function parseJson(text: string, subject: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const cause = error instanceof Error ? error.message : '';
+    throw new ImportRefused(`${subject} is not valid JSON, or was cut off (${cause}). Export it again.`);
+  }
+}
+
 function parseItems(text: string): unknown[] {
   const exceeded = exceededJsonLimit(text, IMPORT_LIMITS.json);
   if (exceeded) throw overLimit(exceeded);
-  let document: unknown;
-  try {
-    document = JSON.parse(text);
-  } catch (error) {
-    const cause = error instanceof Error ? error.message : '';
-    throw new ImportRefused(`The file is not valid JSON, or was cut off (${cause}). Export it again.`);
+  // In one document, no object can follow another without a comma.
+  if (/\}[ \t\r]*\n\s*\{/.test(text)) {
+    return Array.from(text.matchAll(/\S[^\n]*/g), ([line], index) => parseJson(line, `Record ${index + 1}`));
   }
-  const items = isObject(document) ? (document['features'] ?? document['items'] ?? [document]) : document;
+  const document = parseJson(text, 'The file');
+  const items = isObject(document)
+    ? (document['features'] ?? document['items'] ?? fromOverpass(document['elements']) ?? [document])
+    : document;
   if (!Array.isArray(items)) throw new ImportRefused('The JSON must be GeoJSON, or a list of records.');
   return items;
 }
