@@ -106,15 +106,17 @@ function isRunning(pid: number): boolean {
 }
 
 async function syncTree(folder: string): Promise<void> {
-  for (const entry of await readdir(folder, { withFileTypes: true })) {
-    const path = join(folder, entry.name);
-    if (entry.isDirectory()) {
-      await syncTree(path);
-    } else {
-      const file = await open(path, 'r+');
-      await file.sync().finally(() => file.close());
-    }
-  }
+  const entries = await readdir(folder, { withFileTypes: true });
+  // A folder's files side by side, so that the disk can merge their flushes.
+  await Promise.all(
+    entries
+      .filter((entry) => entry.isFile())
+      .map(async ({ name }) => {
+        const file = await open(join(folder, name), 'r+');
+        await file.sync().finally(() => file.close());
+      }),
+  );
+  for (const entry of entries) if (entry.isDirectory()) await syncTree(join(folder, entry.name));
   syncFolder(folder);
 }
 
