@@ -172,6 +172,16 @@ describe('imported files', () => {
       /larger than 64 MB/,
     ],
     [
+      'a workbook of very many parts',
+      'customers',
+      () =>
+        zipSync(
+          Object.fromEntries(Array.from({ length: 10_001 }, (_, n) => [`${n}.xml`, new Uint8Array()])),
+          { level: 0 },
+        ),
+      /10,000 parts/,
+    ],
+    [
       'a workbook with one far cell',
       'customers',
       () => workbook('<sheetData><c r="XFD1048576"><v>1</v></c></sheetData>'),

@@ -18,6 +18,14 @@ export function customerCommands(program: Command): void {
     });
 
   customer
+    .command('sign-out <username>')
+    .description("end all the customer's sessions, as after a lost phone")
+    .action(async (username: string) => {
+      await AdminClient.fromEnvironment().delete(`/customers/${encodeURIComponent(username)}/sessions`);
+      console.log('Signed out of every device.');
+    });
+
+  customer
     .command('export <username>')
     .description('print everything held about the customer, as JSON')
     .action(async (username: string) => {

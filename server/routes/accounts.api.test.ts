@@ -172,3 +172,10 @@ test('a password that a guesser would try first is refused, however it is set', 
   ).rejects.toMatchObject({ problem: { errors: refused('password') } });
   expect((await change('sunshine over the harbour')).status).toBe(204);
 });
+
+test('staff sign one customer out of every device', async () => {
+  const [customer, other] = [await server.addCustomer(), await server.addCustomer()];
+  const second = (await signIn(customer.username, customer.password)).body.accessToken;
+  expect((await server.telecare(['customer', 'sign-out', customer.username])).code).toBe(0);
+  expect(await Promise.all([customer.token, second, other.token].map(statusWith))).toEqual([401, 401, 200]);
+});

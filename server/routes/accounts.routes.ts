@@ -12,7 +12,7 @@ import {
 } from '../../src/shared/contract/session';
 import { confirmReset, requestResetCode } from '../services/accounts/password-reset';
 import { changePassword, setPasswordAsStaff } from '../services/accounts/passwords';
-import { endSession, listDevices, readProfile } from '../services/accounts/sessions';
+import { endSession, endSessionsAsStaff, listDevices, readProfile } from '../services/accounts/sessions';
 import { signIn } from '../services/accounts/sign-in';
 import { rowId } from '../utils/ids';
 import { callerOf } from './http/access';
@@ -124,6 +124,22 @@ export const accountsRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       await setPasswordAsStaff(context, request.params.username, request.body.password);
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/admin/v1/customers/:username/sessions',
+    {
+      config: { access: { admin: ['customers'] } },
+      schema: {
+        summary: 'Sign a customer out of every device',
+        params: z.object({ username: Id }),
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await endSessionsAsStaff(context, request.params.username);
       return reply.code(204).send();
     },
   );

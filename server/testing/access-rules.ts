@@ -35,7 +35,7 @@ const RULES: Record<string, string> = {
     GET /admin/v1/tokens; POST /admin/v1/tokens; DELETE /admin/v1/tokens/{name}; GET /admin/v1/audit-log
     GET /admin/v1/events; POST /admin/v1/events/{id}/delivery; GET /admin/v1/checks`,
   customers: `
-    PUT /admin/v1/customers/{username}/password
+    PUT /admin/v1/customers/{username}/password; DELETE /admin/v1/customers/{username}/sessions
     POST /admin/v1/customers/{username}/export; POST /admin/v1/customers/{username}/erasure`,
   billing: 'GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo',
   'customers billing content': 'GET /admin/v1/imports',

@@ -146,6 +146,9 @@ test('admin tokens are named, scoped and revocable, and their writes are audited
   const setPassword = () => server.call('PUT', path, { token, body: { password: 'set by the crm' } });
   expect((await setPassword()).status).toBe(204);
   expect((await server.call('GET', '/admin/v1/tokens', { token })).status).toBe(403);
+  await expect
+    .poll(() => server.logs.map((line) => JSON.parse(line)))
+    .toContainEqual(expect.objectContaining({ level: 30, status: 403, staff: 'crm' }));
   expect((await server.admin.get('/audit-log?limit=1')).items).toMatchObject([
     { tokenName: 'crm', method: 'PUT', path, status: 204 },
   ]);

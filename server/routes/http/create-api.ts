@@ -22,6 +22,7 @@ import { trackWrites } from './writes';
 /** The origins of the app inside Capacitor on iOS and on Android. */
 const APP_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 const SLOW_REQUEST_MS = SECOND;
+const DENIALS = new Set([401, 403, 429]);
 const READS = new Set(['GET', 'HEAD', 'OPTIONS']);
 
 function useZod(api: Api): void {
@@ -62,8 +63,10 @@ function observeRequests(api: Api, context: Context): void {
   api.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
     const { method } = request;
     timings?.observe({ method, route: request.routeOptions.url ?? 'none', status }, elapsedTime / SECOND);
-    const routine = READS.has(method) && status < 500 && elapsedTime < SLOW_REQUEST_MS;
-    request.log[routine ? 'debug' : 'info']({ req: request, status, ms: Math.round(elapsedTime) }, 'request');
+    const routine =
+      READS.has(method) && status < 500 && !DENIALS.has(status) && elapsedTime < SLOW_REQUEST_MS;
+    const entry = { req: request, status, ms: Math.round(elapsedTime), staff: request.staff?.name };
+    request.log[routine ? 'debug' : 'info'](entry, 'request');
     done();
   });
 }

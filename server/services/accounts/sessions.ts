@@ -3,6 +3,7 @@ import type { Profile, Session, SignedInDevice } from '../../../src/shared/contr
 import { findCustomer } from '../../storage/accounts/customers.queries';
 import {
   deleteSession,
+  deleteSessionsExcept,
   extendSession,
   findSessions,
   insertSession,
@@ -15,6 +16,7 @@ import { after, DAY, HOUR } from '../../utils/durations';
 import { found, notFound } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
 import { perServer, type Context } from '../context';
+import { requireCustomer } from './customers';
 
 const IDLE_LIFE_MS = 30 * DAY;
 const TOTAL_LIFE_MS = 365 * DAY;
@@ -87,4 +89,8 @@ export async function listDevices(context: Context, caller: Caller): Promise<Sig
 
 export async function endSession(context: Context, caller: Caller, sessionId: number): Promise<void> {
   if (!(await deleteSession(context.db, caller.customerId, sessionId))) throw notFound();
+}
+
+export async function endSessionsAsStaff(context: Context, username: string): Promise<void> {
+  await deleteSessionsExcept(context.db, (await requireCustomer(context, username)).id);
 }

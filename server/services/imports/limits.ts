@@ -5,6 +5,7 @@ export const IMPORT_LIMITS = {
   inflatedBytes: 4096 * MEGABYTE,
   /** Workbooks and JSON are read whole. This bounds them once unpacked. */
   inMemoryBytes: 64 * MEGABYTE,
+  workbookParts: 10_000,
   workbookCells: 10_000_000,
   json: { depth: 32, values: 5_000_000, records: 1_000_000 },
   rowBytes: MEGABYTE,

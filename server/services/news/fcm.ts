@@ -53,7 +53,7 @@ async function loadCredentials(file: string): Promise<Credentials> {
     // The library ignores the file's `token_uri`, and has no timeout of its own.
     transporterOptions: {
       fetchImplementation: (_url, init) =>
-        fetch(account.token_uri, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) }),
+        fetch(account.token_uri, { ...init, redirect: 'error', signal: AbortSignal.timeout(TIMEOUT_MS) }),
     },
   });
   return { projectId: account.project_id, client };
@@ -81,6 +81,7 @@ async function call(context: Context, method: string, path: string, body?: objec
     method,
     headers: { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) },
     body: body && JSON.stringify(body),
+    redirect: 'error',
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
   const reply: unknown = await response.json().catch(() => undefined);

@@ -13,8 +13,12 @@ const MAX_SHEET_ROWS = 1_048_576;
 /** A zip's own account of its sizes can lie, so they are counted as it is unpacked. */
 function unpack(zip: Buffer): [name: string, content: Buffer][] {
   const members = new Map<string, Uint8Array[]>();
-  let size = 0;
+  let [size, parts] = [0, 0];
   const unzip = new Unzip((member) => {
+    if (++parts > IMPORT_LIMITS.workbookParts) {
+      const most = formatCount(IMPORT_LIMITS.workbookParts);
+      throw new ImportRefused(`The workbook has over ${most} parts. Save its table as CSV.`, 'too-large');
+    }
     if (!/\.(?:xml|rels)$/i.test(member.name)) return;
     const chunks: Uint8Array[] = [];
     members.set(member.name, chunks);
