@@ -51,9 +51,14 @@ export const tvRoutes: Routes = (api, context) => {
     },
     ({ params, query }, reply) => {
       const span = spanOf(context, query);
-      return sendPublic(context, reply, guide(params.id, span), async () => ({
-        items: await listChannelProgrammes(context, params.id, span),
-      }));
+      return sendPublic(
+        context,
+        reply,
+        guide(params.id, span.from.getTime(), span.to.getTime()),
+        async () => ({
+          items: await listChannelProgrammes(context, params.id, span),
+        }),
+      );
     },
   );
 
@@ -81,7 +86,7 @@ export const tvRoutes: Routes = (api, context) => {
     },
     ({ query }, reply) => {
       const span = spanOf(context, query);
-      return sendPublic(context, reply, guide(span, query.cursor), () =>
+      return sendPublic(context, reply, guide(span.from.getTime(), span.to.getTime(), query.cursor), () =>
         listSports(context, span, query.cursor),
       );
     },

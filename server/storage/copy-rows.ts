@@ -5,11 +5,19 @@ export type CopyValue = string | number | boolean | Date | object | null | undef
 
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 
+const SPECIAL = /[\\\t\n\r]/;
+
+function escaped(text: string): string {
+  // Hardly any text has such a character, and looking is several times quicker than replacing nothing.
+  if (!SPECIAL.test(text)) return text;
+  return text.replace(new RegExp(SPECIAL, 'g'), (character) => ESCAPES[character] ?? character);
+}
+
 function toField(value: CopyValue): string {
+  if (typeof value === 'string') return escaped(value);
   if (value === null || value === undefined) return '\\N';
   if (value instanceof Date) return value.toISOString();
-  const text = typeof value === 'object' ? JSON.stringify(value) : String(value);
-  return text.replace(/[\\\t\n\r]/g, (character) => ESCAPES[character] ?? character);
+  return typeof value === 'object' ? escaped(JSON.stringify(value)) : String(value);
 }
 
 /**

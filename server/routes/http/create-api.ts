@@ -6,7 +6,7 @@ import Fastify, {
   type RouteOptions,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../../services/context';
 import { metricsOf } from '../../services/operations/metrics';
 import { HOUR, SECOND } from '../../utils/durations';
@@ -26,18 +26,20 @@ const DENIALS = new Set([401, 403, 429]);
 const READS = new Set(['GET', 'HEAD', 'OPTIONS']);
 
 function useZod(api: Api): void {
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
-    const result = schema.safeParse(data, { reportInput: true });
-    return result.success
-      ? { value: result.data }
-      : { error: new Error('Invalid input', { cause: result.error }) };
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (data) => {
+      const result = (compiled ??= z.compile(schema)).safeParse(data, { reportInput: true });
+      return result.success
+        ? { value: result.data }
+        : { error: new Error('Invalid input', { cause: result.error }) };
+    };
   });
   // Parsing drops whatever the contract does not name, so a stray column never reaches a client.
-  api.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  api.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (data) => JSON.stringify((compiled ??= z.compile(schema)).parse(data));
+  });
 }
 
 /** Replies are private and cannot be framed, unless a route says otherwise. */

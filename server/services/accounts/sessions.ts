@@ -1,4 +1,3 @@
-import DataLoader from 'dataloader';
 import type { Profile, Session, SignedInDevice } from '../../../src/shared/contract/session';
 import { findCustomer } from '../../storage/accounts/customers.queries';
 import {
@@ -9,13 +8,13 @@ import {
   insertSession,
   keepNewestSessions,
   listLiveSessions,
-  type SessionRow,
 } from '../../storage/accounts/sessions.queries';
 import type { Db } from '../../storage/database';
 import { after, DAY, HOUR } from '../../utils/durations';
 import { found, notFound } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
-import { perServer, type Context } from '../context';
+import { batched } from '../batching';
+import type { Context } from '../context';
 import { requireCustomer } from './customers';
 
 const IDLE_LIFE_MS = 30 * DAY;
@@ -46,21 +45,15 @@ export async function openSession(
   return { userId: String(customerId), accessToken, expiresAt: expiresAt.toISOString() };
 }
 
-// Requests that arrive together share one query. Nothing is cached, so a sign-out holds everywhere at once.
-const sessionLoader = perServer(
-  ({ db }) =>
-    new DataLoader<string, SessionRow | undefined>(
-      async (hashes) => {
-        const rows = new Map((await findSessions(db, hashes)).map((row) => [row.tokenHash, row]));
-        return hashes.map((hash) => rows.get(hash));
-      },
-      { cache: false, maxBatchSize: 500, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
-    ),
-);
+// Never cached, so a sign-out holds everywhere at once.
+const findSession = batched(500, async (db, hashes: readonly string[]) => {
+  const rows = new Map((await findSessions(db, hashes)).map((row) => [row.tokenHash, row]));
+  return hashes.map((hash) => rows.get(hash));
+});
 
 /** Finds a token's live session, and renews it. */
 export async function identifyCustomer(context: Context, token: string): Promise<Caller | undefined> {
-  const session = await sessionLoader(context).load(sha256(token));
+  const session = await findSession(context, sha256(token));
   const now = context.now();
   if (!session || session.expiresAt <= now) return undefined;
   let { expiresAt } = session;

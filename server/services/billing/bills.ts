@@ -8,7 +8,7 @@ import { dayOf } from '../../../src/utils/dates';
 import { toDecimal } from '../../../src/utils/money';
 import {
   findBill,
-  selectBills,
+  selectBillPages,
   selectPrecedingBills,
   type BillRow,
   type BillSummaryRow,
@@ -17,6 +17,7 @@ import { selectShownPayments } from '../../storage/billing/payments.queries';
 import { MINUTE } from '../../utils/durations';
 import { readCursor, toPage } from '../../utils/paging';
 import { notFound } from '../../utils/refusal';
+import { batched } from '../batching';
 import { perServer, type Context } from '../context';
 import { toPayment } from './payments';
 import { pdfLink } from './pdf-link';
@@ -52,8 +53,11 @@ function toBill(row: BillSummaryRow, today: string): Bill {
   };
 }
 
+const readBillPage = batched(100, selectBillPages);
+
 export async function listBills(context: Context, customerId: number, page: PageQuery): Promise<List<Bill>> {
-  const rows = await selectBills(context.db, customerId, readCursor(page.cursor, Position), page.limit + 1);
+  const before = readCursor(page.cursor, Position);
+  const rows = await readBillPage(context, { customerId, before, limit: page.limit + 1 });
   const today = todayOf(context);
   return toPage(
     rows,

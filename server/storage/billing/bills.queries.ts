@@ -18,16 +18,34 @@ const SUMMARY = [
   'processing',
 ] as const;
 
-/** Newest first. */
-export function selectBills(
-  db: Db,
-  customerId: number,
-  before: [period: string, id: number] | undefined,
-  limit: number,
-): Promise<BillSummaryRow[]> {
-  let query = db.selectFrom('bills').select(SUMMARY).where('customerId', '=', customerId);
-  if (before) query = query.where(sql<boolean>`(period, id) < (${before[0]}, ${before[1]})`);
-  return query.orderBy('period', 'desc').orderBy('id', 'desc').limit(limit).execute();
+export interface BillPage {
+  customerId: number;
+  before: [period: string, id: number] | undefined;
+  limit: number;
+}
+
+/** Several customers' pages in one statement, each newest first. */
+export async function selectBillPages(db: Db, pages: readonly BillPage[]): Promise<BillSummaryRow[][]> {
+  const wanted = pages.map(({ customerId, before: [period, id] = ['9999-99', 0], limit }) => ({
+    customer: customerId,
+    period,
+    id,
+    size: limit,
+  }));
+  // A page comes as one JSON value, which is read several times quicker than its rows' fields one by one.
+  const { rows } = await sql<{ bills: BillSummaryRow[] | null }>`
+    select (
+      select json_agg(page order by page.period desc, page.id desc) from (
+        select id, number, customer_id as "customerId", period, due_date as "dueDate", currency, total,
+          paid_elsewhere as "paidElsewhere", paid_in_app as "paidInApp", processing
+        from bills where customer_id = wanted.customer and (period, id) < (wanted.period, wanted.id)
+        order by period desc, id desc limit wanted.size
+      ) page
+    ) as bills
+    from rows from (json_to_recordset(${JSON.stringify(wanted)}::text::json) as (customer bigint, period text, id bigint, size int))
+      with ordinality wanted
+    order by ordinality`.execute(db);
+  return rows.map(({ bills }) => bills ?? []);
 }
 
 export function findBill(db: Db, id: number): Promise<BillRow | undefined> {
