@@ -64,7 +64,11 @@ export async function startMailbox({ mailDir, empty, now, print }: StandInOption
       folder,
       seen ? ['\\Seen'] : [],
       date,
-      raw.toString('latin1').replace(/\r?\n/g, '\r\n'),
+      // An editor may have saved the file with a byte order mark, which no mail server would pass on.
+      raw
+        .toString('latin1')
+        .replace(/^\xef\xbb\xbf/, '')
+        .replace(/\r?\n/g, '\r\n'),
     );
   }
   mails.forEach(deliver);

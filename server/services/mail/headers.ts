@@ -3,6 +3,7 @@ import PostalMime, { type Address, type Email } from 'postal-mime';
 import type { MailSummary } from '../../../src/shared/contract/mail';
 import { distinctAddresses, joinNameAndAddress, type NamedAddress } from '../../../src/utils/mail-address';
 import { idOf, type MessagePlace } from './message-id';
+import { mendWindows1252 } from './windows-1252';
 
 export const SUMMARY_HEADERS = ['from', 'to', 'subject', 'date', 'content-type'];
 const MAX_HEADER_BYTES = 64 * 1024;
@@ -11,8 +12,7 @@ const MAX_LISTED_ADDRESSES = 200;
 
 /** One line, without the control and direction characters that can disguise a name or a file's type. */
 export function oneLine(text: string): string {
-  return text
-    .slice(0, MAX_LINE_LENGTH)
+  return mendWindows1252(text.slice(0, MAX_LINE_LENGTH))
     .replace(/[\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\p{Cc}\u2028\u2029]+/gu, ' ')
     .trim();

@@ -4,6 +4,7 @@ import PostalMime, { type Attachment, type Email } from 'postal-mime';
 import type { MailAttachment, MailMessage } from '../../../src/shared/contract/mail';
 import { oneLine, parseHeaders } from './headers';
 import { sanitiseHtml } from './sanitise-html';
+import { mendWindows1252 } from './windows-1252';
 
 const MAX_TEXT_LENGTH = 500_000;
 const MAX_HTML_LENGTH = 2_000_000;
@@ -13,6 +14,9 @@ const PARSER_OPTIONS = { forceRfc822Attachments: true, maxNestingDepth: 50, maxP
 const IMAGE_TYPE = /^image\/(png|jpe?g|gif|webp|bmp|avif)$/;
 const EXTENSIONS: Partial<Record<string, string>> = {
   'message/rfc822': 'eml',
+  'message/delivery-status': 'txt',
+  'message/disposition-notification': 'txt',
+  'text/rfc822-headers': 'txt',
   'text/calendar': 'ics',
   'text/plain': 'txt',
   'application/octet-stream': 'bin',
@@ -44,8 +48,16 @@ export function safeFileName(name: string): string {
     .replace(/\p{Surrogate}/gu, '');
 }
 
-function toFile({ filename, mimeType, content, contentId }: Attachment, index: number): MailFile {
-  const type = safeMediaType(mimeType);
+/** Some programs declare every file, inline images too, as mere bytes. */
+function typeOf({ mimeType, filename }: Attachment): string {
+  const declared = safeMediaType(mimeType);
+  const named = `image/${filename?.split('.').at(-1)?.toLowerCase().replace('jpg', 'jpeg')}`;
+  return declared === safeMediaType() && IMAGE_TYPE.test(named) ? named : declared;
+}
+
+function toFile(attachment: Attachment, index: number): MailFile {
+  const { filename, content, contentId } = attachment;
+  const type = typeOf(attachment);
   const extension = EXTENSIONS[type] ?? /\/([a-z\d]{1,5})$/.exec(type)?.[1] ?? 'bin';
   return {
     name: safeFileName(filename ?? '') || `attachment-${index + 1}.${extension}`,
@@ -92,8 +104,11 @@ export function contentOf({ email, files, partial }: ParsedMessage): Content {
     return `data:${file.type};base64,${Buffer.from(file.content).toString('base64')}`;
   }
 
-  const { html, hasRemoteImages } = sanitiseHtml(source.slice(0, MAX_HTML_LENGTH), inlineImage);
-  const body = text.trim() ? text : htmlToText(html);
+  const { html, hasRemoteImages } = sanitiseHtml(
+    mendWindows1252(source.slice(0, MAX_HTML_LENGTH)),
+    inlineImage,
+  );
+  const body = text.trim() ? mendWindows1252(text) : htmlToText(html);
   const attachments = files.map((file, index): MailAttachment => {
     const { name, type, content } = file;
     return { id: String(index + 1), name, type, size: content.length, inline: shown.has(file) };

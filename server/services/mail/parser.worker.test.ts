@@ -20,6 +20,7 @@ test.each([
   ['ks_c_5601-1987', '\xb0\xa1', '가'],
   ['windows-1251', '\xe4\xe0', 'да'],
   ['iso-2022-jp', '\x1b$B$M$3\x1b(B', 'ねこ'],
+  ['Windows-1252', '5 \x80 \x96 \x93\xe4\x94', '5 € – “ä”'],
   ['no-such-charset', 'plain', 'plain'],
 ])('reads an 8-bit body in %s', async (charset, bytes, text) => {
   expect((await open(`Content-Type: text/plain; charset="${charset}"\n\n${bytes}`)).body).toBe(text);
@@ -36,6 +37,35 @@ test('reads encoded words, raw UTF-8, groups and a date before 1970, after an mb
     subject: 'да 🎈',
     date: '1965-03-02T01:30:00.000Z',
   });
+});
+
+test("keeps Outlook's punctuation in a subject, a name and HTML", async () => {
+  expect(
+    await open(
+      'From: =?Windows-1252?Q?O=92Neil?= <o@x.example>\nSubject: =?iso-8859-1?Q?5_=80?=\nContent-Type: text/html; charset=Windows-1252\n\n<p>\x84gut\x93</p>',
+    ),
+  ).toMatchObject({ from: 'O’Neil <o@x.example>', subject: '5 €', html: '<p>„gut“</p>', body: '„gut“' });
+});
+
+test.each([
+  ['<title/><p>text</p><style>p {}</style>', '<p>text</p>'],
+  ['a<svg><title>logo</title><style>g {}</style><text>x</text></svg>b</xml>', 'ab'],
+  ['<p>1 < 2 and 3 > 2</p>', '<p>1 &lt; 2 and 3 &gt; 2</p>'],
+])('neither adds nor loses words in %s', async (source, html) => {
+  expect((await open(`Content-Type: text/html\n\n${source}`)).html).toBe(html);
+});
+
+test("shows an inline image declared as bytes, and names a bounce's parts as text", async () => {
+  const { attachments } = await open(
+    multipart(
+      'related',
+      'b',
+      'Content-Type: text/html\n\n<img src="cid:logo">',
+      image('logo').replace('image/png', 'application/octet-stream; name=Logo.JPG'),
+      'Content-Type: message/delivery-status\n\nAction: failed',
+    ),
+  );
+  expect(attachments).toMatchObject([{ type: 'image/jpeg', inline: true }, { name: 'attachment-2.txt' }]);
 });
 
 test('a message of HTML alone also has text', async () => {

@@ -43,6 +43,26 @@ function attribute(name: string, value: string): string {
   return `${name}="${escapeAttrValue(value.replace(/&(amp;)?/g, '&amp;'))}"`;
 }
 
+/** In place of the library's `stripIgnoreTagBody`, which prints "[removed]" for a nested or empty element. */
+function unreadParts(): { note: Xss.OnTagHandler; cutFrom(html: string): string } {
+  // Where each stretch that is kept begins and ends, in the filtered HTML.
+  const kept: { start: number; end?: number }[] = [];
+  let start = 0;
+  let open: { tag: string; at: number } | undefined;
+  return {
+    note(tag, html, { isClosing, position = 0 }) {
+      if (isClosing && open?.tag === tag) {
+        kept.push({ start, end: open.at });
+        [start, open] = [position, undefined];
+      } else if (!isClosing && DROPPED_WHOLE.includes(tag) && !html.endsWith('/>')) {
+        open ??= { tag, at: position };
+      }
+      return '';
+    },
+    cutFrom: (html) => [...kept, { start }].map((part) => html.slice(part.start, part.end)).join(''),
+  };
+}
+
 /** `inlineImage` gives the data URL for a `cid:` reference, if there is one to show. */
 export function sanitiseHtml(
   source: string,
@@ -66,10 +86,10 @@ export function sanitiseHtml(
     return `${attribute('href', url)} target="_blank" rel="noopener noreferrer"`;
   }
 
+  const unread = unreadParts();
   const options: Xss.IFilterXSSOptions = {
     allowList: ALLOWED,
-    onIgnoreTag: () => '',
-    stripIgnoreTagBody: DROPPED_WHOLE,
+    onIgnoreTag: unread.note,
     css: {
       whiteList: {},
       onIgnoreAttr: (name: string, value: string) =>
@@ -86,6 +106,8 @@ export function sanitiseHtml(
     safeAttrValue: (tag, name, value, cssFilter) =>
       safeAttrValue(tag, name, name === 'style' ? value.replace(/&(?!quot;|#)/g, '') : value, cssFilter),
   };
-  const html = new FilterXSS(options).process(source).trim();
+  // The library would take the `<` of "a < b" for a tag, and drop the text up to the next `>`.
+  const filtered = new FilterXSS(options).process(source.replace(/<(?![a-z/!?])/gi, '&lt;'));
+  const html = unread.cutFrom(filtered).trim();
   return { html, hasRemoteImages };
 }
