@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { importRecords, undoImport } from '../cli/import-client';
 import { createLogger } from '../services/logger';
 import { runChecks } from '../services/operations/doctor';
 import { openDatabase } from '../storage/database';
@@ -135,4 +136,86 @@ test('a customer is exported without secrets, then erased except for the financi
   const kept = await server.admin.post(`/customers/erased-${exported.customers[0].id}/export`);
   expect(exported.bills.length).toBeGreaterThan(0);
   expect(kept).toMatchObject({ bills: exported.bills, connections: [], sessions: [] });
+});
+
+/** Rows, the job queue's too, that match. */
+async function traces(pattern) {
+  const { db } = server.context;
+  const { rows } = await sql`select data::text from pgboss.job`.execute(db);
+  const tables = { ...(await everything(db)), jobs: rows.map(({ data }) => data) };
+  return Object.entries(tables)
+    .flatMap(([table, texts]) => texts.map((text) => `${table} ${text}`))
+    .filter((row) => pattern.test(row));
+}
+
+/** Deletes a record, and gives the import that did it. */
+async function remove(path) {
+  await server.admin.delete(`/records/${path}`);
+  return (await server.admin.get('/imports?limit=1')).items[0];
+}
+
+/** An imported customer who has a line, a post and a report, all written with Idempotency-Keys. */
+async function addTalker(username, number, word) {
+  const { admin } = server;
+  const imports = [
+    await importRecords(admin, 'customers', [{ username, name: `${word} Before` }]),
+    await importRecords(admin, 'customers', [{ username, name: `${word} After` }]),
+    await importRecords(admin, 'connections', [{ username, number, kind: 'mobile', plan: 'Small' }]),
+    await importRecords(admin, 'usage', [{ number, usedMb: 1, resetDate: '2099-01-01' }]),
+  ];
+  const password = 'a password for tests';
+  await admin.put(`/customers/${username.toUpperCase()}/password`, { password });
+  const { accessToken: token } = (await server.call('POST', '/v1/session', { body: { username, password } }))
+    .body;
+  async function write(method, path, body, as = token) {
+    const reply = await server.call(method, path, { token: as, body, headers: { 'idempotency-key': word } });
+    expect(reply.status, path).toBeLessThan(300);
+    return reply.body;
+  }
+  await write('PUT', '/v1/forum/profile', { nickname: word, acceptsTerms: true });
+  await write('POST', '/v1/discussions', {
+    category: 'tv',
+    title: `${word} asks`,
+    body: `${word} wrote this`,
+  });
+  const [line] = (await server.call('GET', '/v1/connections', { token })).body.items;
+  const fault = { kind: 'fault', connectionId: line.id, description: `${word} has no signal` };
+  const report = await write('POST', '/v1/reports', fault);
+  await write('POST', `/admin/v1/reports/${report.id}/updates`, { reply: 'We are on it' }, admin.token);
+  await write('PATCH', `/admin/v1/records/connections/0${number.slice(3)}`, { plan: 'Large' }, admin.token);
+  await server.call('POST', '/v1/password-resets', { body: { username: ` ${username.toUpperCase()}` } });
+  return imports;
+}
+
+test('erasing leaves no copy, and no undo brings the customer back', async () => {
+  const imports = await addTalker('ann@quux.example', '+4915170000001', 'Quillon');
+  await sql`update events set delivered_at = null`.execute(server.context.db);
+  const pattern = /quux|Quillon|15170000001/i;
+  const tables = new Set((await traces(pattern)).map((row) => row.split(' ')[0]));
+  expect([...tables]).toEqual(
+    expect.arrayContaining(['audit_log', 'events', 'idempotent_writes', 'import_changes', 'jobs']),
+  );
+  const removal = await remove('connections/+4915170000001');
+
+  await server.admin.post('/customers/ann%40quux.example/erasure');
+  expect(await traces(pattern)).toEqual([]);
+  for (const { id } of [removal, ...imports.toReversed()]) await undoImport(server.admin, id);
+  expect(await traces(pattern)).toEqual([]);
+});
+
+test('a customer whom an import removed is erased from its history', async () => {
+  await addTalker('k-plugh', '+4915170000002', 'Zanzibar');
+  const removal = await remove('customers/k-plugh');
+  await server.admin.post('/customers/k-plugh/erasure');
+  await undoImport(server.admin, removal.id);
+  expect(await traces(/plugh|Zanzibar|15170000002/i)).toEqual([]);
+});
+
+test("a username that reads like an id or a column erases nothing of others'", async () => {
+  for (const username of ['1', 'name'])
+    await importRecords(server.admin, 'customers', [{ username, name: 'Odd' }]);
+  const others = async () => (await traces(/^import_changes|^events .*(discussion|payment|order)/)).length;
+  const before = await others();
+  for (const username of ['1', 'name']) await server.admin.post(`/customers/${username}/erasure`);
+  expect(await others()).toBe(before - 2);
 });

@@ -22,12 +22,12 @@ export async function beginWrite(
   context: Context,
   id: string,
   fingerprint: string,
+  customerId: number | null = null,
 ): Promise<WriteRow | undefined> {
   for (let step = 0; step < WAIT_STEPS; step++) {
     const claimedAt = context.now();
-    if (await claimWrite(context.db, { id, fingerprint, claimedAt }, after(claimedAt, -ABANDONED_AFTER_MS))) {
-      return undefined;
-    }
+    const claim = { id, customerId, fingerprint, claimedAt };
+    if (await claimWrite(context.db, claim, after(claimedAt, -ABANDONED_AFTER_MS))) return undefined;
     const earlier = await findWrite(context.db, id);
     if (earlier && earlier.fingerprint !== fingerprint) {
       throw new Refusal('invalid', 'idempotency-key-reused', {

@@ -31,6 +31,8 @@ export interface CoreTables {
   throttles: { key: string; count: number; resetsAt: Date };
   idempotentWrites: {
     id: string;
+    /** Whose write it is, so that its reply can be erased with them. */
+    customerId: number | null;
     fingerprint: string;
     claimedAt: Date;
     status: number | null;

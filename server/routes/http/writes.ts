@@ -78,7 +78,8 @@ export function trackWrites(context: Context, route: RouteOptions, access: Acces
   around(route, async (request, reply) => {
     if (request.headers['idempotency-key'] === undefined || !bearerToken(request)) return undefined;
     const id = writeIdOf(request);
-    const earlier = await beginWrite(context, id, sha256(JSON.stringify(request.body ?? null)));
+    const fingerprint = sha256(JSON.stringify(request.body ?? null));
+    const earlier = await beginWrite(context, id, fingerprint, request.caller?.customerId);
     if (!earlier?.status) return (status, body) => finishWrite(context, id, status, body);
     await reply
       .code(earlier.status)

@@ -56,13 +56,10 @@ export const sendResetCode: Job<{ username: string; language: Language }> = {
   },
 };
 
-export async function requestResetCode(
-  context: Context,
-  username: string,
-  language: Language,
-): Promise<void> {
+export async function requestResetCode(context: Context, typed: string, language: Language): Promise<void> {
   if (!context.settings.SMTP_URL) throw notConfigured('SMTP_URL');
-  await spend(context, REQUESTS, normaliseUsername(username));
+  const username = normaliseUsername(typed);
+  await spend(context, REQUESTS, username);
   await context.jobs.enqueue(context.db, sendResetCode, { username, language });
 }
 

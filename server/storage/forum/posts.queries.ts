@@ -16,9 +16,13 @@ export type TitledPostRow = PostRow & { title: string };
  */
 export function changeForum<T>(db: Db, change: (trx: Db) => Promise<T>): Promise<T> {
   return db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext('forum'))`.execute(trx);
+    await lockForum(trx);
     return change(trx);
   });
+}
+
+export async function lockForum(trx: Db): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('forum'))`.execute(trx);
 }
 
 function posts(db: Db, reader: Reader): SelectQueryBuilder<Schema, 'posts', PostRow> {

@@ -16,6 +16,12 @@ export function fingerprint({ key, columns, shared = [] }: Target, alias: string
 /** Deadlock, and a broken foreign key or unique index: the tables are not as the comparison found them. */
 const CONFLICTS = new Set(['40P01', '23001', '23503', '23505']);
 
+export async function lockAgainstImports(trx: Db, tables: readonly string[]): Promise<void> {
+  for (const table of tables.toSorted()) {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${`import ${table}`}, 0))`.execute(trx);
+  }
+}
+
 /** One transaction, in which no other import or undo can touch these tables. */
 export async function withTargetsLocked<T>(
   db: Db,
@@ -24,9 +30,10 @@ export async function withTargetsLocked<T>(
 ): Promise<T> {
   try {
     return await inBulk(db, async (trx) => {
-      for (const table of targets.map((target) => target.table).sort()) {
-        await sql`select pg_advisory_xact_lock(hashtextextended(${`import ${table}`}, 0))`.execute(trx);
-      }
+      await lockAgainstImports(
+        trx,
+        targets.map(({ table }) => table),
+      );
       return work(trx);
     });
   } catch (error) {

@@ -42,6 +42,7 @@ create table throttles (
 
 create table idempotent_writes (
   id uuid primary key,
+  customer_id bigint,
   fingerprint text not null,
   claimed_at timestamptz not null,
   status integer,

@@ -63,47 +63,20 @@ export async function hasBusinessUnderWay(trx: Db, id: number): Promise<boolean>
   return rows[0]?.underWay === true;
 }
 
-/** In an order in which each condition still finds its rows. */
-const ERASED = [
-  'usage',
-  'mobile_sessions',
-  'connections',
-  'sessions',
-  'reports',
-  'forum_blocks',
-  'forum_reports',
-];
+/** These are kept by number, so they outlive a connection. */
+export async function eraseLineData(trx: Db, numbers: readonly string[]): Promise<void> {
+  for (const table of ['usage', 'mobile_sessions'])
+    await sql`delete from ${sql.id(table)} where number = any (${numbers}::text[])`.execute(trx);
+}
+
+const ERASED = ['connections', 'sessions', 'reports', 'forum_blocks', 'forum_reports', 'forum_members'];
 
 /** Leaves bills, payments and orders, under a customer row that names nobody. */
-export async function erasePersonalData(
-  trx: Db,
-  id: number,
-  username: string,
-  pseudonym: string,
-): Promise<void> {
+export async function erasePersonalData(trx: Db, id: number, pseudonym: string): Promise<void> {
   const rows = personalRows(id);
-  const identifiers = sql`(select ${username}::text as text union all select number from connections where customer_id = ${id})`;
-  const mentions = (column: string): RawBuilder<unknown> =>
-    sql`exists (select from ${identifiers} known where strpos(${sql.ref(column)}::text, to_jsonb(known.text)::text) > 0)`;
-  // Otherwise undoing an import could bring the customer back.
-  await sql`
-    delete from import_changes where table_name in ('customers', 'connections', 'usage')
-      and (${mentions('key')} or ${mentions('before')} or ${mentions('after')})
-  `.execute(trx);
-  await sql`delete from events where delivered_at is not null and ${mentions('data')}`.execute(trx);
-  const [named, renamed] = [username, pseudonym].map((name) => `/customers/${encodeURIComponent(name)}/`);
-  await sql`
-    update audit_log set path = rtrim(replace(lower(path) || '/', lower(${named}), ${renamed}), '/')
-    where strpos(lower(path) || '/', lower(${named})) > 0
-  `.execute(trx);
-
   // Others' replies stay, so the title that the customer wrote above them is blanked.
-  await sql`
-    delete from events where data->>'discussionId' in (select id::text from discussions where ${rows['discussions']})
-  `.execute(trx);
   await sql`update discussions set title = '…' where ${rows['discussions']}`.execute(trx);
-  for (const table of [...ERASED, 'forum_members'])
-    await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
+  for (const table of ERASED) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
   await sql`update contest_entries set customer_id = null where customer_id = ${id}`.execute(trx);
   await trx.deleteFrom('passwordResets').where('customerId', '=', id).execute();
   await trx

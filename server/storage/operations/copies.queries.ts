@@ -1,0 +1,126 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../database';
+
+// What a customer leaves outside their own rows: in import history, events, replies, jobs and the audit log.
+
+export interface Identity {
+  /** Undefined when an import has removed the customer, and only its history remembers them. */
+  readonly id: number | undefined;
+  /** Every id that the username has had, the present one too. */
+  readonly ids: readonly number[];
+  readonly username: string;
+  readonly numbers: readonly string[];
+  readonly pseudonym: string;
+}
+
+/** The ids under which imports have removed this username, while they can be undone. */
+export async function selectRemovedIds(db: Db, username: string): Promise<number[]> {
+  const { rows } = await sql<{ id: number }>`
+    select (before->>'id')::bigint as id from import_changes
+    where table_name = 'customers' and action = 'removed' and key->>'username' = ${username} order by 1 desc
+  `.execute(db);
+  return rows.map(({ id }) => id);
+}
+
+/** The customer's lines, and those that an import took away and that nobody has had since. */
+export async function selectNumbers(db: Db, ids: readonly number[]): Promise<string[]> {
+  const { rows } = await sql<{ number: string }>`
+    select number from connections where customer_id = any (${ids}::bigint[])
+    union
+    select before->>'number' from import_changes c
+    where table_name = 'connections' and action <> 'changed' and (before->>'customer_id')::bigint = any (${ids}::bigint[])
+      and not exists (select from connections where number = c.before->>'number')
+  `.execute(db);
+  return rows.map(({ number }) => number);
+}
+
+/** Tables whose rows hang on a customer's rows: the table, its column, and the table that this points at. */
+const LINKS = [
+  ['subscriptions', 'connection_id', 'connections'],
+  ['mail_sessions', 'session_id', 'sessions'],
+  ['posts', 'author_id', 'forum_members'],
+  ['forum_blocks', 'member_id', 'forum_members'],
+  ['forum_reports', 'post_id', 'posts'],
+] as const;
+
+interface Row {
+  tableName: string;
+  id: number | null;
+}
+
+async function deleteHistory(trx: Db, condition: RawBuilder<unknown>): Promise<Row[]> {
+  const deleted = sql<Row>`
+    delete from import_changes where ${condition} returning table_name, (before->>'id')::bigint as id`;
+  return (await deleted.execute(trx)).rows;
+}
+
+/** Otherwise undoing an import would bring the customer back, or fail on a row whose parent is gone. */
+async function eraseFromHistory(trx: Db, { id, ids, username, numbers }: Identity): Promise<void> {
+  const { rows: present } = await sql<Row>`
+    select 'connections' as table_name, id from connections where customer_id = ${id ?? null}
+    union all select 'forum_members', id from forum_members where customer_id = ${id ?? null}
+    union all select 'posts', id from posts
+      where author_id = (select id from forum_members where customer_id = ${id ?? null})
+  `.execute(trx);
+  const own = await deleteHistory(
+    trx,
+    sql`(table_name = 'customers' and key->>'username' = ${username})
+      or (table_name in ('connections', 'usage') and key->>'number' = any (${numbers}::text[]))
+      or ((before->>'customer_id')::bigint = any (${ids}::bigint[])
+        and not (table_name = 'bills' and (before->>'customer_id')::bigint = ${id ?? 0}))`,
+  );
+  for (let parents = [...present, ...own]; ;) {
+    const conditions = LINKS.flatMap(([table, column, parent]) => {
+      const parentIds = parents.filter((row) => row.tableName === parent && row.id).map((row) => row.id);
+      const link = sql`(coalesce(key, before)->>${column}::text)::bigint = any (${parentIds}::bigint[])`;
+      return parentIds.length > 0 ? [sql`(table_name = ${table} and ${link})`] : [];
+    });
+    if (conditions.length === 0) return;
+    parents = await deleteHistory(trx, sql.join(conditions, sql` or `));
+  }
+}
+
+/** An event about money or a draw may still have to reach the operator, so it stays, under the pseudonym. */
+async function eraseFromEvents(trx: Db, { id, username, pseudonym }: Identity): Promise<void> {
+  await sql`
+    delete from events where (type = 'report.created' and data->>'username' = ${username})
+      or (type = 'discussion.started' and (data->>'discussionId')::bigint in (
+        select id from discussions where author_id = (select id from forum_members where customer_id = ${id ?? null})))
+  `.execute(trx);
+  const member = (name: string): RawBuilder<string> => sql`'"username": ' || to_jsonb(${name}::text)::text`;
+  await sql`
+    update events set data = replace(data::text, ${member(username)}, ${member(pseudonym)})::jsonb
+    where data->>'username' = ${username} or data->'winners' @> ${JSON.stringify([{ username }])}::text::jsonb
+  `.execute(trx);
+}
+
+/** Call it before the customer's own rows go, since it finds some copies through them. */
+export async function eraseCopies(trx: Db, identity: Identity): Promise<void> {
+  const { id, ids, username } = identity;
+  await eraseFromHistory(trx, identity);
+  await eraseFromEvents(trx, identity);
+  // Replies to staff name the customer, and a reply to another member may quote a post.
+  await sql`
+    delete from idempotent_writes where customer_id = any (${ids}::bigint[])
+      or strpos(body, ${`"username":${JSON.stringify(username)}`}) > 0
+      or strpos(body, (select format('"authorId":"%s"', id) from forum_members where customer_id = ${id ?? null})) > 0
+  `.execute(trx);
+  await sql`delete from pgboss.job where data->>'username' = ${username}`.execute(trx);
+}
+
+/** The paths in the audit log whose letters and digits contain one of these. */
+export async function selectAuditedPaths(db: Db, fragments: readonly string[]): Promise<string[]> {
+  const { rows } = await sql<{ path: string }>`
+    select distinct path from audit_log
+    where path ~ '/(customers|connections|usage|subscriptions)/'
+      and regexp_replace(lower(path), '%..|[^a-z0-9]', '', 'g') like any (${fragments.map((text) => `%${text}%`)}::text[])
+  `.execute(db);
+  return rows.map(({ path }) => path);
+}
+
+export async function replaceAuditedPaths(db: Db, replacements: Record<string, string>): Promise<void> {
+  await sql`
+    update audit_log set path = replacement.value
+    from jsonb_each_text(${JSON.stringify(replacements)}::text::jsonb) replacement where path = replacement.key
+  `.execute(db);
+}
