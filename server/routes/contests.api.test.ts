@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
-import { importFile, importRecords } from '../cli/import-client';
+import { importFile, importRecords, undoImport } from '../cli/import-client';
 import { useTestServer } from '../testing/test-server';
 import { DAY } from '../utils/durations';
 
@@ -86,6 +86,16 @@ describe('contests', () => {
     expect((await server.telecare(['contest', 'verify', join(folder, 'record.json')])).stdout).toContain(
       '2 of 4',
     );
+  });
+
+  test("undoing a customer's removal gives them their ticket back", async () => {
+    await publish('returning');
+    const customer = await server.addCustomer();
+    const { ticket } = (await enter('returning', customer)).body;
+    await server.admin.delete(`/records/customers/${customer.username}`);
+    await undoImport(server.admin, (await server.admin.get('/imports?limit=1')).items[0].id);
+    expect((await enter('returning', customer)).body.ticket).toBe(ticket);
+    expect(await entries('returning')).toBe(1);
   });
 
   test('the export keeps a name from becoming a formula', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterEach, describe, expect, test } from 'vitest';
+import { undoImport } from '../cli/import-client';
 import { useTestServer } from '../testing/test-server';
 import { DAY, HOUR } from '../utils/durations';
 
@@ -150,15 +151,26 @@ describe('writing', () => {
     expect((await get(`/discussions/${id}`)).code).toBe('not-found');
   });
 
-  test('deleting a customer removes their posts and mends the counts', async () => {
+  test('deleting a customer removes their posts and mends the counts, and undo puts all back', async () => {
     const [leaver, stayer] = [await addMember(), await addMember()];
     const [alone, answered, others] = [await leaver.start(), await leaver.start(), await stayer.start()];
     for (const id of [alone, answered, others, others]) await leaver.reply(id);
     await stayer.reply(answered);
-    await server.context.db.deleteFrom('customers').where('id', '=', leaver.id).execute();
+    const threads = () =>
+      Promise.all(
+        [alone, answered, others].flatMap((id) => [
+          get(`/discussions/${id}`),
+          get(`/discussions/${id}/posts`),
+        ]),
+      );
+    const before = await threads();
+    await server.admin.delete(`/records/customers/${leaver.username}`);
     expect((await get(`/discussions/${alone}`)).code).toBe('not-found');
     expect(await get(`/discussions/${answered}`)).toMatchObject({ authorName: '', replyCount: 1 });
     expect(await get(`/discussions/${others}`)).toMatchObject({ authorName: stayer.nickname, replyCount: 0 });
+
+    await undoImport(server.admin, (await server.admin.get('/imports?limit=1')).items[0].id);
+    expect(await threads()).toEqual(before);
   });
 });
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { recountDiscussionsOf } from '../../storage/forum/discussions.queries';
 import { email, refined, text } from '../imports/cells';
 import { connectionKindField, customerField, numberField, usernameField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
@@ -37,6 +38,7 @@ const customers = tableKind({
   },
   merge: { password_hash: sql`coalesce(t.password_hash, s.password_hash)` },
   shared: ['password_hash'],
+  afterUndo: recountDiscussionsOf,
   notices: [
     { what: 'name', columns: ['name'] },
     { what: 'e-mail address', columns: ['email'] },

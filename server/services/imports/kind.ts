@@ -36,6 +36,8 @@ export interface ImportKind {
   match?(trx: Db, run: ImportRun): Promise<void>;
   /** Runs last in the transaction of an import or undo. `keys` is a relation of the main target's keys that it wrote. */
   afterChange?(trx: Db, keys: Sql, context: Context): Promise<void>;
+  /** Mends what follows from the rows that an undo has put back. */
+  afterUndo?(trx: Db, keys: Sql): Promise<void>;
   readonly records?: RecordAccess;
 }
 

@@ -21,7 +21,7 @@ export interface Grouping<Name> {
 export interface TableKindSpec<F extends Fields>
   extends
     Omit<Target, 'key' | 'columns'>,
-    Pick<ImportKind, 'name' | 'scope' | 'content' | 'match' | 'afterChange'> {
+    Pick<ImportKind, 'name' | 'scope' | 'content' | 'match' | 'afterChange' | 'afterUndo'> {
   readonly fields: F & Readonly<Record<string, StoredField>>;
   /** The fields that name a record. */
   readonly key: readonly (keyof F & string)[];

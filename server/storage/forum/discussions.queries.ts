@@ -1,7 +1,15 @@
-import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
 import type { ForumCategory } from '../../../src/shared/contract/forum';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
+import { lockForum } from './posts.queries';
 import { memberIdOf, notBlocked, type Reader } from './reader';
 
 /** How many discussions may get new replies during one walk through the list before one can be missed. */
@@ -102,4 +110,20 @@ export async function updateDiscussion(
     .where('id', '=', id)
     .executeTakeFirst();
   return numUpdatedRows > 0n;
+}
+
+/** For posts that were put back along with their authors. `usernames` is a relation. */
+export async function recountDiscussionsOf(trx: Db, usernames: RawBuilder<unknown>): Promise<void> {
+  await lockForum(trx);
+  await sql`
+    update discussions d set (reply_count, last_post_id, last_activity, hidden) = (
+      select count(*) filter (where not p.opening and not p.hidden),
+        coalesce(max(p.id) filter (where not p.hidden), d.last_post_id),
+        coalesce(max(p.created_at) filter (where not p.hidden), d.last_activity),
+        coalesce(bool_or(p.hidden) filter (where p.opening), d.hidden)
+      from posts p where p.discussion_id = d.id)
+    where d.id in (
+      select p.discussion_id from ${usernames} k join customers c using (username)
+      join forum_members m on m.customer_id = c.id join posts p on p.author_id = m.id)
+  `.execute(trx);
 }

@@ -6,6 +6,7 @@ interface ForeignKey {
   parent: string;
   child: string;
   cascades: boolean;
+  unlinks: boolean;
   pairs: [child: string, parent: string][];
 }
 
@@ -15,6 +16,8 @@ export interface Dependant {
   depth: number;
   /** Otherwise they stop the record's removal. */
   cascades: boolean;
+  /** For a row that stays, with null in place of its link: that column. */
+  unlinked: string | undefined;
   /** The tables on the way, of which `alias` is the last, and the condition that ties them to `t`. */
   from: Sql;
   where: Sql;
@@ -24,7 +27,7 @@ export interface Dependant {
 function follow(keys: readonly ForeignKey[], path: readonly string[], via?: Dependant): Dependant[] {
   return keys
     .filter(({ parent, child }) => parent === path.at(-1) && !path.includes(child))
-    .flatMap(({ child, cascades, pairs }) => {
+    .flatMap(({ child, cascades, unlinks, pairs }) => {
       const alias = `d${path.length}`;
       const table = sql`${sql.id(child)} ${sql.id(alias)}`;
       const link = pairs.map(
@@ -34,6 +37,7 @@ function follow(keys: readonly ForeignKey[], path: readonly string[], via?: Depe
         table: child,
         depth: path.length,
         cascades,
+        unlinked: unlinks ? pairs[0]?.[0] : undefined,
         alias,
         from: via ? sql`${via.from}, ${table}` : table,
         where: allOf(via ? [via.where, ...link] : link),
@@ -43,9 +47,9 @@ function follow(keys: readonly ForeignKey[], path: readonly string[], via?: Depe
 }
 
 /** Read from the database's own foreign keys, so that a feature's new table needs no registering. */
-export async function dependantsOf(db: Db, table: string): Promise<Dependant[]> {
+export async function allLinkedTo(db: Db, table: string): Promise<Dependant[]> {
   const { rows } = await sql<ForeignKey>`
-    select parent.relname as parent, child.relname as child, confdeltype = 'c' as cascades,
+    select parent.relname as parent, child.relname as child, confdeltype = 'c' as cascades, confdeltype = 'n' as unlinks,
       (select jsonb_agg(jsonb_build_array(own.attname, other.attname))
         from unnest(conkey, confkey) pair (own, other)
         join pg_attribute own on (own.attrelid, own.attnum) = (conrelid, pair.own)
@@ -53,9 +57,14 @@ export async function dependantsOf(db: Db, table: string): Promise<Dependant[]> 
     from pg_constraint
     join pg_class child on child.oid = conrelid
     join pg_class parent on parent.oid = confrelid
-    where contype = 'f' and confdeltype in ('a', 'r', 'c') and pg_table_is_visible(conrelid)
+    where contype = 'f' and confdeltype in ('a', 'r', 'c', 'n') and pg_table_is_visible(conrelid)
     order by child.relname, conname`.execute(db);
   return follow(rows, [table]);
+}
+
+/** The rows that go with a record, or stop its removal. */
+export async function dependantsOf(db: Db, table: string): Promise<Dependant[]> {
+  return (await allLinkedTo(db, table)).filter(({ unlinked }) => !unlinked);
 }
 
 export function hasAny({ from, where }: Dependant): Sql {

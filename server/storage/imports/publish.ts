@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Refusal } from '../../utils/refusal';
 import type { Db } from '../database';
 import { changedOf, goneOf, newOf, type Plan } from './compare';
-import { dependantsOf } from './dependants';
+import { allLinkedTo } from './dependants';
 import { column, columnList, inBulk, jsonOf, sameKey, type Sql } from './sql';
 import type { Staging } from './staging';
 import type { Target } from './target';
@@ -58,10 +58,19 @@ async function remove(trx: Db, staging: Staging, target: Target, id: number): Pr
   const gone = sql`${staging.table(goneOf(target))} g`;
   const match = sameKey(target.key, 't', 'g');
   const records = sql`${gone} join ${table} t on ${match}`;
-  for (const { cascades, table: name, alias, from, where } of await dependantsOf(trx, target.table)) {
-    if (!cascades) continue;
+  for (const { cascades, unlinked, table: name, alias, from, where } of await allLinkedTo(
+    trx,
+    target.table,
+  )) {
+    if (!cascades && !unlinked) continue;
     const before = sql`to_jsonb(${sql.id(alias)}.*)`;
-    await remember(id, 'cascaded', name, { before }, sql`${records}, ${from} where ${where}`).execute(trx);
+    await remember(
+      id,
+      cascades ? 'cascaded' : 'unlinked',
+      name,
+      { before },
+      sql`${records}, ${from} where ${where}`,
+    ).execute(trx);
   }
   await remember(
     id,

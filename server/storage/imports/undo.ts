@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { Refusal } from '../../utils/refusal';
 import { counted } from '../../utils/wording';
 import type { Db } from '../database';
-import { dependantsOf, hasAny, inWords } from './dependants';
+import { allLinkedTo, dependantsOf, hasAny, inWords } from './dependants';
 import { fingerprint } from './publish';
 import { column, columnList, sameKey, type Sql } from './sql';
 import type { Staging } from './staging';
@@ -99,28 +99,41 @@ async function revertChanged({ trx, staging }: Undo, target: Target): Promise<vo
     where ${sameKey(target.key, 't', 'h')} and h.h_action = 'changed'`.execute(trx);
 }
 
-async function restore({ trx, id }: Undo, table: string, action: 'removed' | 'cascaded'): Promise<void> {
+async function restore(
+  { trx, id }: Undo,
+  table: string,
+  action: 'removed' | 'cascaded' | 'unlinked',
+  onConflict: Sql = sql``,
+): Promise<void> {
   const { rows } = await sql<{ name: string }>`
     select attname as name from pg_attribute
     where attrelid = ${table}::regclass and attnum > 0 and not attisdropped and attgenerated = ''`.execute(
     trx,
   );
   const columns = rows.map(({ name }) => name);
-  // A row that hung on two removed records was saved twice.
   await sql`
     insert into ${sql.id(table)} (${columnList(columns)}) overriding system value
     select ${columnList(columns, 'b')} from import_changes c, jsonb_populate_record(null::${sql.id(table)}, c.before) b
     where c.import_id = ${sql.lit(id)} and c.table_name = ${sql.lit(table)} and c.action = ${sql.lit(action)}
-    ${action === 'cascaded' ? sql`on conflict do nothing` : sql``}`.execute(trx);
+    ${onConflict}`.execute(trx);
 }
 
 async function restoreRemoved(undo: Undo, target: Target): Promise<void> {
   await restore(undo, target.table, 'removed');
-  const deepestFirst = (await dependantsOf(undo.trx, target.table))
-    .filter(({ cascades }) => cascades)
-    .sort((a, b) => b.depth - a.depth);
-  for (const table of [...new Set(deepestFirst.map((dependant) => dependant.table))].reverse()) {
-    await restore(undo, table, 'cascaded');
+  const links = (await allLinkedTo(undo.trx, target.table)).filter((link) => link.cascades || link.unlinked);
+  // Parents first. An unlinked row may be one, as a discussion is to its posts.
+  links.sort((a, b) => a.depth - b.depth || Number(a.cascades) - Number(b.cascades));
+  for (const link of links) {
+    const { table, unlinked } = link;
+    if (unlinked) {
+      const name = sql.id(unlinked);
+      const relink = sql`on conflict on constraint ${sql.id(`${table}_pkey`)}
+        do update set ${name} = excluded.${name} where ${sql.id(table)}.${name} is null`;
+      await restore(undo, table, 'unlinked', relink);
+    } else if (link === links.findLast((other) => other.table === table)) {
+      // A row that hung on two removed records was saved twice.
+      await restore(undo, table, 'cascaded', sql`on conflict do nothing`);
+    }
   }
 }
 

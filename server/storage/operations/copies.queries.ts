@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database';
+import { memberIdOf } from '../forum/reader';
 
 // What a customer leaves outside their own rows: in import history, events, replies, jobs and the audit log.
 
@@ -38,6 +39,7 @@ export async function selectNumbers(db: Db, ids: readonly number[]): Promise<str
 const LINKS = [
   ['subscriptions', 'connection_id', 'connections'],
   ['mail_sessions', 'session_id', 'sessions'],
+  ['discussions', 'author_id', 'forum_members'],
   ['posts', 'author_id', 'forum_members'],
   ['forum_blocks', 'member_id', 'forum_members'],
   ['forum_reports', 'post_id', 'posts'],
@@ -54,13 +56,16 @@ async function deleteHistory(trx: Db, condition: RawBuilder<unknown>): Promise<R
   return (await deleted.execute(trx)).rows;
 }
 
-/** Otherwise undoing an import would bring the customer back, or fail on a row whose parent is gone. */
-async function eraseFromHistory(trx: Db, { id, ids, username, numbers }: Identity): Promise<void> {
+/**
+ * Otherwise undoing an import would bring the customer back, or fail on a row whose parent is gone.
+ * Gives the ids of the discussions that they started.
+ */
+async function eraseFromHistory(trx: Db, { id, ids, username, numbers }: Identity): Promise<number[]> {
   const { rows: present } = await sql<Row>`
     select 'connections' as table_name, id from connections where customer_id = ${id ?? null}
     union all select 'forum_members', id from forum_members where customer_id = ${id ?? null}
-    union all select 'posts', id from posts
-      where author_id = (select id from forum_members where customer_id = ${id ?? null})
+    union all select 'posts', id from posts where author_id = ${memberIdOf(id)}
+    union all select 'discussions', id from discussions where author_id = ${memberIdOf(id)}
   `.execute(trx);
   const own = await deleteHistory(
     trx,
@@ -69,23 +74,29 @@ async function eraseFromHistory(trx: Db, { id, ids, username, numbers }: Identit
       or ((before->>'customer_id')::bigint = any (${ids}::bigint[])
         and not (table_name = 'bills' and (before->>'customer_id')::bigint = ${id ?? 0}))`,
   );
-  for (let parents = [...present, ...own]; ;) {
+  const found = [present, own];
+  const idsIn = (rows: Row[], table: string): number[] =>
+    rows.flatMap((row) => (row.tableName === table && row.id ? [row.id] : []));
+  for (let parents = found.flat(); ; found.push(parents)) {
     const conditions = LINKS.flatMap(([table, column, parent]) => {
-      const parentIds = parents.filter((row) => row.tableName === parent && row.id).map((row) => row.id);
+      const parentIds = idsIn(parents, parent);
       const link = sql`(coalesce(key, before)->>${column}::text)::bigint = any (${parentIds}::bigint[])`;
       return parentIds.length > 0 ? [sql`(table_name = ${table} and ${link})`] : [];
     });
-    if (conditions.length === 0) return;
+    if (conditions.length === 0) return idsIn(found.flat(), 'discussions');
     parents = await deleteHistory(trx, sql.join(conditions, sql` or `));
   }
 }
 
 /** An event about money or a draw may still have to reach the operator, so it stays, under the pseudonym. */
-async function eraseFromEvents(trx: Db, { id, username, pseudonym }: Identity): Promise<void> {
+async function eraseFromEvents(
+  trx: Db,
+  { username, pseudonym }: Identity,
+  discussions: number[],
+): Promise<void> {
   await sql`
     delete from events where (type = 'report.created' and data->>'username' = ${username})
-      or (type = 'discussion.started' and (data->>'discussionId')::bigint in (
-        select id from discussions where author_id = (select id from forum_members where customer_id = ${id ?? null})))
+      or (type = 'discussion.started' and (data->>'discussionId')::bigint = any (${discussions}::bigint[]))
   `.execute(trx);
   const member = (name: string): RawBuilder<string> => sql`'"username": ' || to_jsonb(${name}::text)::text`;
   await sql`
@@ -97,8 +108,10 @@ async function eraseFromEvents(trx: Db, { id, username, pseudonym }: Identity): 
 /** Call it before the customer's own rows go, since it finds some copies through them. */
 export async function eraseCopies(trx: Db, identity: Identity): Promise<void> {
   const { id, ids, username } = identity;
-  await eraseFromHistory(trx, identity);
-  await eraseFromEvents(trx, identity);
+  const discussions = await eraseFromHistory(trx, identity);
+  await eraseFromEvents(trx, identity, discussions);
+  // Others' replies stay, so the title that the customer wrote above them is blanked.
+  await sql`update discussions set title = '…' where id = any (${discussions}::bigint[])`.execute(trx);
   // Replies to staff name the customer, and a reply to another member may quote a post.
   await sql`
     delete from idempotent_writes where customer_id = any (${ids}::bigint[])

@@ -74,8 +74,6 @@ const ERASED = ['connections', 'sessions', 'reports', 'forum_blocks', 'forum_rep
 /** Leaves bills, payments and orders, under a customer row that names nobody. */
 export async function erasePersonalData(trx: Db, id: number, pseudonym: string): Promise<void> {
   const rows = personalRows(id);
-  // Others' replies stay, so the title that the customer wrote above them is blanked.
-  await sql`update discussions set title = '…' where ${rows['discussions']}`.execute(trx);
   for (const table of ERASED) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
   await sql`update contest_entries set customer_id = null where customer_id = ${id}`.execute(trx);
   await trx.deleteFrom('passwordResets').where('customerId', '=', id).execute();
