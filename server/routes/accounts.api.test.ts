@@ -146,6 +146,14 @@ describe('passwords', () => {
     expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
   });
 
+  test('a code that was mailed before a change of password no longer works', async () => {
+    const customer = await server.addCustomer();
+    await sendResetCode.run(server.context, { username: customer.username, language: 'en' });
+    const body = { currentPassword: customer.password, newPassword: 'changed before the code came' };
+    expect((await server.call('PUT', '/v1/password', { token: customer.token, body })).status).toBe(204);
+    expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
+  });
+
   test('staff set one from standard input', async () => {
     const { username } = await server.addCustomer();
     expect((await server.telecare(['customer', 'set-password', username], `${newPassword}\n`)).code).toBe(0);
