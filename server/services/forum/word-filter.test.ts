@@ -8,5 +8,6 @@ test.each([
   ['Best casinos here', 'casinos'],
   ['cas\u200bino', 'casino'],
   ['A café, and no spam', undefined],
+  ['The signal is fickle', undefined],
   ['Shiitake in Scunthorpe', undefined],
 ])('%s', (text, word) => expect(blockedIn(text)).toBe(word));
