@@ -84,6 +84,13 @@ describe('writing', () => {
     expect(await faults({ category: 'cooking' })).toEqual(['category']);
   });
 
+  test('half an emoji becomes the replacement character', async () => {
+    const { token } = await addMember();
+    const body = { category: 'tv', title: 'Cut short \ud83d', body: 'Whole 😀 and half \ude00' };
+    const reply = await server.call('POST', '/v1/discussions', { token, body });
+    expect([reply.status, reply.body.title]).toEqual([201, 'Cut short \ufffd']);
+  });
+
   test('markup and SQL stay text', async () => {
     const member = await addMember();
     const text = `<script>alert(1)</script> [x](javascript:alert(1)) '); drop table posts; -- \\ & | ! :*`;

@@ -23,8 +23,10 @@ export type ConnectionKind = z.infer<typeof ConnectionKind>;
 
 /** Trimmed text whose length is counted as the app's forms count it. */
 export function text({ min, max }: LengthLimit): z.ZodString {
+  // Half an emoji, as a cut in the wrong place leaves it, cannot be stored in JSON.
   return storable
     .trim()
+    .overwrite((value) => value.replace(/\p{Surrogate}/gu, '\ufffd'))
     .check(({ value, issues }) => {
       const length = textLength(value);
       const issue = { origin: 'string', inclusive: true, input: value } as const;
