@@ -158,6 +158,9 @@ test('after one customer signs out and another in, nothing of the first is left'
   customer,
   demo,
 }) => {
+  const attachment = 'CACHE/received/Opened before this launch.txt';
+  phone.filesystem.folders.add('CACHE/received');
+  phone.filesystem.files.set(attachment, Buffer.from('Private'));
   await phone.launch('/more', { as: customer });
   await expect(page.getByText(customer.name)).toBeVisible();
   await page.getByRole('link', { name: 'Settings' }).click();
@@ -166,6 +169,7 @@ test('after one customer signs out and another in, nothing of the first is left'
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByText('You are signed out')).toBeVisible();
   expect([...phone.secureStorage.values.keys()]).toEqual([]);
+  await expect.poll(() => phone.filesystem.files.has(attachment)).toBe(false);
 
   const other = await addCustomer(demo.context);
   await signIn(page, other);

@@ -5,7 +5,6 @@ import type { Credentials } from '../shared/contract/session';
 import { problemCode, RequestError } from '../shared/failure';
 import { MAILBOX } from '../storage/keys/mail.keys';
 import { Persistence } from './persistence';
-import { SessionStore } from './session.store';
 
 /** The mailbox's own sign-in. Nothing here touches the account session. */
 @Injectable({ providedIn: 'root' })
@@ -18,10 +17,6 @@ export class MailSessionStore {
   /** Both outlast an expired token, so that signing in again continues where the customer was. */
   readonly address = computed(() => this.saved.value()?.address ?? '');
   readonly username = computed(() => this.saved.value()?.username ?? '');
-
-  constructor() {
-    inject(SessionStore).ended.subscribe(() => void this.receivedFiles.clear());
-  }
 
   async restore(): Promise<void> {
     await this.saved.load();

@@ -11,6 +11,7 @@ const BACKGROUND: (() => Promise<() => void>)[] = [
   async () => (await import('../background/reminders')).startReminders,
   async () => (await import('../background/news')).startNews,
   async () => (await import('../background/reports')).startReports,
+  async () => (await import('../background/mail')).startMail,
 ];
 
 /** Lifts the splash when the first screen has been drawn, and then starts the background work. */

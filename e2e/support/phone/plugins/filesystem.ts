@@ -9,7 +9,7 @@ export class FilesystemPlugin {
   readonly files = new Map<string, Buffer>();
   /** A write then fails half way, after it has replaced the old contents: writes are not atomic. */
   diskFull = false;
-  private readonly folders = new Set(ROOTS);
+  readonly folders = new Set(ROOTS);
 
   readonly methods = {
     readFile: (options) => {
