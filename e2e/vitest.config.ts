@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-// These tests run npm and Capacitor's command line on the built product, so they come after the build.
+// These tests run npm, Capacitor's command line and the server as built, so they come after the build.
 export default defineConfig({
   test: {
     include: ['e2e/*.test.ts'],

@@ -98,6 +98,9 @@ export async function runFaults(run: FaultRun) {
     const minutes = Math.floor(Date.now() / MINUTE) - Math.floor(started / MINUTE) + 1;
     if (sweeps > minutes)
       findings.push({ kind: 'scheduled twice', detail: `${sweeps} sweeps in ${minutes} minutes` });
+    // A quick run could otherwise end before the queue has met one refusal.
+    const patience = AbortSignal.timeout(MINUTE);
+    while (!mischief.struck['Back office: 500'] && !patience.aborted) await sleep(100);
     mischief.heal();
     await settle(site);
     findings.push(...(await audit(site, customers)));

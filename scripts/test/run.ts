@@ -48,7 +48,10 @@ async function runAll(): Promise<Tally[]> {
   ]);
   if (build.failed) return [build, ...checked];
 
-  const suites = [vitest('native and package', '--config e2e/vitest.config.ts'), vitest('unit and API')];
+  const suites = [
+    vitest('native, package and faults', '--config e2e/vitest.config.ts'),
+    vitest('unit and API'),
+  ];
   const tested = await runSteps(suites, cores >= 4 ? 2 : 1);
   return [build, ...checked, ...tested, await runStep(playwright('browser'))];
 }
