@@ -7,6 +7,8 @@ export interface Backend {
   set(name: string, text: string): Promise<void>;
   remove(name: string): Promise<void>;
   names(): Promise<string[]>;
+  /** Only a store that several tabs share has this. */
+  watch?(name: string, changed: () => void): void;
 }
 
 function lazy(load: () => Promise<Backend>): Backend {
@@ -32,6 +34,10 @@ function webStorage(area: 'localStorage' | 'sessionStorage', prefix = ''): Backe
           .filter((name) => name.startsWith(prefix))
           .map((name) => name.slice(prefix.length)),
       ),
+    watch: (name, changed) => {
+      if (area === 'localStorage')
+        addEventListener('storage', ({ key }) => key === prefix + name && changed());
+    },
   };
 }
 

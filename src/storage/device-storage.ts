@@ -52,6 +52,11 @@ export class DeviceStorage {
     return succeeds(this.inTurn(this.backendOf(key), (backend) => backend.remove(key.name)));
   }
 
+  /** Calls back when another tab of the browser has changed the value. */
+  watch(key: StorageKey<unknown>, changed: () => void): void {
+    this.backendOf(key).watch?.(key.name, changed);
+  }
+
   /** The ids of a family's stored members. */
   async members(family: StorageKey<unknown>): Promise<string[]> {
     const prefix = `${family.name}/`;

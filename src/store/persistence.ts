@@ -43,6 +43,11 @@ export class Persistence {
       return { held, loaded };
     });
 
+    this.storage.watch(key, () => {
+      const { held } = untracked(slot);
+      void this.storage.read(key).then((saved) => held.set(saved ?? initial));
+    });
+
     const change = async (next: (value: T) => T, save: (value: T) => Promise<boolean>): Promise<boolean> => {
       const mine = untracked(slot);
       await mine.loaded;
