@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Brand, Operator } from '../../../src/shared/contract/operator';
 import { VERSION } from '../../utils/package';
 import { readableAccent } from './accents';
+import { appIcon, GRAPHITE, PNG_ICONS } from './app-icon';
 import { contentPolicy } from './content-policy';
 
 interface Target {
@@ -16,8 +17,6 @@ interface WorkerManifest {
   assetGroups: { urls: string[] }[];
   hashTable: Record<string, string>;
 }
-
-const GRAPHITE = '#0c0f13';
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -45,6 +44,7 @@ function head(operator: Operator, target: Target): string {
   const forBrowsers = [
     `<meta name="description" content="${escapeHtml(tagline)}">`,
     '<link rel="manifest" href="manifest.webmanifest">',
+    '<link rel="apple-touch-icon" href="apple-touch-icon.png">',
   ];
   return [
     `<title>${escapeHtml(operator.name)}</title>`,
@@ -52,12 +52,6 @@ function head(operator: Operator, target: Target): string {
     `<style>:root{--accent-on-dark:${readableAccent(brand, 'dark')};--accent-on-light:${readableAccent(brand, 'light')}}</style>`,
     `<script type="application/json" id="brand">${JSON.stringify(brandOf(operator, target)).replaceAll('<', '\\u003c')}</script>`,
   ].join('\n');
-}
-
-/** The logo on graphite, inside the circle that every launcher's mask keeps. */
-function appIcon({ logo }: Operator): string {
-  const picture = `data:image/svg+xml;base64,${Buffer.from(logo).toString('base64')}`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 512 512"><rect width="512" height="512" fill="${GRAPHITE}"/><image x="112" y="112" width="288" height="288" href="${picture}"/></svg>`;
 }
 
 function webManifest({ name, languages }: Operator): string {
@@ -71,12 +65,15 @@ function webManifest({ name, languages }: Operator): string {
     display: 'standalone',
     background_color: GRAPHITE,
     theme_color: GRAPHITE,
-    icons: ['any', 'maskable'].map((purpose) => ({
-      src: 'icon.svg',
-      sizes: 'any',
-      type: 'image/svg+xml',
-      purpose,
-    })),
+    icons: ['any', 'maskable'].flatMap((purpose) => [
+      { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml', purpose },
+      ...Object.entries(PNG_ICONS).map(([src, size]) => ({
+        src,
+        sizes: `${size}x${size}`,
+        type: 'image/png',
+        purpose,
+      })),
+    ]),
   });
 }
 

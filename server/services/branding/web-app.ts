@@ -3,6 +3,7 @@ import { join, relative, sep } from 'node:path';
 import { packagePath } from '../../utils/package';
 import { perServer, type Context } from '../context';
 import { encodeBody, type EncodedBody } from '../public-content';
+import { PNG_ICONS, pngIcon } from './app-icon';
 import { brandedFiles } from './branded-files';
 
 const APP_DIR = packagePath('dist/app');
@@ -42,6 +43,12 @@ async function listFiles({ operator }: Context): Promise<Files> {
     files.set(
       name,
       once(() => encodeBody(content)),
+    );
+  }
+  for (const [name, size] of Object.entries(PNG_ICONS)) {
+    files.set(
+      name,
+      once(async () => encodeBody(await pngIcon(operator, size))),
     );
   }
   return files;
