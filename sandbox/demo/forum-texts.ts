@@ -1,7 +1,7 @@
 import type { NewDiscussion } from '../../src/shared/contract/forum';
 
 /** Nobody real wrote these, and each nickname says so. */
-export const NICKNAMES = ['Made-up Mara', 'Made-up Jonas', 'Made-up Ines'] as const;
+export const NICKNAMES = ['Mara Made-up', 'Jonas Made-up', 'Ines Made-up'] as const;
 
 type Author = (typeof NICKNAMES)[number];
 

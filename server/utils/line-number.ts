@@ -30,3 +30,9 @@ export function canonicalLineNumber(written: string, country: string): string {
     digits === phone.formatNational().replace(/\D/g, '');
   return isPhone ? phone.number : digits;
 }
+
+/** A canonical number in groups, as people write it. */
+export function displayLineNumber(number: string): string {
+  const phone = /^\+\d+$/.test(number) ? parsePhoneNumberFromString(number) : undefined;
+  return phone?.number === number ? phone.formatInternational() : number;
+}

@@ -18,6 +18,9 @@ export class ServicesStore {
   private readonly connectionsById = computed(
     () => new Map(this.connections.value()?.map((connection) => [connection.id, connection])),
   );
+  private readonly displayNumbers = computed(
+    () => new Map(this.connections.value()?.map(({ number, displayNumber }) => [number, displayNumber])),
+  );
   /** What needs attention, then what the customer has, then what they could add. */
   readonly ranked = computed<Service[]>(() =>
     [...(this.services.value() ?? [])].sort((one, other) => RANK[one.state] - RANK[other.state]),
@@ -25,6 +28,11 @@ export class ServicesStore {
 
   connection(id: string): Connection | undefined {
     return this.connectionsById().get(id);
+  }
+
+  /** Bills and reports name a connection by its bare number, which stays bare once the connection is gone. */
+  displayNumber(number: string): string {
+    return this.displayNumbers().get(number) ?? number;
   }
 
   async refresh(): Promise<void> {

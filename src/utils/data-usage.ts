@@ -67,3 +67,17 @@ export function summariseUsage(usage: DataUsage, now: number, timeZone: string):
     ...(leftMb > 0 && days > 0 && { forecast: forecast(usage, share, today, timeZone) }),
   };
 }
+
+const NEARLY_USED = 0.9;
+
+/** The colour of a line's bar. */
+export function usageTone({
+  leftMb,
+  share = 0,
+}: {
+  leftMb?: number;
+  share?: number;
+}): 'accent' | 'waiting' | 'bad' {
+  if (leftMb === 0) return 'bad';
+  return share >= NEARLY_USED ? 'waiting' : 'accent';
+}

@@ -15,6 +15,7 @@ import { found, notFound } from '../../utils/refusal';
 import type { Context } from '../context';
 import { usageByNumber } from '../usage/usage';
 import { quoteFor } from './quote';
+import { displayLineNumber } from '../../utils/line-number';
 
 /** A service's id joins those of its connection and its catalogue item. */
 export function serviceKey(id: string): ServiceKey {
@@ -97,6 +98,13 @@ export async function listConnections(
     rows,
     limit,
     (row) => row.id,
-    ({ id, number, kind, plan }) => ({ id: String(id), number, kind, plan, usage: usage.get(number) }),
+    ({ id, number, kind, plan }) => ({
+      id: String(id),
+      number,
+      displayNumber: displayLineNumber(number),
+      kind,
+      plan,
+      usage: usage.get(number),
+    }),
   );
 }

@@ -14,19 +14,21 @@ import { AccountServices } from './services/account-services';
   imports: [AccountServices, Icon, MoneyPipe, RouterLink, TextPipe],
   template: `
     @if (spending(); as spending) {
-      <a class="row" routerLink="/account/bills">
-        <app-icon [svg]="icons.chartColumn" />
-        <span class="row-main">
-          <span class="row-title">{{ 'account.allBills' | t }}</span>
-          <span class="row-sub">{{
-            'account.average' | t: { amount: spending.average | money: spending.currency }
-          }}</span>
-        </span>
-      </a>
-      <a class="row" routerLink="/account/payments">
-        <app-icon [svg]="icons.receipt" />
-        <span class="row-main row-title">{{ 'account.history' | t }}</span>
-      </a>
+      <div class="rows continued">
+        <a class="row" routerLink="/account/bills">
+          <app-icon [svg]="icons.chartColumn" />
+          <span class="row-main">
+            <span class="row-title">{{ 'account.allBills' | t }}</span>
+            <span class="row-sub">{{
+              'account.average' | t: { amount: spending.average | money: spending.currency }
+            }}</span>
+          </span>
+        </a>
+        <a class="row" routerLink="/account/payments">
+          <app-icon [svg]="icons.receipt" />
+          <span class="row-main row-title">{{ 'account.history' | t }}</span>
+        </a>
+      </div>
     }
     <!-- Without the bills, the overview already says why there is nothing to show. -->
     @if (bills.state().snapshot) {

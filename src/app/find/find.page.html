@@ -13,24 +13,32 @@
     }
     <span>{{ 'find.nearest' | t }}</span>
   </button>
-  <app-segmented
-    pageToolbar
-    [label]="'find.kind' | t"
-    [options]="kinds"
-    [value]="store.kind()"
-    (valueChange)="store.kind.set($event)"
-  />
+  <button
+    pageActions
+    type="button"
+    class="icon-btn view-switch"
+    [attr.aria-label]="(onMap() ? 'find.list' : 'find.map') | t"
+    [title]="(onMap() ? 'find.list' : 'find.map') | t"
+    (click)="onMap.set(!onMap())"
+  >
+    <app-icon [svg]="onMap() ? icons.list : icons.map" />
+  </button>
   <div pageToolbar class="cluster">
-    <app-search [label]="'find.search' | t" [(value)]="store.query" />
-    <button type="button" class="btn compact" (click)="onMap.set(!onMap())">
-      <app-icon [svg]="onMap() ? icons.list : icons.map" />{{ (onMap() ? 'find.list' : 'find.map') | t }}
-    </button>
+    <app-segmented
+      [label]="'find.kind' | t"
+      [options]="kinds"
+      [value]="store.kind()"
+      (valueChange)="store.kind.set($event)"
+    />
+    <app-search [label]="'find.search' | t" [hint]="'find.searchHint' | t" [(value)]="store.query" />
   </div>
 
   @if (!onMap() || store.kind() === 'shops') {
     <div class="controls cluster">
       @if (!onMap()) {
+        <app-icon class="quiet" [svg]="icons.arrowDownUp" />
         <app-segmented
+          class="subtle"
           [label]="'find.sort' | t"
           [options]="sorts"
           [value]="store.sort()"

@@ -9,6 +9,7 @@ import {
   viewChild,
 } from '@angular/core';
 import { Router } from '@angular/router';
+import arrowDownUp from 'lucide-static/icons/arrow-down-up.svg';
 import clock from 'lucide-static/icons/clock.svg';
 import list from 'lucide-static/icons/list.svg';
 import map from 'lucide-static/icons/map.svg';
@@ -50,14 +51,24 @@ import { PlaceRow } from './place-row';
   templateUrl: './find.page.html',
   styles: `
     .controls {
-      padding: 0 var(--margin) 8px;
+      padding: 0 var(--margin);
+      --gap: 4px;
+      --icon-size: 18px;
     }
-    .controls app-segmented,
-    [pageToolbar] app-search {
-      flex: 1 1 10rem;
+    [pageToolbar] > * {
+      flex: 1 1 9.5rem;
+    }
+    .subtle {
+      margin-inline-end: auto;
+    }
+    .view-switch {
+      color: var(--accent);
     }
     app-banner {
-      margin: 0 var(--margin) 8px;
+      margin: 8px var(--margin);
+    }
+    app-virtual-list {
+      margin-top: 8px;
     }
     .city {
       padding-top: 16px;
@@ -67,6 +78,9 @@ import { PlaceRow } from './place-row';
       padding-inline: 8px;
     }
     @container page (max-width: 16rem) {
+      .controls > app-icon {
+        display: none;
+      }
       .nearest span {
         position: absolute;
         opacity: 0;
@@ -82,7 +96,7 @@ export class FindPage {
   private readonly page = viewChild.required(Page);
 
   protected readonly store = inject(PlacesStore);
-  protected readonly icons = { clock, list, map, mapPin, navigation, searchX };
+  protected readonly icons = { arrowDownUp, clock, list, map, mapPin, navigation, searchX };
   protected readonly onMap = signal(false);
   protected readonly sources = computed(() => [this.store.list().source]);
   protected readonly kinds: Segment<PlaceKind>[] = [

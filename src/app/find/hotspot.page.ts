@@ -24,7 +24,7 @@ import { PlaceLocation } from './place-location';
               <a class="btn primary" target="_blank" rel="noopener" [href]="store.directionsLink(hotspot)">
                 <app-icon [svg]="icons.navigation" />{{ 'find.directions' | t }}
               </a>
-              <button type="button" class="btn connect" (click)="connecting.set(true)">
+              <button type="button" class="btn" (click)="connecting.set(true)">
                 <app-icon [svg]="icons.wifi" />{{ 'find.connect.title' | t }}
               </button>
             </div>
@@ -37,11 +37,6 @@ import { PlaceLocation } from './place-location';
         }
       </app-place-frame>
     </app-page>
-  `,
-  styles: `
-    .connect {
-      flex-basis: 11rem;
-    }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })

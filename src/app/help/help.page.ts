@@ -29,9 +29,9 @@ import { StatusSummary } from './status/status-summary';
         <app-status-summary />
         <h2 class="section-label">{{ 'help.answers' | t }}</h2>
         <app-resource [of]="store.source">
-          <div class="rows">
+          <div class="rows categories">
             @for (category of categories(); track category.name) {
-              <a class="row" [routerLink]="['/help/faqs', category.name]">
+              <a class="row plain" [routerLink]="['/help/faqs', category.name]">
                 <app-icon [svg]="category.icon" />
                 <span class="row-main"
                   ><span class="row-title">{{ 'help.category.' + category.name | t }}</span
@@ -44,6 +44,23 @@ import { StatusSummary } from './status/status-summary';
       }
       <app-more-help />
     </app-page>
+  `,
+  styles: `
+    @container page (min-width: 22rem) {
+      .categories {
+        display: grid;
+        grid-template-columns: 1fr 1fr;
+      }
+      .row {
+        padding-inline-end: 8px;
+      }
+      .row:nth-child(odd) {
+        border-inline-end: 1px solid var(--hairline);
+      }
+      .row:nth-child(even) {
+        border-inline-start: 0;
+      }
+    }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })

@@ -16,7 +16,7 @@ nav {
 }
 
 ion-tab-bar {
-  height: 56px;
+  height: 60px;
   --background: transparent;
   --border: 0;
 }
@@ -66,7 +66,8 @@ ion-tab-button::part(native):focus-visible {
 .badge {
   position: absolute;
   top: 4px;
-  left: calc(50% + 6px);
+  left: calc(50% + 8px);
+  outline: 2px solid var(--tab-bar);
   font-size: 11px;
 }
 
@@ -134,6 +135,7 @@ ion-tab-button::part(native):focus-visible {
 
   .badge {
     position: static;
+    outline: 0;
     margin-inline-start: auto;
   }
 }

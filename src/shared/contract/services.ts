@@ -5,6 +5,7 @@ import { DataUsage } from './usage';
 export const Connection = z.object({
   id: Id,
   number: z.string(),
+  displayNumber: z.string().describe('A telephone number in groups, as people write it. Any other unchanged'),
   kind: ConnectionKind,
   plan: z.string(),
   usage: DataUsage.optional(),

@@ -35,7 +35,7 @@ export class Translator {
   private readonly transloco = inject(TranslocoService);
   private readonly brand = inject(BRAND);
   private readonly active = signal(this.brand.languages[0]);
-  private readonly filesLoaded = signal(0);
+  private readonly loaded = signal<ReadonlySet<string>>(new Set());
   private readonly files = new Map<string, Promise<void>>();
   private readonly features = new Set(['shell']);
   private readonly plurals = computed(() => new Intl.PluralRules(this.locale()));
@@ -63,14 +63,14 @@ export class Translator {
    * or `other` form, and `{{brand}}` is always the operator's name.
    */
   t(key: string, params: TextParams = {}): string {
-    this.filesLoaded();
+    this.loaded();
     const language = this.language();
     const texts = this.transloco.getTranslation(language);
     const { count } = params;
     const counted = typeof count === 'number';
     const forms = counted ? [`${key}.${this.plurals().select(count)}`, `${key}.other`, key] : [key];
     const found = forms.find((form) => form in texts);
-    if (!found) return this.missing(key);
+    if (!found) return this.missing(key, language);
     const values = {
       brand: this.brand.name,
       ...params,
@@ -79,8 +79,9 @@ export class Translator {
     return this.transloco.translate(found, values, language);
   }
 
-  private missing(key: string): string {
+  private missing(key: string, language: Language): string {
     const [feature = ''] = key.split('.');
+    if (this.loaded().has(`${feature}.${language}`)) console.error(`No text for ${key} in ${language}`);
     // Offline, a file that fails to arrive leaves its texts empty; the screens that need it say so.
     if (!this.features.has(feature)) this.load(feature).catch(() => undefined);
     return '';
@@ -92,7 +93,7 @@ export class Translator {
       this.files.get(name) ??
       import(`./texts/${name}.json`).then((file: { default: Translation }) => {
         this.transloco.setTranslation({ [feature]: file.default }, language, { emitChange: false });
-        this.filesLoaded.update((count) => count + 1);
+        this.loaded.update((names) => new Set(names).add(name));
       });
     this.files.set(name, loading);
     return loading;

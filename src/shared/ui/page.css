@@ -31,6 +31,10 @@ h1 {
   letter-spacing: -0.01em;
 }
 
+h1.long {
+  font-size: min(1.125rem, 8cqi);
+}
+
 .back {
   margin-inline: -10px 2px;
   color: var(--text);
@@ -67,6 +71,24 @@ ion-content {
   overflow: hidden auto;
   overscroll-behavior-y: contain;
   outline-offset: -2px;
+}
+
+/* A hairline under the header. The second covers it until the content scrolls. */
+.scroller:not(.fill)::before,
+.scroller:not(.fill)::after {
+  content: '';
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  display: block;
+  height: 1px;
+  background: var(--hairline);
+}
+
+.scroller:not(.fill)::after {
+  position: absolute;
+  width: 100%;
+  background: var(--ground);
 }
 
 .scroller[tabindex='-1'] {

@@ -5,7 +5,7 @@
         <app-icon [svg]="icons.arrowLeft" />
       </button>
     }
-    <h1 #title tabindex="-1">{{ heading() }}</h1>
+    <h1 #title tabindex="-1" [class.long]="heading().length > 20">{{ heading() }}</h1>
     <ng-content select="[pageActions]" />
     @if (sources().length > 0) {
       <button

@@ -2,7 +2,7 @@
 @if (fetchedAt()) {
   @if (failed) {
     <app-banner tone="waiting" [icon]="offline() ? icons.cloudOff : icons.circleAlert">
-      <strong>{{ (offline() ? 'shell.offline' : 'shell.notRefreshed') | t }}</strong>
+      <strong>{{ (offline() ? 'shell.noConnection' : 'shell.notRefreshed') | t }}</strong>
       <div>{{ 'shell.lastUpdated' | t: { time: fetchedAt() | instant: 'dayTime' } }}</div>
       <button type="button" class="btn link compact" [attr.aria-busy]="loading()" (click)="retry()">
         {{ 'shell.retry' | t }}

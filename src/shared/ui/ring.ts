@@ -36,6 +36,7 @@ import type { Tone } from './tone';
       width: var(--size, 4rem);
       max-width: 100%;
       aspect-ratio: 1;
+      border-radius: 50%;
       text-align: center;
     }
     svg {

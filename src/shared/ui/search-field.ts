@@ -19,7 +19,7 @@ import { TextPipe } from './pipes';
       autocapitalize="none"
       [maxLength]="maxLength"
       [attr.aria-label]="label()"
-      [placeholder]="label()"
+      [placeholder]="hint() ?? label()"
       [value]="value()"
       (input)="value.set(field.value)"
     />
@@ -54,6 +54,9 @@ import { TextPipe } from './pipes';
       appearance: none;
       text-overflow: ellipsis;
     }
+    input:placeholder-shown {
+      padding-inline-end: 8px;
+    }
     input::-webkit-search-cancel-button {
       display: none;
     }
@@ -66,6 +69,8 @@ import { TextPipe } from './pipes';
 })
 export class SearchField {
   readonly label = input.required<string>();
+  /** The placeholder, where the label is too long to be one. */
+  readonly hint = input<string>();
   readonly value = model('');
 
   protected readonly icons = { search, x };

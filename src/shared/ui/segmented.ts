@@ -9,7 +9,10 @@ export interface Segment<T> {
 
 let groups = 0;
 
-/** One choice of a few, as radio buttons. It shows `value`, so the owner may turn a choice down. */
+/**
+ * One choice of a few, as radio buttons. It shows `value`, so the owner may turn a choice down.
+ * The class `subtle` takes its box away, for a lesser choice under another.
+ */
 @Component({
   selector: 'app-segmented',
   imports: [TextPipe],
@@ -37,7 +40,8 @@ let groups = 0;
     label {
       position: relative;
       display: grid;
-      flex: 1 1 auto;
+      flex: 1 1 0;
+      min-width: fit-content;
       place-items: center;
       min-height: 44px;
       padding: 4px 8px;
@@ -50,6 +54,7 @@ let groups = 0;
     }
     @container page (max-width: 26rem) {
       :host(:has(label:nth-child(4))) label {
+        flex-basis: auto;
         padding-inline: 4px;
         font-size: 0.8125rem;
       }
@@ -60,7 +65,21 @@ let groups = 0;
     .chosen {
       border-color: var(--accent);
       background: color-mix(in srgb, var(--accent) 8%, var(--surface));
+      box-shadow: inset 0 0 0 0.5px var(--accent);
       color: var(--text);
+    }
+    :host(.subtle),
+    :host(.subtle) label {
+      border: 0;
+      background: none;
+      box-shadow: none;
+    }
+    :host(.subtle) label:active {
+      background: var(--raised);
+    }
+    :host(.subtle) .chosen {
+      text-decoration: underline 2px var(--accent);
+      text-underline-offset: 8px;
     }
     input[type='radio'] {
       position: absolute;

@@ -1,13 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { summariseUsage } from '../../utils/data-usage';
+import { summariseUsage, usageTone } from '../../utils/data-usage';
 import { BRAND } from '../brand';
 import type { DataUsage } from '../contract/usage';
 import { Clock } from './clock';
 import { DayPipe, InstantPipe, NumberPipe, TextPipe } from './pipes';
 import { Ring } from './ring';
-import type { Tone } from './tone';
-
-const NEARLY_USED = 0.9;
 
 /** A line's data usage: the console with its bar, and the dates under it. It needs the `usage` texts. */
 @Component({
@@ -23,6 +20,7 @@ const NEARLY_USED = 0.9;
     }
     .console-figure small {
       font-size: 0.45em;
+      word-spacing: 0;
     }
     app-ring {
       font-size: 0.75rem;
@@ -56,9 +54,5 @@ export class UsageGauge {
 
   protected readonly summary = computed(() => summariseUsage(this.usage(), this.clock.now(), this.timeZone));
   protected readonly percent = computed(() => Math.floor((this.summary().share ?? 0) * 100));
-  protected readonly tone = computed<Tone>(() => {
-    const { leftMb, share = 0 } = this.summary();
-    if (leftMb === 0) return 'bad';
-    return share >= NEARLY_USED ? 'waiting' : 'accent';
-  });
+  protected readonly tone = computed(() => usageTone(this.summary()));
 }

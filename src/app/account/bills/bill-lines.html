@@ -43,10 +43,12 @@
     }
   </ul>
 }
-@for (sum of sums(); track sum.text) {
-  <p class="row sum">
-    <span class="row-main" [class.strong]="sum.strong">{{ sum.text | t }}</span>
-    <span class="row-end figure">{{ sum.amount | money: it.currency }}</span>
-  </p>
-}
+<div class="rows continued">
+  @for (sum of sums(); track sum.text) {
+    <p class="row sum">
+      <span class="row-main" [class.strong]="sum.strong">{{ sum.text | t }}</span>
+      <span class="row-end figure">{{ sum.amount | money: it.currency }}</span>
+    </p>
+  }
+</div>
 <p class="footnote">{{ 'bills.questionHint' | t }}</p>

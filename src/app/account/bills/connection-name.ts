@@ -1,16 +1,17 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ServicesStore } from '../../../store/services.store';
+import { LineNumberPipe } from '../../line-number.pipe';
 
 /** A bill names a connection by number only. Its kind is added if the customer still has it. */
 @Component({
   selector: 'app-connection-name',
-  imports: [TextPipe],
+  imports: [LineNumberPipe, TextPipe],
   template: `
     @if (kind(); as kind) {
       {{ 'services.kind.' + kind | t }} ·
     }
-    <span class="figure quiet small">{{ number() }}</span>
+    <span class="figure quiet small">{{ number() | lineNumber }}</span>
   `,
   styles: '.figure { white-space: normal; }',
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -24,7 +24,13 @@
         @if (payment.method; as method) {
           <div class="row">
             <dt>{{ 'bills.receipt.method' | t }}</dt>
-            <dd>{{ methodBrands[method] ?? (('bills.method.' + method | t) || method) }}</dd>
+            <dd>
+              {{
+                namedMethods.includes(method)
+                  ? ('bills.method.' + method | t)
+                  : (methodBrands[method] ?? method)
+              }}
+            </dd>
           </div>
         }
         @if (payment.refunded) {
@@ -44,12 +50,14 @@
           <dd class="figure">{{ payment.providerPaymentId }}</dd>
         </div>
       </dl>
-      <a class="row" [routerLink]="['/account/bills', payment.billId]">
-        <span class="row-main">
-          <span class="row-title">{{ 'bills.billFor' | t: { month: payment.period | day: 'month' } }}</span>
-          <span class="row-sub figure">{{ payment.billNumber }}</span>
-        </span>
-      </a>
+      <div class="rows continued">
+        <a class="row" [routerLink]="['/account/bills', payment.billId]">
+          <span class="row-main">
+            <span class="row-title">{{ 'bills.billFor' | t: { month: payment.period | day: 'month' } }}</span>
+            <span class="row-sub figure">{{ payment.billNumber }}</span>
+          </span>
+        </a>
+      </div>
       <p class="footnote">{{ 'bills.receipt.hint' | t }}</p>
     }
   </app-resource>

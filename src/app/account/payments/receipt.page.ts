@@ -6,7 +6,8 @@ import { ResourceView } from '../../../shared/ui/resource-view';
 import { PaymentsStore } from '../../../store/payments.store';
 import { paymentLamp } from './payment-lamp';
 
-/** By Mollie's id. Cards and transfers are named in the texts, and any other method shows its id. */
+/** By Mollie's id: those that the texts name, and those that are brands. Any other shows its id. */
+const NAMED_METHODS = ['creditcard', 'banktransfer', 'directdebit'];
 const METHOD_BRANDS: Partial<Record<string, string>> = {
   applepay: 'Apple Pay',
   bancontact: 'Bancontact',
@@ -24,7 +25,7 @@ const METHOD_BRANDS: Partial<Record<string, string>> = {
   templateUrl: './receipt.page.html',
   styles: `
     dl {
-      margin: 16px 0 0;
+      margin-top: 16px;
     }
     dl .row {
       flex-wrap: wrap;
@@ -50,6 +51,7 @@ export class ReceiptPage {
 
   private readonly payments = inject(PaymentsStore);
 
+  protected readonly namedMethods = NAMED_METHODS;
   protected readonly methodBrands = METHOD_BRANDS;
   protected readonly lampOf = paymentLamp;
   protected readonly source = computed(() => this.payments.receipt(this.id()));

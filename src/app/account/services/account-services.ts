@@ -39,7 +39,10 @@ const SERVICES_SHOWN = 6;
       } @else {
         <div class="rows">
           @for (service of services(); track service.id) {
-            <app-service-row [service]="service" [number]="store.connection(service.connectionId)?.number" />
+            <app-service-row
+              [service]="service"
+              [number]="store.connection(service.connectionId)?.displayNumber"
+            />
           }
           @if (store.ranked().length > services().length) {
             <a class="row" routerLink="/account/services">

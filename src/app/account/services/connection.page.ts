@@ -30,7 +30,7 @@ import { ServiceRow } from './service-row';
     @let line = store.connection(id());
     <app-page
       back="/account"
-      [heading]="line?.number ?? ('services.connection' | t)"
+      [heading]="line?.displayNumber ?? ('services.connection' | t)"
       [sources]="store.sources"
     >
       <app-resource skeleton="console" [of]="store.sources" [empty]="!line">

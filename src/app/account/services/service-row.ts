@@ -21,7 +21,7 @@ import { ServiceLamp } from './service-lamp';
           <span class="figure">{{ item.monthlyPrice | money: item.currency }}</span>
           <span class="row-sub">{{ 'services.perMonthShort' | t }}</span>
         </span>
-        <app-service-lamp [state]="item.state" />
+        <app-service-lamp [class.sr-only]="item.state === 'available'" [state]="item.state" />
       </span>
     </a>
   `,

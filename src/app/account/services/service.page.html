@@ -54,7 +54,7 @@
   @if (offer(); as offered) {
     <app-activation-dialog
       [offer]="offered"
-      [number]="connection()?.number"
+      [number]="connection()?.displayNumber"
       [busy]="accept.busy()"
       [failure]="tried() ? accept.failure() : undefined"
       (confirmed)="accept.run(offered)"

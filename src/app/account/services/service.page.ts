@@ -118,7 +118,7 @@ export class ServicePage {
       title: 'services.end.title',
       message: service.onSale ? 'services.end.text' : 'services.end.forGood',
       confirm: 'services.deactivate',
-      params: { name: service.name, number: this.connection()?.number },
+      params: { name: service.name, number: this.connection()?.displayNumber },
       danger: true,
     });
     if (confirmed) await this.order('deactivate', service);

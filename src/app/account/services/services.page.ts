@@ -23,7 +23,7 @@ import { ServiceRow } from './service-row';
           <app-service-row
             *appRow="let service of shown()"
             [service]="service"
-            [number]="numberOf(service)"
+            [number]="store.connection(service.connectionId)?.displayNumber"
           />
         </app-virtual-list>
       </app-resource>
@@ -40,7 +40,7 @@ export class ServicesPage {
     return this.store.ranked().filter((service) => matches(this.numberOf(service), service.name));
   });
 
-  protected numberOf(service: Service): string {
+  private numberOf(service: Service): string {
     return this.store.connection(service.connectionId)?.number ?? '';
   }
 }

@@ -17,6 +17,7 @@ import {
   Validators,
   type AbstractControl,
 } from '@angular/forms';
+import chevronDown from 'lucide-static/icons/chevron-down.svg';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
@@ -25,10 +26,11 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { ForumProfileStore } from '../../../store/forum-profile.store';
 import { RichText } from '../rich-text';
+import { Icon } from '../../../shared/ui/icon';
 
 @Component({
   selector: 'app-nickname-form',
-  imports: [FailureBanner, Field, ReactiveFormsModule, ResourceView, RichText, TextPipe],
+  imports: [FailureBanner, Field, Icon, ReactiveFormsModule, ResourceView, RichText, TextPipe],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field [label]="'forum.nickname' | t" [hint]="'forum.nicknameHint' | t"
@@ -37,7 +39,7 @@ import { RichText } from '../rich-text';
       <app-resource [of]="store.terms">
         @if (store.terms.value(); as terms) {
           <details [open]="!joined()">
-            <summary>{{ 'forum.terms' | t }}</summary>
+            <summary>{{ 'forum.terms' | t }}<app-icon class="quiet" [svg]="chevronDown" /></summary>
             <app-rich-text class="small" [text]="terms.text" />
           </details>
           @if (!joined()) {
@@ -72,9 +74,18 @@ import { RichText } from '../rich-text';
       font-weight: 600;
     }
     summary {
+      display: flex;
+      align-items: center;
+      justify-content: space-between;
       padding-block: 12px;
       font-weight: 600;
       cursor: pointer;
+    }
+    summary::-webkit-details-marker {
+      display: none;
+    }
+    [open] app-icon {
+      rotate: 180deg;
     }
     details {
       margin-block: -8px;
@@ -90,6 +101,7 @@ export class NicknameForm {
   readonly saved = output();
 
   protected readonly store = inject(ForumProfileStore);
+  protected readonly chevronDown = chevronDown;
   private readonly nickname = computed(() => this.store.profile.value()?.nickname);
   protected readonly joined = computed(() => this.nickname() !== undefined);
   protected readonly form = inject(NonNullableFormBuilder).group({

@@ -25,7 +25,9 @@ const MATCHES_SHOWN = 3;
           <select formControlName="connectionId">
             <option value="" disabled>{{ 'status.report.choose' | t }}</option>
             @for (line of connections(); track line.id) {
-              <option [value]="line.id">{{ 'services.kind.' + line.kind | t }} · {{ line.number }}</option>
+              <option [value]="line.id">
+                {{ 'services.kind.' + line.kind | t }} · {{ line.displayNumber }}
+              </option>
             }
           </select>
         </app-field>

@@ -7,17 +7,18 @@ import { Field } from '../../../shared/ui/field';
 import { submission } from '../../../shared/ui/forms';
 import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { reportForm } from './report-form';
+import { LineNumberPipe } from '../../line-number.pipe';
 
 @Component({
   selector: 'app-question-form',
-  imports: [DayPipe, FailureBanner, Field, MoneyPipe, ReactiveFormsModule, TextPipe],
+  imports: [DayPipe, FailureBanner, Field, LineNumberPipe, MoneyPipe, ReactiveFormsModule, TextPipe],
   template: `
     <section class="console">
       <h2 class="console-label">{{ 'status.billOf' | t: { month: bill().period | day: 'month' } }}</h2>
       <p class="console-figure">{{ line().amount | money: bill().currency }}</p>
       <p>{{ line().description }}</p>
-      @if (line().connection) {
-        <p class="quiet small">{{ line().connection }}</p>
+      @if (line().connection; as number) {
+        <p class="quiet small">{{ number | lineNumber }}</p>
       }
     </section>
     <form class="pad stack" [formGroup]="form" (ngSubmit)="send.run()">

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { ReportState, ReportSubject } from '../../../shared/contract/status';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import type { Tone } from '../../../shared/ui/tone';
+import { LineNumberPipe } from '../../line-number.pipe';
 
 type ShownState = ReportState | 'waiting' | 'sending' | 'refused';
 
@@ -18,7 +19,7 @@ const TONES: Record<ShownState, Tone> = {
 /** A report, sent or not. Its content follows the customer's text. */
 @Component({
   selector: 'app-report',
-  imports: [DayPipe, InstantPipe, MoneyPipe, TextPipe],
+  imports: [DayPipe, InstantPipe, LineNumberPipe, MoneyPipe, TextPipe],
   template: `
     @let about = subject();
     <article class="row">
@@ -26,7 +27,7 @@ const TONES: Record<ShownState, Tone> = {
         <div class="cluster spread">
           <h3 class="row-title">
             @if (about.kind === 'fault') {
-              {{ 'services.kind.' + about.connectionKind | t }} · {{ about.number }}
+              {{ 'services.kind.' + about.connectionKind | t }} · {{ about.number | lineNumber }}
             } @else {
               {{ about.description }} · {{ about.amount | money: about.currency }}
             }

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import activity from 'lucide-static/icons/activity.svg';
+import chevronRight from 'lucide-static/icons/chevron-right.svg';
 import clipboardList from 'lucide-static/icons/clipboard-list.svg';
 import wrench from 'lucide-static/icons/wrench.svg';
 import { Icon } from '../../../shared/ui/icon';
@@ -9,37 +9,39 @@ import { ReportsStore } from '../../../store/reports.store';
 import { SessionStore } from '../../../store/session.store';
 import { StatusStore } from '../../../store/status.store';
 
-/** The network's state in a line, and the ways to report on it. Its page loads `StatusStore.notices`. */
+/** The network's state in a few words, and the ways to report on it. Its page loads `StatusStore.notices`. */
 @Component({
   selector: 'app-status-summary',
   imports: [FailurePipe, Icon, InstantPipe, RouterLink, TextPipe],
   template: `
     @let state = status.notices.state();
     @let verdict = status.verdict();
+    <a class="console" routerLink="/help/status">
+      <span class="console-label">
+        {{ 'status.title' | t }}
+        @if (status.place.value(); as place) {
+          · {{ place }}
+        }
+      </span>
+      <span class="verdict">
+        @if (state.snapshot) {
+          <span class="console-title toned" [attr.data-tone]="verdict.tone">{{
+            verdict.text | t: { count: verdict.count }
+          }}</span>
+        } @else {
+          <span class="console-title quiet">{{
+            state.failure ? (state.failure | failure) : ('shell.loading' | t)
+          }}</span>
+        }
+        <app-icon class="quiet" [svg]="icons.chevronRight" />
+      </span>
+      @if (state.snapshot && state.failure) {
+        <span class="quiet small">{{
+          'status.lastKnown' | t: { time: state.snapshot.fetchedAt | instant: 'dayTime' }
+        }}</span>
+      }
+    </a>
     <div class="rows">
-      <a class="row" routerLink="/help/status">
-        <app-icon [svg]="icons.activity" />
-        <span class="row-main">
-          <span class="row-title">{{ 'status.title' | t }}</span>
-          @if (state.snapshot) {
-            <span class="cluster">
-              <span class="lamp" [attr.data-tone]="verdict.tone">{{
-                verdict.text | t: { count: verdict.count }
-              }}</span>
-              <span class="row-sub">{{ status.place.value() }}</span>
-            </span>
-            @if (state.failure) {
-              <span class="row-sub">{{
-                'status.lastKnown' | t: { time: state.snapshot.fetchedAt | instant: 'dayTime' }
-              }}</span>
-            }
-          } @else {
-            <span class="row-sub">{{
-              state.failure ? (state.failure | failure) : ('shell.loading' | t)
-            }}</span>
-          }
-        </span>
-      </a>
       <a class="row" routerLink="/help/status/report">
         <app-icon [svg]="icons.wrench" />
         <span class="row-main row-title">{{ 'status.report.fault' | t }}</span>
@@ -57,11 +59,25 @@ import { StatusStore } from '../../../store/status.store';
       }
     </div>
   `,
+  styles: `
+    .console {
+      margin-bottom: 16px;
+      text-decoration: none;
+    }
+    .console:active {
+      background: var(--raised);
+    }
+    .verdict {
+      display: flex;
+      align-items: center;
+      justify-content: space-between;
+    }
+  `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class StatusSummary {
   protected readonly status = inject(StatusStore);
   protected readonly waiting = inject(ReportsStore).waiting;
   protected readonly signedIn = inject(SessionStore).signedIn;
-  protected readonly icons = { activity, clipboardList, wrench };
+  protected readonly icons = { chevronRight, clipboardList, wrench };
 }

@@ -13,7 +13,7 @@ import { splitNameAndAddress } from '../../../utils/mail-address';
   imports: [Icon, InstantPipe, RouterLink, TextPipe],
   template: `
     @let mail = message();
-    <a class="row plain" [class.unread]="!mail.seen" [routerLink]="['/more/mail/messages', mail.id]">
+    <a class="row plain message" [class.unread]="!mail.seen" [routerLink]="['/more/mail/messages', mail.id]">
       @if (!mail.seen) {
         <span class="sr-only">{{ 'mail.unread' | t }}</span>
       }
@@ -37,7 +37,6 @@ import { splitNameAndAddress } from '../../../utils/mail-address';
   styles: `
     .row {
       min-height: 64px;
-      padding-inline-start: calc(var(--margin) + 16px);
     }
     .line {
       display: flex;
@@ -57,18 +56,6 @@ import { splitNameAndAddress } from '../../../utils/mail-address';
       color: var(--quiet);
       font-size: 0.75rem;
       --icon-size: 16px;
-    }
-    .unread::before {
-      content: '';
-      position: absolute;
-      left: calc(var(--margin) - 2px);
-      width: 8px;
-      height: 8px;
-      border-radius: 50%;
-      background: var(--accent);
-    }
-    .unread .row-title {
-      font-weight: 700;
     }
     .unread .row-sub {
       color: var(--text);

@@ -1,16 +1,5 @@
 <app-page #page back="/more" [heading]="'more.mail' | t" [sources]="sources()">
   @if (session.signedIn()) {
-    <button
-      pageActions
-      type="button"
-      class="icon-btn write"
-      [attr.aria-label]="'mail.compose.title' | t"
-      (click)="write()"
-    >
-      <app-icon [svg]="icons.squarePen" />
-    </button>
-  }
-  @if (session.signedIn()) {
     <ng-container pageToolbar>
       <app-segmented
         [label]="'mail.folder' | t"
@@ -39,7 +28,7 @@
       <app-virtual-list class="drafts" [label]="'mail.drafts' | t">
         <a
           *appRow="let draft of drafts.drafts()"
-          class="row plain"
+          class="row plain message"
           [routerLink]="['/more/mail/drafts', draft.id]"
         >
           <span class="row-main">
@@ -64,9 +53,7 @@
         <app-empty
           [icon]="icons[store.folder()]"
           [heading]="(isInbox ? 'mail.empty.inbox' : 'mail.empty.sent') | t"
-        >
-          <button type="button" class="btn primary" (click)="write()">{{ 'mail.empty.write' | t }}</button>
-        </app-empty>
+        />
       }
       <app-virtual-list [label]="(isInbox ? 'mail.inbox' : 'mail.sent') | t">
         <app-mail-row *appRow="let message of list.items()" [message]="message" />
@@ -75,5 +62,10 @@
     </app-resource>
   } @else {
     <app-mail-sign-in />
+  }
+  @if (session.signedIn()) {
+    <button pageFooter type="button" class="btn primary" (click)="write()">
+      <app-icon [svg]="icons.squarePen" />{{ 'mail.compose.title' | t }}
+    </button>
   }
 </app-page>

@@ -43,18 +43,12 @@ const TYPING_PAUSE_MS = 400;
   ],
   templateUrl: './mailbox.page.html',
   styles: `
-    .write {
-      color: var(--accent);
-    }
     .address {
       padding: 0 4px 0 var(--margin);
       overflow-wrap: anywhere;
     }
     .drafts {
       margin-bottom: 16px;
-    }
-    .drafts .row {
-      padding-inline-start: calc(var(--margin) + 16px);
     }
     [data-truncates] {
       overflow: hidden;

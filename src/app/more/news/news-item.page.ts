@@ -29,6 +29,9 @@ import { NewsStore } from '../../../store/news.store';
       @if (withdrawn()) {
         <app-empty [icon]="icons.newspaper" [heading]="'news.withdrawn' | t" />
       } @else if (item(); as item) {
+        @if (store.archive.state().snapshot) {
+          <app-resource [of]="store.archive" />
+        }
         <article>
           <header class="console">
             <p class="console-label">{{ item.receivedAt | instant: 'long' }}</p>

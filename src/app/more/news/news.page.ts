@@ -42,18 +42,20 @@ import { NewsStore } from '../../../store/news.store';
         <app-empty [icon]="icons.newspaper" [heading]="'news.none' | t" [text]="'news.noneHint' | t" />
       </app-resource>
       <app-virtual-list [label]="'more.news' | t">
-        <div *appRow="let item of store.inbox()" class="row" [class.unread]="!store.read().has(item.id)">
+        <div
+          *appRow="let item of store.inbox()"
+          class="row message"
+          [class.unread]="!store.read().has(item.id)"
+        >
           <a class="row-main" [routerLink]="['/more/news', item.id]">
-            <span class="cluster row-sub">
-              @if (!store.read().has(item.id)) {
-                <span class="lamp" data-tone="accent">{{ 'news.unread' | t }}</span>
+            @if (!store.read().has(item.id)) {
+              <span class="sr-only">{{ 'news.unread' | t }}</span>
+            }
+            <span class="row-sub">
+              @if (item.topic) {
+                {{ 'news.kind.' + item.topic | t }} ·
               }
-              <span>
-                @if (item.topic) {
-                  {{ 'news.kind.' + item.topic | t }} ·
-                }
-                {{ item.receivedAt | relative }}
-              </span>
+              {{ item.receivedAt | relative }}
             </span>
             <span class="row-title">{{ item.title }}</span>
             <span class="row-sub start" aria-hidden="true" data-truncates>{{ item.body.slice(0, 240) }}</span>
@@ -74,9 +76,6 @@ import { NewsStore } from '../../../store/news.store';
   styles: `
     .row {
       padding-block: 12px;
-    }
-    .unread .row-title {
-      font-weight: 700;
     }
     .start {
       display: -webkit-box;

@@ -3,8 +3,10 @@ import type { CityLabel } from '../../../utils/city-labels';
 import type { Point } from '../../../utils/distance';
 
 const PIN_SIZE = 44;
+const PIN_BOX = { width: 32, height: 32 };
+/** In pixels, as place-map.css draws a label: its middle is `drop` below its city. */
+const LABEL = { letter: 7, height: 16, drop: 29 };
 const MAX_LABELS = 25;
-const LABEL_ROOM = { x: 96, y: 40 };
 
 /** Marks are built as elements, never from markup, because names come from imported files. */
 function mark(at: Point, className: string, element: HTMLElement, zIndexOffset = 0): Marker {
@@ -30,20 +32,39 @@ export function positionMark(at: Point, label: string): Marker {
   return mark(at, 'map-position', dot, -500);
 }
 
-/** The cities in view whose labels have room, in the order given. */
-export function cityMarks(map: LeafletMap, cities: readonly CityLabel[]): Marker[] {
+/** On the screen, by its middle. */
+interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+function overlap(one: Box, other: Box): boolean {
+  return (
+    Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
+    Math.abs(one.y - other.y) < (one.height + other.height) / 2
+  );
+}
+
+/** The cities in view whose labels have room beside each other and the pins, in the order given. */
+export function cityMarks(map: LeafletMap, cities: readonly CityLabel[], pins: readonly Marker[]): Marker[] {
+  const taken = pins.map((pin): Box => {
+    const { x, y } = map.latLngToContainerPoint(pin.getLatLng());
+    return { x, y, ...PIN_BOX };
+  });
   const bounds = map.getBounds();
-  const placed: { city: CityLabel; x: number; y: number }[] = [];
+  const placed: CityLabel[] = [];
   for (const city of cities) {
     if (placed.length === MAX_LABELS) break;
     if (!bounds.contains([city.lat, city.lng])) continue;
     const { x, y } = map.latLngToContainerPoint([city.lat, city.lng]);
-    const crowded = placed.some(
-      (other) => Math.abs(other.x - x) < LABEL_ROOM.x && Math.abs(other.y - y) < LABEL_ROOM.y,
-    );
-    if (!crowded) placed.push({ city, x, y });
+    const label = { x, y: y + LABEL.drop, width: city.name.length * LABEL.letter, height: LABEL.height };
+    if (taken.some((other) => overlap(label, other))) continue;
+    taken.push(label);
+    placed.push(city);
   }
-  return placed.map(({ city }) =>
+  return placed.map((city) =>
     mark(city, 'map-city', Object.assign(document.createElement('span'), { textContent: city.name }), -1000),
   );
 }

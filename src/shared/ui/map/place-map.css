@@ -64,7 +64,7 @@ app-place-map {
 
 .map-city span {
   position: absolute;
-  top: 40px;
+  top: 43px;
   padding: 0 4px;
   border-radius: 4px;
   background: var(--surface);

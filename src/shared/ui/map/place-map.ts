@@ -117,7 +117,7 @@ export class PlaceMap {
       const points = this.steadyPlaces().map(({ lat, lng }) => ({ lat, lng }));
       if (points.length === 0) return;
       this.map()?.fitBounds(latLngBounds(points), {
-        padding: [40, 40],
+        padding: [36, 36],
         maxZoom: NEIGHBOURHOOD_ZOOM,
         animate: false,
       });
@@ -133,10 +133,11 @@ export class PlaceMap {
       const map = this.map();
       if (!map) return;
       const position = this.position();
+      const pins = this.pins(map, this.clusters());
       const marks = layerGroup([
-        ...(this.tiled() ? [] : cityMarks(map, this.cities())),
+        ...(this.tiled() ? [] : cityMarks(map, this.cities(), pins)),
         ...(position ? [positionMark(position, this.translator.t('find.youAreHere'))] : []),
-        ...this.pins(map, this.clusters()),
+        ...pins,
       ]).addTo(map);
       onCleanup(() => {
         // A pin that has the keyboard's focus is about to go.
@@ -158,6 +159,8 @@ export class PlaceMap {
       ...calm,
       zoomControl: false,
       attributionControl: false,
+      // With whole steps, a country may fill only half of a phone's screen.
+      zoomSnap: 0.25,
       minZoom: 2,
       maxZoom: MAX_ZOOM,
       worldCopyJump: true,
@@ -185,7 +188,7 @@ export class PlaceMap {
     const view = map.getBounds();
     const inView = clusters.getClusters(
       [view.getWest(), view.getSouth(), view.getEast(), view.getNorth()],
-      map.getZoom(),
+      Math.round(map.getZoom()),
     );
     return inView.map(
       ({

@@ -100,6 +100,8 @@ button {
   font-family: var(--mono);
   font-weight: 500;
   white-space: nowrap;
+  /* A monospaced space would pull a figure and its unit apart. */
+  word-spacing: -0.25em;
 }
 
 .quiet {
@@ -126,10 +128,12 @@ mark {
   color: var(--text);
 }
 
-.sr-only {
+/* Doubled, to outrank whatever else sizes the element. */
+.sr-only.sr-only {
   position: absolute;
   width: 1px;
   height: 1px;
+  padding: 0;
   overflow: hidden;
   clip-path: inset(50%);
   white-space: nowrap;

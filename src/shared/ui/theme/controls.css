@@ -42,6 +42,18 @@
   font-size: 0.875rem;
 }
 
+@media (hover: hover) {
+  .btn:hover,
+  .chip:hover {
+    opacity: 0.92;
+  }
+
+  .icon-btn:hover,
+  .btn.link:hover {
+    background: var(--raised);
+  }
+}
+
 .btn:active,
 .chip:active {
   opacity: 0.7;
@@ -116,8 +128,9 @@
 
 .chip[aria-pressed='true'] {
   border-color: var(--accent);
-  box-shadow: inset 0 0 0 1px var(--accent);
-  color: var(--accent);
+  background: color-mix(in srgb, var(--accent) 8%, var(--surface));
+  box-shadow: inset 0 0 0 0.5px var(--accent);
+  color: var(--text);
 }
 
 .input,
@@ -131,6 +144,20 @@ app-field :is(input, textarea, select) {
   outline-offset: -1px;
   resize: vertical;
   scroll-margin: 40px;
+}
+
+/* The browser's own arrow touches the border. This one is drawn from two strokes. */
+app-field select {
+  --stroke:
+    transparent calc(50% - 1.25px), var(--quiet) calc(50% - 0.6px) calc(50% + 0.6px),
+    transparent calc(50% + 1.25px);
+  padding-inline-end: 40px;
+  background:
+    linear-gradient(45deg, var(--stroke)) right 22px center / 6px 6px no-repeat,
+    linear-gradient(-45deg, var(--stroke)) right 16px center / 6px 6px no-repeat,
+    var(--surface);
+  text-overflow: ellipsis;
+  appearance: none;
 }
 
 app-field [aria-invalid='true'] {

@@ -34,7 +34,9 @@
 }
 
 .actions > * {
-  flex: 1 1 8rem;
+  flex: 1 1 7rem;
+  /* A button moves to a line of its own before its words break. */
+  min-width: fit-content;
 }
 
 .section-label,
@@ -87,12 +89,27 @@
     var(--accent) 26.75px 27.25px,
     transparent 28px
   );
-  opacity: 0.5;
-  mask-image: radial-gradient(circle at 100% 0, #000, transparent 210px);
+  opacity: 0.45;
+  mask-image: radial-gradient(circle at 100% 0, #000, transparent 180px);
 }
 
 .console > :is(.btn, .actions) {
   margin-top: 8px;
+}
+
+/* The console's rings pass behind these. */
+.console :where(.btn, app-ring) {
+  background: var(--console);
+}
+
+@container page (max-width: 16rem) {
+  .content {
+    hyphens: auto;
+  }
+
+  .console {
+    padding: 14px;
+  }
 }
 
 @container page (min-width: 44rem) {
@@ -105,6 +122,7 @@
 .console-figure {
   font: 500 min(2.5rem, 15cqi) / 1.15 var(--mono);
   letter-spacing: -0.02em;
+  word-spacing: -0.3em;
 }
 
 /* An answer in words, where there is no figure. */

@@ -5,6 +5,11 @@
   list-style: none;
 }
 
+/* Goes on from the rows above it. */
+.rows.continued {
+  border-top: 0;
+}
+
 .row {
   position: relative;
   display: flex;
@@ -98,6 +103,25 @@ a.row:not([target], .plain)::after {
   .row:has(> a.row-main:hover) {
     background: color-mix(in srgb, var(--raised) 50%, var(--surface));
   }
+}
+
+/* A list of messages leaves room for the dot of an unread one. */
+.row.message {
+  padding-inline-start: calc(var(--margin) + 16px);
+}
+
+.row.unread::before {
+  content: '';
+  position: absolute;
+  left: calc(var(--margin) - 2px);
+  width: 8px;
+  height: 8px;
+  border-radius: 50%;
+  background: var(--accent);
+}
+
+.row.unread .row-title {
+  font-weight: 700;
 }
 
 .row.danger,

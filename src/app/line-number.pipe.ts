@@ -1,0 +1,12 @@
+import { inject, Pipe, type PipeTransform } from '@angular/core';
+import { ServicesStore } from '../store/services.store';
+
+/** A connection's number as people write it. */
+@Pipe({ name: 'lineNumber', pure: false })
+export class LineNumberPipe implements PipeTransform {
+  private readonly services = inject(ServicesStore);
+
+  transform(number: string): string {
+    return this.services.displayNumber(number);
+  }
+}
