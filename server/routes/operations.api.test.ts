@@ -6,11 +6,13 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { importRecords, undoImport } from '../cli/import-client';
 import { createLogger } from '../services/logger';
 import { runChecks } from '../services/operations/doctor';
+import { pruneRecords } from '../services/pruning';
 import { openDatabase } from '../storage/database';
 import { personalRows } from '../storage/operations/privacy.queries';
 import { listTables, readUnfinishedJobs } from '../storage/operations/snapshot.queries';
 import { createTestDatabase, onPostgres } from '../testing/test-database';
 import { runTelecare, useTestServer } from '../testing/test-server';
+import { after, DAY } from '../utils/durations';
 
 const metricsToken = 'a-token-for-the-metrics';
 const server = useTestServer({ empty: false, settings: { TELECARE_METRICS_TOKEN: metricsToken } });
@@ -218,4 +220,17 @@ test("a username that reads like an id or a column erases nothing of others'", a
   const before = await others();
   for (const username of ['1', 'name']) await server.admin.post(`/customers/${username}/erasure`);
   expect(await others()).toBe(before - 2);
+});
+
+test('pruning takes each kind of record at its own age', async () => {
+  await addTalker('k-pruned', '+4915170000003', 'Ephemeral');
+  async function leftAfter(days) {
+    await pruneRecords.run({ ...server.context, now: () => after(new Date(), days * DAY) }, {});
+    const tables = await everything(server.context.db);
+    return ['idempotent_writes', 'sessions', 'events', 'audit_log'].filter((name) => tables[name].length > 0);
+  }
+  expect(await leftAfter(6)).toEqual(['idempotent_writes', 'sessions', 'events', 'audit_log']);
+  expect(await leftAfter(8)).toEqual(['sessions', 'events', 'audit_log']);
+  expect(await leftAfter(91)).toEqual(['audit_log']);
+  expect(await leftAfter(401)).toEqual([]);
 });
