@@ -109,3 +109,11 @@ test("subscriptions follow a device's last wish, and dead or forgotten tokens ar
   await tidyDevices.run(server.context, {});
   expect(await knownTokens()).toEqual([]);
 });
+
+test('a time without an offset is refused with an example', async () => {
+  const body = { topic: 'news', title: 'Soon', body: 'Text', publishAt: '2099-03-01 09:00' };
+  const reply = await server.call('POST', '/admin/v1/news', { token: server.admin.token, body });
+  expect(reply.body.errors).toMatchObject([
+    { field: 'publishAt', message: expect.stringContaining('T09:00:00+01:00') },
+  ]);
+});

@@ -18,6 +18,9 @@ function plainMessage(issue: z.core.$ZodIssue): Message | undefined {
     const count = String(issue.maximum);
     return { en: `Use at most ${count} characters.`, de: `Verwenden Sie höchstens ${count} Zeichen.` };
   }
+  if (issue.code === 'invalid_format' && issue.format === 'datetime') {
+    return 'Give a date, a time with seconds and its offset from UTC, such as 2027-03-01T09:00:00+01:00.';
+  }
   return undefined;
 }
 
