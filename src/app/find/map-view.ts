@@ -1,7 +1,9 @@
-import { ChangeDetectionStrategy, Component, inject, linkedSignal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, linkedSignal, viewChild } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AnyPlace } from '../../shared/contract/places';
 import { PlaceMap } from '../../shared/ui/map/place-map';
 import { PlacesStore } from '../../store/places.store';
+import { WAKE_UPS } from '../../store/wake-ups';
 import { PlaceRow } from './place-row';
 
 /** The map, and under it the places behind the pin that was chosen. */
@@ -42,4 +44,11 @@ export class MapView {
     source: () => `${this.store.kind()} ${this.store.query()}`,
     computation: () => [],
   });
+  private readonly map = viewChild(PlaceMap);
+
+  constructor() {
+    inject(WAKE_UPS)
+      .pipe(takeUntilDestroyed())
+      .subscribe(() => this.map()?.retryTiles());
+  }
 }

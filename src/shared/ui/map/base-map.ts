@@ -1,6 +1,13 @@
-import { canvas, polygon, type LatLngTuple, type Map as LeafletMap } from 'leaflet/dist/leaflet-src.esm.js';
+import {
+  canvas,
+  polygon,
+  type LatLngTuple,
+  tileLayer,
+  type Map as LeafletMap,
+} from 'leaflet/dist/leaflet-src.esm.js';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
+import type { Brand } from '../../contract/operator';
 
 const BELOW_TILES = '150';
 
@@ -37,4 +44,22 @@ export async function drawCountries(map: LeafletMap, isOpen: () => boolean): Pro
           : [];
     for (const rings of parts) polygon(rings.map(unwrap), style).addTo(map);
   }
+}
+
+/** Reports whether any tile shows, since their credit must. Gives a function that fetches failed tiles again. */
+export function drawTiles(
+  map: LeafletMap,
+  { tileUrl, maxZoom }: NonNullable<Brand['map']>,
+  report: (showing: boolean) => void,
+): () => void {
+  const [loaded, failed] = [new Set<HTMLElement>(), new Set<HTMLElement>()];
+  const layer = tileLayer(tileUrl, { maxNativeZoom: maxZoom, referrerPolicy: 'strict-origin' })
+    .on('tileload', ({ tile }) => loaded.add(tile))
+    .on('tileerror', ({ tile }) => failed.add(tile))
+    .on('tileunload', ({ tile }) => loaded.delete(tile) || failed.delete(tile))
+    .on('tileload tileerror', () => report(loaded.size > 0))
+    .addTo(map);
+  return () => {
+    if (failed.size > 0) layer.redraw();
+  };
 }

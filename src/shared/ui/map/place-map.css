@@ -9,10 +9,13 @@ app-place-map {
   border-block: 1px solid var(--hairline);
 }
 
-.map-canvas.leaflet-container {
+.map-canvas {
   position: absolute;
   inset: 0;
   z-index: 0;
+}
+
+.map-canvas.leaflet-container {
   background: color-mix(in srgb, var(--accent) 7%, var(--ground));
   font: inherit;
   outline-offset: -2px;

@@ -19,7 +19,6 @@ import {
   latLngBounds,
   layerGroup,
   map as createMap,
-  tileLayer,
   type Map as LeafletMap,
   type Marker,
 } from 'leaflet/dist/leaflet-src.esm.js';
@@ -34,7 +33,7 @@ import type { AnyPlace } from '../../contract/places';
 import { Translator } from '../../i18n/translator';
 import { Icon } from '../icon';
 import { TextPipe } from '../pipes';
-import { drawCountries } from './base-map';
+import { drawCountries, drawTiles } from './base-map';
 import { cityMarks, pinMark, positionMark } from './marks';
 
 const MAX_ZOOM = 17;
@@ -48,13 +47,7 @@ type Clusters = Supercluster<{ place: AnyPlace }>;
   selector: 'app-place-map',
   imports: [Icon, TextPipe],
   template: `
-    <div
-      #canvas
-      class="map-canvas"
-      role="group"
-      [class.tiled]="tiled()"
-      [attr.aria-label]="'find.map' | t"
-    ></div>
+    <div #canvas class="map-canvas" role="group" [attr.aria-label]="'find.map' | t"></div>
     <div class="map-controls">
       <button type="button" class="icon-btn" [attr.aria-label]="'find.zoomIn' | t" (click)="map()?.zoomIn()">
         <app-icon [svg]="icons.plus" />
@@ -90,6 +83,7 @@ export class PlaceMap {
   private readonly canvas = viewChild.required<ElementRef<HTMLElement>>('canvas');
   private readonly moves = signal(0);
   private readonly following = signal(false);
+  private retry?: () => void;
   // "Open now" makes a new list at each tick of the clock, which must not move the map.
   private readonly steadyPlaces = computed(() => this.places(), {
     equal: (a, b) => a.length === b.length && a.every((place, index) => place === b[index]),
@@ -111,7 +105,7 @@ export class PlaceMap {
   protected readonly tiled = signal(false);
 
   constructor() {
-    afterNextRender(() => this.map.set(this.open(this.canvas().nativeElement)));
+    afterNextRender(() => this.openOnceShown(this.canvas().nativeElement));
 
     effect(() => {
       const points = this.steadyPlaces().map(({ lat, lng }) => ({ lat, lng }));
@@ -147,9 +141,28 @@ export class PlaceMap {
     });
   }
 
+  retryTiles(): void {
+    this.retry?.();
+  }
+
   protected showMe(): void {
     this.following.set(true);
     this.locate.emit();
+  }
+
+  /** Leaflet lays itself out for good when it starts, and while its list loads the element is not in the page. */
+  private openOnceShown(element: HTMLElement): void {
+    const resizing = new ResizeObserver(() => {
+      if (element.clientHeight === 0) return;
+      const map = this.map();
+      if (map) map.invalidateSize({ pan: false });
+      else this.map.set(this.open(element));
+    });
+    resizing.observe(element);
+    this.destroyed.onDestroy(() => {
+      resizing.disconnect();
+      this.map()?.remove();
+    });
   }
 
   private open(element: HTMLElement): LeafletMap {
@@ -167,20 +180,9 @@ export class PlaceMap {
     })
       .setView([30, 0], 2)
       .on('moveend', () => this.moves.update((count) => count + 1));
-    if (this.tiles) {
-      tileLayer(this.tiles.tileUrl, { maxNativeZoom: this.tiles.maxZoom, referrerPolicy: 'strict-origin' })
-        .on('tileload', () => this.tiled.set(true))
-        .on('tileerror', () => this.tiled.set(false))
-        .addTo(map);
-    }
+    if (this.tiles) this.retry = drawTiles(map, this.tiles, (showing) => this.tiled.set(showing));
     // Pins and tiles work without the outline, which a browser may not have stored yet.
     drawCountries(map, () => !this.destroyed.destroyed).catch(() => undefined);
-    const resizing = new ResizeObserver(() => element.clientHeight > 0 && map.invalidateSize({ pan: false }));
-    resizing.observe(element);
-    this.destroyed.onDestroy(() => {
-      resizing.disconnect();
-      map.remove();
-    });
     return map;
   }
 
