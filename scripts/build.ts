@@ -1,6 +1,15 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -21,6 +30,7 @@ const PARTS: Record<string, Part> = {
       const ng = createRequire(import.meta.url).resolve('@angular/cli/bin/ng.js');
       const env = { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: '1', NG_CLI_ANALYTICS: 'false' };
       execFileSync(process.execPath, [ng, 'build'], { env, stdio: ['ignore', 2, 2] });
+      addFontLicence();
       return compressApp();
     },
   },
@@ -42,6 +52,13 @@ const PARTS: Record<string, Part> = {
       }),
   },
 };
+
+/** Angular lists the licences of bundled scripts only, and the font's asks to travel with it. */
+function addFontLicence(): void {
+  const font = '@fontsource/ibm-plex-mono';
+  const licence = readFileSync(`node_modules/${font}/LICENSE`, 'utf8');
+  appendFileSync('dist/app/3rdpartylicenses.txt', `\nPackage: ${font}\nLicense: "OFL-1.1"\n\n${licence}`);
+}
 
 /** Beside the app and not in it, because the phone projects copy `dist/app` whole. */
 async function compressApp(): Promise<void> {
