@@ -9,11 +9,11 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { DEMO_PASSWORD } from '../sandbox/demo/people';
 import { DEMO_MAILBOX, startMailbox, type Mailbox } from '../sandbox/stand-ins/mailbox';
 import { importRecords } from '../server/cli/import-client';
+import { MEGABYTE } from '../src/shared/limits';
 import { ADMIN_TOKEN, BUILT_SERVER, spawnServe, startServe, type Serve } from './faults/serve';
 
 // One production server with a small heap: what is over a limit must be refused before it is held.
 
-const MEGABYTE = 1024 * 1024;
 const HEAP_MEGABYTES = 256;
 const folder = mkdtempSync(join(tmpdir(), 'telecare-limits-'));
 let server: Serve;

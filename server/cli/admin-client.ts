@@ -84,15 +84,19 @@ export class AdminClient {
   }
 
   /** Follows `next` to the end of a list. */
-  async all<T>(path: string): Promise<T[]> {
-    const items: T[] = [];
+  async *pages<T>(path: string): AsyncGenerator<T[]> {
     let cursor: string | undefined;
     do {
       const suffix = cursor ? `${path.includes('?') ? '&' : '?'}cursor=${cursor}` : '';
       const page = await this.get<List<T>>(path + suffix);
-      items.push(...page.items);
+      yield page.items;
       cursor = page.next;
     } while (cursor);
+  }
+
+  async all<T>(path: string): Promise<T[]> {
+    const items: T[] = [];
+    for await (const page of this.pages<T>(path)) items.push(...page);
     return items;
   }
 }

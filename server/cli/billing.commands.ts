@@ -66,16 +66,14 @@ async function exportPayments(flags: RangeFlags & { all?: boolean; format: strin
     all: String(flags.all ?? false),
     limit: String(MAX_PAGE_SIZE),
   });
-  let page = await admin.get<List<ExportedPayment>>(`/payments?${query.toString()}`);
   let count = 0;
   const toJsonRow = (payment: ExportedPayment): string =>
     `${count++ ? ',' : ''}\n  ${JSON.stringify(payment)}`;
-  await write(json ? '[' : `${[...TEXTS, ...AMOUNTS].join(',')}\n`);
-  for (;;) {
-    await write(page.items.map(json ? toJsonRow : toCsvRow).join(''));
-    if (!page.next) break;
-    query.set('cursor', page.next);
-    page = await admin.get(`/payments?${query.toString()}`);
+  // The opening waits for the first page, so that a refused request prints nothing.
+  let opening = json ? '[' : `${[...TEXTS, ...AMOUNTS].join(',')}\n`;
+  for await (const page of admin.pages<ExportedPayment>(`/payments?${query.toString()}`)) {
+    await write(opening + page.map(json ? toJsonRow : toCsvRow).join(''));
+    opening = '';
   }
   if (json) await write('\n]\n');
 }

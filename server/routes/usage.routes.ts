@@ -6,13 +6,14 @@ import {
   RecordedSessions,
   UsageReply,
 } from '../../src/shared/contract/usage';
+import { MEGABYTE } from '../../src/shared/limits';
 import type { Settings } from '../services/settings';
 import { recordSessions, type NetworkCaller } from '../services/usage/mobile-sessions';
 import { usageOfCaller } from '../services/usage/usage';
 import { isInRanges } from '../utils/ip-address';
 import type { Routes } from './http/api';
 
-const BATCH_BYTES = 1024 * 1024;
+const BATCH_BYTES = MEGABYTE;
 
 /** A header that came twice arrives joined by a comma, and so is neither a port nor a known line. */
 function headerOf(request: FastifyRequest, name: string | undefined): string | undefined {

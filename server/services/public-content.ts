@@ -1,13 +1,14 @@
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import { MEGABYTE } from '../../src/shared/limits';
 import { readContentVersions } from '../storage/content-versions.queries';
 import { sha256 } from '../utils/tokens';
 import { perServer, type Context } from './context';
 
 /** How long another process's change can go unseen. This process's own changes show at once. */
 const VERSION_CHECK_MS = 200;
-const MAX_CACHE_BYTES = 96 * 1024 * 1024;
+const MAX_CACHE_BYTES = 96 * MEGABYTE;
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
 export interface EncodedBody {

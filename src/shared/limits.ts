@@ -4,7 +4,7 @@ export interface LengthLimit {
   readonly max: number;
 }
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   username: { min: 1, max: 254 },

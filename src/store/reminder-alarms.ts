@@ -2,7 +2,7 @@ import { inject, Injectable, signal } from '@angular/core';
 import { Alarms, type Alarm } from '../services/device/alarms';
 import { NotificationPermission } from '../services/device/notification-permission';
 import { Translator } from '../shared/i18n/translator';
-import { formatInstant } from '../utils/dates';
+import { formatInstant, MINUTE_MS } from '../utils/dates';
 import { isPending, REMINDER_LEAD_MS, type Reminder } from '../utils/reminders';
 
 /**
@@ -61,7 +61,7 @@ export class ReminderAlarms {
   /** "In 15 minutes" stays true when the phone changes time zone, but not when the alarm is late. */
   private toAlarm({ localNotificationId, fireAt, programme, channelName }: Reminder, exact: boolean): Alarm {
     const time = formatInstant(programme.start, this.translator.locale(), 'time');
-    const params = { channel: channelName, time, minutes: REMINDER_LEAD_MS / 60_000 };
+    const params = { channel: channelName, time, minutes: REMINDER_LEAD_MS / MINUTE_MS };
     return {
       id: localNotificationId,
       at: fireAt,

@@ -1,6 +1,6 @@
 import type { ConnectionKind } from '../shared/contract/common';
 import type { Notice } from '../shared/contract/status';
-import { fold } from './fold';
+import { wordsOf } from './words';
 
 export type NoticePhase = 'ongoing' | 'upcoming' | 'over';
 
@@ -9,10 +9,6 @@ export function phaseOf(notice: Notice, now: number): NoticePhase {
   const ended = notice.kind === 'planned' && notice.endsAt !== undefined && Date.parse(notice.endsAt) <= now;
   if (notice.resolvedAt !== undefined || ended) return 'over';
   return notice.kind === 'planned' && Date.parse(notice.startsAt) > now ? 'upcoming' : 'ongoing';
-}
-
-function wordsOf(place: string): string[] {
-  return fold(place).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 /** "Berlin" meets "Berlin-Mitte" either way round, and the postcode area "101" holds "10115". */

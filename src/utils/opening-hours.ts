@@ -3,7 +3,7 @@ import { addDays, dayOf, formatInstant } from './dates';
 
 // All reckoning is on the shop's wall clock, so hours hold on clock-change days as on any other.
 
-const DAY_MINUTES = 24 * 60;
+export const DAY_MINUTES = 24 * 60;
 const DAYS_AHEAD = 8;
 
 type Hours = Pick<Shop, 'hours' | 'exceptions'>;

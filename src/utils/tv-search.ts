@@ -1,9 +1,9 @@
-import { fold } from './fold';
+import { wordsOf } from './words';
 
 export const MAX_SEARCH_RESULTS = 100;
 
 /** Tests folded text for every word of a query, in any order. A query without words matches nothing. */
 export function matcherOf(query: string): (folded: string) => boolean {
-  const words = [...new Set(fold(query).match(/[\p{L}\p{N}]+/gu))];
+  const words = [...new Set(wordsOf(query))];
   return (folded) => words.length > 0 && words.every((word) => folded.includes(word));
 }

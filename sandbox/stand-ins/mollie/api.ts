@@ -1,9 +1,10 @@
 import { STATUS_CODES } from 'node:http';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
+import { HOUR } from '../../../server/utils/durations';
 import { isLive, totalOf, type Ledger, type ReversalKind, type StoredPayment } from './ledger';
 
-const KEY_LIFE_MS = 60 * 60_000;
+const KEY_LIFE_MS = HOUR;
 const WITHOUT_DECIMALS = ['JPY', 'ISK'];
 const MAXIMUM_EUROS = 10_000;
 

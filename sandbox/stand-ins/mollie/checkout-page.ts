@@ -1,6 +1,5 @@
+import { escapeText } from 'entities';
 import type { StoredPayment } from './ledger';
-
-const escapeHtml = (text: string): string => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 export const OUTCOMES = {
   paid: 'Pay',
@@ -27,6 +26,6 @@ export function checkoutPage({ amount, description, status }: StoredPayment): st
 <html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Test checkout</title><link rel="icon" href="data:,"><style>${STYLE}</style>
 <main><h1>Test checkout</h1><p>A stand-in for Mollie. No money moves.</p>
-<strong>${escapeHtml(`${amount.currency} ${amount.value}`)}</strong><p>${escapeHtml(description)}</p>
+<strong>${escapeText(`${amount.currency} ${amount.value}`)}</strong><p>${escapeText(description)}</p>
 <form method="post">${actions}</form></main></html>`;
 }

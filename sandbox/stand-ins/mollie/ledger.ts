@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { MINUTE } from '../../../server/utils/durations';
 import { toDecimal, toMinor } from '../../../src/utils/money';
 
-const EXPIRY_MS = 15 * 60_000;
+const EXPIRY_MS = 15 * MINUTE;
 
 export interface Amount {
   currency: string;

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { escapeAttribute, escapeText } from 'entities';
 import type { Brand, Operator } from '../../../src/shared/contract/operator';
 import { VERSION } from '../../utils/package';
 import { readableAccent } from './accents';
@@ -16,10 +17,6 @@ interface Target {
 interface WorkerManifest {
   assetGroups: { urls: string[] }[];
   hashTable: Record<string, string>;
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function brandOf(operator: Operator, { apiUrl, native }: Target): Brand {
@@ -39,15 +36,15 @@ function head(operator: Operator, target: Target): string {
   const { brand } = operator.colours;
   const tagline = operator.tagline[operator.languages[0]] ?? operator.name;
   const forPhones = [
-    `<meta http-equiv="Content-Security-Policy" content="${escapeHtml(contentPolicy(operator, target.apiUrl))}">`,
+    `<meta http-equiv="Content-Security-Policy" content="${escapeAttribute(contentPolicy(operator, target.apiUrl))}">`,
   ];
   const forBrowsers = [
-    `<meta name="description" content="${escapeHtml(tagline)}">`,
+    `<meta name="description" content="${escapeAttribute(tagline)}">`,
     '<link rel="manifest" href="manifest.webmanifest">',
     '<link rel="apple-touch-icon" href="apple-touch-icon.png">',
   ];
   return [
-    `<title>${escapeHtml(operator.name)}</title>`,
+    `<title>${escapeText(operator.name)}</title>`,
     ...(target.native ? forPhones : forBrowsers),
     `<style>:root{--accent-on-dark:${readableAccent(brand, 'dark')};--accent-on-light:${readableAccent(brand, 'light')}}</style>`,
     `<script type="application/json" id="brand">${JSON.stringify(brandOf(operator, target)).replaceAll('<', '\\u003c')}</script>`,

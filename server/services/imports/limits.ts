@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '../../../src/shared/limits';
 
 export const IMPORT_LIMITS = {
   uploadBytes: 2048 * MEGABYTE,

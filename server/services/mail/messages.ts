@@ -1,7 +1,7 @@
 import { Semaphore, withTimeout } from 'async-mutex';
 import type { FetchMessageObject, FetchQueryObject, ImapFlow } from 'imapflow';
 import type { MailMessage } from '../../../src/shared/contract/mail';
-import { MAX_MAIL_MESSAGE_BYTES } from '../../../src/shared/limits';
+import { MAX_MAIL_MESSAGE_BYTES, MEGABYTE } from '../../../src/shared/limits';
 import { SECOND } from '../../utils/durations';
 import { busy, found } from '../../utils/refusal';
 import { perServer, type Context } from '../context';
@@ -16,7 +16,7 @@ import { messageGone } from './refusals';
 
 const BY_UID = { uid: true };
 /** How much is read of a message over the limit. Its text comes first, so it is nearly always in there. */
-const OPENING_BYTES = 1024 * 1024;
+const OPENING_BYTES = MEGABYTE;
 
 // A message is parsed whole, so large ones take turns and memory stays bounded.
 const largeReads = perServer(() => withTimeout(new Semaphore(3), 15 * SECOND, busy()));

@@ -2,6 +2,7 @@ import { unescape } from 'node:querystring';
 import { compile } from 'html-to-text';
 import PostalMime, { type Attachment, type Email } from 'postal-mime';
 import type { MailAttachment, MailMessage } from '../../../src/shared/contract/mail';
+import { MEGABYTE } from '../../../src/shared/limits';
 import { oneLine, parseHeaders } from './headers';
 import { sanitiseHtml } from './sanitise-html';
 import { mendWindows1252 } from './windows-1252';
@@ -9,7 +10,7 @@ import { mendWindows1252 } from './windows-1252';
 const MAX_TEXT_LENGTH = 500_000;
 const MAX_HTML_LENGTH = 2_000_000;
 /** For all of a message's inline images, counted at each use. The rest are listed as attachments. */
-const MAX_INLINE_BYTES = 5 * 1024 * 1024;
+const MAX_INLINE_BYTES = 5 * MEGABYTE;
 const PARSER_OPTIONS = { forceRfc822Attachments: true, maxNestingDepth: 50, maxPartCount: 1000 };
 const IMAGE_TYPE = /^image\/(png|jpe?g|gif|webp|bmp|avif)$/;
 const EXTENSIONS: Partial<Record<string, string>> = {

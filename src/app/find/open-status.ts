@@ -4,9 +4,7 @@ import { Translator } from '../../shared/i18n/translator';
 import { TextPipe } from '../../shared/ui/pipes';
 import { PlacesStore } from '../../store/places.store';
 import { formatDay } from '../../utils/dates';
-import { openState } from '../../utils/opening-hours';
-
-const DAY_MINUTES = 24 * 60;
+import { DAY_MINUTES, openState } from '../../utils/opening-hours';
 
 /** "Open now · Closes at 18:00", by the shop's own clock. */
 @Component({

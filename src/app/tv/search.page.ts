@@ -8,12 +8,11 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
-import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import cloudOff from 'lucide-static/icons/cloud-off.svg';
 import search from 'lucide-static/icons/search.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
-import { debounceTime } from 'rxjs';
 import type { Source } from '../../shared/source';
+import { afterTyping } from '../../shared/ui/after-typing';
 import { Banner } from '../../shared/ui/banner';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
@@ -46,11 +45,7 @@ export class SearchPage {
   protected readonly maxResults = MAX_SEARCH_RESULTS;
   protected readonly typed = signal('');
 
-  private readonly settled = toSignal(toObservable(this.typed).pipe(debounceTime(TYPING_PAUSE_MS)), {
-    initialValue: '',
-  });
-
-  protected readonly query = computed(() => this.settled().trim());
+  protected readonly query = afterTyping(this.typed, TYPING_PAUSE_MS);
   protected readonly answer = computed(() => (this.query() ? this.guide.search(this.query()) : undefined));
   protected readonly sources = computed<Source[]>(() => {
     const answer = this.answer();

@@ -9,12 +9,10 @@ export const OpenSpan = z.object({
 export type OpenSpan = z.infer<typeof OpenSpan>;
 
 /** Weekday 0 is Sunday. A day may have several rows, and is closed when it has none. */
-export const HoursRow = OpenSpan.extend({ weekday: z.int().min(0).max(6) });
-export type HoursRow = z.infer<typeof HoursRow>;
+const HoursRow = OpenSpan.extend({ weekday: z.int().min(0).max(6) });
 
 /** Replaces the spans that begin on that date. No spans means closed. */
-export const HoursException = z.object({ date: Day, hours: z.array(OpenSpan) });
-export type HoursException = z.infer<typeof HoursException>;
+const HoursException = z.object({ date: Day, hours: z.array(OpenSpan) });
 
 const Place = z.object({
   id: Id,

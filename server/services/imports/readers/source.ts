@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { TextDecoder } from 'node:util';
 import { createGunzip } from 'node:zlib';
+import { MEGABYTE } from '../../../../src/shared/limits';
 import { formatBytes, IMPORT_LIMITS } from '../limits';
 import { ImportRefused } from '../problems';
 
@@ -69,7 +70,7 @@ async function* decode(chunks: Upload, encoding: string): AsyncGenerator<string>
 }
 
 /** Reads are large, since each waits for another thread. Chunks are small, so that other requests get their turn. */
-const READ_BYTES = 1024 * 1024;
+const READ_BYTES = MEGABYTE;
 const CHUNK_BYTES = 65_536;
 
 /** A file that has no name, so that customers' data does not outlive the process, however that ends. */

@@ -46,7 +46,7 @@ function remembering<T>(compute: (key: string) => T): (key: string) => T {
   };
 }
 
-function wordsOf(text: string): string {
+function spacedWords(text: string): string {
   return ` ${fold(text).replace(/[^\p{L}\p{N}]+/gu, ' ')}`;
 }
 
@@ -63,7 +63,7 @@ export class EntryReader {
     private readonly notes: { rejected: RowNotes; warnings: RowNotes },
   ) {
     const order = (tv.languageOrder ?? languages).map((language) => language.toLowerCase());
-    const sportWords = tv.sportWords.map(wordsOf);
+    const sportWords = tv.sportWords.map(spacedWords);
     this.readTime = createTimeReader(timeZone);
     this.languageRank = remembering((language) => {
       const tag = `${language.toLowerCase().replace('_', '-')}-`;
@@ -71,7 +71,9 @@ export class EntryReader {
       return rank < 0 ? order.length : rank;
     });
     // From the start of a word: "Sports" counts, and "Transport" does not.
-    this.namesSport = remembering((category) => sportWords.some((word) => wordsOf(category).includes(word)));
+    this.namesSport = remembering((category) =>
+      sportWords.some((word) => spacedWords(category).includes(word)),
+    );
   }
 
   channel(element: Element): ChannelRow | undefined {

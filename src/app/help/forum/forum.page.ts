@@ -4,6 +4,7 @@ import messagesSquare from 'lucide-static/icons/messages-square.svg';
 import plus from 'lucide-static/icons/plus.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
 import userRound from 'lucide-static/icons/user-round.svg';
+import { afterTyping } from '../../../shared/ui/after-typing';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { Icon } from '../../../shared/ui/icon';
 import { LoadMore } from '../../../shared/ui/load-more';
@@ -19,7 +20,6 @@ import { queryWordsOf } from '../../../utils/words';
 import { SignInGate } from '../../sign-in-gate';
 import { FORUM_CATEGORIES } from '../categories';
 import { ContestStrip } from '../contests/contest-strip';
-import { afterTyping } from './after-typing';
 import { DiscussionRow } from './discussion-row';
 
 @Component({

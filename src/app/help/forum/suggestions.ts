@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal } from '@angular/core';
 import { LIMITS } from '../../../shared/limits';
+import { afterTyping } from '../../../shared/ui/after-typing';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { FaqsStore } from '../../../store/faqs.store';
 import { ForumStore } from '../../../store/forum.store';
 import { textLength } from '../../../utils/text-length';
 import { FaqRow } from '../faqs/faq-row';
-import { afterTyping } from './after-typing';
 import { DiscussionRow } from './discussion-row';
 
 const FAQS_SHOWN = 2;

@@ -5,10 +5,10 @@ import { debounceTime, map } from 'rxjs';
 const PAUSE_MS = 250;
 
 /** The trimmed text, once the typing pauses: for what goes to the server. */
-export function afterTyping(text: Signal<string>): Signal<string> {
+export function afterTyping(text: Signal<string>, pauseMs = PAUSE_MS): Signal<string> {
   return toSignal(
     toObservable(text).pipe(
-      debounceTime(PAUSE_MS),
+      debounceTime(pauseMs),
       map((typed) => typed.trim()),
     ),
     { initialValue: '' },
