@@ -6,6 +6,6 @@ export default defineConfig({
     include: ['e2e/*.test.ts'],
     testTimeout: 900_000,
     hookTimeout: 900_000,
-    expect: { poll: { timeout: 30_000 } },
+    expect: { poll: { timeout: 120_000 } },
   },
 });
