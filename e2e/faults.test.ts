@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { POSTGRES_BIN } from './faults/cluster';
+import { POSTGRES_BIN } from '../server/testing/cluster';
 import { runEmbeddedKills } from './faults/embedded-kills';
 import { runFaults } from './faults/fault-run';
 import { withMutant } from './faults/mutant';

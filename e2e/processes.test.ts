@@ -10,7 +10,7 @@ import { JOBS } from '../server/services/jobs';
 import { addBill } from '../server/testing/test-bills';
 import { addCustomer } from '../server/testing/test-customers';
 import { plainMail } from '../server/testing/test-mail';
-import { POSTGRES_BIN } from './faults/cluster';
+import { POSTGRES_BIN } from '../server/testing/cluster';
 import { startServe } from './faults/serve';
 import { startSite, type Site } from './faults/site';
 

@@ -4,7 +4,7 @@ import { createLogger } from '../../server/services/logger';
 import { openDatabase } from '../../server/storage/database';
 import { createTestClock } from '../../server/testing/test-clock';
 import { startBalancer } from './balancer';
-import { startCluster } from './cluster';
+import { startCluster } from '../../server/testing/cluster';
 import { ADMIN_TOKEN, startServe, type Serve, type ServeOptions } from './serve';
 
 const PROCESSES = 3;

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import type { Command } from 'commander';
 import type { List } from '../../src/shared/contract/common';
-import { DrawRecord, type StaffContest, type Winner } from '../../src/shared/contract/contests';
+import type { DrawRecord, StaffContest, Winner } from '../../src/shared/contract/contests';
 import { faultsOfDraw } from '../utils/draw';
 import { SetupError } from '../utils/setup-error';
 import { AdminClient } from './admin-client';
@@ -11,6 +11,8 @@ import { printJson, printList } from './output';
 const drawPath = (id: string): string => `/draws/${encodeURIComponent(id)}`;
 
 async function readRecord(file: string): Promise<DrawRecord> {
+  // The schema library is slow to load, and no other staff command needs it.
+  const { DrawRecord } = await import('../../src/shared/contract/contests');
   try {
     return DrawRecord.parse(JSON.parse(await readFile(file, 'utf8')));
   } catch (cause) {

@@ -1,13 +1,8 @@
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import type { ImportOptions } from '../services/imports/options';
-import {
-  PROGRESS_TYPE,
-  type ImportEvent,
-  type ImportProgress,
-  type ImportRecord,
-  type ImportReport,
-} from '../services/imports/report';
+import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../services/imports/progress';
+import type { ImportRecord, ImportReport } from '../services/imports/report';
 import { SetupError } from '../utils/setup-error';
 import { AdminRefusal, type AdminClient } from './admin-client';
 

@@ -7,6 +7,7 @@ import { kindFor } from '../services/imports/kinds';
 import { IMPORT_LIMITS } from '../services/imports/limits';
 import { ImportOptions } from '../services/imports/options';
 import { tooLarge } from '../services/imports/readers/source';
+import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../services/imports/progress';
 import {
   changeRecord,
   deleteRecord,
@@ -14,13 +15,7 @@ import {
   readRecord,
   writeRecord,
 } from '../services/imports/records';
-import {
-  ImportRecord,
-  ImportReport,
-  PROGRESS_TYPE,
-  type ImportEvent,
-  type ImportProgress,
-} from '../services/imports/report';
+import { ImportRecord, ImportReport } from '../services/imports/report';
 import { runImport } from '../services/imports/run-import';
 import { SECOND } from '../utils/durations';
 import { rowId } from '../utils/ids';

@@ -81,9 +81,10 @@ const bills = tableKind({
     },
     {
       // A spreadsheet drops leading zeros, and the customer would then owe both.
-      when: sql`not exists (select from bills t where t.number = s.bill) and exists (
-        select from bills t where t.customer_id = s.customer_id and t.period = s.period
-          and ltrim(lower(t.number), '0') = ltrim(lower(s.bill), '0'))`,
+      when: sql`case when exists (
+        select from bills t where t.customer_id = s.customer_id and t.period = s.period and t.number <> s.bill
+          and ltrim(lower(t.number), '0') = ltrim(lower(s.bill), '0'))
+        then not exists (select from bills t where t.number = s.bill) end`,
       reason: sql`format('Bill "%s" is already here in another letter case or with other leading zeros. Write its number as before.', s.bill)`,
     },
     {

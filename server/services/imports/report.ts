@@ -27,15 +27,3 @@ export const ImportRecord = z.object({
   rejectedCount: z.int(),
 });
 export type ImportRecord = z.infer<typeof ImportRecord>;
-
-export interface ImportProgress {
-  step: 'reading' | 'comparing' | 'publishing';
-  /** How much of the file has been read, from 0 to 1. */
-  read: number;
-}
-
-export const PROGRESS_TYPE = 'application/x-ndjson';
-
-/** One line of a reply of that type. The last is the result or the problem. */
-export type ImportEvent<Result> =
-  { progress: ImportProgress } | { result: Result } | { problem: { code: string; detail: string } };

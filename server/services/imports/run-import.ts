@@ -18,8 +18,9 @@ import { mainTarget, type ImportKind } from './kind';
 import { IMPORT_LIMITS } from './limits';
 import { DEFAULT_OPTIONS, type ImportOptions } from './options';
 import { ImportRefused } from './problems';
+import type { ImportProgress } from './progress';
 import { withSource, type Upload } from './readers/source';
-import type { ImportProgress, ImportReport } from './report';
+import type { ImportReport } from './report';
 import { RowNotes, type ImportRun } from './run';
 
 // V8 sees a batch of rows outlive a minor collection, and from then on allocates every row in the old

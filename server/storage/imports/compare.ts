@@ -133,16 +133,6 @@ export async function compare(
       ? column('t', name)
       : (target.merge?.[name] ?? column('s', name));
 
-  await staging.derive(
-    changedOf(target),
-    sql`
-      select ${sql.join([columnList(key, 't'), ...columns.map((name) => sql`${next(name)} as ${sql.id(name)}`)])}
-      from ${staged} s join ${table} t on ${sameKey(key, 't', 's')}
-      where s.problem is null
-        and row(${columnList([...key, ...columns], 't')}) is distinct from row(${sql.join([columnList(key, 't'), ...columns.map(next)])})
-      ${locking(lock)}`,
-    trx,
-  );
   const valid = await countOf(trx, sql`${staged} s where s.problem is null`);
   // Found before the insert and not by it: planned for an empty table, that would scan it anew for every row it adds.
   await staging.derive(
@@ -153,6 +143,17 @@ export async function compare(
     trx,
   );
   const added = await countOf(trx, staging.table(newOf(target)));
+  // A file of nothing but new records, such as a month's bills, needs no second pass over the table.
+  await staging.derive(
+    changedOf(target),
+    sql`
+      select ${sql.join([columnList(key, 't'), ...columns.map((name) => sql`${next(name)} as ${sql.id(name)}`)])}
+      from ${staged} s join ${table} t on ${sameKey(key, 't', 's')}
+      where ${sql.lit(added < valid)} and s.problem is null
+        and row(${columnList([...key, ...columns], 't')}) is distinct from row(${sql.join([columnList(key, 't'), ...columns.map(next)])})
+      ${locking(lock)}`,
+    trx,
+  );
   const changed = await countOf(trx, staging.table(changedOf(target)));
   const { removed, ...removal } = await compareMissing(trx, staging, target, comparison);
 

@@ -10,7 +10,7 @@ import type { Target } from './target';
 /** Lets undo tell whether a record is still as the import left it, without keeping a copy. */
 export function fingerprint({ key, columns, shared = [] }: Target, alias: string): Sql {
   const owned = [...key, ...columns.filter((name) => !shared.includes(name))];
-  return sql`hashtextextended(row(${columnList(owned, alias)})::text, 0)`;
+  return sql`hash_record_extended(row(${columnList(owned, alias)}), 0)`;
 }
 
 /** Deadlock, and a broken foreign key or unique index: the tables are not as the comparison found them. */

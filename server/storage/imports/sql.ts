@@ -38,7 +38,7 @@ const TAKE_TURNS: KyselyPlugin = {
 /** A transaction for statements over millions of rows. */
 export function inBulk<T>(db: Db, work: (trx: Db) => Promise<T>): Promise<T> {
   return db.transaction().execute(async (trx) => {
-    // Fingerprints are taken from rows as text, in which a time follows the session's zone.
+    // The history keeps rows as JSON, in which a time follows the session's zone.
     await sql`
       select set_config('statement_timeout', '0', true), set_config('work_mem', '64MB', true),
         set_config('jit', 'off', true), set_config('timezone', 'UTC', true)`.execute(trx);

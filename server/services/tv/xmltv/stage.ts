@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { dropRepeats } from '../../../storage/tv/listings-import';
 import { reserveProgrammeIds, PROGRAMME_ID_BLOCK } from '../../../storage/tv/programmes.queries';
 import type { ChannelRow } from '../../../storage/tv/tv.tables';
@@ -9,6 +10,7 @@ import { detached, readElements } from './elements';
 import { EntryReader } from './entries';
 
 const MAX_CHANNELS = 50_000;
+const REMEMBERED_TIMES = 50_000;
 
 export const PROGRAMME_COLUMNS = {
   channel_id: 'text collate "C"',
@@ -52,6 +54,11 @@ async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel
     if (channels.size > MAX_CHANNELS) throw tooMany(MAX_CHANNELS, 'channels');
     return channel;
   };
+  // Channels share their times, and writing one out costs as much as the rest of its row.
+  const spelt = new LRUCache<number, string>({
+    max: REMEMBERED_TIMES,
+    memoMethod: (time) => new Date(time).toISOString(),
+  });
   let count = 0;
   let nextId = 0;
 
@@ -68,7 +75,7 @@ async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel
       channel.from = Math.min(channel.from, start);
       channel.to = Math.max(channel.to, end ?? start + 1);
       if (count++ % PROGRAMME_ID_BLOCK === 0) nextId = await reserveProgrammeIds(run.context.db);
-      const times = [new Date(start), end === null ? null : new Date(end)];
+      const times = [spelt.memo(start), end === null ? null : spelt.memo(end)];
       rows.push([
         element.line,
         null,
