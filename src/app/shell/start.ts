@@ -12,6 +12,7 @@ const BACKGROUND: (() => Promise<() => void>)[] = [
   async () => (await import('../background/news')).startNews,
   async () => (await import('../background/reports')).startReports,
   async () => (await import('../background/mail')).startMail,
+  async () => (await import('../background/warm-up')).startWarmUp,
 ];
 
 /** Lifts the splash when the first screen has been drawn, and then starts the background work. */

@@ -9,7 +9,7 @@ import {
   viewChild,
   type ElementRef,
 } from '@angular/core';
-import { Router } from '@angular/router';
+import { NavigationStart, Router } from '@angular/router';
 import { BackHandlers } from './back-handlers';
 
 let dialogs = 0;
@@ -70,7 +70,9 @@ export class Dialog {
     const close = (): void => this.dialog().nativeElement.close();
     const removeBackHandler = inject(BackHandlers).add(close);
     // Left open on a hidden screen, it would block the whole app.
-    const navigation = inject(Router).events.subscribe(close);
+    const navigation = inject(Router).events.subscribe((event) => {
+      if (event instanceof NavigationStart) close();
+    });
     afterNextRender(() => this.dialog().nativeElement.showModal());
     inject(DestroyRef).onDestroy(() => {
       removeBackHandler();
