@@ -49,6 +49,10 @@ export class PagedList<T extends { id: string }, P extends List<T> = List<T>> im
     return this.first.watch();
   }
 
+  restore(): Promise<void> {
+    return this.first.restore();
+  }
+
   refresh(): Promise<void> {
     return this.first.refresh();
   }

@@ -1,11 +1,18 @@
-import type { Routes } from '@angular/router';
-import { withTexts } from '../../shared/i18n/with-texts';
+import { inject } from '@angular/core';
+import type { CanActivateFn, Routes } from '@angular/router';
+import { BillsStore } from '../../store/bills.store';
 import { signedIn } from '../guards';
 import { OverviewPage } from './overview.page';
 
+/** Reading them first saves drawing a skeleton that would last one frame. */
+const savedBills: CanActivateFn = async () => {
+  await inject(BillsStore).list.restore();
+  return true;
+};
+
 /** This file and the overview are part of the first screen: load every other page lazily. */
 export const accountRoutes: Routes = [
-  { path: '', pathMatch: 'full', component: OverviewPage, canActivate: [withTexts('account', 'services')] },
+  { path: '', pathMatch: 'full', component: OverviewPage, canActivate: [savedBills] },
   {
     path: '',
     canActivateChild: [signedIn],

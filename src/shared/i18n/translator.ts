@@ -37,7 +37,8 @@ export class Translator {
   private readonly active = signal(this.brand.languages[0]);
   private readonly loaded = signal<ReadonlySet<string>>(new Set());
   private readonly files = new Map<string, Promise<void>>();
-  private readonly features = new Set(['shell']);
+  /** It begins with the first screen's, which then load while the session is being read. */
+  private readonly features = new Set(['shell', 'account', 'services']);
   private readonly plurals = computed(() => new Intl.PluralRules(this.locale()));
   private readonly numbers = computed(() => new Intl.NumberFormat(this.locale()));
   private wanted = this.active();
