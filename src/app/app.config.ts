@@ -14,6 +14,7 @@ import {
 import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideIonicAngular } from '@ionic/angular/provide';
 import { provideTexts } from '../shared/i18n/translator';
+import { platform } from '../shared/platform';
 import { ShellStore } from '../store/shell.store';
 import { routes } from './app.routes';
 import { Faults } from './shell/faults';
@@ -23,7 +24,10 @@ export const appConfig: ApplicationConfig = {
     provideBrowserGlobalErrorListeners(),
     { provide: ErrorHandler, useExisting: Faults },
     provideTexts(),
-    provideIonicAngular({ animated: !matchMedia('(prefers-reduced-motion: reduce)').matches }),
+    // An iPhone's screens slide, and follow a swipe back. Elsewhere they fade in by CSS, two frames sooner.
+    provideIonicAngular({
+      animated: platform() === 'ios' && !matchMedia('(prefers-reduced-motion: reduce)').matches,
+    }),
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     provideRouter(
       routes,

@@ -1,7 +1,7 @@
 export type Platform = 'android' | 'ios' | 'web';
 
 /**
- * For `services` and `storage` only. A phone's bridge defines `Capacitor` before any script runs, so
+ * Screens never ask. A phone's bridge defines `Capacitor` before any script runs, so
  * asking it directly keeps Capacitor's own code out of the browser's first screen.
  */
 export function platform(): Platform {

@@ -3,6 +3,8 @@ import { NEVER } from 'rxjs';
 
 const BUFFER_PX = 240;
 const FIRST_GUESS_PX = 64;
+/** For so long a new list draws only the rows in sight, which lets its screen open sooner. */
+const OPENING_MS = 300;
 
 /**
  * The CDK's own strategy needs rows of one known height, which large text and long posts do not have.
@@ -14,6 +16,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
   private viewport: CdkVirtualScrollViewport | undefined;
   private heights: (number | undefined)[] = [];
   private guess: number | undefined;
+  private opening: ReturnType<typeof setTimeout> | undefined;
   private readonly resizes = new ResizeObserver(() => this.layOut());
 
   constructor(private readonly scroller: HTMLElement) {}
@@ -22,10 +25,15 @@ export class MeasuredRows implements VirtualScrollStrategy {
     this.viewport = viewport;
     this.resizes.observe(viewport._contentWrapper.nativeElement);
     this.resizes.observe(this.scroller);
+    this.opening = setTimeout(() => {
+      this.opening = undefined;
+      this.layOut();
+    }, OPENING_MS);
     this.layOut();
   }
 
   detach(): void {
+    clearTimeout(this.opening);
     this.resizes.disconnect();
     this.viewport = undefined;
   }
@@ -54,7 +62,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
 
   private layOut(measure = true): void {
     const { viewport, scroller } = this;
-    // A screen in the back stack has no size, and must keep its rows for when it returns.
+    // A screen in the back stack may have no size, and must keep its rows for when it returns.
     if (!viewport || scroller.clientHeight === 0) return;
     if (measure) this.measure(viewport._contentWrapper.nativeElement);
 
@@ -66,7 +74,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
     while (start < count - 1 && offset + this.heightOf(start) < top - BUFFER_PX)
       offset += this.heightOf(start++);
     // A list below the fold still draws a screenful, so that the keyboard can reach into it.
-    const bottom = Math.max(top, 0) + scroller.clientHeight + BUFFER_PX;
+    const bottom = scroller.clientHeight + (this.opening ? top : Math.max(top, 0) + BUFFER_PX);
     let end = start;
     for (let reached = offset; end < count && reached < bottom;) reached += this.heightOf(end++);
 

@@ -31,6 +31,19 @@ import { Icon } from './icon';
 import { TextPipe } from './pipes';
 import { Toasts } from './toasts';
 
+/** Nobody pulls a screen while it slides in, and the refresher costs as much to draw as a short screen. */
+const OPENING_MS = 300;
+
+const FIRST_PAINT_MS = 100;
+
+/** What a source already holds is painted before it is fetched again. */
+function watchSoon(source: Source): () => void {
+  if (!source.state().snapshot) return source.watch();
+  let stop = (): void => clearTimeout(timer);
+  const timer = setTimeout(() => (stop = source.watch()), FIRST_PAINT_MS);
+  return () => stop();
+}
+
 /**
  * The frame of every screen, and the root element of its template. Slots: `pageActions` in the header,
  * `pageToolbar` under it, `pageFooter` at the bottom.
@@ -78,7 +91,7 @@ export class Page implements OnInit {
     const settled = inject(APP_SETTLED);
 
     this.whileShowing((onCleanup) => {
-      for (const source of this.sources()) onCleanup(untracked(() => source.watch()));
+      for (const source of this.sources()) onCleanup(untracked(() => watchSoon(source)));
     });
     this.whileShowing((onCleanup) => {
       if (this.back()) onCleanup(backHandlers.add(() => void this.goBack()));
@@ -98,7 +111,8 @@ export class Page implements OnInit {
       if (scroller.getAttribute('tabindex') !== tabIndex) scroller.setAttribute('tabindex', tabIndex);
     });
     afterNextRender(() => {
-      if (!this.host.contains(document.activeElement)) this.takeFocus();
+      // In Ionic's outlet the focus moves once the screen has entered.
+      if (!this.outlet && !this.host.contains(document.activeElement)) this.takeFocus();
     });
   }
 
@@ -154,13 +168,16 @@ export class Page implements OnInit {
   private addRefresher(): () => void {
     const slot = this.refresherSlot();
     let wanted = true;
-    import('./pull-to-refresh').then(
-      ({ PullToRefresh }) => {
-        if (wanted) slot.createComponent(PullToRefresh).setInput('refresh', () => this.refresh());
-      },
-      // The header's button still refreshes.
-      () => undefined,
-    );
+    const opened = new Promise((resolve) => setTimeout(resolve, OPENING_MS));
+    opened
+      .then(() => import('./pull-to-refresh'))
+      .then(
+        ({ PullToRefresh }) => {
+          if (wanted) slot.createComponent(PullToRefresh).setInput('refresh', () => this.refresh());
+        },
+        // The header's button still refreshes.
+        () => undefined,
+      );
     return () => {
       wanted = false;
       slot.clear();

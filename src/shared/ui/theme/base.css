@@ -77,8 +77,7 @@ button {
   outline: none;
 }
 
-[hidden],
-.ion-page-hidden {
+[hidden] {
   display: none !important;
 }
 
@@ -92,8 +91,29 @@ button {
   contain: layout size style;
 }
 
+/* A screen that waits in the back stack keeps its layout, so that coming back costs only a paint. */
+.ion-page-hidden {
+  content-visibility: hidden;
+  pointer-events: none;
+}
+
+@supports not (content-visibility: hidden) {
+  .ion-page-hidden {
+    display: none;
+  }
+}
+
 .ion-page-invisible {
   opacity: 0;
+}
+
+.md ion-router-outlet > .ion-page:not(.ion-page-invisible) {
+  animation: screen-in var(--fade) ease-out;
+}
+
+/* Ionic turns this off and on around each transition, which would restyle all of both screens twice. */
+.md app-page {
+  pointer-events: auto;
 }
 
 .figure {
@@ -179,6 +199,12 @@ app-icon svg {
 @keyframes spin {
   to {
     rotate: 1turn;
+  }
+}
+
+@keyframes screen-in {
+  from {
+    opacity: 0.3;
   }
 }
 
