@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isLive, totalOf, type StoredPayment } from '../../sandbox/stand-ins/mollie/ledger';
 import { FAILING_SERVICE } from '../../sandbox/stand-ins/provisioning';
+import { groupBy } from '../../src/utils/group-by';
 import type { Customer } from './customers';
 import { countUnfinished } from './settle';
 import type { Site } from './site';
@@ -19,9 +20,8 @@ function moneyOf({ status, amount, refunds, chargebacks }: StoredPayment) {
   return { status, amount: cents(amount.value), refunded, chargedBack };
 }
 
-function groupBy<T>(items: Iterable<T>, keyOf: (item: T) => unknown) {
-  const groups = new Map<unknown, T[]>();
-  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
+function lookUpBy<T>(items: Iterable<T>, keyOf: (item: T) => unknown) {
+  const groups = groupBy(items, keyOf);
   return (key: unknown) => groups.get(key) ?? [];
 }
 
@@ -31,8 +31,8 @@ const eventsTaken = ({ sandbox }: Site) => new Map(sandbox.backOffice.received.m
 async function auditPayments(site: Site, customers: Customer[], compare: Compare) {
   const theirs = site.sandbox.mollie.payments();
   const ours = await site.db.selectFrom('payments').selectAll().execute();
-  const oursWithId = groupBy(ours, (payment) => payment.providerPaymentId);
-  const eventsAbout = groupBy(eventsTaken(site).values(), ({ data }) => data.providerPaymentId);
+  const oursWithId = lookUpBy(ours, (payment) => payment.providerPaymentId);
+  const eventsAbout = lookUpBy(eventsTaken(site).values(), ({ data }) => data.providerPaymentId);
   for (const payment of theirs) {
     const money = moneyOf(payment);
     const recorded = oursWithId(payment.id).map(({ status, amount, refunded, chargedBack }) => {
@@ -51,8 +51,8 @@ async function auditPayments(site: Site, customers: Customer[], compare: Compare
   compare('payment differs', 'payments that Mollie lacks', unknown.length, 0);
   compare('stuck', 'live checkouts at Mollie', theirs.filter(isLive).length, 0);
 
-  const bills = groupBy(await site.db.selectFrom('bills').selectAll().execute(), ({ number }) => number);
-  const paidFor = groupBy(
+  const bills = lookUpBy(await site.db.selectFrom('bills').selectAll().execute(), ({ number }) => number);
+  const paidFor = lookUpBy(
     theirs.filter(({ status }) => status === 'paid'),
     ({ description }) => description.split(' ')[0],
   );
@@ -67,14 +67,14 @@ async function auditPayments(site: Site, customers: Customer[], compare: Compare
 }
 
 async function auditOrders({ db, sandbox }: Site, customers: Customer[], compare: Compare) {
-  const ours = groupBy(await db.selectFrom('orders').selectAll().execute(), ({ number }) => number);
-  const theirs = groupBy(sandbox.provisioning.orders.values(), ({ number }) => number);
+  const ours = lookUpBy(await db.selectFrom('orders').selectAll().execute(), ({ number }) => number);
+  const theirs = lookUpBy(sandbox.provisioning.orders.values(), ({ number }) => number);
   const subscriptions = await db
     .selectFrom('subscriptions')
     .innerJoin('connections', 'connections.id', 'connectionId')
     .select(['number', 'state'])
     .execute();
-  const subscribed = groupBy(subscriptions, ({ number }) => number);
+  const subscribed = lookUpBy(subscriptions, ({ number }) => number);
   for (const { number, code } of customers) {
     const orders = ours(number);
     const states = (rows: { state: string }[]) => rows.map(({ state }) => state);

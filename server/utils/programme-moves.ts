@@ -1,3 +1,4 @@
+import { groupBy } from '../../src/utils/group-by';
 import { HOUR } from './durations';
 
 /** A change of subtitle and of time at once is believed only over a short distance. */
@@ -15,14 +16,9 @@ export interface Slot {
 
 type Pair = [before: Slot, after: Slot];
 
-function groupBy(slots: readonly Slot[], keyOf: (slot: Slot) => string): Map<string, Slot[]> {
-  const groups = new Map<string, Slot[]>();
-  for (const slot of slots.toSorted((a, b) => a.start - b.start || a.id - b.id)) {
-    const group = groups.get(keyOf(slot));
-    if (group) group.push(slot);
-    else groups.set(keyOf(slot), [slot]);
-  }
-  return groups;
+function groupInOrder(slots: readonly Slot[], keyOf: (slot: Slot) => string): Map<string, Slot[]> {
+  const inOrder = slots.toSorted((a, b) => a.start - b.start || a.id - b.id);
+  return groupBy(inOrder, keyOf);
 }
 
 function distance(a: Slot | undefined, b: Slot | undefined): number {
@@ -56,8 +52,8 @@ function pairBy(
   keyOf: (slot: Slot) => string,
   maxReach: number,
 ): Pair[] {
-  const arrivals = groupBy(after, keyOf);
-  return [...groupBy(before, keyOf)].flatMap(([key, slots]) =>
+  const arrivals = groupInOrder(after, keyOf);
+  return [...groupInOrder(before, keyOf)].flatMap(([key, slots]) =>
     align(slots, arrivals.get(key) ?? [], maxReach),
   );
 }

@@ -7,6 +7,7 @@ import { Clock } from '../shared/ui/clock';
 import { CHANNEL_WEEKS, CHANNELS, GUIDE_DAYS, MOVIES, SPORTS, type GuideDay } from '../storage/keys/tv.keys';
 import { dayOf, MINUTE_MS } from '../utils/dates';
 import { fold } from '../utils/fold';
+import { groupBy } from '../utils/group-by';
 import {
   byStart,
   daysCovering,
@@ -33,11 +34,7 @@ export function isYoungerThan(
 }
 
 function byChannel(programmes: readonly Programme[]): GuideDay {
-  const channels = new Map<string, Programme[]>();
-  for (const programme of programmes) {
-    if (!channels.get(programme.channelId)?.push(programme)) channels.set(programme.channelId, [programme]);
-  }
-  return [...channels];
+  return [...groupBy(programmes, ({ channelId }) => channelId)];
 }
 
 @Injectable({ providedIn: 'root' })

@@ -1,4 +1,5 @@
 import { fold } from './fold';
+import { groupBy } from './group-by';
 
 /** One line of a bill, in minor units. */
 export interface Charge {
@@ -35,13 +36,7 @@ export function sumOf(charges: readonly { amount: number }[]): number {
 export function byConnection<T extends { connection?: string | undefined }>(
   items: readonly T[],
 ): { connection: string | undefined; items: T[] }[] {
-  const groups = new Map<string | undefined, T[]>();
-  for (const item of items) {
-    const group = groups.get(item.connection) ?? [];
-    groups.set(item.connection, group);
-    group.push(item);
-  }
-  return [...groups]
+  return [...groupBy(items, ({ connection }) => connection)]
     .map(([connection, group]) => ({ connection, items: group }))
     .sort((one, other) => Number(one.connection === undefined) - Number(other.connection === undefined));
 }

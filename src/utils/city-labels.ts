@@ -1,4 +1,5 @@
 import type { Point } from './distance';
+import { groupBy } from './group-by';
 
 export interface CityLabel extends Point {
   readonly name: string;
@@ -6,11 +7,7 @@ export interface CityLabel extends Point {
 
 /** Each city at the middle one of its places by latitude, so never out at sea. The largest come first. */
 export function cityLabels(places: readonly (Point & { city: string })[]): CityLabel[] {
-  const cities = new Map<string, (Point & { city: string })[]>();
-  for (const place of places) {
-    const key = place.city.toLowerCase();
-    if (!cities.get(key)?.push(place)) cities.set(key, [place]);
-  }
+  const cities = groupBy(places, ({ city }) => city.toLowerCase());
   cities.delete('');
   return [...cities.values()]
     .sort((a, b) => b.length - a.length)

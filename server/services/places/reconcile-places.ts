@@ -1,3 +1,4 @@
+import { groupBy } from '../../../src/utils/group-by';
 import type { PlaceRow } from '../../storage/places/places.tables';
 import { formatCount } from '../../utils/wording';
 import { quote } from '../imports/problems';
@@ -19,16 +20,17 @@ export function reconcile(entries: Entry[], run: ImportRun): Entry[] {
     run.rejected.add(entry.row, reason);
   };
   const isSwapped = swapDetector(entries.map(({ place }) => place));
-  const byId = new Map<string, Entry[]>();
+  const plausible: Entry[] = [];
   for (const entry of entries) {
-    const { id, lat, lng } = entry.place;
+    const { lat, lng } = entry.place;
     if (isSwapped(entry.place)) {
       reject(
         entry,
         `Columns "lat" and "lng": "${lat}, ${lng}" is far from the other rows, and among them when swapped. Swap the two values.`,
       );
-    } else if (byId.get(id)?.push(entry) === undefined) byId.set(id, [entry]);
+    } else plausible.push(entry);
   }
+  const byId = groupBy(plausible, ({ place }) => place.id);
 
   const merged = new Set<Entry>();
   for (const [first, ...others] of byId.values()) {
