@@ -1,12 +1,5 @@
-import { effect, inject } from '@angular/core';
-import { ReceivedFiles } from '../../services/device/received-files';
-import { SessionStore } from '../../store/session.store';
+import { removeAttachmentAtSignOut } from '../../store/attachment-cleanup';
 
-/** The last opened attachment outlives a restart, so it must go at sign-out even if e-mail was never opened since. */
 export function startMail(): void {
-  const files = inject(ReceivedFiles);
-  const session = inject(SessionStore);
-  effect(() => {
-    if (!session.signedIn()) void files.clear();
-  });
+  removeAttachmentAtSignOut();
 }
