@@ -31,6 +31,7 @@ beforeAll(async () => {
         { config: { access: 'public' } },
         () => new Promise((resolve) => stuck.push(() => resolve({}))),
       );
+      routes.get('/v1/long', { config: { access: 'public' } }, () => ({ text: 'ü'.repeat(5000) }));
       routes.get('/v1/things', { config: { access: 'public' } }, (_request, reply) =>
         sendPublic(context, reply, { content: 'things' }, async () => ({ build: ++runs.builds })),
       );
@@ -188,4 +189,16 @@ test('both databases give the same types, and load any text unchanged', async ()
   await copyRows(engine, 'customers', ['username', 'name', 'email'], [['copied', name, undefined]]);
   const copied = db.selectFrom('customers').select(['name', 'email']).where('username', '=', 'copied');
   expect(await copied.execute()).toEqual([{ name, email: null }]);
+});
+
+test('a long reply is compressed for a client that takes brotli', async () => {
+  for (const [accepted, encoding] of [
+    ['gzip, br', 'br'],
+    ['br;q=0', null],
+  ]) {
+    const reply = await fetch(`${url}/v1/long`, { headers: { 'accept-encoding': accepted } });
+    expect(reply.headers.get('content-encoding')).toBe(encoding);
+    expect(reply.headers.get('cache-control')).toBe('no-store');
+    expect(await reply.json()).toEqual({ text: 'ü'.repeat(5000) });
+  }
 });

@@ -14,6 +14,7 @@ import { notFound } from '../../utils/refusal';
 import { guardRoute } from './access';
 import type { Api, Routes } from './api';
 import { BODY_LIMIT_BYTES, boundBodies, parseJsonBodies } from './bodies';
+import { compressPrivate } from './compress-private';
 import { collectOpenApi } from './openapi';
 import { sendProblem } from './problems';
 import { shedOverload } from './shedding';
@@ -94,6 +95,7 @@ export async function createApi(context: Context, features: readonly Routes[]): 
 
   setSafeHeaders(api, context);
   observeRequests(api, context);
+  api.addHook('onSend', compressPrivate);
   await api.register(cors, {
     origin: APP_ORIGINS,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

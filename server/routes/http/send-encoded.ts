@@ -2,7 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../services/context';
 import { publicBody, type EncodedBody } from '../../services/public-content';
 
-const ACCEPTS_BROTLI = /\bbr\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
+export const ACCEPTS_BROTLI = /\bbr\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
 
 /** Sends 304 if the client has the body, else the smallest encoding that it accepts. */
