@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { canonicalLineNumber } from './line-number';
+import { canonicalLineNumber, displayLineNumber } from './line-number';
 
 test.each([
   ['+49 171 3920011', 'DE', '+491713920011'],
@@ -16,4 +16,14 @@ test.each([
 ])('%s in %s is %s', (written, country, canonical) => {
   expect(canonicalLineNumber(written, country)).toBe(canonical);
   expect(canonicalLineNumber(canonical, country)).toBe(canonical);
+});
+
+test.each([
+  ['+491713920011', '+49 171 3920011'],
+  ['+35722123456', '+357 22 123456'],
+  ['+999123', '+999123'],
+  ['204817', '204817'],
+  ['NET-204817', 'NET-204817'],
+])('%s is shown as %s', (number, shown) => {
+  expect(displayLineNumber(number)).toBe(shown);
 });

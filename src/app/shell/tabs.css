@@ -2,6 +2,10 @@
   --page-bottom: 0px;
 }
 
+ion-tabs {
+  flex-direction: column-reverse;
+}
+
 nav {
   /* Above a screen that is sliding in. */
   z-index: 1;
@@ -78,7 +82,7 @@ ion-tab-button::part(native):focus-visible {
   }
 
   ion-tabs {
-    flex-direction: row-reverse;
+    flex-direction: row;
   }
 
   nav {

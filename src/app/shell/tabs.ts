@@ -16,7 +16,8 @@ import { UNREAD_NEWS } from '../../store/unread-news';
   imports: [IonTabs, IonTabBar, IonTabButton, Icon, TextPipe],
   template: `
     <ion-tabs>
-      <nav class="graphite" [attr.aria-label]="'shell.brand' | t">
+      <!-- Before the screen, so that a keyboard need not pass a long list to reach it. -->
+      <nav slot="top" class="graphite" [attr.aria-label]="'shell.brand' | t">
         <div class="brand"><img src="logo.svg" alt="" width="32" height="32" />{{ 'shell.brand' | t }}</div>
         <ion-tab-bar slot="bottom">
           @for (tab of tabs; track tab.name) {

@@ -141,6 +141,11 @@ export class Page implements OnInit {
     this.scroller().nativeElement.scrollTop = 0;
   }
 
+  /** For when the control that has the focus is about to go. */
+  focusTitle(): void {
+    this.title().nativeElement.focus({ preventScroll: true });
+  }
+
   protected async refresh(): Promise<void> {
     this.refreshing.set(true);
     await Promise.all(this.sources().map((source) => source.refresh()));
@@ -149,9 +154,8 @@ export class Page implements OnInit {
   }
 
   private takeFocus(): void {
-    (this.lastFocused?.isConnected ? this.lastFocused : this.title().nativeElement).focus({
-      preventScroll: true,
-    });
+    if (this.lastFocused?.isConnected) this.lastFocused.focus({ preventScroll: true });
+    else this.focusTitle();
   }
 
   /** Ionic detaches a hidden screen's view, which would halt a view's effect before its clean-up. */

@@ -4,6 +4,7 @@ import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
 import { MailSessionStore } from '../../../store/mail-session.store';
@@ -43,6 +44,7 @@ import { MailSessionStore } from '../../../store/mail-session.store';
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class MailSignIn {
+  private readonly page = inject(Page);
   private readonly toasts = inject(Toasts);
   protected readonly session = inject(MailSessionStore);
 
@@ -52,6 +54,7 @@ export class MailSignIn {
   });
   protected readonly signIn = submission(this.form, async (credentials) => {
     await this.session.signIn(credentials);
+    this.page.focusTitle();
     this.toasts.announce('mail.signIn.done');
   });
 }

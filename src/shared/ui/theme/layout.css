@@ -181,3 +181,8 @@
   background: var(--raised);
   animation: fade-in 900ms infinite alternate-reverse;
 }
+
+/* A toast must not hide the buttons at a screen's foot. */
+app-root:has(:not(.ion-page-hidden) > app-page > footer:not(:empty)) .toast {
+  margin-bottom: 64px;
+}
