@@ -1,7 +1,7 @@
 import { DEMO_PASSWORD } from '../sandbox/demo/people';
 import { addBill } from '../server/testing/test-bills';
 import { addCustomer } from '../server/testing/test-customers';
-import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { expect, expectNothingCutOff, test } from './support/fixtures';
 import { button, heading, signIn } from './support/screens';
 
 const demoCustomer = (username: string) => ({ username, password: DEMO_PASSWORD });
@@ -12,22 +12,17 @@ test('the account shows what is due, the bill says why, and the chart has its fi
 
   shot,
 }) => {
-  const check = async (name: string) => {
-    await shot(name);
-    await expectAccessible(page);
-    await expectNothingCutOff(page);
-  };
   await device.launch('/account', { as: demoCustomer('demo') });
   await expect(page.getByRole('button', { name: 'Pay €111.47' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'Payment history' })).toBeVisible();
   await expect(page.getByRole('link', { name: /Fibre 300/ })).toBeVisible();
-  await check('overview');
+  await shot('overview');
 
   await page.getByRole('link', { name: /All bills and spending/ }).click();
   const months = page.getByRole('list', { name: 'Spending by month' }).getByRole('listitem');
   await expect(months).toHaveCount(12);
   await expect(months.last()).toContainText('€111.47');
-  await check('bills');
+  await shot('bills');
 
   await page.getByRole('list', { name: 'All bills' }).getByRole('link').first().click();
   await expect(page.getByText('€24.26 more than in')).toBeVisible();
@@ -42,7 +37,7 @@ test('the account shows what is due, the bill says why, and the chart has its fi
     'href',
     /\/help\/status\/report\?bill=\d+&line=4$/,
   );
-  await check('bill');
+  await shot('bill');
 });
 
 test('an overdue bill reads well in German', async ({ device, page, shot }) => {

@@ -26,8 +26,6 @@ test(
 
 test('both prompts can be skipped, and the system then asks nothing', async ({ phone, page }) => {
   await phone.launch('/more/contact', { firstRun: true, language: 'de' });
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
   await button(page, 'Jetzt nicht').click();
   await expect(page.getByText('Schritt 2 von 2')).toBeVisible();
   await button(page, 'Jetzt nicht').click();

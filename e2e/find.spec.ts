@@ -129,8 +129,6 @@ test(
       ios: 'https://maps.apple.com/?daddr=-44.98,170',
     };
     await expect.poll(() => phone.openedLinks).toEqual(['tel:+6435550100', maps[phone.platform]]);
-    await expectAccessible(page);
-    await expectNothingCutOff(page);
   },
 );
 
@@ -205,7 +203,6 @@ test('the map clusters places, shows the customer, and works offline by keyboard
   await expect(map.locator('canvas')).toBeVisible();
   await expect(page.getByText('Natural Earth')).toBeVisible();
   await shot('find-map');
-  await expectAccessible(page);
   await map.getByRole('button', { name: '2 places' }).press('Enter');
   await map.getByRole('button', { name: 'Corner (24) shop' }).press('Enter');
   await expect(map.getByRole('img', { name: 'You are here' })).toBeVisible();

@@ -56,11 +56,11 @@ test('signs in, reads, replies to all and finds the reply in Sent', async ({
   await check(page, shot, 'mail-sign-in');
   await signIn(page);
   await expect(row(page, /^Unread Noor Haddad/)).toBeVisible();
-  await check(page, shot, 'mail-inbox');
+  await shot('mail-inbox');
 
   await row(page, 'Noor Haddad').click();
   await expect(row(page, 'https://maps.example/lake-path')).toBeVisible();
-  await check(page, shot, 'mail-message');
+  await shot('mail-message');
   await button(page, 'Reply all').click();
   await expect(field(page, 'Cc')).toHaveValue('sam@example.org');
   await expect(field(page, 'Message')).toBeFocused();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 /** Publishes an item, and gives the message that FCM got for it. */
 async function publish(demo, fields = {}) {
@@ -56,11 +56,8 @@ test(
     await expect(page.getByRole('heading', { name: items[1].title })).toBeVisible();
     await expect(page.getByRole('article')).toContainText('Τέλος');
     await expect(page.getByRole('tab', { name: /\b2 unread/ })).toBeVisible();
-    await expectAccessible(page);
     await page.getByRole('button', { name: 'Back' }).click();
     for (const { title } of items) await expect(page.getByRole('link', { name: title })).toHaveCount(1);
-    await expectAccessible(page);
-    await expectNothingCutOff(page);
   },
 );
 

@@ -29,8 +29,6 @@ test(
     await page.getByRole('link', { name: 'View receipt' }).click();
     await expect(page.getByText(demo.sandbox.mollie.payments().at(-1)!.id)).toBeVisible();
     await shot('receipt');
-    await expectAccessible(page);
-    await expectNothingCutOff(page);
     for (const left of ['app-receipt-page', 'app-bill-page'])
       await page.locator(left).getByRole('button', { name: 'Back' }).click();
     await expect(page.getByText('All settled')).toBeVisible();
@@ -64,8 +62,6 @@ test(
     await page.goto(`${demo.url}/account/payments`);
     await expect(page.getByRole('link', { name: /Bill for October 2026.*€16.10.*Received/ })).toBeVisible();
     await shot('payment-history');
-    await expectAccessible(page);
-    await expectNothingCutOff(page);
   },
 );
 

@@ -129,8 +129,6 @@ test('offline, services can be read but not ordered', async ({ phone, page, demo
   await phone.launch('/account/services', { as: customer });
   await expect(page.getByRole('link', { name: /Cinema pack/ })).toBeVisible();
   await shot('services');
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
 
   await phone.setNetwork('offline');
   await phone.restart('/account/connections');

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { expect, expectAccessible, test } from './support/fixtures';
 import { button, heading } from './support/screens';
 
 test(
@@ -87,12 +87,3 @@ test('another device is signed out from here', async ({ phone, page, customer, d
   });
   expect(reply.status).toBe(401);
 });
-
-for (const path of ['/more', '/more/contact', '/more/settings', '/more/settings/devices']) {
-  test(`${path} is accessible, and whole in large German`, async ({ phone, page, customer }) => {
-    await phone.launch(path, { as: customer, language: 'de' });
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    await expectAccessible(page);
-    await expectNothingCutOff(page);
-  });
-}

@@ -33,8 +33,6 @@ test('a guest sees outages by area, and the last known state offline', async ({ 
     /Mast upgrade.*Planned/,
   ]);
   await shot('status');
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
 
   await page.getByRole('searchbox', { name: 'Town or postcode' }).pressSequentially('leipzig');
   await expect(page.getByRole('heading', { name: 'No known problems' })).toBeVisible();
@@ -81,8 +79,6 @@ test('a fault report shows a known outage first, and its reply comes back', asyn
   });
   await expect(page.getByRole('article')).toContainText(/Resolved.*<script>no light.*We replaced a splitter/);
   await shot('reports');
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
 });
 
 test(
@@ -169,8 +165,6 @@ test('a question about a bill line keeps its draft through a restart', async ({
   await page.getByLabel('Your question').fill('I was not abroad in October.');
   await expect.poll(() => savedOn(phone)).toContain('not abroad');
   await shot('question');
-  await expectAccessible(page);
-  await expectNothingCutOff(page);
   await phone.restart(path);
   await expect(page.getByLabel('Your question')).toHaveValue('I was not abroad in October.');
   await page.getByRole('button', { name: 'Send question' }).click();

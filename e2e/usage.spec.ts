@@ -52,8 +52,6 @@ test(
     network.address = '127.5.255.1';
     await device.launch('/more/usage', { now: NOW });
     await expect(page.getByRole('heading', { name: GUIDANCE })).toBeVisible();
-    await expectAccessible(page);
-    await expectNothingCutOff(page);
 
     network.address = await putOnNetwork(demo, customer, { usedMb: 650, allowanceMb: 500 });
     await page.getByRole('button', { name: 'Check again' }).click();

@@ -12,6 +12,8 @@ export interface Screen {
   press?: string;
   /** It shows nothing from the server, so a lost connection is no news. */
   local?: boolean;
+  /** The app promises no saved copy of it. */
+  unsaved?: boolean;
 }
 
 const MAP_SWITCH = '.view-switch';
@@ -56,21 +58,21 @@ export const SCREENS: Screen[] = [
   { name: 'fault', page: 'report', path: '/help/status/report' },
   { name: 'question', page: 'report', path: '/help/status/report?bill=:bill&line=1' },
   { name: 'reports', page: 'reports', path: '/help/status/reports' },
-  { name: 'forum', page: 'forum', path: '/help/forum' },
-  { name: 'discussion', page: 'discussion', path: '/help/forum/:discussion' },
+  { name: 'forum', page: 'forum', path: '/help/forum', unsaved: true },
+  { name: 'discussion', page: 'discussion', path: '/help/forum/:discussion', unsaved: true },
   { name: 'new-discussion', page: 'new-discussion', path: '/help/forum/new', local: true },
-  { name: 'forum-profile', page: 'forum-profile', path: '/help/forum/profile' },
-  { name: 'contest', page: 'contest', path: '/help/contests/:contest' },
+  { name: 'forum-profile', page: 'forum-profile', path: '/help/forum/profile', unsaved: true },
+  { name: 'contest', page: 'contest', path: '/help/contests/:contest', unsaved: true },
 
   { name: 'more', page: 'more', path: '/more', local: true },
   { name: 'news', page: 'news', path: '/more/news' },
   { name: 'news-item', page: 'news-item', path: '/more/news/:news' },
-  { name: 'usage', page: 'usage', path: '/more/usage' },
-  { name: 'mailbox', page: 'mailbox', path: '/more/mail' },
-  { name: 'message', page: 'message', path: '/more/mail/messages/:message' },
+  { name: 'usage', page: 'usage', path: '/more/usage', unsaved: true },
+  { name: 'mailbox', page: 'mailbox', path: '/more/mail', unsaved: true },
+  { name: 'message', page: 'message', path: '/more/mail/messages/:message', unsaved: true },
   { name: 'compose', page: 'compose', path: '/more/mail/drafts/new', local: true },
   { name: 'contact', page: 'contact', path: '/more/contact', local: true },
   { name: 'settings', page: 'settings', path: '/more/settings', local: true },
   { name: 'password', page: 'password', path: '/more/settings/password', local: true },
-  { name: 'devices', page: 'devices', path: '/more/settings/devices' },
+  { name: 'devices', page: 'devices', path: '/more/settings/devices', unsaved: true },
 ];

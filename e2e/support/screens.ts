@@ -14,3 +14,7 @@ export async function signIn(page: Page, { username, password }) {
   await page.getByLabel('Password', { exact: true }).fill(password);
   await button(page, 'Sign in').click();
 }
+
+export function field(within: Page | Locator, name: string) {
+  return within.getByRole('textbox', { name, exact: true });
+}

@@ -1,10 +1,10 @@
-import { inflateSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 import { afterEach, describe, expect, test } from 'vitest';
 import { seedBilling } from '../../sandbox/demo/billing';
 import { seedCustomers } from '../../sandbox/demo/customers';
 import { DEMO_PASSWORD } from '../../sandbox/demo/people';
 import { importFile, undoImport } from '../cli/import-client';
+import { pdfStreams } from '../testing/pdf-streams';
 import { addBill, payElsewhere } from '../testing/test-bills';
 import { useTestServer } from '../testing/test-server';
 import { MINUTE } from '../utils/durations';
@@ -133,15 +133,13 @@ describe('the PDF', () => {
     const bill = await addBill(server.context, customer, { lines });
     const pdf = Buffer.from(
       await (await fetch((await get(`/bills/${bill.id}`, customer)).pdfUrl)).arrayBuffer(),
-    ).toString('latin1');
-
-    const streams = [...pdf.matchAll(/\bstream\n([^]*?)\nendstream/g)].map(([, data]) =>
-      inflateSync(Buffer.from(data!, 'latin1')).toString('latin1'),
     );
+
+    const streams = pdfStreams(pdf);
     const glyphMaps = streams.filter((stream) => stream.includes('begincmap')).join();
     for (const letter of description)
       expect(glyphMaps, letter).toContain(`<${letter.charCodeAt(0).toString(16).padStart(4, '0')}>`);
-    expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(3);
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
   });
 });
 
