@@ -203,6 +203,7 @@ test('the map clusters places, shows the customer, and works offline by keyboard
   await expect(map.locator('canvas')).toBeVisible();
   await expect(page.getByText('Natural Earth')).toBeVisible();
   await shot('find-map');
+  await page.getByRole('button', { name: 'Zoom out' }).press('Enter');
   await map.getByRole('button', { name: '2 places' }).press('Enter');
   await map.getByRole('button', { name: 'Corner (24) shop' }).press('Enter');
   await expect(map.getByRole('img', { name: 'You are here' })).toBeVisible();

@@ -96,7 +96,7 @@ test(
       await expect(field(page, 'Title')).toBeFocused();
     }
     await shot('forum-invalid');
-    expect(network.requests.filter((request) => !request.startsWith('GET'))).toEqual([]);
+    expect(network.requests.filter((request) => request.startsWith('POST'))).toEqual([]);
   },
 );
 

@@ -18,7 +18,7 @@ export function furnish(demo: Demo) {
 }
 
 async function addAndFind({ url, context }: Demo): Promise<Ids> {
-  const call: any = await signInAs(url, HOUSEHOLD.username, HOUSEHOLD.password);
+  const call = await signInAs(url, HOUSEHOLD.username, HOUSEHOLD.password);
   const first = async (path, matches = (_item) => true) => (await call('GET', path)).items.find(matches).id;
 
   const customers = context.db.selectFrom('customers').select('id');
@@ -37,7 +37,7 @@ async function addAndFind({ url, context }: Demo): Promise<Ids> {
   const { username, password } = DEMO_MAILBOX;
   const { accessToken } = await call('POST', '/mail/session', { username, password });
   const headers = { authorization: `Bearer ${accessToken}` };
-  const inbox: any = await (await fetch(`${url}/v1/mail/messages?folder=inbox`, { headers })).json();
+  const inbox = await (await fetch(`${url}/v1/mail/messages?folder=inbox`, { headers })).json();
 
   const channel = await first('/channels');
   const [from, to] = [3, 6].map((hours) => new Date(Date.now() + hours * 3_600_000).toISOString());
