@@ -51,7 +51,7 @@ import { PlaceRow } from './place-row';
   templateUrl: './find.page.html',
   styles: `
     .controls {
-      padding: 0 var(--margin);
+      padding: 0 var(--margin) 8px;
       --gap: 4px;
       --icon-size: 18px;
     }
@@ -65,10 +65,7 @@ import { PlaceRow } from './place-row';
       color: var(--accent);
     }
     app-banner {
-      margin: 8px var(--margin);
-    }
-    app-virtual-list {
-      margin-top: 8px;
+      margin: 0 var(--margin) 8px;
     }
     .city {
       padding-top: 16px;

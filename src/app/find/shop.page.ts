@@ -12,6 +12,7 @@ import { HoursTable } from './hours-table';
 import { OpenStatus } from './open-status';
 import { PlaceFrame } from './place-frame';
 import { PlaceLocation } from './place-location';
+import { dialLink } from '../../utils/contact-links';
 
 @Component({
   selector: 'app-shop-page',
@@ -27,7 +28,7 @@ import { PlaceLocation } from './place-location';
                 <app-icon [svg]="icons.navigation" />{{ 'find.directions' | t }}
               </a>
               @if (shop.phone) {
-                <a class="btn" [href]="'tel:' + shop.phone"
+                <a class="btn" [href]="dialLink(shop.phone)"
                   ><app-icon [svg]="icons.phone" />{{ 'find.call' | t }}</a
                 >
               }
@@ -62,6 +63,7 @@ export class ShopPage {
 
   protected readonly store = inject(PlacesStore);
   protected readonly icons = { navigation, phone };
+  protected readonly dialLink = dialLink;
   protected readonly sources = [this.store.lists.shops.source];
   protected readonly shop = computed(() => this.store.lists.shops.find(this.id()));
   protected readonly days = computed(() => {

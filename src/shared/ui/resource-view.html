@@ -15,13 +15,12 @@
     <ng-content />
   }
 } @else if (failed) {
+  @let hint = hints[failed.kind];
   <app-empty
     role="alert"
     [icon]="offline() ? icons.cloudOff : icons.circleAlert"
     [heading]="failed | failure"
-    [text]="
-      offline() ? ((failed.kind === 'portal' ? 'shell.portalHint' : 'shell.offlineHint') | t) : undefined
-    "
+    [text]="hint ? (hint | t) : undefined"
   >
     <button type="button" class="btn" [attr.aria-busy]="loading()" (click)="retry()">
       {{ 'shell.retry' | t }}

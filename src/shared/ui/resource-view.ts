@@ -1,11 +1,19 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import circleAlert from 'lucide-static/icons/circle-alert.svg';
 import cloudOff from 'lucide-static/icons/cloud-off.svg';
-import { isConnectionFailure } from '../failure';
+import { isConnectionFailure, type Failure } from '../failure';
 import type { Source } from '../source';
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 import { FailurePipe, InstantPipe, TextPipe } from './pipes';
+
+/** What to do next. A refusal says that itself. */
+const HINTS: Partial<Record<Failure['kind'], string>> = {
+  offline: 'shell.offlineHint',
+  timeout: 'shell.offlineHint',
+  portal: 'shell.portalHint',
+  server: 'shell.serverHint',
+};
 
 /**
  * Shows its content once there is data. Until then it is a skeleton, or the failure with a retry; a
@@ -44,6 +52,7 @@ export class ResourceView {
   private readonly states = computed(() => this.sources().map((source) => source.state()));
 
   protected readonly icons = { circleAlert, cloudOff };
+  protected readonly hints = HINTS;
   protected readonly widths = [52, 68, 44, 60, 48];
   protected readonly loading = computed(() => this.states().some((state) => state.loading));
   protected readonly failure = computed(() => this.states().find((state) => state.failure)?.failure);

@@ -178,7 +178,7 @@
   display: block;
   height: 0.875rem;
   border-radius: 4px;
-  background: var(--raised);
+  background: var(--hairline);
   animation: fade-in 900ms infinite alternate-reverse;
 }
 
