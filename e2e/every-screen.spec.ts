@@ -50,7 +50,8 @@ async function verdictOf(shown: Locator) {
     WAITING,
   );
   if (waiting || text.includes('Loading')) return 'waiting';
-  if (!/No connection[^]*Try again/.test(text)) return 'silent';
+  // A portal's network is Wi-Fi, where Data usage asks for mobile data and calls no server.
+  if (!/No connection[^]*Try again|Turn off Wi-Fi[^]*Check again/.test(text)) return 'silent';
   return text.includes('Last updated') ? 'saved copy' : 'no connection';
 }
 
