@@ -56,7 +56,13 @@ describe('connections and services', () => {
     const { token, connections } = await server.addCustomer(['mobile', 'tv', 'fixed']);
     const listed = (await server.call('GET', '/v1/connections', { token })).body.items;
     expect(listed).toEqual(
-      connections.map(({ id, number, kind, plan }) => ({ id: String(id), number, kind, plan })),
+      connections.map(({ id, number, kind, plan }) => ({
+        id: String(id),
+        number,
+        displayNumber: expect.stringMatching(/^\+49 \d+ \d+$/),
+        kind,
+        plan,
+      })),
     );
 
     const first = (await server.call('GET', '/v1/services?limit=2', { token })).body;
