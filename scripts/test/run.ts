@@ -33,6 +33,7 @@ const checks: Step[] = [
   { name: 'server types', command: 'tsc -p tsconfig.server.json --noEmit' },
   { name: 'benchmark types', command: 'tsc -p bench/app' },
   { name: 'import rules', command: 'depcruise src server sandbox' },
+  { name: 'unused code', command: 'knip --no-config-hints' },
   { name: 'formatting', command: 'prettier --check .' },
 ];
 
