@@ -4,10 +4,9 @@ import { addCustomer } from '../server/testing/test-customers';
 import { callAt } from '../server/testing/call';
 import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { button, field, signIn } from './support/screens';
 
 const unique = () => `w${randomUUID().slice(0, 8)}`;
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 const post = (page, text) => page.getByRole('article').filter({ hasText: text });
 const HOSTILE =
   '<script>window.hacked = 1</script> <img src=x onerror="window.hacked = 1"> [tap](javascript:window.hacked=1)';
@@ -23,12 +22,6 @@ async function join(demo, customer = undefined) {
       (await send('POST', '/discussions', { category: 'general', title, body: 'With enough text.' })).id,
     reply: (id, body) => send('POST', `/discussions/${id}/posts`, { body }),
   };
-}
-
-async function signIn(page, { username, password }) {
-  await page.getByLabel('Username').fill(username);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await button(page, 'Sign in').click();
 }
 
 async function review(page, shot, name) {

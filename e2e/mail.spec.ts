@@ -4,16 +4,15 @@ import { madeUpMail } from '../sandbox/stand-ins/mailbox/made-up-mail';
 import { plainMail } from '../server/testing/test-mail';
 import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
-import { button } from './support/screens';
+import { button, field } from './support/screens';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const row = (page, name) => page.getByRole('link', { name });
 
 test.beforeEach(async ({ demo }) => {
   demo.sandbox.mailbox.refill(await madeUpMail(DEMO_MAILBOX.username, new Date()));
 });
 
-async function signIn(page, password = DEMO_MAILBOX.password) {
+async function signInToMailbox(page, password = DEMO_MAILBOX.password) {
   await field(page, 'E-mail address').fill(DEMO_MAILBOX.username);
   await page.getByLabel('Mailbox password').fill(password);
   await button(page, 'Sign in').click();
@@ -21,7 +20,7 @@ async function signIn(page, password = DEMO_MAILBOX.password) {
 
 async function openMailbox({ device, page, customer }, options = {}) {
   await device.launch('/more/mail', { as: customer, ...options });
-  await signIn(page);
+  await signInToMailbox(page);
   await expect(page.getByRole('radio', { name: 'Inbox' })).toBeChecked();
 }
 
@@ -51,10 +50,10 @@ test('signs in, reads, replies to all and finds the reply in Sent', async ({
   shot,
 }) => {
   await device.launch('/more/mail', { as: customer });
-  await signIn(page, 'wrong');
+  await signInToMailbox(page, 'wrong');
   await expect(page.getByText('Wrong username or password')).toBeVisible();
   await check(page, shot, 'mail-sign-in');
-  await signIn(page);
+  await signInToMailbox(page);
   await expect(row(page, /^Unread Noor Haddad/)).toBeVisible();
   await shot('mail-inbox');
 
@@ -205,7 +204,7 @@ test('an expired mail token keeps the account and the draft, and refused recipie
   demo.clock.advance(15 * DAY);
   await button(page, 'Send').click();
   await expect(page.getByText('Please sign in to your mailbox again. Your drafts are safe.')).toBeVisible();
-  await signIn(page);
+  await signInToMailbox(page);
   await button(page, 'Send').click();
   await expect(field(page, 'To')).toHaveAccessibleDescription('The mail server refused: nobody@x.invalid');
   await field(page, 'To').fill('nobody@x.invalid; bo@example.org');

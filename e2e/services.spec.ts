@@ -3,10 +3,10 @@ import { importRecords } from '../server/cli/import-client';
 import { addCustomer } from '../server/testing/test-customers';
 import type { Order } from '../src/shared/contract/services';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { button } from './support/screens';
 
 const ordersOf = async (demo, { username }): Promise<Order[]> =>
   (await demo.admin.all('/orders')).filter((order) => order.username === username);
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const stateOn = (page) => page.locator('app-service-page').getByRole('status').last();
 
 async function confirmPurchase(page, opener = 'Activate') {

@@ -2,6 +2,7 @@ import { importRecords } from '../server/cli/import-client';
 import { addCustomer } from '../server/testing/test-customers';
 import type { StaffReport } from '../src/shared/contract/status';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { signIn } from './support/screens';
 
 const TEXT = 'The router shows <script>no light</script>';
 const reportsOf = async (demo, { username }): Promise<StaffReport[]> =>
@@ -17,12 +18,6 @@ async function writeOffline(phone, page, customer) {
   await phone.setNetwork('offline');
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('Waiting to send')).toBeVisible();
-}
-
-async function signIn(page, { username, password }) {
-  await page.getByLabel('Username').fill(username);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 test('a guest sees outages by area, and the last known state offline', async ({ phone, page, shot }) => {

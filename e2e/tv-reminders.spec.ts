@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { toXmltv } from '../sandbox/demo/tv/listings';
 import { importFile } from '../server/cli/import-client';
+import { MINUTE } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test as base } from './support/fixtures';
 
-const MINUTE = 60_000;
 /** A time in Berlin on a winter's day. */
 const at = (time: string, day = '2031-01-15') => new Date(`${day}T${time}:00+01:00`);
 

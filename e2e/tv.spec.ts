@@ -1,6 +1,6 @@
+import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
 
-const DAY = 86_400_000;
 const THREE = ['Meridian One', 'Meridian Two', 'Kanal Nord'];
 
 const show = (page, view: string) => page.getByRole('radio', { name: view }).click();
