@@ -34,8 +34,7 @@ export class SessionStore {
     const session = await this.storage.read(SESSION);
     if (!session) return;
     await this.adopt(session);
-    const renewal = this.renew();
-    if (hasRunOut(session)) await renewal;
+    if (hasRunOut(session)) await this.renew();
   }
 
   async begin(session: Session): Promise<void> {

@@ -35,10 +35,7 @@ export class ShellStore {
   constructor() {
     this.darkQuery.addEventListener('change', ({ matches }) => this.systemIsDark.set(matches));
     effect(() => void matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme()));
-    inject(WAKE_UPS).subscribe(() => {
-      void this.session.renew();
-      void this.checkVersion();
-    });
+    inject(WAKE_UPS).subscribe(() => this.checkIn());
   }
 
   async restore(): Promise<void> {
@@ -47,9 +44,15 @@ export class ShellStore {
 
   /** Call after the first paint. Resolves when background work may start. */
   async settle(): Promise<void> {
-    void this.checkVersion();
+    // The caller's frame is still to be painted.
+    setTimeout(() => this.checkIn());
     await whenSettled();
     void this.updates.keepOffline();
+  }
+
+  private checkIn(): void {
+    void this.session.renew();
+    void this.checkVersion();
   }
 
   private async checkVersion(): Promise<void> {

@@ -18,7 +18,9 @@ import { UNREAD_NEWS } from '../../store/unread-news';
     <ion-tabs>
       <!-- Before the screen, so that a keyboard need not pass a long list to reach it. -->
       <nav slot="top" class="graphite" [attr.aria-label]="'shell.brand' | t">
-        <div class="brand"><img src="logo.svg" alt="" width="32" height="32" />{{ 'shell.brand' | t }}</div>
+        <div class="brand">
+          <img src="logo.svg" alt="" loading="lazy" width="32" height="32" />{{ 'shell.brand' | t }}
+        </div>
         <ion-tab-bar slot="bottom">
           @for (tab of tabs; track tab.name) {
             <ion-tab-button [tab]="tab.name" [href]="'/' + tab.name">
