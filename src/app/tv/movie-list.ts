@@ -12,7 +12,7 @@ import { movieLink } from './tv-links';
   selector: 'app-movie-list',
   imports: [Availability, FavouriteStar, Picture, RouterLink, Row, TextPipe, VirtualList],
   template: `
-    <app-virtual-list [label]="'tv.views.movies' | t">
+    <app-virtual-list [rowHeight]="140" [label]="'tv.views.movies' | t">
       <div *appRow="let movie of movies()" class="row">
         <app-picture class="poster" [src]="movie.posterUrl" [name]="movie.title" />
         <a class="row-main" [routerLink]="link(movie.id)">

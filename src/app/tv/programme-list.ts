@@ -11,7 +11,7 @@ import { ProgrammeRow } from './programme-row';
   selector: 'app-programme-list',
   imports: [DayNamePipe, ProgrammeRow, Row, VirtualList],
   template: `
-    <app-virtual-list [label]="label()">
+    <app-virtual-list [rowHeight]="96" [label]="label()">
       <div *appRow="let item of items()">
         @if (item.day) {
           <h2 class="section-label">{{ item.day | dayName }}</h2>

@@ -23,7 +23,7 @@
       @let channels = guide.channels.value() ?? [];
       <app-resource [of]="channelSources()" [empty]="channels.length === 0">
         <app-empty [icon]="icons.tv" [heading]="'tv.channels.empty' | t" [text]="'tv.checkLater' | t" />
-        <app-virtual-list [label]="'tv.views.channels' | t">
+        <app-virtual-list [rowHeight]="90" [label]="'tv.views.channels' | t">
           <app-channel-row *appRow="let channel of channels" [channel]="channel">
             <app-favourite-star [item]="{ kind: 'channel', id: channel.id, name: channel.name }" />
           </app-channel-row>

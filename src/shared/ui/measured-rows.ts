@@ -2,7 +2,6 @@ import type { CdkVirtualScrollViewport, VirtualScrollStrategy } from '@angular/c
 import { NEVER } from 'rxjs';
 
 const BUFFER_PX = 240;
-const FIRST_GUESS_PX = 64;
 /** For so long a new list draws only the rows in sight, which lets its screen open sooner. */
 const OPENING_MS = 300;
 
@@ -19,7 +18,10 @@ export class MeasuredRows implements VirtualScrollStrategy {
   private opening: ReturnType<typeof setTimeout> | undefined;
   private readonly resizes = new ResizeObserver(() => this.layOut());
 
-  constructor(private readonly scroller: HTMLElement) {}
+  constructor(
+    private readonly scroller: HTMLElement,
+    private readonly firstGuess: number,
+  ) {}
 
   attach(viewport: CdkVirtualScrollViewport): void {
     this.viewport = viewport;
@@ -107,7 +109,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
   }
 
   private heightOf(index: number): number {
-    return this.heights[index] ?? this.guess ?? FIRST_GUESS_PX;
+    return this.heights[index] ?? this.guess ?? this.firstGuess;
   }
 
   private offsetOf(index: number): number {

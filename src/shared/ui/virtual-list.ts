@@ -82,13 +82,16 @@ function pageScrollable(): CdkVirtualScrollableElement {
     { provide: VIRTUAL_SCROLLABLE, useFactory: pageScrollable },
     {
       provide: VIRTUAL_SCROLL_STRATEGY,
-      useFactory: () => new MeasuredRows(inject(Page).scroller().nativeElement),
+      useFactory: () =>
+        new MeasuredRows(inject(Page).scroller().nativeElement, inject(VirtualList).rowHeight()),
     },
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class VirtualList {
   readonly label = input.required<string>();
+  /** Roughly, in pixels, until rows have been measured. Too low a guess draws rows that are out of sight. */
+  readonly rowHeight = input(64);
 
   private readonly viewport = viewChild(CdkVirtualScrollViewport);
   protected readonly row = contentChild.required<Row<unknown>>(Row);

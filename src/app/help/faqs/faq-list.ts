@@ -7,7 +7,7 @@ import { FaqRow } from './faq-row';
   selector: 'app-faq-list',
   imports: [FaqRow, Row, VirtualList],
   template: `
-    <app-virtual-list [label]="label()">
+    <app-virtual-list [rowHeight]="70" [label]="label()">
       <app-faq-row
         *appRow="let entry of entries()"
         [item]="entry.item"

@@ -38,7 +38,7 @@
       @if (discussion.replyCount === 0 && !discussion.locked) {
         <p class="footnote">{{ (discussion.mine ? 'forum.noRepliesMine' : 'forum.noReplies') | t }}</p>
       }
-      <app-virtual-list #list [label]="'forum.repliesLabel' | t">
+      <app-virtual-list #list [rowHeight]="140" [label]="'forum.repliesLabel' | t">
         <app-post-view
           *appRow="let post of replies()"
           [post]="post"

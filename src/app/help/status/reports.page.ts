@@ -68,7 +68,7 @@ import { ReportView } from './report-view';
             <a class="btn" routerLink="/help/status/report">{{ 'status.report.fault' | t }}</a>
           </app-empty>
           <h2 class="section-label">{{ 'status.reports.withUs' | t }}</h2>
-          <app-virtual-list [label]="'status.reports.withUs' | t">
+          <app-virtual-list [rowHeight]="120" [label]="'status.reports.withUs' | t">
             <app-report
               *appRow="let report of store.sent.items()"
               [subject]="report.subject"

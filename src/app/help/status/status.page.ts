@@ -36,7 +36,7 @@ import { NoticeView } from './notice-view';
         @if (store.nearby().length > 0) {
           <h2 class="section-label">{{ 'status.notices' | t }}</h2>
         }
-        <app-virtual-list [label]="'status.notices' | t">
+        <app-virtual-list [rowHeight]="140" [label]="'status.notices' | t">
           <app-notice *appRow="let notice of store.nearby()" [notice]="notice" />
         </app-virtual-list>
         @if (elsewhere(); as count) {

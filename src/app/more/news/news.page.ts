@@ -41,7 +41,7 @@ import { NewsStore } from '../../../store/news.store';
       <app-resource [of]="store.archive" [empty]="store.inbox().length === 0">
         <app-empty [icon]="icons.newspaper" [heading]="'news.none' | t" [text]="'news.noneHint' | t" />
       </app-resource>
-      <app-virtual-list [label]="'more.news' | t">
+      <app-virtual-list [rowHeight]="120" [label]="'more.news' | t">
         <div
           *appRow="let item of store.inbox()"
           class="row message"
