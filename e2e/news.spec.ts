@@ -116,3 +116,10 @@ test(
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(`${title}\n${url}`);
   },
 );
+
+test('a token that FCM renews is subscribed in turn', async ({ phone, demo }) => {
+  await phone.launch('/account');
+  await expect.poll(() => topicsOf(demo, phone)).toEqual(['news']);
+  await phone.push.renewToken();
+  await expect.poll(() => topicsOf(demo, phone)).toEqual(['news']);
+});

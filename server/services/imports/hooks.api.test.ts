@@ -179,22 +179,24 @@ describe('a kind whose rows are grouped', () => {
     expect(await query('select due, total from slips')).toEqual([{ due: '2027-03-01', total: 310 }]);
   });
 
-  test.runIf(onPostgres)('a removal waits for a payment in progress, and then keeps the record', async () => {
-    await run(slips, file(line('A', '1')));
-    const { replacing } = await server.context.db.transaction().execute(async (trx) => {
-      await sql.raw(payment('A')).execute(trx);
-      const replacing = run(slips, file(line('B', '1')), { replace: true, force: true });
-      await expect
-        .poll(() =>
-          query(
-            "select 1 from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()",
-          ),
-        )
-        .toHaveLength(1);
-      return { replacing };
+  // It needs two connections at once, and the embedded database has one.
+  if (onPostgres)
+    test('a removal waits for a payment in progress, and then keeps the record', async () => {
+      await run(slips, file(line('A', '1')));
+      const { replacing } = await server.context.db.transaction().execute(async (trx) => {
+        await sql.raw(payment('A')).execute(trx);
+        const replacing = run(slips, file(line('B', '1')), { replace: true, force: true });
+        await expect
+          .poll(() =>
+            query(
+              "select 1 from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()",
+            ),
+          )
+          .toHaveLength(1);
+        return { replacing };
+      });
+      expect(await replacing).toMatchObject({ added: 1, removed: 0 });
     });
-    expect(await replacing).toMatchObject({ added: 1, removed: 0 });
-  });
 });
 
 describe('a kind with its own reader and two tables', () => {
