@@ -1,7 +1,8 @@
 import type { XmlFile } from '@trapezedev/project';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, rm } from 'node:fs/promises';
-import { GRAPHITE, put, type AppBuild } from './app-build';
+import { GRAPHITE } from '../../server/services/branding/app-icon';
+import { put, type AppBuild } from './app-build';
 import { logoImage, onGraphite, onGraphiteDisc, silhouette } from './images';
 
 const GRADLE_FILE = 'android/app/build.gradle';

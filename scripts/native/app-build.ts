@@ -11,8 +11,6 @@ export interface AppBuild {
   firebase: { android?: string; ios?: string };
 }
 
-export const GRAPHITE = '#11161c';
-
 export async function put(file: string, contents: string | Uint8Array): Promise<void> {
   await mkdir(dirname(file), { recursive: true });
   await writeFile(file, contents);

@@ -4,7 +4,8 @@ import { cp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { brandedFiles } from '../../server/services/branding/branded-files';
-import { GRAPHITE, put, type AppBuild } from './app-build';
+import { GRAPHITE } from '../../server/services/branding/app-icon';
+import { put, type AppBuild } from './app-build';
 import { TEXTS } from './texts';
 
 const WEB_DIR = '.cache/native-app';

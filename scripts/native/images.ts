@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
-import { GRAPHITE } from './app-build';
+import { GRAPHITE } from '../../server/services/branding/app-icon';
 
 const CLEAR = '#0000';
 
