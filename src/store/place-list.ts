@@ -18,7 +18,7 @@ import type { Resource } from './resource';
 
 const FIRST_ROWS = 40;
 /** Long enough for the first rows to be drawn before a long list is parsed. */
-const AFTER_PAINT_MS = 100;
+const AFTER_PAINT_MS = 300;
 
 /**
  * Shops or hotspots. The cached resource holds only the first rows, so they show as quickly with
