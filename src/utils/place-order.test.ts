@@ -33,6 +33,18 @@ test('the nearest comes first, and a tie goes by name', () => {
   expect(names(byDistance(places, { lat: 0, lng: 0 }, 'en'))).toEqual(['alpha', 'Zulu', 'Far']);
 });
 
+test('any list comes out whole, in the order of distance and then of name', () => {
+  const spot = fc.record({ name: fc.constantFrom('a', 'b', 'c'), lat: fc.integer({ min: 0, max: 80 }) });
+  fc.assert(
+    fc.property(fc.array(spot, { maxLength: 200, size: 'max' }), (spots) => {
+      const places = spots.map(({ name, lat }) => place(name, '', lat));
+      const expected = places.toSorted((a, b) => a.lat - b.lat || a.name.localeCompare(b.name));
+      expect(byDistance(places, { lat: -5, lng: 0 }, 'en')).toEqual(expected);
+    }),
+    { seed: 5 },
+  );
+});
+
 test("cities sort by the language's rules, whatever their case", () => {
   const places = [
     place('none'),

@@ -19,6 +19,8 @@ import {
   latLngBounds,
   layerGroup,
   map as createMap,
+  point,
+  type LatLngBounds,
   type Map as LeafletMap,
   type Marker,
 } from 'leaflet/dist/leaflet-src.esm.js';
@@ -38,6 +40,7 @@ import { cityMarks, pinMark, positionMark } from './marks';
 
 const MAX_ZOOM = 17;
 const NEIGHBOURHOOD_ZOOM = 13;
+const PADDING = 36;
 /** How many of the places that share one spot are offered. */
 const MAX_AT_ONE_SPOT = 50;
 
@@ -89,15 +92,22 @@ export class PlaceMap {
     equal: (a, b) => a.length === b.length && a.every((place, index) => place === b[index]),
   });
   private readonly cities = computed(() => cityLabels(this.steadyPlaces()));
-  private readonly clusters = computed<Clusters>(() =>
-    new Supercluster<{ place: AnyPlace }>({ radius: 64, extent: 256, maxZoom: MAX_ZOOM }).load(
-      this.steadyPlaces().map((place) => ({
-        type: 'Feature',
-        properties: { place },
-        geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
-      })),
-    ),
+  private readonly features = computed(() =>
+    this.steadyPlaces().map((place) => ({
+      type: 'Feature' as const,
+      properties: { place },
+      geometry: { type: 'Point' as const, coordinates: [place.lng, place.lat] },
+    })),
   );
+  private readonly zoom = computed(() => {
+    this.moves();
+    return Math.round(this.map()?.getZoom() ?? 0);
+  });
+  // Only the level in view: clustering all of them would hold up the first pin of a long list.
+  private readonly clusters = computed<Clusters>(() => {
+    const level = { minZoom: this.zoom(), maxZoom: this.zoom() };
+    return new Supercluster<{ place: AnyPlace }>({ radius: 64, extent: 256, ...level }).load(this.features());
+  });
 
   protected readonly icons = { locateFixed, minus, plus };
   protected readonly tiles = inject(BRAND).map;
@@ -108,10 +118,10 @@ export class PlaceMap {
     afterNextRender(() => this.openOnceShown(this.canvas().nativeElement));
 
     effect(() => {
-      const points = this.steadyPlaces().map(({ lat, lng }) => ({ lat, lng }));
-      if (points.length === 0) return;
-      this.map()?.fitBounds(latLngBounds(points), {
-        padding: [36, 36],
+      const places = this.steadyPlaces();
+      if (places.length === 0) return;
+      this.map()?.fitBounds(boundsOf(places), {
+        padding: [PADDING, PADDING],
         maxZoom: NEIGHBOURHOOD_ZOOM,
         animate: false,
       });
@@ -190,7 +200,7 @@ export class PlaceMap {
     const view = map.getBounds();
     const inView = clusters.getClusters(
       [view.getWest(), view.getSouth(), view.getEast(), view.getNorth()],
-      Math.round(map.getZoom()),
+      this.zoom(),
     );
     return inView.map(
       ({
@@ -204,12 +214,25 @@ export class PlaceMap {
           return pinMark(place, place.name, '', () => this.chosen.set([place]));
         }
         const { cluster_id: id, point_count: count, point_count_abbreviated: short } = properties;
-        return pinMark({ lat, lng }, this.translator.t('find.results', { count }), String(short), () => {
-          const zoom = clusters.getClusterExpansionZoom(id);
-          if (zoom <= MAX_ZOOM) map.setView([lat, lng], zoom);
-          else this.chosen.set(clusters.getLeaves(id, MAX_AT_ONE_SPOT).map((leaf) => leaf.properties.place));
-        });
+        return pinMark({ lat, lng }, this.translator.t('find.results', { count }), String(short), () =>
+          this.zoomTo(
+            map,
+            clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.place),
+          ),
+        );
       },
     );
   }
+
+  /** Places that no zoom would part are offered as a list. */
+  private zoomTo(map: LeafletMap, places: AnyPlace[]): void {
+    const bounds = boundsOf(places);
+    const fitting = map.getBoundsZoom(bounds, false, point(2 * PADDING, 2 * PADDING));
+    map.setView(bounds.getCenter(), Math.max(fitting, map.getZoom() + 1));
+    if (fitting >= MAX_ZOOM) this.chosen.set(places.slice(0, MAX_AT_ONE_SPOT));
+  }
+}
+
+function boundsOf(places: readonly Point[]): LatLngBounds {
+  return latLngBounds(places.map(({ lat, lng }) => ({ lat, lng })));
 }
