@@ -97,6 +97,7 @@ test('turning Offers off while offline takes effect on reconnection', async ({ p
   await phone.setNetwork('offline');
   await offers.click();
   await expect(offers).not.toBeChecked();
+  await expect.poll(() => phone.preferences.values.get('device.settings')).toContain('"notifyOffers":false');
   await phone.restart('/account');
   expect(topicsOf(demo, phone)).toEqual(['news', 'offers']);
   await phone.setNetwork('online');

@@ -96,6 +96,21 @@ export class Bridge {
     return this.log.filter((call) => call.name === name).map((call) => call.options);
   }
 
+  /** Resolves once the app has stopped calling plugins, so that a save which a tap began has ended. */
+  async idle() {
+    const nextTask = () =>
+      new Promise((resolve) => {
+        const { port1, port2 } = new MessageChannel();
+        port1.onmessage = () => resolve(undefined);
+        port2.postMessage(undefined);
+      });
+    for (let quiet = 0, turns = 0; quiet < 5 && turns < 200; turns++) {
+      const calls = this.log.length;
+      await this.inPage(nextTask);
+      quiet = this.log.length === calls ? quiet + 1 : 0;
+    }
+  }
+
   /** From here on the dying page reaches no plugin, as a killed process would not. */
   kill() {
     this.alive = false;

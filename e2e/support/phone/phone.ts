@@ -96,6 +96,12 @@ export class Phone extends Device {
     await super.kill();
   }
 
+  /** No customer restarts within milliseconds of a tap. `kill()` does not wait. */
+  override async restart(path?: string) {
+    await this.bridge.idle();
+    await super.restart(path);
+  }
+
   override async background() {
     await super.background();
     await this.app.setActive(false);

@@ -34,8 +34,9 @@ export class Network {
       this.report(status.connected, status.connectionType),
     );
     const status = await plugin.Network.getStatus();
-    this.connected.set(status.connected);
-    this.connection = status.connectionType;
+    // The connection may have come back between the app's first requests and this listener.
+    this.connection ??= status.connectionType;
+    this.report(status.connected, status.connectionType);
   }
 
   // Android repeats its report whenever the signal's strength changes.
