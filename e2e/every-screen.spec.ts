@@ -60,6 +60,8 @@ test(
   { tag: '@everywhere' },
   async ({ device, page, demo, shot }) => {
     const ids = await furnish(demo);
+    // Before the launch: a file that the app had already asked for would hang with the network.
+    if (!(device instanceof Phone)) await serveAppAsInstalled(page, demo.url);
     await device.launch('/account', { as: HOUSEHOLD, now: new Date() });
     await openMailbox(page);
 
@@ -83,7 +85,6 @@ test(
     const orLocal = (usual: RegExp) => (screen: Screen) => (screen.local ? ANY_VERDICT : usual);
 
     if (device instanceof Phone) await device.setNetwork('online', 'cellular');
-    else await serveAppAsInstalled(page, demo.url);
 
     // Little has been saved yet.
     await device.setNetwork('hanging');
