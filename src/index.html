@@ -9,7 +9,6 @@
     />
     <meta name="format-detection" content="telephone=no" />
     <meta name="theme-color" content="#0c0f13" />
-    <link rel="icon" type="image/svg+xml" href="logo.svg" />
     <!-- The server, or `npm run native`, puts the operator's name, colours and settings in its place. -->
     <title>Customer care</title>
   </head>

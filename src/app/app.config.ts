@@ -5,35 +5,24 @@ import {
   provideBrowserGlobalErrorListeners,
   type ApplicationConfig,
 } from '@angular/core';
-import {
-  provideRouter,
-  RouteReuseStrategy,
-  withComponentInputBinding,
-  withNavigationErrorHandler,
-} from '@angular/router';
-import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
-import { provideIonicAngular } from '@ionic/angular/provide';
+import { provideRouter, withComponentInputBinding, withNavigationErrorHandler } from '@angular/router';
 import { provideTexts } from '../shared/i18n/translator';
-import { platform } from '../shared/platform';
-import { ShellStore } from '../store/shell.store';
+import { restoreFirstScreen } from '../store/first-screen';
 import { routes } from './app.routes';
 import { Faults } from './shell/faults';
+import { provideIonic } from './shell/ionic';
 
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
     { provide: ErrorHandler, useExisting: Faults },
     provideTexts(),
-    // An iPhone's screens slide, and follow a swipe back. Elsewhere they fade in by CSS, two frames sooner.
-    provideIonicAngular({
-      animated: platform() === 'ios' && !matchMedia('(prefers-reduced-motion: reduce)').matches,
-    }),
-    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    provideIonic(),
     provideRouter(
       routes,
       withComponentInputBinding(),
       withNavigationErrorHandler(({ url }) => inject(Faults).noteUnopened(url)),
     ),
-    provideAppInitializer(() => inject(ShellStore).restore()),
+    provideAppInitializer(restoreFirstScreen),
   ],
 };

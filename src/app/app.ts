@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, effect, inject } from '@angular/core';
 import { RouterOutlet } from '@angular/router';
+import { APP_PAINTED } from '../shared/app-start';
 import { Translator } from '../shared/i18n/translator';
 import { ToastOutlet } from '../shared/ui/toast-outlet';
 import { ShellStore } from '../store/shell.store';
@@ -34,10 +35,12 @@ export class App {
 
   constructor() {
     const { language } = inject(Translator);
+    const painted = inject(APP_PAINTED);
     const root = document.documentElement;
     effect(() => (root.lang = language()));
     effect(() => {
       root.dataset['theme'] = this.shell.theme();
+      if (!painted()) return;
       const ground = getComputedStyle(root).getPropertyValue('--ground');
       document.querySelector('meta[name="theme-color"]')?.setAttribute('content', ground);
     });

@@ -1,5 +1,6 @@
 import { InjectionToken } from '@angular/core';
 import { isPhone } from '../shared/platform';
+import { keychain, preferences } from './phone-backends';
 
 /** Named texts in one of the device's stores. */
 export interface Backend {
@@ -41,18 +42,14 @@ function webStorage(area: 'localStorage' | 'sessionStorage', prefix = ''): Backe
   };
 }
 
-/** In a browser this writes what the Preferences plugin would, without loading it for the first screen. */
+/** In a browser this writes what the Preferences plugin would, and hears of other tabs' changes. */
 export const PREFERENCES = new InjectionToken<Backend>('Preferences', {
-  factory: () =>
-    isPhone()
-      ? lazy(async () => (await import('./phone-backends')).preferences)
-      : webStorage('localStorage', 'CapacitorStorage.'),
+  factory: () => (isPhone() ? preferences : webStorage('localStorage', 'CapacitorStorage.')),
 });
 
 /** The plugin's web version is plain localStorage, which would keep tokens on a shared computer. */
 export const SECURE_STORAGE = new InjectionToken<Backend>('Secure storage', {
-  factory: () =>
-    isPhone() ? lazy(async () => (await import('./phone-backends')).keychain) : webStorage('sessionStorage'),
+  factory: () => (isPhone() ? keychain : webStorage('sessionStorage')),
 });
 
 export const CACHE_FILES = new InjectionToken<Backend>('Cache files', {

@@ -16,13 +16,28 @@ export class DeviceStorage {
   private readonly secure = inject(SECURE_STORAGE);
   private readonly files = inject(CACHE_FILES);
   private readonly queues = new Map<Backend, Promise<unknown>>();
+  private readonly textsAhead = new Map<string, Promise<string | null>>();
   private customer: string | undefined;
+
+  /** Asks the device for all of these at once, where `read` would wait for each in turn. */
+  readAhead(keys: StorageKey<unknown>[]): void {
+    for (const key of keys) {
+      const backend = this.backendOf(key);
+      const text = this.turnOf(backend).then(() => backend.get(key.name));
+      this.textsAhead.set(
+        key.name,
+        text.catch(() => null),
+      );
+    }
+  }
 
   /** Never rejects: what is corrupt, outdated or another customer's reads as missing. */
   async read<T>(key: StorageKey<T>): Promise<T | undefined> {
     const owner = this.ownerOf(key);
+    const ahead = this.textsAhead.get(key.name);
+    this.textsAhead.delete(key.name);
     try {
-      const text = await this.inTurn(this.backendOf(key), (backend) => backend.get(key.name));
+      const text = await (ahead ?? this.inTurn(this.backendOf(key), (backend) => backend.get(key.name)));
       const envelope = JSON.parse(text ?? 'null') as Envelope<T> | null;
       return envelope?.version === key.version && envelope.owner === owner ? envelope.value : undefined;
     } catch {
@@ -35,7 +50,7 @@ export class DeviceStorage {
     const owner = this.ownerOf(key);
     if (key.place === 'private' && owner === undefined) return false;
     const text = JSON.stringify({ version: key.version, owner, value } satisfies Envelope<T>);
-    const writing = this.inTurn(this.backendOf(key), (backend) =>
+    const writing = this.change(this.backendOf(key), (backend) =>
       backend.set(key.name, text).catch(async (error: unknown) => {
         // A browser's web storage has a quota of its own, which removing files does nothing for.
         if (key.place === 'cache' || error instanceof DOMException) throw error;
@@ -49,7 +64,7 @@ export class DeviceStorage {
 
   async remove(key: StorageKey<unknown>): Promise<boolean> {
     if (key.place === 'private' && this.customer === undefined) return false;
-    return succeeds(this.inTurn(this.backendOf(key), (backend) => backend.remove(key.name)));
+    return succeeds(this.change(this.backendOf(key), (backend) => backend.remove(key.name)));
   }
 
   /** Calls back when another tab of the browser has changed the value. */
@@ -108,17 +123,26 @@ export class DeviceStorage {
   }
 
   private async removeWhere(from: Backend, matches: (name: string) => boolean): Promise<void> {
-    const removing = this.inTurn(from, async (backend) => {
+    const removing = this.change(from, async (backend) => {
       await Promise.allSettled((await backend.names()).filter(matches).map((name) => backend.remove(name)));
     });
     await succeeds(removing);
   }
 
+  private change(backend: Backend, operation: (backend: Backend) => Promise<void>): Promise<void> {
+    this.textsAhead.clear();
+    return this.inTurn(backend, operation);
+  }
+
   /** One operation at a time in each store, so that a slow write cannot land after a wipe. */
   private inTurn<T>(backend: Backend, operation: (backend: Backend) => Promise<T>): Promise<T> {
-    const result = (this.queues.get(backend) ?? Promise.resolve()).then(() => operation(backend));
+    const result = this.turnOf(backend).then(() => operation(backend));
     this.queues.set(backend, succeeds(result));
     return result;
+  }
+
+  private turnOf(backend: Backend): Promise<unknown> {
+    return this.queues.get(backend) ?? Promise.resolve();
   }
 }
 

@@ -2,8 +2,10 @@ import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { SessionApi } from '../services/api/session.api';
 import { AppUpdates } from '../services/device/app-updates';
 import { Lifecycle } from '../services/device/lifecycle';
+import { Network } from '../services/device/network';
 import { whenSettled } from '../services/device/settled';
 import { matchSystemBars } from '../services/device/system-bars';
+import { APP_PAINTED, APP_SETTLED } from '../shared/app-start';
 import { BRAND } from '../shared/brand';
 import { isOlderVersion } from '../utils/version';
 import { SessionStore } from './session.store';
@@ -16,6 +18,9 @@ export class ShellStore {
   private readonly api = inject(SessionApi);
   private readonly session = inject(SessionStore);
   private readonly settings = inject(SettingsStore);
+  private readonly network = inject(Network);
+  private readonly painted = inject(APP_PAINTED);
+  private readonly settled = inject(APP_SETTLED);
   private readonly version = inject(BRAND).version;
   private readonly darkQuery = matchMedia('(prefers-color-scheme: dark)');
   private readonly systemIsDark = signal(this.darkQuery.matches);
@@ -34,19 +39,20 @@ export class ShellStore {
 
   constructor() {
     this.darkQuery.addEventListener('change', ({ matches }) => this.systemIsDark.set(matches));
-    effect(() => void matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme()));
+    effect(() => {
+      if (this.painted()) void matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme());
+    });
     inject(WAKE_UPS).subscribe(() => this.checkIn());
-  }
-
-  async restore(): Promise<void> {
-    await Promise.all([this.session.restore(), this.settings.restore()]);
   }
 
   /** Call after the first paint. Resolves when background work may start. */
   async settle(): Promise<void> {
-    // The caller's frame is still to be painted.
-    setTimeout(() => this.checkIn());
+    this.painted.set(true);
+    void this.lifecycle.listenToPhone();
+    void this.network.listenToPhone();
+    this.checkIn();
     await whenSettled();
+    this.settled.set(true);
     void this.updates.keepOffline();
   }
 

@@ -35,20 +35,28 @@ function brandOf(operator: Operator, { apiUrl, native }: Target): Brand {
 function head(operator: Operator, target: Target): string {
   const { brand } = operator.colours;
   const tagline = operator.tagline[operator.languages[0]] ?? operator.name;
-  const forPhones = [
-    `<meta http-equiv="Content-Security-Policy" content="${escapeAttribute(contentPolicy(operator, target.apiUrl))}">`,
-  ];
   const forBrowsers = [
     `<meta name="description" content="${escapeAttribute(tagline)}">`,
+    '<link rel="icon" type="image/svg+xml" href="logo.svg">',
     '<link rel="manifest" href="manifest.webmanifest">',
     '<link rel="apple-touch-icon" href="apple-touch-icon.png">',
   ];
   return [
     `<title>${escapeText(operator.name)}</title>`,
-    ...(target.native ? forPhones : forBrowsers),
+    ...(target.native ? [] : forBrowsers),
     `<style>:root{--accent-on-dark:${readableAccent(brand, 'dark')};--accent-on-light:${readableAccent(brand, 'light')}}</style>`,
     `<script type="application/json" id="brand">${JSON.stringify(brandOf(operator, target)).replaceAll('<', '\\u003c')}</script>`,
   ].join('\n');
+}
+
+/** A phone has no server to send its policy. Chromium fetches nothing ahead that follows one in the page. */
+function withPolicy(page: string, policy: string): string {
+  const [, script] = /<script src="([^"]+)" type="module"/.exec(page) ?? [];
+  const tags = [
+    ...(script ? [`<link rel="modulepreload" href="${script}">`] : []),
+    `<meta http-equiv="Content-Security-Policy" content="${escapeAttribute(policy)}">`,
+  ];
+  return page.replace('</head>', (end) => [...tags, end].join('\n'));
 }
 
 function webManifest({ name, languages }: Operator): string {
@@ -95,7 +103,10 @@ export async function brandedFiles(
     .replace(/<html lang="\w+"/, `<html lang="${operator.languages[0]}"`)
     .replace(/<title>.*?<\/title>/, () => head(operator, target));
   const files = new Map([
-    ['index.html', Buffer.from(page)],
+    [
+      'index.html',
+      Buffer.from(target.native ? withPolicy(page, contentPolicy(operator, target.apiUrl)) : page),
+    ],
     ['logo.svg', Buffer.from(operator.logo)],
   ]);
   if (target.native) return files;

@@ -7,6 +7,8 @@ import {
   viewChild,
   ViewContainerRef,
 } from '@angular/core';
+import { APP_PAINTED } from '../../shared/app-start';
+import { Translator } from '../../shared/i18n/translator';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
@@ -63,14 +65,17 @@ export class OverviewPage {
   );
 
   constructor() {
+    const [painted, translator] = [inject(APP_PAINTED), inject(Translator)];
     // What stands below the bills stays out of the first download. `@defer` would cost more than it saves.
     effect((onCleanup) => {
-      let slot = this.restSlot();
+      let slot = painted() ? this.restSlot() : undefined;
       onCleanup(() => (slot = undefined));
       if (!slot) return;
-      void import('./overview-rest').then(({ OverviewRest }) => {
-        slot?.createComponent(OverviewRest);
-      });
+      void Promise.all([import('./overview-rest'), translator.load('services')]).then(
+        ([{ OverviewRest }]) => {
+          slot?.createComponent(OverviewRest);
+        },
+      );
     });
   }
 }

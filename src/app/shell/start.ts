@@ -1,7 +1,6 @@
 import { afterNextRender, EnvironmentInjector, inject, runInInjectionContext } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 import { filter, take } from 'rxjs';
-import { APP_SETTLED } from '../../shared/ui/app-settled';
 import { ShellStore } from '../../store/shell.store';
 
 /** Work that goes on whichever screen is open. Each runs once, in an injection context. */
@@ -19,13 +18,12 @@ const BACKGROUND: (() => Promise<() => void>)[] = [
 export function afterFirstScreen(): void {
   const injector = inject(EnvironmentInjector);
   const shell = inject(ShellStore);
-  const settled = inject(APP_SETTLED);
 
   async function start(): Promise<void> {
     document.getElementById('splash')?.remove();
     performance.mark('first-screen');
+    await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
     await shell.settle();
-    settled.set(true);
     await Promise.all(
       BACKGROUND.map(async (load) => {
         // A browser that lost its connection this early does without; the screens still work.

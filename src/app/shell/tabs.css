@@ -1,9 +1,15 @@
 :host {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column-reverse;
   --page-bottom: 0px;
 }
 
-ion-tabs {
-  flex-direction: column-reverse;
+.screens {
+  position: relative;
+  flex: 1;
+  contain: layout size style;
 }
 
 nav {
@@ -77,12 +83,9 @@ ion-tab-button::part(native):focus-visible {
 
 @media (min-width: 60rem) {
   :host {
+    flex-direction: row;
     --page-left: 0px;
     --page-bottom: var(--safe-bottom);
-  }
-
-  ion-tabs {
-    flex-direction: row;
   }
 
   nav {

@@ -16,10 +16,7 @@ export class Lifecycle {
   readonly backPressed = new Subject<void>();
 
   constructor() {
-    if (isPhone()) {
-      void this.listenToPhone();
-      return;
-    }
+    if (isPhone()) return;
     document.addEventListener('visibilitychange', () => {
       if (!document.hidden) this.resumed.next();
     });
@@ -30,7 +27,9 @@ export class Lifecycle {
     await (await import('@capacitor/app')).App.minimizeApp();
   }
 
-  private async listenToPhone(): Promise<void> {
+  /** The phone keeps a link for the first listener, so this need not delay the first screen. */
+  async listenToPhone(): Promise<void> {
+    if (!isPhone()) return;
     const { App } = await import('@capacitor/app');
     let latest: string | undefined;
     const open = (url: string): void => {

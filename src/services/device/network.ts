@@ -13,10 +13,7 @@ export class Network {
   readonly reconnected = new Subject<void>();
 
   constructor() {
-    if (isPhone()) {
-      void this.listenToPhone();
-      return;
-    }
+    if (isPhone()) return;
     addEventListener('online', () => this.report(true));
     addEventListener('offline', () => this.report(false));
   }
@@ -28,7 +25,8 @@ export class Network {
     return (await plugin.Network.getStatus()).connectionType === 'wifi';
   }
 
-  private async listenToPhone(): Promise<void> {
+  async listenToPhone(): Promise<void> {
+    if (!isPhone()) return;
     const plugin = await import('@capacitor/network');
     await plugin.Network.addListener('networkStatusChange', (status) =>
       this.report(status.connected, status.connectionType),

@@ -3,13 +3,13 @@ import {
   provideTransloco,
   provideTranslocoTranspiler,
   TranslocoService,
-  type Translation,
   type TranslocoTranspiler,
   type TranspileParams,
 } from '@jsverse/transloco';
 import { localeFor } from '../../utils/locale';
 import { BRAND } from '../brand';
 import type { Language } from '../contract/common';
+import { FIRST_TEXTS, readTexts } from './text-files';
 
 export type TextParams = Record<string, string | number | undefined>;
 
@@ -37,8 +37,7 @@ export class Translator {
   private readonly active = signal(this.brand.languages[0]);
   private readonly loaded = signal<ReadonlySet<string>>(new Set());
   private readonly files = new Map<string, Promise<void>>();
-  /** It begins with the first screen's, which then load while the session is being read. */
-  private readonly features = new Set(['shell', 'account', 'services']);
+  private readonly features = new Set(Object.keys(FIRST_TEXTS));
   private readonly plurals = computed(() => new Intl.PluralRules(this.locale()));
   private readonly numbers = computed(() => new Intl.NumberFormat(this.locale()));
   private wanted = this.active();
@@ -92,8 +91,8 @@ export class Translator {
     const name = `${feature}.${language}`;
     const loading =
       this.files.get(name) ??
-      import(`./texts/${name}.json`).then((file: { default: Translation }) => {
-        this.transloco.setTranslation({ [feature]: file.default }, language, { emitChange: false });
+      readTexts(feature, language).then((texts) => {
+        this.transloco.setTranslation({ [feature]: texts }, language, { emitChange: false });
         this.loaded.update((names) => new Set(names).add(name));
       });
     this.files.set(name, loading);

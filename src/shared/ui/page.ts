@@ -23,9 +23,9 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import arrowLeft from 'lucide-static/icons/arrow-left.svg';
 import rotateCw from 'lucide-static/icons/rotate-cw.svg';
+import { APP_PAINTED, APP_SETTLED } from '../app-start';
 import { BRAND } from '../brand';
 import type { Source } from '../source';
-import { APP_SETTLED } from './app-settled';
 import { BackHandlers } from './back-handlers';
 import { Icon } from './icon';
 import { TextPipe } from './pipes';
@@ -88,10 +88,11 @@ export class Page implements OnInit {
   constructor() {
     const { name } = inject(BRAND);
     const backHandlers = inject(BackHandlers);
+    const painted = inject(APP_PAINTED);
     const settled = inject(APP_SETTLED);
 
     this.whileShowing((onCleanup) => {
-      for (const source of this.sources()) onCleanup(untracked(() => watchSoon(source)));
+      if (painted()) for (const source of this.sources()) onCleanup(untracked(() => watchSoon(source)));
     });
     this.whileShowing((onCleanup) => {
       if (this.back()) onCleanup(backHandlers.add(() => void this.goBack()));
