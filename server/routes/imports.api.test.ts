@@ -7,7 +7,9 @@ import { importFile, undoImport, type ImportFailure } from '../cli/import-client
 import { hashSecret } from '../services/accounts/password-hash';
 import { withStaging } from '../services/imports/change';
 import { pruneImports } from '../services/imports/imports.jobs';
+import { KINDS } from '../services/imports/kinds';
 import { IMPORT_LIMITS } from '../services/imports/limits';
+import { changeRecord } from '../services/imports/records';
 import { Staging } from '../storage/imports/staging';
 import { useTestServer } from '../testing/test-server';
 import { DAY } from '../utils/durations';
@@ -248,6 +250,55 @@ describe('single records', () => {
     });
     expect((await call('DELETE', 'connections/01713920001')).status).toBe(204);
     expect((await call('DELETE', 'connections/01713920001')).status).toBe(404);
+  });
+
+  test('keep every one of several simultaneous changes', async () => {
+    await people(['ann,Ann', 'bob,Bob']);
+    await call('POST', 'connections', { username: 'ann', number: 'NET-1', kind: 'mobile', plan: 'M' });
+    const changes = [{ plan: 'L' }, { kind: 'internet' }, { username: 'bob' }];
+    const replies = await Promise.all(changes.map((change) => call('PATCH', 'connections/NET-1', change)));
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
+    expect((await call('GET', 'connections/NET-1')).body).toMatchObject(Object.assign({}, ...changes));
+  });
+
+  /** Renames Ann, while another process writes between the reading of her record and the publishing. */
+  async function renameOvertaken(write: () => Promise<unknown>) {
+    await people(['ann,Ann']);
+    const customers = KINDS.find(({ name }) => name === 'customers');
+    const stage = async (run) => {
+      await write();
+      await customers.stage(run);
+    };
+    await changeRecord(server.context, { ...customers, stage }, 'test', { name: 'Anne' }, 'ann');
+  }
+
+  test('are changed on top of an import that came in between', async () => {
+    let imported;
+    await renameOvertaken(
+      () => (imported ??= send('customers', ['username,name,email', 'ann,Ann,a@example.test'])),
+    );
+    expect((await call('GET', 'customers/ann')).body).toMatchObject({
+      name: 'Anne',
+      email: 'a@example.test',
+    });
+  });
+
+  test('are not brought back by a change that their deletion overtook', async () => {
+    await expect(renameOvertaken(() => call('DELETE', 'customers/ann'))).rejects.toMatchObject({
+      kind: 'not-found',
+    });
+    expect(await names()).toEqual([]);
+  });
+
+  test('refuse a change that is overtaken again and again', async () => {
+    let count = 0;
+    const write = () =>
+      server.context.db
+        .updateTable('customers')
+        .set({ name: `Other ${++count}` })
+        .execute();
+    await expect(renameOvertaken(write)).rejects.toMatchObject({ code: 'record-busy' });
+    expect(await names()).toEqual([`ann,Other ${count}`]);
   });
 
   test('are listed in pages, without secrets', async () => {

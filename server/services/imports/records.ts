@@ -1,11 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { Id, type List, type PageQuery } from '../../../src/shared/contract/common';
+import type { Db } from '../../storage/database';
 import { planRemoval } from '../../storage/imports/compare';
 import { selectRecords, type StoredRecord } from '../../storage/imports/imports.queries';
 import { withTargetsLocked } from '../../storage/imports/publish';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notFound, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import { perServer, type Context } from '../context';
 import { withStaging } from './change';
 import { mainTarget, type ImportKind, type RecordAccess } from './kind';
 import type { ImportReport } from './report';
@@ -15,6 +18,7 @@ import { record, runImport } from './run-import';
 export type ShownRecord = StoredRecord & { key: string };
 
 const KEY_SEPARATOR = ',';
+const MAX_ATTEMPTS = 20;
 
 function accessOf({ name, records }: ImportKind): RecordAccess {
   if (records) return records;
@@ -49,10 +53,17 @@ export async function listRecords(
   );
 }
 
-export async function readRecord(context: Context, kind: ImportKind, key: string): Promise<ShownRecord> {
+/** In a transaction, it locks the record too. */
+export async function readRecord(
+  context: Context,
+  kind: ImportKind,
+  key: string,
+  trx?: Db,
+): Promise<ShownRecord> {
   const access = accessOf(kind);
   const where = access.find(splitKey(access, key), context.operator);
-  const [row] = await selectRecords(context.db, mainTarget(kind), { select: access.select, where, limit: 1 });
+  const query = { select: access.select, where, limit: 1, lock: trx !== undefined };
+  const [row] = await selectRecords(trx ?? context.db, mainTarget(kind), query);
   return show(context, access, found(row).record);
 }
 
@@ -76,7 +87,10 @@ export async function writeRecord(
   }
 }
 
-export async function changeRecord(
+class Overtaken extends Error {}
+
+/** The whole record is checked and written, so it must still be as it was read when the change is published. */
+async function tryChange(
   context: Context,
   kind: ImportKind,
   actor: string,
@@ -102,7 +116,36 @@ export async function changeRecord(
       );
     }
   }
-  return writeRecord(context, kind, actor, { ...current, ...fields });
+  const match: ImportKind['match'] = async (trx, run) => {
+    if (!isDeepStrictEqual(await readRecord(context, kind, key, trx), current)) throw new Overtaken();
+    await kind.match?.(trx, run);
+  };
+  return writeRecord(context, { ...kind, match }, actor, { ...current, ...fields });
+}
+
+/** Changes in one process queue up, which spares them overtaking each other. */
+const queuesOf = perServer(() => new Map<string, Mutex>());
+
+export function changeRecord(
+  context: Context,
+  kind: ImportKind,
+  actor: string,
+  fields: StoredRecord,
+  key: string,
+): Promise<ImportReport> {
+  const queues = queuesOf(context);
+  const queue = queues.get(kind.name) ?? new Mutex();
+  queues.set(kind.name, queue);
+  return queue.runExclusive(async () => {
+    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+      try {
+        return await tryChange(context, kind, actor, fields, key);
+      } catch (error) {
+        if (!(error instanceof Overtaken)) throw error;
+      }
+    }
+    throw new Refusal('conflict', 'record-busy', 'Others keep changing this record. Try again.');
+  });
 }
 
 export function deleteRecord(context: Context, kind: ImportKind, actor: string, key: string): Promise<void> {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { counted, formatCount, inNumber } from '../../utils/wording';
 import type { Db } from '../database';
 import { dependantsOf, hasAny, inWords } from './dependants';
-import { column, columnList, countOf, sameKey, type Sql } from './sql';
+import { column, columnList, countOf, locking, sameKey, type Sql } from './sql';
 import type { Staging } from './staging';
 import type { Notice, Target } from './target';
 
@@ -31,10 +31,6 @@ export interface Plan extends Counts {
 export const changedOf = (target: Target): string => `${target.table}_changed`;
 export const newOf = (target: Target): string => `${target.table}_new`;
 export const goneOf = (target: Target): string => `${target.table}_gone`;
-
-function locking(lock: boolean): Sql {
-  return lock ? sql`for update of t` : sql``;
-}
 
 async function describeChanges(trx: Db, staging: Staging, target: Target, notice: Notice): Promise<string[]> {
   const { rows } = await sql<{ count: number; some: number }>`

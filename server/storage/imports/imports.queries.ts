@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../database';
 import type { ImportRow } from './imports.tables';
-import { columnList, countOf, type Sql } from './sql';
+import { columnList, countOf, locking, type Sql } from './sql';
 import type { Staging } from './staging';
 import type { Target } from './target';
 
@@ -81,17 +81,19 @@ export interface RecordQuery {
   /** The `position` of the last record of the page before. */
   after?: readonly string[];
   limit: number;
+  /** Holds the records until the transaction ends. */
+  lock?: boolean;
 }
 
 export async function selectRecords(
   db: Db,
   { table, key }: Target,
-  { select, where = sql`true`, after, limit }: RecordQuery,
+  { select, where = sql`true`, after, limit, lock = false }: RecordQuery,
 ): Promise<{ record: StoredRecord; position: string[] }[]> {
   const order = columnList(key, 't');
   const { rows } = await sql<{ record: StoredRecord; position: string[] }>`
     select ${select} as record, jsonb_build_array(${sql.join(key.map((name) => sql`${sql.id('t', name)}::text`))}) as position
     from ${sql.id(table)} t where ${where} ${after ? sql`and (${order}) > (${sql.join(after)})` : sql``}
-    order by ${order} limit ${limit}`.execute(db);
+    order by ${order} limit ${limit} ${locking(lock)}`.execute(db);
   return rows;
 }

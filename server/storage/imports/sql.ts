@@ -24,6 +24,10 @@ export function jsonOf(names: readonly string[], alias: string): Sql {
   return sql`jsonb_build_object(${sql.join(names.map((name) => sql`${sql.lit(name)}, ${column(alias, name)}`))})`;
 }
 
+export function locking(lock: boolean): Sql {
+  return lock ? sql`for update of t` : sql``;
+}
+
 export async function countOf(db: Db, from: Sql): Promise<number> {
   const { rows } = await sql<{ count: number }>`select count(*)::int as count from ${from}`.execute(db);
   return rows[0]?.count ?? 0;
