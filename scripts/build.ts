@@ -15,6 +15,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { build } from 'esbuild';
+import { WORKERS } from '../server/utils/workers';
 
 // `npm run build [app|server]` builds each part whose sources have changed since it was last built.
 
@@ -38,10 +39,7 @@ const PARTS: Record<string, Part> = {
     sources: ['server', 'sandbox', 'src/shared', 'src/utils'],
     build: () =>
       build({
-        entryPoints: {
-          telecare: 'server/telecare.ts',
-          'mail-parser': 'server/services/mail/parser.worker.ts',
-        },
+        entryPoints: { telecare: 'server/telecare.ts', ...WORKERS },
         outdir: 'dist/server',
         bundle: true,
         splitting: true,

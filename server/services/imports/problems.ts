@@ -2,7 +2,10 @@ import { Refusal, type RefusalKind } from '../../utils/refusal';
 
 /** Stops a whole import, with nothing changed. The message names the cause and the remedy. */
 export class ImportRefused extends Refusal {
-  constructor(message: string, kind: Extract<RefusalKind, 'invalid' | 'too-large' | 'conflict'> = 'invalid') {
+  constructor(
+    message: string,
+    override readonly kind: Extract<RefusalKind, 'invalid' | 'too-large' | 'conflict'> = 'invalid',
+  ) {
     super(kind, 'import-refused', message);
   }
 }

@@ -64,9 +64,16 @@ export class Staging {
       close: async () => {
         await flush();
         await Promise.all(this.copies);
-        await sql`analyze ${this.table(name)}`.execute(db);
+        await this.analyse(name, db);
       },
     };
+  }
+
+  /** From a tenth of the usual sample, which is enough to plan joins of whole tables. */
+  async analyse(name: string, db: Db): Promise<void> {
+    await sql`
+      set local default_statistics_target = 10; analyze ${this.table(name)};
+      set local default_statistics_target = default`.execute(db);
   }
 
   /** Makes a staged table from a query. Inside `match`, pass its transaction. */
@@ -74,7 +81,7 @@ export class Staging {
     this.names.add(name);
     const create = async (db: Db): Promise<void> => {
       await sql`create unlogged table ${this.table(name)} as ${query}`.execute(db);
-      await sql`analyze ${this.table(name)}`.execute(db);
+      await this.analyse(name, db);
     };
     await (trx ? create(trx) : inBulk(this.context.db, create));
   }

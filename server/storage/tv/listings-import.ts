@@ -46,7 +46,7 @@ async function stageCandidates(trx: Db, staging: Staging): Promise<void> {
     sql`
       with titles as materialized (
         select channel_id, title, bool_or(twin is not null) as recurs from ${overlap}
-        group by 1, 2 having bool_or(twin is null))
+        where (channel_id, title) in (select channel_id, title from ${overlap} where twin is null) group by 1, 2)
       select o.channel_id, false as is_new, o.id, o.starts_at, o.title, o.subtitle,
         case when o.straddles then date_part('epoch', o.ends_at - o.starts_at) * 1000
           when recurs and o.subtitle is null then ${sql.lit(SERIES_REACH_MS)}
@@ -83,7 +83,7 @@ async function stageMoves(trx: Db, staging: Staging): Promise<void> {
       trx,
     );
   }
-  await sql`analyze ${staging.table('moves')}`.execute(trx);
+  await staging.analyse('moves', trx);
 }
 
 /** The programmes of `table` that are the only one of their kind around an edge of the covered time. */
@@ -147,17 +147,18 @@ export async function keepIds(trx: Db, staging: Staging): Promise<void> {
     select c.row, t.id, t.channel_id, t.starts_at, c.covered_from, t.title, t.subtitle, t.category, t.description, t.is_sport
     from ${table('overlap')} o join programmes t using (id) join ${table('feed_channels')} c on c.id = o.channel_id
     where o.straddles and not exists (select from ${table('moves')} m where m.id = o.id)`.execute(trx);
-  await sql`analyze ${table('programmes')}`.execute(trx);
+  await staging.analyse('programmes', trx);
 }
 
 /** Of entries with the same channel, start, title and subtitle, the last one counts. Gives how many went. */
-export async function dropRepeats(db: Db, staging: Staging): Promise<number> {
+export async function dropRepeats(db: Db, staging: Staging, channelIds: readonly string[]): Promise<number> {
+  if (channelIds.length === 0) return 0;
   const staged = staging.table('programmes');
   const { numAffectedRows } = await inBulk(db, (trx) =>
     sql`
       delete from ${staged} s using (
         select channel_id, starts_at, title, coalesce(subtitle, '') as subtitle, max(id) as last
-        from ${staged} group by 1, 2, 3, 4 having count(*) > 1
+        from ${staged} where channel_id = any(${channelIds}::text[]) group by 1, 2, 3, 4 having count(*) > 1
       ) r
       where (s.channel_id, s.starts_at, s.title, coalesce(s.subtitle, ''))
         = (r.channel_id, r.starts_at, r.title, r.subtitle) and s.id <> r.last`.execute(trx),

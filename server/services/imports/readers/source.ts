@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream';
+import { pipeline, Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { TextDecoder } from 'node:util';
 import { createGunzip } from 'node:zlib';
@@ -69,8 +69,8 @@ async function* decode(chunks: Upload, encoding: string): AsyncGenerator<string>
   }
 }
 
-/** Reads are large, since each waits for another thread. Chunks are small, so that other requests get their turn. */
-const READ_BYTES = MEGABYTE;
+/** Reads and writes are large, since each waits for another thread. Chunks are small, so that other requests get their turn. */
+const IO_BYTES = MEGABYTE;
 const CHUNK_BYTES = 65_536;
 
 /** A file that has no name, so that customers' data does not outlive the process, however that ends. */
@@ -92,7 +92,8 @@ export async function withSource<T>(
 ): Promise<T> {
   const file = await openNameless();
   try {
-    await writeFile(file, limited(received(upload), IMPORT_LIMITS.uploadBytes, 'The file'));
+    const arriving = limited(received(upload), IMPORT_LIMITS.uploadBytes, 'The file');
+    await writeFile(file, Readable.from(arriving, { objectMode: false, highWaterMark: IO_BYTES }));
     const { size } = await file.stat();
     if (size === 0) throw new ImportRefused('The file is empty. Export it again.');
     const isGzip = (await file.read(Buffer.alloc(2), 0, 2, 0)).buffer.readUInt16BE() === 0x1f8b;
@@ -100,12 +101,7 @@ export async function withSource<T>(
 
     async function* stored(): AsyncGenerator<Uint8Array> {
       for (let position = 0; position < size;) {
-        const { buffer, bytesRead } = await file.read(
-          Buffer.allocUnsafe(READ_BYTES),
-          0,
-          READ_BYTES,
-          position,
-        );
+        const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(IO_BYTES), 0, IO_BYTES, position);
         position += bytesRead;
         furthest = Math.max(furthest, position);
         for (let start = 0; start < bytesRead; start += CHUNK_BYTES) {

@@ -5,8 +5,7 @@ import type { ChannelRow } from '../../../storage/tv/tv.tables';
 import { DAY } from '../../../utils/durations';
 import { Invalid, quote } from '../../imports/problems';
 import type { RowNotes } from '../../imports/run';
-import { detached, type Element, type Part } from './elements';
-import { unescaped } from './escaping';
+import type { Element, Part } from './parser.worker';
 import { createTimeReader, type TimeReader } from './times';
 
 const MAX_ID_LENGTH = 200;
@@ -40,7 +39,7 @@ function remembering<T>(compute: (key: string) => T): (key: string) => T {
     let value = known.get(key);
     if (value === undefined) {
       if (known.size >= MAX_REMEMBERED) known.clear();
-      known.set(detached(key), (value = compute(key)));
+      known.set(key, (value = compute(key)));
     }
     return value;
   };
@@ -76,28 +75,25 @@ export class EntryReader {
     );
   }
 
-  channel(element: Element): ChannelRow | undefined {
-    const id = this.channelId(element, 'id');
+  channel([, line, written, , , parts]: Element): ChannelRow | undefined {
+    const id = this.channelId(line, 'id', written);
     if (id === undefined) return undefined;
-    const labels = element.parts.filter(({ name }) => name === 'display-name' || name === 'lcn');
-    const number = labels.find(({ text }) => CHANNEL_NUMBER.test(text.trim()));
-    const names = labels.filter((label) => label !== number);
-    const icon = element.parts.find(
-      ({ name, attributes }) => name === 'icon' && PICTURE_ADDRESS.test(attributes['src'] ?? ''),
-    )?.attributes['src'];
+    const labels = parts.filter(([name]) => name === 'display-name' || name === 'lcn');
+    const numeral = labels.find(([, , text]) => CHANNEL_NUMBER.test(text.trim()));
+    const number = numeral?.[2].trim();
+    const names = labels.filter((label) => label !== numeral);
     return {
-      id: detached(id),
-      name: detached(this.best(names, 'display-name') ?? number?.text.trim() ?? id),
-      number: number ? Number(number.text) : null,
-      logoUrl: icon ? detached(unescaped(icon)) : null,
+      id,
+      name: this.best(names, 'display-name') ?? number ?? id,
+      number: number ? Number(number) : null,
+      logoUrl: parts.find(([name, , text]) => name === 'icon' && PICTURE_ADDRESS.test(text))?.[2] ?? null,
     };
   }
 
   programme(element: Element): Entry | undefined {
-    const { attributes, parts, line } = element;
-    const channelId = this.channelId(element, 'channel');
+    const [, line, channel, written, , parts] = element;
+    const channelId = this.channelId(line, 'channel', channel);
     if (channelId === undefined) return undefined;
-    const written = attributes['start'] ?? '';
     const start = this.readTime(
       written,
       this.previous?.channelId === channelId ? this.previous.start : undefined,
@@ -120,13 +116,13 @@ export class EntryReader {
       subtitle: subtitle === title ? null : subtitle,
       category: this.best(parts, 'category'),
       description: this.best(parts, 'desc', MAX_DESCRIPTION_LENGTH),
-      isSport: parts.some(({ name, text }) => name === 'category' && this.namesSport(text)),
+      isSport: parts.some(([name, , text]) => name === 'category' && this.namesSport(text)),
     };
     return this.previous;
   }
 
-  private channelId({ attributes, line }: Element, attribute: string): string | undefined {
-    const id = unescaped(attributes[attribute] ?? '').trim();
+  private channelId(line: number, attribute: string, written: string): string | undefined {
+    const id = written.trim();
     if (id !== '' && id.length <= MAX_ID_LENGTH) return id;
     this.notes.rejected.add(
       line,
@@ -136,9 +132,8 @@ export class EntryReader {
   }
 
   /** A stop that equals the start is how feeds write a bulletin inside the next programme's slot. */
-  private end({ attributes, line }: Element, start: number): number | null {
-    const written = attributes['stop'];
-    if (!written || written === attributes['start']) return null;
+  private end([, line, , writtenStart, written]: Element, start: number): number | null {
+    if (!written || written === writtenStart) return null;
     const end = this.readTime(written, start);
     if (typeof end === 'number' && end > start && end - start <= MAX_PROGRAMME_DAYS * DAY) return end;
     const reason =
@@ -151,12 +146,12 @@ export class EntryReader {
   }
 
   /** The text in the most wanted language, and among equals the first. */
-  private best(parts: readonly Part[], name: string, max = MAX_NAME_LENGTH): string | null {
+  private best(parts: readonly Part[], wanted: string, max = MAX_NAME_LENGTH): string | null {
     let [chosen, chosenRank]: [string | null, number] = [null, Infinity];
-    for (const part of parts) {
-      if (part.name !== name) continue;
-      const rank = this.languageRank(part.attributes['lang'] ?? '');
-      const text = rank < chosenRank ? tidy(part.text, max) : '';
+    for (const [name, language, written] of parts) {
+      if (name !== wanted) continue;
+      const rank = this.languageRank(language);
+      const text = rank < chosenRank ? tidy(written, max) : '';
       if (text !== '') [chosen, chosenRank] = [text, rank];
     }
     return chosen;

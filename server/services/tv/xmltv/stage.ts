@@ -6,7 +6,7 @@ import { counted, formatCount } from '../../../utils/wording';
 import { IMPORT_LIMITS } from '../../imports/limits';
 import { ImportRefused } from '../../imports/problems';
 import type { ImportRun } from '../../imports/run';
-import { detached, readElements } from './elements';
+import { readElements } from './elements';
 import { EntryReader } from './entries';
 
 const MAX_CHANNELS = 50_000;
@@ -29,6 +29,9 @@ interface FoundChannel {
   /** The time that the file covers on this channel, in epoch milliseconds. */
   from: number;
   to: number;
+  lastStart: number;
+  /** False while each entry starts after the one before. */
+  mayRepeat: boolean;
 }
 
 function tooMany(limit: number, things: string): ImportRefused {
@@ -50,7 +53,9 @@ async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel
   const channels = new Map<string, FoundChannel>();
   const channelOf = (id: string, line: number): FoundChannel => {
     let channel = channels.get(id);
-    if (!channel) channels.set(detached(id), (channel = { line, from: Infinity, to: -Infinity }));
+    if (channel) return channel;
+    channel = { line, from: Infinity, to: -Infinity, lastStart: -Infinity, mayRepeat: false };
+    channels.set(id, channel);
     if (channels.size > MAX_CHANNELS) throw tooMany(MAX_CHANNELS, 'channels');
     return channel;
   };
@@ -62,32 +67,24 @@ async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel
   let count = 0;
   let nextId = 0;
 
-  for await (const elements of readElements(run.source)) {
+  for await (const elements of readElements(run)) {
     const rows: unknown[][] = [];
     for (const element of elements) {
-      const declared = element.name === 'channel' ? reader.channel(element) : undefined;
-      if (declared) channelOf(declared.id, element.line).declared ??= declared;
-      const entry = element.name === 'programme' ? reader.programme(element) : undefined;
+      const [name, line] = element;
+      const declared = name === 'channel' ? reader.channel(element) : undefined;
+      if (declared) channelOf(declared.id, line).declared ??= declared;
+      const entry = name === 'programme' ? reader.programme(element) : undefined;
       if (!entry) continue;
 
       const { channelId, start, end, title, subtitle, category, description, isSport } = entry;
-      const channel = channelOf(channelId, element.line);
+      const channel = channelOf(channelId, line);
       channel.from = Math.min(channel.from, start);
       channel.to = Math.max(channel.to, end ?? start + 1);
+      channel.mayRepeat ||= start <= channel.lastStart;
+      channel.lastStart = start;
       if (count++ % PROGRAMME_ID_BLOCK === 0) nextId = await reserveProgrammeIds(run.context.db);
       const times = [spelt.memo(start), end === null ? null : spelt.memo(end)];
-      rows.push([
-        element.line,
-        null,
-        nextId++,
-        channelId,
-        ...times,
-        title,
-        subtitle,
-        category,
-        description,
-        isSport,
-      ]);
+      rows.push([line, null, nextId++, channelId, ...times, title, subtitle, category, description, isSport]);
     }
     if (count > IMPORT_LIMITS.rows) throw tooMany(IMPORT_LIMITS.rows, 'programmes');
     await writer.write(rows);
@@ -126,8 +123,10 @@ async function stageChannels({ staging, notes }: ImportRun, found: Map<string, F
 }
 
 export async function stageListings(run: ImportRun): Promise<void> {
-  await stageChannels(run, await stageProgrammes(run));
-  const repeats = await dropRepeats(run.context.db, run.staging);
+  const channels = await stageProgrammes(run);
+  await stageChannels(run, channels);
+  const suspects = [...channels].flatMap(([id, { mayRepeat }]) => (mayRepeat ? [id] : []));
+  const repeats = await dropRepeats(run.context.db, run.staging, suspects);
   if (repeats > 0)
     run.notes.push(`${counted(repeats, ['repeated entry was', 'repeated entries were'])} left out.`);
   if (run.options.replace)

@@ -1,7 +1,6 @@
 import { IANAZone } from 'luxon';
 import { DAY, HOUR, MINUTE } from '../../../utils/durations';
 import { Invalid } from '../../imports/problems';
-import { detached } from './elements';
 
 /** XMLTV's `YYYYMMDDhhmmss` or a prefix of it, then perhaps a zone. Some providers add ISO 8601's separators. */
 const TIME =
@@ -91,7 +90,7 @@ export function createTimeReader(timeZone?: string): TimeReader {
     let readings = remembered.get(written);
     if (!readings) {
       if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-      remembered.set(detached(written), (readings = readTime(written, timeZone)));
+      remembered.set(written, (readings = readTime(written, timeZone)));
     }
     if (readings instanceof Invalid) return readings;
     const [first, second] = readings;

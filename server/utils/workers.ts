@@ -1,0 +1,5 @@
+/** The sources that run in threads, by the name of their file in the build. */
+export const WORKERS = {
+  'mail-parser': 'server/services/mail/parser.worker.ts',
+  'xmltv-parser': 'server/services/tv/xmltv/parser.worker.ts',
+};
