@@ -3,7 +3,7 @@ import { contentPolicy, workerPolicy } from '../services/branding/content-policy
 import { webAppFile } from '../services/branding/web-app';
 import { notFound } from '../utils/refusal';
 import type { Routes } from './http/api';
-import { sendEncoded } from './http/send-encoded';
+import { chooseEncoded } from './http/send-encoded';
 
 const TYPES: Record<string, string> = {
   '.html': 'text/html; charset=utf-8',
@@ -38,7 +38,7 @@ export const webAppRoutes: Routes = (api, context) => {
       if (name === 'ngsw-worker.js') reply.header('content-security-policy', workerPolicy(context.operator));
       else if (/\.(html|svg)$/.test(name)) reply.header('content-security-policy', pagePolicy);
       const caching = HASHED_FILE.test(name) ? 'public, max-age=31536000, immutable' : undefined;
-      return sendEncoded(request, reply, TYPES[extname(name)] ?? 'application/octet-stream', body, caching);
+      return chooseEncoded(reply, TYPES[extname(name)] ?? 'application/octet-stream', body, caching);
     },
   );
 };

@@ -131,6 +131,24 @@ test("the phone apps' origins may call with a token, and no other", async () => 
   expect((await allowed('https://elsewhere.example')).get('access-control-allow-origin')).toBeNull();
 });
 
+test.each(['/v1/status', '/v1/bills', '/v1/nothing'])(
+  'only the apps may read the reply to %s',
+  async (path) => {
+    const headersFor = async (origin) => (await server.call('GET', path, { headers: { origin } })).headers;
+    for (const origin of ['capacitor://localhost', 'https://localhost']) {
+      const headers = await headersFor(origin);
+      expect(headers.get('access-control-allow-origin')).toBe(origin);
+      expect(headers.get('access-control-expose-headers')).toBe(
+        'etag, retry-after, content-disposition, date',
+      );
+    }
+    const headers = await headersFor('https://localhost.elsewhere.example');
+    expect(headers.get('access-control-allow-origin')).toBeNull();
+    expect(headers.get('vary')).toContain('Origin');
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+  },
+);
+
 test('health checks answer, and OpenAPI says who may call each route', async () => {
   for (const path of ['/healthz', '/readyz'])
     expect((await server.call('GET', path)).body).toEqual({ status: 'ok' });

@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -14,14 +13,14 @@ import { notFound } from '../../utils/refusal';
 import { guardRoute } from './access';
 import type { Api, Routes } from './api';
 import { BODY_LIMIT_BYTES, boundBodies, parseJsonBodies } from './bodies';
+import { setCommonHeaders } from './common-headers';
 import { compressPrivate } from './compress-private';
 import { collectOpenApi } from './openapi';
 import { sendProblem } from './problems';
+import { sendInBursts } from './send-encoded';
 import { shedOverload } from './shedding';
 import { trackWrites } from './writes';
 
-/** The origins of the app inside Capacitor on iOS and on Android. */
-const APP_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 const SLOW_REQUEST_MS = SECOND;
 const DENIALS = new Set([401, 403, 429]);
 const READS = new Set(['GET', 'HEAD', 'OPTIONS']);
@@ -43,24 +42,6 @@ function useZod(api: Api): void {
   });
 }
 
-/** Replies are private and cannot be framed, unless a route says otherwise. */
-function setSafeHeaders(api: Api, context: Context): void {
-  const headers = {
-    'cache-control': 'no-store',
-    'x-content-type-options': 'nosniff',
-    'content-security-policy': "frame-ancestors 'none'",
-    // Map tile servers ask for the origin, and get no more.
-    'referrer-policy': 'strict-origin',
-    ...(context.settings.TELECARE_PUBLIC_URL?.startsWith('https:') && {
-      'strict-transport-security': 'max-age=31536000; includeSubDomains',
-    }),
-  };
-  api.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
-  });
-}
-
 function observeRequests(api: Api, context: Context): void {
   const timings = context.settings.TELECARE_METRICS_TOKEN ? metricsOf(context).requests : undefined;
   api.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
@@ -68,8 +49,10 @@ function observeRequests(api: Api, context: Context): void {
     timings?.observe({ method, route: request.routeOptions.url ?? 'none', status }, elapsedTime / SECOND);
     const routine =
       READS.has(method) && status < 500 && !DENIALS.has(status) && elapsedTime < SLOW_REQUEST_MS;
+    const level = routine ? 'debug' : 'info';
+    if (!context.log.isLevelEnabled(level)) return done();
     const entry = { req: request, status, ms: Math.round(elapsedTime), staff: request.staff?.name };
-    request.log[routine ? 'debug' : 'info'](entry, 'request');
+    request.log[level](entry, 'request');
     done();
   });
 }
@@ -93,16 +76,10 @@ export async function createApi(context: Context, features: readonly Routes[]): 
   api.setErrorHandler<FastifyError>((error, request, reply) => sendProblem(context, error, request, reply));
   api.setNotFoundHandler((request, reply) => sendProblem(context, notFound(), request, reply));
 
-  setSafeHeaders(api, context);
+  await setCommonHeaders(api, context);
   observeRequests(api, context);
+  api.addHook('onSend', sendInBursts);
   api.addHook('onSend', compressPrivate);
-  await api.register(cors, {
-    origin: APP_ORIGINS,
-    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    allowedHeaders: ['authorization', 'content-type', 'idempotency-key', 'accept-language', 'if-none-match'],
-    exposedHeaders: ['etag', 'retry-after', 'content-disposition', 'date'],
-    maxAge: 7200,
-  });
   await collectOpenApi(api);
 
   api.addHook('onRoute', (options) => {

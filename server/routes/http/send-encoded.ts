@@ -1,25 +1,37 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply, onSendHookHandler } from 'fastify';
 import type { Context } from '../../services/context';
 import { publicBody, type EncodedBody } from '../../services/public-content';
 
 export const ACCEPTS_BROTLI = /\bbr\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
 
-/** Sends 304 if the client has the body, else the smallest encoding that it accepts. */
-export function sendEncoded(
-  request: FastifyRequest,
+/**
+ * Holds ready-made bytes until every request that has already arrived is read. Handling many requests
+ * and then writing many replies takes far less CPU than changing between the two for each.
+ */
+export const sendInBursts: onSendHookHandler = (_request, _reply, payload, done) => {
+  if (Buffer.isBuffer(payload)) setImmediate(done, null, payload);
+  else done(null, payload);
+};
+
+/** What the handler returns: nothing, with 304, if the client has the body, else the smallest encoding that it accepts. */
+export function chooseEncoded(
   reply: FastifyReply,
   type: string,
   body: EncodedBody,
   caching = 'public, no-cache',
-): FastifyReply {
+): Buffer | undefined {
+  const { headers } = reply.request;
   reply.headers({ etag: body.etag, vary: 'Origin, Accept-Encoding', 'cache-control': caching });
-  if (request.headers['if-none-match']?.includes(body.etag)) return reply.code(304).send();
-  const accepted = request.headers['accept-encoding'] ?? '';
+  if (headers['if-none-match']?.includes(body.etag)) {
+    reply.code(304);
+    return undefined;
+  }
+  const accepted = headers['accept-encoding'] ?? '';
+  const encoding = ACCEPTS_BROTLI.test(accepted) ? 'br' : ACCEPTS_GZIP.test(accepted) ? 'gzip' : undefined;
   reply.header('content-type', type);
-  if (ACCEPTS_BROTLI.test(accepted)) return reply.header('content-encoding', 'br').send(body.br);
-  if (ACCEPTS_GZIP.test(accepted)) return reply.header('content-encoding', 'gzip').send(body.gzip);
-  return reply.send(body.identity);
+  if (encoding) reply.header('content-encoding', encoding);
+  return body[encoding ?? 'identity'];
 }
 
 /**
@@ -32,8 +44,12 @@ export async function sendPublic<Body>(
   { content, variant = '' }: { content: string; variant?: string },
   build: () => Promise<Body>,
 ): Promise<Body> {
-  const { request } = reply;
-  const body = await publicBody(context, content, `${request.routeOptions.url ?? ''} ${variant}`, build);
-  // Fastify ignores what a handler returns once it has replied; the type checks `build` against the schema.
-  return sendEncoded(request, reply, 'application/json; charset=utf-8', body) as unknown as Body;
+  const body = await publicBody(
+    context,
+    content,
+    `${reply.request.routeOptions.url ?? ''} ${variant}`,
+    build,
+  );
+  // Fastify sends bytes as they are; the type checks `build` against the schema.
+  return chooseEncoded(reply, 'application/json; charset=utf-8', body) as unknown as Body;
 }

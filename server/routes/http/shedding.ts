@@ -8,11 +8,15 @@ import { busy } from '../../utils/refusal';
 export function shedOverload(route: RouteOptions, limit: number): void {
   const { handler } = route;
   let underWay = 0;
+  const release = (): void => {
+    underWay--;
+  };
   route.handler = function (request, reply) {
     if (underWay >= limit) throw busy();
     const result: unknown = handler.call(this, request, reply);
     if (!(result instanceof Promise)) return result;
     underWay++;
-    return result.finally(() => underWay--);
+    result.then(release, release);
+    return result;
   };
 }
