@@ -190,6 +190,19 @@ describe.skipIf(!findNewNode())('the generated projects', () => {
     expect(pixel(1, 1)[3]).toBe(0);
   });
 
+  test('both keep the screen out of the app switcher', () => {
+    expect(read(`${MAIN}/java/example/mimosa/kunden/MainActivity.java`)).toMatch(
+      /extends BridgeActivity \{[^]*super\.onCreate[^]*setRecentsScreenshotEnabled\(false\)/,
+    );
+    expect(project.phase('Sources')).toEqual(
+      expect.arrayContaining(['SceneDelegate.swift', 'SwitcherCover.swift']),
+    );
+    // Swift refuses a method that both the template and the extension declare.
+    const added = read(`${IOS_APP}/SwitcherCover.swift`).match(/func \w+/g);
+    expect(added).toEqual(['func sceneDidEnterBackground', 'func sceneWillEnterForeground']);
+    for (const method of added) expect(read(`${IOS_APP}/SceneDelegate.swift`)).not.toContain(method);
+  });
+
   test('no Android resource is defined twice in one folder', () => {
     const names = fs
       .readdirSync(join(folder, MAIN, 'res'), { recursive: true })

@@ -30,6 +30,7 @@ export async function existingAppId(): Promise<string | undefined> {
 export async function configureAndroid(manifest: XmlFile, build: AppBuild): Promise<void> {
   configureManifest(manifest, build);
   await setVersion(build);
+  await hideFromSwitcher(build);
   await writeResources(build);
   await drawImages(build.operator.logo);
 
@@ -91,6 +92,21 @@ async function setVersion({ operator, version }: AppBuild): Promise<void> {
     .replace(/(versionCode\W+)\d+/, `$1${operator.app.buildNumber}`)
     .replace(/(versionName[ =]+)".*"/, `$1"${version}"`);
   await put(GRADLE_FILE, gradle);
+}
+
+/** FLAG_SECURE would reach older phones too, but it also forbids a customer's own screenshot of a bill. */
+async function hideFromSwitcher({ operator }: AppBuild): Promise<void> {
+  const file = `android/app/src/main/java/${operator.app.id.replaceAll('.', '/')}/MainActivity.java`;
+  const body = `{
+
+    @Override
+    protected void onCreate(android.os.Bundle savedInstanceState) {
+        super.onCreate(savedInstanceState);
+        if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false);
+    }
+}`;
+  // Only the template's empty class is filled, so that what was written in an IDE stays.
+  await put(file, (await readFile(file, 'utf8')).replace(/(?<=extends BridgeActivity )\{\s*\}/, body));
 }
 
 /** In a string resource, quotes, a leading @ and XML's own characters all have a meaning. */

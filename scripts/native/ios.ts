@@ -45,7 +45,13 @@ export async function configureIos(project: IosProject, build: AppBuild): Promis
   await translateUsageTexts(objects, operator.languages);
   await writePrivacyManifest(objects);
   await configurePush(objects, build.firebase.ios);
+  await addSource(objects, 'SwitcherCover.swift');
   await drawImages(operator.logo);
+}
+
+async function addSource(objects: XcodeObjects, name: string): Promise<void> {
+  await copyFile(new URL(name, import.meta.url), `${APP}/${name}`);
+  objects.setFile(name, 'sourcecode.swift', 'Sources');
 }
 
 async function updatePlist(name: string, entries: plist.PlistObject): Promise<void> {
@@ -94,8 +100,7 @@ async function configurePush(objects: XcodeObjects, firebase: string | undefined
   // Xcode turns this into `production` when it signs for the store.
   await updatePlist('App.entitlements', { 'aps-environment': 'development' });
 
-  await copyFile(new URL('PushTokens.swift', import.meta.url), `${APP}/PushTokens.swift`);
-  objects.setFile('PushTokens.swift', 'sourcecode.swift', 'Sources');
+  await addSource(objects, 'PushTokens.swift');
   const delegate = await readFile(`${APP}/AppDelegate.swift`, 'utf8');
   if (!delegate.includes('configurePush()')) {
     const launch = /didFinishLaunchingWithOptions.*\{\n/;
