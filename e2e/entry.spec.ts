@@ -1,3 +1,4 @@
+import { callAt } from '../server/testing/call';
 import { addCustomer } from '../server/testing/test-customers';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
 import { button, heading, signIn } from './support/screens';
@@ -177,4 +178,32 @@ test('after one customer signs out and another in, nothing of the first is left'
   expect(await page.content()).not.toContain(customer.username);
   await page.getByRole('link', { name: 'Settings' }).click();
   await expect(page.getByLabel('Hotspot username')).toHaveValue('');
+});
+
+test('signing in again ends the session that the phone signed out of offline', async ({
+  phone,
+  page,
+  customer,
+  demo,
+}) => {
+  const sessions = async () =>
+    (await callAt(demo.url, 'GET', '/v1/sessions', { token: customer.token })).body.items.flatMap(
+      ({ id, current }) => (current ? [] : id),
+    );
+  await phone.launch('/sign-in?returnUrl=/more/settings');
+  await signIn(page, customer);
+  await expect(heading(page, 'Settings')).toBeVisible();
+  const [first] = await sessions();
+  await phone.setNetwork('offline');
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await phone.restart('/sign-in');
+  await phone.setNetwork('online');
+  expect(await sessions()).toEqual([first]);
+
+  await signIn(page, customer);
+  await expect(heading(page, 'Account')).toBeVisible();
+  expect(await sessions()).toHaveLength(1);
+  expect(await sessions()).not.toContain(first);
 });

@@ -248,6 +248,7 @@ describe('telecare serve', () => {
     );
     for (const { headers } of [
       page,
+      await server.call('GET', '/ngsw-worker.js'),
       await server.call('GET', '/v1/faqs'),
       await server.call('GET', '/v1/bills'),
     ]) {

@@ -75,11 +75,24 @@ test('changing the password needs the current one', async ({ phone, page, custom
   expect(reply.ok).toBe(true);
 });
 
-test('another device is signed out from here', async ({ phone, page, customer, demo }) => {
+test('another device is signed out from here, with the password', async ({
+  phone,
+  page,
+  customer,
+  demo,
+  shot,
+}) => {
   await phone.launch('/more/settings/devices', { as: { ...customer, session: undefined } });
   await expect(page.getByRole('listitem')).toHaveCount(2);
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByLabel('Current password').fill('not the password');
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page.getByLabel('Current password')).toHaveAccessibleDescription(
+    'This is not your current password.',
+  );
   await expectAccessible(page);
+  await shot('device-sign-out');
+  await page.getByLabel('Current password').fill(customer.password);
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByRole('listitem')).toHaveCount(1);
   const reply = await fetch(`${demo.url}/v1/session`, {

@@ -74,5 +74,6 @@ export const SCREENS: Screen[] = [
   { name: 'contact', page: 'contact', path: '/more/contact', local: true },
   { name: 'settings', page: 'settings', path: '/more/settings', local: true },
   { name: 'password', page: 'password', path: '/more/settings/password', local: true },
+  { name: 'two-step', page: 'two-step', path: '/more/settings/two-step', unsaved: true },
   { name: 'devices', page: 'devices', path: '/more/settings/devices', unsaved: true },
 ];

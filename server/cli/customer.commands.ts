@@ -4,7 +4,7 @@ import { AdminClient } from './admin-client';
 import { printJson } from './output';
 
 export function customerCommands(program: Command): void {
-  const customer = program.command('customer').description('look after one customer');
+  const customer = program.command('customer').description('look after customer accounts');
 
   customer
     .command('set-password <username>')
@@ -23,6 +23,24 @@ export function customerCommands(program: Command): void {
     .action(async (username: string) => {
       await AdminClient.fromEnvironment().delete(`/customers/${encodeURIComponent(username)}/sessions`);
       console.log('Signed out of every device.');
+    });
+
+  customer
+    .command('sign-out-everyone')
+    .description("end every customer's sessions, as after a breach")
+    .action(async () => {
+      const { ended } = await AdminClient.fromEnvironment().post<{ ended: number }>('/sessions/removal', {
+        everyone: true,
+      });
+      console.log(`Sessions ended: ${ended}.`);
+    });
+
+  customer
+    .command('clear-two-step <username>')
+    .description("turn two-step sign-in off and end the customer's sessions, once you know who is asking")
+    .action(async (username: string) => {
+      await AdminClient.fromEnvironment().delete(`/customers/${encodeURIComponent(username)}/second-factor`);
+      console.log('Two-step sign-in is off.');
     });
 
   customer

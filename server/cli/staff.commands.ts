@@ -14,9 +14,10 @@ function tokenCommands(program: Command): void {
   token
     .command('create <name> <scopes...>')
     .description('print a new token; it is shown only this once')
-    .action(async (name: string, scopes: string[]) => {
+    .option('--days <number>', 'how long it works, up to 730 (default: 365)', Number)
+    .action(async (name: string, scopes: string[], { days }: { days?: number }) => {
       console.log(
-        (await AdminClient.fromEnvironment().post<IssuedAdminToken>('/tokens', { name, scopes })).token,
+        (await AdminClient.fromEnvironment().post<IssuedAdminToken>('/tokens', { name, scopes, days })).token,
       );
     });
   token
@@ -24,7 +25,7 @@ function tokenCommands(program: Command): void {
     .option('--json', 'print JSON')
     .action(async (flags: { json?: boolean }) => {
       const tokens = await AdminClient.fromEnvironment().all<AdminToken>('/tokens');
-      printList(tokens, ['name', 'scopes', 'createdAt', 'revokedAt'], flags);
+      printList(tokens, ['name', 'scopes', 'createdAt', 'expiresAt', 'revokedAt'], flags);
     });
   token.command('revoke <name>').action(async (name: string) => {
     await AdminClient.fromEnvironment().delete(`/tokens/${encodeURIComponent(name)}`);
@@ -51,8 +52,15 @@ export function staffCommands(program: Command): void {
   tokenCommands(program);
   eventCommands(program);
   program
+    .command('replace-pdf-key')
+    .description("replace the key that signs links to bills' PDFs, which ends every such link")
+    .action(async () => {
+      await AdminClient.fromEnvironment().post('/pdf-link-key');
+      console.log('The key is replaced.');
+    });
+  program
     .command('audit')
-    .description('list the latest staff writes')
+    .description('list the latest staff writes, and reads of personal data')
     .option('--limit <number>', 'how many', '50')
     .option('--json', 'print JSON')
     .action(async (flags: { limit: string; json?: boolean }) => {

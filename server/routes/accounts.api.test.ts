@@ -1,8 +1,10 @@
+import { hash } from '@node-rs/argon2';
 import { afterEach, describe, expect, test } from 'vitest';
 import { sendResetCode } from '../services/accounts/password-reset';
 import { countUse } from '../services/throttle';
 import { useTestServer } from '../testing/test-server';
-import { DAY, MINUTE } from '../utils/durations';
+import { DAY, HOUR, MINUTE } from '../utils/durations';
+import { sha256 } from '../utils/tokens';
 
 const server = useTestServer({ settings: { TELECARE_TRUSTED_PROXIES: '127.0.0.1' } });
 afterEach(() => server.clock.reset());
@@ -70,7 +72,35 @@ describe('signing in', () => {
   });
 });
 
+test('a weak imported hash gives way to a strong one at sign-in, also when two arrive together', async () => {
+  const { id, username, password } = await server.addCustomer();
+  const { db } = server.context;
+  async function hashAfterSignIns(cost) {
+    const passwordHash = await hash(password, cost);
+    await db.updateTable('customers').set({ passwordHash }).where('id', '=', id).execute();
+    const replies = await Promise.all([1, 2, 3].map(() => signIn(username, password)));
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
+    return (await db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst())
+      .passwordHash;
+  }
+  expect(await hashAfterSignIns({ memoryCost: 32_768, timeCost: 2 })).toContain('m=32768,t=2');
+  expect(await hashAfterSignIns({ memoryCost: 19_456, timeCost: 1 })).toContain('m=19456,t=2');
+  expect(await hashAfterSignIns({ memoryCost: 64, timeCost: 1 })).toContain('m=19456,t=2');
+  expect((await signIn(username, password)).status).toBe(200);
+});
+
 describe('a session', () => {
+  test("ends when its device signs in anew, unless it is another customer's", async () => {
+    const [customer, stranger] = [await server.addCustomer(), await server.addCustomer()];
+    const replace = async ({ username, password }) => {
+      const body = { username, password, replaces: sha256(customer.token) };
+      const { accessToken } = (await server.call('POST', '/v1/session', { body })).body;
+      return [await statusWith(customer.token), await statusWith(accessToken)];
+    };
+    expect(await replace(stranger)).toEqual([200, 200]);
+    expect(await replace(customer)).toEqual([401, 200]);
+  });
+
   test('renews itself while in use, up to a year, and expires when left for 30 days', async () => {
     const [used, left] = [await server.addCustomer(), await server.addCustomer()];
     for (let month = 0; month < 12; month++) {
@@ -82,13 +112,18 @@ describe('a session', () => {
     expect(await statusWith(used.token)).toBe(401);
   });
 
-  test('can be ended from another device, but not by another customer', async () => {
+  test('can be ended from another device with the password, but not by another customer', async () => {
     const [customer, stranger] = [await server.addCustomer(), await server.addCustomer()];
     const { accessToken: token } = (await signIn(customer.username, customer.password)).body;
     const { items } = (await server.call('GET', '/v1/sessions', { token })).body;
-    const path = `/v1/sessions/${items.find((device) => !device.current).id}`;
-    expect((await server.call('DELETE', path, { token: stranger.token })).status).toBe(404);
-    expect((await server.call('DELETE', path, { token })).status).toBe(204);
+    const path = `/v1/sessions/${items.find((device) => !device.current).id}/removal`;
+    const end = async (as, password) =>
+      (await server.call('POST', path, { token: as, body: { password } })).status;
+    expect(await end(stranger.token, stranger.password)).toBe(404);
+    for (let n = 0; n < 10; n++) expect(await end(token, 'not it')).toBe(422);
+    expect(await end(token, customer.password)).toBe(429);
+    server.clock.advance(16 * MINUTE);
+    expect(await end(token, customer.password)).toBe(204);
     expect([await statusWith(customer.token), await statusWith(token)]).toEqual([401, 200]);
     await server.call('DELETE', '/v1/session', { token });
     expect(await statusWith(token)).toBe(401);
@@ -134,6 +169,21 @@ describe('passwords', () => {
     expect((await signIn(customer.username, newPassword)).status).toBe(200);
   });
 
+  test('one address may ask for 1,000 codes an hour', async () => {
+    const requests = { name: 'reset-request-address', limit: 1000, windowMs: HOUR };
+    await Promise.all(Array.from({ length: 999 }, () => countUse(server.context, requests, '192.0.2.8')));
+    const ask = async (username, address) =>
+      (
+        await server.call('POST', '/v1/password-resets', {
+          body: { username },
+          headers: { 'x-forwarded-for': address },
+        })
+      ).status;
+    expect([await ask('a', '192.0.2.8'), await ask('b', '192.0.2.8'), await ask('b', '192.0.2.9')]).toEqual([
+      202, 429, 202,
+    ]);
+  });
+
   test('a code dies after five wrong tries or ten minutes', async () => {
     const customer = await server.addCustomer();
     const send = () => sendResetCode.run(server.context, { username: customer.username, language: 'de' });
@@ -169,7 +219,15 @@ test('a password that a guesser would try first is refused, however it is set', 
     server.call('PUT', '/v1/password', { token, body: { currentPassword: password, newPassword } });
   const refused = (field) => [{ field, code: 'weak-password' }];
   const operator = `${server.context.operator.name} 2027`;
-  for (const weak of ['1234567890', 'Qwertyuiop', 'Sunshine2027!', 'xyxyxyxyxy', username, operator]) {
+  for (const weak of [
+    '1234567890',
+    'Qwertyuiop',
+    'Sunshine2027!',
+    'xyxyxyxyxy',
+    'SleepyHollow',
+    username,
+    operator,
+  ]) {
     expect((await change(weak)).body.errors, weak).toMatchObject(refused('newPassword'));
   }
   const reset = { username, code: '00000000', newPassword: 'password123' };
@@ -186,4 +244,23 @@ test('staff sign one customer out of every device', async () => {
   const second = (await signIn(customer.username, customer.password)).body.accessToken;
   expect((await server.telecare(['customer', 'sign-out', customer.username])).code).toBe(0);
   expect(await Promise.all([customer.token, second, other.token].map(statusWith))).toEqual([401, 401, 200]);
+});
+
+test('staff sign everyone out, but not by accident', async () => {
+  const customers = [await server.addCustomer(), await server.addCustomer()];
+  await expect(server.admin.post('/sessions/removal', {})).rejects.toMatchObject({
+    problem: { status: 422 },
+  });
+  expect((await server.telecare(['customer', 'sign-out-everyone'])).stdout).toMatch(/^Sessions ended: \d+/);
+  expect(await Promise.all(customers.map(({ token }) => statusWith(token)))).toEqual([401, 401]);
+});
+
+test("the log names a request's customer by id", async () => {
+  const { id, token } = await server.addCustomer();
+  await server.call('DELETE', '/v1/session', { token });
+  await expect
+    .poll(() => server.logs.map((line) => JSON.parse(line)))
+    .toContainEqual(
+      expect.objectContaining({ level: 30, req: { method: 'DELETE', route: '/v1/session' }, customer: id }),
+    );
 });

@@ -3,6 +3,7 @@ import { Id, IdParams, listOf, NoContent } from '../../src/shared/contract/commo
 import {
   NewPassword,
   PasswordChange,
+  PasswordProof,
   Profile,
   ResetConfirmation,
   ResetRequest,
@@ -12,7 +13,14 @@ import {
 } from '../../src/shared/contract/session';
 import { confirmReset, requestResetCode } from '../services/accounts/password-reset';
 import { changePassword, setPasswordAsStaff } from '../services/accounts/passwords';
-import { endSession, endSessionsAsStaff, listDevices, readProfile } from '../services/accounts/sessions';
+import {
+  endEveryonesSessions,
+  endSession,
+  endSessionsAsStaff,
+  listDevices,
+  readProfile,
+  signOutDevice,
+} from '../services/accounts/sessions';
 import { signIn } from '../services/accounts/sign-in';
 import { rowId } from '../utils/ids';
 import { callerOf } from './http/access';
@@ -54,14 +62,19 @@ export const accountsRoutes: Routes = (api, context) => {
     async (request) => ({ items: await listDevices(context, callerOf(request)) }),
   );
 
-  api.delete(
-    '/v1/sessions/:id',
+  api.post(
+    '/v1/sessions/:id/removal',
     {
-      config: { access: 'customer' },
-      schema: { summary: 'Sign a device out', params: IdParams, response: { 204: NoContent } },
+      config: { access: 'customer', replay: false },
+      schema: {
+        summary: 'Sign a device out',
+        params: IdParams,
+        body: PasswordProof,
+        response: { 204: NoContent },
+      },
     },
     async (request, reply) => {
-      await endSession(context, callerOf(request), rowId(request.params.id));
+      await signOutDevice(context, callerOf(request), rowId(request.params.id), request.body.password);
       return reply.code(204).send();
     },
   );
@@ -93,7 +106,7 @@ export const accountsRoutes: Routes = (api, context) => {
       },
     },
     async (request, reply) => {
-      await requestResetCode(context, request.body.username, languageOf(context, request));
+      await requestResetCode(context, request.body.username, languageOf(context, request), request.ip);
       return reply.code(202).send();
     },
   );
@@ -142,5 +155,18 @@ export const accountsRoutes: Routes = (api, context) => {
       await endSessionsAsStaff(context, request.params.username);
       return reply.code(204).send();
     },
+  );
+
+  api.post(
+    '/admin/v1/sessions/removal',
+    {
+      config: { access: { admin: ['customers'] } },
+      schema: {
+        summary: 'Sign every customer out of every device',
+        body: z.object({ everyone: z.literal(true) }),
+        response: { 200: z.object({ ended: z.int() }) },
+      },
+    },
+    () => endEveryonesSessions(context),
   );
 };

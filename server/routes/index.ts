@@ -13,6 +13,7 @@ import { contestsRoutes } from './contests.routes';
 import { statusRoutes } from './status.routes';
 import { newsRoutes } from './news.routes';
 import { mailRoutes } from './mail.routes';
+import { secondFactorRoutes } from './second-factor.routes';
 import { staffRoutes } from './staff.routes';
 import { systemRoutes } from './system.routes';
 import { webAppRoutes } from './web-app.routes';
@@ -20,6 +21,7 @@ import { webAppRoutes } from './web-app.routes';
 export const ROUTES: readonly Routes[] = [
   systemRoutes,
   accountsRoutes,
+  secondFactorRoutes,
   staffRoutes,
   operationsRoutes,
   importsRoutes,

@@ -149,7 +149,7 @@ export const mailRoutes: Routes = (api, context) => {
       return reply
         .type('application/octet-stream')
         .header('content-disposition', contentDisposition(name))
-        .header('content-security-policy', "sandbox; default-src 'none'")
+        .header('content-security-policy', "sandbox; default-src 'none'; frame-ancestors 'none'")
         .send(Buffer.from(content));
     },
   );

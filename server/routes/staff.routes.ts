@@ -8,6 +8,7 @@ import {
   OperatorEvent,
 } from '../../src/shared/contract/admin';
 import { Id, IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
+import { replaceLinkKey } from '../services/billing/pdf-link';
 import { issueAdminToken, listAdminTokens, revokeAdminToken } from '../services/staff/admin-tokens';
 import { listAuditLog } from '../services/staff/audit-log';
 import { listEvents, redeliverEvent } from '../services/staff/events';
@@ -50,12 +51,24 @@ export const staffRoutes: Routes = (api, context) => {
     },
   );
 
+  api.post(
+    '/admin/v1/pdf-link-key',
+    {
+      config: { access },
+      schema: { summary: "Replace the key that signs links to bills' PDFs", response: { 204: NoContent } },
+    },
+    async (_request, reply) => {
+      await replaceLinkKey(context);
+      return reply.code(204).send();
+    },
+  );
+
   api.get(
     '/admin/v1/audit-log',
     {
       config: { access },
       schema: {
-        summary: 'List staff writes, newest first',
+        summary: 'List staff writes and reads of personal data, newest first',
         querystring: PageQuery,
         response: { 200: listOf(AuditEntry) },
       },

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { isLoopback } from '../utils/loopback';
 import { SetupError } from '../utils/setup-error';
 
-const secureUrl = z
-  .url({ protocol: /^https?$/, abort: true, error: 'must be a web address' })
-  .refine((url) => url.startsWith('https:') || isLoopback(url), 'must use https, except on this machine');
+const isSecure = (url: string): boolean => url.startsWith('https:') || isLoopback(url);
+const webUrl = z.url({ protocol: /^https?$/, abort: true, error: 'must be a web address' });
+const secureUrl = webUrl.refine(isSecure, 'must use https, except on this machine');
 const baseUrl = secureUrl.transform((url) => url.replace(/\/+$/, ''));
 const serverUrl = (protocol: string): z.ZodURL =>
   z.url({ protocol: new RegExp(`^${protocol}s?$`), error: `must look like ${protocol}s://host:port` });
@@ -38,7 +38,9 @@ const Environment = z.object({
     .optional(),
   TELECARE_GATEWAY_ADDRESSES: addressRanges.optional(),
   TELECARE_GATEWAY_HEADER: z.string().toLowerCase().optional(),
-  TELECARE_LISTINGS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  TELECARE_LISTINGS_URL: webUrl.optional(),
+  TELECARE_LISTINGS_ALLOW_HTTP: z.stringbool().default(false),
+  PWNED_PASSWORDS_URL: baseUrl.optional(),
   SMTP_URL: serverUrl('smtp').optional(),
   MAILBOX_IMAP_URL: serverUrl('imap').optional(),
   MAILBOX_SMTP_URL: serverUrl('smtp').optional(),
@@ -73,6 +75,19 @@ const NEEDS: [keyof Settings, keyof Settings][] = [
   ['MAILBOX_SMTP_URL', 'MAILBOX_IMAP_URL'],
 ];
 
+/** Some providers of listings offer no TLS, so this one address may go without, when the operator says so. */
+function faultsOfFeed(given: SettingValues): string[] {
+  const feed = Environment.pick({
+    TELECARE_LISTINGS_URL: true,
+    TELECARE_LISTINGS_ALLOW_HTTP: true,
+  }).safeParse(given).data;
+  return !feed?.TELECARE_LISTINGS_URL ||
+    feed.TELECARE_LISTINGS_ALLOW_HTTP ||
+    isSecure(feed.TELECARE_LISTINGS_URL)
+    ? []
+    : ['TELECARE_LISTINGS_URL: must use https, unless TELECARE_LISTINGS_ALLOW_HTTP is true'];
+}
+
 /** Names every wrong setting at once, and never repeats a value, which may be a secret. */
 export function readSettings(environment: SettingValues): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
@@ -82,6 +97,7 @@ export function readSettings(environment: SettingValues): Settings {
     ...NEEDS.filter(([one, other]) => given[one] && !given[other]).map(
       ([one, other]) => `${other}: must be set, because ${one} is`,
     ),
+    ...faultsOfFeed(given),
   ];
   if (!result.success || faults.length > 0)
     throw new SetupError(`Check these settings:\n  ${faults.join('\n  ')}`);

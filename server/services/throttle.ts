@@ -1,4 +1,4 @@
-import { countEvent, deleteCount, readCount } from '../storage/throttles.queries';
+import { countEvent, deleteCounts, readCount } from '../storage/throttles.queries';
 import { after, SECOND } from '../utils/durations';
 import { Refusal } from '../utils/refusal';
 import { sha256 } from '../utils/tokens';
@@ -50,6 +50,9 @@ export async function isSpent(
   return (await readCount(context.db, keyOf(throttle, subject), context.now())) >= throttle.limit;
 }
 
-export function forgive(context: Context, throttle: Throttle, subject: string | number): Promise<void> {
-  return deleteCount(context.db, keyOf(throttle, subject));
+export function forgive(context: Context, ...counts: [Throttle, subject: string | number][]): Promise<void> {
+  return deleteCounts(
+    context.db,
+    counts.map(([throttle, subject]) => keyOf(throttle, subject)),
+  );
 }

@@ -28,6 +28,17 @@ export interface CoreTables {
     expiresAt: Date;
   };
   passwordResets: { customerId: number; codeHash: string; attempts: Generated<number>; expiresAt: Date };
+  secondFactors: {
+    customerId: number;
+    /** The authenticator app's key, in base32. */
+    secret: string;
+    /** Of the recovery codes that are still unused. */
+    recoveryHashes: string[];
+    /** The 30-second step of the last code taken. No code up to it works again. */
+    lastStep: number;
+    /** Null until the customer has shown that their app has the key. */
+    enabledAt: Date | null;
+  };
   throttles: { key: string; count: number; resetsAt: Date };
   idempotentWrites: {
     id: string;
@@ -44,6 +55,7 @@ export interface CoreTables {
     tokenHash: string;
     scopes: AdminScope[];
     createdAt: Date;
+    expiresAt: Date | null;
     revokedAt: Date | null;
   };
   auditLog: {

@@ -24,7 +24,7 @@ export async function openDatabase(
   log: Logger,
 ): Promise<{ db: Db; engine: Engine }> {
   const engine = where.url
-    ? (await import('./postgres')).openPostgres(where.url, where.poolSize, log)
+    ? await (await import('./postgres')).openPostgres(where.url, where.poolSize, log)
     : await (await import('./embedded')).openEmbedded(where.folder, log);
   const db = new Kysely<Schema>({
     dialect: new PostgresDialect({ pool: engine.pool }),

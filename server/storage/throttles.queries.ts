@@ -32,6 +32,6 @@ export async function readCount(db: Db, key: string, now: Date): Promise<number>
   return row?.count ?? 0;
 }
 
-export async function deleteCount(db: Db, key: string): Promise<void> {
-  await db.deleteFrom('throttles').where('key', '=', key).execute();
+export async function deleteCounts(db: Db, keys: readonly string[]): Promise<void> {
+  await db.deleteFrom('throttles').where('key', 'in', keys).execute();
 }

@@ -14,6 +14,8 @@ const RULES: Record<string, string> = {
     GET /v1/forum/search; GET /v1/forum/similar; GET /v1/contests; GET /v1/contests/{id}`,
   customer: `
     GET /v1/session; DELETE /v1/session; GET /v1/sessions; PUT /v1/password
+    GET /v1/second-factor; POST /v1/second-factor/setup
+    POST /v1/second-factor/confirmation; POST /v1/second-factor/removal
     GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
     POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
     GET /v1/forum/profile; PUT /v1/forum/profile
@@ -21,7 +23,7 @@ const RULES: Record<string, string> = {
     POST /v1/contests/{id}/entry; POST /v1/mail/session`,
   // The one customer whose record it is.
   owner: `
-    DELETE /v1/sessions/{id}
+    POST /v1/sessions/{id}/removal
     GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
     PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports`,
@@ -33,9 +35,11 @@ const RULES: Record<string, string> = {
   'all-scopes': 'POST /admin/v1/backups',
   system: `
     GET /admin/v1/tokens; POST /admin/v1/tokens; DELETE /admin/v1/tokens/{name}; GET /admin/v1/audit-log
-    GET /admin/v1/events; POST /admin/v1/events/{id}/delivery; GET /admin/v1/checks`,
+    GET /admin/v1/events; POST /admin/v1/events/{id}/delivery; GET /admin/v1/checks
+    POST /admin/v1/pdf-link-key`,
   customers: `
     PUT /admin/v1/customers/{username}/password; DELETE /admin/v1/customers/{username}/sessions
+    DELETE /admin/v1/customers/{username}/second-factor; POST /admin/v1/sessions/removal
     POST /admin/v1/customers/{username}/export; POST /admin/v1/customers/{username}/erasure`,
   billing: 'GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo',
   'customers billing content': 'GET /admin/v1/imports',

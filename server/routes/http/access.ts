@@ -34,7 +34,11 @@ function signInAgain(): Refusal {
 }
 
 function unknownAdminToken(): Refusal {
-  return new Refusal('unauthenticated', 'bad-admin-token', 'The admin token is missing, wrong or revoked.');
+  return new Refusal(
+    'unauthenticated',
+    'bad-admin-token',
+    'The admin token is missing, wrong, expired or revoked.',
+  );
 }
 
 export function callerOf(request: FastifyRequest): Caller {

@@ -19,7 +19,7 @@ import { collectOpenApi } from './openapi';
 import { sendProblem } from './problems';
 import { sendInBursts } from './send-encoded';
 import { shedOverload } from './shedding';
-import { trackWrites } from './writes';
+import { trackReads, trackWrites } from './writes';
 
 const SLOW_REQUEST_MS = SECOND;
 const DENIALS = new Set([401, 403, 429]);
@@ -51,7 +51,13 @@ function observeRequests(api: Api, context: Context): void {
       READS.has(method) && status < 500 && !DENIALS.has(status) && elapsedTime < SLOW_REQUEST_MS;
     const level = routine ? 'debug' : 'info';
     if (!context.log.isLevelEnabled(level)) return done();
-    const entry = { req: request, status, ms: Math.round(elapsedTime), staff: request.staff?.name };
+    const entry = {
+      req: request,
+      status,
+      ms: Math.round(elapsedTime),
+      staff: request.staff?.name,
+      customer: request.caller?.customerId,
+    };
     request.log[level](entry, 'request');
     done();
   });
@@ -86,7 +92,7 @@ export async function createApi(context: Context, features: readonly Routes[]): 
     const route = options as RouteOptions;
     const access = guardRoute(context, route);
     shedOverload(route, context.settings.TELECARE_MAX_REQUESTS);
-    if ([route.method].flat().every((method) => READS.has(method))) return;
+    if ([route.method].flat().every((method) => READS.has(method))) return trackReads(context, route, access);
     boundBodies(route);
     trackWrites(context, route, access);
   });

@@ -4,7 +4,7 @@ import { v5 as uuidFromName } from 'uuid';
 import type { Context } from '../../services/context';
 import { beginWrite, finishWrite } from '../../services/idempotency';
 import { recheckPublicContent } from '../../services/public-content';
-import { auditWrite } from '../../services/staff/audit-log';
+import { auditRequest } from '../../services/staff/audit-log';
 import { Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/tokens';
 import { bearerToken, staffOf, type Access } from './access';
@@ -63,11 +63,22 @@ function around(
   route.onSend = [route.onSend ?? [], onSend].flat();
 }
 
+/** Staff's reads that show nothing of a customer. The audit log would fill itself if reading it counted. */
+const UNAUDITED_READS = /^\/admin\/v1\/(audit-log|checks|imports|news|notices|tokens)$/;
+
+/** Gives staff's reads of personal data an audit entry. A query may name a customer, so it is left out. */
+export function trackReads(context: Context, route: RouteOptions, access: Access): void {
+  if (typeof access !== 'object' || UNAUDITED_READS.test(route.url)) return;
+  around(route, (request) =>
+    auditRequest(context, staffOf(request), request.method, request.url.replace(/\?.*/s, '')),
+  );
+}
+
 /** Gives a write route its audit entry, if it is staff's, and its Idempotency-Key handling. */
 export function trackWrites(context: Context, route: RouteOptions, access: Access): void {
   if (typeof access === 'object') {
     around(route, async (request) => {
-      const finish = await auditWrite(context, staffOf(request), request.method, request.url);
+      const finish = await auditRequest(context, staffOf(request), request.method, request.url);
       return (status) => {
         recheckPublicContent(context);
         return finish(status);

@@ -25,3 +25,9 @@ export async function matchesHash(secret: string, secretHash: string | null | un
   const against = secretHash ?? (await (decoy ??= hash(randomUUID(), COST)));
   return bounded(() => verify(against, secret));
 }
+
+/** Whether a hash, such as an imported one, asks less memory or less work of a guesser than ours. */
+export function isWeakHash(secretHash: string): boolean {
+  const cost = (name: string): number => Number(new RegExp(`[$,]${name}=(\\d+)`).exec(secretHash)?.[1]);
+  return cost('m') < COST.memoryCost || cost('m') * cost('t') < COST.memoryCost * COST.timeCost;
+}

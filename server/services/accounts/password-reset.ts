@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Language } from '../../../src/shared/contract/common';
 import type { ResetConfirmation, Session } from '../../../src/shared/contract/session';
 import { RESET_CODE_DIGITS } from '../../../src/shared/limits';
-import { findCustomerByUsername } from '../../storage/accounts/customers.queries';
+import { findCustomerByUsername, holdOffSignIns } from '../../storage/accounts/customers.queries';
 import {
   deleteResetCode,
   saveResetCode,
@@ -17,12 +17,17 @@ import { spend, type Throttle } from '../throttle';
 import { hashSecret, matchesHash } from './password-hash';
 import { requireStrongPassword } from './password-strength';
 import { replacePassword } from './passwords';
+import { requireUnleakedPassword } from './pwned-passwords';
+import { withSecondFactor } from './second-factor';
+import { logSecurityEvent } from './security-log';
 import { openSession } from './sessions';
-import { forgiveSignIns } from './sign-in';
+import { forgiveSignIns, networkOf } from './sign-in';
 
 const CODE_LIFE_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 const REQUESTS: Throttle = { name: 'reset-request', limit: 5, windowMs: HOUR };
+/** Well above what the thousands of customers behind a carrier's address ask for. */
+const REQUESTS_PER_ADDRESS: Throttle = { name: 'reset-request-address', limit: 1000, windowMs: HOUR };
 
 function codeMail(operator: string, code: string): Record<Language, { subject: string; text: string }> {
   return {
@@ -53,12 +58,19 @@ export const sendResetCode: Job<{ username: string; language: Language }> = {
       to: { name: customer.name, address: customer.email },
       ...codeMail(operator.name, code)[language],
     });
+    logSecurityEvent(context, 'reset-code-sent', customer.id);
   },
 };
 
-export async function requestResetCode(context: Context, typed: string, language: Language): Promise<void> {
+export async function requestResetCode(
+  context: Context,
+  typed: string,
+  language: Language,
+  address: string,
+): Promise<void> {
   if (!context.settings.SMTP_URL) throw notConfigured('SMTP_URL');
   const username = normaliseUsername(typed);
+  await spend(context, REQUESTS_PER_ADDRESS, networkOf(address));
   await spend(context, REQUESTS, username);
   await context.jobs.enqueue(context.db, sendResetCode, { username, language });
 }
@@ -85,12 +97,24 @@ export async function confirmReset(
     context.now(),
     MAX_ATTEMPTS_PER_CODE,
   );
-  if (!(await matchesHash(reset.code, codeHash)) || !customer) throw wrongCode();
+  if (!(await matchesHash(reset.code, codeHash)) || !customer) {
+    logSecurityEvent(context, 'wrong-reset-code', customer?.id);
+    throw wrongCode();
+  }
+  // After the code, so that a stranger cannot make the server call out.
+  await requireUnleakedPassword(context, reset.newPassword, 'newPassword');
   const passwordHash = await hashSecret(reset.newPassword);
   await forgiveSignIns(context, customer.username, address);
-  return context.db.transaction().execute(async (trx) => {
-    if ((await deleteResetCode(trx, customer.id)) !== codeHash) throw wrongCode();
-    await replacePassword(trx, customer.id, passwordHash);
-    return openSession(context, trx, customer.id, reset.deviceName);
-  });
+  const session = await withSecondFactor(
+    context,
+    { customerId: customer.id, code: reset.oneTimeCode },
+    (trx) => holdOffSignIns(trx, customer.id),
+    async (trx) => {
+      if ((await deleteResetCode(trx, customer.id)) !== codeHash) throw wrongCode();
+      await replacePassword(trx, customer.id, passwordHash);
+      return openSession(context, trx, customer.id, reset);
+    },
+  );
+  logSecurityEvent(context, 'password-reset', customer.id);
+  return session;
 }

@@ -1,15 +1,16 @@
 import type { PasswordChange } from '../../../src/shared/contract/session';
-import { findCustomer, updatePasswordHash } from '../../storage/accounts/customers.queries';
+import { updatePasswordHash } from '../../storage/accounts/customers.queries';
 import { deleteResetCode } from '../../storage/accounts/password-resets.queries';
 import { deleteSessionsExcept } from '../../storage/accounts/sessions.queries';
 import type { Db } from '../../storage/database';
 import { MINUTE } from '../../utils/durations';
-import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../context';
 import { spend, type Throttle } from '../throttle';
-import { requireCustomer } from './customers';
-import { hashSecret, matchesHash } from './password-hash';
+import { confirmPassword, requireCustomer } from './customers';
+import { hashSecret } from './password-hash';
 import { requireStrongPassword } from './password-strength';
+import { requireUnleakedPassword } from './pwned-passwords';
+import { logSecurityEvent } from './security-log';
 import type { Caller } from './sessions';
 
 const CHANGES: Throttle = { name: 'password-change', limit: 10, windowMs: 15 * MINUTE };
@@ -32,16 +33,19 @@ export async function changePassword(
   change: PasswordChange,
 ): Promise<void> {
   await spend(context, CHANGES, caller.customerId);
-  const customer = found(await findCustomer(context.db, caller.customerId));
-  if (!(await matchesHash(change.currentPassword, customer.passwordHash))) {
-    const text = { en: 'This is not your current password.', de: 'Das ist nicht Ihr aktuelles Passwort.' };
-    throw new Refusal('invalid', 'wrong-password', text, { field: 'currentPassword' });
-  }
+  const customer = await confirmPassword(
+    context,
+    caller.customerId,
+    change.currentPassword,
+    'currentPassword',
+  );
   await requireStrongPassword(context, change.newPassword, { ...customer, field: 'newPassword' });
+  await requireUnleakedPassword(context, change.newPassword, 'newPassword');
   const passwordHash = await hashSecret(change.newPassword);
   await context.db
     .transaction()
     .execute((trx) => replacePassword(trx, customer.id, passwordHash, caller.sessionId));
+  logSecurityEvent(context, 'password-changed', customer.id);
 }
 
 export async function setPasswordAsStaff(
@@ -51,6 +55,8 @@ export async function setPasswordAsStaff(
 ): Promise<void> {
   const customer = await requireCustomer(context, username);
   await requireStrongPassword(context, password, { ...customer, field: 'password' });
+  await requireUnleakedPassword(context, password, 'password');
   const passwordHash = await hashSecret(password);
   await context.db.transaction().execute((trx) => replacePassword(trx, customer.id, passwordHash));
+  logSecurityEvent(context, 'password-set-by-staff', customer.id);
 }

@@ -1,6 +1,7 @@
-import type { Profile, Session, SignedInDevice } from '../../../src/shared/contract/session';
+import type { Profile, Session, SessionRequest, SignedInDevice } from '../../../src/shared/contract/session';
 import { findCustomer } from '../../storage/accounts/customers.queries';
 import {
+  deleteAllSessions,
   deleteSession,
   deleteSessionsExcept,
   extendSession,
@@ -15,7 +16,8 @@ import { found, notFound } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
 import { batched } from '../batching';
 import type { Context } from '../context';
-import { requireCustomer } from './customers';
+import { confirmPassword, requireCustomer } from './customers';
+import { logSecurityEvent } from './security-log';
 
 const IDLE_LIFE_MS = 30 * DAY;
 const TOTAL_LIFE_MS = 365 * DAY;
@@ -34,14 +36,14 @@ export async function openSession(
   context: Context,
   db: Db,
   customerId: number,
-  deviceName?: string,
+  { deviceName, replaces }: SessionRequest = {},
 ): Promise<Session> {
   const accessToken = newToken('tcs');
   const now = context.now();
   const expiresAt = after(now, IDLE_LIFE_MS);
   const tokenHash = sha256(accessToken);
   await insertSession(db, { tokenHash, customerId, deviceName, createdAt: now, lastSeenAt: now, expiresAt });
-  await keepNewestSessions(db, customerId, MAX_SESSIONS_PER_CUSTOMER);
+  await keepNewestSessions(db, customerId, MAX_SESSIONS_PER_CUSTOMER, replaces);
   return { userId: String(customerId), accessToken, expiresAt: expiresAt.toISOString() };
 }
 
@@ -84,6 +86,25 @@ export async function endSession(context: Context, caller: Caller, sessionId: nu
   if (!(await deleteSession(context.db, caller.customerId, sessionId))) throw notFound();
 }
 
+/** Needs the password, so that whoever holds one session cannot throw the owner out of the others. */
+export async function signOutDevice(
+  context: Context,
+  caller: Caller,
+  sessionId: number,
+  password: string,
+): Promise<void> {
+  await confirmPassword(context, caller.customerId, password);
+  await endSession(context, caller, sessionId);
+}
+
 export async function endSessionsAsStaff(context: Context, username: string): Promise<void> {
-  await deleteSessionsExcept(context.db, (await requireCustomer(context, username)).id);
+  const { id } = await requireCustomer(context, username);
+  await deleteSessionsExcept(context.db, id);
+  logSecurityEvent(context, 'signed-out-by-staff', id);
+}
+
+export async function endEveryonesSessions(context: Context): Promise<{ ended: number }> {
+  const ended = await deleteAllSessions(context.db);
+  logSecurityEvent(context, 'everyone-signed-out');
+  return { ended };
 }

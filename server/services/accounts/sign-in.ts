@@ -1,12 +1,18 @@
 import ipaddr from 'ipaddr.js';
 import type { Session, SignIn } from '../../../src/shared/contract/session';
-import { findCustomerByUsername, holdPasswordHash } from '../../storage/accounts/customers.queries';
+import {
+  findCustomerByUsername,
+  holdPasswordHash,
+  swapPasswordHash,
+} from '../../storage/accounts/customers.queries';
 import { HOUR, MINUTE } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { normaliseUsername } from '../../utils/username';
 import type { Context } from '../context';
 import { countUse, forgive, isSpent, spend, type Throttle } from '../throttle';
-import { matchesHash } from './password-hash';
+import { hashSecret, isWeakHash, matchesHash } from './password-hash';
+import { withSecondFactor } from './second-factor';
+import { logSecurityEvent } from './security-log';
 import { openSession } from './sessions';
 
 // A carrier puts thousands of customers behind one address, so an address is never shut out. One that
@@ -17,7 +23,7 @@ const FAILURES_PER_ADDRESS: Throttle = { name: 'sign-in-failures', limit: 300, w
 const PER_NAME: Throttle = { name: 'sign-in-anywhere', limit: 50, windowMs: HOUR };
 
 /** One subscriber holds a whole IPv6 /64. */
-function networkOf(address: string): string {
+export function networkOf(address: string): string {
   if (!ipaddr.isValid(address)) return address;
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
@@ -36,22 +42,42 @@ export async function signIn(context: Context, attempt: SignIn, address: string)
   // Counted before the password is checked, so that guesses sent side by side cannot outrun the count.
   await spend(context, noisy ? PER_NAME_AND_NOISY_ADDRESS : PER_NAME_AND_ADDRESS, `${network} ${name}`);
   await spend(context, PER_NAME, name);
+  return checkAndOpen(context, attempt, address);
+}
 
-  const customer = await findCustomerByUsername(context.db, name);
+/** The hash changed after it was checked: to that of a new password, or to a stronger one of the same. */
+class HashChanged extends Error {}
+
+async function checkAndOpen(context: Context, attempt: SignIn, address: string): Promise<Session> {
+  const customer = await findCustomerByUsername(context.db, attempt.username);
   const passwordHash = customer?.passwordHash;
   if (!(await matchesHash(attempt.password, passwordHash)) || !customer || !passwordHash) {
-    await countUse(context, FAILURES_PER_ADDRESS, network);
+    await countUse(context, FAILURES_PER_ADDRESS, networkOf(address));
+    logSecurityEvent(context, 'wrong-password', customer?.id);
     throw wrongCredentials();
   }
-  await forgiveSignIns(context, name, address);
-  return context.db.transaction().execute(async (trx) => {
-    if (!(await holdPasswordHash(trx, customer.id, passwordHash))) throw wrongCredentials();
-    return openSession(context, trx, customer.id, attempt.deviceName);
-  });
+  const { id } = customer;
+  await forgiveSignIns(context, customer.username, address);
+  const stronger = isWeakHash(passwordHash) ? await hashSecret(attempt.password) : undefined;
+  try {
+    const session = await withSecondFactor(
+      context,
+      { customerId: id, code: attempt.oneTimeCode },
+      async (trx) => {
+        if (!(await holdPasswordHash(trx, id, passwordHash))) throw new HashChanged();
+      },
+      (trx) => openSession(context, trx, id, attempt),
+    );
+    if (stronger) await swapPasswordHash(context.db, id, passwordHash, stronger);
+    logSecurityEvent(context, 'signed-in', id);
+    return session;
+  } catch (error) {
+    if (error instanceof HashChanged) return checkAndOpen(context, attempt, address);
+    throw error;
+  }
 }
 
 /** For a customer who has proved who they are. */
-export async function forgiveSignIns(context: Context, username: string, address: string): Promise<void> {
-  await forgive(context, PER_NAME_AND_ADDRESS, `${networkOf(address)} ${username}`);
-  await forgive(context, PER_NAME, username);
+export function forgiveSignIns(context: Context, username: string, address: string): Promise<void> {
+  return forgive(context, [PER_NAME_AND_ADDRESS, `${networkOf(address)} ${username}`], [PER_NAME, username]);
 }

@@ -28,5 +28,5 @@ export function contentPolicy(operator: Operator, apiUrl = ''): string {
 
 /** The page's pictures pass through the service worker, where they count as its own connections. */
 export function workerPolicy(operator: Operator): string {
-  return `default-src 'self' https: ${tileSource(operator)}`.trim();
+  return `frame-ancestors 'none'; default-src 'self' https: ${tileSource(operator)}`.trim();
 }

@@ -61,11 +61,10 @@ async function proveLogin(context: Context, caller: Caller, login: MailLogin): P
     await pool.use(login, () => Promise.resolve(), { fresh: true });
   } catch (error) {
     // Trying again during an outage is not guessing.
-    if (!isWrongLoginRefusal(error)) await forgive(context, PER_CUSTOMER_AND_MAILBOX, attempt);
+    if (!isWrongLoginRefusal(error)) await forgive(context, [PER_CUSTOMER_AND_MAILBOX, attempt]);
     throw error;
   }
-  await forgive(context, PER_CUSTOMER_AND_MAILBOX, attempt);
-  await forgive(context, PER_MAILBOX, mailbox);
+  await forgive(context, [PER_CUSTOMER_AND_MAILBOX, attempt], [PER_MAILBOX, mailbox]);
 }
 
 export async function openMailSession(

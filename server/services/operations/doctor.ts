@@ -2,12 +2,14 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import type { Check } from '../../../src/shared/contract/admin';
 import { SECOND } from '../../utils/durations';
+import { isPwned } from '../accounts/pwned-passwords';
 import type { Context } from '../context';
 import { checkDatabase } from '../health';
 import { createImapClient } from '../mail/imap-client';
 import { authoriseFcm } from '../news/fcm';
 import { describeMissingSettings, type Settings } from '../settings';
 import { smtpTransport } from '../smtp';
+import { listExpiringAdminTokens } from '../staff/admin-tokens';
 
 const TIMEOUT_MS = 10 * SECOND;
 
@@ -52,6 +54,7 @@ const PROBES: [keyof Settings, Probe][] = [
   ['MAILBOX_IMAP_URL', expectImap],
   ['MAILBOX_SMTP_URL', (url) => smtpTransport(url).verify()],
   ['TELECARE_LISTINGS_URL', (url) => expectOk(url)],
+  ['PWNED_PASSWORDS_URL', (url) => isPwned(url, 'password')],
 ];
 
 async function check(name: string, probe: Promise<unknown>): Promise<Check> {
@@ -68,6 +71,16 @@ async function check(name: string, probe: Promise<unknown>): Promise<Check> {
   }
 }
 
+async function checkAdminTokens(context: Context): Promise<Check[]> {
+  // The database's own check reports why they cannot be read.
+  const expiring = await listExpiringAdminTokens(context).catch(() => []);
+  return expiring.map(({ name, expiresAt }) => ({
+    name: `admin token ${name}`,
+    result: 'failed',
+    detail: `It works until ${expiresAt?.slice(0, 10)}. Make a new one, and revoke this one`,
+  }));
+}
+
 /** Tries each configured service from where the server runs, and names those that are not set up. */
 export async function runChecks(context: Context): Promise<Check[]> {
   const { settings } = context;
@@ -76,6 +89,7 @@ export async function runChecks(context: Context): Promise<Check[]> {
   );
   return [
     ...(await Promise.all([check(`${context.engine.kind} database`, checkDatabase(context)), ...probes])),
+    ...(await checkAdminTokens(context)),
     ...describeMissingSettings(settings).map(({ name, effect }): Check => ({
       name,
       result: 'not set',

@@ -11,6 +11,7 @@ import {
   selectAdminTokens,
   type AdminTokenRow,
 } from '../../storage/staff/admin-tokens.queries';
+import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
 import type { Context } from '../context';
@@ -21,6 +22,8 @@ export interface Staff {
   readonly scopes: readonly AdminScope[];
 }
 
+const EXPIRY_NOTICE_MS = 30 * DAY;
+
 /** The brackets keep it apart from every name that a token can be given. */
 const FIRST_TOKEN: Staff = { name: '(environment)', scopes: AdminScope.options };
 
@@ -28,7 +31,9 @@ export async function identifyStaff(context: Context, token: string): Promise<St
   const first = context.settings.TELECARE_ADMIN_TOKEN;
   const tokenHash = sha256(token);
   // Comparing hashes gives away nothing through the time it takes.
-  return first && sha256(first) === tokenHash ? FIRST_TOKEN : findLiveAdminToken(context.db, tokenHash);
+  return first && sha256(first) === tokenHash
+    ? FIRST_TOKEN
+    : findLiveAdminToken(context.db, tokenHash, context.now());
 }
 
 export function requireScope(staff: Staff, ...anyOf: AdminScope[]): void {
@@ -36,18 +41,31 @@ export function requireScope(staff: Staff, ...anyOf: AdminScope[]): void {
   throw new Refusal('forbidden', 'missing-scope', `This needs a token with the scope ${anyOf.join(' or ')}.`);
 }
 
-function toAdminToken({ name, scopes, createdAt, revokedAt }: AdminTokenRow): AdminToken {
-  return { name, scopes, createdAt: createdAt.toISOString(), revokedAt: revokedAt?.toISOString() };
+function toAdminToken({ name, scopes, createdAt, expiresAt, revokedAt }: AdminTokenRow): AdminToken {
+  return {
+    name,
+    scopes,
+    createdAt: createdAt.toISOString(),
+    expiresAt: expiresAt?.toISOString(),
+    revokedAt: revokedAt?.toISOString(),
+  };
 }
 
 export async function issueAdminToken(
   context: Context,
   staff: Staff,
-  wanted: NewAdminToken,
+  { days, ...wanted }: NewAdminToken,
 ): Promise<IssuedAdminToken> {
   for (const scope of wanted.scopes) requireScope(staff, scope);
   const token = newToken('tca');
-  const row = { ...wanted, tokenHash: sha256(token), createdAt: context.now(), revokedAt: null };
+  const createdAt = context.now();
+  const row = {
+    ...wanted,
+    tokenHash: sha256(token),
+    createdAt,
+    expiresAt: after(createdAt, days * DAY),
+    revokedAt: null,
+  };
   if (!(await insertAdminToken(context.db, row))) {
     throw new Refusal('conflict', 'name-taken', `A token named "${wanted.name}" exists.`, { field: 'name' });
   }
@@ -56,6 +74,14 @@ export async function issueAdminToken(
 
 export async function listAdminTokens(context: Context): Promise<AdminToken[]> {
   return (await selectAdminTokens(context.db)).map(toAdminToken);
+}
+
+/** Those that staff should replace and revoke now. */
+export async function listExpiringAdminTokens(context: Context): Promise<AdminToken[]> {
+  const soon = after(context.now(), EXPIRY_NOTICE_MS);
+  return (await selectAdminTokens(context.db))
+    .filter(({ expiresAt, revokedAt }) => !revokedAt && expiresAt && expiresAt <= soon)
+    .map(toAdminToken);
 }
 
 export async function revokeAdminToken(context: Context, name: string): Promise<void> {

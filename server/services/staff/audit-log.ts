@@ -6,8 +6,8 @@ import { readCursor, toPage } from '../../utils/paging';
 import type { Context } from '../context';
 import type { Staff } from './admin-tokens';
 
-/** Written before the work, so that no write escapes the log. Gives the function that adds the outcome. */
-export async function auditWrite(
+/** Written before the work, so that nothing escapes the log. Gives the function that adds the outcome. */
+export async function auditRequest(
   context: Context,
   staff: Staff,
   method: string,

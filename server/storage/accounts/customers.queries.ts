@@ -32,3 +32,18 @@ export async function holdPasswordHash(trx: Db, id: number, passwordHash: string
     .executeTakeFirst();
   return row !== undefined;
 }
+
+/** Waits for the sign-ins that hold the password, and holds off new ones until the transaction ends. */
+export async function holdOffSignIns(trx: Db, id: number): Promise<void> {
+  await trx.selectFrom('customers').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
+/** Another hash of the same password, unless the password has changed meanwhile. */
+export async function swapPasswordHash(db: Db, id: number, from: string, to: string): Promise<void> {
+  await db
+    .updateTable('customers')
+    .set({ passwordHash: to })
+    .where('id', '=', id)
+    .where('passwordHash', '=', from)
+    .execute();
+}

@@ -43,13 +43,28 @@ export async function deleteSessionsExcept(db: Db, customerId: number, keptId = 
   await db.deleteFrom('sessions').where('customerId', '=', customerId).where('id', '!=', keptId).execute();
 }
 
-export async function keepNewestSessions(db: Db, customerId: number, count: number): Promise<void> {
+export async function deleteAllSessions(db: Db): Promise<number> {
+  return Number((await db.deleteFrom('sessions').executeTakeFirst()).numDeletedRows);
+}
+
+/** Deletes the customer's session with `replacedHash`, and those beyond the newest `count`. */
+export async function keepNewestSessions(
+  db: Db,
+  customerId: number,
+  count: number,
+  replacedHash = '',
+): Promise<void> {
   const surplus = db
     .selectFrom('sessions')
     .select('id')
     .where('customerId', '=', customerId)
+    .where('tokenHash', '!=', replacedHash)
     .orderBy('lastSeenAt', 'desc')
     .orderBy('id', 'desc')
     .offset(count);
-  await db.deleteFrom('sessions').where('id', 'in', surplus).execute();
+  await db
+    .deleteFrom('sessions')
+    .where('customerId', '=', customerId)
+    .where((eb) => eb.or([eb('id', 'in', surplus), eb('tokenHash', '=', replacedHash)]))
+    .execute();
 }

@@ -124,3 +124,7 @@ export function readBillHolder(db: Db, customerId: number): Promise<{ username: 
 export async function readLinkSecret(db: Db): Promise<string> {
   return (await db.selectFrom('billLinkKey').select('secret').executeTakeFirstOrThrow()).secret;
 }
+
+export async function updateLinkSecret(db: Db, secret: string): Promise<void> {
+  await db.updateTable('billLinkKey').set({ secret }).execute();
+}

@@ -11,6 +11,7 @@ import contests from './010-contests';
 import status from './011-status';
 import news from './012-news';
 import mail from './013-mail';
+import secondFactors from './014-second-factors';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, string> = {
   '011-status': status,
   '012-news': news,
   '013-mail': mail,
+  '014-second-factors': secondFactors,
 };

@@ -5,6 +5,9 @@ import type { Db } from '../database';
 const LEFT_OUT = [
   'password_hash',
   'token_hash',
+  'secret',
+  'recovery_hashes',
+  'last_step',
   'write_id',
   'attempt_key',
   'request',
@@ -26,6 +29,7 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     usage: sql`number in ${numbersOf(id)}`,
     mobile_sessions: sql`number in ${numbersOf(id)}`,
     sessions: own,
+    second_factors: own,
     bills: own,
     payments: own,
     orders: own,
@@ -69,7 +73,15 @@ export async function eraseLineData(trx: Db, numbers: readonly string[]): Promis
     await sql`delete from ${sql.id(table)} where number = any (${numbers}::text[])`.execute(trx);
 }
 
-const ERASED = ['connections', 'sessions', 'reports', 'forum_blocks', 'forum_reports', 'forum_members'];
+const ERASED = [
+  'connections',
+  'sessions',
+  'second_factors',
+  'reports',
+  'forum_blocks',
+  'forum_reports',
+  'forum_members',
+];
 
 /** Leaves bills, payments and orders, under a customer row that names nobody. */
 export async function erasePersonalData(trx: Db, id: number, pseudonym: string): Promise<void> {

@@ -15,12 +15,13 @@ export async function insertAdminToken(db: Db, token: AdminTokenRow): Promise<bo
   return row !== undefined;
 }
 
-export function findLiveAdminToken(db: Db, tokenHash: string): Promise<AdminTokenRow | undefined> {
+export function findLiveAdminToken(db: Db, tokenHash: string, now: Date): Promise<AdminTokenRow | undefined> {
   return db
     .selectFrom('adminTokens')
     .selectAll()
     .where('tokenHash', '=', tokenHash)
     .where('revokedAt', 'is', null)
+    .where((eb) => eb.or([eb('expiresAt', 'is', null), eb('expiresAt', '>', now)]))
     .executeTakeFirst();
 }
 

@@ -36,6 +36,9 @@
           enterkeyhint="go"
         />
       </app-field>
+      @if (secondStep.asked()) {
+        <app-one-time-code-field [control]="secondStep.control" [takesFocus]="true" />
+      }
       <app-failure [of]="save.failure() ?? sendCode.failure()" />
       <button class="btn primary" [attr.aria-busy]="save.busy()">{{ 'entry.code.save' | t }}</button>
       <div class="actions">

@@ -29,6 +29,8 @@ import { TextPipe } from '../../shared/ui/pipes';
 import { Toasts } from '../../shared/ui/toasts';
 import { SignInStore } from '../../store/sign-in.store';
 import { returnPath } from '../../utils/app-path';
+import { OneTimeCodeField } from './one-time-code-field';
+import { SecondStep } from './second-step';
 
 /** People group the digits as they copy them. */
 function digitsOf(code: string): string {
@@ -45,7 +47,7 @@ function wholeCode({ value }: AbstractControl<string>): ValidationErrors | null 
 /** A forgotten password and a first one are set the same way, by a one-time code. */
 @Component({
   selector: 'app-set-password-page',
-  imports: [Banner, FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
+  imports: [Banner, FailureBanner, Field, OneTimeCodeField, Page, ReactiveFormsModule, TextPipe],
   templateUrl: './set-password.page.html',
   host: { class: 'narrow' },
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -78,12 +80,16 @@ export class SetPasswordPage {
     this.sentFor.set(username.trim());
   });
 
+  protected readonly secondStep = new SecondStep();
   protected readonly confirmation = this.forms.group({
     code: ['', wholeCode],
     newPassword: ['', newPassword],
+    oneTimeCode: this.secondStep.control,
   });
   protected readonly save = submission(this.confirmation, async (typed) => {
-    await this.store.setPassword({ ...typed, username: this.sentFor(), code: digitsOf(typed.code) });
+    const reset = { ...typed, username: this.sentFor(), code: digitsOf(typed.code) };
+    if (!(await this.secondStep.attempt((oneTimeCode) => this.store.setPassword({ ...reset, oneTimeCode }))))
+      return;
     this.toasts.show('entry.code.saved');
     await this.router.navigateByUrl(returnPath(this.returnUrl()), { replaceUrl: true });
   });

@@ -11,10 +11,12 @@ import { anyPassword } from '../../shared/ui/password-rules';
 import { TextPipe } from '../../shared/ui/pipes';
 import { SignInStore } from '../../store/sign-in.store';
 import { returnPath } from '../../utils/app-path';
+import { OneTimeCodeField } from './one-time-code-field';
+import { SecondStep } from './second-step';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [Banner, FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
+  imports: [Banner, FailureBanner, Field, OneTimeCodeField, Page, ReactiveFormsModule, TextPipe],
   template: `
     <app-page [back]="back()" [heading]="'shell.signIn' | t">
       <section class="console">
@@ -46,6 +48,9 @@ import { returnPath } from '../../utils/app-path';
             enterkeyhint="go"
           />
         </app-field>
+        @if (secondStep.asked()) {
+          <app-one-time-code-field [control]="secondStep.control" [takesFocus]="true" />
+        }
         <app-failure [of]="signIn.failure()" />
         <button class="btn primary" [attr.aria-busy]="signIn.busy()">{{ 'shell.signIn' | t }}</button>
         <div class="actions">
@@ -75,12 +80,15 @@ export class SignInPage {
   protected readonly back = computed(() =>
     this.from() ? returnPath(this.from()) : /^\/\w+/.exec(returnPath(this.returnUrl()))?.[0],
   );
+  protected readonly secondStep = new SecondStep();
   protected readonly form = inject(NonNullableFormBuilder).group({
     username: [this.store.takeTypedUsername(), lengthWithin(LIMITS.username)],
     password: ['', anyPassword],
+    oneTimeCode: this.secondStep.control,
   });
   protected readonly signIn = submission(this.form, async (credentials) => {
-    await this.store.signIn(credentials);
+    if (!(await this.secondStep.attempt((oneTimeCode) => this.store.signIn({ ...credentials, oneTimeCode }))))
+      return;
     await this.router.navigateByUrl(returnPath(this.returnUrl()), { replaceUrl: true });
   });
 

@@ -16,10 +16,15 @@ export type AdminScope = z.infer<typeof AdminScope>;
 export const NewAdminToken = z.object({
   name: z.string().regex(/^[\w.-]{1,60}$/, 'Use up to 60 letters, digits, dots and dashes.'),
   scopes: z.array(AdminScope).min(1).max(AdminScope.options.length),
+  days: z.int().min(1).max(730).default(365).describe('How long it works'),
 });
 export type NewAdminToken = z.infer<typeof NewAdminToken>;
 
-export const AdminToken = NewAdminToken.extend({ createdAt: Instant, revokedAt: Instant.optional() });
+export const AdminToken = NewAdminToken.omit({ days: true }).extend({
+  createdAt: Instant,
+  expiresAt: Instant.optional(),
+  revokedAt: Instant.optional(),
+});
 export type AdminToken = z.infer<typeof AdminToken>;
 
 export const IssuedAdminToken = AdminToken.extend({ token: z.string().describe('Shown only this once') });

@@ -1,17 +1,31 @@
 import { z } from 'zod';
-import { LIMITS, RESET_CODE_DIGITS } from '../limits';
+import { LIMITS, ONE_TIME_CODE, RESET_CODE_DIGITS } from '../limits';
 import { Id, Instant, text } from './common';
 
 const Username = text(LIMITS.username);
 // Passwords are taken as typed: a space at either end is part of them.
 const Password = z.string().min(LIMITS.password.min).max(LIMITS.password.max);
 export const NewPassword = z.string().min(LIMITS.newPassword.min).max(LIMITS.newPassword.max);
-const DeviceName = text(LIMITS.deviceName).optional();
+const OneTimeCode = text(ONE_TIME_CODE);
+
+/** What may come with either way into a session. */
+const SessionRequest = z.object({
+  oneTimeCode: OneTimeCode.optional().describe(
+    "With two-step sign-in: the authenticator app's code, or a recovery code",
+  ),
+  deviceName: text(LIMITS.deviceName).optional(),
+  replaces: z
+    .base64url()
+    .length(43)
+    .optional()
+    .describe("The SHA-256 of this device's earlier token. Its session ends, if it is this customer's"),
+});
+export type SessionRequest = z.infer<typeof SessionRequest>;
 
 export const Credentials = z.object({ username: Username, password: Password });
 export type Credentials = z.infer<typeof Credentials>;
 
-export const SignIn = Credentials.extend({ deviceName: DeviceName });
+export const SignIn = Credentials.extend(SessionRequest.shape);
 export type SignIn = z.infer<typeof SignIn>;
 
 export const Session = z.object({ userId: Id, accessToken: z.string(), expiresAt: Instant });
@@ -43,6 +57,26 @@ export const ResetConfirmation = z.object({
     .trim()
     .regex(new RegExp(`^\\d{${String(RESET_CODE_DIGITS)}}$`)),
   newPassword: NewPassword,
-  deviceName: DeviceName,
+  ...SessionRequest.shape,
 });
 export type ResetConfirmation = z.infer<typeof ResetConfirmation>;
+
+/** Shows that whoever holds the session is the customer. */
+export const PasswordProof = z.object({ password: Password });
+export type PasswordProof = z.infer<typeof PasswordProof>;
+
+export const SecondFactor = z.object({ enabled: z.boolean(), recoveryCodesLeft: z.int() });
+export type SecondFactor = z.infer<typeof SecondFactor>;
+
+/** Shown only this once. Nothing changes until a code confirms it. */
+export const SecondFactorSetup = z.object({
+  secret: z.string().describe('The key in base32, for typing in'),
+  uri: z.string().describe('The same as an otpauth: address, for a link or a QR code'),
+  recoveryCodes: z.array(z.string()),
+});
+export type SecondFactorSetup = z.infer<typeof SecondFactorSetup>;
+
+export const SecondFactorConfirmation = z.object({ oneTimeCode: OneTimeCode });
+
+export const SecondFactorRemoval = PasswordProof.extend({ oneTimeCode: OneTimeCode });
+export type SecondFactorRemoval = z.infer<typeof SecondFactorRemoval>;

@@ -9,25 +9,16 @@ import { anyPassword, newPassword } from '../../../shared/ui/password-rules';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
 import { SecurityStore } from '../../../store/security.store';
-import { SessionStore } from '../../../store/session.store';
+import { CurrentPasswordField } from './current-password-field';
 
 @Component({
   selector: 'app-password-page',
-  imports: [FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
+  imports: [CurrentPasswordField, FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
   template: `
     <app-page back="/more/settings" [heading]="'settings.password.title' | t">
       <form class="pad stack" [formGroup]="form" (ngSubmit)="save.run()">
         <p class="quiet">{{ 'settings.password.text' | t }}</p>
-        <!-- Tells a password manager whose password this is. -->
-        <input hidden autocomplete="username" [value]="session.customer()?.username ?? ''" />
-        <app-field [label]="'settings.password.current' | t">
-          <input
-            formControlName="currentPassword"
-            type="password"
-            autocomplete="current-password"
-            autocapitalize="none"
-          />
-        </app-field>
+        <app-current-password-field [control]="form.controls.currentPassword" />
         <app-field
           [label]="'entry.newPassword' | t"
           [hint]="'entry.newPasswordHint' | t: { count: limits.newPassword.min }"
@@ -53,7 +44,6 @@ export class PasswordPage {
   private readonly toasts = inject(Toasts);
   private readonly page = viewChild.required(Page);
 
-  protected readonly session = inject(SessionStore);
   protected readonly limits = LIMITS;
   protected readonly form = inject(NonNullableFormBuilder).group({
     currentPassword: ['', anyPassword],

@@ -77,6 +77,10 @@
         <app-icon [svg]="icons.keyRound" />
         <span class="row-main row-title">{{ 'settings.password.title' | t }}</span>
       </a>
+      <a class="row" routerLink="/more/settings/two-step">
+        <app-icon [svg]="icons.shieldCheck" />
+        <span class="row-main row-title">{{ 'settings.twoStep.title' | t }}</span>
+      </a>
       <a class="row" routerLink="/more/settings/devices">
         <app-icon [svg]="icons.smartphone" />
         <span class="row-main row-title">{{ 'settings.devices.title' | t }}</span>

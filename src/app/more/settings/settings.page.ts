@@ -5,6 +5,7 @@ import bellOff from 'lucide-static/icons/bell-off.svg';
 import keyRound from 'lucide-static/icons/key-round.svg';
 import logIn from 'lucide-static/icons/log-in.svg';
 import logOut from 'lucide-static/icons/log-out.svg';
+import shieldCheck from 'lucide-static/icons/shield-check.svg';
 import smartphone from 'lucide-static/icons/smartphone.svg';
 import { BRAND } from '../../../shared/brand';
 import { LIMITS } from '../../../shared/limits';
@@ -44,7 +45,7 @@ export class SettingsPage {
   protected readonly session = inject(SessionStore);
   protected readonly permissions = inject(PermissionsStore);
   protected readonly gate = inject(SignInGate);
-  protected readonly icons = { arrowUpRight, bellOff, keyRound, logIn, logOut, smartphone };
+  protected readonly icons = { arrowUpRight, bellOff, keyRound, logIn, logOut, shieldCheck, smartphone };
   protected readonly limits = LIMITS;
   protected readonly languages: Segment<Settings['language']>[] = (
     ['system', ...this.brand.languages] as const

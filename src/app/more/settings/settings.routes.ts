@@ -9,4 +9,9 @@ export const settingsRoutes: Routes = [
   { path: '', pathMatch: 'full', component: SettingsPage, canActivate: [withTexts('settings')] },
   { path: 'password', component: PasswordPage, canActivate: [signedIn, withTexts('settings', 'entry')] },
   { path: 'devices', component: DevicesPage, canActivate: [signedIn, withTexts('settings')] },
+  {
+    path: 'two-step',
+    loadComponent: async () => (await import('./two-step.page')).TwoStepPage,
+    canActivate: [signedIn, withTexts('settings', 'entry')],
+  },
 ];

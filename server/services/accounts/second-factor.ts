@@ -1,0 +1,157 @@
+import type {
+  SecondFactor,
+  SecondFactorRemoval,
+  SecondFactorSetup,
+} from '../../../src/shared/contract/session';
+import { holdOffSignIns } from '../../storage/accounts/customers.queries';
+import {
+  deleteSecondFactor,
+  findSecondFactor,
+  lockSecondFactor,
+  saveSetup,
+  updateSecondFactor,
+} from '../../storage/accounts/second-factors.queries';
+import { deleteSessionsExcept } from '../../storage/accounts/sessions.queries';
+import type { Db } from '../../storage/database';
+import { DAY, MINUTE } from '../../utils/durations';
+import { Refusal } from '../../utils/refusal';
+import type { Context } from '../context';
+import { forgive, spend, type Throttle } from '../throttle';
+import { confirmPassword, requireCustomer } from './customers';
+import { afterCode, isRecoveryCode, newSetup, recoveryHash } from './one-time-codes';
+import { logSecurityEvent } from './security-log';
+import type { Caller } from './sessions';
+
+const TRIES: Throttle[] = [
+  { name: 'one-time-code', limit: 5, windowMs: 15 * MINUTE },
+  { name: 'one-time-code-daily', limit: 20, windowMs: DAY },
+];
+const CONFIRMATIONS: Throttle = { name: 'second-factor-setup', limit: 10, windowMs: 15 * MINUTE };
+const field = 'oneTimeCode';
+
+function codeNeeded(): Refusal {
+  const text = {
+    en: 'Enter the code from your authenticator app.',
+    de: 'Geben Sie den Code aus Ihrer Authenticator-App ein.',
+  };
+  return new Refusal('invalid', 'second-factor-needed', text, { field });
+}
+
+function wrongCode(): Refusal {
+  const text = {
+    en: 'This code is wrong or has already been used.',
+    de: 'Dieser Code ist falsch oder wurde schon verwendet.',
+  };
+  return new Refusal('invalid', 'wrong-second-factor', text, { field });
+}
+
+function alreadyOn(): Refusal {
+  return new Refusal('conflict', 'second-factor-on', {
+    en: 'Two-step sign-in is already on.',
+    de: 'Die Anmeldung in zwei Schritten ist bereits eingeschaltet.',
+  });
+}
+
+/**
+ * Runs a transaction for someone who has passed the first step. It commits only if the customer has no
+ * second factor or `code` is good, and spends the code with it. `lock` runs first, and takes the
+ * customer's row, so that a factor cannot be turned on unseen.
+ */
+export async function withSecondFactor<T>(
+  context: Context,
+  { customerId, code }: { customerId: number; code: string | undefined },
+  lock: (trx: Db) => Promise<unknown>,
+  work: (trx: Db) => Promise<T>,
+): Promise<T> {
+  // Counted first, so that guesses sent side by side cannot outrun the count. Recovery codes are not
+  // counted, so whoever uses up the tries cannot shut the owner out.
+  if (code !== undefined && !isRecoveryCode(code))
+    for (const throttle of TRIES) await spend(context, throttle, customerId);
+  const { result, spent } = await context.db.transaction().execute(async (trx) => {
+    await lock(trx);
+    return { spent: await spendCode(context, trx, customerId, code), result: await work(trx) };
+  });
+  if (spent) await forgive(context, ...TRIES.map((throttle): [Throttle, number] => [throttle, customerId]));
+  return result;
+}
+
+/** False when the customer has no second factor. */
+async function spendCode(context: Context, trx: Db, customerId: number, code?: string): Promise<boolean> {
+  const factor = await lockSecondFactor(trx, customerId);
+  if (!factor?.enabledAt) return false;
+  if (code === undefined) {
+    logSecurityEvent(context, 'second-factor-asked', customerId);
+    throw codeNeeded();
+  }
+  const spent = afterCode(factor, code, context.now());
+  if (!spent) {
+    logSecurityEvent(context, 'wrong-second-factor', customerId);
+    throw wrongCode();
+  }
+  if (isRecoveryCode(code)) logSecurityEvent(context, 'recovery-code-used', customerId);
+  await updateSecondFactor(trx, spent);
+  return true;
+}
+
+export async function readSecondFactor(context: Context, caller: Caller): Promise<SecondFactor> {
+  const factor = await findSecondFactor(context.db, caller.customerId);
+  return factor?.enabledAt
+    ? { enabled: true, recoveryCodesLeft: factor.recoveryHashes.length }
+    : { enabled: false, recoveryCodesLeft: 0 };
+}
+
+/** The recovery codes come now, so that a lost reply to the confirmation cannot leave anyone without them. */
+export async function beginSetup(
+  context: Context,
+  caller: Caller,
+  password: string,
+): Promise<SecondFactorSetup> {
+  const customer = await confirmPassword(context, caller.customerId, password);
+  const setup = newSetup(context.operator.name, customer.username);
+  if (!(await saveSetup(context.db, customer.id, setup.secret, setup.recoveryCodes.map(recoveryHash))))
+    throw alreadyOn();
+  return setup;
+}
+
+export async function confirmSetup(context: Context, caller: Caller, code: string): Promise<void> {
+  const { customerId } = caller;
+  await spend(context, CONFIRMATIONS, customerId);
+  await context.db.transaction().execute(async (trx) => {
+    await holdOffSignIns(trx, customerId);
+    const factor = await lockSecondFactor(trx, customerId);
+    if (factor?.enabledAt) throw alreadyOn();
+    // Only the app's own code shows that it has the key.
+    const spent = factor && !isRecoveryCode(code) && afterCode(factor, code, context.now());
+    if (!spent) throw wrongCode();
+    await updateSecondFactor(trx, { ...spent, enabledAt: context.now() });
+    await deleteSessionsExcept(trx, customerId, caller.sessionId);
+  });
+  logSecurityEvent(context, 'second-factor-on', customerId);
+}
+
+export async function removeSecondFactor(
+  context: Context,
+  { customerId, sessionId }: Caller,
+  { password, oneTimeCode }: SecondFactorRemoval,
+): Promise<void> {
+  await confirmPassword(context, customerId, password);
+  await withSecondFactor(
+    context,
+    { customerId, code: oneTimeCode },
+    (trx) => holdOffSignIns(trx, customerId),
+    (trx) => turnOff(trx, customerId, sessionId),
+  );
+  logSecurityEvent(context, 'second-factor-off', customerId);
+}
+
+/** For a customer who has lost the app and the codes, or whose factor someone else turned on. */
+export async function clearSecondFactorAsStaff(context: Context, username: string): Promise<void> {
+  const { id } = await requireCustomer(context, username);
+  await context.db.transaction().execute((trx) => turnOff(trx, id));
+  logSecurityEvent(context, 'second-factor-cleared-by-staff', id);
+}
+
+async function turnOff(trx: Db, customerId: number, keptSessionId?: number): Promise<void> {
+  await deleteSecondFactor(trx, customerId);
+  await deleteSessionsExcept(trx, customerId, keptSessionId);
+}

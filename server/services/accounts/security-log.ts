@@ -1,0 +1,23 @@
+import type { Context } from '../context';
+
+type SecurityEvent =
+  | 'signed-in'
+  | 'wrong-password'
+  | 'password-changed'
+  | 'password-reset'
+  | 'password-set-by-staff'
+  | 'reset-code-sent'
+  | 'wrong-reset-code'
+  | 'second-factor-asked'
+  | 'wrong-second-factor'
+  | 'recovery-code-used'
+  | 'second-factor-on'
+  | 'second-factor-off'
+  | 'second-factor-cleared-by-staff'
+  | 'signed-out-by-staff'
+  | 'everyone-signed-out';
+
+/** Names the customer only by id, which means nothing without the database. An unknown username has none. */
+export function logSecurityEvent(context: Context, event: SecurityEvent, customer?: number): void {
+  context.log.info({ event, customer }, 'security');
+}

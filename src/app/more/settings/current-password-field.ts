@@ -1,0 +1,28 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ReactiveFormsModule, type FormControl } from '@angular/forms';
+import { Field } from '../../../shared/ui/field';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { SessionStore } from '../../../store/session.store';
+
+@Component({
+  selector: 'app-current-password-field',
+  imports: [Field, ReactiveFormsModule, TextPipe],
+  template: `
+    <!-- Tells a password manager whose password this is. -->
+    <input hidden autocomplete="username" [value]="session.customer()?.username ?? ''" />
+    <app-field [label]="'settings.password.current' | t">
+      <input
+        type="password"
+        autocomplete="current-password"
+        autocapitalize="none"
+        [formControl]="control()"
+      />
+    </app-field>
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class CurrentPasswordField {
+  readonly control = input.required<FormControl<string>>();
+
+  protected readonly session = inject(SessionStore);
+}

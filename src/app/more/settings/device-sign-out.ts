@@ -1,0 +1,44 @@
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { Dialog } from '../../../shared/ui/dialog';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { submission } from '../../../shared/ui/forms';
+import { anyPassword } from '../../../shared/ui/password-rules';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { Toasts } from '../../../shared/ui/toasts';
+import { SecurityStore } from '../../../store/security.store';
+import { CurrentPasswordField } from './current-password-field';
+
+@Component({
+  selector: 'app-device-sign-out',
+  imports: [CurrentPasswordField, Dialog, FailureBanner, ReactiveFormsModule, TextPipe],
+  template: `
+    <app-dialog [heading]="'settings.devices.question' | t: { name: name() }" (dismissed)="closed.emit()">
+      <form class="stack" [formGroup]="form" (ngSubmit)="signOut.run()">
+        <p class="quiet">{{ 'settings.devices.effect' | t }}</p>
+        <app-current-password-field [control]="form.controls.password" />
+        <app-failure [of]="signOut.failure()" />
+        <div class="actions">
+          <button type="button" class="btn" (click)="closed.emit()">{{ 'shell.cancel' | t }}</button>
+          <button class="btn danger" [attr.aria-busy]="signOut.busy()">{{ 'settings.signOut' | t }}</button>
+        </div>
+      </form>
+    </app-dialog>
+  `,
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class DeviceSignOut {
+  readonly deviceId = input.required<string>();
+  readonly name = input.required<string>();
+  readonly closed = output();
+
+  private readonly store = inject(SecurityStore);
+  private readonly toasts = inject(Toasts);
+
+  protected readonly form = inject(NonNullableFormBuilder).group({ password: ['', anyPassword] });
+  protected readonly signOut = submission(this.form, async ({ password }) => {
+    await this.store.signOutDevice(this.deviceId(), password);
+    this.toasts.show('settings.devices.done', { name: this.name() });
+    this.closed.emit();
+  });
+}

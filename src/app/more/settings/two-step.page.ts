@@ -1,0 +1,81 @@
+import { ChangeDetectionStrategy, Component, inject, linkedSignal, viewChild } from '@angular/core';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import type { SecondFactorSetup } from '../../../shared/contract/session';
+import { ONE_TIME_CODE } from '../../../shared/limits';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Field } from '../../../shared/ui/field';
+import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { Page } from '../../../shared/ui/page';
+import { anyPassword } from '../../../shared/ui/password-rules';
+import { TextPipe } from '../../../shared/ui/pipes';
+import { ResourceView } from '../../../shared/ui/resource-view';
+import { Toasts } from '../../../shared/ui/toasts';
+import { SecurityStore } from '../../../store/security.store';
+import { SessionStore } from '../../../store/session.store';
+import { OneTimeCodeField } from '../../entry/one-time-code-field';
+import { CurrentPasswordField } from './current-password-field';
+import { TwoStepSetup } from './two-step-setup';
+
+@Component({
+  selector: 'app-two-step-page',
+  imports: [
+    CurrentPasswordField,
+    FailureBanner,
+    Field,
+    OneTimeCodeField,
+    Page,
+    ReactiveFormsModule,
+    ResourceView,
+    TextPipe,
+    TwoStepSetup,
+  ],
+  templateUrl: './two-step.page.html',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class TwoStepPage {
+  private readonly forms = inject(NonNullableFormBuilder);
+  private readonly toasts = inject(Toasts);
+  private readonly page = viewChild.required(Page);
+
+  protected readonly store = inject(SecurityStore);
+  /** Held only here, so that the key and the codes go with the screen or the session. */
+  protected readonly setup = linkedSignal<number, SecondFactorSetup | undefined>({
+    source: inject(SessionStore).epoch,
+    computation: () => undefined,
+  });
+
+  protected readonly start = this.forms.group({ password: ['', anyPassword] });
+  protected readonly begin = submission(this.start, async ({ password }) => {
+    this.show(await this.store.setUpSecondFactor(password));
+  });
+
+  protected readonly confirmation = this.forms.group({ oneTimeCode: ['', lengthWithin(ONE_TIME_CODE)] });
+  protected readonly turnOn = submission(this.confirmation, async ({ oneTimeCode }) => {
+    const setup = this.setup();
+    if (!setup) return;
+    await this.store.turnOnSecondFactor(setup, oneTimeCode);
+    this.finish('settings.twoStep.turnedOn');
+  });
+
+  protected readonly removal = this.forms.group({
+    password: ['', anyPassword],
+    oneTimeCode: ['', lengthWithin(ONE_TIME_CODE)],
+  });
+  protected readonly turnOff = submission(this.removal, async (removal) => {
+    await this.store.turnOffSecondFactor(removal);
+    this.finish('settings.twoStep.turnedOff');
+  });
+
+  private finish(message: string): void {
+    this.show(undefined);
+    this.toasts.show(message);
+  }
+
+  /** The form that had the focus is about to go. */
+  private show(setup: SecondFactorSetup | undefined): void {
+    this.setup.set(setup);
+    for (const form of [this.start, this.confirmation, this.removal]) form.reset();
+    this.page().scrollToTop();
+    this.page().focusTitle();
+  }
+}

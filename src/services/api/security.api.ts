@@ -1,0 +1,59 @@
+import { inject, Injectable } from '@angular/core';
+import type { List } from '../../shared/contract/common';
+import type {
+  PasswordChange,
+  ResetConfirmation,
+  SecondFactor,
+  SecondFactorRemoval,
+  SecondFactorSetup,
+  Session,
+  SignedInDevice,
+  SignIn,
+} from '../../shared/contract/session';
+import { ApiClient } from './api-client';
+
+/** The calls that prove who the customer is, or change how. The first screen needs none of them. */
+@Injectable({ providedIn: 'root' })
+export class SecurityApi {
+  private readonly api = inject(ApiClient);
+
+  signIn(request: SignIn): Promise<Session> {
+    return this.api.post('/session', request, { auth: 'none' });
+  }
+
+  requestCode(username: string): Promise<void> {
+    return this.api.post('/password-resets', { username }, { auth: 'none' });
+  }
+
+  confirmCode(confirmation: ResetConfirmation): Promise<Session> {
+    return this.api.post('/password-resets/confirmation', confirmation, { auth: 'none' });
+  }
+
+  changePassword(change: PasswordChange): Promise<void> {
+    return this.api.put('/password', change);
+  }
+
+  devices(): Promise<List<SignedInDevice>> {
+    return this.api.get('/sessions');
+  }
+
+  signOutDevice(id: string, password: string): Promise<void> {
+    return this.api.post(`/sessions/${encodeURIComponent(id)}/removal`, { password });
+  }
+
+  secondFactor(): Promise<SecondFactor> {
+    return this.api.get('/second-factor');
+  }
+
+  setUpSecondFactor(password: string): Promise<SecondFactorSetup> {
+    return this.api.post('/second-factor/setup', { password });
+  }
+
+  confirmSecondFactor(oneTimeCode: string): Promise<void> {
+    return this.api.post('/second-factor/confirmation', { oneTimeCode });
+  }
+
+  removeSecondFactor(removal: SecondFactorRemoval): Promise<void> {
+    return this.api.post('/second-factor/removal', removal);
+  }
+}
