@@ -26,3 +26,11 @@ export interface Pages {
   readonly more: Signal<{ available: boolean; loading: boolean; failure?: Failure }>;
   loadMore(): Promise<void>;
 }
+
+export function isYoungerThan(
+  milliseconds: number,
+  snapshot: Pick<Snapshot<unknown>, 'fetchedAt'> | undefined,
+): boolean {
+  // The phone's clock may have been put back.
+  return snapshot !== undefined && Math.abs(Date.now() - snapshot.fetchedAt) < milliseconds;
+}

@@ -72,10 +72,14 @@ export class DeviceStorage {
     this.backendOf(key).watch?.(key.name, changed);
   }
 
+  async has(key: StorageKey<unknown>): Promise<boolean> {
+    return (await this.namesBeside(key)).includes(key.name);
+  }
+
   /** The ids of a family's stored members. */
   async members(family: StorageKey<unknown>): Promise<string[]> {
     const prefix = `${family.name}/`;
-    const names = await this.inTurn(this.backendOf(family), (backend) => backend.names()).catch(() => []);
+    const names = await this.namesBeside(family);
     return names.filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
   }
 
@@ -111,6 +115,10 @@ export class DeviceStorage {
   async wipe(): Promise<void> {
     this.lock();
     await this.removeWhere(this.secure, (name) => name.startsWith(WIPED_PREFIX) || name === OWNER.name);
+  }
+
+  private namesBeside(key: StorageKey<unknown>): Promise<string[]> {
+    return this.inTurn(this.backendOf(key), (backend) => backend.names()).catch(() => []);
   }
 
   private ownerOf(key: StorageKey<unknown>): string | undefined {

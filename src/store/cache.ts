@@ -1,8 +1,10 @@
 import { effect, inject, Injectable, signal, untracked } from '@angular/core';
-import type { Snapshot } from '../shared/source';
+import { dequal } from 'dequal/lite';
+import { isYoungerThan, type Snapshot } from '../shared/source';
 import { DeviceStorage } from '../storage/device-storage';
 import { memberKey, type StorageKey } from '../storage/storage-key';
-import { Resource, type ResourceOptions } from './resource';
+import { MINUTE_MS } from '../utils/dates';
+import { Resource, type ResourceOptions, type ResourceSetup } from './resource';
 import { SessionStore } from './session.store';
 import { WAKE_UPS } from './wake-ups';
 
@@ -13,6 +15,8 @@ import { WAKE_UPS } from './wake-ups';
 export type Keeping<T> = StorageKey<T> | 'memory';
 
 const PUBLIC_EPOCH = signal(0);
+/** After a restart, "Last updated" may be earlier than the truth by up to this. */
+const RESTAMP_MS = 15 * MINUTE_MS;
 const MEMBERS_IN_MEMORY = 100;
 
 /** The one way to hold server data. */
@@ -34,13 +38,15 @@ export class Cache {
 
   resource<T>(keeping: Keeping<T>, fetch: () => Promise<T>, options?: ResourceOptions<T>): Resource<T> {
     const key = keeping === 'memory' ? undefined : (keeping as StorageKey<Snapshot<T>>);
+    const setup = { ...options, watched: this.watched };
+    if (key?.place === 'cache')
+      return new Resource({ ...setup, ...this.inFile(key, fetch), epoch: PUBLIC_EPOCH });
     return new Resource({
-      ...options,
+      ...setup,
       fetch,
       read: async () => key && this.storage.read(key),
       write: async (snapshot) => key && this.storage.write(key, snapshot),
-      epoch: key?.place === 'cache' ? PUBLIC_EPOCH : this.epoch,
-      watched: this.watched,
+      epoch: this.epoch,
     });
   }
 
@@ -53,6 +59,30 @@ export class Cache {
     return keyed((id) =>
       this.resource(keeping === 'memory' ? keeping : memberKey(keeping, id), () => fetch(id), options),
     );
+  }
+
+  /** Public lists are long and seldom change. An equal reply is neither drawn again nor, for a while, saved. */
+  private inFile<T>(
+    key: StorageKey<Snapshot<T>>,
+    fetch: () => Promise<T>,
+  ): Pick<ResourceSetup<T>, 'fetch' | 'read' | 'write'> {
+    let saved: Snapshot<T> | undefined;
+    return {
+      fetch: async () => {
+        const value = await fetch();
+        return saved && dequal(value, saved.value) ? saved.value : value;
+      },
+      read: async () => {
+        const snapshot = await this.storage.read(key);
+        saved ??= snapshot;
+        return snapshot;
+      },
+      write: async (snapshot) => {
+        const isSaved = snapshot.value === saved?.value && isYoungerThan(RESTAMP_MS, saved);
+        if (isSaved && (await this.storage.has(key))) return;
+        saved = (await this.storage.write(key, snapshot)) ? snapshot : undefined;
+      },
+    };
   }
 
   private catchUp(): void {

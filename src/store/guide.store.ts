@@ -2,14 +2,13 @@ import { computed, inject, Injectable } from '@angular/core';
 import { TvApi } from '../services/api/tv.api';
 import { BRAND } from '../shared/brand';
 import type { Channel, Programme } from '../shared/contract/tv';
-import type { Snapshot } from '../shared/source';
+import { inSlices } from '../shared/in-slices';
+import { isYoungerThan } from '../shared/source';
 import { Clock } from '../shared/ui/clock';
 import { CHANNEL_WEEKS, CHANNELS, GUIDE_DAYS, MOVIES, SPORTS, type GuideDay } from '../storage/keys/tv.keys';
 import { dayOf, MINUTE_MS } from '../utils/dates';
-import { fold } from '../utils/fold';
 import { groupBy } from '../utils/group-by';
 import {
-  byStart,
   daysCovering,
   mergeListings,
   spanOfDays,
@@ -17,21 +16,13 @@ import {
   type Listings,
   type Span,
 } from '../utils/tv-guide';
-import { matcherOf, MAX_SEARCH_RESULTS } from '../utils/tv-search';
+import { EarliestMatches } from '../utils/tv-search';
 import { Cache } from './cache';
 import { RemindersStore } from './reminders.store';
 import type { Resource } from './resource';
 
 /** A day of every channel is megabytes, too much to fetch and save each time a screen opens. */
 const DAY_FRESH_MS = 5 * MINUTE_MS;
-
-export function isYoungerThan(
-  milliseconds: number,
-  snapshot: Pick<Snapshot<unknown>, 'fetchedAt'> | undefined,
-): boolean {
-  // The phone's clock may have been put back.
-  return snapshot !== undefined && Math.abs(Date.now() - snapshot.fetchedAt) < milliseconds;
-}
 
 function byChannel(programmes: readonly Programme[]): GuideDay {
   return [...groupBy(programmes, ({ channelId }) => channelId)];
@@ -106,19 +97,16 @@ export class GuideStore {
   }
 
   /** Stands in for the server's search, over today, tomorrow, sport and these channels' weeks. */
-  searchKept(query: string, channelIds: readonly string[]): Programme[] {
-    const matches = matcherOf(query);
-    const now = Date.now();
-    const found = [
-      ...this.nearDays().flatMap((day) => day.value()?.flatMap(([, programmes]) => programmes) ?? []),
-      ...(this.sports.value() ?? []),
-      ...channelIds.flatMap((id) => this.listings(id)),
-    ].filter(
-      ({ title, subtitle = '', end }) => Date.parse(end) > now && matches(fold(`${title} ${subtitle}`)),
-    );
-    return [...new Map(found.map((each) => [each.id, each])).values()]
-      .sort(byStart)
-      .slice(0, MAX_SEARCH_RESULTS);
+  async searchKept(query: string, channelIds: readonly string[], signal: AbortSignal): Promise<Programme[]> {
+    await this.restore(channelIds);
+    const lists = [
+      ...this.nearDays().flatMap((day) => day.value()?.map(([, programmes]) => programmes) ?? []),
+      this.sports.value() ?? [],
+      ...channelIds.map((id) => this.listings(id)),
+    ];
+    const matches = new EarliestMatches(query, Date.now());
+    await inSlices(lists, (list) => matches.add(list), signal);
+    return matches.found;
   }
 
   /** Reads what the device has kept, without asking the server. */

@@ -1,9 +1,10 @@
 import { inject, Injectable } from '@angular/core';
+import { isYoungerThan } from '../shared/source';
 import { DeviceStorage } from '../storage/device-storage';
 import { CHANNEL_WEEKS, GUIDE_DAYS, GUIDE_KEPT_AT } from '../storage/keys/tv.keys';
 import { HOUR_MS } from '../utils/dates';
 import { FavouritesStore } from './favourites.store';
-import { GuideStore, isYoungerThan } from './guide.store';
+import { GuideStore } from './guide.store';
 
 const REFILL_MS = 3 * HOUR_MS;
 

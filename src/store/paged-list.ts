@@ -1,7 +1,7 @@
 import { computed, linkedSignal, untracked, type Signal } from '@angular/core';
 import type { List } from '../shared/contract/common';
 import { toFailure, type Failure } from '../shared/failure';
-import type { Pages, ResourceState, Source } from '../shared/source';
+import type { Pages, ResourceState, Snapshot, Source } from '../shared/source';
 import type { Cache, Keeping } from './cache';
 import type { Resource } from './resource';
 
@@ -15,9 +15,9 @@ interface LaterPages<T> {
 /** A list with a cursor. Its first page is a cached resource; later pages last until that is refreshed. */
 export class PagedList<T extends { id: string }, P extends List<T> = List<T>> implements Source<P>, Pages {
   private readonly first: Resource<P>;
-  private readonly later = linkedSignal<P | undefined, LaterPages<T>>({
-    source: () => this.first.value(),
-    computation: (page) => ({ items: [], next: page?.next, loading: false }),
+  private readonly later = linkedSignal<Snapshot<P> | undefined, LaterPages<T>>({
+    source: computed(() => this.first.state().snapshot),
+    computation: (page) => ({ items: [], next: page?.value.next, loading: false }),
   });
 
   readonly state: Signal<ResourceState<P>>;

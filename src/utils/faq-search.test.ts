@@ -3,7 +3,7 @@ import { FaqIndex, faqsIn } from './faq-search';
 
 const faq = (id, question, answer = '', more = {}) =>
   ({ id, category: 'internet', question, answer, ...more }) as never;
-const index = new FaqIndex([
+const faqs = [
   faq(
     'lights',
     'What do the lights mean?',
@@ -12,8 +12,9 @@ const index = new FaqIndex([
   faq('reset', 'How do I reset the router?', 'Hold the button.'),
   faq('wifi', 'How do I change my Wi-Fi password?', 'Use 12 characters.'),
   faq('fault', 'Wie melde ich eine Störung?', 'Größere Ausfälle stehen oben.'),
-]);
-while (!index.complete) index.addNext(3);
+];
+const index = new FaqIndex();
+for (const item of faqs) index.add(item);
 const found = (query) => index.search(query).map((hit) => hit.item.id);
 
 describe('FAQ search', () => {

@@ -46,23 +46,11 @@ export class FaqIndex {
     searchOptions: OPTIONS,
   });
 
-  constructor(private readonly items: readonly FaqItem[]) {}
+  private readonly items: FaqItem[] = [];
 
-  get complete(): boolean {
-    return this.index.documentCount === this.items.length;
-  }
-
-  /** Takes in the next few items, so that the caller can let the screen paint in between. */
-  addNext(count: number): void {
-    const start = this.index.documentCount;
-    const next = this.items.slice(start, start + count);
-    this.index.addAll(
-      next.map(({ question, answer }, offset) => ({
-        id: start + offset,
-        question,
-        answer: plainText(answer),
-      })),
-    );
+  add(item: FaqItem): void {
+    this.index.add({ id: this.items.length, question: item.question, answer: plainText(item.answer) });
+    this.items.push(item);
   }
 
   /** Best first: the items that hold every word or, if there are none, those that hold any. */

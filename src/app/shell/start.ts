@@ -1,6 +1,7 @@
 import { afterNextRender, EnvironmentInjector, inject, runInInjectionContext } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 import { filter, take } from 'rxjs';
+import { afterPaint } from '../../shared/ui/after-paint';
 import { ShellStore } from '../../store/shell.store';
 
 /** Work that goes on whichever screen is open. Each runs once, in an injection context. */
@@ -22,7 +23,7 @@ export function afterFirstScreen(): void {
   async function start(): Promise<void> {
     document.getElementById('splash')?.remove();
     performance.mark('first-screen');
-    await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+    await new Promise<void>(afterPaint);
     await shell.settle();
     await Promise.all(
       BACKGROUND.map(async (load) => {

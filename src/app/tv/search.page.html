@@ -3,7 +3,7 @@
 
   @let state = answer()?.state();
   @let count = programmes().length + movies().length;
-  @let isSearching = state && !state.snapshot && !state.failure;
+  @let isSearching = kept.isLoading() || (state && !state.snapshot && !state.failure);
   <p class="sr-only" role="status">{{ state && !isSearching ? ('tv.search.found' | t: { count }) : '' }}</p>
   @if (state?.failure && !state?.snapshot) {
     <app-banner tone="waiting" [icon]="icons.cloudOff">{{ 'tv.search.kept' | t }}</app-banner>

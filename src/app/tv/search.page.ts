@@ -5,6 +5,7 @@ import {
   computed,
   ElementRef,
   inject,
+  resource,
   signal,
   viewChild,
 } from '@angular/core';
@@ -39,7 +40,7 @@ export class SearchPage {
   private readonly field = viewChild.required<SearchField, ElementRef<HTMLElement>>(SearchField, {
     read: ElementRef,
   });
-  private readonly favouriteIds = signal<string[]>([]);
+  private readonly favourites = inject(FavouritesStore);
 
   protected readonly icons = { cloudOff, search, searchX };
   protected readonly maxResults = MAX_SEARCH_RESULTS;
@@ -51,10 +52,13 @@ export class SearchPage {
     const answer = this.answer();
     return answer ? [answer] : [this.guide.channels, this.guide.movies];
   });
-  /** What the device keeps answers at once, and the server's answer then takes its place. */
-  protected readonly programmes = computed(() =>
-    this.query() ? (this.answer()?.value() ?? this.guide.searchKept(this.query(), this.favouriteIds())) : [],
-  );
+  /** What the device keeps answers first, and the server's answer then takes its place. */
+  protected readonly kept = resource({
+    params: () => (this.query() && !this.answer()?.value() ? this.query() : undefined),
+    loader: async ({ params, abortSignal }) =>
+      this.guide.searchKept(params, await this.favourites.channelIds(), abortSignal),
+  });
+  protected readonly programmes = computed(() => this.answer()?.value() ?? this.kept.value() ?? []);
   protected readonly movies = computed(() => {
     const matches = matcherOf(this.query());
     return this.guide.movies.value()?.filter(({ title }) => matches(fold(title))) ?? [];
@@ -62,11 +66,5 @@ export class SearchPage {
 
   constructor() {
     afterNextRender(() => this.field().nativeElement.querySelector('input')?.focus({ preventScroll: true }));
-    void inject(FavouritesStore)
-      .channelIds()
-      .then((ids) => {
-        this.favouriteIds.set(ids);
-        return this.guide.restore(ids);
-      });
   }
 }

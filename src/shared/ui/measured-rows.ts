@@ -1,9 +1,12 @@
 import type { CdkVirtualScrollViewport, VirtualScrollStrategy } from '@angular/cdk/scrolling';
 import { NEVER } from 'rxjs';
+import { afterPaint } from './after-paint';
 
 const BUFFER_PX = 240;
 /** For so long a new list draws only the rows in sight, which lets its screen open sooner. */
 const OPENING_MS = 300;
+/** A new list's first frame holds no more. The next one fills the screen. */
+const FIRST_ROWS = 4;
 
 /**
  * The CDK's own strategy needs rows of one known height, which large text and long posts do not have.
@@ -14,6 +17,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
 
   private viewport: CdkVirtualScrollViewport | undefined;
   private heights: (number | undefined)[] = [];
+  private mostRows = FIRST_ROWS;
   private guess: number | undefined;
   private opening: ReturnType<typeof setTimeout> | undefined;
   private readonly resizes = new ResizeObserver(() => this.layOut());
@@ -31,6 +35,10 @@ export class MeasuredRows implements VirtualScrollStrategy {
       this.opening = undefined;
       this.layOut();
     }, OPENING_MS);
+    afterPaint(() => {
+      this.mostRows = Infinity;
+      this.layOut();
+    });
     this.layOut();
   }
 
@@ -73,12 +81,13 @@ export class MeasuredRows implements VirtualScrollStrategy {
     const top = Math.min(this.scrolledPast(), total - scroller.clientHeight);
     let start = 0;
     let offset = 0;
-    while (start < count - 1 && offset + this.heightOf(start) < top - BUFFER_PX)
-      offset += this.heightOf(start++);
+    const above = this.mostRows === FIRST_ROWS ? 0 : BUFFER_PX;
+    while (start < count - 1 && offset + this.heightOf(start) < top - above) offset += this.heightOf(start++);
     // A list below the fold still draws a screenful, so that the keyboard can reach into it.
     const bottom = scroller.clientHeight + (this.opening ? top : Math.max(top, 0) + BUFFER_PX);
     let end = start;
-    for (let reached = offset; end < count && reached < bottom;) reached += this.heightOf(end++);
+    for (let reached = offset; end < Math.min(count, start + this.mostRows) && reached < bottom;)
+      reached += this.heightOf(end++);
 
     viewport.setTotalContentSize(total);
     viewport.setRenderedRange({ start, end });

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { afterPaint } from './after-paint';
 import { TextPipe } from './pipes';
 
 export interface Segment<T> {
@@ -107,10 +108,8 @@ export class Segmented<T> {
     this.valueChange.emit(value);
     // The browser has moved the check already, and a binding that did not change will not move it back.
     const radios = (target as HTMLElement).closest('app-segmented')?.querySelectorAll('input');
-    requestAnimationFrame(() =>
-      setTimeout(() =>
-        radios?.forEach((radio, at) => (radio.checked = this.options()[at]?.value === this.value())),
-      ),
+    afterPaint(() =>
+      radios?.forEach((radio, at) => (radio.checked = this.options()[at]?.value === this.value())),
     );
   }
 }

@@ -6,8 +6,9 @@ import {
   type Map as LeafletMap,
 } from 'leaflet/dist/leaflet-src.esm.js';
 import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
+import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 import type { Brand } from '../../contract/operator';
+import { inSlices } from '../../in-slices';
 
 const BELOW_TILES = '150';
 
@@ -21,9 +22,9 @@ function unwrap(ring: number[][]): LatLngTuple[] {
 }
 
 /** Coasts and borders from Natural Earth, which ship with the app and show wherever no tile does. */
-export async function drawCountries(map: LeafletMap, isOpen: () => boolean): Promise<void> {
+export async function drawCountries(map: LeafletMap, closed: AbortSignal): Promise<void> {
   const atlas = await import('world-atlas/countries-50m.json');
-  if (!isOpen()) return;
+  if (closed.aborted) return;
   const world = atlas.default as unknown as Topology<{ countries: GeometryCollection }>;
   map.createPane('countries').style.zIndex = BELOW_TILES;
   const colour = (token: string): string => getComputedStyle(map.getContainer()).getPropertyValue(token);
@@ -35,7 +36,8 @@ export async function drawCountries(map: LeafletMap, isOpen: () => boolean): Pro
     fillColor: colour('--surface'),
     fillOpacity: 1,
   };
-  for (const { geometry } of feature(world, world.objects.countries).features) {
+  const draw = (country: GeometryObject): void => {
+    const { geometry } = feature(world, country) as GeoJSON.Feature;
     const parts =
       geometry.type === 'Polygon'
         ? [geometry.coordinates]
@@ -43,7 +45,8 @@ export async function drawCountries(map: LeafletMap, isOpen: () => boolean): Pro
           ? geometry.coordinates
           : [];
     for (const rings of parts) polygon(rings.map(unwrap), style).addTo(map);
-  }
+  };
+  await inSlices(world.objects.countries.geometries, draw, closed);
 }
 
 /** Reports whether any tile shows, since their credit must. Gives a function that fetches failed tiles again. */

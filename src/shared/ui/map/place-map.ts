@@ -27,9 +27,9 @@ import {
 import locateFixed from 'lucide-static/icons/locate-fixed.svg';
 import minus from 'lucide-static/icons/minus.svg';
 import plus from 'lucide-static/icons/plus.svg';
-import Supercluster from 'supercluster';
 import { cityLabels } from '../../../utils/city-labels';
 import type { Point } from '../../../utils/distance';
+import { PlaceClusters } from '../../../utils/place-clusters';
 import { BRAND } from '../../brand';
 import type { AnyPlace } from '../../contract/places';
 import { Translator } from '../../i18n/translator';
@@ -44,7 +44,8 @@ const PADDING = 36;
 /** How many of the places that share one spot are offered. */
 const MAX_AT_ONE_SPOT = 50;
 
-type Clusters = Supercluster<{ place: AnyPlace }>;
+/** "1.2K" in every language: German has no short form for thousands, and a pin no room for five digits. */
+const SHORT_COUNT = new Intl.NumberFormat('en', { notation: 'compact' });
 
 @Component({
   selector: 'app-place-map',
@@ -86,28 +87,22 @@ export class PlaceMap {
   private readonly canvas = viewChild.required<ElementRef<HTMLElement>>('canvas');
   private readonly moves = signal(0);
   private readonly following = signal(false);
+  private readonly drawnPins = signal<readonly Marker[]>([]);
+  /** The cities' names follow the outline, so that the pins do not wait for them. */
+  private readonly outlined = signal(false);
+  private readonly closing = new AbortController();
   private retry?: () => void;
   // "Open now" makes a new list at each tick of the clock, which must not move the map.
   private readonly steadyPlaces = computed(() => this.places(), {
     equal: (a, b) => a.length === b.length && a.every((place, index) => place === b[index]),
   });
   private readonly cities = computed(() => cityLabels(this.steadyPlaces()));
-  private readonly features = computed(() =>
-    this.steadyPlaces().map((place) => ({
-      type: 'Feature' as const,
-      properties: { place },
-      geometry: { type: 'Point' as const, coordinates: [place.lng, place.lat] },
-    })),
-  );
   private readonly zoom = computed(() => {
     this.moves();
     return Math.round(this.map()?.getZoom() ?? 0);
   });
   // Only the level in view: clustering all of them would hold up the first pin of a long list.
-  private readonly clusters = computed<Clusters>(() => {
-    const level = { minZoom: this.zoom(), maxZoom: this.zoom() };
-    return new Supercluster<{ place: AnyPlace }>({ radius: 64, extent: 256, ...level }).load(this.features());
-  });
+  private readonly clusters = computed(() => new PlaceClusters(this.steadyPlaces(), this.zoom()));
 
   protected readonly icons = { locateFixed, minus, plus };
   protected readonly tiles = inject(BRAND).map;
@@ -137,17 +132,23 @@ export class PlaceMap {
       const map = this.map();
       if (!map) return;
       const position = this.position();
-      const pins = this.pins(map, this.clusters());
+      const pins = this.pins(map);
       const marks = layerGroup([
-        ...(this.tiled() ? [] : cityMarks(map, this.cities(), pins)),
         ...(position ? [positionMark(position, this.translator.t('find.youAreHere'))] : []),
         ...pins,
       ]).addTo(map);
+      this.drawnPins.set(pins);
       onCleanup(() => {
         // A pin that has the keyboard's focus is about to go.
         if (document.activeElement?.closest('.leaflet-marker-icon')) map.getContainer().focus();
         marks.remove();
       });
+    });
+    effect((onCleanup) => {
+      const map = this.map();
+      if (!map || !this.outlined() || this.tiled()) return;
+      const labels = layerGroup(cityMarks(map, this.cities(), this.drawnPins())).addTo(map);
+      onCleanup(() => labels.remove());
     });
   }
 
@@ -170,6 +171,7 @@ export class PlaceMap {
     });
     resizing.observe(element);
     this.destroyed.onDestroy(() => {
+      this.closing.abort();
       resizing.disconnect();
       this.map()?.remove();
     });
@@ -192,36 +194,22 @@ export class PlaceMap {
       .on('moveend', () => this.moves.update((count) => count + 1));
     if (this.tiles) this.retry = drawTiles(map, this.tiles, (showing) => this.tiled.set(showing));
     // Pins and tiles work without the outline, which a browser may not have stored yet.
-    drawCountries(map, () => !this.destroyed.destroyed).catch(() => undefined);
+    void drawCountries(map, this.closing.signal)
+      .catch(() => undefined)
+      .then(() => this.outlined.set(true));
     return map;
   }
 
-  private pins(map: LeafletMap, clusters: Clusters): Marker[] {
+  private pins(map: LeafletMap): Marker[] {
     const view = map.getBounds();
-    const inView = clusters.getClusters(
-      [view.getWest(), view.getSouth(), view.getEast(), view.getNorth()],
-      this.zoom(),
-    );
-    return inView.map(
-      ({
-        properties,
-        geometry: {
-          coordinates: [lng = 0, lat = 0],
-        },
-      }) => {
-        if ('place' in properties) {
-          const { place } = properties as { place: AnyPlace };
-          return pinMark(place, place.name, '', () => this.chosen.set([place]));
-        }
-        const { cluster_id: id, point_count: count, point_count_abbreviated: short } = properties;
-        return pinMark({ lat, lng }, this.translator.t('find.results', { count }), String(short), () =>
-          this.zoomTo(
-            map,
-            clusters.getLeaves(id, Infinity).map((leaf) => leaf.properties.place),
-          ),
-        );
-      },
-    );
+    const inView = this.clusters().within([view.getWest(), view.getSouth(), view.getEast(), view.getNorth()]);
+    return inView.map((pin) => {
+      const { count, places } = pin;
+      const [only] = count === 1 ? places() : [];
+      if (only) return pinMark(only, only.name, '', () => this.chosen.set([only]));
+      const label = this.translator.t('find.results', { count });
+      return pinMark(pin, label, SHORT_COUNT.format(count), () => this.zoomTo(map, places()));
+    });
   }
 
   /** Places that no zoom would part are offered as a list. */
@@ -234,5 +222,12 @@ export class PlaceMap {
 }
 
 function boundsOf(places: readonly Point[]): LatLngBounds {
-  return latLngBounds(places.map(({ lat, lng }) => ({ lat, lng })));
+  let [south, west, north, east] = [90, 180, -90, -180];
+  for (const { lat, lng } of places) {
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+    if (lng < west) west = lng;
+    if (lng > east) east = lng;
+  }
+  return latLngBounds([south, west], [north, east]);
 }
