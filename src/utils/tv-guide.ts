@@ -75,7 +75,10 @@ export function mergeListings(copies: readonly Listings[]): Programme[] {
     merged = [
       ...merged.filter(({ id }) => !replaced.has(id)),
       // The guide of all channels comes without descriptions.
-      ...programmes.map((programme) => ({ description: older.get(programme.id)?.description, ...programme })),
+      ...programmes.map((programme) => {
+        const description = programme.description ?? older.get(programme.id)?.description;
+        return description === programme.description ? programme : { ...programme, description };
+      }),
     ];
   }
   return merged.sort(byStart);

@@ -115,6 +115,7 @@ export class FindPage {
 
   constructor() {
     void this.store.locateQuietly();
+    for (const { source } of Object.values(this.store.lists)) void source.restore();
     effect(() => {
       this.store.kind();
       this.store.sort();

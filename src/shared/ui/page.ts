@@ -14,7 +14,6 @@ import {
   untracked,
   viewChild,
   ViewContainerRef,
-  type EffectCleanupRegisterFn,
   type OnInit,
 } from '@angular/core';
 import { Router } from '@angular/router';
@@ -26,23 +25,15 @@ import rotateCw from 'lucide-static/icons/rotate-cw.svg';
 import { APP_PAINTED, APP_SETTLED } from '../app-start';
 import { BRAND } from '../brand';
 import type { Source } from '../source';
+import { afterPaint } from './after-paint';
 import { BackHandlers } from './back-handlers';
 import { Icon } from './icon';
 import { TextPipe } from './pipes';
 import { Toasts } from './toasts';
+import { WatchedSources } from './watched-sources';
 
 /** Nobody pulls a screen while it slides in, and the refresher costs as much to draw as a short screen. */
 const OPENING_MS = 300;
-
-const FIRST_PAINT_MS = 100;
-
-/** What a source already holds is painted before it is fetched again. */
-function watchSoon(source: Source): () => void {
-  if (!source.state().snapshot) return source.watch();
-  let stop = (): void => clearTimeout(timer);
-  const timer = setTimeout(() => (stop = source.watch()), FIRST_PAINT_MS);
-  return () => stop();
-}
 
 /**
  * The frame of every screen, and the root element of its template. Slots: `pageActions` in the header,
@@ -70,6 +61,9 @@ export class Page implements OnInit {
   private readonly nav = inject(NavController);
   private readonly router = inject(Router);
   private readonly toasts = inject(Toasts);
+  private readonly appPainted = inject(APP_PAINTED);
+  private readonly watched = new WatchedSources();
+  private readonly hasPainted = signal(false);
   private readonly showing = signal(true);
   private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
   private readonly refresherSlot = viewChild.required('refresherSlot', { read: ViewContainerRef });
@@ -81,6 +75,8 @@ export class Page implements OnInit {
   readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
   /** False while the screen waits in the back stack or in another tab. */
   readonly active = this.showing.asReadonly();
+  /** True after the screen's first frame. What stands below the fold can wait for it. */
+  readonly painted = this.hasPainted.asReadonly();
 
   protected readonly icons = { arrowLeft, rotateCw };
   protected readonly refreshing = signal(false);
@@ -88,15 +84,21 @@ export class Page implements OnInit {
   constructor() {
     const { name } = inject(BRAND);
     const backHandlers = inject(BackHandlers);
-    const painted = inject(APP_PAINTED);
     const settled = inject(APP_SETTLED);
 
-    this.whileShowing((onCleanup) => {
-      if (painted()) for (const source of this.sources()) onCleanup(untracked(() => watchSoon(source)));
+    // Ionic detaches a hidden screen's view, which would halt a view's effects before their clean-up.
+    const ofTheApp = { injector: inject(EnvironmentInjector) };
+    const effects = [
+      effect(() => this.watchSources(), ofTheApp),
+      effect((onCleanup) => {
+        if (this.showing() && this.back()) onCleanup(backHandlers.add(() => void this.goBack()));
+      }, ofTheApp),
+    ];
+    inject(DestroyRef).onDestroy(() => {
+      for (const each of effects) each.destroy();
+      this.watched.set([]);
     });
-    this.whileShowing((onCleanup) => {
-      if (this.back()) onCleanup(backHandlers.add(() => void this.goBack()));
-    });
+    afterPaint(() => this.hasPainted.set(true));
     effect(() => {
       if (this.showing()) document.title = `${this.heading()} · ${name}`;
     });
@@ -118,6 +120,8 @@ export class Page implements OnInit {
   }
 
   ngOnInit(): void {
+    // The effect would start a frame later.
+    this.watchSources();
     // Ionic tells the routed component's element, which is this one's parent.
     const screen = this.host.parentElement;
     screen?.addEventListener('ionViewWillEnter', () => this.showing.set(true));
@@ -154,20 +158,14 @@ export class Page implements OnInit {
     if (this.sources().every((source) => !source.state().failure)) this.toasts.announce('shell.refreshed');
   }
 
+  private watchSources(): void {
+    const sources = this.showing() && this.appPainted() ? this.sources() : [];
+    untracked(() => this.watched.set(sources));
+  }
+
   private takeFocus(): void {
     if (this.lastFocused?.isConnected) this.lastFocused.focus({ preventScroll: true });
     else this.focusTitle();
-  }
-
-  /** Ionic detaches a hidden screen's view, which would halt a view's effect before its clean-up. */
-  private whileShowing(run: (onCleanup: EffectCleanupRegisterFn) => void): void {
-    const running = effect(
-      (onCleanup) => {
-        if (this.showing()) run(onCleanup);
-      },
-      { injector: inject(EnvironmentInjector) },
-    );
-    inject(DestroyRef).onDestroy(() => running.destroy());
   }
 
   private addRefresher(): () => void {

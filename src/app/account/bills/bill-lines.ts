@@ -65,7 +65,9 @@ export class BillLines {
 
   protected readonly entries = computed((): Entry[] => {
     const { lines, currency } = this.bill();
-    const groups = byConnection(lines.map((line, index) => ({ ...line, index }))).map((group) => ({
+    const groups = byConnection(
+      lines.map(({ connection, description, amount }, index) => ({ connection, description, amount, index })),
+    ).map((group) => ({
       ...group,
       amount: sumAmounts(group.items, currency),
     }));

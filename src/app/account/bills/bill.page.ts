@@ -40,6 +40,7 @@ import { BillLines } from './bill-lines';
   template: `
     @let bill = source().value();
     <app-page
+      #page
       back="/account"
       [heading]="bill ? (bill.period | day: 'month') : ('bills.bill' | t)"
       [sources]="[source()]"
@@ -60,8 +61,10 @@ import { BillLines } from './bill-lines';
           </div>
           <app-failure class="pad" [of]="pdf.failure()" />
           <app-bill-changes [bill]="bill" />
-          <app-bill-lines [bill]="bill" />
-          @if (bill.payments.length > 0) {
+          @if (page.painted()) {
+            <app-bill-lines [bill]="bill" />
+          }
+          @if (page.painted() && bill.payments.length > 0) {
             <h2 class="section-label">{{ 'bills.payments' | t }}</h2>
             <div class="rows">
               @for (payment of bill.payments; track payment.id) {
