@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { deferred, startStores } from '../../e2e/support/stores';
 import { DeviceStorage } from './device-storage';
 import { cacheKey, deviceKey, keptFileKey, memberKey, privateKey } from './storage-key';
@@ -47,6 +47,25 @@ it("keeps the cache when only a browser's web storage is full, and a draft's fil
   preferences.set = () => Promise.reject(new Error('No space'));
   await storage.write(STARS, [1]);
   expect([...files.values.keys()]).toEqual([attachment.name]);
+});
+
+it('answers from what it read ahead, but never past a write or a wipe', async () => {
+  const { storage, preferences } = setUp();
+  await storage.unlock('anna');
+  await Promise.all([storage.write(STARS, [1]), storage.write(DRAFT, 'text')]);
+  const reads = vi.spyOn(preferences, 'get');
+  storage.readAhead([STARS]);
+  expect(await storage.read(STARS)).toEqual([1]);
+  expect(reads).toHaveBeenCalledOnce();
+
+  storage.readAhead([STARS]);
+  await storage.write(STARS, [2]);
+  expect(await storage.read(STARS)).toEqual([2]);
+
+  storage.readAhead([DRAFT]);
+  await storage.wipe();
+  await storage.unlock('anna');
+  expect(await storage.read(DRAFT)).toBeUndefined();
 });
 
 it('lets no slow write land after a wipe', async () => {

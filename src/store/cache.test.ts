@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { deferred, sessionOf, startStores, stubServer } from '../../e2e/support/stores';
 import { RequestError } from '../shared/failure';
 import { cacheKey, privateKey } from '../storage/storage-key';
@@ -26,6 +26,36 @@ describe('a resource', () => {
     reply.resolve();
     await refreshing;
     expect(shops.state()).toEqual({ ...before.state(), failure: { kind: 'offline' } });
+  });
+
+  it('keeps an equal public reply as it is, and saves it again only when its file is gone or its stamp old', async () => {
+    vi.useFakeTimers({ toFake: ['Date'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const { get, disk } = startStores();
+    const writes = vi.spyOn(disk.files, 'set');
+    let name = 'Mitte';
+    const shops = get(Cache).resource(cacheKey('shops'), async () => [{ name }]);
+    await shops.refresh();
+    const first = shops.value();
+
+    vi.advanceTimersByTime(60_000);
+    await shops.refresh();
+    expect(shops.value()).toBe(first);
+    expect(shops.state().snapshot.fetchedAt).toBe(Date.now());
+    expect(writes).toHaveBeenCalledTimes(1);
+
+    disk.files.values.clear();
+    await shops.refresh();
+    expect(writes).toHaveBeenCalledTimes(2);
+    vi.advanceTimersByTime(15 * 60_000);
+    await shops.refresh();
+    expect(writes).toHaveBeenCalledTimes(3);
+
+    name = 'Pankow';
+    await shops.refresh();
+    const restarted = startStores(disk).get(Cache).resource(cacheKey('shops'), offline);
+    await restarted.restore();
+    expect(restarted.value()).toEqual([{ name: 'Pankow' }]);
   });
 
   it('shows a reply that it could not save', async () => {

@@ -25,7 +25,6 @@ it('joins two cities from afar, and parts them up close', () => {
     { lat: 52.39, lng: 13.065 },
   ];
   expect(new PlaceClusters([berlin, potsdam], 5).within(WORLD).map((pin) => pin.count)).toEqual([2]);
-  expect(new PlaceClusters([berlin, potsdam], 12).within([13.3, 52.4, 13.5, 52.6])).toMatchObject([
-    { ...berlin, count: 1 },
-  ]);
+  const close = new PlaceClusters([berlin, potsdam], 12).within([13.3, 52.4, 13.5, 52.6]);
+  expect(close.map((pin) => pin.places())).toEqual([[berlin]]);
 });

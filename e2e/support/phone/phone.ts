@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { Device } from '../device';
 import type { Network, NetworkMode } from '../network';
 import type { LaunchOptions, Preset } from '../preset';
@@ -147,6 +147,15 @@ export class Phone extends Device {
   async pressBack() {
     const { currentIndex } = await this.cdp.send('Page.getNavigationHistory');
     await this.app.pressBack(currentIndex > 0);
+  }
+
+  /** The app listens to the phone from just after its first frame, sooner than anyone could press a button. */
+  protected override async start(path: string) {
+    await super.start(path);
+    const listens = () =>
+      this.bridge.hasListeners('App', 'backButton') &&
+      this.bridge.hasListeners('Network', 'networkStatusChange');
+    await expect.poll(listens, { message: 'the app listens to the phone', intervals: [10] }).toBe(true);
   }
 
   protected override async store({ preferences, secrets }: Preset, { firstRun }: LaunchOptions) {

@@ -1,7 +1,7 @@
 import { colord } from 'colord';
 import fc from 'fast-check';
 import { createHash } from 'node:crypto';
-import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
@@ -76,4 +76,16 @@ it('allows the tile host’s pictures, and no script but the app’s', () => {
   const directives = contentPolicy({ ...operator, map }).split('; ');
   expect(directives).toContain(`img-src 'self' data: blob: https: http://*.tiles.example:8080`);
   expect(directives).toContain(`script-src 'self'`);
+});
+
+it('puts a phone’s policy ahead of its script, and behind the request for it', async () => {
+  const built = join(appDir, 'built');
+  mkdirSync(built);
+  const source = readFileSync(packagePath('src/index.html'), 'utf8');
+  const script = '<script src="main-AB12.js" type="module"></script>';
+  writeFileSync(join(built, 'index.html'), source.replace('</body>', `${script}</body>`));
+  const files = await brandedFiles(built, operator, { apiUrl: 'https://care.example', native: true });
+  expect(String(files.get('index.html'))).toMatch(
+    /<link rel="modulepreload" href="main-AB12.js">\s*<meta http-equiv="Content-Security-Policy"[^>]+>\s*<\/head>.*<script src/s,
+  );
 });

@@ -1,5 +1,5 @@
 import { afterNextRender, EnvironmentInjector, inject, runInInjectionContext } from '@angular/core';
-import { NavigationEnd, Router } from '@angular/router';
+import { NavigationEnd, NavigationError, Router } from '@angular/router';
 import { filter, take } from 'rxjs';
 import { afterPaint } from '../../shared/ui/after-paint';
 import { ShellStore } from '../../store/shell.store';
@@ -36,7 +36,7 @@ export function afterFirstScreen(): void {
 
   inject(Router)
     .events.pipe(
-      filter((event) => event instanceof NavigationEnd),
+      filter((event) => event instanceof NavigationEnd || event instanceof NavigationError),
       take(1),
     )
     .subscribe(() => afterNextRender(() => void start(), { injector }));
