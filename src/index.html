@@ -15,7 +15,7 @@
   <body>
     <app-root></app-root>
     <div id="splash">
-      <img src="logo.svg" alt="" width="72" height="72" />
+      <img loading="lazy" src="logo.svg" alt="" width="72" height="72" />
       <a class="btn" href="/">Try again · <span lang="de">Erneut versuchen</span></a>
     </div>
   </body>
