@@ -2,6 +2,11 @@ import { ChangeDetectionStrategy, Component, effect, ElementRef, inject, input }
 
 const parsed = new Map<string, DocumentFragment>();
 
+/** Without the comment and the line breaks, each of which would be a node in every row. */
+function parse(svg: string): DocumentFragment {
+  return document.createRange().createContextualFragment(svg.replace(/<!--.*?-->\s*|(?<=>)\s+/g, ''));
+}
+
 /** Decoration only: the control around it carries the name. */
 @Component({
   selector: 'app-icon',
@@ -16,7 +21,7 @@ export class Icon {
   constructor() {
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     effect(() => {
-      const drawing = parsed.get(this.svg()) ?? document.createRange().createContextualFragment(this.svg());
+      const drawing = parsed.get(this.svg()) ?? parse(this.svg());
       parsed.set(this.svg(), drawing);
       host.replaceChildren(drawing.cloneNode(true));
     });
