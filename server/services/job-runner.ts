@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fromKysely, PgBoss, type JobResult } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Engine } from '../storage/engine';
@@ -5,6 +6,8 @@ import { DAY, SECOND } from '../utils/durations';
 import type { Context, Job, JobQueue } from './context';
 
 const BATCH_SIZE = 25;
+/** Started all at once, a batch takes the thread and the whole pool, and customers' requests wait behind it. */
+const STAGGER_MS = 5;
 /** A job whose process was killed is handed on once its heartbeat has been missing this long. */
 const HEARTBEAT_SECONDS = 30;
 const STOP_TIMEOUT_MS = 10 * SECOND;
@@ -64,7 +67,12 @@ export async function openJobRunner(engine: Engine, jobs: readonly Job[], log: L
           job.name,
           { ...pace, perJobResults: true },
           (batch: { id: string; data: object | null }[]) =>
-            Promise.all(batch.map(({ id, data }) => attempt(context, job, id, data))),
+            Promise.all(
+              batch.map(async ({ id, data }, index) => {
+                await sleep(index * STAGGER_MS);
+                return attempt(context, job, id, data);
+              }),
+            ),
         );
       }
     },
