@@ -5,6 +5,9 @@ import { notBlocked } from './reader';
 
 /** The sizes, as powers of two, of the stretches of post ids that `forum_marks` names. */
 const STRETCH_BITS = [8, 12, 16, 20];
+const FIRST_SPAN = 256;
+const MAX_WIDENING = 16;
+const MAX_MARKS = 32;
 
 export interface HitRow {
   id: number;
@@ -55,24 +58,32 @@ async function searchStretch(db: Db, search: Search, marks: string[]): Promise<H
   return rows;
 }
 
+/** The marks of at least `span` posts before this one, and where they begin. No marks stand for all posts. */
+function stretchBefore(beforeId: number, span: number): { marks: string[]; fromId: number } {
+  const bits = STRETCH_BITS.findLast((each) => 2 ** each <= span) ?? 0;
+  const [first, last] = [Math.floor((beforeId - span) / 2 ** bits), Math.floor((beforeId - 1) / 2 ** bits)];
+  if (first <= 0 || last - first >= MAX_MARKS) return { marks: [], fromId: 0 };
+  const marks = Array.from({ length: last - first + 1 }, (_, index) => `'#${bits}.${first + index}'`);
+  return { marks: [`(${marks.join(' | ')})`], fromId: first * 2 ** bits };
+}
+
 /**
  * The newest matching posts. A GIN index cannot give the newest few of many matches, so the search
- * looks at the last few hundred posts first and widens sixteenfold until the page is full. A common
- * word ends in a narrow stretch and a rare one has few matches in any, so neither reads much.
+ * looks at the last few hundred posts first, and then twice as far as the rest of the page should need.
+ * A common word ends in a narrow stretch and a rare one has few matches in any, so neither reads much.
  */
 export async function searchPosts(db: Db, search: Search): Promise<HitRow[]> {
   let beforeId = search.beforeId ?? (await newestPostId(db)) + 1;
+  let span = FIRST_SPAN;
   const hits: HitRow[] = [];
-  for (const bits of [...STRETCH_BITS, undefined]) {
-    const last = bits === undefined ? 0 : Math.floor((beforeId - 1) / 2 ** bits);
-    const marks = bits === undefined || last <= 1 ? [] : [`('#${bits}.${last}' | '#${bits}.${last - 1}')`];
-    hits.push(
-      ...(await searchStretch(db, { ...search, beforeId, limit: search.limit - hits.length }, marks)),
-    );
-    if (bits === undefined || last <= 1 || hits.length >= search.limit) break;
-    beforeId = (last - 1) * 2 ** bits;
+  for (;;) {
+    const { marks, fromId } = stretchBefore(beforeId, span);
+    const found = await searchStretch(db, { ...search, beforeId, limit: search.limit - hits.length }, marks);
+    const missing = search.limit - hits.push(...found);
+    if (missing === 0 || fromId === 0) return hits;
+    span = (beforeId - fromId) * Math.min(MAX_WIDENING, Math.max(1, (2 * missing) / found.length));
+    beforeId = fromId;
   }
-  return hits;
 }
 
 async function newestPostId(db: Db): Promise<number> {
