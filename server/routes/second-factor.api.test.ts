@@ -130,7 +130,9 @@ test('neither a mailed code nor a password from staff gets round it', async () =
         body: { username, code, newPassword: password, oneTimeCode },
       }),
     );
-  expect([await reset(), await reset('12345')]).toEqual(['second-factor-needed', 'wrong-second-factor']);
+  // More often than the mailed code has tries, which only a wrong one spends.
+  for (let n = 0; n < 3; n++)
+    expect([await reset(), await reset('12345')]).toEqual(['second-factor-needed', 'wrong-second-factor']);
   expect(await outcome(signIn({ username, password }))).toBe('wrong-credentials');
   expect(await stateOf(customer)).toMatchObject({ enabled: true });
   expect(await reset(customer.nextCode())).toBe('ok');
@@ -158,6 +160,22 @@ test('staff clear it, which signs the customer out', async () => {
   expect((await server.telecare(['customer', 'clear-two-step', customer.username])).code).toBe(0);
   expect(await stateOf(customer)).toMatchObject({ status: 401 });
   expect(await outcome(signIn(customer))).toBe('ok');
+});
+
+test('tries that were used up count neither after staff clear it, nor against a new key', async () => {
+  const customer = await withTwoSteps();
+  const useUpTries = async () => {
+    for (let n = 0; n < 5; n++) await signIn(customer, '12345');
+    expect(await outcome(signIn(customer, '12345'))).toBe('too-many-attempts');
+  };
+  await useUpTries();
+  await server.admin.delete(`/customers/${customer.username}/second-factor`);
+  const { status, body } = await signIn(customer, '12345');
+  expect(status).toBe(200);
+
+  await useUpTries();
+  const { nextCode } = await turnOnSecondFactor(server.context, { ...customer, token: body.accessToken });
+  expect(await outcome(signIn(customer, nextCode()))).toBe('ok');
 });
 
 test('a customer who is removed and brought back still has it', async () => {

@@ -5,6 +5,7 @@ import { RESET_CODE_DIGITS } from '../../../src/shared/limits';
 import { findCustomerByUsername, holdOffSignIns } from '../../storage/accounts/customers.queries';
 import {
   deleteResetCode,
+  returnResetAttempt,
   saveResetCode,
   spendResetAttempt,
 } from '../../storage/accounts/password-resets.queries';
@@ -97,10 +98,12 @@ export async function confirmReset(
     context.now(),
     MAX_ATTEMPTS_PER_CODE,
   );
-  if (!(await matchesHash(reset.code, codeHash)) || !customer) {
+  if (!(await matchesHash(reset.code, codeHash)) || !customer || !codeHash) {
     logSecurityEvent(context, 'wrong-reset-code', customer?.id);
     throw wrongCode();
   }
+  // The right code is no guess, and comes again after a leaked password or with the second step.
+  await returnResetAttempt(context.db, customer.id, codeHash);
   // After the code, so that a stranger cannot make the server call out.
   await requireUnleakedPassword(context, reset.newPassword, 'newPassword');
   const passwordHash = await hashSecret(reset.newPassword);

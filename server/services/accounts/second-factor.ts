@@ -71,8 +71,12 @@ export async function withSecondFactor<T>(
     await lock(trx);
     return { spent: await spendCode(context, trx, customerId, code), result: await work(trx) };
   });
-  if (spent) await forgive(context, ...TRIES.map((throttle): [Throttle, number] => [throttle, customerId]));
+  if (spent) await forgiveTries(context, customerId);
   return result;
+}
+
+function forgiveTries(context: Context, customerId: number): Promise<void> {
+  return forgive(context, ...TRIES.map((throttle): [Throttle, number] => [throttle, customerId]));
 }
 
 /** False when the customer has no second factor. */
@@ -126,6 +130,8 @@ export async function confirmSetup(context: Context, caller: Caller, code: strin
     await updateSecondFactor(trx, { ...spent, enabledAt: context.now() });
     await deleteSessionsExcept(trx, customerId, caller.sessionId);
   });
+  // Earlier guesses were not at this key.
+  await forgiveTries(context, customerId);
   logSecurityEvent(context, 'second-factor-on', customerId);
 }
 
@@ -148,6 +154,8 @@ export async function removeSecondFactor(
 export async function clearSecondFactorAsStaff(context: Context, username: string): Promise<void> {
   const { id } = await requireCustomer(context, username);
   await context.db.transaction().execute((trx) => turnOff(trx, id));
+  // The customer's form still holds the last code that they tried, and sends it again.
+  await forgiveTries(context, id);
   logSecurityEvent(context, 'second-factor-cleared-by-staff', id);
 }
 

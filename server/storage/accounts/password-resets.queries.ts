@@ -31,6 +31,15 @@ export async function spendResetAttempt(
   return row?.codeHash;
 }
 
+export async function returnResetAttempt(db: Db, customerId: number, codeHash: string): Promise<void> {
+  await db
+    .updateTable('passwordResets')
+    .set((eb) => ({ attempts: eb('attempts', '-', 1) }))
+    .where('customerId', '=', customerId)
+    .where('codeHash', '=', codeHash)
+    .execute();
+}
+
 /** Gives the hash of the code that was deleted, if there was one. */
 export async function deleteResetCode(db: Db, customerId: number): Promise<string | undefined> {
   const row = await db
