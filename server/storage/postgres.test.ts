@@ -32,6 +32,12 @@ test('PostgreSQL on another machine needs TLS, and the refusal says what to set'
   expect(askedForTls).toBe(true);
 });
 
+test('a missing CA file is named as a fault of the setting', async () => {
+  await expect(open('?sslrootcert=absent.pem', { local: false })).rejects.toThrow(
+    /^DATABASE_URL cannot be used: .*absent\.pem/,
+  );
+});
+
 test.for([
   ['on this machine', '', true],
   ['with sslmode=disable', '?sslmode=disable', false],

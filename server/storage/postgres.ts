@@ -9,10 +9,18 @@ import { PARSERS, type Engine } from './engine';
 const CONNECT_TIMEOUT_MS = 10_000;
 const JOB_POOL_SIZE = 4;
 
+/** A client works out the host as libpq does, and reads the files that the address names, without connecting. */
+function hostOf(connectionString: string): string {
+  try {
+    return new pg.Client({ connectionString }).host;
+  } catch (cause) {
+    throw new SetupError(`DATABASE_URL cannot be used: ${(cause as Error).message}`, { cause });
+  }
+}
+
 /** Verified TLS to any other machine. An `sslmode` in the address, or PGSSLMODE, has the last word. */
 function connectionTo(connectionString: string): { connectionString: string; ssl?: true } {
-  // A client works out the host as libpq does, without connecting.
-  const { host } = new pg.Client({ connectionString });
+  const host = hostOf(connectionString);
   const isLocal = host.startsWith('/') || isLoopbackHost(host);
   return isLocal || process.env.PGSSLMODE ? { connectionString } : { connectionString, ssl: true };
 }

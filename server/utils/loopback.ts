@@ -1,7 +1,10 @@
 import ipaddr from 'ipaddr.js';
 
 export function isLoopbackHost(host: string): boolean {
-  return host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
+  return (
+    host.toLowerCase() === 'localhost' ||
+    (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback')
+  );
 }
 
 /** Whether a URL names this machine: the only place to which secrets may travel without TLS. */
