@@ -58,6 +58,29 @@ describe('a resource', () => {
     expect(restarted.value()).toEqual([{ name: 'Pankow' }]);
   });
 
+  it('saves a reply that undoes the one still being saved', async () => {
+    const { get, disk } = startStores();
+    let name = 'Mitte';
+    const shops = get(Cache).resource(SHOPS, async () => name);
+    await shops.refresh();
+    const slow = deferred<void>();
+    const set = disk.files.set.bind(disk.files);
+    const writes = vi.spyOn(disk.files, 'set');
+    writes.mockImplementationOnce((key, text) => slow.promise.then(() => set(key, text)));
+
+    name = 'Pankow';
+    void shops.refresh();
+    await vi.waitFor(() => expect(writes).toHaveBeenCalledOnce());
+    name = 'Mitte';
+    const undoing = shops.reload();
+    await new Promise((resolve) => setTimeout(resolve));
+    slow.resolve();
+    await undoing;
+    const restarted = startStores(disk).get(Cache).resource(SHOPS, offline);
+    await restarted.restore();
+    expect(restarted.value()).toBe('Mitte');
+  });
+
   it('shows a reply that it could not save', async () => {
     const { get, disk } = startStores();
     disk.files.set = () => Promise.reject(new Error('No space'));

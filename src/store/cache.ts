@@ -80,7 +80,9 @@ export class Cache {
       write: async (snapshot) => {
         const isSaved = snapshot.value === saved?.value && isYoungerThan(RESTAMP_MS, saved);
         if (isSaved && (await this.storage.has(key))) return;
-        saved = (await this.storage.write(key, snapshot)) ? snapshot : undefined;
+        // Noted at once, so that a reply which arrives during the write is compared with this one.
+        saved = snapshot;
+        if (!(await this.storage.write(key, snapshot)) && saved === snapshot) saved = undefined;
       },
     };
   }
