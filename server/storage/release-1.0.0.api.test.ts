@@ -62,4 +62,12 @@ test('what 1.0.0 stored on the server opens whole', async () => {
   expect(await list('/channels/kept.example/programmes')).toMatchObject([{ title: 'Kept film' }]);
   expect(await list('/shops')).toHaveLength(3);
   expect(await list('/news')).toMatchObject([{ title: 'Kept news' }]);
+
+  // No code, the authenticator app's code at `storedAt`, and a recovery code.
+  const statuses = [];
+  for (const oneTimeCode of [undefined, ...release.twoStep.codes]) {
+    const body = { ...release.twoStep.login, oneTimeCode };
+    statuses.push((await server.call('POST', '/v1/session', { body })).status);
+  }
+  expect(statuses).toEqual([422, 200, 200]);
 }, 180_000);
