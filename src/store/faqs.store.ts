@@ -25,7 +25,10 @@ export class FaqsStore {
       onCleanup(() => outdated.abort());
       this.index.set(undefined);
       void inSlices(this.items(), (item) => index.add(item), outdated.signal).then((whole) => {
-        if (whole) this.index.set(index);
+        if (!whole) return;
+        this.index.set(index);
+        // The first search compiles the code for the rest, so it is not left to a keystroke.
+        index.search('e');
       });
     });
   }

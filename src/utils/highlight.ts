@@ -1,4 +1,4 @@
-import { indexWordsOf } from './words';
+import { indexWordsOf, nextWord } from './words';
 
 export interface Span {
   readonly text: string;
@@ -8,14 +8,13 @@ export interface Span {
 /** Tells whether a folded word is one that the search found. */
 export type WordTest = (word: string) => boolean;
 
-const WRITTEN_WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:[-‑][\p{L}\p{N}][\p{L}\p{M}\p{N}]*)*/gu;
 const PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const LEAD_IN = 40;
 const SHORTEST_STEM = 4;
 const LONGEST_ENDING = 3;
 
 function* matchesIn(text: string, test: WordTest): Generator<RegExpExecArray, undefined> {
-  for (const match of text.matchAll(WRITTEN_WORD)) {
+  for (let match = nextWord(text, 0); match; match = nextWord(text, match.index + match[0].length)) {
     const [word] = match;
     // Folding is slow enough to show at each keystroke, and most words need none.
     if (PLAIN_WORD.test(word) ? test(word.toLowerCase()) : indexWordsOf(word).some(test)) yield match;

@@ -1,7 +1,7 @@
 import { fold } from './fold';
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
-const HYPHENATED = /[\p{L}\p{N}]+(?:[-‑][\p{L}\p{N}]+)*/gu;
+const HYPHENATED = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:[-‑][\p{L}\p{N}][\p{L}\p{M}\p{N}]*)*/gu;
 const HYPHEN = /[-‑]/;
 
 const unhyphenated = (word: string): string => word.split(HYPHEN).join('');
@@ -9,6 +9,12 @@ const unhyphenated = (word: string): string => word.split(HYPHEN).join('');
 /** The folded words of a text, in order. */
 export function wordsOf(text: string): string[] {
   return fold(text).match(WORD) ?? [];
+}
+
+/** The next word as it is written, hyphens and all. `matchAll` would compile its own copy of the pattern. */
+export function nextWord(text: string, from: number): RegExpExecArray | null {
+  HYPHENATED.lastIndex = from;
+  return HYPHENATED.exec(text);
 }
 
 /** The words under which a text is found: "Wi-Fi" under "wi", "fi" and "wifi". */
