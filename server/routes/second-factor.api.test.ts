@@ -114,6 +114,7 @@ test('guesses get 5 tries in 15 minutes and 20 a day, and a recovery code still 
   }
   const refused = await signIn(customer, customer.nextCode());
   expect(Number(refused.headers.get('retry-after')) * 1000).toBeGreaterThan(DAY / 2);
+  expect(refused.body.detail).toBe('Too many attempts. Try again in 23 hours.');
   expect(await outcome(signIn(customer, customer.recoveryCodes[0]))).toBe('ok');
   expect(await outcome(signIn(customer, customer.nextCode()))).toBe('ok');
 });

@@ -35,9 +35,10 @@ export async function spend(context: Context, throttle: Throttle, subject: strin
   const retryAfterSeconds = await countUse(context, throttle, subject);
   if (retryAfterSeconds === 0) return;
   const minutes = Math.ceil(retryAfterSeconds / 60);
+  const hours = minutes > 120 ? Math.ceil(minutes / 60) : 0;
   const text = {
-    en: `Too many attempts. Try again in ${minutes} min.`,
-    de: `Zu viele Versuche. Versuchen Sie es in ${minutes} Min. erneut.`,
+    en: `Too many attempts. Try again in ${hours ? `${hours} hours` : `${minutes} min`}.`,
+    de: `Zu viele Versuche. Versuchen Sie es in ${hours ? `${hours} Stunden` : `${minutes} Min.`} erneut.`,
   };
   throw new Refusal('too-many', 'too-many-attempts', text, { retryAfterSeconds });
 }
