@@ -152,6 +152,8 @@ export class Phone extends Device {
   /** The app listens to the phone from just after its first frame, sooner than anyone could press a button. */
   protected override async start(path: string) {
     await super.start(path);
+    // The fake phone's own tests run a page that is not the app.
+    if ((await this.page.locator('app-root').count()) === 0) return;
     const listens = () =>
       this.bridge.hasListeners('App', 'backButton') &&
       this.bridge.hasListeners('Network', 'networkStatusChange');

@@ -31,10 +31,11 @@ export class MeasuredRows implements VirtualScrollStrategy {
     this.viewport = viewport;
     this.resizes.observe(viewport._contentWrapper.nativeElement);
     this.resizes.observe(this.scroller);
-    this.opening = setTimeout(() => {
-      this.opening = undefined;
-      this.layOut();
-    }, OPENING_MS);
+    this.opening = setTimeout(() => this.endOpening(), OPENING_MS);
+    // Tab must always find a next row, also below the last one in sight.
+    viewport._contentWrapper.nativeElement.addEventListener('focusin', () => this.endOpening(), {
+      once: true,
+    });
     afterPaint(() => {
       this.mostRows = Infinity;
       this.layOut();
@@ -67,6 +68,13 @@ export class MeasuredRows implements VirtualScrollStrategy {
 
   scrollToIndex(index: number): void {
     this.scroller.scrollTop += this.offsetOf(index) - this.scrolledPast();
+    this.layOut();
+  }
+
+  private endOpening(): void {
+    clearTimeout(this.opening);
+    this.opening = undefined;
+    this.mostRows = Infinity;
     this.layOut();
   }
 
