@@ -24,7 +24,7 @@ export function startWarmUp(): void {
   async function warmUp(): Promise<void> {
     await lastValueFrom(preloader.preload(), { defaultValue: undefined });
     await Promise.all([...ROUTE_TEXTS].map((feature) => translator.load(feature)));
-    await Promise.all([import('../find/map-view'), import('../tv/favourite-list')]);
+    await import('../tv/favourite-list');
     await guide.restore([]);
     await faqs.source.restore();
   }
