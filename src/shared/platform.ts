@@ -1,9 +1,6 @@
 export type Platform = 'android' | 'ios' | 'web';
 
-/**
- * Screens never ask. A phone's bridge defines `Capacitor` before any script runs, so
- * asking it directly keeps Capacitor's own code out of the browser's first screen.
- */
+/** A phone's bridge defines `Capacitor` before any script runs, so any layer can ask without importing it. */
 export function platform(): Platform {
   const { Capacitor } = globalThis as { Capacitor?: { getPlatform?: () => Platform } };
   return Capacitor?.getPlatform?.() ?? 'web';

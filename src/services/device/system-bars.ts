@@ -1,3 +1,4 @@
+import { SystemBars, SystemBarsStyle, SystemBarType } from '@capacitor/core';
 import { isPhone } from '../../shared/platform';
 
 type Ground = 'light' | 'dark';
@@ -5,7 +6,6 @@ type Ground = 'light' | 'dark';
 /** Gives the system bars' icons the colour that shows on what lies under each. */
 export async function matchSystemBars(top: Ground, bottom: Ground): Promise<void> {
   if (!isPhone()) return;
-  const { SystemBars, SystemBarsStyle, SystemBarType } = await import('@capacitor/core');
   const styles = { light: SystemBarsStyle.Light, dark: SystemBarsStyle.Dark };
   await Promise.all([
     SystemBars.setStyle({ style: styles[bottom], bar: SystemBarType.NavigationBar }),

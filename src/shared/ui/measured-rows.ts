@@ -17,7 +17,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
 
   private viewport: CdkVirtualScrollViewport | undefined;
   private heights: (number | undefined)[] = [];
-  private mostRows = FIRST_ROWS;
+  private painted = false;
   private guess: number | undefined;
   private opening: ReturnType<typeof setTimeout> | undefined;
   private readonly resizes = new ResizeObserver(() => this.layOut());
@@ -37,7 +37,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
       once: true,
     });
     afterPaint(() => {
-      this.mostRows = Infinity;
+      this.painted = true;
       this.layOut();
     });
     this.layOut();
@@ -74,7 +74,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
   private endOpening(): void {
     clearTimeout(this.opening);
     this.opening = undefined;
-    this.mostRows = Infinity;
+    this.painted = true;
     this.layOut();
   }
 
@@ -89,13 +89,13 @@ export class MeasuredRows implements VirtualScrollStrategy {
     const top = Math.min(this.scrolledPast(), total - scroller.clientHeight);
     let start = 0;
     let offset = 0;
-    const above = this.mostRows === FIRST_ROWS ? 0 : BUFFER_PX;
+    const above = this.painted ? BUFFER_PX : 0;
     while (start < count - 1 && offset + this.heightOf(start) < top - above) offset += this.heightOf(start++);
     // A list below the fold still draws a screenful, so that the keyboard can reach into it.
     const bottom = scroller.clientHeight + (this.opening ? top : Math.max(top, 0) + BUFFER_PX);
+    const limit = this.painted ? count : Math.min(count, start + FIRST_ROWS);
     let end = start;
-    for (let reached = offset; end < Math.min(count, start + this.mostRows) && reached < bottom;)
-      reached += this.heightOf(end++);
+    for (let reached = offset; end < limit && reached < bottom;) reached += this.heightOf(end++);
 
     viewport.setTotalContentSize(total);
     viewport.setRenderedRange({ start, end });

@@ -65,6 +65,7 @@ export class BillLines {
 
   protected readonly entries = computed((): Entry[] => {
     const { lines, currency } = this.bill();
+    // Field by field, because the build turns a spread into a helper that is slow for a thousand lines.
     const groups = byConnection(
       lines.map(({ connection, description, amount }, index) => ({ connection, description, amount, index })),
     ).map((group) => ({
