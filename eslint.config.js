@@ -36,6 +36,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['server/**/*.ts'],
+    ignores: [...tests, 'server/utils/texts/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "Property[key.name='de'] > :matches(Literal[value=/ /], TemplateLiteral)",
+          message: 'What customers read is written in server/utils/texts.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.ts'],
     ignores: [...tests, 'src/shared/contract/**'],
     extends: [angular.configs.tsRecommended],

@@ -74,7 +74,7 @@ test('every link between pages leads to a file, and to a heading that exists', (
 });
 
 test('every setting is on the configuration page', () => {
-  const names = read('server/services/settings.ts').match(/(?<=^ {2})[A-Z_]+(?=:)/gm);
+  const names = read('server/services/plumbing/settings.ts').match(/(?<=^ {2})[A-Z_]+(?=:)/gm);
   expect(names).toContain('DATABASE_URL');
   expect(names.filter((name) => !read('docs/configuration.md').includes(`\`${name}\``))).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { PgBoss } from 'pg-boss';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { DEMO_MAILBOX } from '../sandbox/stand-ins/mailbox';
 import { importRecords, undoImport } from '../server/cli/import-client';
-import type { Context } from '../server/services/context';
+import type { Context } from '../server/services/plumbing/context';
 import { JOBS } from '../server/services/jobs';
 import { addBill } from '../server/testing/test-bills';
 import { addCustomer } from '../server/testing/test-customers';

@@ -1,8 +1,8 @@
 import type { DestinationStream } from 'pino';
 import { AdminClient } from '../server/cli/admin-client';
 import { startServer, type RunningServer } from '../server/server';
-import { findOperatorFile, loadOperator } from '../server/services/operator-file';
-import { readSettings, type SettingValues } from '../server/services/settings';
+import { findOperatorFile, loadOperator } from '../server/services/plumbing/operator-file';
+import { readSettings, type SettingValues } from '../server/services/plumbing/settings';
 import { claimDataFolder } from '../server/storage/data-folder';
 import { newToken } from '../server/utils/tokens';
 import { loadDemoContent } from './demo/content';

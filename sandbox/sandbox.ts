@@ -1,4 +1,4 @@
-import type { SettingValues } from '../server/services/settings';
+import type { SettingValues } from '../server/services/plumbing/settings';
 import { startBackOffice, type BackOffice } from './stand-ins/back-office';
 import { startFcm, type Fcm } from './stand-ins/fcm';
 import { startMailbox, type Mailbox } from './stand-ins/mailbox';

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { FAILING_SERVICE } from '../../sandbox/stand-ins/provisioning';
 import { importRecords } from '../../server/cli/import-client';
 import { openSession } from '../../server/services/accounts/sessions';
-import type { Context } from '../../server/services/context';
+import type { Context } from '../../server/services/plumbing/context';
 import { callAt } from '../../server/testing/call';
 import { diceFor } from './dice';
 import type { Site } from './site';

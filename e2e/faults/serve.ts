@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { AdminClient } from '../../server/cli/admin-client';
-import type { SettingValues } from '../../server/services/settings';
+import type { SettingValues } from '../../server/services/plumbing/settings';
 import { callAt, type CallOptions } from '../../server/testing/call';
 import { packagePath } from '../../server/utils/package';
 import { newToken } from '../../server/utils/tokens';

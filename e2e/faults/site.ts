@@ -1,6 +1,6 @@
 import { startSandbox } from '../../sandbox/sandbox';
 import { AdminClient } from '../../server/cli/admin-client';
-import { createLogger } from '../../server/services/logger';
+import { createLogger } from '../../server/services/plumbing/logger';
 import { openDatabase } from '../../server/storage/database';
 import { createTestClock } from '../../server/testing/test-clock';
 import { startBalancer } from './balancer';

@@ -14,7 +14,7 @@ import { vi } from 'vitest';
 import { BRAND } from '../../src/shared/brand';
 import { Translator } from '../../src/shared/i18n/translator';
 import { CACHE_FILES, PREFERENCES, SECURE_STORAGE } from '../../src/storage/backends';
-import { WAKE_UPS } from '../../src/store/wake-ups';
+import { WAKE_UPS } from '../../src/store/cache/wake-ups';
 
 export function memoryBackend() {
   const values = new Map<string, string>();

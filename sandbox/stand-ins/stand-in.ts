@@ -1,5 +1,5 @@
 import type { AdminClient } from '../../server/cli/admin-client';
-import type { SettingValues } from '../../server/services/settings';
+import type { SettingValues } from '../../server/services/plumbing/settings';
 
 export interface StandInOptions {
   /** The admin API of the server under test. It exists only once all stand-ins have started. */

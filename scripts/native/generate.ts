@@ -1,7 +1,7 @@
 import { MobileProject } from '@trapezedev/project';
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { loadOperator } from '../../server/services/operator-file';
+import { loadOperator } from '../../server/services/plumbing/operator-file';
 import { packagePath, VERSION } from '../../server/utils/package';
 import { configureAndroid, existingAppId } from './android';
 import type { AppBuild } from './app-build';

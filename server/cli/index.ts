@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import { customerCommands } from './customer.commands';
 import { importsCommands } from './imports.commands';
-import { billingCommands } from './billing.commands';
+import { paymentsCommands } from './payments.commands';
 import { operationsCommands } from './operations.commands';
 import { ordersCommands } from './orders.commands';
 import { usageCommands } from './usage.commands';
@@ -16,7 +16,7 @@ export const COMMANDS: readonly ((program: Command) => void)[] = [
   serverCommands,
   customerCommands,
   importsCommands,
-  billingCommands,
+  paymentsCommands,
   ordersCommands,
   usageCommands,
   forumCommands,

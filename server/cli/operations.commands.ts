@@ -21,8 +21,8 @@ async function backUp(file: string): Promise<void> {
 
 async function restore(file: string, flags: { data: string }): Promise<void> {
   const { restoreBackup } = await import('../services/operations/restore');
-  const { createLogger } = await import('../services/logger');
-  const { readSettings } = await import('../services/settings');
+  const { createLogger } = await import('../services/plumbing/logger');
+  const { readSettings } = await import('../services/plumbing/settings');
   const { claimDataFolder } = await import('../storage/data-folder');
   const { DATABASE_URL: url, DATABASE_POOL_SIZE: poolSize } = readSettings(process.env);
   const folder = url ? undefined : await claimDataFolder(flags.data, 'serve');
@@ -31,8 +31,8 @@ async function restore(file: string, flags: { data: string }): Promise<void> {
 }
 
 async function doctor(flags: { operator?: string; json?: boolean }): Promise<void> {
-  const { findOperatorFile, loadOperator } = await import('../services/operator-file');
-  const { readSettings } = await import('../services/settings');
+  const { findOperatorFile, loadOperator } = await import('../services/plumbing/operator-file');
+  const { readSettings } = await import('../services/plumbing/settings');
   readSettings(process.env);
   await loadOperator(findOperatorFile(flags.operator));
   const checks = await AdminClient.fromEnvironment().all<Check>('/checks');

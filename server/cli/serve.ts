@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { startServer, type RunningServer } from '../server';
-import { EXAMPLE_OPERATOR_FILE, findOperatorFile, loadOperator } from '../services/operator-file';
-import { describeMissingSettings, readSettings } from '../services/settings';
+import { EXAMPLE_OPERATOR_FILE, findOperatorFile, loadOperator } from '../services/plumbing/operator-file';
+import { describeMissingSettings, readSettings } from '../services/plumbing/settings';
 import { listAdminTokens } from '../services/staff/admin-tokens';
 import { claimDataFolder } from '../storage/data-folder';
 import { SetupError } from '../utils/setup-error';

@@ -1,7 +1,7 @@
 import { hash } from '@node-rs/argon2';
 import { afterEach, describe, expect, test } from 'vitest';
 import { sendResetCode } from '../services/accounts/password-reset';
-import { countUse } from '../services/throttle';
+import { countUse } from '../services/plumbing/throttle';
 import { useTestServer } from '../testing/test-server';
 import { DAY, HOUR, MINUTE } from '../utils/durations';
 import { sha256 } from '../utils/tokens';

@@ -6,7 +6,7 @@ import {
   NewBan,
   OpenReport,
 } from '../../src/shared/contract/forum-moderation';
-import type { Context } from '../services/context';
+import type { Context } from '../services/plumbing/context';
 import {
   banMember,
   judgePost,

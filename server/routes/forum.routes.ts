@@ -18,7 +18,7 @@ import {
   SimilarQuery,
   SolutionChoice,
 } from '../../src/shared/contract/forum';
-import type { Context } from '../services/context';
+import type { Context } from '../services/plumbing/context';
 import {
   blockMember,
   listBlocked,

@@ -2,7 +2,7 @@ import { accountsRoutes } from './accounts.routes';
 import type { Routes } from './http/api';
 import { importsRoutes } from './imports.routes';
 import { placesRoutes } from './places.routes';
-import { billingRoutes } from './billing.routes';
+import { billsRoutes } from './bills.routes';
 import { operationsRoutes } from './operations.routes';
 import { ordersRoutes } from './orders.routes';
 import { usageRoutes } from './usage.routes';
@@ -26,7 +26,7 @@ export const ROUTES: readonly Routes[] = [
   operationsRoutes,
   importsRoutes,
   placesRoutes,
-  billingRoutes,
+  billsRoutes,
   ordersRoutes,
   usageRoutes,
   tvRoutes,

@@ -9,7 +9,7 @@ import {
   Service,
   ServiceDetail,
 } from '../../src/shared/contract/services';
-import type { Context } from '../services/context';
+import type { Context } from '../services/plumbing/context';
 import { placeOrder } from '../services/orders/ordering';
 import { getOrder, listOrders, remindOfOrder, settleOrder } from '../services/orders/orders';
 import { getService, listConnections, listServices } from '../services/orders/services';

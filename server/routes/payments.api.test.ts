@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test } from 'vitest';
-import { LOOKUPS_PER_SECOND } from '../services/billing/prompts';
-import { queueReversedPayments, sweepPayments } from '../services/billing/sweep';
+import { LOOKUPS_PER_SECOND } from '../services/payments/prompts';
+import { queueReversedPayments, sweepPayments } from '../services/payments/sweep';
 import { addBill, payElsewhere, type TestBill } from '../testing/test-bills';
 import { useTestServer } from '../testing/test-server';
 import { MINUTE, SECOND } from '../utils/durations';

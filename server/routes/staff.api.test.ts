@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
-import { pdfLink } from '../services/billing/pdf-link';
+import { pdfLink } from '../services/bills/pdf-link';
 import { runChecks } from '../services/operations/doctor';
-import { findBill } from '../storage/billing/bills.queries';
+import { findBill } from '../storage/bills/bills.queries';
 import { addBill } from '../testing/test-bills';
 import { useTestServer } from '../testing/test-server';
 import { DAY } from '../utils/durations';

@@ -8,10 +8,10 @@ import {
   OperatorEvent,
 } from '../../src/shared/contract/admin';
 import { Id, IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
-import { replaceLinkKey } from '../services/billing/pdf-link';
+import { replaceLinkKey } from '../services/bills/pdf-link';
 import { issueAdminToken, listAdminTokens, revokeAdminToken } from '../services/staff/admin-tokens';
 import { listAuditLog } from '../services/staff/audit-log';
-import { listEvents, redeliverEvent } from '../services/staff/events';
+import { listEvents, redeliverEvent } from '../services/events/events';
 import { rowId } from '../utils/ids';
 import { staffOf, type Access } from './http/access';
 import type { Routes } from './http/api';

@@ -9,7 +9,7 @@ import {
   ReportUpdate,
   StaffReport,
 } from '../../src/shared/contract/status';
-import type { Context } from '../services/context';
+import type { Context } from '../services/plumbing/context';
 import {
   listNotices,
   publishNotice,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AppStatus } from '../../src/shared/contract/operator';
-import { checkDatabase } from '../services/health';
+import { checkDatabase } from '../services/plumbing/health';
 import type { Routes } from './http/api';
 import { sendPublic } from './http/send-encoded';
 

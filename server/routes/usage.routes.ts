@@ -7,7 +7,7 @@ import {
   UsageReply,
 } from '../../src/shared/contract/usage';
 import { MEGABYTE } from '../../src/shared/limits';
-import type { Settings } from '../services/settings';
+import type { Settings } from '../services/plumbing/settings';
 import { recordSessions, type NetworkCaller } from '../services/usage/mobile-sessions';
 import { usageOfCaller } from '../services/usage/usage';
 import { isInRanges } from '../utils/ip-address';

@@ -6,8 +6,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { openJobRunner } from '../services/job-runner';
-import { createLogger } from '../services/logger';
+import { openJobRunner } from '../services/plumbing/job-runner';
+import { createLogger } from '../services/plumbing/logger';
 import { openDatabase } from './database';
 import { TIDY_EVERY_MS } from './embedded';
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { afterAll, expect, test, vi } from 'vitest';
-import { createLogger } from '../services/logger';
+import { createLogger } from '../services/plumbing/logger';
 import { isLoopbackHost } from '../utils/loopback';
 import { openDatabase } from './database';
 

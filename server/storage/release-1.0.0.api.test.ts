@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { createLogger } from '../services/logger';
+import { createLogger } from '../services/plumbing/logger';
 import { fromLine } from '../services/operations/backup-format';
 import { restoreBackup } from '../services/operations/restore';
 import { createTestDatabase, onPostgres } from '../testing/test-database';

@@ -1,7 +1,7 @@
 import type { CoreTables } from './core.tables';
 import type { ImportsTables } from './imports/imports.tables';
 import type { PlacesTables } from './places/places.tables';
-import type { BillingTables } from './billing/billing.tables';
+import type { BillsTables } from './bills/bills.tables';
 import type { OrdersTables } from './orders/orders.tables';
 import type { UsageTables } from './usage/usage.tables';
 import type { TvTables } from './tv/tv.tables';
@@ -16,7 +16,7 @@ import type { MailTables } from './mail/mail.tables';
 export type Schema = CoreTables &
   ImportsTables &
   PlacesTables &
-  BillingTables &
+  BillsTables &
   OrdersTables &
   UsageTables &
   TvTables &

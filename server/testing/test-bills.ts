@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Charge } from '../../src/utils/charges';
-import type { Context } from '../services/context';
+import type { Context } from '../services/plumbing/context';
 import { jsonb } from '../storage/database';
 
 export interface TestBill {

@@ -2,7 +2,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import type { ConnectionKind } from '../../src/shared/contract/common';
 import { hashSecret } from '../services/accounts/password-hash';
 import { openSession } from '../services/accounts/sessions';
-import type { Context } from '../services/context';
+import type { Context } from '../services/plumbing/context';
 
 const password = 'a password for tests';
 let passwordHash: Promise<string> | undefined;

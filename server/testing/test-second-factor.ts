@@ -1,7 +1,7 @@
 import { URI } from 'otpauth';
 import { beginSetup, confirmSetup } from '../services/accounts/second-factor';
 import { identifyCustomer } from '../services/accounts/sessions';
-import type { Context } from '../services/context';
+import type { Context } from '../services/plumbing/context';
 
 /** What an authenticator app shows after reading this address, `steps` of 30 seconds from now. */
 export function codeFrom(context: Pick<Context, 'now'>, uri: string, steps = 0) {

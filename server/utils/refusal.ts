@@ -1,7 +1,9 @@
 import type { Language } from '../../src/shared/contract/common';
+import { REQUEST_TEXTS } from './texts/request.texts';
+import type { Text } from './texts/text';
 
-/** What a customer may read exists in every language. What only staff read may be a plain string. */
-export type Message = string | Record<Language, string>;
+/** What only staff read may be a plain string. */
+export type Message = string | Text;
 
 export function inLanguage(message: Message, language: Language): string {
   return typeof message === 'string' ? message : message[language];
@@ -41,10 +43,7 @@ export class Refusal extends Error {
 
 /** Also the answer for another customer's record, so that its existence stays hidden. */
 export function notFound(): Refusal {
-  return new Refusal('not-found', 'not-found', {
-    en: 'We could not find that.',
-    de: 'Das konnten wir nicht finden.',
-  });
+  return new Refusal('not-found', 'not-found', REQUEST_TEXTS.notFound);
 }
 
 export function found<T>(value: T | undefined | null): T {
@@ -53,15 +52,12 @@ export function found<T>(value: T | undefined | null): T {
 }
 
 export function busy(cause?: unknown): Refusal {
-  const text = {
-    en: 'We are very busy right now. Please try again in a moment.',
-    de: 'Wir sind gerade stark ausgelastet. Bitte versuchen Sie es gleich noch einmal.',
-  };
-  return new Refusal('unavailable', 'busy', text, { retryAfterSeconds: 2, cause });
+  return new Refusal('unavailable', 'busy', REQUEST_TEXTS.busy, { retryAfterSeconds: 2, cause });
 }
 
 /** The operator has not set up the outside service that a feature needs. */
 export function notConfigured(setting: string): Refusal {
-  const text = { en: 'This is not available at the moment.', de: 'Das ist zurzeit nicht verfügbar.' };
-  return new Refusal('unavailable', 'not-configured', text, { cause: new Error(`${setting} is not set`) });
+  return new Refusal('unavailable', 'not-configured', REQUEST_TEXTS.notConfigured, {
+    cause: new Error(`${setting} is not set`),
+  });
 }

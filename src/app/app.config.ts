@@ -8,7 +8,7 @@ import {
 import { REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angular/platform-browser';
 import { provideRouter, withComponentInputBinding, withNavigationErrorHandler } from '@angular/router';
 import { provideTexts } from '../shared/i18n/translator';
-import { restoreFirstScreen } from '../store/first-screen';
+import { restoreFirstScreen } from '../store/shell/first-screen';
 import { routes } from './app.routes';
 import { Faults } from './shell/faults';
 import { provideIonic } from './shell/ionic';

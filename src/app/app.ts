@@ -3,7 +3,7 @@ import { RouterOutlet } from '@angular/router';
 import { APP_PAINTED } from '../shared/app-start';
 import { Translator } from '../shared/i18n/translator';
 import { ToastOutlet } from '../shared/ui/toast-outlet';
-import { ShellStore } from '../store/shell.store';
+import { ShellStore } from '../store/shell/shell.store';
 import { Faults } from './shell/faults';
 import { Interruption } from './shell/interruption';
 import { followAppEvents } from './shell/navigation';

@@ -1,7 +1,7 @@
 import { inject } from '@angular/core';
 import { Router, type CanActivateFn } from '@angular/router';
-import { SessionStore } from '../store/session.store';
-import { SettingsStore } from '../store/settings.store';
+import { SessionStore } from '../store/shell/session.store';
+import { SettingsStore } from '../store/more/settings.store';
 import { returnPath } from '../utils/app-path';
 
 /** Sends a guest to Sign in, and from there back to this route. */

@@ -1,5 +1,5 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
-import { ServicesStore } from '../store/services.store';
+import { ServicesStore } from '../store/account/services.store';
 
 /** A connection's number as people write it. */
 @Pipe({ name: 'lineNumber', pure: false })

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
-import { SessionStore } from '../store/session.store';
+import { SessionStore } from '../store/shell/session.store';
 
 /** For a button that needs an account, on a screen that does not. */
 @Injectable({ providedIn: 'root' })

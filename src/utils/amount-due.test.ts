@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { Bill } from '../shared/contract/billing';
+import type { Bill } from '../shared/contract/bills';
 import { amountDue } from './amount-due';
 import { spendingOf } from './spending';
 

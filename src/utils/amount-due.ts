@@ -1,4 +1,4 @@
-import type { Bill, BillDetail, Payment } from '../shared/contract/billing';
+import type { Bill, BillDetail, Payment } from '../shared/contract/bills';
 import { toDecimal, toMinor } from './money';
 
 export interface AmountDue {

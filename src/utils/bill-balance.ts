@@ -1,4 +1,4 @@
-import type { BillStatus } from '../shared/contract/billing';
+import type { BillStatus } from '../shared/contract/bills';
 
 /** In minor units. */
 interface Ledger {

@@ -1,4 +1,4 @@
-import type { BillChange } from '../shared/contract/billing';
+import type { BillChange } from '../shared/contract/bills';
 import { chargeKind, sumOf, type Charge, type ChargeKind } from './charges';
 import { fold } from './fold';
 

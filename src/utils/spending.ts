@@ -1,4 +1,4 @@
-import type { Bill } from '../shared/contract/billing';
+import type { Bill } from '../shared/contract/bills';
 import { addMonths } from './dates';
 import { toDecimal, toMinor } from './money';
 

@@ -1,9 +1,10 @@
 import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { AdminScope } from '../../../src/shared/contract/admin';
 import { identifyCustomer, type Caller } from '../../services/accounts/sessions';
-import type { Context } from '../../services/context';
+import type { Context } from '../../services/plumbing/context';
 import { identifyStaff, requireScope, type Staff } from '../../services/staff/admin-tokens';
 import { Refusal } from '../../utils/refusal';
+import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 
 /**
  * Who may call a route; the server does not start with a route that lacks one. `optional` takes a
@@ -27,10 +28,7 @@ export function bearerToken(request: FastifyRequest): string | undefined {
 }
 
 function signInAgain(): Refusal {
-  return new Refusal('unauthenticated', 'session-ended', {
-    en: 'Please sign in again.',
-    de: 'Bitte melden Sie sich erneut an.',
-  });
+  return new Refusal('unauthenticated', 'session-ended', REQUEST_TEXTS.signInAgain);
 }
 
 function unknownAdminToken(): Refusal {

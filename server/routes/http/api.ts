@@ -6,7 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Context } from '../../services/context';
+import type { Context } from '../../services/plumbing/context';
 
 export type Api = FastifyInstance<
   RawServerDefault,

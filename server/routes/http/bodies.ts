@@ -2,6 +2,7 @@ import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { MINUTE, SECOND } from '../../utils/durations';
 import { exceededJsonLimit } from '../../utils/json-shape';
 import { busy, Refusal } from '../../utils/refusal';
+import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 import type { Api } from './api';
 
 /** A route that takes more states its own `bodyLimit`. */
@@ -28,10 +29,7 @@ export function parseJsonBodies(api: Api): void {
 }
 
 function tooSlow(): Refusal {
-  return new Refusal('too-slow', 'too-slow', {
-    en: 'Sending this took too long. Please check your connection and try again.',
-    de: 'Das Senden hat zu lange gedauert. Bitte prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
-  });
+  return new Refusal('too-slow', 'too-slow', REQUEST_TEXTS.tooSlow);
 }
 
 /**

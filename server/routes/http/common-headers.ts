@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import type { Context } from '../../services/context';
+import type { Context } from '../../services/plumbing/context';
 import type { Api } from './api';
 
 /** The origins of the app inside Capacitor on iOS and on Android. */

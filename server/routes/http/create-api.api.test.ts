@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
-import { emitEvent } from '../../services/staff/events';
+import { emitEvent } from '../../services/events/events';
 import { touchContent } from '../../storage/content-versions.queries';
 import { copyRows } from '../../storage/copy-rows';
 import { callAt } from '../../testing/call';

@@ -6,7 +6,7 @@ import Fastify, {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { Context } from '../../services/context';
+import type { Context } from '../../services/plumbing/context';
 import { metricsOf } from '../../services/operations/metrics';
 import { HOUR, SECOND } from '../../utils/durations';
 import { notFound } from '../../utils/refusal';

@@ -2,8 +2,9 @@ import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Language, Problem } from '../../../src/shared/contract/common';
-import type { Context } from '../../services/context';
+import type { Context } from '../../services/plumbing/context';
 import { busy, inLanguage, Refusal, type RefusalKind } from '../../utils/refusal';
+import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 import { toFieldErrors } from './field-errors';
 import { languageOf } from './language';
 
@@ -17,12 +18,6 @@ const STATUS: Record<RefusalKind, number> = {
   invalid: 422,
   'too-many': 429,
   unavailable: 503,
-};
-
-const CHECK_INPUT = { en: 'Please check what you entered.', de: 'Bitte prüfen Sie Ihre Eingaben.' };
-const UNEXPECTED = {
-  en: 'Something went wrong on our side. Please try again.',
-  de: 'Bei uns ist etwas schiefgelaufen. Bitte versuchen Sie es erneut.',
 };
 
 /** The database is restarting, full or out of reach: worth another try, unlike a fault in the code. */
@@ -46,20 +41,17 @@ function describe(error: FastifyError | Refusal, request: FastifyRequest, langua
   }
   if (error.validationContext && error.cause instanceof z.ZodError) {
     const errors = toFieldErrors(error.cause, language);
-    return { status: 422, code: 'invalid', detail: CHECK_INPUT[language], errors };
+    return { status: 422, code: 'invalid', detail: REQUEST_TEXTS.checkInput[language], errors };
   }
   if (error.statusCode === 413) {
     const limit = request.routeOptions.bodyLimit;
-    const text = {
-      en: `This is over the limit of ${limit} bytes.`,
-      de: `Das überschreitet die Grenze von ${limit} Byte.`,
-    };
+    const text = REQUEST_TEXTS.tooLarge(limit);
     return { status: 413, code: 'too-large', detail: text[language] };
   }
   if (error.statusCode && error.statusCode < 500) {
     return { status: error.statusCode, code: 'bad-request', detail: error.message };
   }
-  return { status: 500, code: 'unexpected', detail: UNEXPECTED[language] };
+  return { status: 500, code: 'unexpected', detail: REQUEST_TEXTS.unexpected[language] };
 }
 
 export function sendProblem(

@@ -1,6 +1,6 @@
 import type { FastifyReply, onSendHookHandler } from 'fastify';
-import type { Context } from '../../services/context';
-import { publicBody, type EncodedBody } from '../../services/public-content';
+import type { Context } from '../../services/plumbing/context';
+import { publicBody, type EncodedBody } from '../../services/plumbing/public-content';
 
 export const ACCEPTS_BROTLI = /\bbr\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?(?![.\d]))/;

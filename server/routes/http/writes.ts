@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { v5 as uuidFromName } from 'uuid';
-import type { Context } from '../../services/context';
-import { beginWrite, finishWrite } from '../../services/idempotency';
-import { recheckPublicContent } from '../../services/public-content';
+import type { Context } from '../../services/plumbing/context';
+import { beginWrite, finishWrite } from '../../services/plumbing/idempotency';
+import { recheckPublicContent } from '../../services/plumbing/public-content';
 import { auditRequest } from '../../services/staff/audit-log';
 import { Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/tokens';

@@ -5,8 +5,9 @@ import {
 } from '../../storage/accounts/customers.queries';
 import { MINUTE } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { forgive, spend, type Throttle } from '../throttle';
+import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
+import type { Context } from '../plumbing/context';
+import { forgive, spend, type Throttle } from '../plumbing/throttle';
 import { matchesHash } from './password-hash';
 import { logSecurityEvent } from './security-log';
 
@@ -34,8 +35,7 @@ export async function confirmPassword(
   const customer = found(await findCustomer(context.db, customerId));
   if (!(await matchesHash(password, customer.passwordHash))) {
     logSecurityEvent(context, 'wrong-password', customerId);
-    const text = { en: 'This is not your current password.', de: 'Das ist nicht Ihr aktuelles Passwort.' };
-    throw new Refusal('invalid', 'wrong-password', text, { field });
+    throw new Refusal('invalid', 'wrong-password', SIGN_IN_TEXTS.wrongPassword, { field });
   }
   await forgive(context, [PASSWORD_TRIES, customerId]);
   return customer;

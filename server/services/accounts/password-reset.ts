@@ -12,9 +12,10 @@ import {
 import { after, HOUR, MINUTE } from '../../utils/durations';
 import { notConfigured, Refusal } from '../../utils/refusal';
 import { normaliseUsername } from '../../utils/username';
-import type { Context, Job } from '../context';
-import { smtpTransport } from '../smtp';
-import { spend, type Throttle } from '../throttle';
+import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
+import type { Context, Job } from '../plumbing/context';
+import { smtpTransport } from '../plumbing/smtp';
+import { spend, type Throttle } from '../plumbing/throttle';
 import { hashSecret, matchesHash } from './password-hash';
 import { requireStrongPassword } from './password-strength';
 import { replacePassword } from './passwords';
@@ -30,19 +31,6 @@ const REQUESTS: Throttle = { name: 'reset-request', limit: 5, windowMs: HOUR };
 /** Well above what the thousands of customers behind a carrier's address ask for. */
 const REQUESTS_PER_ADDRESS: Throttle = { name: 'reset-request-address', limit: 1000, windowMs: HOUR };
 
-function codeMail(operator: string, code: string): Record<Language, { subject: string; text: string }> {
-  return {
-    en: {
-      subject: `Your ${operator} code`,
-      text: `Enter this code in the ${operator} app to choose a password:\n\n${code}\n\nIt works once, for ${CODE_LIFE_MINUTES} minutes. We will never ask you for it. If you did not ask for a code, you need do nothing.\n`,
-    },
-    de: {
-      subject: `Ihr Code für ${operator}`,
-      text: `Geben Sie diesen Code in der ${operator}-App ein, um ein Passwort zu wählen:\n\n${code}\n\nEr gilt einmal und ${CODE_LIFE_MINUTES} Minuten lang. Wir werden Sie nie danach fragen. Falls Sie keinen Code angefordert haben, müssen Sie nichts tun.\n`,
-    },
-  };
-}
-
 /** The job looks the customer up and makes the code, so the reply shows nothing and the queue holds no secret. */
 export const sendResetCode: Job<{ username: string; language: Language }> = {
   name: 'send-reset-code',
@@ -57,7 +45,8 @@ export const sendResetCode: Job<{ username: string; language: Language }> = {
     await smtpTransport(settings.SMTP_URL).sendMail({
       from: { name: operator.name, address: operator.contacts.email },
       to: { name: customer.name, address: customer.email },
-      ...codeMail(operator.name, code)[language],
+      subject: SIGN_IN_TEXTS.codeSubject(operator.name)[language],
+      text: SIGN_IN_TEXTS.codeMail(operator.name, code, CODE_LIFE_MINUTES)[language],
     });
     logSecurityEvent(context, 'reset-code-sent', customer.id);
   },
@@ -77,11 +66,7 @@ export async function requestResetCode(
 }
 
 function wrongCode(): Refusal {
-  const text = {
-    en: 'This code is wrong or has expired.',
-    de: 'Dieser Code ist falsch oder abgelaufen.',
-  };
-  return new Refusal('invalid', 'wrong-code', text, { field: 'code' });
+  return new Refusal('invalid', 'wrong-code', SIGN_IN_TEXTS.wrongResetCode, { field: 'code' });
 }
 
 export async function confirmReset(

@@ -4,7 +4,8 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { LIMITS } from '../../../src/shared/limits';
 import { Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
+import type { Context } from '../plumbing/context';
 
 let common: Promise<Set<string>> | undefined;
 
@@ -37,9 +38,5 @@ export async function requireStrongPassword(
   const plain = password.toLowerCase();
   const isGuessable = (text: string): boolean => known.has(text) || names.includes(text);
   if (!isGuessable(plain) && !isGuessable(stemOf(plain)) && !/^(.{1,4})\1+$/u.test(plain)) return;
-  const text = {
-    en: 'This password is too easy to guess. Try a few unrelated words.',
-    de: 'Dieses Passwort ist zu leicht zu erraten. Nehmen Sie am besten mehrere beliebige Wörter.',
-  };
-  throw new Refusal('invalid', 'weak-password', text, { field });
+  throw new Refusal('invalid', 'weak-password', SIGN_IN_TEXTS.guessablePassword, { field });
 }

@@ -4,8 +4,8 @@ import { deleteResetCode } from '../../storage/accounts/password-resets.queries'
 import { deleteSessionsExcept } from '../../storage/accounts/sessions.queries';
 import type { Db } from '../../storage/database';
 import { MINUTE } from '../../utils/durations';
-import type { Context } from '../context';
-import { spend, type Throttle } from '../throttle';
+import type { Context } from '../plumbing/context';
+import { spend, type Throttle } from '../plumbing/throttle';
 import { confirmPassword, requireCustomer } from './customers';
 import { hashSecret } from './password-hash';
 import { requireStrongPassword } from './password-strength';

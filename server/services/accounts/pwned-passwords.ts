@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { SECOND } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
+import type { Context } from '../plumbing/context';
 
 const TIMEOUT_MS = 3 * SECOND;
 
@@ -34,9 +35,5 @@ export async function requireUnleakedPassword(
     return false;
   });
   if (!leaked) return;
-  const text = {
-    en: 'This password has appeared in a data leak. Please choose another.',
-    de: 'Dieses Passwort ist aus einem Datenleck bekannt. Bitte wählen Sie ein anderes.',
-  };
-  throw new Refusal('invalid', 'leaked-password', text, { field });
+  throw new Refusal('invalid', 'leaked-password', SIGN_IN_TEXTS.leakedPassword, { field });
 }

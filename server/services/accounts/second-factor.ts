@@ -15,8 +15,9 @@ import { deleteSessionsExcept } from '../../storage/accounts/sessions.queries';
 import type { Db } from '../../storage/database';
 import { DAY, MINUTE } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { forgive, spend, type Throttle } from '../throttle';
+import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
+import type { Context } from '../plumbing/context';
+import { forgive, spend, type Throttle } from '../plumbing/throttle';
 import { confirmPassword, requireCustomer } from './customers';
 import { afterCode, isRecoveryCode, newSetup, recoveryHash } from './one-time-codes';
 import { logSecurityEvent } from './security-log';
@@ -30,26 +31,15 @@ const CONFIRMATIONS: Throttle = { name: 'second-factor-setup', limit: 10, window
 const field = 'oneTimeCode';
 
 function codeNeeded(): Refusal {
-  const text = {
-    en: 'Enter the code from your authenticator app.',
-    de: 'Geben Sie den Code aus Ihrer Authenticator-App ein.',
-  };
-  return new Refusal('invalid', 'second-factor-needed', text, { field });
+  return new Refusal('invalid', 'second-factor-needed', SIGN_IN_TEXTS.codeNeeded, { field });
 }
 
 function wrongCode(): Refusal {
-  const text = {
-    en: 'This code is wrong or has already been used.',
-    de: 'Dieser Code ist falsch oder wurde schon verwendet.',
-  };
-  return new Refusal('invalid', 'wrong-second-factor', text, { field });
+  return new Refusal('invalid', 'wrong-second-factor', SIGN_IN_TEXTS.wrongCode, { field });
 }
 
 function alreadyOn(): Refusal {
-  return new Refusal('conflict', 'second-factor-on', {
-    en: 'Two-step sign-in is already on.',
-    de: 'Die Anmeldung in zwei Schritten ist bereits eingeschaltet.',
-  });
+  return new Refusal('conflict', 'second-factor-on', SIGN_IN_TEXTS.secondStepOn);
 }
 
 /**

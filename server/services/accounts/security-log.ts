@@ -1,4 +1,4 @@
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 type SecurityEvent =
   | 'signed-in'

@@ -14,8 +14,8 @@ import type { Db } from '../../storage/database';
 import { after, DAY, HOUR } from '../../utils/durations';
 import { found, notFound } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
-import { batched } from '../batching';
-import type { Context } from '../context';
+import { batched } from '../plumbing/batching';
+import type { Context } from '../plumbing/context';
 import { confirmPassword, requireCustomer } from './customers';
 import { logSecurityEvent } from './security-log';
 

@@ -8,8 +8,9 @@ import {
 import { HOUR, MINUTE } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { normaliseUsername } from '../../utils/username';
-import type { Context } from '../context';
-import { countUse, forgive, isSpent, spend, type Throttle } from '../throttle';
+import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
+import type { Context } from '../plumbing/context';
+import { countUse, forgive, isSpent, spend, type Throttle } from '../plumbing/throttle';
 import { hashSecret, isWeakHash, matchesHash } from './password-hash';
 import { withSecondFactor } from './second-factor';
 import { logSecurityEvent } from './security-log';
@@ -29,10 +30,7 @@ export function networkOf(address: string): string {
 }
 
 function wrongCredentials(): Refusal {
-  return new Refusal('unauthenticated', 'wrong-credentials', {
-    en: 'Wrong username or password',
-    de: 'Benutzername oder Passwort ist falsch',
-  });
+  return new Refusal('unauthenticated', 'wrong-credentials', SIGN_IN_TEXTS.wrongCredentials);
 }
 
 export async function signIn(context: Context, attempt: SignIn, address: string): Promise<Session> {

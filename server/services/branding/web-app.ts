@@ -1,8 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { packagePath } from '../../utils/package';
-import { perServer, type Context } from '../context';
-import { encodeBody, type EncodedBody } from '../public-content';
+import { perServer, type Context } from '../plumbing/context';
+import { encodeBody, type EncodedBody } from '../plumbing/public-content';
 import { PNG_ICONS, pngIcon } from './app-icon';
 import { brandedFiles } from './branded-files';
 

@@ -11,7 +11,7 @@ import type { Db } from '../../storage/database';
 import { commitmentTo } from '../../utils/draw';
 import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 const LISTED_AFTER_END_MS = 90 * DAY;
 /** Without the characters that are easily misread: 0, O, 1 and I. */

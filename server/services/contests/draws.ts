@@ -14,8 +14,8 @@ import { touchContent } from '../../storage/content-versions.queries';
 import type { Db } from '../../storage/database';
 import { commitmentTo, drawTickets } from '../../utils/draw';
 import { found, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { emitEvent } from '../staff/events';
+import type { Context } from '../plumbing/context';
+import { emitEvent } from '../events/events';
 import { findContest, stateOf } from './contests';
 
 const EXPORT_BATCH = 5000;

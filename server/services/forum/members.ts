@@ -11,9 +11,10 @@ import {
 } from '../../storage/forum/members.queries';
 import { HOUR } from '../../utils/durations';
 import { found, Refusal, type Message } from '../../utils/refusal';
+import { FORUM_TEXTS } from '../../utils/texts/forum.texts';
 import { readProfile, type Caller } from '../accounts/sessions';
-import type { Context } from '../context';
-import { spend, type Throttle } from '../throttle';
+import type { Context } from '../plumbing/context';
+import { spend, type Throttle } from '../plumbing/throttle';
 import { requireCleanWords } from './refusals';
 
 const PROFILE_CHANGES: Throttle = { name: 'forum-profile', limit: 20, windowMs: HOUR };
@@ -38,20 +39,14 @@ export async function readForumProfile(context: Context, customerId: number): Pr
 
 function refuseIfBanned({ ban }: ForumProfile): void {
   if (!ban) return;
-  throw new Refusal('forbidden', 'banned', {
-    en: `You cannot post in the forum at the moment. Reason: ${ban.reason}`,
-    de: `Sie können im Forum zurzeit nicht schreiben. Grund: ${ban.reason}`,
-  });
+  throw new Refusal('forbidden', 'banned', FORUM_TEXTS.banned(ban.reason));
 }
 
 /** The id of a member who may write. */
 export async function requireMember(context: Context, customerId: number): Promise<number> {
   const member = await findMember(context.db, 'customerId', customerId);
   if (!member) {
-    throw new Refusal('forbidden', 'profile-required', {
-      en: 'Choose a nickname and accept the forum terms first.',
-      de: 'Wählen Sie zuerst einen Spitznamen und akzeptieren Sie die Forenregeln.',
-    });
+    throw new Refusal('forbidden', 'profile-required', FORUM_TEXTS.profileRequired);
   }
   refuseIfBanned(toProfile(context, member));
   return member.id;
@@ -59,16 +54,10 @@ export async function requireMember(context: Context, customerId: number): Promi
 
 function nicknameFault(nickname: string, username: string, operatorName: string): Message | undefined {
   if (UNPRINTABLE.test(nickname) || keyOf(nickname) === '') {
-    return {
-      en: 'Use letters or digits, on one line.',
-      de: 'Verwenden Sie Buchstaben oder Ziffern, in einer Zeile.',
-    };
+    return FORUM_TEXTS.nicknameLetters;
   }
   if (fold(nickname) === fold(username)) {
-    return {
-      en: 'Everyone sees your nickname, so it must differ from your username.',
-      de: 'Alle sehen Ihren Spitznamen. Er muss sich daher von Ihrem Benutzernamen unterscheiden.',
-    };
+    return FORUM_TEXTS.nicknameIsUsername;
   }
   const words = wordsOf(nickname);
   const namesOperator = ` ${words.join(' ')} `.includes(` ${wordsOf(operatorName).join(' ')} `);
@@ -77,10 +66,7 @@ function nicknameFault(nickname: string, username: string, operatorName: string)
     keyOf(nickname) === keyOf(operatorName) ||
     words.some((word) => STAFF_WORDS.has(word))
   ) {
-    return {
-      en: 'This nickname could be mistaken for our staff.',
-      de: 'Dieser Spitzname könnte mit unserem Team verwechselt werden.',
-    };
+    return FORUM_TEXTS.nicknameLikeStaff;
   }
   return undefined;
 }
@@ -92,11 +78,7 @@ export async function saveForumProfile(
 ): Promise<ForumProfile> {
   const { customerId } = caller;
   if (!acceptsTerms) {
-    const text = {
-      en: 'Accept the forum terms to take part.',
-      de: 'Akzeptieren Sie die Forenregeln, um mitzumachen.',
-    };
-    throw new Refusal('invalid', 'terms-not-accepted', text, { field: 'acceptsTerms' });
+    throw new Refusal('invalid', 'terms-not-accepted', FORUM_TEXTS.acceptTerms, { field: 'acceptsTerms' });
   }
   refuseIfBanned(await readForumProfile(context, customerId));
   requireCleanWords(context, { nickname });
@@ -112,7 +94,7 @@ export async function saveForumProfile(
     termsAcceptedAt,
   });
   if (member) return toProfile(context, member);
-  const taken = { en: 'This nickname is taken.', de: 'Dieser Spitzname ist schon vergeben.' };
+  const taken = FORUM_TEXTS.nicknameTaken;
   throw new Refusal('conflict', 'nickname-taken', taken, { field: 'nickname' });
 }
 
@@ -123,16 +105,10 @@ export async function listBlocked(context: Context, customerId: number): Promise
 
 export async function blockMember(context: Context, customerId: number, memberId: number): Promise<void> {
   if (found(await findMember(context.db, 'id', memberId)).customerId === customerId) {
-    throw new Refusal('invalid', 'own-profile', {
-      en: 'You cannot block yourself.',
-      de: 'Sie können sich nicht selbst blockieren.',
-    });
+    throw new Refusal('invalid', 'own-profile', FORUM_TEXTS.ownProfile);
   }
   if ((await selectBlocked(context.db, customerId)).length >= MAX_BLOCKS) {
-    throw new Refusal('conflict', 'too-many-blocks', {
-      en: `You can block up to ${MAX_BLOCKS} members. Unblock one first.`,
-      de: `Sie können bis zu ${MAX_BLOCKS} Mitglieder blockieren. Heben Sie zuerst eine Blockierung auf.`,
-    });
+    throw new Refusal('conflict', 'too-many-blocks', FORUM_TEXTS.tooManyBlocks(MAX_BLOCKS));
   }
   await insertBlock(context.db, customerId, memberId);
 }

@@ -22,9 +22,9 @@ import { after, DAY, HOUR } from '../../utils/durations';
 import { rowId } from '../../utils/ids';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notFound } from '../../utils/refusal';
-import type { Context } from '../context';
-import { emitEvent } from '../staff/events';
-import { spend, type Throttle } from '../throttle';
+import type { Context } from '../plumbing/context';
+import { emitEvent } from '../events/events';
+import { spend, type Throttle } from '../plumbing/throttle';
 import { toPost } from './reading';
 import { postOnce } from './writing';
 

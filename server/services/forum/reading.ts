@@ -10,7 +10,7 @@ import { findPost, selectThread, type PostRow } from '../../storage/forum/posts.
 import type { Reader } from '../../storage/forum/reader';
 import { readCursor, toPage } from '../../utils/paging';
 import { found } from '../../utils/refusal';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 const ListPosition = z.object({ asOf: z.int(), before: z.int() });
 

@@ -1,5 +1,6 @@
 import { Refusal } from '../../utils/refusal';
-import { perServer, type Context } from '../context';
+import { FORUM_TEXTS } from '../../utils/texts/forum.texts';
+import { perServer, type Context } from '../plumbing/context';
 import { wordFilter } from './word-filter';
 
 const filterOf = perServer(({ operator }) => wordFilter(operator.forum.blockedWords));
@@ -9,24 +10,14 @@ export function requireCleanWords(context: Context, fields: Record<string, strin
   for (const [field, text] of Object.entries(fields)) {
     const word = text && filterOf(context)(text);
     if (!word) continue;
-    const message = {
-      en: `Please put this another way: “${word}” is not allowed in the forum.`,
-      de: `Bitte formulieren Sie das anders: „${word}“ ist im Forum nicht erlaubt.`,
-    };
-    throw new Refusal('invalid', 'blocked-word', message, { field });
+    throw new Refusal('invalid', 'blocked-word', FORUM_TEXTS.blockedWord(word), { field });
   }
 }
 
 export function discussionLocked(): Refusal {
-  return new Refusal('conflict', 'discussion-locked', {
-    en: 'This discussion is closed.',
-    de: 'Diese Diskussion ist geschlossen.',
-  });
+  return new Refusal('conflict', 'discussion-locked', FORUM_TEXTS.locked);
 }
 
 export function notTheAuthor(): Refusal {
-  return new Refusal('forbidden', 'not-the-author', {
-    en: 'Only the author can do this.',
-    de: 'Das kann nur tun, wer den Beitrag verfasst hat.',
-  });
+  return new Refusal('forbidden', 'not-the-author', FORUM_TEXTS.notTheAuthor);
 }

@@ -7,7 +7,7 @@ import { findDiscussions } from '../../storage/forum/discussions.queries';
 import type { Reader } from '../../storage/forum/reader';
 import { searchPosts, stemWords, type HitRow } from '../../storage/forum/search.queries';
 import { readCursor, toPage } from '../../utils/paging';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import { toDiscussion } from './reading';
 
 const EXCERPT_LENGTH = 160;

@@ -15,9 +15,11 @@ import {
 import type { Reader } from '../../storage/forum/reader';
 import { HOUR } from '../../utils/durations';
 import { found, notFound, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { emitEvent } from '../staff/events';
-import { countUse, type Throttle } from '../throttle';
+import { FORUM_TEXTS } from '../../utils/texts/forum.texts';
+import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
+import type { Context } from '../plumbing/context';
+import { emitEvent } from '../events/events';
+import { countUse, type Throttle } from '../plumbing/throttle';
 import { requireMember } from './members';
 import { readDiscussion, toPost } from './reading';
 import { discussionLocked, notTheAuthor, requireCleanWords } from './refusals';
@@ -44,11 +46,7 @@ async function admit(
   const retryAfterSeconds = await countUse(context, throttle, customerId);
   if (retryAfterSeconds === 0) return memberId;
   const minutes = Math.ceil(retryAfterSeconds / 60);
-  const message = {
-    en: `You have posted a lot in the last hour. You can post again in ${minutes} min.`,
-    de: `Sie haben in der letzten Stunde viel geschrieben. In ${minutes} Min. können Sie wieder schreiben.`,
-  };
-  throw new Refusal('too-many', 'posting-limit', message, { retryAfterSeconds });
+  throw new Refusal('too-many', 'posting-limit', FORUM_TEXTS.postedTooMuch(minutes), { retryAfterSeconds });
 }
 
 /** Inserts a post unless an earlier try of the same write already did. */
@@ -114,8 +112,7 @@ async function ownPost(trx: Db, customerId: number, id: number): Promise<PostRow
 function checkEdit(post: PostRow, { title, body }: PostEdit): void {
   const { min } = LIMITS.discussionBody;
   if (post.opening && textLength(body) < min) {
-    const text = { en: `Use at least ${min} characters.`, de: `Verwenden Sie mindestens ${min} Zeichen.` };
-    throw new Refusal('invalid', 'too_small', text, { field: 'body' });
+    throw new Refusal('invalid', 'too_small', REQUEST_TEXTS.tooShort(min), { field: 'body' });
   }
   if (!post.opening && title !== undefined) {
     throw new Refusal('invalid', 'no-title', 'Only an opening post has a title.', { field: 'title' });

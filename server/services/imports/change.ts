@@ -3,8 +3,8 @@ import { touchContent } from '../../storage/content-versions.queries';
 import type { Db } from '../../storage/database';
 import { writtenKeys } from '../../storage/imports/publish';
 import { Staging } from '../../storage/imports/staging';
-import { perServer, type Context } from '../context';
-import { recheckPublicContent } from '../public-content';
+import { perServer, type Context } from '../plumbing/context';
+import { recheckPublicContent } from '../plumbing/public-content';
 import { mainTarget, type ImportKind } from './kind';
 import { IMPORT_LIMITS } from './limits';
 

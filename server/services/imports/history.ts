@@ -6,7 +6,7 @@ import { withTargetsLocked, writtenKeys } from '../../storage/imports/publish';
 import { revert } from '../../storage/imports/undo';
 import { readCursor, toPage } from '../../utils/paging';
 import { Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import type { Staff } from '../staff/admin-tokens';
 import { announceChange, withStaging } from './change';
 import { mainTarget, type ImportKind } from './kind';

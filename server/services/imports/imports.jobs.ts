@@ -1,7 +1,7 @@
 import { deleteImportsBefore } from '../../storage/imports/imports.queries';
 import { dropStagingBefore } from '../../storage/imports/staging';
 import { after, DAY, HOUR } from '../../utils/durations';
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 import { IMPORT_LIMITS } from './limits';
 
 /** Longer than any import runs. */

@@ -1,5 +1,5 @@
 import type { Operator } from '../../../src/shared/contract/operator';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import type { ImportRun } from './run';
 import type { Db } from '../../storage/database';
 import type { StoredRecord } from '../../storage/imports/imports.queries';

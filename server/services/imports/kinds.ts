@@ -1,6 +1,6 @@
 import { Refusal } from '../../utils/refusal';
 import { accountsImports } from '../accounts/accounts.imports';
-import { billingImports } from '../billing/billing.imports';
+import { billsImports } from '../bills/bills.imports';
 import { contestsImports } from '../contests/contests.imports';
 import { faqsImports } from '../faqs/faqs.imports';
 import { ordersImports } from '../orders/orders.imports';
@@ -14,7 +14,7 @@ import { quote } from './problems';
 /** Each kind comes after those that it refers to. */
 export const KINDS: readonly ImportKind[] = [
   ...accountsImports,
-  ...billingImports,
+  ...billsImports,
   ...ordersImports,
   ...usageImports,
   ...placesImports,

@@ -8,7 +8,7 @@ import { selectRecords, type StoredRecord } from '../../storage/imports/imports.
 import { withTargetsLocked } from '../../storage/imports/publish';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notFound, Refusal } from '../../utils/refusal';
-import { perServer, type Context } from '../context';
+import { perServer, type Context } from '../plumbing/context';
 import { withStaging } from './change';
 import { mainTarget, type ImportKind, type RecordAccess } from './kind';
 import type { ImportReport } from './report';

@@ -12,7 +12,7 @@ import { publish, withTargetsLocked } from '../../storage/imports/publish';
 import { SECOND } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { counted, formatCount, inNumber } from '../../utils/wording';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import { announceChange, withStaging } from './change';
 import { mainTarget, type ImportKind } from './kind';
 import { IMPORT_LIMITS } from './limits';

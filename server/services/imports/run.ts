@@ -1,5 +1,5 @@
 import type { Operator } from '../../../src/shared/contract/operator';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import { IMPORT_LIMITS } from './limits';
 import type { ImportOptions } from './options';
 import type { Source } from './readers/source';

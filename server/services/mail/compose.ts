@@ -7,7 +7,8 @@ import {
 } from '../../../src/shared/limits';
 import { distinctAddresses, parseRecipients } from '../../../src/utils/mail-address';
 import { Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import { MAIL_TEXTS } from '../../utils/texts/mail.texts';
+import type { Context } from '../plumbing/context';
 import { oneLine } from './headers';
 import type { Mailbox } from './mail-sessions';
 import { readAttachments, readThread } from './messages';
@@ -23,19 +24,16 @@ function addressesIn(field: 'to' | 'cc', typed: string | string[] = []): string[
   const lists = [typed].flat().map(parseRecipients);
   const [wrong] = lists.flatMap(({ invalid }) => invalid).map((entry) => oneLine(entry).slice(0, 80));
   if (wrong === undefined) return distinctAddresses(lists.flatMap(({ addresses }) => addresses));
-  const text = { en: `“${wrong}” is not an e-mail address.`, de: `„${wrong}“ ist keine E-Mail-Adresse.` };
-  throw new Refusal('invalid', 'bad-address', text, { field });
+  throw new Refusal('invalid', 'bad-address', MAIL_TEXTS.notAnAddress(wrong), { field });
 }
 
 export function addresseesOf(mail: OutgoingMail): Addressees {
   const [to, cc] = [addressesIn('to', mail.to), addressesIn('cc', mail.cc)];
   const all = distinctAddresses([...to, ...cc]);
   if (to.length > 0 && all.length <= MAX_MAIL_RECIPIENTS) return { to, cc, all };
-  const text = {
-    en: `Enter 1 to ${MAX_MAIL_RECIPIENTS} recipients.`,
-    de: `Geben Sie 1 bis ${MAX_MAIL_RECIPIENTS} Empfänger an.`,
-  };
-  throw new Refusal('invalid', 'recipient-count', text, { field: 'to' });
+  throw new Refusal('invalid', 'recipient-count', MAIL_TEXTS.recipientCount(MAX_MAIL_RECIPIENTS), {
+    field: 'to',
+  });
 }
 
 async function filesOf(context: Context, mailbox: Mailbox, mail: OutgoingMail): Promise<MailFile[]> {
@@ -51,11 +49,12 @@ async function filesOf(context: Context, mailbox: Mailbox, mail: OutgoingMail): 
   const bytes = files.reduce((sum, { content }) => sum + content.length, 0);
   if (bytes <= MAX_MAIL_ATTACHMENT_BYTES && files.length <= MAX_MAIL_ATTACHMENTS) return files;
   const megabytes = MAX_MAIL_ATTACHMENT_BYTES / 1024 / 1024;
-  const text = {
-    en: `A message can carry ${MAX_MAIL_ATTACHMENTS} files and ${megabytes} MB in all.`,
-    de: `Eine Nachricht kann ${MAX_MAIL_ATTACHMENTS} Dateien und insgesamt ${megabytes} MB enthalten.`,
-  };
-  throw new Refusal('too-large', 'attachments-too-large', text, { field: 'attachments' });
+  throw new Refusal(
+    'too-large',
+    'attachments-too-large',
+    MAIL_TEXTS.attachmentLimit(MAX_MAIL_ATTACHMENTS, megabytes),
+    { field: 'attachments' },
+  );
 }
 
 /** An answer is still worth sending when its original has been deleted. */

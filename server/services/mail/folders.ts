@@ -1,6 +1,6 @@
 import type { ImapFlow, MailboxObject } from 'imapflow';
 import type { MailFolder } from '../../../src/shared/contract/mail';
-import type { Settings } from '../settings';
+import type { Settings } from '../plumbing/settings';
 import type { MessagePlace } from './message-id';
 import { messageGone } from './refusals';
 

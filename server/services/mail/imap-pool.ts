@@ -3,7 +3,7 @@ import type { ImapFlow } from 'imapflow';
 import { MINUTE, SECOND } from '../../utils/durations';
 import { busy, notConfigured, Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/tokens';
-import { perServer, type Context } from '../context';
+import { perServer, type Context } from '../plumbing/context';
 import { createImapClient, isWrongLogin, type MailLogin } from './imap-client';
 import { mailUnavailable, wrongLogin } from './refusals';
 

@@ -5,7 +5,8 @@ import type { List } from '../../../src/shared/contract/common';
 import type { MailQuery, MailSummary } from '../../../src/shared/contract/mail';
 import { readCursor, toPage } from '../../utils/paging';
 import { Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import { MAIL_TEXTS } from '../../utils/texts/mail.texts';
+import type { Context } from '../plumbing/context';
 import { refreshFolder } from './folders';
 import { headingOf, oneLine, parseHeaders, summarise, SUMMARY_HEADERS } from './headers';
 import { withMailbox, type Mailbox } from './mail-sessions';
@@ -18,10 +19,7 @@ const KEPT_SUMMARY_CHARACTERS = 100_000;
 const Position = z.tuple([z.string(), z.int().min(2).max(MAX_UID)]);
 
 function folderRebuilt(): Refusal {
-  return new Refusal('conflict', 'folder-changed', {
-    en: 'This folder has changed. Please load it again.',
-    de: 'Dieser Ordner hat sich geändert. Bitte laden Sie ihn neu.',
-  });
+  return new Refusal('conflict', 'folder-changed', MAIL_TEXTS.folderChanged);
 }
 
 async function countBelow(client: ImapFlow, uid: number): Promise<number> {

@@ -1,6 +1,6 @@
 import { deleteOutdatedMailRecords } from '../../storage/mail/mail.queries';
 import { after, DAY } from '../../utils/durations';
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 
 /** A draft may wait on a phone for long after a send that timed out. */
 const HANDOVER_LIFE_MS = 90 * DAY;

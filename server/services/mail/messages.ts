@@ -4,7 +4,7 @@ import type { MailMessage } from '../../../src/shared/contract/mail';
 import { MAX_MAIL_MESSAGE_BYTES, MEGABYTE } from '../../../src/shared/limits';
 import { SECOND } from '../../utils/durations';
 import { busy, found } from '../../utils/refusal';
-import { perServer, type Context } from '../context';
+import { perServer, type Context } from '../plumbing/context';
 import { ensureFolder, selectMessage } from './folders';
 import { parseHeaders, summarise } from './headers';
 import { withMailbox, type Mailbox } from './mail-sessions';

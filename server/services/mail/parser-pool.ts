@@ -1,7 +1,7 @@
 import { SECOND } from '../../utils/durations';
 import { busy } from '../../utils/refusal';
-import type { Context } from '../context';
-import { threadsOf } from '../threads';
+import type { Context } from '../plumbing/context';
+import { threadsOf } from '../plumbing/threads';
 import type { MailFile } from './parse-message';
 import type { Download, View } from './parser.worker';
 

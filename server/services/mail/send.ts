@@ -4,9 +4,9 @@ import { deleteHandover, insertHandover } from '../../storage/mail/mail.queries'
 import { HOUR, SECOND } from '../../utils/durations';
 import { busy, notConfigured, Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/tokens';
-import { perServer, type Context } from '../context';
-import { beginWrite, finishWrite } from '../idempotency';
-import { spend, type Throttle } from '../throttle';
+import { perServer, type Context } from '../plumbing/context';
+import { beginWrite, finishWrite } from '../plumbing/idempotency';
+import { spend, type Throttle } from '../plumbing/throttle';
 import { addresseesOf, composeMessage, type Addressees } from './compose';
 import { ensureFolder } from './folders';
 import { withMailbox, type Mailbox } from './mail-sessions';

@@ -2,8 +2,9 @@ import { Readable } from 'node:stream';
 import { domainToASCII } from 'node:url';
 import { MINUTE } from '../../utils/durations';
 import { notConfigured, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { smtpTransport } from '../smtp';
+import { MAIL_TEXTS } from '../../utils/texts/mail.texts';
+import type { Context } from '../plumbing/context';
+import { smtpTransport } from '../plumbing/smtp';
 import { withMailbox, type Mailbox } from './mail-sessions';
 import { mailUnavailable } from './refusals';
 
@@ -20,18 +21,14 @@ interface SmtpError {
 export const UNCONFIRMED = 'send-unconfirmed';
 
 export function sendUnconfirmed(): Refusal {
-  return new Refusal('conflict', UNCONFIRMED, {
-    en: 'The mail server did not confirm this message. It may have been sent.',
-    de: 'Der Mailserver hat diese Nachricht nicht bestätigt. Möglicherweise wurde sie gesendet.',
-  });
+  return new Refusal('conflict', UNCONFIRMED, MAIL_TEXTS.unconfirmed);
 }
 
 function refusalOf(error: SmtpError, recipients: readonly string[]): Refusal {
   const { code, command, response = '', responseCode = 0 } = error;
   if (command === 'RCPT TO' && responseCode >= 500) {
     const names = recipients.join(', ');
-    const text = { en: `The mail server refused: ${names}`, de: `Der Mailserver hat abgelehnt: ${names}` };
-    return new Refusal('invalid', 'recipients-refused', text, {
+    return new Refusal('invalid', 'recipients-refused', MAIL_TEXTS.recipientsRefused(names), {
       field: 'to',
       extra: { refused: recipients },
     });
@@ -41,10 +38,7 @@ function refusalOf(error: SmtpError, recipients: readonly string[]): Refusal {
     responseCode >= 500 ? code === 'EMESSAGE' || code === 'EENVELOPE' : code === 'EMESSAGE' && !response;
   if (!isFinal) return mailUnavailable(error);
   const reason = response.slice(0, 200) || '552';
-  return new Refusal('invalid', 'message-refused', {
-    en: `The mail server refused this message (${reason}).`,
-    de: `Der Mailserver hat diese Nachricht abgelehnt (${reason}).`,
-  });
+  return new Refusal('invalid', 'message-refused', MAIL_TEXTS.messageRefused(reason));
 }
 
 /** nodemailer reports an address with its domain in lower case, and perhaps in Punycode. */

@@ -8,7 +8,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { DOVECOT, startDovecot } from '../../testing/dovecot';
 import { freePort } from '../../testing/free-port';
-import { smtpTransport } from '../smtp';
+import { smtpTransport } from '../plumbing/smtp';
 import { createImapClient, isWrongLogin } from './imap-client';
 
 // The servers below are on loopback, and are treated as if they were not.

@@ -6,7 +6,7 @@ import type { Db } from '../../storage/database';
 import { findNews, insertNews, selectNews, updateNews, type NewsRow } from '../../storage/news/news.queries';
 import { readCursor, toPage } from '../../utils/paging';
 import { found } from '../../utils/refusal';
-import type { Context, Job } from '../context';
+import type { Context, Job } from '../plumbing/context';
 import { pushNews } from './push';
 
 export const NEWS_CONTENT = 'news';

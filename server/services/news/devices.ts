@@ -8,8 +8,8 @@ import {
   selectDevicesOutOfStep,
 } from '../../storage/news/devices.queries';
 import { after, DAY, MINUTE } from '../../utils/durations';
-import type { Context, Job } from '../context';
-import { spend, type Throttle } from '../throttle';
+import type { Context, Job } from '../plumbing/context';
+import { spend, type Throttle } from '../plumbing/throttle';
 import { FcmError, setSubscription } from './fcm';
 
 /** Far above what a carrier's shared address sends: the app registers only on a change, and weekly. */

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import { SECOND } from '../../utils/durations';
-import { perServer, type Context } from '../context';
+import { perServer, type Context } from '../plumbing/context';
 
 const TIMEOUT_MS = 10 * SECOND;
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';

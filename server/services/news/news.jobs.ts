@@ -1,4 +1,4 @@
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 import { releaseNews } from './archive';
 import { syncDevice, tidyDevices } from './devices';
 import { pushNews } from './push';

@@ -1,6 +1,6 @@
 import { findNews, updateNews } from '../../storage/news/news.queries';
 import { after, DAY } from '../../utils/durations';
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 import { FcmError, sendMessage } from './fcm';
 import { toPushMessage } from './push-message';
 

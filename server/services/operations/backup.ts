@@ -13,7 +13,7 @@ import {
   readUnfinishedJobs,
 } from '../../storage/operations/snapshot.queries';
 import { VERSION } from '../../utils/package';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import { BACKUP_END, BACKUP_START, toLine } from './backup-format';
 
 async function* snapshotLines(trx: Db): AsyncGenerator<string> {

@@ -3,12 +3,12 @@ import { connect } from 'node:net';
 import type { Check } from '../../../src/shared/contract/admin';
 import { SECOND } from '../../utils/durations';
 import { isPwned } from '../accounts/pwned-passwords';
-import type { Context } from '../context';
-import { checkDatabase } from '../health';
+import type { Context } from '../plumbing/context';
+import { checkDatabase } from '../plumbing/health';
 import { createImapClient } from '../mail/imap-client';
 import { authoriseFcm } from '../news/fcm';
-import { describeMissingSettings, type Settings } from '../settings';
-import { smtpTransport } from '../smtp';
+import { describeMissingSettings, type Settings } from '../plumbing/settings';
+import { smtpTransport } from '../plumbing/smtp';
 import { listExpiringAdminTokens } from '../staff/admin-tokens';
 
 const TIMEOUT_MS = 10 * SECOND;

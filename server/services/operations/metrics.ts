@@ -1,6 +1,6 @@
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { countBacklog } from '../../storage/operations/backlog.queries';
-import { perServer } from '../context';
+import { perServer } from '../plumbing/context';
 
 export interface Metrics {
   readonly registry: Registry;

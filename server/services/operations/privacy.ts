@@ -21,7 +21,7 @@ import { canonicalLineNumber } from '../../utils/line-number';
 import { Refusal } from '../../utils/refusal';
 import { normaliseUsername } from '../../utils/username';
 import { noSuchCustomer, requireCustomer } from '../accounts/customers';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 export async function exportCustomer(
   context: Context,

@@ -13,8 +13,8 @@ import {
   setSequences,
 } from '../../storage/operations/snapshot.queries';
 import { SetupError } from '../../utils/setup-error';
-import type { JobQueue } from '../context';
-import { openJobRunner } from '../job-runner';
+import type { JobQueue } from '../plumbing/context';
+import { openJobRunner } from '../plumbing/job-runner';
 import { JOBS } from '../jobs';
 import { BACKUP_END, BACKUP_START, BackupEnd, BackupStart, fromLine } from './backup-format';
 

@@ -6,8 +6,9 @@ import { countOrders, findOrder, hasOrderFromWrite, insertOrder } from '../../st
 import { lockConnection, type ServiceRow } from '../../storage/orders/services.queries';
 import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { emitEvent } from '../staff/events';
+import { SERVICE_TEXTS } from '../../utils/texts/service.texts';
+import type { Context } from '../plumbing/context';
+import { emitEvent } from '../events/events';
 import { nextReminder, toOrder } from './orders';
 import { operatorDay } from './quote';
 import { readService, serviceKey, stateOf, toService } from './services';
@@ -15,17 +16,11 @@ import { readService, serviceKey, stateOf, toService } from './services';
 const MAX_DAILY_ORDERS_OF_A_SERVICE = 20;
 
 const CONFLICTS = {
-  'already-active': { en: 'This service is already active.', de: 'Dieser Dienst ist bereits aktiv.' },
-  'not-on-sale': { en: 'This service is no longer offered.', de: 'Dieser Dienst wird nicht mehr angeboten.' },
-  'not-active': { en: 'This service is not active.', de: 'Dieser Dienst ist nicht aktiv.' },
-  'order-in-progress': {
-    en: 'Another order for this service is still being carried out.',
-    de: 'Ein anderer Auftrag für diesen Dienst wird noch ausgeführt.',
-  },
-  'price-changed': {
-    en: 'The price has changed. Please check it and confirm again.',
-    de: 'Der Preis hat sich geändert. Bitte prüfen und erneut bestätigen.',
-  },
+  'already-active': SERVICE_TEXTS.alreadyActive,
+  'not-on-sale': SERVICE_TEXTS.notOnSale,
+  'not-active': SERVICE_TEXTS.notActive,
+  'order-in-progress': SERVICE_TEXTS.orderInProgress,
+  'price-changed': SERVICE_TEXTS.priceChanged,
 };
 
 function conflict(code: keyof typeof CONFLICTS, extra?: Record<string, unknown>): Refusal {
@@ -61,10 +56,7 @@ async function record(context: Context, trx: Db, row: ServiceRow, request: Order
   if (
     (await countOrders(trx, [connectionId, serviceId], after(now, -DAY))) >= MAX_DAILY_ORDERS_OF_A_SERVICE
   ) {
-    throw new Refusal('too-many', 'too-many-orders', {
-      en: 'This service was changed too often today. Please try again tomorrow.',
-      de: 'Dieser Dienst wurde heute zu oft geändert. Bitte versuchen Sie es morgen erneut.',
-    });
+    throw new Refusal('too-many', 'too-many-orders', SERVICE_TEXTS.tooManyOrders);
   }
   const id = await insertOrder(trx, {
     ...{ writeId, customerId, connectionId, serviceId, action, number, code, name, monthlyPrice },

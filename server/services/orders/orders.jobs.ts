@@ -1,4 +1,4 @@
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 import { remindOfOverdueOrders } from './orders';
 
 export const ordersJobs: Job[] = [

@@ -15,8 +15,8 @@ import { lockConnection, saveSubscription } from '../../storage/orders/services.
 import { after, DAY, MINUTE } from '../../utils/durations';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notConfigured, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { emitEvent } from '../staff/events';
+import type { Context } from '../plumbing/context';
+import { emitEvent } from '../events/events';
 
 const FIRST_REMINDER_MS = 2 * MINUTE;
 const REMINDER_BATCH = 100;

@@ -8,9 +8,9 @@ import {
   type LastBill,
   type ServiceChange,
 } from '../../../src/utils/service-price';
-import { findLatestBill, selectPrecedingBills } from '../../storage/billing/bills.queries';
+import { findLatestBill, selectPrecedingBills } from '../../storage/bills/bills.queries';
 import { selectEffectiveOrders } from '../../storage/orders/orders.queries';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 /** An older bill says too little about the next one. */
 const OLDEST_BILL_MONTHS = 3;

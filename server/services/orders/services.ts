@@ -12,7 +12,7 @@ import {
 import { rowId } from '../../utils/ids';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notFound } from '../../utils/refusal';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import { usageByNumber } from '../usage/usage';
 import { quoteFor } from './quote';
 import { displayLineNumber } from '../../utils/line-number';

@@ -4,7 +4,7 @@ import type { Hotspot, Shop } from '../../../src/shared/contract/places';
 import { fold } from '../../../src/utils/fold';
 import { selectHotspots, selectShops } from '../../storage/places/places.queries';
 import type { PlaceRow } from '../../storage/places/places.tables';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import { scheduler } from './shop-hours';
 
 const SHOPS_PER_TURN = 20;

@@ -14,7 +14,7 @@ import {
 import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 /** The staff system behind a request. */
 export interface Staff {

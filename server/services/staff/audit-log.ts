@@ -3,7 +3,7 @@ import type { AuditEntry } from '../../../src/shared/contract/admin';
 import type { List, PageQuery } from '../../../src/shared/contract/common';
 import { insertAuditEntry, selectAuditEntries, setAuditStatus } from '../../storage/staff/audit-log.queries';
 import { readCursor, toPage } from '../../utils/paging';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import type { Staff } from './admin-tokens';
 
 /** Written before the work, so that nothing escapes the log. Gives the function that adds the outcome. */

@@ -10,7 +10,7 @@ import {
 } from '../../storage/status/notices.queries';
 import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 export const STATUS_CONTENT = 'status';
 

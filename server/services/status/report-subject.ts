@@ -1,11 +1,12 @@
 import type { NewReport, ReportSubject } from '../../../src/shared/contract/status';
 import type { Charge } from '../../../src/utils/charges';
 import { parseMinor, toDecimal } from '../../../src/utils/money';
-import { findBill } from '../../storage/billing/bills.queries';
+import { findBill } from '../../storage/bills/bills.queries';
 import { lockConnection } from '../../storage/orders/services.queries';
 import { rowId } from '../../utils/ids';
 import { found, notFound, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import { REPORT_TEXTS } from '../../utils/texts/report.texts';
+import type { Context } from '../plumbing/context';
 
 type BillQuestion = Extract<NewReport, { kind: 'bill' }>;
 
@@ -16,10 +17,7 @@ function indexOfLine(lines: Charge[], currency: string, { line, seen }: BillQues
     charge?.description === seen.description && charge.amount === parseMinor(seen.amount, currency);
   const index = isSeen(lines[line]) ? line : lines.findIndex(isSeen);
   if (index >= 0) return index;
-  throw new Refusal('conflict', 'bill-changed', {
-    en: 'The bill has been corrected since, and no longer has this line.',
-    de: 'Die Rechnung wurde inzwischen korrigiert und enthält diesen Posten nicht mehr.',
-  });
+  throw new Refusal('conflict', 'bill-changed', REPORT_TEXTS.billChanged);
 }
 
 /** Checks that the report is about something of this customer's, and notes what that is. */

@@ -13,9 +13,10 @@ import {
 import { HOUR } from '../../utils/durations';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
-import { emitEvent } from '../staff/events';
-import { spend, type Throttle } from '../throttle';
+import { REPORT_TEXTS } from '../../utils/texts/report.texts';
+import type { Context } from '../plumbing/context';
+import { emitEvent } from '../events/events';
+import { spend, type Throttle } from '../plumbing/throttle';
 import { subjectOf } from './report-subject';
 
 const REPORTING: Throttle = { name: 'report', limit: 60, windowMs: HOUR };
@@ -34,10 +35,7 @@ export async function fileReport(
   report: NewReport,
 ): Promise<StaffReport> {
   if (report.author !== undefined && report.author !== String(customerId)) {
-    throw new Refusal('forbidden', 'other-account', {
-      en: 'This report was written under another account.',
-      de: 'Diese Meldung wurde unter einem anderen Konto verfasst.',
-    });
+    throw new Refusal('forbidden', 'other-account', REPORT_TEXTS.otherAccount);
   }
   // First, because a retry must succeed even when its connection or bill line has gone since.
   const earlier = await findReportFromWrite(context.db, writeId);

@@ -1,6 +1,6 @@
 import { deleteNoticesOverBefore } from '../../storage/status/notices.queries';
 import { after, DAY } from '../../utils/durations';
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 
 const pruneNotices: Job = {
   name: 'prune-notices',

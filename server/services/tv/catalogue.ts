@@ -1,6 +1,6 @@
 import type { Channel, Movie } from '../../../src/shared/contract/tv';
 import { selectFeedChannels, selectMovies, selectStaffChannels } from '../../storage/tv/catalogue.queries';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 /** The content version that every import of channels or listings raises. */
 export const GUIDE_CONTENT = 'tv';

@@ -14,7 +14,7 @@ import {
 import { after, DAY, MINUTE } from '../../utils/durations';
 import { readCursor, toPage } from '../../utils/paging';
 import { notFound } from '../../utils/refusal';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 const DEFAULT_SPAN_MS = 31 * DAY;
 /** The app keeps the whole list for offline use, so pages are large. */

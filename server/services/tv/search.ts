@@ -5,7 +5,7 @@ import { readContentVersions } from '../../storage/content-versions.queries';
 import { selectFeedChannels } from '../../storage/tv/catalogue.queries';
 import { selectShowingsByTitle, type Showings } from '../../storage/tv/programmes.queries';
 import { after, DAY, HOUR } from '../../utils/durations';
-import { perServer, type Context } from '../context';
+import { perServer, type Context } from '../plumbing/context';
 import { GUIDE_CONTENT } from './catalogue';
 import { findProgrammes } from './programmes';
 

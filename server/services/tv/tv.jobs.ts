@@ -3,9 +3,9 @@ import { selectFeedChannels } from '../../storage/tv/catalogue.queries';
 import { deleteEmptyFeedChannels, deleteProgrammesBefore } from '../../storage/tv/programmes.queries';
 import { withTargetsLocked } from '../../storage/imports/publish';
 import { after, DAY, HOUR, MINUTE, SECOND } from '../../utils/durations';
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 import { runImport } from '../imports/run-import';
-import { recheckPublicContent } from '../public-content';
+import { recheckPublicContent } from '../plumbing/public-content';
 import { GUIDE_CONTENT } from './catalogue';
 import { listings } from './tv.imports';
 

@@ -3,7 +3,7 @@ import { findSessionNumber, saveSessions, type NewSessionRow } from '../../stora
 import { toNetworkAddress } from '../../utils/ip-address';
 import { canonicalLineNumber } from '../../utils/line-number';
 import { Refusal } from '../../utils/refusal';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 
 /** What can be believed about where a request came from. */
 export interface NetworkCaller {

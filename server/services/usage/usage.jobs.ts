@@ -1,6 +1,6 @@
 import { deleteOutdatedUsage } from '../../storage/usage/usage.queries';
 import { after, DAY, HOUR } from '../../utils/durations';
-import type { Job } from '../context';
+import type { Job } from '../plumbing/context';
 
 const pruneUsage: Job = {
   name: 'prune-usage',

@@ -1,7 +1,7 @@
 import type { DataUsage, UsageReply } from '../../../src/shared/contract/usage';
 import { clampMb } from '../../../src/utils/data-usage';
 import { selectUsage } from '../../storage/usage/usage.queries';
-import type { Context } from '../context';
+import type { Context } from '../plumbing/context';
 import { identifyLine, type NetworkCaller } from './mobile-sessions';
 
 export async function usageByNumber(context: Context, numbers: string[]): Promise<Map<string, DataUsage>> {

@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import type { CanActivateFn, Routes } from '@angular/router';
-import { BillsStore } from '../../store/bills.store';
+import { BillsStore } from '../../store/account/bills.store';
 import { signedIn } from '../guards';
 import { OverviewPage } from './overview.page';
 

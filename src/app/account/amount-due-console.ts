@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, Injector, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { BRAND } from '../../shared/brand';
-import type { Bill } from '../../shared/contract/billing';
+import type { Bill } from '../../shared/contract/bills';
 import { Clock } from '../../shared/ui/clock';
 import { DayPipe, MoneyPipe, TextPipe } from '../../shared/ui/pipes';
 import { Ring } from '../../shared/ui/ring';
@@ -51,7 +51,7 @@ export class AmountDueConsole {
   /** The bill's screen shows how paying goes, and is where the checkout returns. */
   protected async pay(bill: Bill): Promise<void> {
     if (!(await this.router.navigate(['/account/bills', bill.id]))) return;
-    const { PaymentsStore } = await import('../../store/payments.store');
+    const { PaymentsStore } = await import('../../store/account/payments.store');
     await this.injector.get(PaymentsStore).pay(bill);
   }
 }

@@ -4,7 +4,7 @@ import chartColumn from 'lucide-static/icons/chart-no-axes-column.svg';
 import receipt from 'lucide-static/icons/receipt-text.svg';
 import { Icon } from '../../shared/ui/icon';
 import { MoneyPipe, TextPipe } from '../../shared/ui/pipes';
-import { BillsStore } from '../../store/bills.store';
+import { BillsStore } from '../../store/account/bills.store';
 import { spendingOf } from '../../utils/spending';
 import { AccountServices } from './services/account-services';
 

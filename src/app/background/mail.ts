@@ -1,4 +1,4 @@
-import { removeAttachmentAtSignOut } from '../../store/attachment-cleanup';
+import { removeAttachmentAtSignOut } from '../../store/more/attachment-cleanup';
 
 export function startMail(): void {
   removeAttachmentAtSignOut();

@@ -1,9 +1,9 @@
 import { effect, inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { Toasts } from '../../shared/ui/toasts';
-import { NewsStore } from '../../store/news.store';
-import { PushStore } from '../../store/push.store';
-import { UNREAD_NEWS } from '../../store/unread-news';
+import { NewsStore } from '../../store/more/news.store';
+import { PushStore } from '../../store/more/push.store';
+import { UNREAD_NEWS } from '../../store/more/unread-news';
 
 /** Registers for push, opens a tapped item, and keeps the unread badge right. */
 export function startNews(): void {

@@ -1,5 +1,5 @@
 import { inject } from '@angular/core';
-import { PaymentsStore } from '../../store/payments.store';
+import { PaymentsStore } from '../../store/account/payments.store';
 
 /** Follows up a payment after a deep link, a closed checkout, a resume or a cold start. */
 export function startPayments(): void {

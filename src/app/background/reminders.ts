@@ -4,9 +4,9 @@ import { startWith } from 'rxjs';
 import { Translator } from '../../shared/i18n/translator';
 import { Clock } from '../../shared/ui/clock';
 import { Toasts } from '../../shared/ui/toasts';
-import { OfflineGuide } from '../../store/offline-guide';
-import { RemindersStore } from '../../store/reminders.store';
-import { WAKE_UPS } from '../../store/wake-ups';
+import { OfflineGuide } from '../../store/tv/offline-guide';
+import { RemindersStore } from '../../store/tv/reminders.store';
+import { WAKE_UPS } from '../../store/cache/wake-ups';
 import { formatInstant } from '../../utils/dates';
 import { programmeLink } from '../tv/tv-links';
 

@@ -4,8 +4,8 @@ import { lastValueFrom } from 'rxjs';
 import { Translator } from '../../shared/i18n/translator';
 import { ROUTE_TEXTS } from '../../shared/i18n/with-texts';
 import { isPhone } from '../../shared/platform';
-import { FaqsStore } from '../../store/faqs.store';
-import { GuideStore } from '../../store/guide.store';
+import { FaqsStore } from '../../store/help/faqs.store';
+import { GuideStore } from '../../store/tv/guide.store';
 
 /** The first screen's own refresh comes first. */
 const DELAY_MS = 500;

@@ -27,7 +27,7 @@ import { Page } from '../../shared/ui/page';
 import { newPassword } from '../../shared/ui/password-rules';
 import { TextPipe } from '../../shared/ui/pipes';
 import { Toasts } from '../../shared/ui/toasts';
-import { SignInStore } from '../../store/sign-in.store';
+import { SignInStore } from '../../store/shell/sign-in.store';
 import { returnPath } from '../../utils/app-path';
 import { OneTimeCodeField } from './one-time-code-field';
 import { SecondStep } from './second-step';

@@ -9,7 +9,7 @@ import { lengthWithin, submission } from '../../shared/ui/forms';
 import { Page } from '../../shared/ui/page';
 import { anyPassword } from '../../shared/ui/password-rules';
 import { TextPipe } from '../../shared/ui/pipes';
-import { SignInStore } from '../../store/sign-in.store';
+import { SignInStore } from '../../store/shell/sign-in.store';
 import { returnPath } from '../../utils/app-path';
 import { OneTimeCodeField } from './one-time-code-field';
 import { SecondStep } from './second-step';

@@ -6,8 +6,8 @@ import { action } from '../../shared/ui/action';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
-import { PermissionsStore } from '../../store/permissions.store';
-import { SettingsStore } from '../../store/settings.store';
+import { PermissionsStore } from '../../store/shell/permissions.store';
+import { SettingsStore } from '../../store/more/settings.store';
 import { returnPath } from '../../utils/app-path';
 
 /** The two prompts of the first launch. Each says why before the system asks, and can be skipped. */

@@ -28,7 +28,7 @@ import { SearchField } from '../../shared/ui/search-field';
 import { Segmented, type Segment } from '../../shared/ui/segmented';
 import { Toasts } from '../../shared/ui/toasts';
 import { Row, VirtualList } from '../../shared/ui/virtual-list';
-import { PlacesStore, type PlaceSort } from '../../store/places.store';
+import { PlacesStore, type PlaceSort } from '../../store/find/places.store';
 import { MapView } from './map-view';
 import { PlaceRow } from './place-row';
 

@@ -4,7 +4,7 @@ import wifi from 'lucide-static/icons/wifi.svg';
 import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
-import { PlacesStore } from '../../store/places.store';
+import { PlacesStore } from '../../store/find/places.store';
 import { HowToConnect } from './how-to-connect';
 import { PlaceFrame } from './place-frame';
 import { PlaceLocation } from './place-location';

@@ -3,8 +3,8 @@ import { RouterLink } from '@angular/router';
 import type { Hotspot } from '../../shared/contract/places';
 import { Dialog } from '../../shared/ui/dialog';
 import { TextPipe } from '../../shared/ui/pipes';
-import { PlacesStore } from '../../store/places.store';
-import { SettingsStore } from '../../store/settings.store';
+import { PlacesStore } from '../../store/find/places.store';
+import { SettingsStore } from '../../store/more/settings.store';
 
 @Component({
   selector: 'app-how-to-connect',

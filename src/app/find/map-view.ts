@@ -2,8 +2,8 @@ import { ChangeDetectionStrategy, Component, inject, linkedSignal, viewChild } f
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AnyPlace } from '../../shared/contract/places';
 import { PlaceMap } from '../../shared/ui/map/place-map';
-import { PlacesStore } from '../../store/places.store';
-import { WAKE_UPS } from '../../store/wake-ups';
+import { PlacesStore } from '../../store/find/places.store';
+import { WAKE_UPS } from '../../store/cache/wake-ups';
 import { PlaceRow } from './place-row';
 
 /** The map, and under it the places behind the pin that was chosen. */

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import type { Shop } from '../../shared/contract/places';
 import { Translator } from '../../shared/i18n/translator';
 import { TextPipe } from '../../shared/ui/pipes';
-import { PlacesStore } from '../../store/places.store';
+import { PlacesStore } from '../../store/find/places.store';
 import { formatDay } from '../../utils/dates';
 import { DAY_MINUTES, openState } from '../../utils/opening-hours';
 

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { AnyPlace } from '../../shared/contract/places';
 import { NumberPipe, TextPipe } from '../../shared/ui/pipes';
-import { PlacesStore } from '../../store/places.store';
+import { PlacesStore } from '../../store/find/places.store';
 
 /** Empty until the customer's position is known. */
 @Component({

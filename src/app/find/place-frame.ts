@@ -4,7 +4,7 @@ import type { AnyPlace, PlaceKind } from '../../shared/contract/places';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
-import { PlacesStore } from '../../store/places.store';
+import { PlacesStore } from '../../store/find/places.store';
 
 /** What a shop's and a hotspot's screen show while there is no such place. */
 @Component({

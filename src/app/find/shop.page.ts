@@ -5,7 +5,7 @@ import { Clock } from '../../shared/ui/clock';
 import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
-import { PlacesStore } from '../../store/places.store';
+import { PlacesStore } from '../../store/find/places.store';
 import { formatInstant } from '../../utils/dates';
 import { comingDays } from '../../utils/opening-hours';
 import { HoursTable } from './hours-table';

@@ -10,8 +10,8 @@ import { Translator } from '../../shared/i18n/translator';
 import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
-import { SessionStore } from '../../store/session.store';
-import { UNREAD_NEWS } from '../../store/unread-news';
+import { SessionStore } from '../../store/shell/session.store';
+import { UNREAD_NEWS } from '../../store/more/unread-news';
 import { SignInGate } from '../sign-in-gate';
 
 @Component({

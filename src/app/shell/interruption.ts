@@ -12,7 +12,7 @@ import circleAlert from 'lucide-static/icons/circle-alert.svg';
 import { BackHandlers } from '../../shared/ui/back-handlers';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { TextPipe } from '../../shared/ui/pipes';
-import { ShellStore } from '../../store/shell.store';
+import { ShellStore } from '../../store/shell/shell.store';
 import { Faults } from './faults';
 
 /** "Please update" and the error screen. They ship with the shell, as loading may be what failed. */

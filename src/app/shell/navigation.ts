@@ -5,8 +5,8 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { BackHandlers } from '../../shared/ui/back-handlers';
 import { Clock } from '../../shared/ui/clock';
 import { Toasts } from '../../shared/ui/toasts';
-import { SessionStore } from '../../store/session.store';
-import { ShellStore } from '../../store/shell.store';
+import { SessionStore } from '../../store/shell/session.store';
+import { ShellStore } from '../../store/shell/shell.store';
 
 /** Moves between screens when the cause is not a tap on one: a session's end, a link, the back button. */
 export function followAppEvents(): void {

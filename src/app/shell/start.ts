@@ -2,7 +2,7 @@ import { afterNextRender, EnvironmentInjector, inject, runInInjectionContext } f
 import { NavigationEnd, NavigationError, Router } from '@angular/router';
 import { filter, take } from 'rxjs';
 import { afterPaint } from '../../shared/ui/after-paint';
-import { ShellStore } from '../../store/shell.store';
+import { ShellStore } from '../../store/shell/shell.store';
 
 /** Work that goes on whichever screen is open. Each runs once, in an injection context. */
 const BACKGROUND: (() => Promise<() => void>)[] = [

@@ -10,7 +10,7 @@ import mapPin from 'lucide-static/icons/map-pin.svg';
 import tv from 'lucide-static/icons/tv.svg';
 import { Icon } from '../../shared/ui/icon';
 import { TextPipe } from '../../shared/ui/pipes';
-import { UNREAD_NEWS } from '../../store/unread-news';
+import { UNREAD_NEWS } from '../../store/more/unread-news';
 
 /**
  * Ionic's tabs, in a template of our own. `<ion-tabs>` imports a list of all Ionic's components, and so

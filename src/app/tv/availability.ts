@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { DayPipe, TextPipe } from '../../shared/ui/pipes';
-import { GuideStore } from '../../store/guide.store';
+import { GuideStore } from '../../store/tv/guide.store';
 import { daysBetween } from '../../utils/dates';
 
 /** Within half a year, a date is clear without its year. */

@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import type { Channel } from '../../shared/contract/tv';
 import { Clock } from '../../shared/ui/clock';
 import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
-import { GuideStore } from '../../store/guide.store';
+import { GuideStore } from '../../store/tv/guide.store';
 import { nowAndNext, progressOf } from '../../utils/tv-guide';
 import { Picture } from './picture';
 import { scheduleLink } from './tv-links';

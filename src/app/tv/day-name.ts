@@ -1,6 +1,6 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
 import { Translator } from '../../shared/i18n/translator';
-import { GuideStore } from '../../store/guide.store';
+import { GuideStore } from '../../store/tv/guide.store';
 import { daysBetween, formatDay, type DateStyle } from '../../utils/dates';
 
 const NEAR_DAYS = ['tv.today', 'tv.tomorrow'];

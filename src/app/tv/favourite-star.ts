@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { TextPipe } from '../../shared/ui/pipes';
 import { Star } from '../../shared/ui/star';
-import { FavouritesStore } from '../../store/favourites.store';
-import { OfflineGuide } from '../../store/offline-guide';
+import { FavouritesStore } from '../../store/tv/favourites.store';
+import { OfflineGuide } from '../../store/tv/offline-guide';
 import type { Starred } from '../../utils/favourites';
 
 @Component({

@@ -5,7 +5,7 @@ import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
-import { GuideStore } from '../../store/guide.store';
+import { GuideStore } from '../../store/tv/guide.store';
 import { Availability } from './availability';
 import { FavouriteStar } from './favourite-star';
 import { Picture } from './picture';

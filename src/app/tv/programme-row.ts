@@ -4,7 +4,7 @@ import type { Programme } from '../../shared/contract/tv';
 import { Bell } from '../../shared/ui/bell';
 import { Clock } from '../../shared/ui/clock';
 import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
-import { GuideStore } from '../../store/guide.store';
+import { GuideStore } from '../../store/tv/guide.store';
 import { progressOf } from '../../utils/tv-guide';
 import { Picture } from './picture';
 import { ReminderSwitch } from './reminder-switch';

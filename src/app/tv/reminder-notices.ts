@@ -3,7 +3,7 @@ import bellOff from 'lucide-static/icons/bell-off.svg';
 import calendarClock from 'lucide-static/icons/calendar-clock.svg';
 import { Banner } from '../../shared/ui/banner';
 import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
-import { RemindersStore } from '../../store/reminders.store';
+import { RemindersStore } from '../../store/tv/reminders.store';
 
 /** What the schedule did to reminders, and why those that are set may not ring. */
 @Component({

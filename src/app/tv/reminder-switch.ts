@@ -4,8 +4,8 @@ import { Translator } from '../../shared/i18n/translator';
 import type { BellState } from '../../shared/ui/bell';
 import { Clock } from '../../shared/ui/clock';
 import { Toasts } from '../../shared/ui/toasts';
-import { GuideStore } from '../../store/guide.store';
-import { RemindersStore } from '../../store/reminders.store';
+import { GuideStore } from '../../store/tv/guide.store';
+import { RemindersStore } from '../../store/tv/reminders.store';
 import { formatInstant } from '../../utils/dates';
 import { MAX_REMINDERS, REMINDER_LEAD_MS } from '../../utils/reminders';
 

@@ -17,7 +17,7 @@ import { DayPipe, TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
 import { Toasts } from '../../shared/ui/toasts';
 import { Row, VirtualList } from '../../shared/ui/virtual-list';
-import { GuideStore } from '../../store/guide.store';
+import { GuideStore } from '../../store/tv/guide.store';
 import { guideDays, nowAndNext, overlapping, spanOfDays } from '../../utils/tv-guide';
 import { Airing } from './airing';
 import { ChannelStepper } from './channel-stepper';

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import type { Bill, BillDetail, NewPayment, Payment } from '../../shared/contract/billing';
+import type { Bill, BillDetail, NewPayment, Payment } from '../../shared/contract/bills';
 import type { List } from '../../shared/contract/common';
 import { MAX_PAGE_SIZE } from '../../shared/limits';
 import { ApiClient } from './api-client';

@@ -1,4 +1,4 @@
-import type { Bill, BillDetail, Payment } from '../../shared/contract/billing';
+import type { Bill, BillDetail, Payment } from '../../shared/contract/bills';
 import type { List } from '../../shared/contract/common';
 import { privateKey } from '../storage-key';
 

@@ -4,7 +4,7 @@ import { IMPORT_LIMITS } from '../../imports/limits';
 import { ImportRefused } from '../../imports/problems';
 import { startOf, type Source } from '../../imports/readers/source';
 import type { ImportRun } from '../../imports/run';
-import { threadsOf } from '../../threads';
+import { threadsOf } from '../../plumbing/threads';
 import { withSlipsEscaped } from './escaping';
 import type { Answer, Element } from './parser.worker';
 

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import type { BillChange, BillDetail } from '../../../shared/contract/billing';
+import type { BillChange, BillDetail } from '../../../shared/contract/bills';
 import { Translator } from '../../../shared/i18n/translator';
 import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { sumAmounts, unsigned } from '../../../utils/amount-sums';

@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import circleCheck from 'lucide-static/icons/circle-check.svg';
-import type { BillDetail } from '../../../shared/contract/billing';
+import type { BillDetail } from '../../../shared/contract/bills';
 import { Banner } from '../../../shared/ui/banner';
 import { Clock } from '../../../shared/ui/clock';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { Ring } from '../../../shared/ui/ring';
 import type { Tone } from '../../../shared/ui/tone';
-import { PaymentsStore } from '../../../store/payments.store';
+import { PaymentsStore } from '../../../store/account/payments.store';
 import { openPaymentOf } from '../../../utils/amount-due';
 import { DAY_MS } from '../../../utils/dates';
 import { billLamp } from './bill-lamp';

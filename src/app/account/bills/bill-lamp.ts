@@ -1,4 +1,4 @@
-import type { Bill, BillStatus } from '../../../shared/contract/billing';
+import type { Bill, BillStatus } from '../../../shared/contract/bills';
 import type { Tone } from '../../../shared/ui/tone';
 
 const TONES: Record<BillStatus, Tone> = {

@@ -2,7 +2,7 @@ import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import circleHelp from 'lucide-static/icons/circle-question-mark.svg';
-import type { BillDetail } from '../../../shared/contract/billing';
+import type { BillDetail } from '../../../shared/contract/bills';
 import { Icon } from '../../../shared/ui/icon';
 import { MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { Bill } from '../../../shared/contract/billing';
+import type { Bill } from '../../../shared/contract/bills';
 import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { billLamp } from './bill-lamp';
 

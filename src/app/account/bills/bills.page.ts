@@ -8,7 +8,7 @@ import { Page } from '../../../shared/ui/page';
 import { MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { BillsStore } from '../../../store/bills.store';
+import { BillsStore } from '../../../store/account/bills.store';
 import { formatDay } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { spendingOf } from '../../../utils/spending';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { TextPipe } from '../../../shared/ui/pipes';
-import { ServicesStore } from '../../../store/services.store';
+import { ServicesStore } from '../../../store/account/services.store';
 import { LineNumberPipe } from '../../line-number.pipe';
 
 /** A bill names a connection by number only. Its kind is added if the customer still has it. */

@@ -7,7 +7,7 @@ import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { PaymentsStore } from '../../../store/payments.store';
+import { PaymentsStore } from '../../../store/account/payments.store';
 import { PaymentRow } from './payment-row';
 
 @Component({

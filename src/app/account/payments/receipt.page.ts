@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { Page } from '../../../shared/ui/page';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
-import { PaymentsStore } from '../../../store/payments.store';
+import { PaymentsStore } from '../../../store/account/payments.store';
 import { paymentLamp } from './payment-lamp';
 
 /** By Mollie's id: those that the texts name, and those that are brands. Any other shows its id. */

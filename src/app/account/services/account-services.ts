@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { RouterLink } from '@angular/router';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
-import { ServicesStore } from '../../../store/services.store';
+import { ServicesStore } from '../../../store/account/services.store';
 import { ConnectionRow } from './connection-row';
 import { ServiceRow } from './service-row';
 

@@ -9,7 +9,7 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { UsageGauge } from '../../../shared/ui/usage-gauge';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { ServicesStore } from '../../../store/services.store';
+import { ServicesStore } from '../../../store/account/services.store';
 import { ServiceRow } from './service-row';
 
 @Component({

@@ -6,7 +6,7 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { SearchField } from '../../../shared/ui/search-field';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { ServicesStore } from '../../../store/services.store';
+import { ServicesStore } from '../../../store/account/services.store';
 import { matchesLine } from '../../../utils/line-search';
 import { ConnectionRow } from './connection-row';
 

@@ -8,7 +8,7 @@ import { Icon } from '../../../shared/ui/icon';
 import { Page } from '../../../shared/ui/page';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
-import { ContestsStore } from '../../../store/contests.store';
+import { ContestsStore } from '../../../store/help/contests.store';
 import { SignInGate } from '../../sign-in-gate';
 import { RichText } from '../rich-text';
 import { ContestLamp } from './contest-lamp';

@@ -5,7 +5,7 @@ import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { SearchField } from '../../../shared/ui/search-field';
-import { FaqsStore } from '../../../store/faqs.store';
+import { FaqsStore } from '../../../store/help/faqs.store';
 import { CATEGORY_ICONS } from '../categories';
 import { MoreHelp } from '../more-help';
 import { FaqList } from './faq-list';

@@ -3,7 +3,7 @@ import searchX from 'lucide-static/icons/search-x.svg';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
-import { FaqsStore } from '../../../store/faqs.store';
+import { FaqsStore } from '../../../store/help/faqs.store';
 import { FaqList } from './faq-list';
 
 @Component({

@@ -7,7 +7,7 @@ import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/ui/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
-import { ForumStore } from '../../../store/forum.store';
+import { ForumStore } from '../../../store/help/forum.store';
 
 @Component({
   selector: 'app-abuse-form',

@@ -7,7 +7,7 @@ import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Toasts } from '../../../shared/ui/toasts';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { ForumProfileStore } from '../../../store/forum-profile.store';
+import { ForumProfileStore } from '../../../store/help/forum-profile.store';
 import { NicknameForm } from './nickname-form';
 
 @Component({

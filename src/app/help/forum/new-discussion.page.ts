@@ -3,7 +3,7 @@ import { Router } from '@angular/router';
 import type { NewDiscussion } from '../../../shared/contract/forum';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
-import { ForumStore } from '../../../store/forum.store';
+import { ForumStore } from '../../../store/help/forum.store';
 import { PostForm } from './post-form';
 import { Suggestions } from './suggestions';
 

@@ -24,7 +24,7 @@ import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/ui/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
-import { ForumProfileStore } from '../../../store/forum-profile.store';
+import { ForumProfileStore } from '../../../store/help/forum-profile.store';
 import { RichText } from '../rich-text';
 import { Icon } from '../../../shared/ui/icon';
 

@@ -22,8 +22,8 @@ import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/ui/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
-import { ForumDraftsStore } from '../../../store/forum-drafts.store';
-import { SessionStore } from '../../../store/session.store';
+import { ForumDraftsStore } from '../../../store/help/forum-drafts.store';
+import { SessionStore } from '../../../store/shell/session.store';
 import { FORUM_CATEGORIES } from '../categories';
 import { NicknameForm } from './nickname-form';
 

@@ -12,7 +12,7 @@ import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Icon } from '../../../shared/ui/icon';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
-import { ForumStore } from '../../../store/forum.store';
+import { ForumStore } from '../../../store/help/forum.store';
 import { SignInGate } from '../../sign-in-gate';
 import { PostForm } from './post-form';
 import { AbuseForm } from './abuse-form';

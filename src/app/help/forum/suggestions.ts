@@ -2,8 +2,8 @@ import { ChangeDetectionStrategy, Component, computed, effect, inject, input, si
 import { LIMITS } from '../../../shared/limits';
 import { afterTyping } from '../../../shared/ui/after-typing';
 import { TextPipe } from '../../../shared/ui/pipes';
-import { FaqsStore } from '../../../store/faqs.store';
-import { ForumStore } from '../../../store/forum.store';
+import { FaqsStore } from '../../../store/help/faqs.store';
+import { ForumStore } from '../../../store/help/forum.store';
 import { textLength } from '../../../utils/text-length';
 import { FaqRow } from '../faqs/faq-row';
 import { DiscussionRow } from './discussion-row';

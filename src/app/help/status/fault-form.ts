@@ -8,7 +8,7 @@ import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/ui/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
-import { StatusStore } from '../../../store/status.store';
+import { StatusStore } from '../../../store/help/status.store';
 import { matchingNotices } from '../../../utils/notices';
 import { NoticeView } from './notice-view';
 import { reportForm } from './report-form';

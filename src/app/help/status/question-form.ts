@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { FormGroup, ReactiveFormsModule } from '@angular/forms';
-import type { Bill, BillLine } from '../../../shared/contract/billing';
+import type { Bill, BillLine } from '../../../shared/contract/bills';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';

@@ -5,7 +5,7 @@ import { Router } from '@angular/router';
 import type { NewReport, ReportSubject } from '../../../shared/contract/status';
 import { LIMITS } from '../../../shared/limits';
 import { lengthWithin } from '../../../shared/ui/forms';
-import { ReportsStore } from '../../../store/reports.store';
+import { ReportsStore } from '../../../store/help/reports.store';
 
 interface ReportForm {
   description: FormControl<string>;

@@ -5,9 +5,9 @@ import { EmptyState } from '../../../shared/ui/empty-state';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
-import { BillsStore } from '../../../store/bills.store';
-import { ServicesStore } from '../../../store/services.store';
-import { StatusStore } from '../../../store/status.store';
+import { BillsStore } from '../../../store/account/bills.store';
+import { ServicesStore } from '../../../store/account/services.store';
+import { StatusStore } from '../../../store/help/status.store';
 import { FaultForm } from './fault-form';
 import { QuestionForm } from './question-form';
 

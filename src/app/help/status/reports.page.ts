@@ -8,7 +8,7 @@ import { Page } from '../../../shared/ui/page';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { ReportsStore } from '../../../store/reports.store';
+import { ReportsStore } from '../../../store/help/reports.store';
 import { ReportView } from './report-view';
 
 @Component({

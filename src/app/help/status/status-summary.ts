@@ -5,9 +5,9 @@ import clipboardList from 'lucide-static/icons/clipboard-list.svg';
 import wrench from 'lucide-static/icons/wrench.svg';
 import { Icon } from '../../../shared/ui/icon';
 import { FailurePipe, InstantPipe, TextPipe } from '../../../shared/ui/pipes';
-import { ReportsStore } from '../../../store/reports.store';
-import { SessionStore } from '../../../store/session.store';
-import { StatusStore } from '../../../store/status.store';
+import { ReportsStore } from '../../../store/help/reports.store';
+import { SessionStore } from '../../../store/shell/session.store';
+import { StatusStore } from '../../../store/help/status.store';
 
 /** The network's state in a few words, and the ways to report on it. Its page loads `StatusStore.notices`. */
 @Component({

@@ -5,7 +5,7 @@ import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { SearchField } from '../../../shared/ui/search-field';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { StatusStore } from '../../../store/status.store';
+import { StatusStore } from '../../../store/help/status.store';
 import { NoticeView } from './notice-view';
 
 @Component({

@@ -7,7 +7,7 @@ import { lengthWithin, submission } from '../../../shared/ui/forms';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
-import { MailSessionStore } from '../../../store/mail-session.store';
+import { MailSessionStore } from '../../../store/more/mail-session.store';
 
 /** Stands in for a mail screen's content while there is no mail token, so the customer keeps their place. */
 @Component({

@@ -1,8 +1,8 @@
 import { inject } from '@angular/core';
 import type { CanActivateFn, Routes } from '@angular/router';
 import { withTexts } from '../../../shared/i18n/with-texts';
-import { MailDraftsStore } from '../../../store/mail-drafts.store';
-import { MailSessionStore } from '../../../store/mail-session.store';
+import { MailDraftsStore } from '../../../store/more/mail-drafts.store';
+import { MailSessionStore } from '../../../store/more/mail-session.store';
 import { ComposePage } from './compose.page';
 import { MailboxPage } from './mailbox.page';
 import { MessagePage } from './message.page';

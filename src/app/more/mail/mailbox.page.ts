@@ -15,9 +15,9 @@ import { ResourceView } from '../../../shared/ui/resource-view';
 import { SearchField } from '../../../shared/ui/search-field';
 import { Segmented, type Segment } from '../../../shared/ui/segmented';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { MailDraftsStore } from '../../../store/mail-drafts.store';
-import { MailSessionStore } from '../../../store/mail-session.store';
-import { MailStore } from '../../../store/mail.store';
+import { MailDraftsStore } from '../../../store/more/mail-drafts.store';
+import { MailSessionStore } from '../../../store/more/mail-session.store';
+import { MailStore } from '../../../store/more/mail.store';
 import { MailRow } from './mail-row';
 import { MailSignIn } from './mail-sign-in';
 

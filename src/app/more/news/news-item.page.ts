@@ -15,7 +15,7 @@ import { Icon } from '../../../shared/ui/icon';
 import { Page } from '../../../shared/ui/page';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
-import { NewsStore } from '../../../store/news.store';
+import { NewsStore } from '../../../store/more/news.store';
 
 @Component({
   selector: 'app-news-item-page',

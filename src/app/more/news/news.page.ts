@@ -11,7 +11,7 @@ import { RelativePipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Toasts } from '../../../shared/ui/toasts';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { NewsStore } from '../../../store/news.store';
+import { NewsStore } from '../../../store/more/news.store';
 
 @Component({
   selector: 'app-news-page',

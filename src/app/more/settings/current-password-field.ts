@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import { ReactiveFormsModule, type FormControl } from '@angular/forms';
 import { Field } from '../../../shared/ui/field';
 import { TextPipe } from '../../../shared/ui/pipes';
-import { SessionStore } from '../../../store/session.store';
+import { SessionStore } from '../../../store/shell/session.store';
 
 @Component({
   selector: 'app-current-password-field',

@@ -6,7 +6,7 @@ import { submission } from '../../../shared/ui/forms';
 import { anyPassword } from '../../../shared/ui/password-rules';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
-import { SecurityStore } from '../../../store/security.store';
+import { SecurityStore } from '../../../store/more/security.store';
 import { CurrentPasswordField } from './current-password-field';
 
 @Component({

@@ -5,7 +5,7 @@ import { Page } from '../../../shared/ui/page';
 import { InstantPipe, RelativePipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { SecurityStore } from '../../../store/security.store';
+import { SecurityStore } from '../../../store/more/security.store';
 import { DeviceSignOut } from './device-sign-out';
 
 @Component({

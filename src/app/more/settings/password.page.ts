@@ -8,7 +8,7 @@ import { Page } from '../../../shared/ui/page';
 import { anyPassword, newPassword } from '../../../shared/ui/password-rules';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
-import { SecurityStore } from '../../../store/security.store';
+import { SecurityStore } from '../../../store/more/security.store';
 import { CurrentPasswordField } from './current-password-field';
 
 @Component({

@@ -16,9 +16,9 @@ import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Segmented, type Segment } from '../../../shared/ui/segmented';
 import { ToggleRow } from '../../../shared/ui/toggle-row';
-import { PermissionsStore } from '../../../store/permissions.store';
-import { SessionStore } from '../../../store/session.store';
-import { SettingsStore, type Settings } from '../../../store/settings.store';
+import { PermissionsStore } from '../../../store/shell/permissions.store';
+import { SessionStore } from '../../../store/shell/session.store';
+import { SettingsStore, type Settings } from '../../../store/more/settings.store';
 import { SignInGate } from '../../sign-in-gate';
 
 @Component({

@@ -4,7 +4,7 @@ import type { SecondFactorSetup } from '../../../shared/contract/session';
 import { isPhone } from '../../../shared/platform';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
-import { SecurityStore } from '../../../store/security.store';
+import { SecurityStore } from '../../../store/more/security.store';
 
 /** The key for the authenticator app, and the recovery codes. */
 @Component({

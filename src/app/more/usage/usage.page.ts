@@ -6,9 +6,9 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { UsageGauge } from '../../../shared/ui/usage-gauge';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { ServicesStore } from '../../../store/services.store';
-import { SessionStore } from '../../../store/session.store';
-import { UsageStore } from '../../../store/usage.store';
+import { ServicesStore } from '../../../store/account/services.store';
+import { SessionStore } from '../../../store/shell/session.store';
+import { UsageStore } from '../../../store/account/usage.store';
 import { ConnectionRow } from '../../account/services/connection-row';
 import { SignInGate } from '../../sign-in-gate';
 

@@ -1,0 +1,129 @@
+import { sql } from 'kysely';
+import type { Charge } from '../../../src/utils/charges';
+import { toDecimal } from '../../../src/utils/money';
+import { currency, day, identifier, money, month, text } from '../imports/cells';
+import { customerField, numberField } from '../imports/common-fields';
+import type { ImportKind } from '../imports/kind';
+import { tableKind } from '../imports/table-kind';
+
+const MAX_LINES = 5000;
+
+const bills = tableKind({
+  name: 'bills',
+  scope: 'billing',
+  table: 'bills',
+  noun: ['bill', 'bills'],
+  key: ['bill'],
+  fields: {
+    bill: {
+      type: identifier(64),
+      column: 'number',
+      aliases: [
+        'bill number',
+        'bill id',
+        'invoice',
+        'invoice number',
+        'invoice no',
+        'rechnung',
+        'rechnungsnummer',
+      ],
+    },
+    username: customerField,
+    period: { type: month, aliases: ['month', 'billing period', 'zeitraum', 'monat'] },
+    dueDate: { type: day, aliases: ['due', 'pay by', 'fällig', 'fällig am', 'fälligkeit'] },
+    currency: { type: currency, aliases: ['währung'] },
+    description: { type: text(500), aliases: ['item', 'line description', 'beschreibung', 'leistung'] },
+    amount: { type: money(), aliases: ['line amount', 'betrag'] },
+    connection: {
+      type: numberField.type,
+      optional: true,
+      // "Line" alone is as likely to count a bill's lines.
+      aliases: ['connection number', 'msisdn', 'phone number', 'rufnummer', 'anschluss'],
+    },
+    category: { type: text(80), optional: true, aliases: ['charge type', 'kategorie'] },
+    total: {
+      type: money(),
+      optional: true,
+      column: false,
+      aliases: ['bill total', 'invoice total', 'gesamtbetrag'],
+    },
+    paidElsewhere: { type: money({ negative: false }), optional: true, aliases: ['anderweitig bezahlt'] },
+  },
+  group: {
+    // The last two may stand on every row of a bill or on one. Their aggregates are null where they are wrong.
+    perRow: ['description', 'amount', 'connection', 'category', 'total', 'paidElsewhere'],
+    aggregates: {
+      lines: sql`jsonb_strip_nulls(jsonb_agg(jsonb_build_object(
+        'description', r.description, 'amount', r.amount, 'connection', r.connection, 'category', r.category) order by r.row))`,
+      total: sql`case when min(r.total) <> sum(r.amount) or max(r.total) <> sum(r.amount) then null else sum(r.amount)::bigint end`,
+      paid_elsewhere: sql`case when min(r.paid_elsewhere) <> max(r.paid_elsewhere) then null else coalesce(max(r.paid_elsewhere), 0) end`,
+    },
+    facts: { scattered_without_total: sql`max(r.row) - min(r.row) >= count(*) and count(r.total) = 0` },
+  },
+  checks: [
+    {
+      when: sql`s.total is null`,
+      reason: sql`format('The total of bill "%s" is not the sum of its lines. Check for a missing or repeated line.', s.bill)`,
+    },
+    {
+      when: sql`s.paid_elsewhere is null`,
+      reason: sql`format('The rows of bill "%s" differ in paidElsewhere. Give one amount for the whole bill.', s.bill)`,
+    },
+    {
+      when: sql`jsonb_array_length(s.lines) > ${sql.lit(MAX_LINES)}`,
+      reason: sql`format('Bill "%s" has over %s lines. Sum up single calls.', s.bill, ${sql.lit(MAX_LINES)})`,
+    },
+    {
+      // Like lines are real charges, but a whole bill repeated further down is two exports that overlap.
+      when: sql`case when s.scattered_without_total then not exists (
+        select from jsonb_array_elements(s.lines) line group by line having count(*) = 1) end`,
+      reason: sql`format('Bill "%s" seems to be in the file twice. Remove one copy or, if every line is meant more than once, give its total.', s.bill)`,
+    },
+    {
+      // A spreadsheet drops leading zeros, and the customer would then owe both.
+      when: sql`case when exists (
+        select from bills t where t.customer_id = s.customer_id and t.period = s.period and t.number <> s.bill
+          and ltrim(lower(t.number), '0') = ltrim(lower(s.bill), '0'))
+        then not exists (select from bills t where t.number = s.bill) end`,
+      reason: sql`format('Bill "%s" is already here in another letter case or with other leading zeros. Write its number as before.', s.bill)`,
+    },
+    {
+      // A trigger holds the same rule against a payment that begins after this check.
+      when: sql`exists (
+        select from bills t join payments p on p.bill_id = t.id
+        where t.number = s.bill and (t.customer_id <> s.customer_id or t.currency <> s.currency))`,
+      reason: sql`format('Bill "%s" has payments, so its customer and currency cannot change.', s.bill)`,
+    },
+  ],
+  notices: [
+    {
+      what: 'amount',
+      columns: ['total'],
+      ofThem: { are: 'already paid', when: sql`t.total > 0 and t.paid_in_app + t.paid_elsewhere >= t.total` },
+    },
+    {
+      what: 'in what was paid elsewhere',
+      columns: ['paid_elsewhere'],
+      ofThem: {
+        are: 'now overpaid',
+        when: sql`t.paid_in_app > 0 and t.paid_in_app + s.paid_elsewhere > s.total`,
+      },
+    },
+    { what: 'owner', columns: ['customer_id'] },
+    { what: 'period or due date', columns: ['period', 'due_date'] },
+    { what: 'lines', columns: ['lines'] },
+  ],
+  undoBlock: {
+    because: 'a payment has since been made',
+    // Mollie gives whole seconds.
+    when: (importedAt) =>
+      sql`exists (select from payments where bill_id = t.id and (status = 'open' or paid_at >= date_trunc('second', ${importedAt}::timestamptz)))`,
+  },
+  show(shown, stored) {
+    const decimal = (minor: unknown): string => toDecimal(Number(minor), String(stored['currency']));
+    const lines = (stored['lines'] as Charge[]).map((line) => ({ ...line, amount: decimal(line.amount) }));
+    return { ...shown, paidElsewhere: decimal(stored['paid_elsewhere']), lines };
+  },
+});
+
+export const billsImports: ImportKind[] = [bills];

@@ -1,0 +1,6 @@
+import type { AbuseReport, Discussion } from '../../../src/shared/contract/forum';
+
+export interface ForumEvents {
+  'discussion.started': { discussionId: string } & Pick<Discussion, 'category' | 'title'>;
+  'post.reported': { reportId: string; postId: string; discussionId: string } & Pick<AbuseReport, 'reason'>;
+}

@@ -1,0 +1,59 @@
+import { parseMinor, toMinor } from '../../../src/utils/money';
+import type { AttemptStatus } from '../../storage/bills/bills.tables';
+import type { PaymentChanges, PaymentRow } from '../../storage/payments/payments.queries';
+import { after, HOUR, MINUTE } from '../../utils/durations';
+import type { MolliePayment } from './mollie';
+
+const FINAL: readonly AttemptStatus[] = ['paid', 'failed', 'canceled', 'expired'];
+
+export function isFinal(status: AttemptStatus): boolean {
+  return FINAL.includes(status);
+}
+
+/** What counts towards the bill. */
+export function netOf({ status, amount, refunded, chargedBack }: PaymentRow): number {
+  return status === 'paid' ? Math.max(0, amount - refunded - chargedBack) : 0;
+}
+
+function asMollieHasIt(payment: PaymentRow, remote: MolliePayment, now: Date): PaymentChanges {
+  const { currency, value } = remote.amount;
+  const status = FINAL.find((each) => each === remote.status);
+  // `pending`, `authorized` and any status that Mollie may add can all still end as paid.
+  if (!status) return { checkoutUrl: remote._links.checkout?.href ?? payment.checkoutUrl };
+  const ended = { checkoutUrl: null, method: remote.method ?? null };
+  if (status !== 'paid') return payment.status === 'paid' ? {} : { ...ended, status };
+  if (currency !== payment.currency || parseMinor(value, currency) !== payment.amount) {
+    return { ...ended, status: 'failed', wrongAmount: `${currency} ${value}` };
+  }
+  return {
+    ...ended,
+    status,
+    wrongAmount: null,
+    paidAt: payment.paidAt ?? remote.paidAt ?? now,
+    refunded: toMinor(remote.amountRefunded?.value ?? '0', currency),
+    chargedBack: toMinor(remote.amountChargedBack?.value ?? '0', currency),
+  };
+}
+
+/** What must change in our record to match Mollie's, if anything. A payment that has ended never reopens. */
+export function differences(
+  payment: PaymentRow,
+  remote: MolliePayment,
+  now: Date,
+): PaymentChanges | undefined {
+  const wanted = { providerPaymentId: remote.id, ...asMollieHasIt(payment, remote, now) };
+  const changed = Object.entries(wanted).filter(
+    ([name, value]) => payment[name as keyof PaymentRow] !== value,
+  );
+  return changed.length > 0 ? Object.fromEntries(changed) : undefined;
+}
+
+/** When the sweep should next ask: most checkouts end within minutes, and a bank transfer after days. */
+export function nextCheckOf(
+  { status, createdAt }: Pick<PaymentRow, 'status' | 'createdAt'>,
+  now: Date,
+): Date | null {
+  if (isFinal(status)) return null;
+  const age = now.getTime() - createdAt.getTime();
+  return after(now, Math.min(Math.max(age / 4, MINUTE / 2), HOUR));
+}

@@ -1,0 +1,24 @@
+interface PaymentEvent {
+  paymentId: string;
+  providerPaymentId: string | null;
+  billId: string;
+  bill: string;
+  username: string;
+  amount: string;
+  currency: string;
+  method: string | null;
+  paidAt: string | undefined;
+  refunded: string;
+  chargedBack: string;
+  net: string;
+  billBalance: string;
+  overpaid: string | undefined;
+  taken: string | undefined;
+}
+
+export interface PaymentsEvents {
+  'payment.paid': PaymentEvent;
+  'payment.refunded': PaymentEvent;
+  'payment.charged_back': PaymentEvent;
+  'payment.wrong_amount': PaymentEvent;
+}

@@ -1,0 +1,5 @@
+import type { StaffReport } from '../../../src/shared/contract/status';
+
+export interface StatusEvents {
+  'report.created': StaffReport;
+}

@@ -1,0 +1,38 @@
+import type { Catalogue, Text } from './text';
+
+export const SIGN_IN_TEXTS = {
+  wrongPassword: { en: 'This is not your current password.', de: 'Das ist nicht Ihr aktuelles Passwort.' },
+  wrongResetCode: {
+    en: 'This code is wrong or has expired.',
+    de: 'Dieser Code ist falsch oder abgelaufen.',
+  },
+  guessablePassword: {
+    en: 'This password is too easy to guess. Try a few unrelated words.',
+    de: 'Dieses Passwort ist zu leicht zu erraten. Nehmen Sie am besten mehrere beliebige Wörter.',
+  },
+  leakedPassword: {
+    en: 'This password has appeared in a data leak. Please choose another.',
+    de: 'Dieses Passwort ist aus einem Datenleck bekannt. Bitte wählen Sie ein anderes.',
+  },
+  codeNeeded: {
+    en: 'Enter the code from your authenticator app.',
+    de: 'Geben Sie den Code aus Ihrer Authenticator-App ein.',
+  },
+  wrongCode: {
+    en: 'This code is wrong or has already been used.',
+    de: 'Dieser Code ist falsch oder wurde schon verwendet.',
+  },
+  secondStepOn: {
+    en: 'Two-step sign-in is already on.',
+    de: 'Die Anmeldung in zwei Schritten ist bereits eingeschaltet.',
+  },
+  wrongCredentials: {
+    en: 'Wrong username or password',
+    de: 'Benutzername oder Passwort ist falsch',
+  },
+  codeSubject: (operator: string): Text => ({ en: `Your ${operator} code`, de: `Ihr Code für ${operator}` }),
+  codeMail: (operator: string, code: string, minutes: number): Text => ({
+    en: `Enter this code in the ${operator} app to choose a password:\n\n${code}\n\nIt works once, for ${minutes} minutes. We will never ask you for it. If you did not ask for a code, you need do nothing.\n`,
+    de: `Geben Sie diesen Code in der ${operator}-App ein, um ein Passwort zu wählen:\n\n${code}\n\nEr gilt einmal und ${minutes} Minuten lang. Wir werden Sie nie danach fragen. Falls Sie keinen Code angefordert haben, müssen Sie nichts tun.\n`,
+  }),
+} satisfies Catalogue;

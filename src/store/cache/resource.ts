@@ -1,0 +1,126 @@
+import { computed, signal, untracked, type Signal } from '@angular/core';
+import { toFailure } from '../../shared/failure';
+import type { ResourceState, Snapshot, Source } from '../../shared/source';
+
+export interface ResourceOptions<T> {
+  /** While this holds, opening a screen or waking up fetches nothing. Pull to refresh always does. */
+  isFresh?: (snapshot: Snapshot<T>) => boolean;
+}
+
+export interface ResourceSetup<T> extends ResourceOptions<T> {
+  fetch: () => Promise<T>;
+  read: () => Promise<Snapshot<T> | undefined>;
+  write: (snapshot: Snapshot<T>) => Promise<unknown>;
+  /** When this changes, the resource forgets what it held. */
+  epoch: Signal<number>;
+  watched: Set<{ catchUp(): Promise<void> }>;
+}
+
+const UNTOUCHED: ResourceState<never> = { loading: true };
+
+/** Shows the saved copy, refreshes it, and keeps it if refreshing fails. Made by `Cache`. */
+export class Resource<T> implements Source<T> {
+  private readonly held = signal<{ epoch: number; state: ResourceState<T> } | undefined>(undefined);
+  private pending: { epoch: number; done: Promise<void> } | undefined;
+  private attempts = 0;
+  private watchers = 0;
+
+  readonly state = computed<ResourceState<T>>(() => {
+    const held = this.held();
+    return held?.epoch === this.setup.epoch() ? held.state : UNTOUCHED;
+  });
+  readonly value = computed(() => this.state().snapshot?.value);
+
+  constructor(private readonly setup: ResourceSetup<T>) {}
+
+  get isWatched(): boolean {
+    return this.watchers > 0;
+  }
+
+  watch(): () => void {
+    this.watchers++;
+    this.setup.watched.add(this);
+    void this.catchUp();
+    return () => {
+      if (--this.watchers === 0) this.setup.watched.delete(this);
+    };
+  }
+
+  /** Shows the saved copy, without asking the server. */
+  async restore(): Promise<void> {
+    const epoch = untracked(this.setup.epoch);
+    if (this.current().snapshot) return;
+    const snapshot = await this.setup.read();
+    if (snapshot && epoch === this.setup.epoch() && !this.current().snapshot) {
+      this.publish({ ...this.current(), snapshot, loading: this.pending !== undefined });
+    }
+  }
+
+  /** Refreshes, unless what is held is still fresh. */
+  async catchUp(): Promise<void> {
+    if (this.setup.isFresh) {
+      await this.restore();
+      const { snapshot, failure } = this.current();
+      if (snapshot && !failure && this.setup.isFresh(snapshot)) return;
+    }
+    await this.refresh();
+  }
+
+  refresh(): Promise<void> {
+    return this.pending?.epoch === untracked(this.setup.epoch) ? this.pending.done : this.reload();
+  }
+
+  /** For use after a write: a fetch that is already under way may not show it, so this starts anew. */
+  reload(): Promise<void> {
+    const epoch = untracked(this.setup.epoch);
+    const attempt = ++this.attempts;
+    const done = untracked(() => this.load(() => attempt === this.attempts && epoch === this.setup.epoch()));
+    this.pending = { epoch, done };
+    return done;
+  }
+
+  /** Takes a value that a write returned, in place of any fetch under way. */
+  async set(value: T): Promise<void> {
+    await this.replace({ value, fetchedAt: Date.now() });
+  }
+
+  /** Changes what is held, if anything is, and keeps its stamp. */
+  async update(change: (value: T) => T): Promise<void> {
+    const { snapshot, loading } = this.current();
+    if (!snapshot) return;
+    await this.replace({ ...snapshot, value: change(snapshot.value) });
+    if (loading) void this.reload();
+  }
+
+  private async replace(snapshot: Snapshot<T>): Promise<void> {
+    this.attempts++;
+    this.pending = undefined;
+    this.publish({ snapshot, loading: false });
+    await this.setup.write(snapshot);
+  }
+
+  private async load(isLatest: () => boolean): Promise<void> {
+    // The failure stays up meanwhile, so a stamp does not flicker while the app tries again.
+    this.publish({ ...this.current(), loading: true });
+    const [fetched] = await Promise.allSettled([this.setup.fetch(), this.restore()]);
+    let state: ResourceState<T>;
+    if (fetched.status === 'fulfilled') {
+      const snapshot = { value: fetched.value, fetchedAt: Date.now() };
+      if (isLatest()) await this.setup.write(snapshot);
+      state = { snapshot, loading: false };
+    } else {
+      state = { snapshot: this.current().snapshot, loading: false, failure: toFailure(fetched.reason) };
+    }
+    if (!isLatest()) return this.pending?.epoch === this.setup.epoch() ? this.pending.done : undefined;
+    this.pending = undefined;
+    this.publish(state);
+  }
+
+  private current(): ResourceState<T> {
+    return untracked(this.state);
+  }
+
+  private publish(state: ResourceState<T>): void {
+    this.held.set({ epoch: untracked(this.setup.epoch), state });
+  }
+}
