@@ -1,9 +1,9 @@
-import { fold } from './fold';
+import { Search, searchText } from './search';
 
 /** Finds a line by a name, or by its number as people dial it: "0171 392" finds +491713920001. */
 export function matchesLine(query: string): (number: string, name: string) => boolean {
-  const text = fold(query.trim());
-  const digits = /^[\d\s+()/-]+$/.test(text) ? text.replace(/\D/g, '').replace(/^0+/, '') : '';
+  const search = new Search(query);
+  const digits = /^[\d\s+()/-]+$/.test(query) ? query.replace(/\D/g, '').replace(/^0+/, '') : '';
   return (number, name) =>
-    (digits !== '' && number.includes(digits)) || fold(`${name} ${number}`).includes(text);
+    search.isEmpty || (digits === '' ? search.matches(searchText(name, number)) : number.includes(digits));
 }

@@ -24,6 +24,7 @@ function brandOf(operator: Operator, { apiUrl, native }: Target): Brand {
     operator;
   return {
     ...{ name, tagline, currency, timeZone, country, languages, contacts, links, map, hotspots },
+    search: operator.search,
     version: VERSION,
     apiUrl,
     urlScheme: app.urlScheme,

@@ -83,6 +83,12 @@ export const Operator = z.strictObject({
       channelNumbers: z.record(z.string(), z.int().positive()).default({}),
     })
     .prefault({}),
+  search: z
+    .strictObject({
+      /** Groups of words or phrases, any of which finds the others in every search but mail's. */
+      synonyms: z.array(z.array(Name).min(2).max(12)).max(200).default([]),
+    })
+    .prefault({}),
   forum: z
     .strictObject({
       /** Replaces the built-in forum terms. */
@@ -106,6 +112,7 @@ export type Brand = Pick<
   | 'links'
   | 'map'
   | 'hotspots'
+  | 'search'
 > & {
   version: string;
   /** Empty in the browser build, which talks to the server that sent it. */
