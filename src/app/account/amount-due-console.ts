@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, Injector, input }
 import { Router, RouterLink } from '@angular/router';
 import { BRAND } from '../../shared/brand';
 import type { Bill } from '../../shared/contract/bills';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { DayPipe, MoneyPipe, TextPipe } from '../../shared/ui/pipes';
 import { Ring } from '../../shared/ui/ring';
 import { amountDue } from '../../utils/amount-due';

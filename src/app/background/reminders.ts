@@ -2,7 +2,7 @@ import { effect, inject, untracked } from '@angular/core';
 import { Router } from '@angular/router';
 import { startWith } from 'rxjs';
 import { Translator } from '../../shared/i18n/translator';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { Toasts } from '../../shared/ui/toasts';
 import { OfflineGuide } from '../../store/tv/offline-guide';
 import { RemindersStore } from '../../store/tv/reminders.store';

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angu
 import { Router } from '@angular/router';
 import bell from 'lucide-static/icons/bell-ring.svg';
 import mapPin from 'lucide-static/icons/map-pin.svg';
-import { action } from '../../shared/ui/action';
+import { action } from '../../shared/action';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';

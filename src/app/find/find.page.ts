@@ -17,7 +17,7 @@ import mapPin from 'lucide-static/icons/map-pin.svg';
 import navigation from 'lucide-static/icons/navigation.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
 import type { PlaceKind } from '../../shared/contract/places';
-import { action } from '../../shared/ui/action';
+import { action } from '../../shared/action';
 import { Banner } from '../../shared/ui/banner';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Icon } from '../../shared/ui/icon';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import navigation from 'lucide-static/icons/navigation.svg';
 import phone from 'lucide-static/icons/phone.svg';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';

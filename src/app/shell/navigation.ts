@@ -3,7 +3,7 @@ import { inject } from '@angular/core';
 import { Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { BackHandlers } from '../../shared/ui/back-handlers';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { Toasts } from '../../shared/ui/toasts';
 import { SessionStore } from '../../store/shell/session.store';
 import { ShellStore } from '../../store/shell/shell.store';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Programme } from '../../shared/contract/tv';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
 import { MINUTE_MS } from '../../utils/dates';
 import { progressOf } from '../../utils/tv-guide';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Channel } from '../../shared/contract/tv';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
 import { GuideStore } from '../../store/tv/guide.store';
 import { nowAndNext, progressOf } from '../../utils/tv-guide';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Programme } from '../../shared/contract/tv';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { Row, VirtualList } from '../../shared/ui/virtual-list';
 import { withDayHeadings } from '../../utils/tv-guide';
 import { DayNamePipe } from './day-name';

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import type { Programme } from '../../shared/contract/tv';
 import { Bell } from '../../shared/ui/bell';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
 import { GuideStore } from '../../store/tv/guide.store';
 import { progressOf } from '../../utils/tv-guide';

@@ -4,7 +4,7 @@ import bell from 'lucide-static/icons/bell.svg';
 import bellOff from 'lucide-static/icons/bell-off.svg';
 import calendarOff from 'lucide-static/icons/calendar-off.svg';
 import type { Programme } from '../../shared/contract/tv';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';

@@ -2,7 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import type { Programme } from '../../shared/contract/tv';
 import { Translator } from '../../shared/i18n/translator';
 import type { BellState } from '../../shared/ui/bell';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { Toasts } from '../../shared/ui/toasts';
 import { GuideStore } from '../../store/tv/guide.store';
 import { RemindersStore } from '../../store/tv/reminders.store';

@@ -10,7 +10,7 @@ import {
 import { Router, RouterLink } from '@angular/router';
 import calendarOff from 'lucide-static/icons/calendar-off.svg';
 import type { Source } from '../../shared/source';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
 import { DayPipe, TextPipe } from '../../shared/ui/pipes';

@@ -13,7 +13,7 @@ import cloudOff from 'lucide-static/icons/cloud-off.svg';
 import search from 'lucide-static/icons/search.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
 import type { Source } from '../../shared/source';
-import { afterTyping } from '../../shared/ui/after-typing';
+import { afterTyping } from '../../shared/after-typing';
 import { Banner } from '../../shared/ui/banner';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';

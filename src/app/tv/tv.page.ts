@@ -7,7 +7,7 @@ import star from 'lucide-static/icons/star.svg';
 import trophy from 'lucide-static/icons/trophy.svg';
 import tv from 'lucide-static/icons/tv.svg';
 import type { Source } from '../../shared/source';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';

@@ -17,7 +17,7 @@ import eye from 'lucide-static/icons/eye.svg';
 import { textLength } from '../../utils/text-length';
 import { Translator, type TextParams } from '../i18n/translator';
 import type { LengthLimit } from '../limits';
-import { submitted } from './forms';
+import { submitted } from '../forms';
 import { Icon } from './icon';
 import { NumberPipe, TextPipe } from './pipes';
 

@@ -30,7 +30,7 @@ import { BackHandlers } from './back-handlers';
 import { Icon } from './icon';
 import { TextPipe } from './pipes';
 import { Toasts } from './toasts';
-import { WatchedSources } from './watched-sources';
+import { WatchedSources } from '../watched-sources';
 
 /** Nobody pulls a screen while it slides in, and the refresher costs as much to draw as a short screen. */
 const OPENING_MS = 300;

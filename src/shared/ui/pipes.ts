@@ -5,7 +5,7 @@ import { formatMoney } from '../../utils/money';
 import { BRAND } from '../brand';
 import { isConnectionFailure, type Failure } from '../failure';
 import { Translator, type TextParams } from '../i18n/translator';
-import { Clock } from './clock';
+import { Clock } from '../clock';
 
 @Pipe({ name: 't', pure: false })
 export class TextPipe implements PipeTransform {

@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { summariseUsage, usageTone } from '../../utils/data-usage';
 import { BRAND } from '../brand';
 import type { DataUsage } from '../contract/usage';
-import { Clock } from './clock';
+import { Clock } from '../clock';
 import { DayPipe, InstantPipe, NumberPipe, TextPipe } from './pipes';
 import { Ring } from './ring';
 

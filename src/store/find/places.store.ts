@@ -5,7 +5,7 @@ import { DeviceLocation, type DevicePosition, type LocationRefusal } from '../..
 import { Sharing } from '../../services/device/sharing';
 import type { AnyPlace, Hotspot, PlaceKind, Shop } from '../../shared/contract/places';
 import { Translator } from '../../shared/i18n/translator';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { PLACE_SORT, type Listed, type PlaceSort } from '../../storage/keys/places.keys';
 import { distanceKm } from '../../utils/distance';
 import { isOpen, shopClock, type ShopClock } from '../../utils/opening-hours';

@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { StatusApi } from '../../services/api/status.api';
 import type { Notice } from '../../shared/contract/status';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import type { Tone } from '../../shared/ui/tone';
 import { NOTICES, STATUS_PLACE } from '../../storage/keys/status.keys';
 import { coversPlace, phaseOf, type NoticePhase } from '../../utils/notices';

@@ -4,7 +4,7 @@ import { BRAND } from '../../shared/brand';
 import type { Channel, Programme } from '../../shared/contract/tv';
 import { inSlices } from '../../shared/in-slices';
 import { isYoungerThan } from '../../shared/source';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import {
   CHANNEL_WEEKS,
   CHANNELS,

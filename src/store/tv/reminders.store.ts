@@ -3,7 +3,7 @@ import { Subject } from 'rxjs';
 import { TvApi } from '../../services/api/tv.api';
 import { Alarms, type AlarmTarget } from '../../services/device/alarms';
 import type { Programme } from '../../shared/contract/tv';
-import { Clock } from '../../shared/ui/clock';
+import { Clock } from '../../shared/clock';
 import { REMINDERS, SCHEDULE_CHANGES } from '../../storage/keys/tv.keys';
 import {
   followSchedule,

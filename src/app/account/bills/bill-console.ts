@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import circleCheck from 'lucide-static/icons/circle-check.svg';
 import type { BillDetail } from '../../../shared/contract/bills';
 import { Banner } from '../../../shared/ui/banner';
-import { Clock } from '../../../shared/ui/clock';
+import { Clock } from '../../../shared/clock';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { Ring } from '../../../shared/ui/ring';

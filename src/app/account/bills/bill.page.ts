@@ -8,7 +8,7 @@ import {
   untracked,
 } from '@angular/core';
 import fileText from 'lucide-static/icons/file-text.svg';
-import { action } from '../../../shared/ui/action';
+import { action } from '../../../shared/action';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Icon } from '../../../shared/ui/icon';
 import { Page } from '../../../shared/ui/page';

@@ -8,7 +8,7 @@ import type { Connection } from '../../../shared/contract/services';
 import { Icon } from '../../../shared/ui/icon';
 import { NumberPipe, TextPipe } from '../../../shared/ui/pipes';
 import { BRAND } from '../../../shared/brand';
-import { Clock } from '../../../shared/ui/clock';
+import { Clock } from '../../../shared/clock';
 import { summariseUsage, usageTone } from '../../../utils/data-usage';
 
 @Component({

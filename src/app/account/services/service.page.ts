@@ -16,7 +16,7 @@ import { RouterLink } from '@angular/router';
 import packageX from 'lucide-static/icons/package-x.svg';
 import type { OrderAction, Service } from '../../../shared/contract/services';
 import { problemCode } from '../../../shared/failure';
-import { action } from '../../../shared/ui/action';
+import { action } from '../../../shared/action';
 import { Confirm } from '../../../shared/ui/confirm';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { FailureBanner } from '../../../shared/ui/failure-banner';

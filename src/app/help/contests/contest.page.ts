@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import externalLink from 'lucide-static/icons/external-link.svg';
 import gift from 'lucide-static/icons/gift.svg';
 import ticket from 'lucide-static/icons/ticket.svg';
-import { action } from '../../../shared/ui/action';
+import { action } from '../../../shared/action';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Icon } from '../../../shared/ui/icon';
 import { Page } from '../../../shared/ui/page';

@@ -4,7 +4,7 @@ import type { AbuseReason } from '../../../shared/contract/forum';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
-import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
 import { ForumStore } from '../../../store/help/forum.store';

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { action } from '../../../shared/ui/action';
+import { action } from '../../../shared/action';
 import { Banner } from '../../../shared/ui/banner';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Page } from '../../../shared/ui/page';

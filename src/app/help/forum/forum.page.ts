@@ -4,7 +4,7 @@ import messagesSquare from 'lucide-static/icons/messages-square.svg';
 import plus from 'lucide-static/icons/plus.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
 import userRound from 'lucide-static/icons/user-round.svg';
-import { afterTyping } from '../../../shared/ui/after-typing';
+import { afterTyping } from '../../../shared/after-typing';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { Icon } from '../../../shared/ui/icon';
 import { LoadMore } from '../../../shared/ui/load-more';

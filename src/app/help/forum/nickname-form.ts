@@ -21,7 +21,7 @@ import chevronDown from 'lucide-static/icons/chevron-down.svg';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
-import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { ForumProfileStore } from '../../../store/help/forum-profile.store';

@@ -20,7 +20,7 @@ import { Confirm } from '../../../shared/ui/confirm';
 import { Dialog } from '../../../shared/ui/dialog';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
-import { lengthWithin, submission } from '../../../shared/ui/forms';
+import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ForumDraftsStore } from '../../../store/help/forum-drafts.store';
 import { SessionStore } from '../../../store/shell/session.store';

@@ -5,7 +5,7 @@ import flag from 'lucide-static/icons/flag.svg';
 import pencil from 'lucide-static/icons/pencil.svg';
 import trash2 from 'lucide-static/icons/trash-2.svg';
 import type { DiscussionDetail, NewDiscussion, Post } from '../../../shared/contract/forum';
-import { action } from '../../../shared/ui/action';
+import { action } from '../../../shared/action';
 import { Confirm } from '../../../shared/ui/confirm';
 import { Dialog } from '../../../shared/ui/dialog';
 import { FailureBanner } from '../../../shared/ui/failure-banner';

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, input, signal } from '@angular/core';
 import { LIMITS } from '../../../shared/limits';
-import { afterTyping } from '../../../shared/ui/after-typing';
+import { afterTyping } from '../../../shared/after-typing';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { FaqsStore } from '../../../store/help/faqs.store';
 import { ForumStore } from '../../../store/help/forum.store';

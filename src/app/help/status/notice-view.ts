@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { Notice } from '../../../shared/contract/status';
 import { Translator } from '../../../shared/i18n/translator';
-import { Clock } from '../../../shared/ui/clock';
+import { Clock } from '../../../shared/clock';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import type { Tone } from '../../../shared/ui/tone';
 import { noticeText, phaseOf } from '../../../utils/notices';

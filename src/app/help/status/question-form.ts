@@ -4,7 +4,7 @@ import type { Bill, BillLine } from '../../../shared/contract/bills';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
-import { submission } from '../../../shared/ui/forms';
+import { submission } from '../../../shared/forms';
 import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { reportForm } from './report-form';
 import { LineNumberPipe } from '../../line-number.pipe';

@@ -4,7 +4,7 @@ import { FormControl } from '@angular/forms';
 import { Router } from '@angular/router';
 import type { NewReport, ReportSubject } from '../../../shared/contract/status';
 import { LIMITS } from '../../../shared/limits';
-import { lengthWithin } from '../../../shared/ui/forms';
+import { lengthWithin } from '../../../shared/forms';
 import { ReportsStore } from '../../../store/help/reports.store';
 
 interface ReportForm {

@@ -34,13 +34,13 @@ import {
   MAX_MAIL_ATTACHMENTS,
   MAX_MAIL_RECIPIENTS,
 } from '../../../shared/limits';
-import { action } from '../../../shared/ui/action';
+import { action } from '../../../shared/action';
 import { Banner } from '../../../shared/ui/banner';
 import { Confirm } from '../../../shared/ui/confirm';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
-import { invalid, lengthWithin, submission } from '../../../shared/ui/forms';
+import { invalid, lengthWithin, submission } from '../../../shared/forms';
 import { Icon } from '../../../shared/ui/icon';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';

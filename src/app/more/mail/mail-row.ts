@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import paperclip from 'lucide-static/icons/paperclip.svg';
 import type { MailSummary } from '../../../shared/contract/mail';
-import { Clock } from '../../../shared/ui/clock';
+import { Clock } from '../../../shared/clock';
 import { Icon } from '../../../shared/ui/icon';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { dayOf, type DateStyle } from '../../../utils/dates';

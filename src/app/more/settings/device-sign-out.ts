@@ -2,8 +2,8 @@ import { ChangeDetectionStrategy, Component, inject, input, output } from '@angu
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { Dialog } from '../../../shared/ui/dialog';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
-import { submission } from '../../../shared/ui/forms';
-import { anyPassword } from '../../../shared/ui/password-rules';
+import { submission } from '../../../shared/forms';
+import { anyPassword } from '../../../shared/password-rules';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
 import { SecurityStore } from '../../../store/more/security.store';

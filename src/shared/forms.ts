@@ -1,9 +1,9 @@
 import { afterNextRender, ElementRef, inject, Injector } from '@angular/core';
 import type { AbstractControl, FormGroup, ValidationErrors, ValidatorFn } from '@angular/forms';
-import { textLength } from '../../utils/text-length';
-import { RequestError } from '../failure';
-import type { TextParams } from '../i18n/translator';
-import type { LengthLimit } from '../limits';
+import { textLength } from '../utils/text-length';
+import { RequestError } from './failure';
+import type { TextParams } from './i18n/translator';
+import type { LengthLimit } from './limits';
 import { action, type Action } from './action';
 
 /** Forms whose fields show their errors: those that were submitted, and not reset since. */

@@ -1,4 +1,4 @@
-import type { Source } from '../source';
+import type { Source } from './source';
 
 const FIRST_PAINT_MS = 100;
 

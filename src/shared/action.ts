@@ -1,5 +1,5 @@
 import { signal, type Signal } from '@angular/core';
-import { toFailure, type Failure } from '../failure';
+import { toFailure, type Failure } from './failure';
 
 export interface Action<A extends unknown[] = []> {
   readonly busy: Signal<boolean>;

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from './limits';
 import { lengthWithin } from './forms';
 
 // Passwords are taken as typed: a space at either end is part of them.
