@@ -2,6 +2,7 @@ import '@angular/compiler';
 import {
   createEnvironmentInjector,
   Injector,
+  runInInjectionContext,
   signal,
   ɵChangeDetectionScheduler,
   ɵEffectScheduler,
@@ -52,7 +53,8 @@ export function startStores(disk = newDisk(), providers: Provider[] = []) {
     ],
     Injector.NULL as EnvironmentInjector,
   );
-  return { get: injector.get.bind(injector) as EnvironmentInjector['get'], disk, wakeUps };
+  const run = <T>(create: () => T) => runInInjectionContext(injector, create);
+  return { get: injector.get.bind(injector) as EnvironmentInjector['get'], run, disk, wakeUps };
 }
 
 export function sessionOf(userId: string, expiresAt = '2999-01-01T00:00:00Z') {

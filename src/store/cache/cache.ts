@@ -38,7 +38,8 @@ export class Cache {
 
   resource<T>(keeping: Keeping<T>, fetch: () => Promise<T>, options?: ResourceOptions<T>): Resource<T> {
     const key = keeping === 'memory' ? undefined : (keeping as StorageKey<Snapshot<T>>);
-    const setup = { ...options, watched: this.watched };
+    const remove = async (): Promise<unknown> => key && this.storage.remove(key);
+    const setup = { ...options, remove, watched: this.watched };
     if (key?.place === 'cache')
       return new Resource({ ...setup, ...this.inFile(key, fetch), epoch: PUBLIC_EPOCH });
     return new Resource({

@@ -1,29 +1,41 @@
 import { computed, signal, untracked, type Signal } from '@angular/core';
-import { toFailure } from '../../shared/failure';
+import { toFailure, type Failure } from '../../shared/failure';
 import type { ResourceState, Snapshot, Source } from '../../shared/source';
 
 export interface ResourceOptions<T> {
   /** While this holds, opening a screen or waking up fetches nothing. Pull to refresh always does. */
   isFresh?: (snapshot: Snapshot<T>) => boolean;
+  /** While this holds and a screen shows the value, it is fetched again every 15 seconds. */
+  isChanging?: (value: T) => boolean;
+  /** The part of the value that is kept on the device, if not all of it. */
+  toSaved?: (value: T) => T;
 }
 
 export interface ResourceSetup<T> extends ResourceOptions<T> {
   fetch: () => Promise<T>;
   read: () => Promise<Snapshot<T> | undefined>;
   write: (snapshot: Snapshot<T>) => Promise<unknown>;
+  remove: () => Promise<unknown>;
   /** When this changes, the resource forgets what it held. */
   epoch: Signal<number>;
   watched: Set<{ catchUp(): Promise<void> }>;
 }
 
 const UNTOUCHED: ResourceState<never> = { loading: true };
+const WHILE_CHANGING_MS = 15_000;
 
-/** Shows the saved copy, refreshes it, and keeps it if refreshing fails. Made by `Cache`. */
+/** The server says that this is no longer there, or no longer this person's to see. */
+function isGone({ problem }: Failure): boolean {
+  return problem?.code === 'not-found' || problem?.status === 403;
+}
+
+/** Shows the saved copy, refreshes it, and keeps it if the server cannot be asked. Made by `Cache`. */
 export class Resource<T> implements Source<T> {
   private readonly held = signal<{ epoch: number; state: ResourceState<T> } | undefined>(undefined);
   private pending: { epoch: number; done: Promise<void> } | undefined;
   private attempts = 0;
   private watchers = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   readonly state = computed<ResourceState<T>>(() => {
     const held = this.held();
@@ -43,6 +55,7 @@ export class Resource<T> implements Source<T> {
     void this.catchUp();
     return () => {
       if (--this.watchers === 0) this.setup.watched.delete(this);
+      this.planRefresh();
     };
   }
 
@@ -96,7 +109,11 @@ export class Resource<T> implements Source<T> {
     this.attempts++;
     this.pending = undefined;
     this.publish({ snapshot, loading: false });
-    await this.setup.write(snapshot);
+    await this.save(snapshot);
+  }
+
+  private async save({ value, fetchedAt }: Snapshot<T>): Promise<void> {
+    await this.setup.write({ value: this.setup.toSaved?.(value) ?? value, fetchedAt });
   }
 
   private async load(isLatest: () => boolean): Promise<void> {
@@ -106,10 +123,12 @@ export class Resource<T> implements Source<T> {
     let state: ResourceState<T>;
     if (fetched.status === 'fulfilled') {
       const snapshot = { value: fetched.value, fetchedAt: Date.now() };
-      if (isLatest()) await this.setup.write(snapshot);
+      if (isLatest()) await this.save(snapshot);
       state = { snapshot, loading: false };
     } else {
-      state = { snapshot: this.current().snapshot, loading: false, failure: toFailure(fetched.reason) };
+      const failure = toFailure(fetched.reason);
+      if (isGone(failure) && isLatest()) await this.setup.remove();
+      state = { snapshot: isGone(failure) ? undefined : this.current().snapshot, loading: false, failure };
     }
     if (!isLatest()) return this.pending?.epoch === this.setup.epoch() ? this.pending.done : undefined;
     this.pending = undefined;
@@ -122,5 +141,13 @@ export class Resource<T> implements Source<T> {
 
   private publish(state: ResourceState<T>): void {
     this.held.set({ epoch: untracked(this.setup.epoch), state });
+    this.planRefresh();
+  }
+
+  private planRefresh(): void {
+    clearTimeout(this.timer);
+    const { snapshot, loading } = this.current();
+    if (this.isWatched && snapshot && !loading && this.setup.isChanging?.(snapshot.value))
+      this.timer = setTimeout(() => void this.refresh(), WHILE_CHANGING_MS);
   }
 }
