@@ -1,3 +1,4 @@
+import '@angular/compiler';
 import { signal } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
 import { beforeEach, expect, it, vi } from 'vitest';

@@ -45,7 +45,7 @@ export class PagedList<T extends { id: string }, P extends List<T> = List<T>> im
     private readonly fetchPage: (cursor?: string) => Promise<P>,
     options?: Pick<ResourceOptions<P>, 'isChanging'>,
   ) {
-    this.loaded = cache.resource<Loaded<T, P>>(keeping as Keeping<Loaded<T, P>>, () => this.fetchLoaded(), {
+    this.loaded = cache.resource<Loaded<T, P>>(keeping, () => this.fetchLoaded(), {
       ...options,
       toSaved: (loaded) => (loaded.later ? { ...loaded, later: undefined } : loaded),
     });
