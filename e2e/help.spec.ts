@@ -148,7 +148,7 @@ test('a draft survives a lost connection, a restart and an expired session, and 
   await phone.restart(path);
   await expect(field(page, 'Your reply')).toHaveValue('Words worth keeping');
 
-  await demo.context.db.deleteFrom('sessions').where('customerId', '=', customer.id).execute();
+  await demo.context.db.deleteFrom('sessions').where('personId', '=', customer.id).execute();
   await phone.setNetwork('online');
   await signIn(page, customer);
   await expect(field(page, 'Your reply')).toHaveValue('Words worth keeping');
@@ -178,7 +178,7 @@ test('another customer never sees a draft', async ({ phone, page, demo, customer
   await phone.launch('/help/forum/new', { as: customer });
   await field(page, 'Title').fill('Private words');
   await field(page, 'Message').fill('Not for the next customer.');
-  await demo.context.db.deleteFrom('sessions').where('customerId', '=', customer.id).execute();
+  await demo.context.db.deleteFrom('sessions').where('personId', '=', customer.id).execute();
   await phone.background();
   await phone.foreground();
   await signIn(page, await addCustomer(demo.context));

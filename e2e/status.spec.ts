@@ -118,7 +118,7 @@ test("a waiting report is never sent under another customer's account", async ({
 }) => {
   const other = await addCustomer(demo.context);
   await writeOffline(phone, page, customer);
-  await demo.context.db.deleteFrom('sessions').where('customerId', '=', customer.id).execute();
+  await demo.context.db.deleteFrom('sessions').where('personId', '=', customer.id).execute();
   await phone.setNetwork('online');
   await expect(page.getByLabel('Username')).toBeVisible();
   const before = network.requests.length;

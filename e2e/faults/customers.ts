@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FAILING_SERVICE } from '../../sandbox/stand-ins/provisioning';
 import { importRecords } from '../../server/cli/import-client';
-import { openSession } from '../../server/services/accounts/sessions';
+import { openSession } from '../../server/services/sign-in/sessions';
 import type { Context } from '../../server/services/plumbing/context';
 import { callAt } from '../../server/testing/call';
 import { diceFor } from './dice';
@@ -48,7 +48,7 @@ export async function addCustomers({ admin, db, clock }: Site, count: number, se
   const service = (code) => ({ code, kind: 'internet', name: code, description: code, monthlyPrice: PRICE });
   await importRecords(admin, 'services', ['EXTRA', FAILING_SERVICE].map(service));
 
-  const rows = await db.selectFrom('customers').select(['id', 'username']).execute();
+  const rows = await db.selectFrom('accounts').select(['id', 'username']).execute();
   const ids = new Map(rows.map(({ id, username }) => [username, id]));
   return Promise.all(
     people.map(async (person) => {

@@ -21,7 +21,7 @@ async function addAndFind({ url, context }: Demo): Promise<Ids> {
   const call = await signInAs(url, HOUSEHOLD.username, HOUSEHOLD.password);
   const first = async (path, matches = (_item) => true) => (await call('GET', path)).items.find(matches).id;
 
-  const customers = context.db.selectFrom('customers').select('id');
+  const customers = context.db.selectFrom('accounts').select('id');
   const customer = await customers.where('username', '=', HOUSEHOLD.username).executeTakeFirstOrThrow();
   await addBill(context, customer, { period: '2020-01', currency: context.operator.currency });
   const old = await first('/bills?limit=50', ({ period }) => period === '2020-01');

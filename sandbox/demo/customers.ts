@@ -1,5 +1,5 @@
 import { importRecords } from '../../server/cli/import-client';
-import { hashSecret } from '../../server/services/accounts/password-hash';
+import { hashSecret } from '../../server/services/sign-in/password-hash';
 import { DEMO_CUSTOMERS, DEMO_PASSWORD } from './people';
 import type { Seed } from './seed';
 

@@ -1,5 +1,5 @@
 import { importRecords } from '../../server/cli/import-client';
-import { hashSecret } from '../../server/services/accounts/password-hash';
+import { hashSecret } from '../../server/services/sign-in/password-hash';
 import type { List } from '../../src/shared/contract/common';
 import type { Discussion, Post } from '../../src/shared/contract/forum';
 import { signInAs, type CustomerCall } from './as-customer';

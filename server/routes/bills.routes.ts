@@ -18,12 +18,13 @@ import { billOfLink } from '../services/bills/pdf-link';
 import { hearWebhook } from '../services/payments/prompts';
 import { reconcile } from '../services/payments/reconcile';
 import { rowId } from '../utils/ids';
+import { requirePermission } from '../services/accounts/caller';
 import { callerOf } from './http/access';
 import type { Api, Routes } from './http/api';
 import { languageOf } from './http/language';
 
 const customerRoutes: Routes = (api, context) => {
-  const config = { access: 'customer' } as const;
+  const config = { access: 'read-bills' } as const;
 
   api.get(
     '/v1/bills',
@@ -35,7 +36,7 @@ const customerRoutes: Routes = (api, context) => {
         response: { 200: listOf(Bill) },
       },
     },
-    (request) => listBills(context, callerOf(request).customerId, request.query),
+    (request) => listBills(context, callerOf(request).accountId, request.query),
   );
 
   api.get(
@@ -49,7 +50,7 @@ const customerRoutes: Routes = (api, context) => {
       },
     },
     (request) =>
-      readBill(context, callerOf(request).customerId, rowId(request.params.id), languageOf(context, request)),
+      readBill(context, callerOf(request).accountId, rowId(request.params.id), languageOf(context, request)),
   );
 
   api.get(
@@ -65,8 +66,9 @@ const customerRoutes: Routes = (api, context) => {
     async (request, reply) => {
       const id = rowId(request.params.id);
       const { link = '', language = languageOf(context, request) } = request.query;
+      if (request.caller) requirePermission(request.caller, 'read-bills');
       const bill = await (request.caller
-        ? ownBill(context, request.caller.customerId, id)
+        ? ownBill(context, request.caller.accountId, id)
         : billOfLink(context, id, link));
       // The PDF library is slow to load, and most runs of the command never need it.
       const { renderBill } = await import('../services/bills/pdf');
@@ -83,7 +85,7 @@ const customerRoutes: Routes = (api, context) => {
     '/v1/bills/:id/payments',
     {
       // Safe to repeat, and a remembered reply could hold a checkout that is no longer right.
-      config: { ...config, replay: false },
+      config: { access: 'pay', replay: false },
       schema: {
         summary: "Start or continue the bill's one live payment",
         params: IdParams,
@@ -94,7 +96,7 @@ const customerRoutes: Routes = (api, context) => {
     (request) =>
       startPayment(context, {
         ...request.body,
-        customerId: callerOf(request).customerId,
+        accountId: callerOf(request).accountId,
         billId: rowId(request.params.id),
         language: languageOf(context, request),
       }),
@@ -110,13 +112,13 @@ const customerRoutes: Routes = (api, context) => {
         response: { 200: listOf(Payment) },
       },
     },
-    (request) => listPayments(context, callerOf(request).customerId, request.query),
+    (request) => listPayments(context, callerOf(request).accountId, request.query),
   );
 
   api.get(
     '/v1/payments/:id',
     { config, schema: { summary: 'A payment', params: IdParams, response: { 200: Payment } } },
-    (request) => readOwnPayment(context, callerOf(request).customerId, rowId(request.params.id)),
+    (request) => readOwnPayment(context, callerOf(request).accountId, rowId(request.params.id)),
   );
 };
 

@@ -76,7 +76,7 @@ describe('contests', () => {
     );
     expect((await importRecords(server.admin, 'contests', [contest])).unchanged).toBe(1);
 
-    await server.context.db.deleteFrom('customers').where('id', '=', customers[0].id).execute();
+    await server.context.db.deleteFrom('people').where('id', '=', customers[0].id).execute();
     const record = (await server.call('GET', '/v1/contests/drawn/draw')).body;
     expect(record.commitment).toBe(commitment);
     expect(JSON.stringify(record)).not.toContain('customer');
@@ -102,7 +102,7 @@ describe('contests', () => {
     await publish('export');
     const customer = await server.addCustomer([]);
     await server.context.db
-      .updateTable('customers')
+      .updateTable('people')
       .set({ name: '=1+1' })
       .where('id', '=', customer.id)
       .execute();

@@ -13,7 +13,7 @@ const staff: Access = { admin: ['content'] };
 
 export const contestsRoutes: Routes = (api, context) => {
   const viewerOf = (request: FastifyRequest): Viewer => ({
-    customerId: request.caller?.customerId,
+    personId: request.caller?.personId,
     language: languageOf(context, request),
   });
 
@@ -44,7 +44,7 @@ export const contestsRoutes: Routes = (api, context) => {
     (request) =>
       enterContest(
         context,
-        { ...viewerOf(request), customerId: callerOf(request).customerId },
+        { ...viewerOf(request), personId: callerOf(request).personId },
         request.params.id,
       ),
   );

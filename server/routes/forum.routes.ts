@@ -46,12 +46,12 @@ import { languageOf } from './http/language';
 import { writeIdOf } from './http/writes';
 
 function writeOf(request: FastifyRequest): Write {
-  return { customerId: callerOf(request).customerId, writeId: writeIdOf(request) };
+  return { personId: callerOf(request).personId, writeId: writeIdOf(request) };
 }
 
 /** A guest may read everything but "my discussions". */
 function readerOf(request: FastifyRequest, { mine = false } = {}): number | undefined {
-  return (mine ? callerOf(request) : request.caller)?.customerId;
+  return (mine ? callerOf(request) : request.caller)?.personId;
 }
 
 function readingRoutes(api: Api, context: Context): void {
@@ -168,7 +168,7 @@ function writingRoutes(api: Api, context: Context): void {
     (request) => {
       const { postId } = request.body;
       const solutionId = postId === null ? null : rowId(postId);
-      return chooseSolution(context, callerOf(request).customerId, rowId(request.params.id), solutionId);
+      return chooseSolution(context, callerOf(request).personId, rowId(request.params.id), solutionId);
     },
   );
 
@@ -178,7 +178,7 @@ function writingRoutes(api: Api, context: Context): void {
       config: { access: 'customer' },
       schema: { summary: 'Edit an own post', params: IdParams, body: PostEdit, response: { 200: Post } },
     },
-    (request) => editPost(context, callerOf(request).customerId, rowId(request.params.id), request.body),
+    (request) => editPost(context, callerOf(request).personId, rowId(request.params.id), request.body),
   );
 
   api.delete(
@@ -188,7 +188,7 @@ function writingRoutes(api: Api, context: Context): void {
       schema: { summary: 'Delete an own post', params: IdParams, response: { 204: NoContent } },
     },
     async (request, reply) => {
-      await deletePost(context, callerOf(request).customerId, rowId(request.params.id));
+      await deletePost(context, callerOf(request).personId, rowId(request.params.id));
       return reply.code(204).send();
     },
   );
@@ -205,7 +205,7 @@ function writingRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await reportPost(context, callerOf(request).customerId, rowId(request.params.id), request.body);
+      await reportPost(context, callerOf(request).personId, rowId(request.params.id), request.body);
       return reply.code(204).send();
     },
   );
@@ -227,7 +227,7 @@ function memberRoutes(api: Api, context: Context): void {
       config: { access: 'customer' },
       schema: { summary: 'Read the forum profile', response: { 200: ForumProfile } },
     },
-    (request) => readForumProfile(context, callerOf(request).customerId),
+    (request) => readForumProfile(context, callerOf(request).personId),
   );
 
   api.put(
@@ -249,7 +249,7 @@ function memberRoutes(api: Api, context: Context): void {
       config: { access: 'customer' },
       schema: { summary: 'List blocked members', response: { 200: listOf(BlockedMember) } },
     },
-    async (request) => ({ items: await listBlocked(context, callerOf(request).customerId) }),
+    async (request) => ({ items: await listBlocked(context, callerOf(request).personId) }),
   );
 
   api.put(
@@ -259,7 +259,7 @@ function memberRoutes(api: Api, context: Context): void {
       schema: { summary: 'Block a member', params: IdParams, response: { 204: NoContent } },
     },
     async (request, reply) => {
-      await blockMember(context, callerOf(request).customerId, rowId(request.params.id));
+      await blockMember(context, callerOf(request).personId, rowId(request.params.id));
       return reply.code(204).send();
     },
   );
@@ -271,7 +271,7 @@ function memberRoutes(api: Api, context: Context): void {
       schema: { summary: 'Unblock a member', params: IdParams, response: { 204: NoContent } },
     },
     async (request, reply) => {
-      await unblockMember(context, callerOf(request).customerId, rowId(request.params.id));
+      await unblockMember(context, callerOf(request).personId, rowId(request.params.id));
       return reply.code(204).send();
     },
   );

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { AdminClient } from '../cli/admin-client';
 import { importFile, undoImport, type ImportFailure } from '../cli/import-client';
-import { hashSecret } from '../services/accounts/password-hash';
+import { hashSecret } from '../services/sign-in/password-hash';
 import { withStaging } from '../services/imports/change';
 import { pruneImports } from '../services/imports/imports.jobs';
 import { KINDS } from '../services/imports/kinds';
@@ -27,14 +27,14 @@ const refusal = (attempt: Promise<unknown>) =>
   );
 const names = async () =>
   (
-    await server.context.db.selectFrom('customers').select(['username', 'name']).orderBy('username').execute()
+    await server.context.db.selectFrom('accounts').select(['username', 'name']).orderBy('username').execute()
   ).map(({ username, name }) => `${username},${name}`);
 const stagedTables = async () =>
   (await sql`select from pg_tables where schemaname = 'staging'`.execute(server.context.db)).rows.length;
 const signIn = async (username: string, password: string) =>
   (await server.call('POST', '/v1/session', { body: { username, password } })).status;
 
-beforeEach(() => server.context.db.deleteFrom('customers').execute());
+beforeEach(() => server.context.db.deleteFrom('accounts').execute());
 
 describe('importing', () => {
   test('adds and updates, and removes nothing', async () => {
@@ -189,8 +189,8 @@ describe('undo', () => {
     await send('connections', ['username,number,kind,plan', 'bob,NET-1,internet,Fibre']);
     const everything = () =>
       server.context.db
-        .selectFrom('customers')
-        .leftJoin('connections', 'customerId', 'customers.id')
+        .selectFrom('accounts')
+        .leftJoin('connections', 'accountId', 'accounts.id')
         .selectAll()
         .orderBy('username')
         .execute();
@@ -294,7 +294,7 @@ describe('single records', () => {
     let count = 0;
     const write = () =>
       server.context.db
-        .updateTable('customers')
+        .updateTable('accounts')
         .set({ name: `Other ${++count}` })
         .execute();
     await expect(renameOvertaken(write)).rejects.toMatchObject({ code: 'record-busy' });

@@ -1,4 +1,4 @@
-import { accountsRoutes } from './accounts.routes';
+import { signInRoutes } from './sign-in.routes';
 import type { Routes } from './http/api';
 import { importsRoutes } from './imports.routes';
 import { placesRoutes } from './places.routes';
@@ -20,7 +20,7 @@ import { webAppRoutes } from './web-app.routes';
 
 export const ROUTES: readonly Routes[] = [
   systemRoutes,
-  accountsRoutes,
+  signInRoutes,
   secondFactorRoutes,
   staffRoutes,
   operationsRoutes,

@@ -40,7 +40,7 @@ export const mailRoutes: Routes = (api, context) => {
     const mailbox = await identifyMailbox(context, token, request.ip);
     mailboxes.set(request, mailbox);
     // An Idempotency-Key then belongs to the customer, and outlasts a new sign-in to the mailbox.
-    request.caller = mailbox.caller;
+    request.personId = mailbox.personId;
   }
   const config = { access: 'mailbox' } as const;
 

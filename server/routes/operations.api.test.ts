@@ -95,14 +95,14 @@ test('a backup restores whole into the other database, and only a whole backup i
     data: { id: Number(scheduled.id) },
     startAfter: new Date(later.publishAt),
   });
-  await db.insertInto('customers').values({ username: 'after-restore', name: 'New' }).execute();
-  const orphan = { customerId: 99_999, number: '1', kind: 'tv', plan: 'None' };
+  await db.insertInto('accounts').values({ username: 'after-restore', name: 'New' }).execute();
+  const orphan = { accountId: 99_999, number: '1', kind: 'tv', plan: 'None' };
   await expect(db.insertInto('connections').values(orphan).execute()).rejects.toThrow(/foreign key/);
 }, 180_000);
 
 test('every table that points at a customer is in the export', async () => {
   const { rows } = await sql`
-    select conrelid::regclass::text as name from pg_constraint where confrelid = 'customers'::regclass
+    select conrelid::regclass::text as name from pg_constraint where confrelid in ('accounts'::regclass, 'people'::regclass)
   `.execute(server.context.db);
   expect(rows.map(({ name }) => name).filter((name) => !(name in personalRows(1)))).toEqual([
     'password_resets',

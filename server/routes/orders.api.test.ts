@@ -103,7 +103,7 @@ describe('connections and services', () => {
     ];
     const bill = {
       number: 'Q-1',
-      customerId: customer.id,
+      accountId: customer.id,
       period: '2026-10',
       dueDate: '2026-11-15',
       currency: 'EUR',

@@ -29,7 +29,7 @@ function customerRoutes(api: Api, context: Context): void {
         response: { 200: listOf(Connection) },
       },
     },
-    (request) => listConnections(context, callerOf(request).customerId, request.query),
+    (request) => listConnections(context, callerOf(request).accountId, request.query),
   );
 
   api.get(
@@ -42,7 +42,7 @@ function customerRoutes(api: Api, context: Context): void {
         response: { 200: listOf(Service) },
       },
     },
-    (request) => listServices(context, callerOf(request).customerId, request.query),
+    (request) => listServices(context, callerOf(request).accountId, request.query),
   );
 
   api.get(
@@ -55,13 +55,13 @@ function customerRoutes(api: Api, context: Context): void {
         response: { 200: ServiceDetail },
       },
     },
-    (request) => getService(context, callerOf(request).customerId, request.params.id),
+    (request) => getService(context, callerOf(request).accountId, request.params.id),
   );
 
   api.post(
     '/v1/services/:id/activation',
     {
-      config: { access: 'customer', replay: false },
+      config: { access: 'order', replay: false },
       schema: {
         summary: 'Order a service at the price shown',
         params: IdParams,
@@ -72,7 +72,7 @@ function customerRoutes(api: Api, context: Context): void {
     (request) =>
       placeOrder(context, {
         action: 'activate',
-        customerId: callerOf(request).customerId,
+        accountId: callerOf(request).accountId,
         serviceId: request.params.id,
         monthlyPrice: request.body.monthlyPrice,
         writeId: writeIdOf(request),
@@ -82,13 +82,13 @@ function customerRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/services/:id/deactivation',
     {
-      config: { access: 'customer', replay: false },
+      config: { access: 'order', replay: false },
       schema: { summary: 'End a service', params: IdParams, response: { 200: Service } },
     },
     (request) =>
       placeOrder(context, {
         action: 'deactivate',
-        customerId: callerOf(request).customerId,
+        accountId: callerOf(request).accountId,
         serviceId: request.params.id,
         writeId: writeIdOf(request),
       }),

@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 import { undoImport } from '../cli/import-client';
-import { afterCode } from '../services/accounts/one-time-codes';
-import { sendResetCode } from '../services/accounts/password-reset';
+import { afterCode } from '../services/sign-in/one-time-codes';
+import { sendResetCode } from '../services/sign-in/password-reset';
 import { codeFrom, turnOnSecondFactor } from '../testing/test-second-factor';
 import { useTestServer } from '../testing/test-server';
 import { DAY, MINUTE } from '../utils/durations';
@@ -197,10 +197,10 @@ test('its secrets are in no log or export, recovery codes are only hashed, and e
   await signIn(customer, setup.recoveryCodes[0]);
   const { db } = server.context;
   const stored = () =>
-    db.selectFrom('secondFactors').selectAll().where('customerId', '=', customer.id).execute();
+    db.selectFrom('secondFactors').selectAll().where('personId', '=', customer.id).execute();
 
   const exported = await server.admin.post(`/customers/${customer.username}/export`);
-  expect(exported.second_factors).toEqual([{ customer_id: customer.id, enabled_at: expect.any(String) }]);
+  expect(exported.second_factors).toEqual([{ person_id: customer.id, enabled_at: expect.any(String) }]);
   const elsewhere = JSON.stringify([
     server.logs,
     await db.selectFrom('idempotentWrites').selectAll().execute(),

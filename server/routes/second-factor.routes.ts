@@ -13,7 +13,7 @@ import {
   confirmSetup,
   readSecondFactor,
   removeSecondFactor,
-} from '../services/accounts/second-factor';
+} from '../services/sign-in/second-factor';
 import { callerOf } from './http/access';
 import type { Routes } from './http/api';
 

@@ -144,7 +144,7 @@ describe('reports', () => {
     ]) as never;
     const bill = {
       number: 'R-1',
-      customerId: customer.id,
+      accountId: customer.id,
       period: '2026-12',
       dueDate: '2027-01-15',
       currency: 'EUR',

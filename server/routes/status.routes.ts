@@ -101,9 +101,7 @@ function reportRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) =>
-      reply
-        .code(201)
-        .send(await fileReport(context, callerOf(request).customerId, writeIdOf(request), request.body)),
+      reply.code(201).send(await fileReport(context, callerOf(request), writeIdOf(request), request.body)),
   );
 
   api.get(
@@ -116,7 +114,7 @@ function reportRoutes(api: Api, context: Context): void {
         response: { 200: listOf(Report) },
       },
     },
-    (request) => listReports(context, request.query, callerOf(request).customerId),
+    (request) => listReports(context, request.query, callerOf(request)),
   );
 
   api.get(

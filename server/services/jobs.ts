@@ -1,4 +1,4 @@
-import { sendResetCode } from './accounts/password-reset';
+import { sendResetCode } from './sign-in/password-reset';
 import type { Job } from './plumbing/context';
 import { importsJobs } from './imports/imports.jobs';
 import { paymentsJobs } from './payments/payments.jobs';

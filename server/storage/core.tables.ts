@@ -1,35 +1,19 @@
 import type { Generated } from 'kysely';
 import type { AdminScope } from '../../src/shared/contract/admin';
-import type { ConnectionKind } from '../../src/shared/contract/common';
 
 export interface CoreTables {
-  customers: {
-    id: Generated<number>;
-    /** Always in the form of `normaliseUsername`. */
-    username: string;
-    name: string;
-    email: string | null;
-    passwordHash: string | null;
-  };
-  connections: {
-    id: Generated<number>;
-    customerId: number;
-    number: string;
-    kind: ConnectionKind;
-    plan: string;
-  };
   sessions: {
     id: Generated<number>;
     tokenHash: string;
-    customerId: number;
+    personId: number;
     deviceName: string | null;
     createdAt: Date;
     lastSeenAt: Date;
     expiresAt: Date;
   };
-  passwordResets: { customerId: number; codeHash: string; attempts: Generated<number>; expiresAt: Date };
+  passwordResets: { personId: number; codeHash: string; attempts: Generated<number>; expiresAt: Date };
   secondFactors: {
-    customerId: number;
+    personId: number;
     /** The authenticator app's key, in base32. */
     secret: string;
     /** Of the recovery codes that are still unused. */
@@ -43,7 +27,7 @@ export interface CoreTables {
   idempotentWrites: {
     id: string;
     /** Whose write it is, so that its reply can be erased with them. */
-    customerId: number | null;
+    personId: number | null;
     fingerprint: string;
     claimedAt: Date;
     status: number | null;

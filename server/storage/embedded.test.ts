@@ -31,7 +31,7 @@ test('a commit reaches the disk before it is acknowledged', async () => {
   const { db } = await open();
   const fsync = vi.spyOn(fs, 'fsyncSync');
   syncBuiltinESMExports();
-  await db.insertInto('customers').values({ username: 'synced', name: 'Synced' }).execute();
+  await db.insertInto('accounts').values({ username: 'synced', name: 'Synced' }).execute();
   expect(fsync).toHaveBeenCalled();
   expect(await one(sql`show fsync`)).toBe('on');
 });
@@ -40,7 +40,7 @@ test('a second process is refused, and the folder opens at once after its holder
   const script = `
     import { openDatabase } from ${JSON.stringify(import.meta.resolve('./database.ts'))};
     const { db } = await openDatabase({ folder: ${JSON.stringify(folder)}, poolSize: 1 }, console);
-    await db.insertInto('customers').values({ username: 'before-kill', name: 'Kept' }).execute();
+    await db.insertInto('accounts').values({ username: 'before-kill', name: 'Kept' }).execute();
     console.log('written');
     setInterval(() => {}, 1000);`;
   const holder = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script]);
@@ -52,7 +52,7 @@ test('a second process is refused, and the folder opens at once after its holder
     await once(holder, 'exit');
   }
   await open();
-  expect(await one(sql`select name from customers where username = 'before-kill'`)).toBe('Kept');
+  expect(await one(sql`select name from accounts where username = 'before-kill'`)).toBe('Kept');
 });
 
 test('a first start that is killed at its worst moment leaves a folder that opens', async () => {
@@ -70,7 +70,7 @@ test('a first start that is killed at its worst moment leaves a folder that open
   const first = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script]);
   expect(await once(first, 'exit')).toEqual([null, 'SIGKILL']);
   await open(fresh);
-  expect(await one(sql`select count(*) from customers`)).toBe(0);
+  expect(await one(sql`select count(*) from accounts`)).toBe(0);
 });
 
 test('a job queued while another transaction rolls back is kept', async () => {

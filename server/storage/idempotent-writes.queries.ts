@@ -7,7 +7,7 @@ export type WriteRow = Selectable<Schema['idempotentWrites']>;
 /** True when the write is new, or when an unfinished claim on it is older than `abandonedBefore`. */
 export async function claimWrite(
   db: Db,
-  write: Pick<WriteRow, 'id' | 'customerId' | 'fingerprint' | 'claimedAt'>,
+  write: Pick<WriteRow, 'id' | 'personId' | 'fingerprint' | 'claimedAt'>,
   abandonedBefore: Date,
 ): Promise<boolean> {
   const row = await db

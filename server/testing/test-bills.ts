@@ -19,7 +19,7 @@ export async function addBill(context: Context, customer: { id: number }, bill: 
     .insertInto('bills')
     .values({
       number: `T-${randomBytes(4).toString('hex')}`,
-      customerId: customer.id,
+      accountId: customer.id,
       period: '2026-10',
       dueDate: '2099-11-20',
       currency: 'EUR',

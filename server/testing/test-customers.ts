@@ -1,8 +1,10 @@
 import { randomBytes, randomInt } from 'node:crypto';
+import { sql } from 'kysely';
 import type { ConnectionKind } from '../../src/shared/contract/common';
-import { hashSecret } from '../services/accounts/password-hash';
-import { openSession } from '../services/accounts/sessions';
+import { hashSecret } from '../services/sign-in/password-hash';
+import { openSession } from '../services/sign-in/sessions';
 import type { Context } from '../services/plumbing/context';
+import { alignHolders } from '../storage/accounts/holders.queries';
 
 const password = 'a password for tests';
 let passwordHash: Promise<string> | undefined;
@@ -12,14 +14,15 @@ export async function addCustomer(context: Context, kinds: ConnectionKind[] = ['
   const username = `customer-${randomBytes(5).toString('hex')}`;
   const details = { username, name: `Test ${username}`, email: `${username}@example.test` };
   const { id } = await context.db
-    .insertInto('customers')
+    .insertInto('accounts')
     .values({ ...details, passwordHash: await (passwordHash ??= hashSecret(password)) })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await alignHolders(context.db, sql`(select ${username}::text as username)`);
   const connections = [];
   for (const kind of kinds) {
     const connection = {
-      customerId: id,
+      accountId: id,
       kind,
       number: `+49151${randomInt(1e7, 1e8)}`,
       plan: `Test ${kind} plan`,

@@ -35,3 +35,6 @@ export const MAX_MAIL_ATTACHMENT_BYTES = 10 * MEGABYTE;
 export const MAX_MAIL_MESSAGE_BYTES = 30 * MEGABYTE;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_PROGRAMME_LOOKUP = 200;
+
+/** Names the account that a request is about, for a person who belongs to several. */
+export const ACCOUNT_HEADER = 'telecare-account';

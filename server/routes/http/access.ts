@@ -1,6 +1,9 @@
 import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { AdminScope } from '../../../src/shared/contract/admin';
-import { identifyCustomer, type Caller } from '../../services/accounts/sessions';
+import { ACCOUNT_HEADER } from '../../../src/shared/limits';
+import { isPermission, type Permission } from '../../../src/utils/permissions';
+import { requirePermission, type Caller } from '../../services/accounts/caller';
+import { identifyCaller } from '../../services/sign-in/sessions';
 import type { Context } from '../../services/plumbing/context';
 import { identifyStaff, requireScope, type Staff } from '../../services/staff/admin-tokens';
 import { Refusal } from '../../utils/refusal';
@@ -8,10 +11,12 @@ import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 
 /**
  * Who may call a route; the server does not start with a route that lacks one. `optional` takes a
- * guest or a valid account token. `admin` takes a token with any of the scopes. A route for another
+ * guest or a valid account token. `customer` takes anyone who is signed in, and a `Permission` those
+ * whose role and account allow it. `admin` takes a token with any of the scopes. A route for another
  * kind of token (`mailbox`, `metrics`) checks it in an `onRequest` hook of its own.
  */
-export type Access = 'public' | 'optional' | 'customer' | 'mailbox' | 'metrics' | { admin: AdminScope[] };
+export type Access =
+  'public' | 'optional' | 'customer' | Permission | 'mailbox' | 'metrics' | { admin: AdminScope[] };
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -19,6 +24,8 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     caller: Caller | undefined;
+    /** Whose request it is, also when a mailbox's token says so. */
+    personId: number | undefined;
     staff: Staff | undefined;
   }
 }
@@ -59,11 +66,16 @@ function guardFor(context: Context, access: Access): Guard | undefined {
       requireScope(staffOf(request), ...access.admin);
     };
   }
-  if (access !== 'customer' && access !== 'optional') return undefined;
+  const permission = isPermission(access) ? access : undefined;
+  if (!permission && access !== 'customer' && access !== 'optional') return undefined;
   return async (request) => {
     const token = bearerToken(request);
-    if (token) request.caller = await identifyCustomer(context, token);
-    if (token !== undefined || access === 'customer') callerOf(request);
+    if (token)
+      request.caller = await identifyCaller(context, token, request.headers[ACCOUNT_HEADER]?.toString());
+    request.personId = request.caller?.personId;
+    if (token === undefined && access === 'optional') return;
+    const caller = callerOf(request);
+    if (permission) requirePermission(caller, permission);
   };
 }
 

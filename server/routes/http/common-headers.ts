@@ -1,4 +1,5 @@
 import cors from '@fastify/cors';
+import { ACCOUNT_HEADER } from '../../../src/shared/limits';
 import type { Context } from '../../services/plumbing/context';
 import type { Api } from './api';
 
@@ -42,6 +43,7 @@ export async function setCommonHeaders(api: Api, context: Context): Promise<void
         'authorization',
         'content-type',
         'idempotency-key',
+        ACCOUNT_HEADER,
         'accept-language',
         'if-none-match',
       ],

@@ -204,8 +204,8 @@ test('both databases give the same types, and load any text unchanged', async ()
   const { rows } = await sql`select 9007199254740991::int8 as big, '2026-11-20'::date as day`.execute(db);
   expect(rows).toEqual([{ big: 9007199254740991, day: '2026-11-20' }]);
   const name = 'tab\t line\r\n \\N \\. Ελλάδα';
-  await copyRows(engine, 'customers', ['username', 'name', 'email'], [['copied', name, undefined]]);
-  const copied = db.selectFrom('customers').select(['name', 'email']).where('username', '=', 'copied');
+  await copyRows(engine, 'accounts', ['username', 'name', 'email'], [['copied', name, undefined]]);
+  const copied = db.selectFrom('accounts').select(['name', 'email']).where('username', '=', 'copied');
   expect(await copied.execute()).toEqual([{ name, email: null }]);
 });
 

@@ -56,7 +56,7 @@ function observeRequests(api: Api, context: Context): void {
       status,
       ms: Math.round(elapsedTime),
       staff: request.staff?.name,
-      customer: request.caller?.customerId,
+      customer: request.personId,
     };
     request.log[level](entry, 'request');
     done();
@@ -78,6 +78,7 @@ export async function createApi(context: Context, features: readonly Routes[]): 
   useZod(api);
   parseJsonBodies(api);
   api.decorateRequest('caller');
+  api.decorateRequest('personId');
   api.decorateRequest('staff');
   api.setErrorHandler<FastifyError>((error, request, reply) => sendProblem(context, error, request, reply));
   api.setNotFoundHandler((request, reply) => sendProblem(context, notFound(), request, reply));

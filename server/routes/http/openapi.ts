@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { Problem } from '../../../src/shared/contract/common';
+import { isPermission } from '../../../src/utils/permissions';
 import { VERSION } from '../../utils/package';
 import type { Access } from './access';
 import type { Api } from './api';
@@ -15,6 +16,7 @@ const bearer = (description: string): { type: 'http'; scheme: string; descriptio
 function securityOf(access: Access | undefined): Record<string, string[]>[] {
   if (typeof access === 'object') return access.admin.map((scope) => ({ admin: [scope] }));
   if (access === 'optional') return [{}, { customer: [] }];
+  if (access && isPermission(access)) return [{ customer: [] }];
   return access === undefined || access === 'public' ? [] : [{ [access]: [] }];
 }
 

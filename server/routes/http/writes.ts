@@ -36,8 +36,11 @@ export function writeIdOf(request: FastifyRequest): string {
       `An Idempotency-Key has 1 to ${MAX_KEY_LENGTH} characters.`,
     );
   }
-  const owner = request.caller?.customerId ?? request.staff?.name ?? bearerToken(request);
-  return uuidFromName(JSON.stringify([owner, request.method, request.url, key]), KEY_NAMESPACE);
+  const owner = request.personId ?? request.staff?.name ?? bearerToken(request);
+  const { caller } = request;
+  // A key is for one account. In a person's own, the id is the one that 1.0.0 gave.
+  const elsewhere = caller && caller.accountId !== caller.personId ? [caller.accountId] : [];
+  return uuidFromName(JSON.stringify([owner, request.method, request.url, key, ...elsewhere]), KEY_NAMESPACE);
 }
 
 type Finish = (status: number, body: string | null) => Promise<void>;
@@ -90,7 +93,7 @@ export function trackWrites(context: Context, route: RouteOptions, access: Acces
     if (request.headers['idempotency-key'] === undefined || !bearerToken(request)) return undefined;
     const id = writeIdOf(request);
     const fingerprint = sha256(JSON.stringify(request.body ?? null));
-    const earlier = await beginWrite(context, id, fingerprint, request.caller?.customerId);
+    const earlier = await beginWrite(context, id, fingerprint, request.personId);
     if (!earlier?.status) return (status, body) => finishWrite(context, id, status, body);
     await reply
       .code(earlier.status)

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { alignHolders, HASH_UNLESS_SET } from '../../storage/accounts/holders.queries';
 import { recountDiscussionsOf } from '../../storage/forum/discussions.queries';
 import { email, refined, text } from '../imports/cells';
 import { connectionKindField, customerField, numberField, usernameField } from '../imports/common-fields';
@@ -27,7 +27,7 @@ const passwordHash = refined(text(500), (hash) => {
 const customers = tableKind({
   name: 'customers',
   scope: 'customers',
-  table: 'customers',
+  table: 'accounts',
   noun: ['customer', 'customers'],
   key: ['username'],
   fields: {
@@ -36,8 +36,10 @@ const customers = tableKind({
     email: { type: email, optional: true, aliases: ['email address', 'mail', 'e-mail-adresse'] },
     passwordHash: { type: passwordHash, optional: true, secret: true },
   },
-  merge: { password_hash: sql`coalesce(t.password_hash, s.password_hash)` },
+  merge: { password_hash: HASH_UNLESS_SET },
   shared: ['password_hash'],
+  parts: ['people', 'memberships'],
+  afterChange: alignHolders,
   afterUndo: recountDiscussionsOf,
   notices: [
     { what: 'name', columns: ['name'] },
@@ -59,7 +61,7 @@ const connections = tableKind({
     plan: { type: text(), aliases: ['plan name', 'tariff', 'package', 'product', 'tarif'] },
   },
   notices: [
-    { what: 'owner', columns: ['customer_id'] },
+    { what: 'owner', columns: ['account_id'] },
     { what: 'plan', columns: ['plan', 'kind'] },
   ],
 });

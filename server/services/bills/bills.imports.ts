@@ -82,7 +82,7 @@ const bills = tableKind({
     {
       // A spreadsheet drops leading zeros, and the customer would then owe both.
       when: sql`case when exists (
-        select from bills t where t.customer_id = s.customer_id and t.period = s.period and t.number <> s.bill
+        select from bills t where t.account_id = s.account_id and t.period = s.period and t.number <> s.bill
           and ltrim(lower(t.number), '0') = ltrim(lower(s.bill), '0'))
         then not exists (select from bills t where t.number = s.bill) end`,
       reason: sql`format('Bill "%s" is already here in another letter case or with other leading zeros. Write its number as before.', s.bill)`,
@@ -91,7 +91,7 @@ const bills = tableKind({
       // A trigger holds the same rule against a payment that begins after this check.
       when: sql`exists (
         select from bills t join payments p on p.bill_id = t.id
-        where t.number = s.bill and (t.customer_id <> s.customer_id or t.currency <> s.currency))`,
+        where t.number = s.bill and (t.account_id <> s.account_id or t.currency <> s.currency))`,
       reason: sql`format('Bill "%s" has payments, so its customer and currency cannot change.', s.bill)`,
     },
   ],
@@ -109,7 +109,7 @@ const bills = tableKind({
         when: sql`t.paid_in_app > 0 and t.paid_in_app + s.paid_elsewhere > s.total`,
       },
     },
-    { what: 'owner', columns: ['customer_id'] },
+    { what: 'owner', columns: ['account_id'] },
     { what: 'period or due date', columns: ['period', 'due_date'] },
     { what: 'lines', columns: ['lines'] },
   ],

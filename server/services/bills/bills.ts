@@ -55,9 +55,9 @@ function toBill(row: BillSummaryRow, today: string): Bill {
 
 const readBillPage = batched(100, selectBillPages);
 
-export async function listBills(context: Context, customerId: number, page: PageQuery): Promise<List<Bill>> {
+export async function listBills(context: Context, accountId: number, page: PageQuery): Promise<List<Bill>> {
   const before = readCursor(page.cursor, Position);
-  const rows = await readBillPage(context, { customerId, before, limit: page.limit + 1 });
+  const rows = await readBillPage(context, { accountId, before, limit: page.limit + 1 });
   const today = todayOf(context);
   return toPage(
     rows,
@@ -67,9 +67,9 @@ export async function listBills(context: Context, customerId: number, page: Page
   );
 }
 
-export async function ownBill(context: Context, customerId: number, id: number): Promise<BillRow> {
+export async function ownBill(context: Context, accountId: number, id: number): Promise<BillRow> {
   const bill = await findBill(context.db, id);
-  if (bill?.customerId !== customerId) throw notFound();
+  if (bill?.accountId !== accountId) throw notFound();
   return bill;
 }
 
@@ -83,14 +83,14 @@ function predecessorOf(bill: BillRow, candidates: BillRow[]): BillRow | undefine
 
 export async function readBill(
   context: Context,
-  customerId: number,
+  accountId: number,
   id: number,
   language: Language,
 ): Promise<BillDetail> {
-  let bill = await ownBill(context, customerId, id);
+  let bill = await ownBill(context, accountId, id);
   if (bill.processing) await checkOnPayment(context, id);
   const [payments, preceding] = await Promise.all([
-    selectShownPayments(context.db, { customerId, billId: id }, PAYMENTS_SHOWN),
+    selectShownPayments(context.db, { accountId, billId: id }, PAYMENTS_SHOWN),
     selectPrecedingBills(context.db, bill, BILLS_IN_A_MONTH),
   ]);
   // The payments were read later, and in one statement with the bill's sums: the two must not disagree.

@@ -25,7 +25,7 @@ const keysOf = perServer(
 
 /** The customer is signed too, so a link dies if its bill turns out to be someone else's. */
 function sign(secret: string, bill: BillRow, expires: number): string {
-  const signature = createHmac('sha256', secret).update(`${bill.id} ${bill.customerId} ${expires}`);
+  const signature = createHmac('sha256', secret).update(`${bill.id} ${bill.accountId} ${expires}`);
   return `${expires}.${signature.digest('base64url')}`;
 }
 

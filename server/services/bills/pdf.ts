@@ -167,9 +167,9 @@ function drawFooters(sheet: Sheet, bill: BillRow): void {
 }
 
 export async function renderBill(context: Context, bill: BillRow, language: Language): Promise<Buffer> {
-  await spend(context, PDFS, bill.customerId);
+  await spend(context, PDFS, bill.accountId);
   const { operator } = context;
-  const { name } = await readBillHolder(context.db, bill.customerId);
+  const { name } = await readBillHolder(context.db, bill.accountId);
   const words = PDF_WORDS[language];
   const locale = localeFor(language, operator.country);
   const doc = new PdfDocument({

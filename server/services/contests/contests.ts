@@ -26,7 +26,7 @@ const DISCLAIMER: Record<Language, (operator: string) => string> = {
 
 /** Who asks: a customer or a guest, in a language. */
 export interface Viewer {
-  customerId: number | undefined;
+  personId: number | undefined;
   language: Language;
 }
 
@@ -61,17 +61,14 @@ function toContest(context: Context, language: Language, row: ContestRow): Conte
   };
 }
 
-export async function findContest(db: Db, id: string, customerId?: number): Promise<ContestRow> {
-  return found((await selectContests(db, customerId, { id }))[0]);
+export async function findContest(db: Db, id: string, personId?: number): Promise<ContestRow> {
+  return found((await selectContests(db, personId, { id }))[0]);
 }
 
 /** Open ones first, soonest end first; then those that ended or were drawn lately. */
-export async function listContests(
-  context: Context,
-  { customerId, language }: Viewer,
-): Promise<List<Contest>> {
+export async function listContests(context: Context, { personId, language }: Viewer): Promise<List<Contest>> {
   const endedAfter = after(context.now(), -LISTED_AFTER_END_MS);
-  const rows = await selectContests(context.db, customerId, { endedAfter });
+  const rows = await selectContests(context.db, personId, { endedAfter });
   const contests = rows.map((row) => toContest(context, language, row));
   const open = contests.filter(({ state }) => state === 'open').reverse();
   return { items: [...open, ...contests.filter(({ state }) => state !== 'open')] };
@@ -79,19 +76,19 @@ export async function listContests(
 
 export async function readContest(
   context: Context,
-  { customerId, language }: Viewer,
+  { personId, language }: Viewer,
   id: string,
 ): Promise<Contest> {
-  return toContest(context, language, await findContest(context.db, id, customerId));
+  return toContest(context, language, await findContest(context.db, id, personId));
 }
 
 /** Entering again changes nothing and gives the same ticket. */
 export async function enterContest(
   context: Context,
-  viewer: Viewer & { customerId: number },
+  viewer: Viewer & { personId: number },
   id: string,
 ): Promise<Contest> {
-  const { customerId } = viewer;
+  const { personId } = viewer;
   await context.db.transaction().execute(async (trx) => {
     await lockContest(trx, id, 'entry');
     const enteredAt = context.now();
@@ -101,7 +98,7 @@ export async function enterContest(
         de: 'Dieses Gewinnspiel ist beendet.',
       });
     }
-    await insertEntry(trx, { contestId: id, customerId, ticket: newTicket(), enteredAt });
+    await insertEntry(trx, { contestId: id, personId, ticket: newTicket(), enteredAt });
   });
   return readContest(context, viewer, id);
 }

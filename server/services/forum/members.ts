@@ -12,7 +12,8 @@ import {
 import { HOUR } from '../../utils/durations';
 import { found, Refusal, type Message } from '../../utils/refusal';
 import { FORUM_TEXTS } from '../../utils/texts/forum.texts';
-import { readProfile, type Caller } from '../accounts/sessions';
+import type { Caller } from '../accounts/caller';
+import { readProfile } from '../sign-in/sessions';
 import type { Context } from '../plumbing/context';
 import { spend, type Throttle } from '../plumbing/throttle';
 import { requireCleanWords } from './refusals';
@@ -33,8 +34,8 @@ function toProfile(context: Context, member: MemberRow | undefined): ForumProfil
   return over ? { nickname } : { nickname, ban: { reason, until: bannedUntil?.toISOString() } };
 }
 
-export async function readForumProfile(context: Context, customerId: number): Promise<ForumProfile> {
-  return toProfile(context, await findMember(context.db, 'customerId', customerId));
+export async function readForumProfile(context: Context, personId: number): Promise<ForumProfile> {
+  return toProfile(context, await findMember(context.db, 'personId', personId));
 }
 
 function refuseIfBanned({ ban }: ForumProfile): void {
@@ -43,8 +44,8 @@ function refuseIfBanned({ ban }: ForumProfile): void {
 }
 
 /** The id of a member who may write. */
-export async function requireMember(context: Context, customerId: number): Promise<number> {
-  const member = await findMember(context.db, 'customerId', customerId);
+export async function requireMember(context: Context, personId: number): Promise<number> {
+  const member = await findMember(context.db, 'personId', personId);
   if (!member) {
     throw new Refusal('forbidden', 'profile-required', FORUM_TEXTS.profileRequired);
   }
@@ -76,19 +77,19 @@ export async function saveForumProfile(
   caller: Caller,
   { nickname, acceptsTerms }: ForumProfileChange,
 ): Promise<ForumProfile> {
-  const { customerId } = caller;
+  const { personId } = caller;
   if (!acceptsTerms) {
     throw new Refusal('invalid', 'terms-not-accepted', FORUM_TEXTS.acceptTerms, { field: 'acceptsTerms' });
   }
-  refuseIfBanned(await readForumProfile(context, customerId));
+  refuseIfBanned(await readForumProfile(context, personId));
   requireCleanWords(context, { nickname });
   const { username } = await readProfile(context, caller);
   const fault = nicknameFault(nickname, username, context.operator.name);
   if (fault) throw new Refusal('invalid', 'nickname-not-allowed', fault, { field: 'nickname' });
-  await spend(context, PROFILE_CHANGES, customerId);
+  await spend(context, PROFILE_CHANGES, personId);
   const termsAcceptedAt = context.now();
   const member = await saveMember(context.db, {
-    customerId,
+    personId,
     nickname,
     nicknameKey: keyOf(nickname),
     termsAcceptedAt,
@@ -98,21 +99,21 @@ export async function saveForumProfile(
   throw new Refusal('conflict', 'nickname-taken', taken, { field: 'nickname' });
 }
 
-export async function listBlocked(context: Context, customerId: number): Promise<BlockedMember[]> {
-  const rows = await selectBlocked(context.db, customerId);
+export async function listBlocked(context: Context, personId: number): Promise<BlockedMember[]> {
+  const rows = await selectBlocked(context.db, personId);
   return rows.map(({ id, nickname }) => ({ id: String(id), nickname }));
 }
 
-export async function blockMember(context: Context, customerId: number, memberId: number): Promise<void> {
-  if (found(await findMember(context.db, 'id', memberId)).customerId === customerId) {
+export async function blockMember(context: Context, personId: number, memberId: number): Promise<void> {
+  if (found(await findMember(context.db, 'id', memberId)).personId === personId) {
     throw new Refusal('invalid', 'own-profile', FORUM_TEXTS.ownProfile);
   }
-  if ((await selectBlocked(context.db, customerId)).length >= MAX_BLOCKS) {
+  if ((await selectBlocked(context.db, personId)).length >= MAX_BLOCKS) {
     throw new Refusal('conflict', 'too-many-blocks', FORUM_TEXTS.tooManyBlocks(MAX_BLOCKS));
   }
-  await insertBlock(context.db, customerId, memberId);
+  await insertBlock(context.db, personId, memberId);
 }
 
-export function unblockMember(context: Context, customerId: number, memberId: number): Promise<void> {
-  return deleteBlock(context.db, customerId, memberId);
+export function unblockMember(context: Context, personId: number, memberId: number): Promise<void> {
+  return deleteBlock(context.db, personId, memberId);
 }

@@ -32,18 +32,18 @@ const REPORTS: Throttle = { name: 'forum-report', limit: 30, windowMs: HOUR };
 
 export async function reportPost(
   context: Context,
-  customerId: number,
+  personId: number,
   postId: number,
   report: AbuseReport,
 ): Promise<void> {
-  await spend(context, REPORTS, customerId);
+  await spend(context, REPORTS, personId);
   await changeForum(context.db, async (trx) => {
     // Read as a guest, so that a post can still be reported after its author was blocked.
     const { body: reportedBody, discussionId } = found(await findPost(trx, undefined, postId));
     const id = await insertReport(trx, {
       ...report,
       postId,
-      customerId,
+      personId,
       reportedBody,
       createdAt: context.now(),
     });

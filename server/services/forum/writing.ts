@@ -30,20 +30,20 @@ const EDITS: Throttle = { name: 'forum-edit', limit: 60, windowMs: HOUR };
 
 /** Who writes, and the id that every retry of this write shares. */
 export interface Write {
-  customerId: number;
+  personId: number;
   writeId: string;
 }
 
 /** Checks that the customer may write this now, and gives their member id. */
 async function admit(
   context: Context,
-  customerId: number,
+  personId: number,
   throttle: Throttle,
   text: { title?: string | undefined; body: string },
 ): Promise<number> {
-  const memberId = await requireMember(context, customerId);
+  const memberId = await requireMember(context, personId);
   requireCleanWords(context, { title: text.title, body: text.body });
-  const retryAfterSeconds = await countUse(context, throttle, customerId);
+  const retryAfterSeconds = await countUse(context, throttle, personId);
   if (retryAfterSeconds === 0) return memberId;
   const minutes = Math.ceil(retryAfterSeconds / 60);
   throw new Refusal('too-many', 'posting-limit', FORUM_TEXTS.postedTooMuch(minutes), { retryAfterSeconds });
@@ -66,11 +66,11 @@ export function postOnce(
 
 export async function startDiscussion(
   context: Context,
-  { customerId, writeId }: Write,
+  { personId, writeId }: Write,
   { category, title, body }: NewDiscussion,
 ): Promise<DiscussionDetail> {
-  const authorId = await admit(context, customerId, DISCUSSIONS, { title, body });
-  const post = await postOnce(context, customerId, writeId, async (trx) => {
+  const authorId = await admit(context, personId, DISCUSSIONS, { title, body });
+  const post = await postOnce(context, personId, writeId, async (trx) => {
     const createdAt = context.now();
     const discussionId = await insertDiscussion(trx, {
       authorId,
@@ -86,25 +86,25 @@ export async function startDiscussion(
       title,
     });
   });
-  return readDiscussion(context, customerId, post.discussionId);
+  return readDiscussion(context, personId, post.discussionId);
 }
 
 export async function addReply(
   context: Context,
-  { customerId, writeId }: Write,
+  { personId, writeId }: Write,
   discussionId: number,
   body: string,
 ): Promise<Post> {
-  const authorId = await admit(context, customerId, REPLIES, { body });
-  const post = await postOnce(context, customerId, writeId, async (trx) => {
-    if (found(await findDiscussion(trx, customerId, discussionId)).locked) throw discussionLocked();
+  const authorId = await admit(context, personId, REPLIES, { body });
+  const post = await postOnce(context, personId, writeId, async (trx) => {
+    if (found(await findDiscussion(trx, personId, discussionId)).locked) throw discussionLocked();
     await insertPost(trx, { discussionId, authorId, body, writeId, createdAt: context.now() });
   });
   return toPost(context, post);
 }
 
-async function ownPost(trx: Db, customerId: number, id: number): Promise<PostRow> {
-  const post = found(await findPost(trx, customerId, id));
+async function ownPost(trx: Db, personId: number, id: number): Promise<PostRow> {
+  const post = found(await findPost(trx, personId, id));
   if (!post.mine) throw notTheAuthor();
   return post;
 }
@@ -121,15 +121,15 @@ function checkEdit(post: PostRow, { title, body }: PostEdit): void {
 
 export async function editPost(
   context: Context,
-  customerId: number,
+  personId: number,
   id: number,
   edit: PostEdit,
 ): Promise<Post> {
-  await admit(context, customerId, EDITS, edit);
+  await admit(context, personId, EDITS, edit);
   return changeForum(context.db, async (trx) => {
-    const post = await ownPost(trx, customerId, id);
+    const post = await ownPost(trx, personId, id);
     checkEdit(post, edit);
-    const discussion = found(await findDiscussion(trx, customerId, post.discussionId));
+    const discussion = found(await findDiscussion(trx, personId, post.discussionId));
     if (discussion.locked) throw discussionLocked();
     const title = post.opening ? (edit.title ?? discussion.title) : undefined;
     if (title !== undefined) await updateDiscussion(trx, discussion.id, { title });
@@ -140,26 +140,26 @@ export async function editPost(
 }
 
 /** Allowed even to a banned member and in a closed discussion: the words stay their author's. */
-export function deletePost(context: Context, customerId: number, id: number): Promise<void> {
+export function deletePost(context: Context, personId: number, id: number): Promise<void> {
   return changeForum(context.db, async (trx) => {
-    await ownPost(trx, customerId, id);
+    await ownPost(trx, personId, id);
     await deletePostRow(trx, id);
   });
 }
 
 export async function chooseSolution(
   context: Context,
-  customerId: number,
+  personId: number,
   discussionId: number,
   solutionId: number | null,
 ): Promise<DiscussionDetail> {
   await changeForum(context.db, async (trx) => {
-    if (!found(await findDiscussion(trx, customerId, discussionId)).mine) throw notTheAuthor();
+    if (!found(await findDiscussion(trx, personId, discussionId)).mine) throw notTheAuthor();
     if (solutionId !== null) {
-      const post = found(await findPost(trx, customerId, solutionId));
+      const post = found(await findPost(trx, personId, solutionId));
       if (post.discussionId !== discussionId || post.opening) throw notFound();
     }
     await updateDiscussion(trx, discussionId, { solutionId });
   });
-  return readDiscussion(context, customerId, discussionId);
+  return readDiscussion(context, personId, discussionId);
 }

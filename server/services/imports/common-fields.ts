@@ -21,14 +21,14 @@ export const usernameField = {
   ],
 } as const satisfies StoredField;
 
-/** A `username` that is stored as `customer_id`. */
+/** A `username` that is stored as `account_id`. */
 export const customerField = {
   ...usernameField,
   aliases: [...usernameField.aliases, 'customer'],
   references: {
-    table: 'customers',
+    table: 'accounts',
     column: 'username',
-    as: 'customer_id',
+    as: 'account_id',
     unknown: 'is not a customer. Import the customers first',
   },
 } as const satisfies StoredField;

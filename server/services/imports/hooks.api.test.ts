@@ -27,7 +27,7 @@ beforeAll(() =>
   query(`
     create table slips (
       id bigint generated always as identity primary key, slip text not null unique,
-      customer_id bigint not null references customers on delete cascade,
+      account_id bigint not null references accounts on delete cascade,
       due date not null, currency text not null, lines jsonb not null, total bigint not null, seen integer not null default 0);
     create table slip_payments (slip_id bigint not null references slips, at timestamptz not null);
     create table rooms (id text primary key, name text not null);

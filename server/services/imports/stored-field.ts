@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Field } from './fields';
 import { column, type Sql } from '../../storage/imports/sql';
 
-/** Turns a field into the id of a record in another table, as `username` becomes `customer_id`. */
+/** Turns a field into the id of a record in another table, as `username` becomes `account_id`. */
 export interface Reference {
   readonly table: string;
   /** The column there that holds the field's value, under a unique index. */

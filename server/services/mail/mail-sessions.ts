@@ -6,7 +6,7 @@ import { deleteMailSession, findLiveMailSession, insertMailSession } from '../..
 import { after, DAY, HOUR, MINUTE } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
-import type { Caller } from '../accounts/sessions';
+import type { Caller } from '../accounts/caller';
 import type { Context } from '../plumbing/context';
 import { forgive, spend, type Throttle } from '../plumbing/throttle';
 import type { MailLogin } from './imap-client';
@@ -27,7 +27,7 @@ export interface Mailbox extends MailLogin {
   readonly tokenHash: string;
   readonly address: string;
   /** The account session that opened it. */
-  readonly caller: Caller;
+  readonly personId: number;
 }
 
 function addressOf({ settings }: Context, username: string): string {
@@ -52,9 +52,9 @@ const isWrongLoginRefusal = (error: unknown): boolean =>
 async function proveLogin(context: Context, caller: Caller, login: MailLogin): Promise<void> {
   const pool = imapPool(context);
   const mailbox = addressOf(context, login.username).toLowerCase();
-  const attempt = `${caller.customerId} ${mailbox}`;
+  const attempt = `${caller.personId} ${mailbox}`;
   await spend(context, PER_CUSTOMER_AND_MAILBOX, attempt);
-  await spend(context, PER_CUSTOMER, caller.customerId);
+  await spend(context, PER_CUSTOMER, caller.personId);
   await spend(context, PER_MAILBOX, mailbox);
   if (!couldBeLogin(context, login)) throw wrongLogin();
   try {
@@ -94,9 +94,9 @@ export async function identifyMailbox(
   const tokenHash = sha256(token);
   const session = await findLiveMailSession(context.db, tokenHash, context.now());
   if (!session) throw mailSessionEnded();
-  const { sealedLogin, ...caller } = session;
+  const { sealedLogin, personId } = session;
   const login = unsealLogin(token, sealedLogin);
-  return { ...login, clientAddress, tokenHash, caller, address: addressOf(context, login.username) };
+  return { ...login, clientAddress, tokenHash, personId, address: addressOf(context, login.username) };
 }
 
 export async function endMailSession(context: Context, mailbox: Mailbox): Promise<void> {

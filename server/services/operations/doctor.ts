@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import type { Check } from '../../../src/shared/contract/admin';
 import { SECOND } from '../../utils/durations';
-import { isPwned } from '../accounts/pwned-passwords';
+import { isPwned } from '../sign-in/pwned-passwords';
 import type { Context } from '../plumbing/context';
 import { checkDatabase } from '../plumbing/health';
 import { createImapClient } from '../mail/imap-client';

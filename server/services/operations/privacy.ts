@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { findCustomerByUsername } from '../../storage/accounts/customers.queries';
+import { findPersonByUsername } from '../../storage/people/people.queries';
 import type { Db } from '../../storage/database';
 import { lockForum } from '../../storage/forum/posts.queries';
 import { lockAgainstImports } from '../../storage/imports/publish';
@@ -20,19 +20,23 @@ import {
 import { canonicalLineNumber } from '../../utils/line-number';
 import { Refusal } from '../../utils/refusal';
 import { normaliseUsername } from '../../utils/username';
-import { noSuchCustomer, requireCustomer } from '../accounts/customers';
+import { noSuchCustomer, requirePerson } from '../people/people';
 import type { Context } from '../plumbing/context';
 
 export async function exportCustomer(
   context: Context,
   username: string,
 ): Promise<Record<string, Record<string, unknown>[]>> {
-  return selectPersonalData(context.db, (await requireCustomer(context, username)).id);
+  const { accounts = [], ...rest } = await selectPersonalData(
+    context.db,
+    (await requirePerson(context, username)).id,
+  );
+  return { customers: accounts, ...rest };
 }
 
 async function identify(trx: Db, typed: string): Promise<Identity> {
   const username = normaliseUsername(typed);
-  const id = (await findCustomerByUsername(trx, username))?.id;
+  const id = (await findPersonByUsername(trx, username))?.id;
   const ids = [...(id ? [id] : []), ...(await selectRemovedIds(trx, username))];
   if (ids.length === 0) throw noSuchCustomer(typed);
   return { id, ids, username, numbers: await selectNumbers(trx, ids), pseudonym: `erased-${ids[0]}` };
@@ -58,7 +62,7 @@ async function eraseFromAuditLog(context: Context, trx: Db, identity: Identity):
 /** Gives the name under which the financial records remain. */
 export function eraseCustomer(context: Context, username: string): Promise<{ keptAs: string }> {
   return context.db.transaction().execute(async (trx) => {
-    await lockAgainstImports(trx, ['customers', 'connections', 'subscriptions', 'usage']);
+    await lockAgainstImports(trx, ['accounts', 'connections', 'subscriptions', 'usage']);
     const identity = await identify(trx, username);
     const { id, numbers, pseudonym } = identity;
     await eraseFromAuditLog(context, trx, identity);

@@ -27,7 +27,7 @@ function conflict(code: keyof typeof CONFLICTS, extra?: Record<string, unknown>)
   return new Refusal('conflict', code, CONFLICTS[code], { extra });
 }
 
-export type OrderRequest = { customerId: number; serviceId: string; writeId: string } & (
+export type OrderRequest = { accountId: number; serviceId: string; writeId: string } & (
   { action: 'activate'; monthlyPrice: string } | { action: 'deactivate' }
 );
 
@@ -52,14 +52,14 @@ function needsOrder({ operator: { currency } }: Context, row: ServiceRow, reques
 async function record(context: Context, trx: Db, row: ServiceRow, request: OrderRequest): Promise<void> {
   const now = context.now();
   const { connectionId, id: serviceId, number, code, name, monthlyPrice } = row;
-  const { writeId, customerId, action } = request;
+  const { writeId, accountId, action } = request;
   if (
     (await countOrders(trx, [connectionId, serviceId], after(now, -DAY))) >= MAX_DAILY_ORDERS_OF_A_SERVICE
   ) {
     throw new Refusal('too-many', 'too-many-orders', SERVICE_TEXTS.tooManyOrders);
   }
   const id = await insertOrder(trx, {
-    ...{ writeId, customerId, connectionId, serviceId, action, number, code, name, monthlyPrice },
+    ...{ writeId, accountId, connectionId, serviceId, action, number, code, name, monthlyPrice },
     partMonth: action === 'activate' ? partMonthCharge(monthlyPrice, operatorDay(context, now)) : 0,
     currency: context.operator.currency,
     placedAt: now,
@@ -71,15 +71,15 @@ async function record(context: Context, trx: Db, row: ServiceRow, request: Order
 
 /** The order, its webhook and the mark of this write commit together, so a retry never makes a second. */
 export function placeOrder(context: Context, request: OrderRequest): Promise<Service> {
-  const { customerId, writeId } = request;
+  const { accountId, writeId } = request;
   const key = serviceKey(request.serviceId);
   return context.db.transaction().execute(async (trx) => {
-    found(await lockConnection(trx, customerId, key[0]));
-    const row = await readService(trx, customerId, key);
+    found(await lockConnection(trx, accountId, key[0]));
+    const row = await readService(trx, accountId, key);
     if ((await hasOrderFromWrite(trx, writeId)) || !needsOrder(context, row, request)) {
       return toService(context, row);
     }
     await record(context, trx, row, request);
-    return toService(context, await readService(trx, customerId, key));
+    return toService(context, await readService(trx, accountId, key));
   });
 }

@@ -62,9 +62,9 @@ function requirePending({ id, state }: OrderRow): void {
 /** An order is settled once. The same result again changes nothing, even after later orders. */
 export function settleOrder(context: Context, id: number, { state, reason }: OrderResult): Promise<Order> {
   return context.db.transaction().execute(async (trx) => {
-    const { customerId, connectionId } = found(await findOrder(trx, id));
+    const { accountId, connectionId } = found(await findOrder(trx, id));
     // The connection before the order, as in placing one. It may have gone to another customer since.
-    const connection = connectionId && (await lockConnection(trx, customerId, connectionId));
+    const connection = connectionId && (await lockConnection(trx, accountId, connectionId));
     const order = found(await lockOrder(trx, id));
     if (order.state === state) return toOrder(order);
     requirePending(order);

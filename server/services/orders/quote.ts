@@ -24,10 +24,10 @@ export function operatorDay(context: Context, instant: Date): string {
 /** A customer may get several bills for one month. */
 async function lastBilledMonth(
   context: Context,
-  customerId: number,
+  accountId: number,
   oldest: string,
 ): Promise<LastBill | undefined> {
-  const latest = await findLatestBill(context.db, customerId);
+  const latest = await findLatestBill(context.db, accountId);
   if (latest?.currency !== context.operator.currency || latest.period < oldest) return undefined;
   const { period } = latest;
   const bills = await selectPrecedingBills(
@@ -40,13 +40,13 @@ async function lastBilledMonth(
 }
 
 /** What activating a service at this price today would cost. */
-export async function quoteFor(context: Context, customerId: number, monthlyMinor: number): Promise<Quote> {
+export async function quoteFor(context: Context, accountId: number, monthlyMinor: number): Promise<Quote> {
   const { currency, timeZone } = context.operator;
   const today = operatorDay(context, context.now());
   const oldest = addMonths(monthOf(today), -OLDEST_BILL_MONTHS);
   const [last, orders] = await Promise.all([
-    lastBilledMonth(context, customerId, oldest),
-    selectEffectiveOrders(context.db, customerId, new Date(startOfDay(`${oldest}-01`, timeZone))),
+    lastBilledMonth(context, accountId, oldest),
+    selectEffectiveOrders(context.db, accountId, new Date(startOfDay(`${oldest}-01`, timeZone))),
   ]);
   const changes: ServiceChange[] = [
     ...orders.map(({ action, monthlyPrice, placedAt }) => ({

@@ -58,24 +58,24 @@ export function toService({ operator: { currency } }: Context, row: ServiceRow):
   };
 }
 
-export async function readService(db: Db, customerId: number, key: ServiceKey): Promise<ServiceRow> {
-  return found((await selectServices(db, customerId, { only: key }))[0]);
+export async function readService(db: Db, accountId: number, key: ServiceKey): Promise<ServiceRow> {
+  return found((await selectServices(db, accountId, { only: key }))[0]);
 }
 
-export async function getService(context: Context, customerId: number, id: string): Promise<ServiceDetail> {
-  const row = await readService(context.db, customerId, serviceKey(id));
+export async function getService(context: Context, accountId: number, id: string): Promise<ServiceDetail> {
+  const row = await readService(context.db, accountId, serviceKey(id));
   const service = toService(context, row);
   if (service.state === 'active' || service.state === 'pending' || !row.onSale) return service;
-  return { ...service, quote: await quoteFor(context, customerId, row.monthlyPrice) };
+  return { ...service, quote: await quoteFor(context, accountId, row.monthlyPrice) };
 }
 
 export async function listServices(
   context: Context,
-  customerId: number,
+  accountId: number,
   { cursor, limit }: PageQuery,
 ): Promise<List<Service>> {
   const after = readCursor(cursor, z.tuple([z.int(), z.int()])) ?? [0, 0];
-  const rows = await selectServices(context.db, customerId, { after, limit: limit + 1 });
+  const rows = await selectServices(context.db, accountId, { after, limit: limit + 1 });
   return toPage(
     rows,
     limit,
@@ -86,10 +86,10 @@ export async function listServices(
 
 export async function listConnections(
   context: Context,
-  customerId: number,
+  accountId: number,
   { cursor, limit }: PageQuery,
 ): Promise<List<Connection>> {
-  const rows = await selectConnections(context.db, customerId, readCursor(cursor, z.int()) ?? 0, limit + 1);
+  const rows = await selectConnections(context.db, accountId, readCursor(cursor, z.int()) ?? 0, limit + 1);
   const usage = await usageByNumber(
     context,
     rows.map(({ number }) => number),

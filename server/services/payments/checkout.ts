@@ -36,7 +36,7 @@ const MAX_ATTEMPTS_PER_HOUR = 30;
 const MOLLIE_LOCALES: Record<Language, string> = { en: 'en_US', de: 'de_DE' };
 
 export interface PayOrder extends NewPayment {
-  customerId: number;
+  accountId: number;
   billId: number;
   language: Language;
 }
@@ -70,7 +70,7 @@ function requestFor(
 /** The bill's open payment, or an attempt that is now this request's to create, or nothing yet. */
 async function takeTurn(context: Context, trx: Db, order: PayOrder): Promise<PaymentRow | undefined> {
   const bill = await lockBill(trx, order.billId);
-  if (bill?.customerId !== order.customerId) throw notFound();
+  if (bill?.accountId !== order.accountId) throw notFound();
   const owed = owedOn(bill);
   if (owed === 0) throw refuse.nothingOwed();
   const live = await findLivePayment(trx, bill.id);
@@ -94,7 +94,7 @@ async function takeTurn(context: Context, trx: Db, order: PayOrder): Promise<Pay
   const attemptKey = randomUUID();
   return insertPayment(trx, {
     billId: bill.id,
-    customerId: bill.customerId,
+    accountId: bill.accountId,
     status: 'starting',
     amount: owed,
     currency: bill.currency,
@@ -149,7 +149,7 @@ async function redirect(
  * and no lock is held during the call. What is owed is checked again afterwards, in the next turn.
  */
 export async function startPayment(context: Context, order: PayOrder): Promise<Payment> {
-  const bill = await ownBill(context, order.customerId, order.billId);
+  const bill = await ownBill(context, order.accountId, order.billId);
   requireMollie(context);
   const deadline = AbortSignal.timeout(DEADLINE_MS);
   if (bill.processing) await checkOnPayment(context, bill.id);
@@ -157,7 +157,7 @@ export async function startPayment(context: Context, order: PayOrder): Promise<P
     const payment = await context.db.transaction().execute((trx) => takeTurn(context, trx, order));
     if (payment?.status === 'open') {
       await redirect(context, payment, returnUrl(context, order), deadline);
-      return readOwnPayment(context, order.customerId, payment.id);
+      return readOwnPayment(context, order.accountId, payment.id);
     }
     if (payment) await createCheckout(context, payment, deadline);
     else if (deadline.aborted) throw refuse.providerUnreachable();

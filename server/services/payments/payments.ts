@@ -36,18 +36,18 @@ export function toPayment(row: ShownPaymentRow): Payment {
   };
 }
 
-export async function readOwnPayment(context: Context, customerId: number, id: number): Promise<Payment> {
-  const [row] = await selectShownPayments(context.db, { customerId, id }, 1);
+export async function readOwnPayment(context: Context, accountId: number, id: number): Promise<Payment> {
+  const [row] = await selectShownPayments(context.db, { accountId, id }, 1);
   return toPayment(found(row));
 }
 
 export async function listPayments(
   context: Context,
-  customerId: number,
+  accountId: number,
   page: PageQuery,
 ): Promise<List<Payment>> {
   const beforeId = readCursor(page.cursor, z.int());
-  const rows = await selectShownPayments(context.db, { customerId, beforeId }, page.limit + 1);
+  const rows = await selectShownPayments(context.db, { accountId, beforeId }, page.limit + 1);
   return toPage(rows, page.limit, (row) => row.id, toPayment);
 }
 

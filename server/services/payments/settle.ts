@@ -45,7 +45,7 @@ export async function recordChange(
       providerPaymentId: payment.providerPaymentId,
       billId: String(bill.id),
       bill: bill.number,
-      username: (await readBillHolder(trx, payment.customerId)).username,
+      username: (await readBillHolder(trx, payment.accountId)).username,
       amount: money(payment.amount),
       currency: payment.currency,
       method: payment.method,

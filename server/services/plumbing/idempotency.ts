@@ -23,11 +23,11 @@ export async function beginWrite(
   context: Context,
   id: string,
   fingerprint: string,
-  customerId: number | null = null,
+  personId: number | null = null,
 ): Promise<WriteRow | undefined> {
   for (let step = 0; step < WAIT_STEPS; step++) {
     const claimedAt = context.now();
-    const claim = { id, customerId, fingerprint, claimedAt };
+    const claim = { id, personId, fingerprint, claimedAt };
     if (await claimWrite(context.db, claim, after(claimedAt, -ABANDONED_AFTER_MS))) return undefined;
     const earlier = await findWrite(context.db, id);
     if (earlier && earlier.fingerprint !== fingerprint) {

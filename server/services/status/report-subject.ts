@@ -6,6 +6,7 @@ import { lockConnection } from '../../storage/orders/services.queries';
 import { rowId } from '../../utils/ids';
 import { found, notFound, Refusal } from '../../utils/refusal';
 import { REPORT_TEXTS } from '../../utils/texts/report.texts';
+import { requirePermission, seesConnection, type Caller } from '../accounts/caller';
 import type { Context } from '../plumbing/context';
 
 type BillQuestion = Extract<NewReport, { kind: 'bill' }>;
@@ -21,17 +22,16 @@ function indexOfLine(lines: Charge[], currency: string, { line, seen }: BillQues
 }
 
 /** Checks that the report is about something of this customer's, and notes what that is. */
-export async function subjectOf(
-  context: Context,
-  customerId: number,
-  report: NewReport,
-): Promise<ReportSubject> {
+export async function subjectOf(context: Context, caller: Caller, report: NewReport): Promise<ReportSubject> {
   if (report.kind === 'fault') {
-    const { number, kind } = found(await lockConnection(context.db, customerId, rowId(report.connectionId)));
+    const id = rowId(report.connectionId);
+    if (!seesConnection(caller, id)) throw notFound();
+    const { number, kind } = found(await lockConnection(context.db, caller.accountId, id));
     return { kind: 'fault', number, connectionKind: kind, area: report.area || undefined };
   }
   const bill = await findBill(context.db, rowId(report.billId));
-  if (bill?.customerId !== customerId) throw notFound();
+  requirePermission(caller, 'read-bills');
+  if (bill?.accountId !== caller.accountId) throw notFound();
   const { number, period, currency, lines } = bill;
   const line = indexOfLine(lines, currency, report);
   const { description, amount } = found(lines[line]);

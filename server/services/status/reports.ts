@@ -14,6 +14,7 @@ import { HOUR } from '../../utils/durations';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, Refusal } from '../../utils/refusal';
 import { REPORT_TEXTS } from '../../utils/texts/report.texts';
+import type { Caller } from '../accounts/caller';
 import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
 import { spend, type Throttle } from '../plumbing/throttle';
@@ -30,24 +31,25 @@ function toReport(row: ReportRow): StaffReport {
 
 export async function fileReport(
   context: Context,
-  customerId: number,
+  caller: Caller,
   writeId: string,
   report: NewReport,
 ): Promise<StaffReport> {
-  if (report.author !== undefined && report.author !== String(customerId)) {
+  if (report.author !== undefined && report.author !== String(caller.personId)) {
     throw new Refusal('forbidden', 'other-account', REPORT_TEXTS.otherAccount);
   }
   // First, because a retry must succeed even when its connection or bill line has gone since.
   const earlier = await findReportFromWrite(context.db, writeId);
   if (earlier) return toReport(earlier);
 
-  const subject = await subjectOf(context, customerId, report);
-  await spend(context, REPORTING, customerId);
+  const subject = await subjectOf(context, caller, report);
+  await spend(context, REPORTING, caller.personId);
   return context.db.transaction().execute(async (trx) => {
     const { description } = report;
     const isNew = await insertReport(trx, {
       writeId,
-      customerId,
+      accountId: caller.accountId,
+      personId: caller.personId,
       subject,
       description,
       createdAt: context.now(),
@@ -62,10 +64,16 @@ export async function fileReport(
 export async function listReports(
   context: Context,
   { cursor, limit, state }: ReportQuery,
-  customerId?: number,
+  caller?: Caller,
 ): Promise<List<StaffReport>> {
   const beforeId = readCursor(cursor, z.int());
-  const rows = await selectReports(context.db, { customerId, state, beforeId, limit: limit + 1 });
+  const rows = await selectReports(context.db, {
+    accountId: caller?.accountId,
+    personId: caller?.role === 'member' ? caller.personId : undefined,
+    state,
+    beforeId,
+    limit: limit + 1,
+  });
   return toPage(rows, limit, (row) => row.id, toReport);
 }
 

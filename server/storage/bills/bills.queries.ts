@@ -8,7 +8,7 @@ export type BillSummaryRow = Omit<BillRow, 'lines'>;
 const SUMMARY = [
   'id',
   'number',
-  'customerId',
+  'accountId',
   'period',
   'dueDate',
   'currency',
@@ -19,15 +19,15 @@ const SUMMARY = [
 ] as const;
 
 export interface BillPage {
-  customerId: number;
+  accountId: number;
   before: [period: string, id: number] | undefined;
   limit: number;
 }
 
 /** Several customers' pages in one statement, each newest first. */
 export async function selectBillPages(db: Db, pages: readonly BillPage[]): Promise<BillSummaryRow[][]> {
-  const wanted = pages.map(({ customerId, before: [period, id] = ['9999-99', 0], limit }) => ({
-    customer: customerId,
+  const wanted = pages.map(({ accountId, before: [period, id] = ['9999-99', 0], limit }) => ({
+    customer: accountId,
     period,
     id,
     size: limit,
@@ -36,9 +36,9 @@ export async function selectBillPages(db: Db, pages: readonly BillPage[]): Promi
   const { rows } = await sql<{ bills: BillSummaryRow[] | null }>`
     select (
       select json_agg(page order by page.period desc, page.id desc) from (
-        select id, number, customer_id as "customerId", period, due_date as "dueDate", currency, total,
+        select id, number, account_id as "accountId", period, due_date as "dueDate", currency, total,
           paid_elsewhere as "paidElsewhere", paid_in_app as "paidInApp", processing
-        from bills where customer_id = wanted.customer and (period, id) < (wanted.period, wanted.id)
+        from bills where account_id = wanted.customer and (period, id) < (wanted.period, wanted.id)
         order by period desc, id desc limit wanted.size
       ) page
     ) as bills
@@ -52,11 +52,11 @@ export function findBill(db: Db, id: number): Promise<BillRow | undefined> {
   return db.selectFrom('bills').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export function findLatestBill(db: Db, customerId: number): Promise<BillRow | undefined> {
+export function findLatestBill(db: Db, accountId: number): Promise<BillRow | undefined> {
   return db
     .selectFrom('bills')
     .selectAll()
-    .where('customerId', '=', customerId)
+    .where('accountId', '=', accountId)
     .orderBy('period', 'desc')
     .orderBy('id', 'desc')
     .limit(1)
@@ -67,7 +67,7 @@ export function findLatestBill(db: Db, customerId: number): Promise<BillRow | un
 export function selectPrecedingBills(db: Db, bill: BillSummaryRow, limit: number): Promise<BillRow[]> {
   const theirs = db
     .selectFrom('bills')
-    .where('customerId', '=', bill.customerId)
+    .where('accountId', '=', bill.accountId)
     .where('currency', '=', bill.currency);
   const month = theirs.select('period').where('period', '<', bill.period).orderBy('period', 'desc').limit(1);
   return theirs.selectAll().where('period', '=', month).orderBy('id', 'desc').limit(limit).execute();
@@ -113,11 +113,11 @@ export function selectBillsToReview(
     .execute();
 }
 
-export function readBillHolder(db: Db, customerId: number): Promise<{ username: string; name: string }> {
+export function readBillHolder(db: Db, accountId: number): Promise<{ username: string; name: string }> {
   return db
-    .selectFrom('customers')
+    .selectFrom('accounts')
     .select(['username', 'name'])
-    .where('id', '=', customerId)
+    .where('id', '=', accountId)
     .executeTakeFirstOrThrow();
 }
 

@@ -24,7 +24,7 @@ export interface BillsTables {
   bills: {
     id: Generated<number>;
     number: string;
-    customerId: number;
+    accountId: number;
     period: string;
     dueDate: string;
     currency: string;
@@ -38,7 +38,7 @@ export interface BillsTables {
   payments: {
     id: Generated<number>;
     billId: number;
-    customerId: number;
+    accountId: number;
     status: AttemptStatus;
     amount: number;
     currency: string;

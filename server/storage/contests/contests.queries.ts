@@ -17,11 +17,11 @@ export interface EntryRow {
 /** With the customer's ticket, latest end first. */
 export function selectContests(
   db: Db,
-  customerId: number | undefined,
+  personId: number | undefined,
   { id, endedAfter }: { id?: string; endedAfter?: Date },
 ): Promise<ContestRow[]> {
   const ticket = sql<string | null>`(select ticket from contest_entries
-    where customer_id = ${customerId ?? null} and contest_id = contests.id)`;
+    where person_id = ${personId ?? null} and contest_id = contests.id)`;
   let query = db
     .selectFrom('contests')
     .leftJoin('contestDraws', 'contestDraws.contestId', 'contests.id')
@@ -45,7 +45,7 @@ export async function insertEntry(db: Db, entry: Schema['contestEntries']): Prom
   await db
     .insertInto('contestEntries')
     .values(entry)
-    .onConflict((conflict) => conflict.columns(['customerId', 'contestId']).doNothing())
+    .onConflict((conflict) => conflict.columns(['personId', 'contestId']).doNothing())
     .execute();
 }
 
@@ -66,7 +66,7 @@ export function selectEntries(
 ): Promise<EntryRow[]> {
   const query = db
     .selectFrom('contestEntries')
-    .leftJoin('customers', 'customers.id', 'contestEntries.customerId')
+    .leftJoin('people', 'people.id', 'contestEntries.personId')
     .select(['ticket', 'enteredAt', 'username', 'name', 'email'])
     .where('contestId', '=', contestId)
     .orderBy('ticket');

@@ -9,6 +9,6 @@ export interface ContestsTables {
     /** Made with the contest and secret until its draw. */
     seed: string;
   };
-  contestEntries: { contestId: string; ticket: string; customerId: number | null; enteredAt: Date };
+  contestEntries: { contestId: string; ticket: string; personId: number | null; enteredAt: Date };
   contestDraws: { contestId: string; drawnAt: Date; ticketsHash: string; winningTickets: string[] };
 }

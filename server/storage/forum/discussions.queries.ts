@@ -123,7 +123,7 @@ export async function recountDiscussionsOf(trx: Db, usernames: RawBuilder<unknow
         coalesce(bool_or(p.hidden) filter (where p.opening), d.hidden)
       from posts p where p.discussion_id = d.id)
     where d.id in (
-      select p.discussion_id from ${usernames} k join customers c using (username)
-      join forum_members m on m.customer_id = c.id join posts p on p.author_id = m.id)
+      select p.discussion_id from ${usernames} k join people c using (username)
+      join forum_members m on m.person_id = c.id join posts p on p.author_id = m.id)
   `.execute(trx);
 }

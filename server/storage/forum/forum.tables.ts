@@ -4,7 +4,7 @@ import type { AbuseReason, ForumCategory } from '../../../src/shared/contract/fo
 export interface ForumTables {
   forumMembers: {
     id: Generated<number>;
-    customerId: number;
+    personId: number;
     nickname: string;
     nicknameKey: string;
     termsAcceptedAt: Date;
@@ -38,11 +38,11 @@ export interface ForumTables {
     editedAt: Date | null;
     hidden: Generated<boolean>;
   };
-  forumBlocks: { customerId: number; memberId: number };
+  forumBlocks: { personId: number; memberId: number };
   forumReports: {
     id: Generated<number>;
     postId: number;
-    customerId: number;
+    personId: number;
     reason: AbuseReason;
     note: string;
     reportedBody: string;

@@ -4,20 +4,20 @@ import type { Schema } from '../schema';
 
 export type MemberRow = Selectable<Schema['forumMembers']>;
 
-export function findMember(db: Db, by: 'id' | 'customerId', id: number): Promise<MemberRow | undefined> {
+export function findMember(db: Db, by: 'id' | 'personId', id: number): Promise<MemberRow | undefined> {
   return db.selectFrom('forumMembers').selectAll().where(by, '=', id).executeTakeFirst();
 }
 
 /** Undefined when another member has the nickname. */
 export async function saveMember(
   db: Db,
-  member: Pick<MemberRow, 'customerId' | 'nickname' | 'nicknameKey' | 'termsAcceptedAt'>,
+  member: Pick<MemberRow, 'personId' | 'nickname' | 'nicknameKey' | 'termsAcceptedAt'>,
 ): Promise<MemberRow | undefined> {
   try {
     return await db
       .insertInto('forumMembers')
       .values(member)
-      .onConflict((conflict) => conflict.column('customerId').doUpdateSet(member))
+      .onConflict((conflict) => conflict.column('personId').doUpdateSet(member))
       .returningAll()
       .executeTakeFirstOrThrow();
   } catch (error) {
@@ -34,28 +34,28 @@ export function setBan(
   return db.updateTable('forumMembers').set(ban).where('id', '=', id).returningAll().executeTakeFirst();
 }
 
-export function selectBlocked(db: Db, customerId: number): Promise<Pick<MemberRow, 'id' | 'nickname'>[]> {
+export function selectBlocked(db: Db, personId: number): Promise<Pick<MemberRow, 'id' | 'nickname'>[]> {
   return db
     .selectFrom('forumBlocks')
     .innerJoin('forumMembers', 'forumMembers.id', 'forumBlocks.memberId')
     .select(['id', 'nickname'])
-    .where('forumBlocks.customerId', '=', customerId)
+    .where('forumBlocks.personId', '=', personId)
     .orderBy('nicknameKey')
     .execute();
 }
 
-export async function insertBlock(db: Db, customerId: number, memberId: number): Promise<void> {
+export async function insertBlock(db: Db, personId: number, memberId: number): Promise<void> {
   await db
     .insertInto('forumBlocks')
-    .values({ customerId, memberId })
+    .values({ personId, memberId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
-export async function deleteBlock(db: Db, customerId: number, memberId: number): Promise<void> {
+export async function deleteBlock(db: Db, personId: number, memberId: number): Promise<void> {
   await db
     .deleteFrom('forumBlocks')
-    .where('customerId', '=', customerId)
+    .where('personId', '=', personId)
     .where('memberId', '=', memberId)
     .execute();
 }

@@ -7,9 +7,9 @@ export type Reader = number | undefined;
 export function notBlocked(reader: Reader, authorColumn: string): RawBuilder<SqlBool> {
   if (reader === undefined) return sql<SqlBool>`true`;
   return sql<SqlBool>`coalesce(${sql.ref(authorColumn)}, 0) <> all (
-    array(select member_id from forum_blocks where customer_id = ${reader}))`;
+    array(select member_id from forum_blocks where person_id = ${reader}))`;
 }
 
 export function memberIdOf(reader: Reader): RawBuilder<number> {
-  return sql<number>`(select id from forum_members where customer_id = ${reader ?? null})`;
+  return sql<number>`(select id from forum_members where person_id = ${reader ?? null})`;
 }

@@ -92,6 +92,7 @@ export async function planRemoval(
     const first = sql`(select from ${gone} g join ${table} t on ${sameKey(key, 't', 'g')} where ${hasAny(dependant)} limit 1) first`;
     if ((await countOf(trx, first)) > 0) alongside.add(inWords(dependant.table));
   }
+  for (const part of target.parts ?? []) alongside.delete(inWords(part));
   const others =
     alongside.size > 0
       ? `, with ${inNumber(removal.removed, 'its', 'their')} ${[...alongside].join(', ')}`

@@ -30,6 +30,8 @@ export interface Target {
   /** Columns that the app changes too. A later change to one is kept by undo, and does not stop it. */
   readonly shared?: readonly string[];
   readonly notices?: readonly Notice[];
+  /** Tables that every record has rows in, so that a removal need not mention them. */
+  readonly parts?: readonly string[];
   /** Only supports the main table: its records are neither counted nor removed. */
   readonly isSupporting?: boolean;
   /** A job deletes old records, so one that has gone does not stop an undo. */

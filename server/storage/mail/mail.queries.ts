@@ -3,10 +3,7 @@ import type { MailTables } from './mail.tables';
 
 export interface LiveMailSession {
   sealedLogin: string;
-  customerId: number;
-  sessionId: number;
-  /** Of the account session. */
-  expiresAt: Date;
+  personId: number;
 }
 
 /** False when the account session has ended in the meantime. Keeps its newest `kept` mail sessions. */
@@ -34,7 +31,7 @@ export function findLiveMailSession(
   return db
     .selectFrom('mailSessions')
     .innerJoin('sessions', 'sessions.id', 'mailSessions.sessionId')
-    .select(['sealedLogin', 'customerId', 'sessionId', 'sessions.expiresAt'])
+    .select(['sealedLogin', 'personId'])
     .where('mailSessions.tokenHash', '=', tokenHash)
     .where('mailSessions.expiresAt', '>', now)
     .where('sessions.expiresAt', '>', now)

@@ -12,6 +12,7 @@ import status from './011-status';
 import news from './012-news';
 import mail from './013-mail';
 import secondFactors from './014-second-factors';
+import accounts from './015-accounts';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, string> = {
   '012-news': news,
   '013-mail': mail,
   '014-second-factors': secondFactors,
+  '015-accounts': accounts,
 };

@@ -18,7 +18,7 @@ export interface Identity {
 export async function selectRemovedIds(db: Db, username: string): Promise<number[]> {
   const { rows } = await sql<{ id: number }>`
     select (before->>'id')::bigint as id from import_changes
-    where table_name = 'customers' and action = 'removed' and key->>'username' = ${username} order by 1 desc
+    where table_name = 'accounts' and action = 'removed' and key->>'username' = ${username} order by 1 desc
   `.execute(db);
   return rows.map(({ id }) => id);
 }
@@ -26,10 +26,10 @@ export async function selectRemovedIds(db: Db, username: string): Promise<number
 /** The customer's lines, and those that an import took away and that nobody has had since. */
 export async function selectNumbers(db: Db, ids: readonly number[]): Promise<string[]> {
   const { rows } = await sql<{ number: string }>`
-    select number from connections where customer_id = any (${ids}::bigint[])
+    select number from connections where account_id = any (${ids}::bigint[])
     union
     select before->>'number' from import_changes c
-    where table_name = 'connections' and action <> 'changed' and (before->>'customer_id')::bigint = any (${ids}::bigint[])
+    where table_name = 'connections' and action <> 'changed' and (before->>'account_id')::bigint = any (${ids}::bigint[])
       and not exists (select from connections where number = c.before->>'number')
   `.execute(db);
   return rows.map(({ number }) => number);
@@ -62,17 +62,19 @@ async function deleteHistory(trx: Db, condition: RawBuilder<unknown>): Promise<R
  */
 async function eraseFromHistory(trx: Db, { id, ids, username, numbers }: Identity): Promise<number[]> {
   const { rows: present } = await sql<Row>`
-    select 'connections' as table_name, id from connections where customer_id = ${id ?? null}
-    union all select 'forum_members', id from forum_members where customer_id = ${id ?? null}
+    select 'connections' as table_name, id from connections where account_id = ${id ?? null}
+    union all select 'forum_members', id from forum_members where person_id = ${id ?? null}
     union all select 'posts', id from posts where author_id = ${memberIdOf(id)}
     union all select 'discussions', id from discussions where author_id = ${memberIdOf(id)}
   `.execute(trx);
   const own = await deleteHistory(
     trx,
-    sql`(table_name = 'customers' and key->>'username' = ${username})
+    sql`(table_name = 'accounts' and key->>'username' = ${username})
       or (table_name in ('connections', 'usage') and key->>'number' = any (${numbers}::text[]))
-      or ((before->>'customer_id')::bigint = any (${ids}::bigint[])
-        and not (table_name = 'bills' and (before->>'customer_id')::bigint = ${id ?? 0}))`,
+      or (table_name = 'people' and before->>'username' = ${username})
+      or (before->>'person_id')::bigint = any (${ids}::bigint[])
+      or ((before->>'account_id')::bigint = any (${ids}::bigint[])
+        and not (table_name = 'bills' and (before->>'account_id')::bigint = ${id ?? 0}))`,
   );
   const found = [present, own];
   const idsIn = (rows: Row[], table: string): number[] =>
@@ -114,9 +116,9 @@ export async function eraseCopies(trx: Db, identity: Identity): Promise<void> {
   await sql`update discussions set title = '…' where id = any (${discussions}::bigint[])`.execute(trx);
   // Replies to staff name the customer, and a reply to another member may quote a post.
   await sql`
-    delete from idempotent_writes where customer_id = any (${ids}::bigint[])
+    delete from idempotent_writes where person_id = any (${ids}::bigint[])
       or strpos(body, ${`"username":${JSON.stringify(username)}`}) > 0
-      or strpos(body, (select format('"authorId":"%s"', id) from forum_members where customer_id = ${id ?? null})) > 0
+      or strpos(body, (select format('"authorId":"%s"', id) from forum_members where person_id = ${id ?? null})) > 0
   `.execute(trx);
   await sql`delete from pgboss.job where data->>'username' = ${username}`.execute(trx);
 }

@@ -16,23 +16,26 @@ const LEFT_OUT = [
 ];
 
 const numbersOf = (id: number): RawBuilder<unknown> =>
-  sql`(select number from connections where customer_id = ${id})`;
+  sql`(select number from connections where account_id = ${id})`;
 
 /** Every table that holds something about a customer, and which of its rows do. */
 export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
-  const own = sql`customer_id = ${id}`;
+  const held = sql`account_id = ${id}`;
+  const own = sql`person_id = ${id}`;
   const authored = sql`author_id in (select id from forum_members where ${own})`;
   return {
-    customers: sql`id = ${id}`,
-    connections: own,
-    subscriptions: sql`connection_id in (select id from connections where ${own})`,
+    accounts: sql`id = ${id}`,
+    people: sql`id = ${id}`,
+    memberships: own,
+    connections: held,
+    subscriptions: sql`connection_id in (select id from connections where ${held})`,
     usage: sql`number in ${numbersOf(id)}`,
     mobile_sessions: sql`number in ${numbersOf(id)}`,
     sessions: own,
     second_factors: own,
-    bills: own,
-    payments: own,
-    orders: own,
+    bills: held,
+    payments: held,
+    orders: held,
     reports: own,
     forum_members: own,
     discussions: authored,
@@ -59,10 +62,10 @@ export async function selectPersonalData(
 
 export async function hasBusinessUnderWay(trx: Db, id: number): Promise<boolean> {
   // The lock makes a payment or order that starts now wait, since its foreign key needs the row.
-  await trx.selectFrom('customers').select('id').where('id', '=', id).forUpdate().execute();
+  await trx.selectFrom('accounts').select('id').where('id', '=', id).forUpdate().execute();
   const { rows } = await sql<{ underWay: boolean }>`
-    select exists (select from payments where customer_id = ${id} and status in ('starting', 'open'))
-      or exists (select from orders where customer_id = ${id} and state = 'pending') as under_way
+    select exists (select from payments where account_id = ${id} and status in ('starting', 'open'))
+      or exists (select from orders where account_id = ${id} and state = 'pending') as under_way
   `.execute(trx);
   return rows[0]?.underWay === true;
 }
@@ -87,10 +90,15 @@ const ERASED = [
 export async function erasePersonalData(trx: Db, id: number, pseudonym: string): Promise<void> {
   const rows = personalRows(id);
   for (const table of ERASED) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
-  await sql`update contest_entries set customer_id = null where customer_id = ${id}`.execute(trx);
-  await trx.deleteFrom('passwordResets').where('customerId', '=', id).execute();
+  await sql`update contest_entries set person_id = null where person_id = ${id}`.execute(trx);
+  await trx.deleteFrom('passwordResets').where('personId', '=', id).execute();
   await trx
-    .updateTable('customers')
+    .updateTable('accounts')
+    .set({ username: pseudonym, name: pseudonym, email: null, address: null, postcode: null, city: null })
+    .where('id', '=', id)
+    .execute();
+  await trx
+    .updateTable('people')
     .set({ username: pseudonym, name: pseudonym, email: null, passwordHash: null })
     .where('id', '=', id)
     .execute();

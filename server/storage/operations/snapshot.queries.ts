@@ -52,8 +52,10 @@ export async function readUnfinishedJobs(db: Db): Promise<UnfinishedJob[]> {
 
 /** A database that was only started, and never fed, holds nothing that a restore could destroy. */
 export async function isUnused(db: Db): Promise<boolean> {
+  // The tables have the version of the backup, and 1.0.0 had another name for this one.
+  const accounts = (await listTables(db)).includes('accounts') ? 'accounts' : 'customers';
   const { rows } = await sql<{ used: boolean }>`
-    select exists (select from customers) or exists (select from audit_log) as used
+    select exists (select from ${sql.id(accounts)}) or exists (select from audit_log) as used
   `.execute(db);
   return rows[0]?.used === false;
 }

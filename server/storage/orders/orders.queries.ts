@@ -6,12 +6,12 @@ import type { ServiceKey } from './services.queries';
 
 export type OrderRow = Selectable<Schema['orders']> & { username: string };
 
-function orders(db: Db): SelectQueryBuilder<Schema, 'orders' | 'customers', OrderRow> {
+function orders(db: Db): SelectQueryBuilder<Schema, 'orders' | 'accounts', OrderRow> {
   return db
     .selectFrom('orders')
-    .innerJoin('customers', 'customers.id', 'orders.customerId')
+    .innerJoin('accounts', 'accounts.id', 'orders.accountId')
     .selectAll('orders')
-    .select('customers.username');
+    .select('accounts.username');
 }
 
 /** Undefined when the service already has a pending order, or this write has already made one. */
@@ -63,23 +63,23 @@ export function selectOrders(
 ): Promise<OrderRow[]> {
   let query = orders(db).orderBy('orders.id', 'desc').limit(filter.limit);
   if (filter.beforeId !== undefined) query = query.where('orders.id', '<', filter.beforeId);
-  if (filter.state) query = query.where('state', '=', filter.state);
+  if (filter.state) query = query.where('orders.state', '=', filter.state);
   if (filter.placedBefore) query = query.where('placedAt', '<=', filter.placedBefore);
   return query.execute();
 }
 
 /** A customer's orders that have changed, or will change, what they pay. */
-export function selectEffectiveOrders(db: Db, customerId: number, since: Date): Promise<OrderRow[]> {
+export function selectEffectiveOrders(db: Db, accountId: number, since: Date): Promise<OrderRow[]> {
   return orders(db)
-    .where('customerId', '=', customerId)
+    .where('accountId', '=', accountId)
     .where('placedAt', '>=', since)
-    .where('state', '!=', 'failed')
+    .where('orders.state', '!=', 'failed')
     .execute();
 }
 
 export function lockOrdersToRemind(db: Db, now: Date, limit: number): Promise<OrderRow[]> {
   return orders(db)
-    .where('state', '=', 'pending')
+    .where('orders.state', '=', 'pending')
     .where('remindAt', '<=', now)
     .orderBy('remindAt')
     .limit(limit)

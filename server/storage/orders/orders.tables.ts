@@ -19,7 +19,7 @@ export interface OrdersTables {
   orders: {
     id: Generated<number>;
     writeId: string;
-    customerId: number;
+    accountId: number;
     connectionId: number | null;
     serviceId: number;
     action: OrderAction;

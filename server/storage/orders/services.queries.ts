@@ -21,14 +21,14 @@ export interface ServiceRow extends Selectable<Schema['services']> {
 
 export function selectConnections(
   db: Db,
-  customerId: number,
+  accountId: number,
   afterId: number,
   limit: number,
 ): Promise<ConnectionRow[]> {
   return db
     .selectFrom('connections')
     .selectAll()
-    .where('customerId', '=', customerId)
+    .where('accountId', '=', accountId)
     .where('id', '>', afterId)
     .orderBy('id')
     .limit(limit)
@@ -36,12 +36,12 @@ export function selectConnections(
 }
 
 /** In a transaction, it also makes other writers about this connection wait their turn. */
-export function lockConnection(db: Db, customerId: number, id: number): Promise<ConnectionRow | undefined> {
+export function lockConnection(db: Db, accountId: number, id: number): Promise<ConnectionRow | undefined> {
   return db
     .selectFrom('connections')
     .selectAll()
     .where('id', '=', id)
-    .where('customerId', '=', customerId)
+    .where('accountId', '=', accountId)
     .forNoKeyUpdate()
     .executeTakeFirst();
 }
@@ -49,7 +49,7 @@ export function lockConnection(db: Db, customerId: number, id: number): Promise<
 /** One statement, so that an order and the subscription that its result wrote are always seen together. */
 export function selectServices(
   db: Db,
-  customerId: number,
+  accountId: number,
   which: { only: ServiceKey } | { after: ServiceKey; limit: number },
 ): Promise<ServiceRow[]> {
   const query = db
@@ -65,7 +65,7 @@ export function selectServices(
           .select(['id', 'action', 'state', 'reason', 'placedAt'])
           .whereRef('orders.connectionId', '=', 'c.id')
           .whereRef('orders.serviceId', '=', 's.id')
-          .whereRef('orders.customerId', '=', 'c.customerId')
+          .whereRef('orders.accountId', '=', 'c.accountId')
           .orderBy('orders.id', 'desc')
           .limit(1)
           .as('o'),
@@ -82,7 +82,7 @@ export function selectServices(
       'o.reason as orderReason',
       'o.placedAt as orderPlacedAt',
     ])
-    .where('c.customerId', '=', customerId);
+    .where('c.accountId', '=', accountId);
   if ('only' in which) {
     return query
       .where(sql<boolean>`(s.on_sale or held.state is not null or o.id is not null)`)

@@ -131,10 +131,10 @@ function shownPayments(db: Db): SelectQueryBuilder<Schema, 'payments' | 'bills',
 /** Newest first. */
 export function selectShownPayments(
   db: Db,
-  filter: { customerId: number; id?: number; billId?: number; beforeId?: number | undefined },
+  filter: { accountId: number; id?: number; billId?: number; beforeId?: number | undefined },
   limit: number,
 ): Promise<ShownPaymentRow[]> {
-  let query = shownPayments(db).where('payments.customerId', '=', filter.customerId);
+  let query = shownPayments(db).where('payments.accountId', '=', filter.accountId);
   if (filter.id) query = query.where('payments.id', '=', filter.id);
   if (filter.billId) query = query.where('billId', '=', filter.billId);
   if (filter.beforeId) query = query.where('payments.id', '<', filter.beforeId);
@@ -150,7 +150,7 @@ export function selectPaymentsInRange(
 ): Promise<(ShownPaymentRow & { username: string })[]> {
   const instant = sql.ref(`payments.${column}`);
   return shownPayments(db)
-    .innerJoin('customers', 'customers.id', 'payments.customerId')
+    .innerJoin('accounts', 'accounts.id', 'payments.accountId')
     .select('username')
     .where(sql<boolean>`(${instant}, payments.id) > (${range.after[0]}, ${range.after[1]})`)
     .where(instant, '<', range.before)

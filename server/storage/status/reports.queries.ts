@@ -5,18 +5,18 @@ import type { Schema } from '../schema';
 
 export type ReportRow = Selectable<Schema['reports']> & { username: string };
 
-function reports(db: Db): SelectQueryBuilder<Schema, 'reports' | 'customers', ReportRow> {
+function reports(db: Db): SelectQueryBuilder<Schema, 'reports' | 'accounts', ReportRow> {
   return db
     .selectFrom('reports')
-    .innerJoin('customers', 'customers.id', 'reports.customerId')
+    .innerJoin('accounts', 'accounts.id', 'reports.accountId')
     .selectAll('reports')
-    .select('customers.username');
+    .select('accounts.username');
 }
 
 /** False when this write has already made its report. */
 export async function insertReport(
   db: Db,
-  report: Pick<ReportRow, 'writeId' | 'customerId' | 'subject' | 'description' | 'createdAt'>,
+  report: Pick<ReportRow, 'writeId' | 'accountId' | 'personId' | 'subject' | 'description' | 'createdAt'>,
 ): Promise<boolean> {
   const row = await db
     .insertInto('reports')
@@ -52,11 +52,12 @@ export async function updateReport(
 
 export function selectReports(
   db: Db,
-  filter: { customerId?: number; state?: ReportState; beforeId?: number; limit: number },
+  filter: { accountId?: number; personId?: number; state?: ReportState; beforeId?: number; limit: number },
 ): Promise<ReportRow[]> {
   let query = reports(db).orderBy('reports.id', 'desc').limit(filter.limit);
-  if (filter.customerId !== undefined) query = query.where('customerId', '=', filter.customerId);
-  if (filter.state) query = query.where('state', '=', filter.state);
+  if (filter.personId !== undefined) query = query.where('personId', '=', filter.personId);
+  if (filter.accountId !== undefined) query = query.where('accountId', '=', filter.accountId);
+  if (filter.state) query = query.where('reports.state', '=', filter.state);
   if (filter.beforeId !== undefined) query = query.where('reports.id', '<', filter.beforeId);
   return query.execute();
 }

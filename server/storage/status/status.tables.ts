@@ -12,7 +12,9 @@ export interface StatusTables {
   reports: {
     id: Generated<number>;
     writeId: string;
-    customerId: number;
+    accountId: number;
+    /** Who wrote it. */
+    personId: number;
     subject: ReportSubject;
     description: string;
     state: Generated<ReportState>;

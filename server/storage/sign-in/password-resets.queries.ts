@@ -2,28 +2,28 @@ import type { Db } from '../database';
 
 export async function saveResetCode(
   db: Db,
-  customerId: number,
+  personId: number,
   codeHash: string,
   expiresAt: Date,
 ): Promise<void> {
   await db
     .insertInto('passwordResets')
-    .values({ customerId, codeHash, expiresAt })
-    .onConflict((conflict) => conflict.column('customerId').doUpdateSet({ codeHash, expiresAt, attempts: 0 }))
+    .values({ personId, codeHash, expiresAt })
+    .onConflict((conflict) => conflict.column('personId').doUpdateSet({ codeHash, expiresAt, attempts: 0 }))
     .execute();
 }
 
 /** Spends one attempt and gives the hash to check, unless the code has expired or has none left. */
 export async function spendResetAttempt(
   db: Db,
-  customerId: number,
+  personId: number,
   now: Date,
   maxAttempts: number,
 ): Promise<string | undefined> {
   const row = await db
     .updateTable('passwordResets')
     .set((eb) => ({ attempts: eb('attempts', '+', 1) }))
-    .where('customerId', '=', customerId)
+    .where('personId', '=', personId)
     .where('expiresAt', '>', now)
     .where('attempts', '<', maxAttempts)
     .returning('codeHash')
@@ -31,20 +31,20 @@ export async function spendResetAttempt(
   return row?.codeHash;
 }
 
-export async function returnResetAttempt(db: Db, customerId: number, codeHash: string): Promise<void> {
+export async function returnResetAttempt(db: Db, personId: number, codeHash: string): Promise<void> {
   await db
     .updateTable('passwordResets')
     .set((eb) => ({ attempts: eb('attempts', '-', 1) }))
-    .where('customerId', '=', customerId)
+    .where('personId', '=', personId)
     .where('codeHash', '=', codeHash)
     .execute();
 }
 
 /** Gives the hash of the code that was deleted, if there was one. */
-export async function deleteResetCode(db: Db, customerId: number): Promise<string | undefined> {
+export async function deleteResetCode(db: Db, personId: number): Promise<string | undefined> {
   const row = await db
     .deleteFrom('passwordResets')
-    .where('customerId', '=', customerId)
+    .where('personId', '=', personId)
     .returning('codeHash')
     .executeTakeFirst();
   return row?.codeHash;

@@ -1,6 +1,6 @@
 import { Secret, TOTP } from 'otpauth';
 import type { SecondFactorSetup } from '../../../src/shared/contract/session';
-import type { SecondFactorRow } from '../../storage/accounts/second-factors.queries';
+import type { SecondFactorRow } from '../../storage/sign-in/second-factors.queries';
 import { sha256 } from '../../utils/tokens';
 
 const RECOVERY_CODES = 10;

@@ -4,16 +4,16 @@ import type { Schema } from '../schema';
 
 export type SecondFactorRow = Selectable<Schema['secondFactors']>;
 
-export function findSecondFactor(db: Db, customerId: number): Promise<SecondFactorRow | undefined> {
-  return db.selectFrom('secondFactors').selectAll().where('customerId', '=', customerId).executeTakeFirst();
+export function findSecondFactor(db: Db, personId: number): Promise<SecondFactorRow | undefined> {
+  return db.selectFrom('secondFactors').selectAll().where('personId', '=', personId).executeTakeFirst();
 }
 
 /** Of two transactions with the same code, the second waits here and then finds it spent. */
-export function lockSecondFactor(trx: Db, customerId: number): Promise<SecondFactorRow | undefined> {
+export function lockSecondFactor(trx: Db, personId: number): Promise<SecondFactorRow | undefined> {
   return trx
     .selectFrom('secondFactors')
     .selectAll()
-    .where('customerId', '=', customerId)
+    .where('personId', '=', personId)
     .forUpdate()
     .executeTakeFirst();
 }
@@ -21,33 +21,33 @@ export function lockSecondFactor(trx: Db, customerId: number): Promise<SecondFac
 /** Replaces a setup that was never finished. False when the customer has one that is on. */
 export async function saveSetup(
   db: Db,
-  customerId: number,
+  personId: number,
   secret: string,
   recoveryHashes: string[],
 ): Promise<boolean> {
   const keys = { secret, recoveryHashes: jsonb(recoveryHashes) };
   const row = await db
     .insertInto('secondFactors')
-    .values({ customerId, lastStep: 0, ...keys })
+    .values({ personId, lastStep: 0, ...keys })
     .onConflict((conflict) =>
-      conflict.column('customerId').doUpdateSet(keys).where('secondFactors.enabledAt', 'is', null),
+      conflict.column('personId').doUpdateSet(keys).where('secondFactors.enabledAt', 'is', null),
     )
-    .returning('customerId')
+    .returning('personId')
     .executeTakeFirst();
   return row !== undefined;
 }
 
 export async function updateSecondFactor(
   trx: Db,
-  { customerId, recoveryHashes, lastStep, enabledAt }: SecondFactorRow,
+  { personId, recoveryHashes, lastStep, enabledAt }: SecondFactorRow,
 ): Promise<void> {
   await trx
     .updateTable('secondFactors')
     .set({ recoveryHashes: jsonb(recoveryHashes), lastStep, enabledAt })
-    .where('customerId', '=', customerId)
+    .where('personId', '=', personId)
     .execute();
 }
 
-export async function deleteSecondFactor(db: Db, customerId: number): Promise<void> {
-  await db.deleteFrom('secondFactors').where('customerId', '=', customerId).execute();
+export async function deleteSecondFactor(db: Db, personId: number): Promise<void> {
+  await db.deleteFrom('secondFactors').where('personId', '=', personId).execute();
 }

@@ -1,5 +1,6 @@
 import type { Profile, Session, SessionRequest, SignedInDevice } from '../../../src/shared/contract/session';
-import { findCustomer } from '../../storage/accounts/customers.queries';
+import { groupBy } from '../../../src/utils/group-by';
+import { findPerson } from '../../storage/people/people.queries';
 import {
   deleteAllSessions,
   deleteSession,
@@ -9,70 +10,83 @@ import {
   insertSession,
   keepNewestSessions,
   listLiveSessions,
-} from '../../storage/accounts/sessions.queries';
+} from '../../storage/sign-in/sessions.queries';
 import type { Db } from '../../storage/database';
 import { after, DAY, HOUR } from '../../utils/durations';
-import { found, notFound } from '../../utils/refusal';
+import { found, notFound, Refusal } from '../../utils/refusal';
+import { ACCOUNT_TEXTS } from '../../utils/texts/account.texts';
 import { newToken, sha256 } from '../../utils/tokens';
+import type { Caller } from '../accounts/caller';
 import { batched } from '../plumbing/batching';
 import type { Context } from '../plumbing/context';
-import { confirmPassword, requireCustomer } from './customers';
+import { confirmPassword, requirePerson } from '../people/people';
 import { logSecurityEvent } from './security-log';
 
 const IDLE_LIFE_MS = 30 * DAY;
 const TOTAL_LIFE_MS = 365 * DAY;
 /** Renewing on every request would turn every read into a write. */
 const RENEW_AFTER_MS = HOUR;
-const MAX_SESSIONS_PER_CUSTOMER = 50;
-
-/** The customer behind a request. */
-export interface Caller {
-  readonly customerId: number;
-  readonly sessionId: number;
-  readonly expiresAt: Date;
-}
+const MAX_SESSIONS_PER_PERSON = 50;
 
 export async function openSession(
   context: Context,
   db: Db,
-  customerId: number,
+  personId: number,
   { deviceName, replaces }: SessionRequest = {},
 ): Promise<Session> {
   const accessToken = newToken('tcs');
   const now = context.now();
   const expiresAt = after(now, IDLE_LIFE_MS);
   const tokenHash = sha256(accessToken);
-  await insertSession(db, { tokenHash, customerId, deviceName, createdAt: now, lastSeenAt: now, expiresAt });
-  await keepNewestSessions(db, customerId, MAX_SESSIONS_PER_CUSTOMER, replaces);
-  return { userId: String(customerId), accessToken, expiresAt: expiresAt.toISOString() };
+  await insertSession(db, { tokenHash, personId, deviceName, createdAt: now, lastSeenAt: now, expiresAt });
+  await keepNewestSessions(db, personId, MAX_SESSIONS_PER_PERSON, replaces);
+  return { userId: String(personId), accessToken, expiresAt: expiresAt.toISOString() };
 }
 
-// Never cached, so a sign-out holds everywhere at once.
+// Never cached, so a sign-out, a removal from a household or a suspension holds everywhere at once.
 const findSession = batched(500, async (db, hashes: readonly string[]) => {
-  const rows = new Map((await findSessions(db, hashes)).map((row) => [row.tokenHash, row]));
-  return hashes.map((hash) => rows.get(hash));
+  const rows = groupBy(await findSessions(db, hashes), (row) => row.tokenHash);
+  return hashes.map((hash) => rows.get(hash) ?? []);
 });
 
-/** Finds a token's live session, and renews it. */
-export async function identifyCustomer(context: Context, token: string): Promise<Caller | undefined> {
-  const session = await findSession(context, sha256(token));
+/** Finds a token's live session, and renews it. Without `wantedAccount`, a person acts in their own, or their oldest. */
+export async function identifyCaller(
+  context: Context,
+  token: string,
+  wantedAccount?: string,
+): Promise<Caller | undefined> {
+  const rows = await findSession(context, sha256(token));
+  const [session] = rows;
   const now = context.now();
   if (!session || session.expiresAt <= now) return undefined;
+  const { id: sessionId, personId } = session;
+  const membership = wantedAccount
+    ? rows.find(({ accountId }) => String(accountId) === wantedAccount)
+    : (rows.find(({ accountId }) => accountId === personId) ?? session);
+  const { accountId, role, state, connectionId } = membership ?? {};
+  if (!accountId || !role || !state) {
+    throw new Refusal(
+      session.accountId ? 'forbidden' : 'unauthenticated',
+      'not-a-member',
+      ACCOUNT_TEXTS.notAMember,
+    );
+  }
   let { expiresAt } = session;
   if (after(session.lastSeenAt, RENEW_AFTER_MS) <= now) {
     expiresAt = new Date(Math.min(now.getTime() + IDLE_LIFE_MS, session.createdAt.getTime() + TOTAL_LIFE_MS));
-    await extendSession(context.db, session.id, now, expiresAt);
+    await extendSession(context.db, sessionId, now, expiresAt);
   }
-  return { customerId: session.customerId, sessionId: session.id, expiresAt };
+  const onlyConnectionId = role === 'member' ? (connectionId ?? 0) : undefined;
+  return { personId, accountId, role, state, onlyConnectionId, sessionId, expiresAt };
 }
 
 export async function readProfile(context: Context, caller: Caller): Promise<Profile> {
-  const { id, username, name } = found(await findCustomer(context.db, caller.customerId));
+  const { id, username, name } = found(await findPerson(context.db, caller.personId));
   return { userId: String(id), username, name, expiresAt: caller.expiresAt.toISOString() };
 }
 
-export async function listDevices(context: Context, caller: Caller): Promise<SignedInDevice[]> {
-  const sessions = await listLiveSessions(context.db, caller.customerId, context.now());
+export async function listSessions(context: Context, caller: Caller): Promise<SignedInDevice[]> {
+  const sessions = await listLiveSessions(context.db, caller.personId, context.now());
   return sessions.map((session) => ({
     id: String(session.id),
     deviceName: session.deviceName ?? undefined,
@@ -83,22 +97,22 @@ export async function listDevices(context: Context, caller: Caller): Promise<Sig
 }
 
 export async function endSession(context: Context, caller: Caller, sessionId: number): Promise<void> {
-  if (!(await deleteSession(context.db, caller.customerId, sessionId))) throw notFound();
+  if (!(await deleteSession(context.db, caller.personId, sessionId))) throw notFound();
 }
 
 /** Needs the password, so that whoever holds one session cannot throw the owner out of the others. */
-export async function signOutDevice(
+export async function endOtherSession(
   context: Context,
   caller: Caller,
   sessionId: number,
   password: string,
 ): Promise<void> {
-  await confirmPassword(context, caller.customerId, password);
+  await confirmPassword(context, caller.personId, password);
   await endSession(context, caller, sessionId);
 }
 
 export async function endSessionsAsStaff(context: Context, username: string): Promise<void> {
-  const { id } = await requireCustomer(context, username);
+  const { id } = await requirePerson(context, username);
   await deleteSessionsExcept(context.db, id);
   logSecurityEvent(context, 'signed-out-by-staff', id);
 }

@@ -2,13 +2,13 @@ import { randomInt } from 'node:crypto';
 import type { Language } from '../../../src/shared/contract/common';
 import type { ResetConfirmation, Session } from '../../../src/shared/contract/session';
 import { RESET_CODE_DIGITS } from '../../../src/shared/limits';
-import { findCustomerByUsername, holdOffSignIns } from '../../storage/accounts/customers.queries';
+import { findPersonByUsername, holdOffSignIns } from '../../storage/people/people.queries';
 import {
   deleteResetCode,
   returnResetAttempt,
   saveResetCode,
   spendResetAttempt,
-} from '../../storage/accounts/password-resets.queries';
+} from '../../storage/sign-in/password-resets.queries';
 import { after, HOUR, MINUTE } from '../../utils/durations';
 import { notConfigured, Refusal } from '../../utils/refusal';
 import { normaliseUsername } from '../../utils/username';
@@ -37,18 +37,18 @@ export const sendResetCode: Job<{ username: string; language: Language }> = {
   retry: { limit: 4, delaySeconds: 10, maxDelaySeconds: 120 },
   async run(context, { username, language }) {
     const { operator, settings } = context;
-    const customer = await findCustomerByUsername(context.db, username);
-    if (!customer?.email || !settings.SMTP_URL) return;
+    const person = await findPersonByUsername(context.db, username);
+    if (!person?.email || !settings.SMTP_URL) return;
     const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
     const expiresAt = after(context.now(), CODE_LIFE_MINUTES * MINUTE);
-    await saveResetCode(context.db, customer.id, await hashSecret(code), expiresAt);
+    await saveResetCode(context.db, person.id, await hashSecret(code), expiresAt);
     await smtpTransport(settings.SMTP_URL).sendMail({
       from: { name: operator.name, address: operator.contacts.email },
-      to: { name: customer.name, address: customer.email },
+      to: { name: person.name, address: person.email },
       subject: SIGN_IN_TEXTS.codeSubject(operator.name)[language],
       text: SIGN_IN_TEXTS.codeMail(operator.name, code, CODE_LIFE_MINUTES)[language],
     });
-    logSecurityEvent(context, 'reset-code-sent', customer.id);
+    logSecurityEvent(context, 'reset-code-sent', person.id);
   },
 };
 
@@ -76,33 +76,28 @@ export async function confirmReset(
 ): Promise<Session> {
   // Before the code, so that choosing again costs none of its tries.
   await requireStrongPassword(context, reset.newPassword, { username: reset.username, field: 'newPassword' });
-  const customer = await findCustomerByUsername(context.db, reset.username);
-  const codeHash = await spendResetAttempt(
-    context.db,
-    customer?.id ?? 0,
-    context.now(),
-    MAX_ATTEMPTS_PER_CODE,
-  );
-  if (!(await matchesHash(reset.code, codeHash)) || !customer || !codeHash) {
-    logSecurityEvent(context, 'wrong-reset-code', customer?.id);
+  const person = await findPersonByUsername(context.db, reset.username);
+  const codeHash = await spendResetAttempt(context.db, person?.id ?? 0, context.now(), MAX_ATTEMPTS_PER_CODE);
+  if (!(await matchesHash(reset.code, codeHash)) || !person || !codeHash) {
+    logSecurityEvent(context, 'wrong-reset-code', person?.id);
     throw wrongCode();
   }
   // The right code is no guess, and comes again after a leaked password or with the second step.
-  await returnResetAttempt(context.db, customer.id, codeHash);
+  await returnResetAttempt(context.db, person.id, codeHash);
   // After the code, so that a stranger cannot make the server call out.
   await requireUnleakedPassword(context, reset.newPassword, 'newPassword');
   const passwordHash = await hashSecret(reset.newPassword);
-  await forgiveSignIns(context, customer.username, address);
+  await forgiveSignIns(context, person.username, address);
   const session = await withSecondFactor(
     context,
-    { customerId: customer.id, code: reset.oneTimeCode },
-    (trx) => holdOffSignIns(trx, customer.id),
+    { personId: person.id, code: reset.oneTimeCode },
+    (trx) => holdOffSignIns(trx, person.id),
     async (trx) => {
-      if ((await deleteResetCode(trx, customer.id)) !== codeHash) throw wrongCode();
-      await replacePassword(trx, customer.id, passwordHash);
-      return openSession(context, trx, customer.id, reset);
+      if ((await deleteResetCode(trx, person.id)) !== codeHash) throw wrongCode();
+      await replacePassword(trx, person.id, passwordHash);
+      return openSession(context, trx, person.id, reset);
     },
   );
-  logSecurityEvent(context, 'password-reset', customer.id);
+  logSecurityEvent(context, 'password-reset', person.id);
   return session;
 }

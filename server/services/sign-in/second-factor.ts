@@ -3,25 +3,25 @@ import type {
   SecondFactorRemoval,
   SecondFactorSetup,
 } from '../../../src/shared/contract/session';
-import { holdOffSignIns } from '../../storage/accounts/customers.queries';
+import { holdOffSignIns } from '../../storage/people/people.queries';
 import {
   deleteSecondFactor,
   findSecondFactor,
   lockSecondFactor,
   saveSetup,
   updateSecondFactor,
-} from '../../storage/accounts/second-factors.queries';
-import { deleteSessionsExcept } from '../../storage/accounts/sessions.queries';
+} from '../../storage/sign-in/second-factors.queries';
+import { deleteSessionsExcept } from '../../storage/sign-in/sessions.queries';
 import type { Db } from '../../storage/database';
 import { DAY, MINUTE } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import type { Context } from '../plumbing/context';
 import { forgive, spend, type Throttle } from '../plumbing/throttle';
-import { confirmPassword, requireCustomer } from './customers';
+import { confirmPassword, requirePerson } from '../people/people';
 import { afterCode, isRecoveryCode, newSetup, recoveryHash } from './one-time-codes';
 import { logSecurityEvent } from './security-log';
-import type { Caller } from './sessions';
+import type { Caller } from '../accounts/caller';
 
 const TRIES: Throttle[] = [
   { name: 'one-time-code', limit: 5, windowMs: 15 * MINUTE },
@@ -49,46 +49,46 @@ function alreadyOn(): Refusal {
  */
 export async function withSecondFactor<T>(
   context: Context,
-  { customerId, code }: { customerId: number; code: string | undefined },
+  { personId, code }: { personId: number; code: string | undefined },
   lock: (trx: Db) => Promise<unknown>,
   work: (trx: Db) => Promise<T>,
 ): Promise<T> {
   // Counted first, so that guesses sent side by side cannot outrun the count. Recovery codes are not
   // counted, so whoever uses up the tries cannot shut the owner out.
   if (code !== undefined && !isRecoveryCode(code))
-    for (const throttle of TRIES) await spend(context, throttle, customerId);
+    for (const throttle of TRIES) await spend(context, throttle, personId);
   const { result, spent } = await context.db.transaction().execute(async (trx) => {
     await lock(trx);
-    return { spent: await spendCode(context, trx, customerId, code), result: await work(trx) };
+    return { spent: await spendCode(context, trx, personId, code), result: await work(trx) };
   });
-  if (spent) await forgiveTries(context, customerId);
+  if (spent) await forgiveTries(context, personId);
   return result;
 }
 
-function forgiveTries(context: Context, customerId: number): Promise<void> {
-  return forgive(context, ...TRIES.map((throttle): [Throttle, number] => [throttle, customerId]));
+function forgiveTries(context: Context, personId: number): Promise<void> {
+  return forgive(context, ...TRIES.map((throttle): [Throttle, number] => [throttle, personId]));
 }
 
 /** False when the customer has no second factor. */
-async function spendCode(context: Context, trx: Db, customerId: number, code?: string): Promise<boolean> {
-  const factor = await lockSecondFactor(trx, customerId);
+async function spendCode(context: Context, trx: Db, personId: number, code?: string): Promise<boolean> {
+  const factor = await lockSecondFactor(trx, personId);
   if (!factor?.enabledAt) return false;
   if (code === undefined) {
-    logSecurityEvent(context, 'second-factor-asked', customerId);
+    logSecurityEvent(context, 'second-factor-asked', personId);
     throw codeNeeded();
   }
   const spent = afterCode(factor, code, context.now());
   if (!spent) {
-    logSecurityEvent(context, 'wrong-second-factor', customerId);
+    logSecurityEvent(context, 'wrong-second-factor', personId);
     throw wrongCode();
   }
-  if (isRecoveryCode(code)) logSecurityEvent(context, 'recovery-code-used', customerId);
+  if (isRecoveryCode(code)) logSecurityEvent(context, 'recovery-code-used', personId);
   await updateSecondFactor(trx, spent);
   return true;
 }
 
 export async function readSecondFactor(context: Context, caller: Caller): Promise<SecondFactor> {
-  const factor = await findSecondFactor(context.db, caller.customerId);
+  const factor = await findSecondFactor(context.db, caller.personId);
   return factor?.enabledAt
     ? { enabled: true, recoveryCodesLeft: factor.recoveryHashes.length }
     : { enabled: false, recoveryCodesLeft: 0 };
@@ -100,56 +100,56 @@ export async function beginSetup(
   caller: Caller,
   password: string,
 ): Promise<SecondFactorSetup> {
-  const customer = await confirmPassword(context, caller.customerId, password);
-  const setup = newSetup(context.operator.name, customer.username);
-  if (!(await saveSetup(context.db, customer.id, setup.secret, setup.recoveryCodes.map(recoveryHash))))
+  const person = await confirmPassword(context, caller.personId, password);
+  const setup = newSetup(context.operator.name, person.username);
+  if (!(await saveSetup(context.db, person.id, setup.secret, setup.recoveryCodes.map(recoveryHash))))
     throw alreadyOn();
   return setup;
 }
 
 export async function confirmSetup(context: Context, caller: Caller, code: string): Promise<void> {
-  const { customerId } = caller;
-  await spend(context, CONFIRMATIONS, customerId);
+  const { personId } = caller;
+  await spend(context, CONFIRMATIONS, personId);
   await context.db.transaction().execute(async (trx) => {
-    await holdOffSignIns(trx, customerId);
-    const factor = await lockSecondFactor(trx, customerId);
+    await holdOffSignIns(trx, personId);
+    const factor = await lockSecondFactor(trx, personId);
     if (factor?.enabledAt) throw alreadyOn();
     // Only the app's own code shows that it has the key.
     const spent = factor && !isRecoveryCode(code) && afterCode(factor, code, context.now());
     if (!spent) throw wrongCode();
     await updateSecondFactor(trx, { ...spent, enabledAt: context.now() });
-    await deleteSessionsExcept(trx, customerId, caller.sessionId);
+    await deleteSessionsExcept(trx, personId, caller.sessionId);
   });
   // Earlier guesses were not at this key.
-  await forgiveTries(context, customerId);
-  logSecurityEvent(context, 'second-factor-on', customerId);
+  await forgiveTries(context, personId);
+  logSecurityEvent(context, 'second-factor-on', personId);
 }
 
 export async function removeSecondFactor(
   context: Context,
-  { customerId, sessionId }: Caller,
+  { personId, sessionId }: Caller,
   { password, oneTimeCode }: SecondFactorRemoval,
 ): Promise<void> {
-  await confirmPassword(context, customerId, password);
+  await confirmPassword(context, personId, password);
   await withSecondFactor(
     context,
-    { customerId, code: oneTimeCode },
-    (trx) => holdOffSignIns(trx, customerId),
-    (trx) => turnOff(trx, customerId, sessionId),
+    { personId, code: oneTimeCode },
+    (trx) => holdOffSignIns(trx, personId),
+    (trx) => turnOff(trx, personId, sessionId),
   );
-  logSecurityEvent(context, 'second-factor-off', customerId);
+  logSecurityEvent(context, 'second-factor-off', personId);
 }
 
 /** For a customer who has lost the app and the codes, or whose factor someone else turned on. */
 export async function clearSecondFactorAsStaff(context: Context, username: string): Promise<void> {
-  const { id } = await requireCustomer(context, username);
+  const { id } = await requirePerson(context, username);
   await context.db.transaction().execute((trx) => turnOff(trx, id));
   // The customer's form still holds the last code that they tried, and sends it again.
   await forgiveTries(context, id);
   logSecurityEvent(context, 'second-factor-cleared-by-staff', id);
 }
 
-async function turnOff(trx: Db, customerId: number, keptSessionId?: number): Promise<void> {
-  await deleteSecondFactor(trx, customerId);
-  await deleteSessionsExcept(trx, customerId, keptSessionId);
+async function turnOff(trx: Db, personId: number, keptSessionId?: number): Promise<void> {
+  await deleteSecondFactor(trx, personId);
+  await deleteSessionsExcept(trx, personId, keptSessionId);
 }

@@ -1,10 +1,10 @@
 import ipaddr from 'ipaddr.js';
 import type { Session, SignIn } from '../../../src/shared/contract/session';
 import {
-  findCustomerByUsername,
+  findPersonByUsername,
   holdPasswordHash,
   swapPasswordHash,
-} from '../../storage/accounts/customers.queries';
+} from '../../storage/people/people.queries';
 import { HOUR, MINUTE } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { normaliseUsername } from '../../utils/username';
@@ -47,20 +47,20 @@ export async function signIn(context: Context, attempt: SignIn, address: string)
 class HashChanged extends Error {}
 
 async function checkAndOpen(context: Context, attempt: SignIn, address: string): Promise<Session> {
-  const customer = await findCustomerByUsername(context.db, attempt.username);
-  const passwordHash = customer?.passwordHash;
-  if (!(await matchesHash(attempt.password, passwordHash)) || !customer || !passwordHash) {
+  const person = await findPersonByUsername(context.db, attempt.username);
+  const passwordHash = person?.passwordHash;
+  if (!(await matchesHash(attempt.password, passwordHash)) || !person || !passwordHash) {
     await countUse(context, FAILURES_PER_ADDRESS, networkOf(address));
-    logSecurityEvent(context, 'wrong-password', customer?.id);
+    logSecurityEvent(context, 'wrong-password', person?.id);
     throw wrongCredentials();
   }
-  const { id } = customer;
-  await forgiveSignIns(context, customer.username, address);
+  const { id } = person;
+  await forgiveSignIns(context, person.username, address);
   const stronger = isWeakHash(passwordHash) ? await hashSecret(attempt.password) : undefined;
   try {
     const session = await withSecondFactor(
       context,
-      { customerId: id, code: attempt.oneTimeCode },
+      { personId: id, code: attempt.oneTimeCode },
       async (trx) => {
         if (!(await holdPasswordHash(trx, id, passwordHash))) throw new HashChanged();
       },

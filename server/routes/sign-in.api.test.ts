@@ -1,6 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import { afterEach, describe, expect, test } from 'vitest';
-import { sendResetCode } from '../services/accounts/password-reset';
+import { sendResetCode } from '../services/sign-in/password-reset';
 import { countUse } from '../services/plumbing/throttle';
 import { useTestServer } from '../testing/test-server';
 import { DAY, HOUR, MINUTE } from '../utils/durations';
@@ -77,11 +77,10 @@ test('a weak imported hash gives way to a strong one at sign-in, also when two a
   const { db } = server.context;
   async function hashAfterSignIns(cost) {
     const passwordHash = await hash(password, cost);
-    await db.updateTable('customers').set({ passwordHash }).where('id', '=', id).execute();
+    await db.updateTable('people').set({ passwordHash }).where('id', '=', id).execute();
     const replies = await Promise.all([1, 2, 3].map(() => signIn(username, password)));
     expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
-    return (await db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst())
-      .passwordHash;
+    return (await db.selectFrom('people').selectAll().where('id', '=', id).executeTakeFirst()).passwordHash;
   }
   expect(await hashAfterSignIns({ memoryCost: 32_768, timeCost: 2 })).toContain('m=32768,t=2');
   expect(await hashAfterSignIns({ memoryCost: 19_456, timeCost: 1 })).toContain('m=19456,t=2');
@@ -156,7 +155,7 @@ describe('passwords', () => {
   test('a mailed code sets the first password, once', async () => {
     const customer = await server.addCustomer();
     await server.context.db
-      .updateTable('customers')
+      .updateTable('people')
       .set({ passwordHash: null })
       .where('id', '=', customer.id)
       .execute();

@@ -11,23 +11,23 @@ import {
   SignedInDevice,
   SignIn,
 } from '../../src/shared/contract/session';
-import { confirmReset, requestResetCode } from '../services/accounts/password-reset';
-import { changePassword, setPasswordAsStaff } from '../services/accounts/passwords';
+import { confirmReset, requestResetCode } from '../services/sign-in/password-reset';
+import { changePassword, setPasswordAsStaff } from '../services/sign-in/passwords';
 import {
   endEveryonesSessions,
   endSession,
   endSessionsAsStaff,
-  listDevices,
+  listSessions,
   readProfile,
-  signOutDevice,
-} from '../services/accounts/sessions';
-import { signIn } from '../services/accounts/sign-in';
+  endOtherSession,
+} from '../services/sign-in/sessions';
+import { signIn } from '../services/sign-in/sign-in';
 import { rowId } from '../utils/ids';
 import { callerOf } from './http/access';
 import type { Routes } from './http/api';
 import { languageOf } from './http/language';
 
-export const accountsRoutes: Routes = (api, context) => {
+export const signInRoutes: Routes = (api, context) => {
   api.post(
     '/v1/session',
     {
@@ -59,7 +59,7 @@ export const accountsRoutes: Routes = (api, context) => {
       config: { access: 'customer' },
       schema: { summary: 'List signed-in devices', response: { 200: listOf(SignedInDevice) } },
     },
-    async (request) => ({ items: await listDevices(context, callerOf(request)) }),
+    async (request) => ({ items: await listSessions(context, callerOf(request)) }),
   );
 
   api.post(
@@ -74,7 +74,7 @@ export const accountsRoutes: Routes = (api, context) => {
       },
     },
     async (request, reply) => {
-      await signOutDevice(context, callerOf(request), rowId(request.params.id), request.body.password);
+      await endOtherSession(context, callerOf(request), rowId(request.params.id), request.body.password);
       return reply.code(204).send();
     },
   );

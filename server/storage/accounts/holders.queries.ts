@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import type { Db } from '../database';
+import type { Sql } from '../imports/sql';
+
+/** An imported hash is for a holder who has no password yet. */
+export const HASH_UNLESS_SET = sql`
+  case when not exists (select from people p where p.id = t.id and p.password_hash is not null)
+    then s.password_hash end`;
+
+/** Gives each of these accounts a holder with its details. `usernames` is a relation. */
+export async function alignHolders(trx: Db, usernames: Sql): Promise<void> {
+  const accounts = sql`(select a.* from accounts a join ${usernames} k using (username)) a`;
+  await sql`
+    update people p set name = a.name, email = a.email, language = a.language,
+      password_hash = coalesce(p.password_hash, a.password_hash)
+    from ${accounts}
+    where p.id = a.id
+      and ((p.name, p.email, p.language) is distinct from (a.name, a.email, a.language) or a.password_hash is not null)
+  `.execute(trx);
+  // Sorted, so that all are found before the first is added: a plan made for an empty table would scan it anew each time.
+  await sql`
+    with missing as materialized (
+      select a.* from ${accounts} where not exists (select from people p where p.id = a.id) order by a.id + 0
+    ), added as (
+      insert into people (id, own_account_id, username, name, email, language, password_hash)
+      select id, id, username, name, email, language, password_hash from missing returning id
+    )
+    insert into memberships (person_id, account_id, role) select id, id, 'owner' from added
+  `.execute(trx);
+  await sql`
+    update accounts a set password_hash = null from ${usernames} k
+    where k.username = a.username and a.password_hash is not null
+  `.execute(trx);
+}
