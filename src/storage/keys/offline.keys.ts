@@ -1,0 +1,3 @@
+import { deviceKey } from '../storage-key';
+
+export const ESSENTIALS_KEPT_AT = deviceKey<number>('essentials-kept-at');
