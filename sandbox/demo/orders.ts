@@ -1,6 +1,6 @@
 import { importRecords } from '../../server/cli/import-client';
 import type { List } from '../../src/shared/contract/common';
-import type { Order } from '../../src/shared/contract/services';
+import type { Order } from '../../src/shared/contract/orders';
 import { toDecimal } from '../../src/utils/money';
 import { FAILING_SERVICE } from '../stand-ins/provisioning';
 import type { Seed } from './seed';

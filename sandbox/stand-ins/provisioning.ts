@@ -1,5 +1,5 @@
 import { AdminRefusal } from '../../server/cli/admin-client';
-import type { Order, OrderResult } from '../../src/shared/contract/services';
+import type { Order, OrderResult } from '../../src/shared/contract/orders';
 import type { ReportUpdate, StaffReport } from '../../src/shared/contract/status';
 import type { BackOffice } from './back-office';
 import type { StandIn, StandInOptions } from './stand-in';

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import type { List } from '../../src/shared/contract/common';
-import type { Order, OrderResult } from '../../src/shared/contract/services';
+import type { Order, OrderResult } from '../../src/shared/contract/orders';
 import { AdminClient } from './admin-client';
 import { printList } from './output';
 

@@ -4,6 +4,8 @@ import { importsRoutes } from './imports.routes';
 import { placesRoutes } from './places.routes';
 import { billsRoutes } from './bills.routes';
 import { operationsRoutes } from './operations.routes';
+import { connectionsRoutes } from './connections.routes';
+import { servicesRoutes } from './services.routes';
 import { ordersRoutes } from './orders.routes';
 import { usageRoutes } from './usage.routes';
 import { tvRoutes } from './tv.routes';
@@ -27,6 +29,8 @@ export const ROUTES: readonly Routes[] = [
   importsRoutes,
   placesRoutes,
   billsRoutes,
+  connectionsRoutes,
+  servicesRoutes,
   ordersRoutes,
   usageRoutes,
   tvRoutes,

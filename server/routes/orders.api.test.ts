@@ -1,6 +1,6 @@
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { usualResult } from '../../sandbox/stand-ins/provisioning';
-import type { Order } from '../../src/shared/contract/services';
+import type { Order } from '../../src/shared/contract/orders';
 import { importFile, importRecords } from '../cli/import-client';
 import { remindOfOverdueOrders } from '../services/orders/orders';
 import { useTestServer } from '../testing/test-server';

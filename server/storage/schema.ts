@@ -4,6 +4,7 @@ import type { ImportsTables } from './imports/imports.tables';
 import type { PlacesTables } from './places/places.tables';
 import type { BillsTables } from './bills/bills.tables';
 import type { OrdersTables } from './orders/orders.tables';
+import type { ServicesTables } from './services/services.tables';
 import type { UsageTables } from './usage/usage.tables';
 import type { TvTables } from './tv/tv.tables';
 import type { FaqsTables } from './faqs/faqs.tables';
@@ -20,6 +21,7 @@ export type Schema = CoreTables &
   PlacesTables &
   BillsTables &
   OrdersTables &
+  ServicesTables &
   UsageTables &
   TvTables &
   FaqsTables &

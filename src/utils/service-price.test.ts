@@ -33,8 +33,13 @@ describe('the next bill', () => {
   const today = '2027-04-21';
   const arrears = { period: '2027-03', regularMinor: 5000 };
   const advance = { period: '2027-04', regularMinor: 5000 };
-  const start = (day) => ({ action: 'activate' as const, monthlyMinor: 900, day });
-  const end = (day) => ({ action: 'deactivate' as const, monthlyMinor: 900, day });
+  const start = (day, partMinor = partMonthCharge(900, day)) => ({
+    action: 'activate' as const,
+    monthlyMinor: 900,
+    partMinor,
+    day,
+  });
+  const end = (day) => ({ action: 'deactivate' as const, monthlyMinor: 900, partMinor: 0, day });
 
   test.each([
     ['in arrears adds the part month', arrears, [start(today)], 5300],
@@ -45,6 +50,8 @@ describe('the next bill', () => {
     ['still holds a service ended this month', arrears, [end(today)], 5000],
     ['drops a service ended last month', arrears, [end('2027-03-30')], 4100],
     ['in advance drops a service ended this month', advance, [end(today)], 4100],
+    ['counts the same days once', arrears, [start(today), end(today), start(today, 0)], 5300],
+    ['in advance counts the same days once', advance, [start(today), end(today), start(today, 0)], 6200],
     ['is never negative', { ...advance, regularMinor: 100 }, [end(today)], 0],
   ])('%s', (_name, last, changes, expected) => {
     expect(estimateNextBill(last, changes, today)).toBe(expected);

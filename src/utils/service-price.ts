@@ -11,6 +11,8 @@ export function partMonthCharge(monthlyMinor: number, day: string): number {
 export interface ServiceChange {
   action: 'activate' | 'deactivate';
   monthlyMinor: number;
+  /** What an activation costs for the rest of its month. */
+  partMinor: number;
   day: string;
 }
 
@@ -29,11 +31,10 @@ export function estimateNextBill(last: LastBill, changes: readonly ServiceChange
   const thisMonth = monthOf(today);
   const inAdvance = last.period >= thisMonth;
 
-  function effectOf({ action, monthlyMinor, day }: ServiceChange): number {
+  function effectOf({ action, monthlyMinor, partMinor: part, day }: ServiceChange): number {
     const month = monthOf(day);
     if (month < (inAdvance ? thisMonth : last.period)) return 0;
     if (action === 'deactivate') return inAdvance || month < thisMonth ? -monthlyMinor : 0;
-    const part = partMonthCharge(monthlyMinor, day);
     if (inAdvance) return part + monthlyMinor;
     if (month === thisMonth) return part;
     return month === last.period ? monthlyMinor - part : monthlyMinor;

@@ -1,17 +1,18 @@
-import type { OrderAction, Service } from '../../../src/shared/contract/services';
+import type { OrderAction } from '../../../src/shared/contract/orders';
+import type { Service } from '../../../src/shared/contract/services';
 import { parseMinor, toDecimal } from '../../../src/utils/money';
-import { partMonthCharge } from '../../../src/utils/service-price';
+import { lockConnection } from '../../storage/connections/connections.queries';
 import type { Db } from '../../storage/database';
 import { countOrders, findOrder, hasOrderFromWrite, insertOrder } from '../../storage/orders/orders.queries';
-import { lockConnection, type ServiceRow } from '../../storage/orders/services.queries';
+import type { ServiceRow } from '../../storage/services/services.queries';
 import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
 import { SERVICE_TEXTS } from '../../utils/texts/service.texts';
 import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
 import { nextReminder, toOrder } from './orders';
-import { operatorDay } from './quote';
-import { readService, serviceKey, stateOf, toService } from './services';
+import { partMonthOf } from '../services/quote';
+import { priceOf, readService, serviceKey, stateOf, toService } from '../services/services';
 
 const MAX_DAILY_ORDERS_OF_A_SERVICE = 20;
 
@@ -37,8 +38,8 @@ function needsOrder({ operator: { currency } }: Context, row: ServiceRow, reques
   if (request.action === 'activate') {
     if (state === 'active') throw conflict('already-active');
     if (!row.onSale) throw conflict('not-on-sale');
-    if (parseMinor(request.monthlyPrice, currency) !== row.monthlyPrice) {
-      throw conflict('price-changed', { monthlyPrice: toDecimal(row.monthlyPrice, currency) });
+    if (parseMinor(request.monthlyPrice, currency) !== priceOf(row)) {
+      throw conflict('price-changed', { monthlyPrice: toDecimal(priceOf(row), currency) });
     }
   } else if (state === 'available' || state === 'failed') {
     throw conflict('not-active');
@@ -51,7 +52,7 @@ function needsOrder({ operator: { currency } }: Context, row: ServiceRow, reques
 
 async function record(context: Context, trx: Db, row: ServiceRow, request: OrderRequest): Promise<void> {
   const now = context.now();
-  const { connectionId, id: serviceId, number, code, name, monthlyPrice } = row;
+  const { connectionId, id: serviceId, number, code, name } = row;
   const { writeId, accountId, action } = request;
   if (
     (await countOrders(trx, [connectionId, serviceId], after(now, -DAY))) >= MAX_DAILY_ORDERS_OF_A_SERVICE
@@ -59,8 +60,9 @@ async function record(context: Context, trx: Db, row: ServiceRow, request: Order
     throw new Refusal('too-many', 'too-many-orders', SERVICE_TEXTS.tooManyOrders);
   }
   const id = await insertOrder(trx, {
-    ...{ writeId, accountId, connectionId, serviceId, action, number, code, name, monthlyPrice },
-    partMonth: action === 'activate' ? partMonthCharge(monthlyPrice, operatorDay(context, now)) : 0,
+    ...{ writeId, accountId, connectionId, serviceId, action, number, code, name },
+    monthlyPrice: priceOf(row),
+    partMonth: action === 'activate' ? await partMonthOf(context, trx, accountId, row) : 0,
     currency: context.operator.currency,
     placedAt: now,
     remindAt: nextReminder(now, 0),
@@ -75,11 +77,11 @@ export function placeOrder(context: Context, request: OrderRequest): Promise<Ser
   const key = serviceKey(request.serviceId);
   return context.db.transaction().execute(async (trx) => {
     found(await lockConnection(trx, accountId, key[0]));
-    const row = await readService(trx, accountId, key);
+    const row = await readService(trx, { accountId }, key);
     if ((await hasOrderFromWrite(trx, writeId)) || !needsOrder(context, row, request)) {
       return toService(context, row);
     }
     await record(context, trx, row, request);
-    return toService(context, await readService(trx, accountId, key));
+    return toService(context, await readService(trx, { accountId }, key));
   });
 }

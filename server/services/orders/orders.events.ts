@@ -1,4 +1,4 @@
-import type { Order } from '../../../src/shared/contract/services';
+import type { Order } from '../../../src/shared/contract/orders';
 
 export interface OrdersEvents {
   'order.placed': Order;

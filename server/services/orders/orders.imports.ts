@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { keepRecentResults } from '../../storage/orders/subscriptions.queries';
-import type { SubscriptionState } from '../../storage/orders/orders.tables';
+import type { SubscriptionState } from '../../storage/services/services.tables';
 import { after, DAY } from '../../utils/durations';
 import { boolean, identifier, money, oneOf, refined, text } from '../imports/cells';
 import { connectionField, connectionKindField } from '../imports/common-fields';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { List } from '../../../src/shared/contract/common';
-import type { Order, OrderQuery, OrderResult } from '../../../src/shared/contract/services';
+import type { Order, OrderQuery, OrderResult } from '../../../src/shared/contract/orders';
 import { toDecimal } from '../../../src/utils/money';
+import { lockConnection } from '../../storage/connections/connections.queries';
 import type { Db } from '../../storage/database';
 import {
   findOrder,
@@ -11,7 +12,7 @@ import {
   updateOrder,
   type OrderRow,
 } from '../../storage/orders/orders.queries';
-import { lockConnection, saveSubscription } from '../../storage/orders/services.queries';
+import { saveSubscription } from '../../storage/services/services.queries';
 import { after, DAY, MINUTE } from '../../utils/durations';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notConfigured, Refusal } from '../../utils/refusal';
@@ -76,7 +77,14 @@ export function settleOrder(context: Context, id: number, { state, reason }: Ord
     const outcome = { state, reason: (state === 'failed' && reason) || null, settledAt: context.now() };
     await updateOrder(trx, id, outcome);
     if (state !== 'failed' && connection) {
-      await saveSubscription(trx, [connection.id, order.serviceId], state);
+      const monthlyPrice = state === 'active' ? order.monthlyPrice : null;
+      await saveSubscription(trx, {
+        connectionId: connection.id,
+        serviceId: order.serviceId,
+        accountId,
+        state,
+        monthlyPrice,
+      });
     }
     return toOrder({ ...order, ...outcome });
   });

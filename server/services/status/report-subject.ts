@@ -2,7 +2,7 @@ import type { NewReport, ReportSubject } from '../../../src/shared/contract/stat
 import type { Charge } from '../../../src/utils/charges';
 import { parseMinor, toDecimal } from '../../../src/utils/money';
 import { findBill } from '../../storage/bills/bills.queries';
-import { lockConnection } from '../../storage/orders/services.queries';
+import { lockConnection } from '../../storage/connections/connections.queries';
 import { rowId } from '../../utils/ids';
 import { found, notFound, Refusal } from '../../utils/refusal';
 import { REPORT_TEXTS } from '../../utils/texts/report.texts';

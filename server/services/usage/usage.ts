@@ -4,6 +4,9 @@ import { selectUsage } from '../../storage/usage/usage.queries';
 import type { Context } from '../plumbing/context';
 import { identifyLine, type NetworkCaller } from './mobile-sessions';
 
+/** How many billing systems write an unlimited allowance. */
+const UNLIMITED_MB = -1;
+
 export async function usageByNumber(context: Context, numbers: string[]): Promise<Map<string, DataUsage>> {
   const rows = await selectUsage(context.db, numbers);
   return new Map(
@@ -11,7 +14,7 @@ export async function usageByNumber(context: Context, numbers: string[]): Promis
       number,
       {
         usedMb: clampMb(usedMb),
-        allowanceMb: allowanceMb === null ? undefined : clampMb(allowanceMb),
+        allowanceMb: allowanceMb === null || allowanceMb === UNLIMITED_MB ? undefined : clampMb(allowanceMb),
         resetDate,
         measuredAt: measuredAt.toISOString(),
       },
@@ -22,6 +25,6 @@ export async function usageByNumber(context: Context, numbers: string[]): Promis
 /** Figures and nothing else, since a tethered laptop looks just like the phone whose line it shares. */
 export async function usageOfCaller(context: Context, caller: NetworkCaller): Promise<UsageReply> {
   const number = await identifyLine(context, caller);
-  const usage = number === undefined ? undefined : (await usageByNumber(context, [number])).get(number);
-  return usage ?? { notOnNetwork: true };
+  if (number === undefined) return { notOnNetwork: true };
+  return (await usageByNumber(context, [number])).get(number) ?? { notOnNetwork: true, notMeasured: true };
 }

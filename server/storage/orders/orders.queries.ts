@@ -1,8 +1,8 @@
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
-import type { OrderState } from '../../../src/shared/contract/services';
+import type { OrderState } from '../../../src/shared/contract/orders';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
-import type { ServiceKey } from './services.queries';
+import type { ServiceKey } from '../services/services.queries';
 
 export type OrderRow = Selectable<Schema['orders']> & { username: string };
 
@@ -51,6 +51,21 @@ export async function countOrders(
     .where('placedAt', '>', since)
     .executeTakeFirstOrThrow();
   return count;
+}
+
+export async function hasEndedSince(
+  db: Db,
+  accountId: number,
+  [connectionId, serviceId]: ServiceKey,
+  since: Date,
+): Promise<boolean> {
+  const row = await db
+    .selectFrom('orders')
+    .select('id')
+    .where((eb) => eb.and({ accountId, connectionId, serviceId, state: 'ended' }))
+    .where('placedAt', '>=', since)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function updateOrder(db: Db, id: number, change: Updateable<Schema['orders']>): Promise<void> {

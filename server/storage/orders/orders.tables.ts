@@ -1,21 +1,7 @@
 import type { Generated } from 'kysely';
-import type { ConnectionKind } from '../../../src/shared/contract/common';
-import type { OrderAction, OrderState } from '../../../src/shared/contract/services';
-
-/** `pending` is an order that the operator took elsewhere, such as in a shop. */
-export type SubscriptionState = 'active' | 'pending' | 'ended';
+import type { OrderAction, OrderState } from '../../../src/shared/contract/orders';
 
 export interface OrdersTables {
-  services: {
-    id: Generated<number>;
-    code: string;
-    kind: ConnectionKind;
-    name: string;
-    description: string;
-    monthlyPrice: number;
-    onSale: Generated<boolean>;
-  };
-  subscriptions: { connectionId: number; serviceId: number; state: SubscriptionState };
   orders: {
     id: Generated<number>;
     writeId: string;

@@ -8,9 +8,16 @@ export type NewSessionRow = Insertable<Schema['mobileSessions']>;
 /** Addresses share this many locks, so that a large batch cannot exhaust PostgreSQL's lock table. */
 const SESSION_LOCKS = 64;
 
+/** Never the figures of a number's last holder. */
 export async function selectUsage(db: Db, numbers: string[]): Promise<UsageRow[]> {
   if (numbers.length === 0) return [];
-  return db.selectFrom('usage').selectAll().where('number', 'in', numbers).execute();
+  return db
+    .selectFrom('usage')
+    .leftJoin('connections', 'connections.number', 'usage.number')
+    .selectAll('usage')
+    .where('usage.number', 'in', numbers)
+    .where(sql<boolean>`(usage.account_id is null or usage.account_id = connections.account_id)`)
+    .execute();
 }
 
 /** Adds the sessions. Of any two that then share an address and a port, only the newer stays. */

@@ -1,7 +1,15 @@
 import type { Generated } from 'kysely';
 
 export interface UsageTables {
-  usage: { number: string; usedMb: number; allowanceMb: number | null; resetDate: string; measuredAt: Date };
+  usage: {
+    number: string;
+    usedMb: number;
+    allowanceMb: number | null;
+    resetDate: string;
+    measuredAt: Date;
+    /** Who held the number when this was measured. */
+    accountId: number | null;
+  };
   /** No two rows hold the same address and port. */
   mobileSessions: {
     id: Generated<number>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { ConnectionKind, Currency, Day, Decimal, Id, Instant, PageQuery, text } from './common';
+import { ConnectionKind, Currency, Day, Decimal, Id, Instant, PageQuery } from './common';
+import { OrderAction } from './orders';
 import { DataUsage } from './usage';
 
 export const Connection = z.object({
@@ -12,9 +13,6 @@ export const Connection = z.object({
 });
 export type Connection = z.infer<typeof Connection>;
 
-export const OrderAction = z.enum(['activate', 'deactivate']);
-export type OrderAction = z.infer<typeof OrderAction>;
-
 export const ServiceState = z.enum(['available', 'pending', 'active', 'failed']);
 export type ServiceState = z.infer<typeof ServiceState>;
 
@@ -25,7 +23,7 @@ export const Service = z.object({
   code: z.string(),
   name: z.string(),
   description: z.string(),
-  monthlyPrice: Decimal,
+  monthlyPrice: Decimal.describe('As agreed, for a service that is held or ordered. Otherwise as offered'),
   currency: Currency,
   onSale: z.boolean().describe('False once only those who have it may keep it'),
   state: ServiceState,
@@ -38,7 +36,9 @@ export const Service = z.object({
 export type Service = z.infer<typeof Service>;
 
 export const Quote = z.object({
-  partMonth: Decimal.describe('The charge from today to the end of the month'),
+  partMonth: Decimal.describe(
+    'The charge from today to the end of the month, unless those days are already charged',
+  ),
   from: Day,
   until: Day,
   nextBill: Decimal.optional().describe('An estimate; absent until the customer has had a bill'),
@@ -47,6 +47,7 @@ export type Quote = z.infer<typeof Quote>;
 
 export const ServiceDetail = Service.extend({
   quote: Quote.optional().describe('Present when the service can be activated'),
+  chargedUntil: Day.optional().describe('For an active service: the last day charged, if it is ended today'),
 });
 export type ServiceDetail = z.infer<typeof ServiceDetail>;
 
@@ -57,36 +58,3 @@ export const AccountPageQuery = PageQuery.extend({
 });
 
 export const Activation = z.object({ monthlyPrice: Decimal.describe('As shown to the customer') });
-
-export const OrderState = z.enum(['pending', 'active', 'ended', 'failed']);
-export type OrderState = z.infer<typeof OrderState>;
-
-export const Order = z.object({
-  id: Id,
-  action: OrderAction,
-  state: OrderState,
-  username: z.string(),
-  number: z.string(),
-  code: z.string(),
-  name: z.string(),
-  monthlyPrice: Decimal,
-  partMonth: Decimal,
-  currency: Currency,
-  placedAt: Instant,
-  reminders: z.int(),
-  settledAt: Instant.optional(),
-  reason: z.string().optional(),
-});
-export type Order = z.infer<typeof Order>;
-
-export const OrderQuery = PageQuery.extend({
-  state: OrderState.optional(),
-  olderThanMinutes: z.coerce.number().int().min(0).max(1e6).optional(),
-});
-export type OrderQuery = z.infer<typeof OrderQuery>;
-
-export const OrderResult = z.object({
-  state: OrderState.exclude(['pending']).describe('`active` confirms an activation, `ended` a deactivation'),
-  reason: text({ min: 0, max: 500 }).nullish().describe('Shown to the customer when the order failed'),
-});
-export type OrderResult = z.infer<typeof OrderResult>;

@@ -9,7 +9,13 @@ export const DataUsage = z.object({
 });
 export type DataUsage = z.infer<typeof DataUsage>;
 
-export const UsageReply = z.union([DataUsage, z.object({ notOnNetwork: z.literal(true) })]);
+export const UsageReply = z.union([
+  DataUsage,
+  z.object({
+    notOnNetwork: z.literal(true),
+    notMeasured: z.literal(true).optional().describe('The line is known, but has no figures'),
+  }),
+]);
 export type UsageReply = z.infer<typeof UsageReply>;
 
 export const MAX_PORT = 65_535;

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { ServicesApi } from '../../services/api/services.api';
-import type { OrderAction, Service, ServiceDetail } from '../../shared/contract/services';
+import type { OrderAction } from '../../shared/contract/orders';
+import type { Service, ServiceDetail } from '../../shared/contract/services';
 import { Poller } from '../cache/poller';
 import { ServicesStore } from './services.store';
 

@@ -14,7 +14,8 @@ import {
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import packageX from 'lucide-static/icons/package-x.svg';
-import type { OrderAction, Service } from '../../../shared/contract/services';
+import type { OrderAction } from '../../../shared/contract/orders';
+import type { Service } from '../../../shared/contract/services';
 import { problemCode } from '../../../shared/failure';
 import { action } from '../../../shared/action';
 import { Confirm } from '../../../shared/ui/confirm';

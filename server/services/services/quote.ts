@@ -9,7 +9,9 @@ import {
   type ServiceChange,
 } from '../../../src/utils/service-price';
 import { findLatestBill, selectPrecedingBills } from '../../storage/bills/bills.queries';
-import { selectEffectiveOrders } from '../../storage/orders/orders.queries';
+import type { Db } from '../../storage/database';
+import { hasEndedSince, selectEffectiveOrders } from '../../storage/orders/orders.queries';
+import type { ServiceRow } from '../../storage/services/services.queries';
 import type { Context } from '../plumbing/context';
 
 /** An older bill says too little about the next one. */
@@ -17,7 +19,7 @@ const OLDEST_BILL_MONTHS = 3;
 const MAX_BILLS_A_MONTH = 500;
 const REGULAR: readonly ChargeKind[] = ['recurring', 'discount', 'tax'];
 
-export function operatorDay(context: Context, instant: Date): string {
+function operatorDay(context: Context, instant: Date): string {
   return dayOf(instant.getTime(), context.operator.timeZone);
 }
 
@@ -39,27 +41,47 @@ async function lastBilledMonth(
   return { period, regularMinor: sumOf(lines.filter((line) => REGULAR.includes(chargeKind(line)))) };
 }
 
-/** What activating a service at this price today would cost. */
-export async function quoteFor(context: Context, accountId: number, monthlyMinor: number): Promise<Quote> {
+/** A service that is ended today is charged to the end of the month. */
+export function chargedUntil(context: Context): string {
+  return addDays(`${addMonths(operatorDay(context, context.now()), 1)}-01`, -1);
+}
+
+/** What activating the service today costs for this month: nothing, if it was ended in it and so is charged already. */
+export async function partMonthOf(
+  context: Context,
+  db: Db,
+  accountId: number,
+  service: ServiceRow,
+): Promise<number> {
+  const today = operatorDay(context, context.now());
+  const monthStart = new Date(startOfDay(`${monthOf(today)}-01`, context.operator.timeZone));
+  const wasEnded = await hasEndedSince(db, accountId, [service.connectionId, service.id], monthStart);
+  return wasEnded ? 0 : partMonthCharge(service.monthlyPrice, today);
+}
+
+/** What activating a service today would cost. */
+export async function quoteFor(context: Context, accountId: number, service: ServiceRow): Promise<Quote> {
   const { currency, timeZone } = context.operator;
   const today = operatorDay(context, context.now());
   const oldest = addMonths(monthOf(today), -OLDEST_BILL_MONTHS);
-  const [last, orders] = await Promise.all([
+  const [last, orders, partMinor] = await Promise.all([
     lastBilledMonth(context, accountId, oldest),
     selectEffectiveOrders(context.db, accountId, new Date(startOfDay(`${oldest}-01`, timeZone))),
+    partMonthOf(context, context.db, accountId, service),
   ]);
   const changes: ServiceChange[] = [
-    ...orders.map(({ action, monthlyPrice, placedAt }) => ({
+    ...orders.map(({ action, monthlyPrice, partMonth, placedAt }) => ({
       action,
       monthlyMinor: monthlyPrice,
+      partMinor: partMonth,
       day: operatorDay(context, placedAt),
     })),
-    { action: 'activate', monthlyMinor, day: today },
+    { action: 'activate', monthlyMinor: service.monthlyPrice, partMinor, day: today },
   ];
   return {
-    partMonth: toDecimal(partMonthCharge(monthlyMinor, today), currency),
+    partMonth: toDecimal(partMinor, currency),
     from: today,
-    until: addDays(`${addMonths(today, 1)}-01`, -1),
+    until: chargedUntil(context),
     nextBill: last && toDecimal(estimateNextBill(last, changes, today), currency),
   };
 }

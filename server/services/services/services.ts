@@ -1,21 +1,17 @@
 import { z } from 'zod';
 import type { List, PageQuery } from '../../../src/shared/contract/common';
-import type { Connection, Service, ServiceDetail, ServiceState } from '../../../src/shared/contract/services';
+import type { Service, ServiceDetail, ServiceState } from '../../../src/shared/contract/services';
 import { toDecimal } from '../../../src/utils/money';
+import { may } from '../../../src/utils/permissions';
+import type { ConnectionScope } from '../../storage/connections/connections.queries';
 import type { Db } from '../../storage/database';
-import {
-  selectConnections,
-  selectServices,
-  type ServiceKey,
-  type ServiceRow,
-} from '../../storage/orders/services.queries';
+import { selectServices, type ServiceKey, type ServiceRow } from '../../storage/services/services.queries';
 import { rowId } from '../../utils/ids';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notFound } from '../../utils/refusal';
+import type { Caller } from '../accounts/caller';
 import type { Context } from '../plumbing/context';
-import { usageByNumber } from '../usage/usage';
-import { quoteFor } from './quote';
-import { displayLineNumber } from '../../utils/line-number';
+import { chargedUntil, quoteFor } from './quote';
 
 /** A service's id joins those of its connection and its catalogue item. */
 export function serviceKey(id: string): ServiceKey {
@@ -42,6 +38,13 @@ function orderOf(row: ServiceRow, state: ServiceState): Pick<Service, 'order' | 
   return failed ? { order, reason: orderReason ?? undefined } : {};
 }
 
+/** A later change to the catalogue does not change what was agreed. */
+export function priceOf(row: ServiceRow): number {
+  if (row.subscription === 'active') return row.agreedPrice ?? row.monthlyPrice;
+  if (row.orderState === 'pending') return row.orderPrice ?? row.monthlyPrice;
+  return (row.subscription === 'pending' ? row.agreedPrice : null) ?? row.monthlyPrice;
+}
+
 export function toService({ operator: { currency } }: Context, row: ServiceRow): Service {
   const state = stateOf(row);
   return {
@@ -50,7 +53,7 @@ export function toService({ operator: { currency } }: Context, row: ServiceRow):
     code: row.code,
     name: row.name,
     description: row.description,
-    monthlyPrice: toDecimal(row.monthlyPrice, currency),
+    monthlyPrice: toDecimal(priceOf(row), currency),
     currency,
     onSale: row.onSale,
     state,
@@ -58,53 +61,30 @@ export function toService({ operator: { currency } }: Context, row: ServiceRow):
   };
 }
 
-export async function readService(db: Db, accountId: number, key: ServiceKey): Promise<ServiceRow> {
-  return found((await selectServices(db, accountId, { only: key }))[0]);
+export async function readService(db: Db, scope: ConnectionScope, key: ServiceKey): Promise<ServiceRow> {
+  return found((await selectServices(db, scope, { only: key }))[0]);
 }
 
-export async function getService(context: Context, accountId: number, id: string): Promise<ServiceDetail> {
-  const row = await readService(context.db, accountId, serviceKey(id));
+export async function getService(context: Context, caller: Caller, id: string): Promise<ServiceDetail> {
+  const row = await readService(context.db, caller, serviceKey(id));
   const service = toService(context, row);
-  if (service.state === 'active' || service.state === 'pending' || !row.onSale) return service;
-  return { ...service, quote: await quoteFor(context, accountId, row.monthlyPrice) };
+  if (service.state === 'active') return { ...service, chargedUntil: chargedUntil(context) };
+  if (service.state === 'pending' || !row.onSale) return service;
+  const quote = await quoteFor(context, caller.accountId, row);
+  return { ...service, quote: may('read-bills', caller) ? quote : { ...quote, nextBill: undefined } };
 }
 
 export async function listServices(
   context: Context,
-  accountId: number,
+  scope: ConnectionScope,
   { cursor, limit }: PageQuery,
 ): Promise<List<Service>> {
   const after = readCursor(cursor, z.tuple([z.int(), z.int()])) ?? [0, 0];
-  const rows = await selectServices(context.db, accountId, { after, limit: limit + 1 });
+  const rows = await selectServices(context.db, scope, { after, limit: limit + 1 });
   return toPage(
     rows,
     limit,
     (row) => [row.connectionId, row.id],
     (row) => toService(context, row),
-  );
-}
-
-export async function listConnections(
-  context: Context,
-  accountId: number,
-  { cursor, limit }: PageQuery,
-): Promise<List<Connection>> {
-  const rows = await selectConnections(context.db, accountId, readCursor(cursor, z.int()) ?? 0, limit + 1);
-  const usage = await usageByNumber(
-    context,
-    rows.map(({ number }) => number),
-  );
-  return toPage(
-    rows,
-    limit,
-    (row) => row.id,
-    ({ id, number, kind, plan }) => ({
-      id: String(id),
-      number,
-      displayNumber: displayLineNumber(number),
-      kind,
-      plan,
-      usage: usage.get(number),
-    }),
   );
 }

@@ -1,10 +1,10 @@
-import { sql, type Selectable } from 'kysely';
-import type { OrderAction, OrderState } from '../../../src/shared/contract/services';
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { OrderAction, OrderState } from '../../../src/shared/contract/orders';
+import type { ConnectionScope } from '../connections/connections.queries';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
-import type { SubscriptionState } from './orders.tables';
+import type { SubscriptionState } from './services.tables';
 
-export type ConnectionRow = Selectable<Schema['connections']>;
 export type ServiceKey = readonly [connectionId: number, serviceId: number];
 
 /** A catalogue item on a connection, with the subscription and the latest order if there are any. */
@@ -12,57 +12,36 @@ export interface ServiceRow extends Selectable<Schema['services']> {
   connectionId: number;
   number: string;
   subscription: SubscriptionState | null;
+  agreedPrice: number | null;
   orderId: number | null;
+  orderPrice: number | null;
   orderAction: OrderAction | null;
   orderState: OrderState | null;
   orderReason: string | null;
   orderPlacedAt: Date | null;
 }
 
-export function selectConnections(
-  db: Db,
-  accountId: number,
-  afterId: number,
-  limit: number,
-): Promise<ConnectionRow[]> {
-  return db
-    .selectFrom('connections')
-    .selectAll()
-    .where('accountId', '=', accountId)
-    .where('id', '>', afterId)
-    .orderBy('id')
-    .limit(limit)
-    .execute();
-}
-
-/** In a transaction, it also makes other writers about this connection wait their turn. */
-export function lockConnection(db: Db, accountId: number, id: number): Promise<ConnectionRow | undefined> {
-  return db
-    .selectFrom('connections')
-    .selectAll()
-    .where('id', '=', id)
-    .where('accountId', '=', accountId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-}
-
 /** One statement, so that an order and the subscription that its result wrote are always seen together. */
 export function selectServices(
   db: Db,
-  accountId: number,
+  { accountId, onlyConnectionId }: ConnectionScope,
   which: { only: ServiceKey } | { after: ServiceKey; limit: number },
 ): Promise<ServiceRow[]> {
   const query = db
     .selectFrom('connections as c')
     .innerJoin('services as s', 's.kind', 'c.kind')
     .leftJoin('subscriptions as held', (join) =>
-      join.onRef('held.connectionId', '=', 'c.id').onRef('held.serviceId', '=', 's.id'),
+      join
+        .onRef('held.connectionId', '=', 'c.id')
+        .onRef('held.serviceId', '=', 's.id')
+        // What the number's last holder had is not the next one's.
+        .on(sql<boolean>`coalesce(held.account_id = c.account_id, true)`),
     )
     .leftJoinLateral(
       (eb) =>
         eb
           .selectFrom('orders')
-          .select(['id', 'action', 'state', 'reason', 'placedAt'])
+          .select(['id', 'action', 'state', 'monthlyPrice', 'reason', 'placedAt'])
           .whereRef('orders.connectionId', '=', 'c.id')
           .whereRef('orders.serviceId', '=', 's.id')
           .whereRef('orders.accountId', '=', 'c.accountId')
@@ -76,13 +55,16 @@ export function selectServices(
       'c.id as connectionId',
       'c.number',
       'held.state as subscription',
+      'held.monthlyPrice as agreedPrice',
       'o.id as orderId',
+      'o.monthlyPrice as orderPrice',
       'o.action as orderAction',
       'o.state as orderState',
       'o.reason as orderReason',
       'o.placedAt as orderPlacedAt',
     ])
-    .where('c.accountId', '=', accountId);
+    .where('c.accountId', '=', accountId)
+    .$if(onlyConnectionId !== undefined, (all) => all.where('c.id', '=', onlyConnectionId ?? 0));
   if ('only' in which) {
     return query
       .where(sql<boolean>`(s.on_sale or held.state is not null or o.id is not null)`)
@@ -101,12 +83,11 @@ export function selectServices(
 
 export async function saveSubscription(
   db: Db,
-  [connectionId, serviceId]: ServiceKey,
-  state: SubscriptionState,
+  subscription: Insertable<Schema['subscriptions']>,
 ): Promise<void> {
   await db
     .insertInto('subscriptions')
-    .values({ connectionId, serviceId, state })
-    .onConflict((conflict) => conflict.columns(['connectionId', 'serviceId']).doUpdateSet({ state }))
+    .values(subscription)
+    .onConflict((conflict) => conflict.columns(['connectionId', 'serviceId']).doUpdateSet(subscription))
     .execute();
 }

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { Currency, Decimal, Id, Instant, PageQuery, text } from './common';
+
+export const OrderAction = z.enum(['activate', 'deactivate']);
+export type OrderAction = z.infer<typeof OrderAction>;
+
+export const OrderState = z.enum(['pending', 'active', 'ended', 'failed']);
+export type OrderState = z.infer<typeof OrderState>;
+
+export const Order = z.object({
+  id: Id,
+  action: OrderAction,
+  state: OrderState,
+  username: z.string(),
+  number: z.string(),
+  code: z.string(),
+  name: z.string(),
+  monthlyPrice: Decimal,
+  partMonth: Decimal,
+  currency: Currency,
+  placedAt: Instant,
+  reminders: z.int(),
+  settledAt: Instant.optional(),
+  reason: z.string().optional(),
+});
+export type Order = z.infer<typeof Order>;
+
+export const OrderQuery = PageQuery.extend({
+  state: OrderState.optional(),
+  olderThanMinutes: z.coerce.number().int().min(0).max(1e6).optional(),
+});
+export type OrderQuery = z.infer<typeof OrderQuery>;
+
+export const OrderResult = z.object({
+  state: OrderState.exclude(['pending']).describe('`active` confirms an activation, `ended` a deactivation'),
+  reason: text({ min: 0, max: 500 }).nullish().describe('Shown to the customer when the order failed'),
+});
+export type OrderResult = z.infer<typeof OrderResult>;
