@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { COMMANDS } from './cli';
+import { SECOND } from './utils/durations';
 import { VERSION } from './utils/package';
 import { SetupError } from './utils/setup-error';
 
@@ -15,4 +16,6 @@ try {
 } catch (error) {
   console.error(error instanceof SetupError ? error.message : error);
   process.exitCode = 1;
+  // A start that failed halfway can leave timers behind, and a supervisor restarts only what has exited.
+  setTimeout(() => process.exit(), SECOND).unref();
 }

@@ -1,5 +1,8 @@
 import { InvalidArgumentError, type Command } from 'commander';
+import { SECOND } from '../utils/durations';
 import { DEFAULT_PORT } from './admin-client';
+
+const LONGEST_SHUTDOWN_MS = 40 * SECOND;
 
 interface ServerFlags {
   port: number;
@@ -22,7 +25,11 @@ function serverCommand(program: Command, name: string, dataFolder: string): Comm
 
 function closeOnSignal(server: { close: () => Promise<void> }): void {
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void server.close().then(() => process.exit(0)));
+    process.on(signal, () => {
+      // Closing waits for the database, which may never answer.
+      setTimeout(() => process.exit(1), LONGEST_SHUTDOWN_MS);
+      void server.close().then(() => process.exit(0));
+    });
   }
 }
 

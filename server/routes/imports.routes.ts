@@ -19,6 +19,7 @@ import { ImportRecord, ImportReport } from '../services/imports/report';
 import { runImport } from '../services/imports/run-import';
 import { SECOND } from '../utils/durations';
 import { rowId } from '../utils/ids';
+import { outageOf } from '../utils/outage';
 import { Refusal } from '../utils/refusal';
 import { staffOf, type Access } from './http/access';
 import type { Api, Routes } from './http/api';
@@ -53,8 +54,11 @@ async function withProgress<T>(
     const result = await work((progress) => send({ progress }));
     if (!stream.lines) return result;
     send({ result });
-  } catch (error) {
-    if (!stream.lines) throw error;
+  } catch (thrown) {
+    if (!stream.lines) throw thrown;
+    const outage = outageOf(thrown, { forStaff: true });
+    if (outage) request.log.warn({ err: thrown }, 'import failed');
+    const error = outage ?? thrown;
     if (error instanceof Refusal) {
       send({ problem: { ...error.details.extra, code: error.code, detail: error.message } });
     } else {

@@ -231,6 +231,15 @@ test('pruning takes each kind of record at its own age', async () => {
   }
   expect(await leftAfter(6)).toEqual(['idempotent_writes', 'sessions', 'events', 'audit_log']);
   expect(await leftAfter(8)).toEqual(['sessions', 'events', 'audit_log']);
+  const { db } = server.context;
+  await db.updateTable('events').set({ deliveredAt: new Date() }).execute();
+  const unheard = { messageId: crypto.randomUUID(), type: 'payment.paid', data: '{}', createdAt: new Date() };
+  await db.insertInto('events').values(unheard).execute();
+  await leftAfter(91);
+  expect(await db.selectFrom('events').select('messageId').execute()).toEqual([
+    { messageId: unheard.messageId },
+  ]);
+  await db.updateTable('events').set({ deliveredAt: new Date() }).execute();
   expect(await leftAfter(91)).toEqual(['audit_log']);
   expect(await leftAfter(401)).toEqual([]);
 });

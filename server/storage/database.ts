@@ -1,7 +1,7 @@
-import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql, type RawBuilder } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
 import type { Logger } from 'pino';
 import type { Engine } from './engine';
-import { MIGRATIONS } from './migrations';
+import { migrate } from './migrate';
 import type { Schema } from './schema';
 
 /**
@@ -24,8 +24,8 @@ export async function openDatabase(
   log: Logger,
 ): Promise<{ db: Db; engine: Engine }> {
   const engine = where.url
-    ? await (await import('./postgres')).openPostgres(where.url, where.poolSize, log)
-    : await (await import('./embedded')).openEmbedded(where.folder, log);
+    ? await (await import('./postgres/postgres')).openPostgres(where.url, where.poolSize, log)
+    : await (await import('./embedded/embedded')).openEmbedded(where.folder, log);
   const db = new Kysely<Schema>({
     dialect: new PostgresDialect({ pool: engine.pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
@@ -37,25 +37,6 @@ export async function openDatabase(
     throw error;
   }
   return { db, engine };
-}
-
-async function migrate(db: Db, upTo?: string): Promise<void> {
-  const migrations = Object.entries(MIGRATIONS)
-    .filter(([name]) => !upTo || name <= upTo)
-    .map(
-      ([name, statements]) =>
-        [
-          name,
-          {
-            up: async (on: Db) => {
-              await sql.raw(statements).execute(on);
-            },
-          },
-        ] as const,
-    );
-  const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(migrations)) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error as Error;
 }
 
 /** A `jsonb` value. Passed bare, an array would be sent as a PostgreSQL array. */

@@ -3,7 +3,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Language, Problem } from '../../../src/shared/contract/common';
 import type { Context } from '../../services/plumbing/context';
-import { busy, inLanguage, Refusal, type RefusalKind } from '../../utils/refusal';
+import { outageOf } from '../../utils/outage';
+import { inLanguage, Refusal, type RefusalKind } from '../../utils/refusal';
 import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 import { toFieldErrors } from './field-errors';
 import { languageOf } from './language';
@@ -19,15 +20,6 @@ const STATUS: Record<RefusalKind, number> = {
   'too-many': 429,
   unavailable: 503,
 };
-
-/** The database is restarting, full or out of reach: worth another try, unlike a fault in the code. */
-function isDatabaseOutage({ code = '', message, syscall = '' }: NodeJS.ErrnoException): boolean {
-  return (
-    ['connect', 'getaddrinfo'].includes(syscall) ||
-    /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE|57P0\d|53300|08\w{3})$/.test(code) ||
-    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(message)
-  );
-}
 
 type ProblemParts = Pick<Problem, 'status' | 'code' | 'detail' | 'errors'>;
 
@@ -60,7 +52,7 @@ export function sendProblem(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const error = !(thrown instanceof Refusal) && isDatabaseOutage(thrown) ? busy(thrown) : thrown;
+  const error = outageOf(thrown, { forStaff: Boolean(request.staff) }) ?? thrown;
   const problem = describe(error, request, languageOf(context, request));
   if (problem.status === 500) request.log.error({ err: error }, 'request failed');
   else if (problem.status > 500 && error.cause) request.log.warn({ err: error }, 'request refused');

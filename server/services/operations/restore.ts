@@ -12,6 +12,7 @@ import {
   prepareForLoading,
   setSequences,
 } from '../../storage/operations/snapshot.queries';
+import { inLongTransaction } from '../../storage/transactions';
 import { SetupError } from '../../utils/setup-error';
 import type { JobQueue } from '../plumbing/context';
 import { openJobRunner } from '../plumbing/job-runner';
@@ -61,10 +62,7 @@ export async function restoreBackup(file: string, where: DatabaseLocation, log: 
   const { db, engine } = await openDatabase({ ...where, upTo: start.migration }, log);
   try {
     const queue = await openJobRunner(engine, JOBS, log);
-    await db
-      .transaction()
-      .execute((trx) => load(trx, lines, queue))
-      .finally(() => queue.stop());
+    await inLongTransaction(db, (trx) => load(trx, lines, queue)).finally(() => queue.stop());
   } finally {
     await db.destroy();
   }

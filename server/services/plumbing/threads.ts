@@ -16,13 +16,17 @@ function filesOf(name: Worker): { filename: string; execArgv: string[] } {
 }
 
 /** A server's threads for one worker. They start when first needed, and end when idle for long. */
-export function threadsOf(name: Worker, maxThreads: number): (context: Context) => Piscina {
+export function threadsOf(
+  name: Worker,
+  maxThreads: number,
+  { idleTimeout = 30 * MINUTE } = {},
+): (context: Context) => Piscina {
   return perServer(({ log, onClose }) => {
     const pool = new Piscina({
       ...filesOf(name),
       minThreads: 0,
       maxThreads,
-      idleTimeout: 30 * MINUTE,
+      idleTimeout,
       resourceLimits: { maxOldGenerationSizeMb: 512 },
     });
     pool.on('error', (err: unknown) => log.error({ err }, `a ${name} thread failed`));

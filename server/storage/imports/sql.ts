@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql, type KyselyPlugin, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../database';
+import { inLongTransaction } from '../transactions';
 
 export type Sql = RawBuilder<unknown>;
 
@@ -33,19 +33,13 @@ export async function countOf(db: Db, from: Sql): Promise<number> {
   return rows[0]?.count ?? 0;
 }
 
-/** The embedded database runs in this thread. Between its statements, cached lists and progress get a turn. */
-const TAKE_TURNS: KyselyPlugin = {
-  transformQuery: ({ node }) => node,
-  transformResult: ({ result }) => nextTurn(result),
-};
-
 /** A transaction for statements over millions of rows. */
 export function inBulk<T>(db: Db, work: (trx: Db) => Promise<T>): Promise<T> {
-  return db.transaction().execute(async (trx) => {
+  return inLongTransaction(db, async (trx) => {
     // The history keeps rows as JSON, in which a time follows the session's zone.
     await sql`
-      select set_config('statement_timeout', '0', true), set_config('work_mem', '64MB', true),
+      select set_config('work_mem', '64MB', true),
         set_config('jit', 'off', true), set_config('timezone', 'UTC', true)`.execute(trx);
-    return work(trx.withPlugin(TAKE_TURNS));
+    return work(trx);
   });
 }

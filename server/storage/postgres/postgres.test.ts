@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { afterAll, expect, test, vi } from 'vitest';
-import { createLogger } from '../services/plumbing/logger';
-import { isLoopbackHost } from '../utils/loopback';
-import { openDatabase } from './database';
+import { createLogger } from '../../services/plumbing/logger';
+import { isLoopbackHost } from '../../utils/loopback';
+import { openDatabase } from '../database';
 
 // Tests reach only loopback, so it has to pass for another machine.
-vi.mock('../utils/loopback');
+vi.mock('../../utils/loopback');
 
 const SSL_REQUEST = 80877103;
 let askedForTls;

@@ -6,9 +6,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { openJobRunner } from '../services/plumbing/job-runner';
-import { createLogger } from '../services/plumbing/logger';
-import { openDatabase } from './database';
+import { openJobRunner } from '../../services/plumbing/job-runner';
+import { createLogger } from '../../services/plumbing/logger';
+import { openDatabase } from '../database';
+import { inLongTransaction } from '../transactions';
 import { TIDY_EVERY_MS } from './embedded';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'telecare-embedded-'));
@@ -38,7 +39,7 @@ test('a commit reaches the disk before it is acknowledged', async () => {
 
 test('a second process is refused, and the folder opens at once after its holder is killed', async () => {
   const script = `
-    import { openDatabase } from ${JSON.stringify(import.meta.resolve('./database.ts'))};
+    import { openDatabase } from ${JSON.stringify(import.meta.resolve('../database.ts'))};
     const { db } = await openDatabase({ folder: ${JSON.stringify(folder)}, poolSize: 1 }, console);
     await db.insertInto('accounts').values({ username: 'before-kill', name: 'Kept' }).execute();
     console.log('written');
@@ -60,7 +61,7 @@ test('a first start that is killed at its worst moment leaves a folder that open
   // PG_VERSION, by which PGlite knows a finished database, is written before the settings.
   const script = `
     import fs from 'node:fs';
-    import { openDatabase } from ${JSON.stringify(import.meta.resolve('./database.ts'))};
+    import { openDatabase } from ${JSON.stringify(import.meta.resolve('../database.ts'))};
     const { writeFileSync } = fs;
     fs.writeFileSync = (...args) =>
       fs.existsSync(${JSON.stringify(join(fresh, 'PG_VERSION'))}) ? process.kill(process.pid, 'SIGKILL') : writeFileSync(...args);
@@ -115,6 +116,74 @@ test('dead rows are vacuumed and the log is checkpointed on a schedule', async (
   const [sizeBefore, checkpointBefore] = [await size(), await checkpoint()];
   await sql`delete from churn`.execute(db);
   vi.advanceTimersByTime(TIDY_EVERY_MS);
+  await expect.poll(checkpoint, { timeout: 60_000 }).not.toBe(checkpointBefore);
   expect(await size()).toBeLessThan(sizeBefore / 10);
-  expect(await checkpoint()).not.toBe(checkpointBefore);
+});
+
+test('reads are answered during a long transaction, and see none of it', async () => {
+  const { db } = await open();
+  await sql`create table ledger (id int primary key, note text, at timestamptz, bytes bytea, tags text[])`.execute(
+    db,
+  );
+  await sql`insert into ledger values (1, 'it''s $1', '2026-01-01Z', '\\x01ff', '{a,"b c"}'), (2, 'two', null, null, null)`.execute(
+    db,
+  );
+  const read = async () =>
+    (
+      await sql`
+        select *, '$1' as literal, ${null}::text as nothing, ${JSON.stringify({ a: [1] })}::text::jsonb as json from ledger
+        where id = any(${[1, 2, 3]}) and note <> ${"'; --"} and (at is null or at < ${new Date()})
+          and bytes is distinct from ${Buffer.from([2])} order by id limit ${10}`.execute(db)
+    ).rows;
+  const before = await read();
+  expect(before).toHaveLength(2);
+
+  let late;
+  await inLongTransaction(db, async (trx) => {
+    await sql`insert into ledger values (3, 'new'); update ledger set note = 'changed' where id = 1; delete from ledger where id = 2`.execute(
+      trx,
+    );
+    // Neither may run inside the transaction, nor break it.
+    late = Promise.allSettled([
+      sql`select 1 / 0`.execute(db),
+      sql`with added as (insert into ledger values (4, 'waited') returning id) select * from added`.execute(
+        db,
+      ),
+    ]);
+    for (let round = 0; round < 2; round++) {
+      let seen;
+      void read().then((rows) => (seen = rows));
+      while (!seen) await sql`select 1`.execute(trx);
+      expect(seen).toEqual(before);
+    }
+    expect((await sql`select id from ledger order by id`.execute(trx)).rows).toEqual([{ id: 1 }, { id: 3 }]);
+  });
+  expect((await late).map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  expect(await one(sql`select string_agg(note, ',' order by id) from ledger`)).toBe('changed,new,waited');
+});
+
+test('a copy that is taken during writes holds one moment', async () => {
+  const { db, engine } = await open();
+  await sql`create table pairs (side int, filler text); create unlogged table scratch as select 1`.execute(
+    db,
+  );
+  let written = 0;
+  let isCopied = false;
+  const writePair = () =>
+    sql`insert into pairs values (1, repeat('x', 999)); insert into pairs values (-1, '')`.execute(db);
+  await writePair();
+  const writing = (async () => {
+    while (!isCopied) written += (await writePair()) && 1;
+  })();
+  await engine.withCopy(async (copy) => {
+    isCopied = true;
+    await writing;
+    const other = (await openDatabase({ folder: copy, poolSize: 1 }, log)).db;
+    const { rows } = await sql`select sum(side) as balance, count(*) from pairs`.execute(other);
+    await other.destroy();
+    expect(rows[0].balance).toBe(0);
+    expect(rows[0].count).toBeGreaterThan(2);
+  });
+  expect(written).toBeGreaterThan(0);
+  expect(fs.readdirSync(`${folder}.copies`)).toEqual([]);
 });
