@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import type { ImportOptions } from '../services/imports/options';
 import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../services/imports/progress';
-import type { ImportRecord, ImportReport } from '../services/imports/report';
+import type { ImportRecord, ImportResult } from '../../src/shared/contract/imports';
 import { SetupError } from '../utils/setup-error';
 import { AdminRefusal, type AdminClient } from './admin-client';
 
@@ -12,15 +12,15 @@ type OnProgress = (progress: ImportProgress) => void;
 export class ImportFailure extends SetupError {
   constructor(
     readonly detail: string,
-    readonly report: ImportReport,
+    readonly result: ImportResult,
   ) {
     super(
-      [detail, ...report.rejected.slice(0, 5).map(({ row, reason }) => `Row ${row}: ${reason}`)].join('\n'),
+      [detail, ...result.rejected.slice(0, 5).map(({ row, reason }) => `Row ${row}: ${reason}`)].join('\n'),
     );
   }
 }
 
-const NOTHING: ImportReport = {
+const NOTHING: ImportResult = {
   id: null,
   added: 0,
   changed: 0,
@@ -72,7 +72,7 @@ export async function importFile(
   file: string | Uint8Array | AsyncIterable<Uint8Array>,
   options: Partial<ImportOptions> = {},
   onProgress?: OnProgress,
-): Promise<ImportReport> {
+): Promise<ImportResult> {
   const query = new URLSearchParams();
   for (const [name, values] of Object.entries<string | string[] | boolean | undefined>(options)) {
     for (const value of [values ?? []].flat()) query.append(name, String(value));
@@ -92,9 +92,9 @@ export async function importFile(
       code: _code,
       detail: _detail,
       errors: _errors,
-      ...report
+      ...result
     } = error.problem;
-    throw new ImportFailure(error.message, { ...NOTHING, ...report });
+    throw new ImportFailure(error.message, { ...NOTHING, ...result });
   }
 }
 
@@ -104,7 +104,7 @@ export function importRecords(
   kind: string,
   records: readonly object[],
   options?: Partial<ImportOptions>,
-): Promise<ImportReport> {
+): Promise<ImportResult> {
   return importFile(admin, kind, JSON.stringify(records), options);
 }
 

@@ -4,7 +4,7 @@ import { SingleBar } from 'cli-progress';
 import { Option, type Command } from 'commander';
 import type { List } from '../../src/shared/contract/common';
 import type { ImportOptions } from '../services/imports/options';
-import type { ImportRecord, ImportReport, RowNote } from '../services/imports/report';
+import type { ImportRecord, ImportResult, RowNote } from '../../src/shared/contract/imports';
 import { SetupError } from '../utils/setup-error';
 import { formatCount } from '../utils/wording';
 import { AdminClient } from './admin-client';
@@ -29,7 +29,7 @@ async function openFile(path: string): Promise<{ chunks: AsyncIterable<Uint8Arra
   return { chunks: file.createReadStream(), size: stats.size };
 }
 
-async function send(kind: string, path: string, options: Partial<ImportOptions>): Promise<ImportReport> {
+async function send(kind: string, path: string, options: Partial<ImportOptions>): Promise<ImportResult> {
   const admin = AdminClient.fromEnvironment();
   const { chunks, size } = await openFile(path);
   // The bar draws on standard error, and only on a terminal.
@@ -65,31 +65,31 @@ function printRows(label: string, notes: readonly RowNote[], total: number): voi
     console.error(`… and ${formatCount(total - ROWS_SHOWN)} more. --json lists up to 1,000.`);
 }
 
-function printReport(report: ImportReport, refusal: string | undefined): void {
-  for (const note of report.notes) console.error(printable(note));
-  printRows('Warning, row', report.warnings, report.warnings.length);
-  printRows('Row', report.rejected, report.rejectedCount);
-  for (const notice of report.notices) console.log(`${notice}.`);
+function printResult(result: ImportResult, refusal: string | undefined): void {
+  for (const note of result.notes) console.error(printable(note));
+  printRows('Warning, row', result.warnings, result.warnings.length);
+  printRows('Row', result.rejected, result.rejectedCount);
+  for (const notice of result.notices) console.log(`${notice}.`);
   if (refusal !== undefined) return;
   const counts = (['added', 'changed', 'unchanged', 'removed'] as const).map(
-    (name) => `${formatCount(report[name])} ${name}`,
+    (name) => `${formatCount(result[name])} ${name}`,
   );
-  const summary = `${counts.join(', ')}, ${formatCount(report.rejectedCount)} rejected`;
+  const summary = `${counts.join(', ')}, ${formatCount(result.rejectedCount)} rejected`;
   console.log(
-    report.id === null ? `Dry run: ${summary}. Nothing was changed.` : `Import ${report.id}: ${summary}.`,
+    result.id === null ? `Dry run: ${summary}. Nothing was changed.` : `Import ${result.id}: ${summary}.`,
   );
 }
 
 async function importCommand(kind: string, path: string, { json, ...options }: Flags): Promise<void> {
-  const { report, detail } = await send(kind, path, options).then(
-    (applied) => ({ report: applied, detail: undefined }),
+  const { result, detail } = await send(kind, path, options).then(
+    (applied) => ({ result: applied, detail: undefined }),
     (error: unknown) => {
       if (error instanceof ImportFailure) return error;
       throw error;
     },
   );
-  if (json) printJson({ ...report, refused: detail });
-  else printReport(report, detail);
+  if (json) printJson({ ...result, refused: detail });
+  else printResult(result, detail);
   if (detail !== undefined)
     throw new SetupError(`${detail.split('\n').map(printable).join('\n')}\nNothing was changed.`);
 }
@@ -108,7 +108,7 @@ export function importsCommands(program: Command): void {
     .option('--map <field=column>', 'read a field from this column; may be repeated', collect)
     .option('--set <field=value>', 'a value for the rows that lack one; may be repeated', collect)
     .option('--time-zone <zone>', 'for times and opening hours that name none')
-    .option('--skip-invalid', 'import the valid rows, and report the others')
+    .option('--skip-invalid', 'import the valid rows, and list the others')
     .option('--replace', 'remove the records that the file lacks')
     .option('--force', 'let --replace remove over 30%')
     .addOption(new Option('--date-order <order>', 'how to read 01/02/2027').choices(['dmy', 'mdy']))

@@ -63,9 +63,9 @@ describe('importing', () => {
   });
 
   test('one invalid row stops everything, unless it is skipped', async () => {
-    const { report, detail } = await refusal(people(['ann,Ann', 'bob,']));
+    const { result, detail } = await refusal(people(['ann,Ann', 'bob,']));
     expect(detail).toContain('--skip-invalid');
-    expect(report).toMatchObject({
+    expect(result).toMatchObject({
       id: null,
       added: 0,
       rejected: [{ row: 3, reason: expect.stringContaining('"name" is empty') }],
@@ -78,8 +78,8 @@ describe('importing', () => {
   });
 
   test('a repeated row counts once, and rows that disagree are all rejected', async () => {
-    const report = await people(['ann,Ann', 'ann,Ann', 'bob,Bob', 'Bob,Robert'], { skipInvalid: true });
-    expect(report.rejected).toEqual([
+    const result = await people(['ann,Ann', 'ann,Ann', 'bob,Bob', 'Bob,Robert'], { skipInvalid: true });
+    expect(result.rejected).toEqual([
       { row: 4, reason: expect.stringContaining('also in row 5') },
       { row: 5, reason: expect.stringContaining('also in row 4') },
     ]);
@@ -119,7 +119,7 @@ describe('importing', () => {
     await withHash(await hashSecret('the first password'));
     expect(await withHash(await hashSecret('the second password'))).toMatchObject({ unchanged: 1 });
     expect(await signIn('ann', 'the first password')).toBeLessThan(300);
-    expect(JSON.stringify((await refusal(withHash('plain-secret'))).report)).not.toContain('plain-secret');
+    expect(JSON.stringify((await refusal(withHash('plain-secret'))).result)).not.toContain('plain-secret');
   });
 
   test('connections need their customer, and match however the number is written', async () => {
@@ -158,7 +158,7 @@ describe('importing', () => {
 
   test.each([
     ['ann,Ann', { added: 1 }],
-    ['ann,', { report: { rejectedCount: 1 } }],
+    ['ann,', { result: { rejectedCount: 1 } }],
   ])('a long import of %j reports progress, then its outcome', async (row, outcome) => {
     let release = () => {};
     const held = new Promise<void>((resolve) => (release = resolve));

@@ -15,7 +15,7 @@ import {
   readRecord,
   writeRecord,
 } from '../services/imports/records';
-import { ImportRecord, ImportReport } from '../services/imports/report';
+import { ImportRecord, ImportResult } from '../../src/shared/contract/imports';
 import { runImport } from '../services/imports/run-import';
 import { SECOND } from '../utils/durations';
 import { rowId } from '../utils/ids';
@@ -33,7 +33,7 @@ const Shown = z.looseObject({ key: z.string().describe('Names the record in a UR
 
 /**
  * Work that ends before it reports progress is answered as usual. Otherwise a client that asks for it
- * gets a line of JSON for each report and one for the outcome, which keeps proxies from timing out.
+ * gets a line of JSON for each tick and one for the outcome, which keeps proxies from timing out.
  */
 async function withProgress<T>(
   reply: FastifyReply,
@@ -83,7 +83,7 @@ const fileRoutes: Routes = (api, context) => {
         summary: 'Import the file in the body',
         params: KindParams,
         querystring: ImportOptions,
-        response: { 200: ImportReport },
+        response: { 200: ImportResult },
       },
     },
     (request, reply) => {
@@ -142,7 +142,7 @@ const historyRoutes: Routes = (api, context) => {
 
 const recordRoutes: Routes = (api, context) => {
   const config = { access };
-  const written = { 200: ImportReport, 201: ImportReport };
+  const written = { 200: ImportResult, 201: ImportResult };
 
   api.get(
     '/admin/v1/records/:kind',
@@ -177,13 +177,13 @@ const recordRoutes: Routes = (api, context) => {
     },
     async (request, reply) => {
       const staff = staffOf(request);
-      const report = await writeRecord(
+      const result = await writeRecord(
         context,
         kindFor(staff, request.params.kind),
         staff.name,
         request.body,
       );
-      return reply.code(report.added > 0 ? 201 : 200).send(report);
+      return reply.code(result.added > 0 ? 201 : 200).send(result);
     },
   );
 
@@ -195,7 +195,7 @@ const recordRoutes: Routes = (api, context) => {
         summary: 'Change some fields of a record',
         params: RecordParams,
         body: Fields,
-        response: { 200: ImportReport },
+        response: { 200: ImportResult },
       },
     },
     (request) => {

@@ -231,3 +231,19 @@ test('the list is compressed, keeps its ETag until something changes, and follow
   await undoImport(server.admin, id);
   expect(await revalidate()).toBe(304);
 });
+
+test('a change with a value that cannot be read is refused, and the good value stays', async () => {
+  await send('shops', [
+    'id,name,city,lat,lng,hours,phone,country',
+    's,A,B,1,2,Mo 09:00-18:00; PH off,+49 30 1234,AQ',
+  ]);
+  const change = (fields: object) => server.admin.send('PATCH', '/records/shops/s', fields);
+  await expect(change({ hours: 'Mo-Fx 9-18' })).rejects.toThrow('cannot be read. Write them as');
+  await expect(change({ phone: 'none' })).rejects.toThrow('is not a phone number.');
+  await change({ name: 'C' });
+  expect(await server.admin.get('/records/shops/s')).toMatchObject({
+    name: 'C',
+    hours: 'Mo 09:00-18:00; PH off',
+    phone: '+49 30 1234',
+  });
+});

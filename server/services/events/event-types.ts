@@ -1,8 +1,14 @@
 import type { ContestsEvents } from '../contests/contests.events';
 import type { ForumEvents } from '../forum/forum.events';
+import type { ImportsEvents } from '../imports/imports.events';
 import type { OrdersEvents } from '../orders/orders.events';
 import type { PaymentsEvents } from '../payments/payments.events';
 import type { StatusEvents } from '../status/status.events';
 
 /** The `data` of each type of event that the operator's systems hear of. */
-export type EventData = ContestsEvents & ForumEvents & OrdersEvents & PaymentsEvents & StatusEvents;
+export type EventData = ContestsEvents &
+  ForumEvents &
+  ImportsEvents &
+  OrdersEvents &
+  PaymentsEvents &
+  StatusEvents;

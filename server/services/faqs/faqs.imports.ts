@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { faqRules } from '../../storage/faqs/faqs-import';
 import { fold } from '../../../src/utils/fold';
 import { sha256 } from '../../utils/tokens';
 import { identifier, integer, oneOf, text } from '../imports/cells';
@@ -6,6 +6,7 @@ import type { ImportKind } from '../imports/kind';
 import { tableKind } from '../imports/table-kind';
 
 const faqs = tableKind({
+  ...faqRules,
   name: 'faqs',
   scope: 'content',
   table: 'faqs',
@@ -40,7 +41,6 @@ const faqs = tableKind({
     row.id ??= sha256(`${row.category} ${fold(row.question)}`).slice(0, 16);
     return undefined;
   },
-  onInsert: { arrival: sql`(select coalesce(max(arrival), 0) from faqs) + s.row` },
   notices: [{ what: 'answer', columns: ['answer'] }],
 });
 

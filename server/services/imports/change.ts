@@ -5,7 +5,7 @@ import { writtenKeys } from '../../storage/imports/publish';
 import { Staging } from '../../storage/imports/staging';
 import { perServer, type Context } from '../plumbing/context';
 import { recheckPublicContent } from '../plumbing/public-content';
-import { mainTarget, type ImportKind } from './kind';
+import { mainTarget, type Change, type ImportKind } from './kind';
 import { IMPORT_LIMITS } from './limits';
 
 /** Imports that wait for each other's locks must not use up the connections that customers need. */
@@ -26,7 +26,12 @@ export function withStaging<T>(context: Context, work: (staging: Staging) => Pro
 }
 
 /** Tells the kind and its public lists that an import's records were written, or written back. */
-export async function announceChange(context: Context, trx: Db, kind: ImportKind, id: number): Promise<void> {
-  await kind.afterChange?.(trx, writtenKeys(mainTarget(kind), id), context);
+export async function announceChange(
+  context: Context,
+  trx: Db,
+  kind: ImportKind,
+  change: Change,
+): Promise<void> {
+  await kind.afterChange?.(trx, writtenKeys(mainTarget(kind), change.importId), context, change);
   for (const name of kind.content ?? []) await touchContent(trx, name);
 }

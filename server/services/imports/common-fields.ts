@@ -2,7 +2,7 @@ import type { ConnectionKind } from '../../../src/shared/contract/common';
 import { LIMITS } from '../../../src/shared/limits';
 import { normaliseUsername } from '../../utils/username';
 import { identifier, lineNumber, oneOf, refined } from './cells';
-import type { StoredField } from './stored-field';
+import type { StoredField } from './fields';
 
 // Fields that the files of several kinds share.
 

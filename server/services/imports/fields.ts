@@ -1,3 +1,4 @@
+import type { FieldStorage } from '../../storage/imports/table-shape';
 import type { CellType } from './cells/cell-type';
 
 export interface Field<T = unknown> {
@@ -15,6 +16,10 @@ export interface Field<T = unknown> {
 }
 
 export type Fields = Readonly<Record<string, Field>>;
+
+export type StoredField = Field & Omit<FieldStorage, 'type'>;
+
+export type StoredFields = Readonly<Record<string, StoredField>>;
 
 /** A valid row of these fields. */
 export type RowOf<F extends Fields> = {

@@ -5,16 +5,16 @@ import type { ImportRow } from '../../storage/imports/imports.tables';
 import { withTargetsLocked, writtenKeys } from '../../storage/imports/publish';
 import { revert } from '../../storage/imports/undo';
 import { readCursor, toPage } from '../../utils/paging';
-import { Refusal } from '../../utils/refusal';
+import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import type { Staff } from '../staff/admin-tokens';
 import { announceChange, withStaging } from './change';
 import { mainTarget, type ImportKind } from './kind';
 import { kindFor, KINDS } from './kinds';
 import { IMPORT_LIMITS } from './limits';
-import type { ImportRecord } from './report';
+import type { ImportRecord } from '../../../src/shared/contract/imports';
 
-function toImportRecord({ id, createdAt, undoneAt, ...row }: ImportRow): ImportRecord {
+function toImportRecord({ id, createdAt, undoneAt, hashed: _hashed, ...row }: ImportRow): ImportRecord {
   return {
     id: String(id),
     ...row,
@@ -43,18 +43,26 @@ export async function kindOfImport(context: Context, staff: Staff, id: number): 
   );
 }
 
+function whyNotUndoable({ id, undoneAt }: ImportRow, { name, undoDepth }: ImportKind): string {
+  if (undoneAt) return `Import ${id} is undone already.`;
+  return `Import ${id} cannot be undone: only the latest ${undoDepth ?? 0} imports of ${name} can be. Import a corrected file.`;
+}
+
 /** Restores the records of an import to what they were before it: all of them or none. */
 export function undoImport(context: Context, kind: ImportKind, id: number): Promise<ImportRecord> {
   const imported = new Set([kind, ...KINDS].flatMap(({ targets }) => targets.map(({ table }) => table)));
   return withStaging(context, (staging) =>
     withTargetsLocked(context.db, kind.targets, async (trx) => {
-      const entry = await markUndone(trx, id, context.now());
-      if (!entry) throw new Refusal('conflict', 'undo-refused', `Import ${id} is undone already.`);
-      await revert({ trx, staging, id, importedAt: entry.createdAt, imported }, kind.targets);
+      const entry = found(await findImport(trx, id));
+      if (!entry.undoable) throw new Refusal('conflict', 'undo-refused', whyNotUndoable(entry, kind));
+      await revert(
+        { trx, staging, id, importedAt: entry.createdAt, hashed: entry.hashed, imported },
+        kind.targets,
+      );
       await kind.afterUndo?.(trx, writtenKeys(mainTarget(kind), id));
-      await announceChange(context, trx, kind, id);
+      await announceChange(context, trx, kind, { importId: id, isUndo: true });
       await deleteChanges(trx, id);
-      return toImportRecord(entry);
+      return toImportRecord(await markUndone(trx, id, context.now()));
     }),
   );
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { asCorrected } from '../../storage/imports/corrections';
 import { onPostgres } from '../../testing/test-database';
 import { useTestServer } from '../../testing/test-server';
 import { currency, day, identifier, money, text } from './cells';
@@ -30,6 +31,8 @@ beforeAll(() =>
       account_id bigint not null references accounts on delete cascade,
       due date not null, currency text not null, lines jsonb not null, total bigint not null, seen integer not null default 0);
     create table slip_payments (slip_id bigint not null references slips, at timestamptz not null);
+    create table desks (id text primary key, note text, state text not null default 'open', exported jsonb);
+    create table desk_bookings (desk_id text not null references desks);
     create table rooms (id text primary key, name text not null);
     create table talks (id text primary key, room_id text not null references rooms on delete cascade, hour integer not null)`),
 );
@@ -247,5 +250,96 @@ describe('a kind with its own reader and two tables', () => {
     await undo(talks, second);
     expect(await guide()).toEqual(['a14@14', 'a9@9', 'b9@9']);
     expect(await query('select id from rooms order by id')).toEqual([{ id: 'a' }, { id: 'b' }]);
+  });
+});
+
+describe('a kind that staff correct, and whose records may have to stay', () => {
+  const desks = tableKind({
+    name: 'desks',
+    scope: 'content',
+    table: 'desks',
+    noun: ['desk', 'desks'],
+    key: ['id'],
+    fields: {
+      id: { type: identifier() },
+      note: { type: text(), optional: true },
+      state: { type: text(), default: 'open' },
+    },
+    correctable: ['note'],
+    spared: sql`t.id = 'spared'`,
+    insteadOfRemoval: { set: { state: sql`'closed'` }, notice: ['is closed', 'are closed'] },
+    skips: [{ when: sql`s.id = 'gone'`, reason: sql`'It has gone.'` }],
+    undoDepth: 4,
+  });
+  const load = (rows: string, options = {}) => run(desks, `id,note\n${rows}`, options);
+  const correct = (note: unknown) => changeRecord(server.context, desks, 'test', { note }, 'a');
+  const note = async () => (await readRecord(server.context, desks, 'a')).note;
+  beforeEach(() => query('delete from desk_bookings; delete from desks'));
+
+  test.each(['old', ''])('a correction of "%s" stands until the export changes that field', async (old) => {
+    await load(`a,${old}`);
+    await correct('first');
+    await correct('second');
+    expect(await load(`a,${old}`)).toMatchObject({ changed: 0 });
+    await run(desks, 'id,state\na,open');
+    expect(await note()).toBe('second');
+    const changed = await load('a,new');
+    expect(await note()).toBe('new');
+    await undo(desks, changed);
+    await load(`a,${old}`);
+    expect(await note()).toBe('second');
+    await load('a,new');
+    await load(`a,${old}`);
+    expect(await note()).toBe(old || null);
+    expect(
+      await query("select data from events where type = 'record.corrected' order by id desc limit 1"),
+    ).toEqual([{ data: { kind: 'desks', key: 'a', changes: { note: 'second' } } }]);
+  });
+
+  test('so does one made outside the imports', async () => {
+    await load('a,old');
+    await sql`update desks set note = 'mine', exported = ${asCorrected('note')}`.execute(server.context.db);
+    await load('a,old');
+    expect(await note()).toBe('mine');
+  });
+
+  test('a list or object is no value, and clears nothing', async () => {
+    await load('a,old');
+    for (const value of [['x'], { text: 'x' }]) await expect(correct(value)).rejects.toThrow('Give text');
+    expect(await note()).toBe('old');
+  });
+
+  test('--replace closes what it cannot remove, spares some, and is undone', async () => {
+    await load('a,\nbooked,\nfree,\nspared,');
+    await query("insert into desk_bookings values ('booked')");
+    const states = async () =>
+      (await query('select id, state from desks order by id')).map(Object.values).join(' ');
+    await expect(load('a,\nfree,\nspared,', { replace: true, dryRun: true })).resolves.toMatchObject({
+      changed: 1,
+    });
+    const result = await load('a,\ngone,', { replace: true, force: true });
+    expect(result).toMatchObject({ changed: 1, removed: 1, warnings: [{ row: 3, reason: 'It has gone.' }] });
+    expect(result.notices).toContain('1 desk is closed');
+    expect(await states()).toBe('a,open booked,closed spared,open');
+    await undo(desks, result);
+    expect(await states()).toBe('a,open booked,open free,open spared,open');
+  });
+
+  test('undo goes in order, even where a record has been deleted since', async () => {
+    const imported = await load('a,old');
+    const corrected = await correct('new');
+    await deleteRecord(server.context, desks, 'test', 'a');
+    await expect(undo(desks, imported)).rejects.toThrow('a later change stands in the way');
+    const [deletion] = await query('select max(id)::text as id from imports');
+    for (const step of [deletion, corrected, imported]) await undo(desks, step);
+    expect(await query('select from desks')).toEqual([]);
+  });
+
+  test('only the latest imports keep what undo needs', async () => {
+    const results = [];
+    for (let hour = 0; hour < 9; hour++) results.push(await load(`a,${hour}`));
+    expect(await query("select from import_changes where table_name = 'desks'")).toHaveLength(4);
+    for (const result of results.slice(5).reverse()) await undo(desks, result);
+    await expect(undo(desks, results[4]!)).rejects.toThrow('only the latest 4');
   });
 });

@@ -1,9 +1,11 @@
 import type { Operator } from '../../../src/shared/contract/operator';
 import type { Context } from '../plumbing/context';
+import type { Fields } from './fields';
 import type { ImportRun } from './run';
 import type { Db } from '../../storage/database';
 import type { StoredRecord } from '../../storage/imports/imports.queries';
 import type { Sql } from '../../storage/imports/sql';
+import type { Staging } from '../../storage/imports/staging';
 import type { Target } from '../../storage/imports/target';
 
 /** How the admin API finds and shows single records. It writes them as a file of one record. */
@@ -18,12 +20,23 @@ export interface RecordAccess {
   show(stored: StoredRecord, operator: Operator): StoredRecord;
 }
 
+export interface Change {
+  readonly importId: number;
+  readonly isUndo: boolean;
+  /** The import's staged tables. An undo has none. */
+  readonly staging?: Staging;
+}
+
 /** Most kinds are made by `tableKind`. One with its own format implements this directly. */
 export interface ImportKind {
   readonly name: string;
   readonly scope: 'customers' | 'billing' | 'content';
   /** Parents before the tables that refer to them. The last is the main one. */
   readonly targets: readonly [...Target[], Target];
+  /** The columns of its files, if they are tables. */
+  readonly fields?: Fields;
+  /** For data that is replaced all the time: only so many of the latest imports can be undone. */
+  readonly undoDepth?: number;
   /** The public lists that go stale. */
   readonly content?: readonly string[];
   /**
@@ -34,8 +47,16 @@ export interface ImportKind {
   stage(run: ImportRun): Promise<void>;
   /** Runs first in the publishing transaction, when no other import can touch the targets. It may change staged rows. */
   match?(trx: Db, run: ImportRun): Promise<void>;
+  /** Adds to `run.notices` in a dry run. `rehearse` publishes the file, lets `look` see it, and takes it back. */
+  foresee?(
+    trx: Db,
+    run: ImportRun,
+    rehearse: <T>(look: (importId: number) => Promise<T>) => Promise<T>,
+  ): Promise<void>;
+  /** Calls `afterChange` also for an import that changes no record. */
+  readonly hearsRepeats?: boolean;
   /** Runs last in the transaction of an import or undo. `keys` is a relation of the main target's keys that it wrote. */
-  afterChange?(trx: Db, keys: Sql, context: Context): Promise<void>;
+  afterChange?(trx: Db, keys: Sql, context: Context, change: Change): Promise<void>;
   /** Mends what follows from the rows that an undo has put back. */
   afterUndo?(trx: Db, keys: Sql): Promise<void>;
   readonly records?: RecordAccess;

@@ -14,7 +14,7 @@ export const IMPORT_LIMITS = {
   /** Places are compared with each other in memory. */
   placeRows: 250_000,
   titleRows: 50,
-  reportedRows: 1000,
+  listedRows: 1000,
   /** `--replace` needs `--force` to remove more than this share. */
   removedPercent: 30,
   historyDays: 90,

@@ -6,12 +6,15 @@ import type { Db } from '../../storage/database';
 import { planRemoval } from '../../storage/imports/compare';
 import { selectRecords, type StoredRecord } from '../../storage/imports/imports.queries';
 import { withTargetsLocked } from '../../storage/imports/publish';
+import { stagedColumn } from '../../storage/imports/table-shape';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, notFound, Refusal } from '../../utils/refusal';
+import { emitEvent } from '../events/events';
 import { perServer, type Context } from '../plumbing/context';
 import { withStaging } from './change';
 import { mainTarget, type ImportKind, type RecordAccess } from './kind';
-import type { ImportReport } from './report';
+import type { ImportResult } from '../../../src/shared/contract/imports';
+import { ImportRefused } from './problems';
 import { record, runImport } from './run-import';
 
 /** A record under the fields of its kind's files, with the `key` that names it in a URL. */
@@ -73,18 +76,46 @@ export async function writeRecord(
   kind: ImportKind,
   actor: string,
   fields: StoredRecord,
-): Promise<ImportReport> {
+  isCorrection = false,
+): Promise<ImportResult> {
   accessOf(kind);
+  // A file goes on without a value that cannot be read. Whoever sends one record meant all of it.
+  const match: ImportKind['match'] = async (trx, run) => {
+    await kind.match?.(trx, run);
+    const { firstReason } = run.warnings;
+    if (firstReason) throw new ImportRefused(firstReason.replace(/, so [^."]*(?=\.[^"]*$)/, ''));
+  };
   const file = Buffer.from(JSON.stringify([{ ...fields, key: undefined }]));
   try {
-    return await runImport(context, kind, [file], { actor });
+    return await runImport(context, { ...kind, match }, [file], { actor, isCorrection });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     // The advice on flags and skipping is for files.
-    const reason = (error.details.extra as ImportReport).rejected[0]?.reason ?? error.message;
+    const reason = (error.details.extra as ImportResult).rejected[0]?.reason ?? error.message;
     const plain = reason.replace(/, or pass --.*| Name one with --map.*/, '').replace(/\.?$/, '.');
     throw new Refusal(error.kind, error.code, plain);
   }
+}
+
+/** The operator's system has the last word on these fields, so it must hear of the change. */
+async function tellOfCorrection(
+  context: Context,
+  trx: Db,
+  kind: ImportKind,
+  before: ShownRecord,
+  after: ShownRecord,
+): Promise<void> {
+  const correctable = kind.targets.flatMap((target) => target.correctable ?? []);
+  const changes = Object.entries(after).filter(
+    ([name, value]) => correctable.includes(stagedColumn(name)) && value !== before[name],
+  );
+  if (changes.length === 0) return;
+  await emitEvent(context, trx, 'record.corrected', {
+    kind: kind.name,
+    username: typeof after['username'] === 'string' ? after['username'] : undefined,
+    key: after.key,
+    changes: Object.fromEntries(changes),
+  });
 }
 
 class Overtaken extends Error {}
@@ -96,7 +127,7 @@ async function tryChange(
   actor: string,
   fields: StoredRecord,
   key: string,
-): Promise<ImportReport> {
+): Promise<ImportResult> {
   const current = await readRecord(context, kind, key);
   for (const [field, value] of Object.entries(fields)) {
     if (!(field in current)) {
@@ -106,6 +137,9 @@ async function tryChange(
         `Use one of: ${Object.keys(current).slice(1).join(', ')}.`,
         { field },
       );
+    }
+    if (value !== null && typeof value === 'object' && !Array.isArray(current[field])) {
+      throw new Refusal('invalid', 'not-a-value', 'Give text, a number or null.', { field });
     }
     if (accessOf(kind).key.includes(field) && value !== current[field]) {
       throw new Refusal(
@@ -120,7 +154,11 @@ async function tryChange(
     if (!isDeepStrictEqual(await readRecord(context, kind, key, trx), current)) throw new Overtaken();
     await kind.match?.(trx, run);
   };
-  return writeRecord(context, { ...kind, match }, actor, { ...current, ...fields });
+  const afterChange: ImportKind['afterChange'] = async (trx, ...rest) => {
+    await kind.afterChange?.(trx, ...rest);
+    await tellOfCorrection(context, trx, kind, current, await readRecord(context, kind, key, trx));
+  };
+  return writeRecord(context, { ...kind, match, afterChange }, actor, { ...current, ...fields }, true);
 }
 
 /** Changes in one process queue up, which spares them overtaking each other. */
@@ -132,7 +170,7 @@ export function changeRecord(
   actor: string,
   fields: StoredRecord,
   key: string,
-): Promise<ImportReport> {
+): Promise<ImportResult> {
   const queues = queuesOf(context);
   const queue = queues.get(kind.name) ?? new Mutex();
   queues.set(kind.name, queue);
@@ -157,7 +195,7 @@ export function deleteRecord(context: Context, kind: ImportKind, actor: string, 
       const { removed, kept } = await planRemoval(trx, staging, target, condition, true);
       if (kept[0]) throw new Refusal('conflict', 'record-in-use', `${kept[0]}.`);
       if (removed === 0) throw notFound();
-      const plan = { target, added: 0, changed: 0, unchanged: 0, removed, notices: [] };
+      const plan = { target, added: 0, changed: 0, unchanged: 0, removed, retired: 0, notices: [] };
       await record(trx, { context, staging }, kind, [plan], { actor, fileName: null, rejectedCount: 0 });
     }),
   );

@@ -3,12 +3,14 @@ import type { Db } from '../../storage/database';
 import { compare, type Counts, type Plan } from '../../storage/imports/compare';
 import {
   countRecords,
+  forgetChangesBeyond,
   insertImport,
   refreshStatistics,
-  selectProblems,
+  selectNotes,
 } from '../../storage/imports/imports.queries';
 import type { ImportRow } from '../../storage/imports/imports.tables';
-import { publish, withTargetsLocked } from '../../storage/imports/publish';
+import { hashedColumns, publish, withTargetsLocked } from '../../storage/imports/publish';
+import { tentatively } from '../../storage/imports/sql';
 import { SECOND } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { counted, formatCount, inNumber } from '../../utils/wording';
@@ -20,7 +22,7 @@ import { DEFAULT_OPTIONS, type ImportOptions } from './options';
 import { ImportRefused } from './problems';
 import type { ImportProgress } from './progress';
 import { withSource, type Upload } from './readers/source';
-import type { ImportReport } from './report';
+import type { ImportResult } from '../../../src/shared/contract/imports';
 import { RowNotes, type ImportRun } from './run';
 
 // V8 sees a batch of rows outlive a minor collection, and from then on allocates every row in the old
@@ -34,6 +36,7 @@ export interface ImportRequest {
   /** Who is importing, for the history: a token's name, or a job's. */
   actor: string;
   options?: Partial<ImportOptions>;
+  isCorrection?: boolean;
   /** Until the import is committed, an abort leaves everything as it was. */
   signal?: AbortSignal;
   /** Called twice a second from when the whole file has arrived, also while it waits its turn. */
@@ -51,20 +54,20 @@ function total(plans: readonly Plan[]): Counts {
   };
 }
 
-type Findings = Pick<ImportRun, 'rejected' | 'warnings' | 'notes'>;
+type Findings = Pick<ImportRun, 'rejected' | 'warnings' | 'notes' | 'notices'>;
 
-function toReport(
-  { rejected, warnings, notes }: Findings,
+function toResult(
+  { rejected, warnings, notes, notices }: Findings,
   plans: readonly Plan[],
   id?: number,
-): ImportReport {
+): ImportResult {
   return {
     id: id === undefined ? null : String(id),
     ...total(plans),
     rejected: rejected.list(),
     rejectedCount: rejected.count,
     warnings: warnings.list(),
-    notices: plans.flatMap(({ notices }) => notices),
+    notices: plans.length > 0 ? [...plans.flatMap((plan) => plan.notices), ...notices] : [],
     notes,
   };
 }
@@ -76,18 +79,19 @@ function refuseInvalidRows({ rejected: { count }, options }: ImportRun): void {
   );
 }
 
-function refuseEmpty({ rejected }: ImportRun, kind: ImportKind, plans: readonly Plan[]): void {
+function refuseEmpty({ rejected, warnings }: ImportRun, kind: ImportKind, plans: readonly Plan[]): void {
   const { added, changed, unchanged } = total(plans);
   if (added + changed + unchanged > 0) return;
   throw new ImportRefused(
-    rejected.count > 0
+    rejected.count + warnings.count > 0
       ? 'The file has no valid rows. Mend them and try again.'
       : `The file is empty: it has no ${mainTarget(kind).noun[1]}. Export it again.`,
   );
 }
 
 async function refuseMassRemoval(trx: Db, { options }: ImportRun, plans: readonly Plan[]): Promise<void> {
-  for (const { target, removed } of plans) {
+  for (const { target, ...plan } of plans) {
+    const removed = plan.removed + plan.retired;
     if (removed === 0 || target.covers || options.force) continue;
     const existing = await countRecords(trx, target);
     if (removed * 100 <= existing * IMPORT_LIMITS.removedPercent) continue;
@@ -97,18 +101,24 @@ async function refuseMassRemoval(trx: Db, { options }: ImportRun, plans: readonl
   }
 }
 
-/** Fills `plans` as it goes, so that a refusal can still report what the file would have done. */
+/** Fills `plans` as it goes, so that a refusal can still say what the file would have done. */
 async function compareAndCheck(trx: Db, run: ImportRun, kind: ImportKind, plans: Plan[]): Promise<void> {
-  const { staging, options, absent } = run;
+  const { staging, options, absent, isCorrection } = run;
   await kind.match?.(trx, run);
   for (const target of kind.targets) {
-    const problems = await selectProblems(trx, staging, target, IMPORT_LIMITS.reportedRows);
-    run.rejected.addFirst(problems.first, problems.total);
+    run.rejected.addFirst(
+      await selectNotes(trx, staging.table(target.table), 'problem', IMPORT_LIMITS.listedRows),
+    );
   }
   if (!options.dryRun) refuseInvalidRows(run);
   for (const target of kind.targets) {
     plans.push(
-      await compare(trx, staging, target, { lock: !options.dryRun, replace: options.replace, absent }),
+      await compare(trx, staging, target, {
+        lock: !options.dryRun,
+        replace: options.replace,
+        absent,
+        isCorrection,
+      }),
     );
   }
   refuseInvalidRows(run);
@@ -127,13 +137,15 @@ export async function record(
   const id = await insertImport(trx, {
     kind: kind.name,
     createdAt: context.now(),
+    hashed: Object.fromEntries(kind.targets.map((target) => [target.table, hashedColumns(target)])),
     ...entry,
     ...total(plans),
   });
   await publish(trx, staging, plans, id);
-  if (plans.some(({ added, changed, removed }) => added + changed + removed > 0)) {
-    await announceChange(context, trx, kind, id);
-  }
+  const isRepeat = plans.every(({ added, changed, removed }) => added + changed + removed === 0);
+  if (!isRepeat || kind.hearsRepeats)
+    await announceChange(context, trx, kind, { importId: id, isUndo: false, staging });
+  if (kind.undoDepth) await forgetChangesBeyond(trx, kind.name, kind.undoDepth);
   for (const { target, added, removed } of plans) {
     if (added + removed >= ROWS_WORTH_ANALYSIS) await refreshStatistics(trx, target);
   }
@@ -142,17 +154,17 @@ export async function record(
 
 /**
  * Reads, checks, stages, compares and publishes one file: all of it or nothing. A `Refusal` that it
- * throws has the report in `details.extra`.
+ * throws has the result in `details.extra`.
  */
 export async function runImport(
   context: Context,
   kind: ImportKind,
   upload: Upload,
   request: ImportRequest,
-): Promise<ImportReport> {
-  const { actor, signal, onProgress } = request;
+): Promise<ImportResult> {
+  const { actor, signal, onProgress, isCorrection = false } = request;
   const options = { ...DEFAULT_OPTIONS, ...request.options };
-  const findings: Findings = { rejected: new RowNotes(), warnings: new RowNotes(), notes: [] };
+  const findings: Findings = { rejected: new RowNotes(), warnings: new RowNotes(), notes: [], notices: [] };
   const plans: Plan[] = [];
   let step: ImportProgress['step'] = 'reading';
   let ticker: NodeJS.Timeout | undefined;
@@ -162,9 +174,14 @@ export async function runImport(
     step = 'comparing';
     return withTargetsLocked(context.db, kind.targets, async (trx) => {
       await compareAndCheck(trx, run, kind, plans);
-      if (options.dryRun) return undefined;
-      step = 'publishing';
       const entry = { actor, fileName: options.fileName ?? null, rejectedCount: run.rejected.count };
+      if (options.dryRun) {
+        await kind.foresee?.(trx, run, (look) =>
+          tentatively(trx, () => record(trx, run, kind, plans, entry).then(look)),
+        );
+        return undefined;
+      }
+      step = 'publishing';
       const id = await record(trx, run, kind, plans, entry);
       signal?.throwIfAborted();
       return id;
@@ -179,6 +196,7 @@ export async function runImport(
           context,
           operator: context.operator,
           options,
+          isCorrection,
           source,
           staging,
           absent: new Set(),
@@ -186,11 +204,11 @@ export async function runImport(
         }),
       );
     });
-    return toReport(findings, plans, id);
+    return toResult(findings, plans, id);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     throw new Refusal(error.kind, error.code, error.text, {
-      extra: toReport(findings, options.dryRun ? plans : []),
+      extra: toResult(findings, options.dryRun ? plans : []),
     });
   } finally {
     clearInterval(ticker);

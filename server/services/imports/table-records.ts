@@ -1,27 +1,23 @@
-import { sql } from 'kysely';
 import type { StoredRecord } from '../../storage/imports/imports.queries';
+import { allOf } from '../../storage/imports/sql';
+import { hasValue, storedColumn, withReferences, type TableShape } from '../../storage/imports/table-shape';
+import type { StoredFields } from './fields';
 import type { RecordAccess } from './kind';
 import { Invalid } from './problems';
-import { allOf, column } from '../../storage/imports/sql';
-import { lookUp, storedColumn } from './stored-field';
-import type { AnyTableKindSpec } from './table-kind';
+
+/** Mends what the admin API shows of a record. A list named `lines` is read back as a row for each item. */
+export type ShowRecord = (shown: StoredRecord, ...stored: Parameters<RecordAccess['show']>) => StoredRecord;
 
 /** Runs a kind's fields backwards: from a stored row to the record that a file would hold. */
 export function recordAccess(
-  spec: Pick<AnyTableKindSpec, 'fields' | 'key' | 'group' | 'show'>,
+  spec: Pick<TableShape, 'key' | 'group'> & { readonly fields: StoredFields; readonly show?: ShowRecord },
 ): RecordAccess {
   const fields = Object.entries(spec.fields).filter(
     ([name, { secret }]) => !secret && !spec.group?.perRow.includes(name),
   );
-  const referred = fields.flatMap(([name, { references }]) => {
-    if (!references) return [];
-    const backwards = { ...references, column: references.id ?? 'id', id: references.column };
-    return sql`${sql.lit(name)}, ${lookUp(backwards, column('t', references.as))}`;
-  });
-
   return {
     key: spec.key,
-    select: sql`to_jsonb(t.*) || jsonb_build_object(${sql.join(referred)})`,
+    select: withReferences(fields),
     find: (key, operator) =>
       allOf(
         spec.key.map((name, index) => {
@@ -31,9 +27,7 @@ export function recordAccess(
             timeZone: operator.timeZone,
             row: {},
           });
-          if (!field || value instanceof Invalid) return sql`false`;
-          const typed = sql`${value}::${sql.raw(field.type.sql)}`;
-          return sql`${column('t', storedColumn(name, field) ?? name)} = ${field.references ? lookUp(field.references, typed) : typed}`;
+          return hasValue(name, field, value instanceof Invalid ? undefined : value);
         }),
       ),
     show(stored, operator) {

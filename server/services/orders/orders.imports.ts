@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { subscriptionRules } from '../../storage/orders/subscriptions-import';
 import { keepRecentResults } from '../../storage/orders/subscriptions.queries';
 import type { SubscriptionState } from '../../storage/services/services.tables';
 import { after, DAY } from '../../utils/durations';
@@ -37,6 +37,7 @@ const services = tableKind({
 });
 
 const subscriptions = tableKind({
+  ...subscriptionRules,
   name: 'subscriptions',
   scope: 'customers',
   table: 'subscriptions',
@@ -63,12 +64,6 @@ const subscriptions = tableKind({
       aliases: ['status'],
     },
   },
-  checks: [
-    {
-      when: sql`(select kind from connections where id = s.connection_id) <> (select kind from services where id = s.service_id)`,
-      reason: sql`format('The service "%s" is for another kind of connection than "%s".', s.code, s.number)`,
-    },
-  ],
   shared: ['state'],
   async match(trx, { absent, options, staging, notes, context }) {
     // Being listed means active, also for a service that the customer once ended.

@@ -1,3 +1,5 @@
+import { NOTED } from '../../storage/imports/staging';
+import { stagedColumn } from '../../storage/imports/table-shape';
 import type { Target } from '../../storage/imports/target';
 import { rejectTakenIds } from '../../storage/places/places.queries';
 import type { PlaceRow } from '../../storage/places/places.tables';
@@ -7,8 +9,7 @@ import type { Fields, RowOf } from '../imports/fields';
 import type { ImportKind } from '../imports/kind';
 import { IMPORT_LIMITS } from '../imports/limits';
 import { ImportRefused, RowProblem } from '../imports/problems';
-import { REPORTED, type ImportRun } from '../imports/run';
-import { stagedColumn } from '../imports/stored-field';
+import type { ImportRun } from '../imports/run';
 import { TableReader } from '../imports/table-reader';
 import { recordAccess } from '../imports/table-records';
 import { PLACE_FIELDS, toPlace, unread, type Details, type PlaceCells } from './place-row';
@@ -22,7 +23,9 @@ interface PlaceKindSpec<F extends Fields> {
   readonly stored: Readonly<Record<string, readonly (keyof F)[]>>;
   readonly notices: NonNullable<Target['notices']>;
   /** Makes the function that turns a valid row into the values of `stored`. */
-  details(run: ImportRun): (row: RowOf<F>, warn: (field: keyof F, reason: string) => void) => Details;
+  details(
+    run: ImportRun,
+  ): (row: RowOf<F>, warn: (field: keyof F, reason: string, how?: 'add' | 'remark') => void) => Details;
 }
 
 async function stagePlaces(run: ImportRun, spec: PlaceKindSpec<Fields>): Promise<void> {
@@ -55,7 +58,9 @@ async function stagePlaces(run: ImportRun, spec: PlaceKindSpec<Fields>): Promise
       }
       const details =
         problem === null
-          ? detailsOf(values, (field, reason) => run.warnings.add(row, reader.describe(field, cells, reason)))
+          ? detailsOf(values, (field, reason, how = 'add') =>
+              run.warnings[how](row, reader.describe(field, cells, reason)),
+            )
           : {};
       const place = toPlace(values as PlaceCells, details, run.operator);
       if (place instanceof RowProblem) {
@@ -93,10 +98,10 @@ async function stagePlaces(run: ImportRun, spec: PlaceKindSpec<Fields>): Promise
   ];
   await writer.write(
     reconcile(entries, run).map(({ row, place, details, isRejected }) =>
-      toStaged(row, isRejected ? REPORTED : null, place, details),
+      toStaged(row, isRejected ? NOTED : null, place, details),
     ),
   );
-  await writer.write([...sparedIds].map((id) => toStaged(0, REPORTED, { id })));
+  await writer.write([...sparedIds].map((id) => toStaged(0, NOTED, { id })));
   await writer.close();
 }
 
@@ -107,6 +112,7 @@ export function placeKind<const F extends Fields>(typed: PlaceKindSpec<F>): Impo
     name: spec.name,
     scope: 'content',
     content: [spec.name],
+    fields: { ...PLACE_FIELDS, ...spec.fields },
     targets: [
       {
         table: spec.name,

@@ -130,6 +130,7 @@ const shops = placeKind({
         warn(
           hours?.includes('PH') ? 'hours' : 'exceptions',
           `has a rule for public holidays, which are not known for ${area.country}. Add a region, or list the dates under exceptions`,
+          'remark',
         );
       }
       return {

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import { WebUrl } from '../../../src/shared/contract/common';
-import { findOrphanedChannel, isCovered, keepIds } from '../../storage/tv/listings-import';
+import { feedChannelRules, findOrphanedChannel, isCovered, keepIds } from '../../storage/tv/listings-import';
 import { day, identifier, integer, refined, text } from '../imports/cells';
 import type { ImportKind } from '../imports/kind';
 import { ImportRefused, Invalid, quote } from '../imports/problems';
@@ -78,13 +77,7 @@ export const listings: ImportKind = {
       noun: ['channel', 'channels'],
       key: ['id'],
       columns: ['number', 'name', 'logo_url'],
-      onInsert: { position: sql`s.position + (select coalesce(max(position) + 1, 0) from feed_channels)` },
-      // A file that uses a channel without declaring it leaves what an earlier file said.
-      merge: {
-        name: sql`case when s.name = s.id then t.name else s.name end`,
-        number: sql`coalesce(s.number, t.number)`,
-        logo_url: sql`coalesce(s.logo_url, t.logo_url)`,
-      },
+      ...feedChannelRules,
       isSupporting: true,
       expires: true,
     },
@@ -98,6 +91,7 @@ export const listings: ImportKind = {
       expires: true,
     },
   ],
+  undoDepth: 10,
   stage: stageListings,
   match: (trx, { staging }) => keepIds(trx, staging),
   async afterChange(trx) {

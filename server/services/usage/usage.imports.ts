@@ -30,6 +30,7 @@ const usage = tableKind({
     measuredAt: { type: instant(), optional: true, aliases: ['measured', 'as of', 'timestamp', 'stand'] },
   },
   expires: true,
+  undoDepth: 3,
   async match(trx, { absent, staging, notes, context }) {
     // A row is one whole measurement, so nothing of the one before may stay.
     absent.clear();

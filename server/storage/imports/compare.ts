@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { counted, formatCount, inNumber } from '../../utils/wording';
 import type { Db } from '../database';
+import { updatedColumns, withCorrections } from './corrections';
 import { dependantsOf, hasAny, inWords } from './dependants';
 import { column, columnList, countOf, locking, sameKey, type Sql } from './sql';
 import type { Staging } from './staging';
@@ -20,11 +21,14 @@ interface Comparison {
   replace: boolean;
   /** Columns in which existing records keep their values. */
   absent: ReadonlySet<string>;
+  isCorrection: boolean;
 }
 
 /** What publishing would do to one table. The rows are in the staged tables named below. */
 export interface Plan extends Counts {
   target: Target;
+  /** Those of the changed records that could not be removed. */
+  retired: number;
   notices: string[];
 }
 
@@ -103,16 +107,41 @@ export async function planRemoval(
   return removal;
 }
 
-function compareMissing(
+/** Stages, as changes, what becomes of the `missing` records that cannot be removed. */
+async function retire(
+  trx: Db,
+  staging: Staging,
+  target: Target,
+  missing: Sql,
+  lock: boolean,
+): Promise<number> {
+  if (!target.insteadOfRemoval) return 0;
+  const { set } = target.insteadOfRemoval;
+  const values = [...target.key, ...updatedColumns(target)].map((name) => set[name] ?? column('t', name));
+  const { numAffectedRows } = await sql`
+    insert into ${staging.table(changedOf(target))}
+    select ${sql.join(values)} from ${sql.id(target.table)} t
+    where ${missing} and row(${columnList(Object.keys(set), 't')}) is distinct from row(${sql.join(Object.values(set))})
+      and not exists (select from ${staging.table(goneOf(target))} g where ${sameKey(target.key, 't', 'g')})
+    ${locking(lock)}`.execute(trx);
+  return Number(numAffectedRows ?? 0);
+}
+
+async function compareMissing(
   trx: Db,
   staging: Staging,
   target: Target,
   { replace, lock }: Comparison,
-): Promise<Removal> | Removal {
-  if (target.isSupporting || !(replace || target.covers)) return { removed: 0, notices: [], kept: [] };
+): Promise<Pick<Plan, 'removed' | 'retired' | 'notices'>> {
+  if (target.isSupporting || !(replace || target.covers)) return { removed: 0, retired: 0, notices: [] };
   const scope = target.covers?.(staging) ?? sql`true`;
   const inFile = sql`exists (select from ${staging.table(target.table)} s where ${sameKey(target.key, 't', 's')})`;
-  return planRemoval(trx, staging, target, sql`(${scope}) and not ${inFile}`, lock);
+  const missing = sql`(${scope}) and not ${inFile} and (${target.spared ?? sql`false`}) is not true`;
+  const { removed, notices, kept } = await planRemoval(trx, staging, target, missing, lock);
+  const retired = await retire(trx, staging, target, missing, lock);
+  const instead = retired > 0 && target.insteadOfRemoval?.notice;
+  const told = instead ? [`${counted(retired, target.noun)} ${inNumber(retired, ...instead)}`] : [];
+  return { removed, retired, notices: [...notices, ...kept, ...told] };
 }
 
 export async function compare(
@@ -121,14 +150,16 @@ export async function compare(
   target: Target,
   comparison: Comparison,
 ): Promise<Plan> {
-  const { key, columns, noun } = target;
+  const { key, noun } = target;
+  const columns = updatedColumns(target);
   const staged = staging.table(target.table);
   const table = sql.id(target.table);
   const { lock, absent } = comparison;
-  const next = (name: string): Sql =>
+  const given = (name: string): Sql =>
     !target.isSupporting && absent.has(name)
       ? column('t', name)
       : (target.merge?.[name] ?? column('s', name));
+  const next = withCorrections(target, given, comparison);
 
   const valid = await countOf(trx, sql`${staged} s where s.problem is null`);
   // Found before the insert and not by it: planned for an empty table, that would scan it anew for every row it adds.
@@ -152,7 +183,6 @@ export async function compare(
     trx,
   );
   const changed = await countOf(trx, staging.table(changedOf(target)));
-  const { removed, ...removal } = await compareMissing(trx, staging, target, comparison);
 
   const notices = added > 0 ? [`${counted(added, noun)} ${inNumber(added, 'is', 'are')} new`] : [];
   if (changed > 0) {
@@ -160,6 +190,15 @@ export async function compare(
     for (const notice of target.notices ?? [])
       notices.push(...(await describeChanges(trx, staging, target, notice)));
   }
-  notices.push(...removal.notices, ...removal.kept);
-  return { target, added, changed, unchanged: valid - added - changed, removed, notices };
+  const { removed, retired, ...removal } = await compareMissing(trx, staging, target, comparison);
+  notices.push(...removal.notices);
+  return {
+    target,
+    added,
+    changed: changed + retired,
+    unchanged: valid - added - changed,
+    removed,
+    retired,
+    notices,
+  };
 }

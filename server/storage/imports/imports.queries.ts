@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import type { Db } from '../database';
 import type { ImportRow } from './imports.tables';
-import { columnList, countOf, locking, type Sql } from './sql';
-import type { Staging } from './staging';
+import { column, columnList, countOf, locking, type Sql } from './sql';
 import type { Target } from './target';
 
-export async function insertImport(db: Db, entry: Omit<ImportRow, 'id' | 'undoneAt'>): Promise<number> {
+export async function insertImport(
+  db: Db,
+  entry: Omit<ImportRow, 'id' | 'undoneAt' | 'undoable'>,
+): Promise<number> {
   const { id } = await db.insertInto('imports').values(entry).returning('id').executeTakeFirstOrThrow();
   return id;
 }
@@ -30,19 +32,27 @@ export function selectImports(
     .execute();
 }
 
-/** Undefined when it is undone already. */
-export function markUndone(db: Db, id: number, undoneAt: Date): Promise<ImportRow | undefined> {
+export function markUndone(db: Db, id: number, undoneAt: Date): Promise<ImportRow> {
   return db
     .updateTable('imports')
-    .set({ undoneAt })
+    .set({ undoneAt, undoable: false })
     .where('id', '=', id)
-    .where('undoneAt', 'is', null)
     .returningAll()
-    .executeTakeFirst();
+    .executeTakeFirstOrThrow();
 }
 
 export async function deleteChanges(db: Db, id: number): Promise<void> {
   await db.deleteFrom('importChanges').where('importId', '=', id).execute();
+}
+
+/** Of a kind's imports, only the latest `kept` can still be undone afterwards. */
+export async function forgetChangesBeyond(db: Db, kind: string, kept: number): Promise<void> {
+  await sql`
+    with old as (
+      update imports set undoable = false
+      where id in (select id from imports where kind = ${kind} and undoable order by id desc offset ${kept})
+      returning id)
+    delete from import_changes where import_id = any (array(select id from old))`.execute(db);
 }
 
 export async function deleteImportsBefore(db: Db, time: Date): Promise<void> {
@@ -51,16 +61,16 @@ export async function deleteImportsBefore(db: Db, time: Date): Promise<void> {
     delete from import_changes where import_id in (select id from old)`.execute(db);
 }
 
-/** The first staged rows that SQL found fault with, and how many there are. */
-export async function selectProblems(
+/** The first staged rows to which SQL gave a reason in that column, and how many there are. */
+export async function selectNotes(
   db: Db,
-  staging: Staging,
-  { table }: Target,
+  staged: Sql,
+  name: 'problem' | 'skipped',
   limit: number,
 ): Promise<{ first: { row: number; reason: string }[]; total: number }> {
-  const faulty = sql`${staging.table(table)} s where s.problem <> ''`;
+  const faulty = sql`${staged} s where ${column('s', name)} <> ''`;
   const { rows } = await sql<{ row: number; reason: string }>`
-    select s.row, s.problem as reason from ${faulty} order by s.row limit ${limit}`.execute(db);
+    select s.row, ${column('s', name)} as reason from ${faulty} order by s.row limit ${limit}`.execute(db);
   return { first: rows, total: rows.length < limit ? rows.length : await countOf(db, faulty) };
 }
 

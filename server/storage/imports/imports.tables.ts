@@ -7,6 +7,9 @@ interface ImportsTable {
   actor: string;
   createdAt: Date;
   undoneAt: Date | null;
+  undoable: Generated<boolean>;
+  /** By table, the columns that its fingerprints cover, since a later release may write more. */
+  hashed: Record<string, readonly string[]>;
   added: number;
   changed: number;
   unchanged: number;

@@ -2,14 +2,23 @@ import { sql } from 'kysely';
 import { Refusal } from '../../utils/refusal';
 import type { Db } from '../database';
 import { changedOf, goneOf, newOf, type Plan } from './compare';
+import { updatedColumns } from './corrections';
 import { allLinkedTo } from './dependants';
 import { column, columnList, inBulk, jsonOf, sameKey, type Sql } from './sql';
 import type { Staging } from './staging';
 import type { Target } from './target';
 
+export function hashedColumns({ columns, shared = [] }: Target): string[] {
+  return columns.filter((name) => !shared.includes(name));
+}
+
 /** Lets undo tell whether a record is still as the import left it, without keeping a copy. */
-export function fingerprint({ key, columns, shared = [] }: Target, alias: string): Sql {
-  const owned = [...key, ...columns.filter((name) => !shared.includes(name))];
+export function fingerprint(
+  target: Target,
+  alias: string,
+  hashed: readonly string[] = hashedColumns(target),
+): Sql {
+  const owned = [...target.key, ...hashed];
   return sql`hash_record_extended(row(${columnList(owned, alias)}), 0)`;
 }
 
@@ -83,7 +92,8 @@ async function remove(trx: Db, staging: Staging, target: Target, id: number): Pr
 }
 
 async function update(trx: Db, staging: Staging, target: Target, id: number): Promise<void> {
-  const { key, columns, shared } = target;
+  const { key, shared } = target;
+  const columns = updatedColumns(target);
   const table = sql.id(target.table);
   const changed = staging.table(changedOf(target));
   const history = { key: sql`key`, before: sql`before`, after: sql`after`, fingerprint: sql`fingerprint` };

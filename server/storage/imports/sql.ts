@@ -43,3 +43,11 @@ export function inBulk<T>(db: Db, work: (trx: Db) => Promise<T>): Promise<T> {
     return work(trx);
   });
 }
+
+/** Takes back whatever `work` writes, and keeps its result. */
+export async function tentatively<T>(trx: Db, work: () => Promise<T>): Promise<T> {
+  await sql`savepoint tentative`.execute(trx);
+  const result = await work();
+  await sql`rollback to savepoint tentative`.execute(trx);
+  return result;
+}

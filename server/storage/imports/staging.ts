@@ -9,6 +9,9 @@ const SCHEMA = 'staging';
 const BATCH_ROWS = 2000;
 const BATCHES_IN_FLIGHT = 2;
 
+/** The `problem` of a staged row that is already among an import's rejected rows or warnings. */
+export const NOTED = '';
+
 export interface StagedWriter {
   /** Values in the order of the table's columns. Await each call: that is what bounds memory. */
   write(rows: Iterable<readonly unknown[]>): Promise<void>;

@@ -29,6 +29,15 @@ export interface Target {
   readonly merge?: Readonly<Record<string, Sql>>;
   /** Columns that the app changes too. A later change to one is kept by undo, and does not stop it. */
   readonly shared?: readonly string[];
+  /**
+   * Columns in which a change made here stands until the export itself changes them. The table needs a
+   * nullable column `exported jsonb`, which holds what the export last said of each corrected column.
+   */
+  readonly correctable?: readonly string[];
+  /** Records that `--replace` leaves alone. */
+  readonly spared?: Sql;
+  /** What `--replace` does to a record that it cannot remove, and the notice: "3 customers `are closed`". */
+  readonly insteadOfRemoval?: { readonly set: Readonly<Record<string, Sql>>; readonly notice: Noun };
   readonly notices?: readonly Notice[];
   /** Tables that every record has rows in, so that a removal need not mention them. */
   readonly parts?: readonly string[];

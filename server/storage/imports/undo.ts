@@ -2,12 +2,15 @@ import { sql } from 'kysely';
 import { Refusal } from '../../utils/refusal';
 import { counted } from '../../utils/wording';
 import type { Db } from '../database';
+import { updatedColumns } from './corrections';
 import { allLinkedTo, dependantsOf, hasAny, inWords } from './dependants';
+import type { ImportRow } from './imports.tables';
 import { fingerprint } from './publish';
 import { column, columnList, sameKey, type Sql } from './sql';
 import type { Staging } from './staging';
 import type { Target } from './target';
 
+const IN_THE_WAY = 'a later change stands in the way';
 const historyOf = (target: Target): string => `${target.table}_history`;
 
 interface Undo {
@@ -15,6 +18,7 @@ interface Undo {
   staging: Staging;
   id: number;
   importedAt: Date;
+  hashed: ImportRow['hashed'];
   /** The tables that any kind writes to. */
   imported: ReadonlySet<string>;
 }
@@ -65,9 +69,16 @@ async function lockAndCheck(undo: Undo, target: Target): Promise<void> {
       target.undoBlock.because,
     );
   }
-  const differs = sql`${exists} and h.h_fingerprint is distinct from ${fingerprint(target, 't')}`;
+  const hashed = undo.hashed[target.table]?.filter((name) => target.columns.includes(name));
+  const differs = sql`${exists} and h.h_fingerprint is distinct from ${fingerprint(target, 't', hashed)}`;
   const vanished = target.expires ? sql`false` : sql`h.h_action = 'changed' and ${exists} is not true`;
-  await refuseIf(undo, target, sql`(${differs}) or (${vanished})`, 'a later change stands in the way');
+  await refuseIf(undo, target, sql`(${differs}) or (${vanished})`, IN_THE_WAY);
+  // A record may look untouched after later imports, as when they removed it. Undoing those would then
+  // bring back what this import wrote.
+  const writtenSince = sql`exists (
+    select from import_changes c, jsonb_populate_record(null::${table}, coalesce(c.key, c.before)) k
+    where c.import_id > ${sql.lit(id)} and c.table_name = ${sql.lit(target.table)} and ${sameKey(target.key, 'k', 'h')})`;
+  await refuseIf(undo, target, writtenSince, IN_THE_WAY);
 }
 
 async function removeAdded(undo: Undo, target: Target): Promise<void> {
@@ -85,12 +96,12 @@ async function removeAdded(undo: Undo, target: Target): Promise<void> {
 async function revertChanged({ trx, staging }: Undo, target: Target): Promise<void> {
   if (target.columns.length === 0) return;
   const table = sql.id(target.table);
-  const assignments = target.columns.map((name) => {
+  const assignments = updatedColumns(target).map((name) => {
     const [now, before, after] = [column('t', name), column('b', name), column('a', name)];
     const value = target.shared?.includes(name)
       ? sql`case when ${now} is not distinct from ${after} then ${before} else ${now} end`
       : before;
-    return sql`${sql.id(name)} = ${value}`;
+    return sql`${sql.id(name)} = case when h.h_before -> ${sql.lit(name)} is null then ${now} else ${value} end`;
   });
   await sql`
     update ${table} t set ${sql.join(assignments)}
@@ -105,17 +116,20 @@ async function restore(
   action: 'removed' | 'cascaded' | 'unlinked',
   onConflict: Sql = sql``,
 ): Promise<void> {
+  const saved = sql`c.import_id = ${sql.lit(id)} and c.table_name = ${sql.lit(table)} and c.action = ${sql.lit(action)}`;
+  // A column that a later release added takes its default.
   const { rows } = await sql<{ name: string }>`
     select attname as name from pg_attribute
-    where attrelid = ${table}::regclass and attnum > 0 and not attisdropped and attgenerated = ''`.execute(
+    where attrelid = ${table}::regclass and attnum > 0 and not attisdropped and attgenerated = ''
+      and (select c.before from import_changes c where ${saved} limit 1) -> attname::text is not null`.execute(
     trx,
   );
+  if (rows.length === 0) return;
   const columns = rows.map(({ name }) => name);
   await sql`
     insert into ${sql.id(table)} (${columnList(columns)}) overriding system value
     select ${columnList(columns, 'b')} from import_changes c, jsonb_populate_record(null::${sql.id(table)}, c.before) b
-    where c.import_id = ${sql.lit(id)} and c.table_name = ${sql.lit(table)} and c.action = ${sql.lit(action)}
-    ${onConflict}`.execute(trx);
+    where ${saved} ${onConflict}`.execute(trx);
 }
 
 async function restoreRemoved(undo: Undo, target: Target): Promise<void> {

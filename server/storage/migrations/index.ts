@@ -13,6 +13,7 @@ import news from './012-news';
 import mail from './013-mail';
 import secondFactors from './014-second-factors';
 import accounts from './015-accounts';
+import invoices from './017-invoices';
 import servicesAndUsage from './023-services-and-usage';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
@@ -32,5 +33,6 @@ export const MIGRATIONS: Record<string, string> = {
   '013-mail': mail,
   '014-second-factors': secondFactors,
   '015-accounts': accounts,
+  '017-invoices': invoices,
   '023-services-and-usage': servicesAndUsage,
 };

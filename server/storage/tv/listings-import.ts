@@ -3,6 +3,7 @@ import { DAY, HOUR } from '../../utils/durations';
 import { pairMoves, type Slot } from '../../utils/programme-moves';
 import type { Db } from '../database';
 import { countOf, inBulk, type Sql } from '../imports/sql';
+import type { TableRules } from '../imports/table-shape';
 import type { Staging } from '../imports/staging';
 
 /** Tomorrow's edition of a daily show is not today's, moved. A one-off can be put off by days. */
@@ -177,3 +178,13 @@ export async function findOrphanedChannel(db: Db): Promise<string | undefined> {
     limit 1`.execute(db);
   return rows[0]?.id;
 }
+
+export const feedChannelRules = {
+  onInsert: { position: sql`s.position + (select coalesce(max(position) + 1, 0) from feed_channels)` },
+  // A file that uses a channel without declaring it leaves what an earlier file said.
+  merge: {
+    name: sql`case when s.name = s.id then t.name else s.name end`,
+    number: sql`coalesce(s.number, t.number)`,
+    logo_url: sql`coalesce(s.logo_url, t.logo_url)`,
+  },
+} satisfies TableRules;

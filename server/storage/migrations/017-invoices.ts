@@ -1,0 +1,16 @@
+/** What 1.0.0's fingerprints cover, beside the key. */
+const HASHED_IN_1_0_0 = {
+  accounts: ['name', 'email'],
+  connections: ['account_id', 'kind', 'plan'],
+  bills: ['account_id', 'period', 'due_date', 'currency', 'lines', 'total', 'paid_elsewhere'],
+  services: ['kind', 'name', 'description', 'monthly_price', 'on_sale'],
+  subscriptions: [],
+  usage: ['used_mb', 'allowance_mb', 'reset_date', 'measured_at'],
+};
+
+export default `
+alter table imports add undoable boolean not null default true, add hashed jsonb not null default '{}';
+update imports set undoable = undone_at is null, hashed = '${JSON.stringify(HASHED_IN_1_0_0)}';
+
+alter table bills add exported jsonb;
+`;
