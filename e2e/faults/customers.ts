@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FAILING_SERVICE } from '../../sandbox/stand-ins/provisioning';
 import { importRecords } from '../../server/cli/import-client';
-import { openSession } from '../../server/services/sign-in/sessions';
+import { openSession } from '../../server/services/sign-in/open-session';
 import type { Context } from '../../server/services/plumbing/context';
 import { callAt } from '../../server/testing/call';
 import { diceFor } from './dice';

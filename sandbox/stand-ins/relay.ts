@@ -7,6 +7,8 @@ import type { StandIn, StandInOptions } from './stand-in';
 
 export interface Relay extends StandIn {
   readonly received: Email[];
+  /** Answers every connection with 421, as a relay that is shutting down does. */
+  isDown: boolean;
 }
 
 /** The SMTP relay through which the server sends one-time codes. */
@@ -17,6 +19,8 @@ export async function startRelay({ print }: StandInOptions): Promise<Relay> {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: (_session, done) =>
+      done(relay.isDown ? Object.assign(new Error('Not available'), { responseCode: 421 }) : undefined),
     onData(stream, _session, done) {
       buffer(stream)
         .then((source) => PostalMime.parse(source))
@@ -29,9 +33,11 @@ export async function startRelay({ print }: StandInOptions): Promise<Relay> {
   });
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  return {
+  const relay: Relay = {
     received,
+    isDown: false,
     settings: { SMTP_URL: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}` },
     close: () => new Promise((resolve) => server.close(resolve)),
   };
+  return relay;
 }

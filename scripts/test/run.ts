@@ -11,6 +11,7 @@ const reports = mkdtempSync(join(tmpdir(), 'telecare-reports-'));
 const missing = [
   !process.env.TEST_DATABASE_URL && 'the server tests on PostgreSQL, for want of TEST_DATABASE_URL',
   !process.env.TEST_POSTGRES_BIN && 'the tests that restart PostgreSQL, for want of TEST_POSTGRES_BIN',
+  !findProgram('oathtool') && "the test of the authenticator's link, for want of oathtool",
   !findProgram('dovecot') && 'the mail tests on Dovecot, for want of dovecot',
   !findNewNode() && 'the tests of the native projects, for want of Node 22 or newer (TEST_NEW_NODE)',
 ].filter((suite) => suite !== false);

@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { DEMO_MAILBOX } from '../../sandbox/stand-ins/mailbox';
 import { AdminScope } from '../../src/shared/contract/admin';
 import { importRecords } from '../cli/import-client';
-import { openSession } from '../services/sign-in/sessions';
+import { openSession } from '../services/sign-in/open-session';
 import { KINDS } from '../services/imports/kinds';
 import { KIND_SCOPES, ROUTE_RULES } from '../testing/access-rules';
 import { openMailbox, plainMail } from '../testing/test-mail';

@@ -1,4 +1,7 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test } from 'vitest';
+import { findProgram } from '../../scripts/test/programs';
 import { undoImport } from '../cli/import-client';
 import { afterCode } from '../services/sign-in/one-time-codes';
 import { sendResetCode } from '../services/sign-in/password-reset';
@@ -42,7 +45,10 @@ test("turning it on takes the password and the app's first code, and ends the ot
   const customer = await server.addCustomer();
   expect(await outcome(post(customer, 'setup', { password: 'not it' }))).toBe('wrong-password');
   const abandoned = (await post(customer, 'setup', { password: customer.password })).body;
-  const { uri, recoveryCodes } = (await post(customer, 'setup', { password: customer.password })).body;
+  const { uri, recoveryCodes, replacesEarlier } = (
+    await post(customer, 'setup', { password: customer.password })
+  ).body;
+  expect([abandoned.replacesEarlier, replacesEarlier]).toEqual([false, true]);
   expect(new Set(recoveryCodes).size).toBe(10);
   const other = { token: (await signIn(customer)).body.accessToken };
   expect(await stateOf(other)).toEqual({ enabled: false, recoveryCodesLeft: 0 });
@@ -103,6 +109,52 @@ test('a code of either kind works once, even when sent side by side', async () =
   const misread = second.toLowerCase().replaceAll('-', ' ').replaceAll('o', '0').replaceAll('i', '1');
   expect(await outcome(signIn(customer, misread))).toBe('ok');
   expect(await stateOf(customer)).toEqual({ enabled: true, recoveryCodesLeft: 8 });
+});
+
+test('a recovery code whose reply was lost signs the same device in again, and no other', async () => {
+  const { username, password, token, recoveryCodes } = await withTwoSteps();
+  const send = (key, body = {}) =>
+    server.call('POST', '/v1/session', {
+      body: { username, password, oneTimeCode: recoveryCodes[0], ...body },
+      headers: { 'idempotency-key': key },
+    });
+  const key = randomUUID();
+  await send(key);
+  expect(await stateOf({ token: (await send(key)).body.accessToken })).toMatchObject({
+    recoveryCodesLeft: 9,
+  });
+  expect((await server.call('GET', '/v1/sessions', { token })).body.items).toHaveLength(2);
+  expect(await outcome(send(randomUUID()))).toBe('wrong-second-factor');
+  expect(await outcome(send(key, { password: 'not it' }))).toBe('wrong-credentials');
+  server.clock.advance(61 * MINUTE);
+  expect(await outcome(send(key))).toBe('wrong-second-factor');
+});
+
+test.skipIf(!findProgram('oathtool'))("oathtool's codes for the link turn it on and sign in", async () => {
+  const customer = await server.addCustomer();
+  const { uri, secret } = (await post(customer, 'setup', { password: customer.password })).body;
+  // Read as the Key URI Format describes it, without the library that wrote it.
+  const { protocol, host, pathname, searchParams } = new URL(uri);
+  const link = Object.fromEntries(searchParams);
+  const issuer = server.context.operator.name;
+  expect([protocol, host, decodeURIComponent(pathname)]).toEqual([
+    'otpauth:',
+    'totp',
+    `/${issuer}:${customer.username}`,
+  ]);
+  expect(link).toMatchObject({ secret, issuer });
+  const code = () => {
+    const options = [
+      `--totp=${link.algorithm}`,
+      `--digits=${link.digits}`,
+      `--time-step-size=${link.period}s`,
+    ];
+    const now = `--now=@${Math.floor(server.clock.now().getTime() / 1000)}`;
+    return execFileSync('oathtool', [...options, now, '--base32', link.secret], { encoding: 'utf8' }).trim();
+  };
+  expect((await post(customer, 'confirmation', { oneTimeCode: code() })).status).toBe(204);
+  server.clock.advance(MINUTE);
+  expect(await outcome(signIn(customer, code()))).toBe('ok');
 });
 
 test('guesses get 5 tries in 15 minutes and 20 a day, and a recovery code still lets the owner in', async () => {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { afterEach, describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
+import { importRecords } from '../cli/import-client';
 import { sendResetCode } from '../services/sign-in/password-reset';
 import { countUse } from '../services/plumbing/throttle';
 import { useTestServer } from '../testing/test-server';
@@ -16,7 +18,34 @@ const signIn = (username, password, address = '198.51.100.1', headers = {}) =>
   });
 const statusWith = async (token) => (await server.call('GET', '/v1/session', { token })).status;
 
+async function sharingAnAddress() {
+  const pair = [await server.addCustomer(), await server.addCustomer()];
+  const { email } = pair[0];
+  await importRecords(server.admin, 'customers', [{ username: pair[1].username, name: 'Second', email }]);
+  return Object.assign(pair, { email });
+}
+
 describe('signing in', () => {
+  test('takes the e-mail address or the mobile number, and counts tries for the account under any of them', async () => {
+    const { id, username, email, password, connections } = await server.addCustomer(['mobile', 'fixed']);
+    const [mobile, fixed] = connections.map(({ number }) => `0${number.slice(3, 6)} ${number.slice(6)}`);
+    for (const name of [email.toUpperCase(), mobile, connections[0].number])
+      expect((await signIn(name, password)).body.userId, name).toBe(String(id));
+    expect((await signIn(fixed, password)).status).toBe(401);
+    for (const name of [username, email, mobile, email, mobile]) await signIn(name, 'a guess');
+    for (const name of [username, email, mobile]) expect((await signIn(name, password)).status).toBe(429);
+  });
+
+  test('an address that fits two accounts opens only the one whose password it is', async () => {
+    const pair = await sharingAnAddress();
+    expect((await signIn(pair.email, pair[0].password)).body.code).toBe('name-fits-several');
+    await server.admin.put(`/customers/${pair[1].username}/password`, {
+      password: 'only the second has this',
+    });
+    expect((await signIn(pair.email, pair[0].password)).body.userId).toBe(String(pair[0].id));
+    expect((await signIn(pair.email, 'only the second has this')).body.userId).toBe(String(pair[1].id));
+  });
+
   test('gives a token that is stored only as a hash, whatever the case of the name', async () => {
     const customer = await server.addCustomer();
     const { status, body } = await signIn(` ${customer.username.toUpperCase()}`, customer.password);
@@ -201,6 +230,70 @@ describe('passwords', () => {
     const body = { currentPassword: customer.password, newPassword: 'changed before the code came' };
     expect((await server.call('PUT', '/v1/password', { token: customer.token, body })).status).toBe(204);
     expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
+  });
+
+  test('a code dies with the address that it was sent to', async () => {
+    const customer = await server.addCustomer();
+    await sendResetCode.run(server.context, { username: customer.username, language: 'en' });
+    await importRecords(server.admin, 'customers', [
+      { username: customer.username, name: customer.name, email: 'right@example.test' },
+    ]);
+    expect((await confirm(customer.username, codeFor(customer))).body.code).toBe('wrong-code');
+  });
+
+  test('with the relay down nobody is promised a code, and the last one still works', async () => {
+    const customer = await server.addCustomer();
+    const send = () => sendResetCode.run(server.context, { username: customer.username, language: 'en' });
+    await send();
+    server.sandbox.relay.isDown = true;
+    onTestFinished(() => void (server.sandbox.relay.isDown = false));
+    for (const username of [customer.username, 'nobody']) {
+      const { body } = await server.call('POST', '/v1/password-resets', { body: { username } });
+      expect(body).toMatchObject({ status: 503, code: 'relay-down' });
+    }
+    await expect(send()).rejects.toMatchObject({ code: 'relay-down' });
+    expect((await confirm(customer.username, codeFor(customer))).status).toBe(200);
+  });
+
+  test('a reset whose reply was lost succeeds when the same device repeats it', async () => {
+    const customer = await server.addCustomer();
+    const { username } = customer;
+    await sendResetCode.run(server.context, { username, language: 'en' });
+    const reset = (key, password = newPassword) =>
+      server.call('POST', '/v1/password-resets/confirmation', {
+        body: { username, code: codeFor(customer), newPassword: password },
+        headers: { 'idempotency-key': key },
+      });
+    const key = randomUUID();
+    const [lost, repeated] = [await reset(key), await reset(key)];
+    expect([await statusWith(lost.body.accessToken), await statusWith(repeated.body.accessToken)]).toEqual([
+      401, 200,
+    ]);
+    expect((await reset(randomUUID())).body.code).toBe('wrong-code');
+    expect((await reset(key, 'yet another password')).body.code).toBe('wrong-code');
+  });
+
+  test('a change whose reply was lost succeeds again, and the same password is no change', async () => {
+    const { username, password, token } = await server.addCustomer();
+    const change = async (currentPassword, as = token) =>
+      (await server.call('PUT', '/v1/password', { token: as, body: { currentPassword, newPassword } })).body
+        .code;
+    expect([await change(password), await change(password)]).toEqual([undefined, undefined]);
+    expect(await change(newPassword)).toBe('same-password');
+    expect(await change(password, (await signIn(username, newPassword)).body.accessToken)).toBe(
+      'wrong-password',
+    );
+  });
+
+  test('an address that two accounts share gets a code for each, which opens only its own', async () => {
+    const pair = await sharingAnAddress();
+    await server.call('POST', '/v1/password-resets', { body: { username: pair.email } });
+    const mailOf = ({ username }) =>
+      server.sandbox.relay.received.find(({ text }) => text.includes(username));
+    await expect.poll(() => pair.every(mailOf)).toBe(true);
+    const { body } = await confirm(pair.email, /^\d{8}$/m.exec(mailOf(pair[1]).text)[0]);
+    expect(body.userId).toBe(String(pair[1].id));
+    expect(await statusWith(pair[0].token)).toBe(200);
   });
 
   test('staff set one from standard input', async () => {

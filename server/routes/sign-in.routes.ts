@@ -8,7 +8,7 @@ import {
   ResetConfirmation,
   ResetRequest,
   Session,
-  SignedInDevice,
+  ListedSession,
   SignIn,
 } from '../../src/shared/contract/session';
 import { confirmReset, requestResetCode } from '../services/sign-in/password-reset';
@@ -25,6 +25,7 @@ import { signIn } from '../services/sign-in/sign-in';
 import { rowId } from '../utils/ids';
 import { callerOf } from './http/access';
 import type { Routes } from './http/api';
+import { attemptOf } from './http/attempt';
 import { languageOf } from './http/language';
 
 export const signInRoutes: Routes = (api, context) => {
@@ -34,7 +35,7 @@ export const signInRoutes: Routes = (api, context) => {
       config: { access: 'public' },
       schema: { summary: 'Sign in', body: SignIn, response: { 200: Session } },
     },
-    (request) => signIn(context, request.body, request.ip),
+    (request) => signIn(context, attemptOf(request), request.ip),
   );
 
   api.get(
@@ -57,7 +58,7 @@ export const signInRoutes: Routes = (api, context) => {
     '/v1/sessions',
     {
       config: { access: 'customer' },
-      schema: { summary: 'List signed-in devices', response: { 200: listOf(SignedInDevice) } },
+      schema: { summary: 'List signed-in devices', response: { 200: listOf(ListedSession) } },
     },
     async (request) => ({ items: await listSessions(context, callerOf(request)) }),
   );
@@ -121,7 +122,7 @@ export const signInRoutes: Routes = (api, context) => {
         response: { 200: Session },
       },
     },
-    (request) => confirmReset(context, request.body, request.ip),
+    (request) => confirmReset(context, attemptOf(request), request.ip),
   );
 
   api.put(

@@ -2,27 +2,6 @@ import type { Generated } from 'kysely';
 import type { AdminScope } from '../../src/shared/contract/admin';
 
 export interface CoreTables {
-  sessions: {
-    id: Generated<number>;
-    tokenHash: string;
-    personId: number;
-    deviceName: string | null;
-    createdAt: Date;
-    lastSeenAt: Date;
-    expiresAt: Date;
-  };
-  passwordResets: { personId: number; codeHash: string; attempts: Generated<number>; expiresAt: Date };
-  secondFactors: {
-    personId: number;
-    /** The authenticator app's key, in base32. */
-    secret: string;
-    /** Of the recovery codes that are still unused. */
-    recoveryHashes: string[];
-    /** The 30-second step of the last code taken. No code up to it works again. */
-    lastStep: number;
-    /** Null until the customer has shown that their app has the key. */
-    enabledAt: Date | null;
-  };
   throttles: { key: string; count: number; resetsAt: Date };
   idempotentWrites: {
     id: string;

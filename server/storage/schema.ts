@@ -1,5 +1,6 @@
 import type { CoreTables } from './core.tables';
 import type { AccountsTables } from './accounts/accounts.tables';
+import type { SignInTables } from './sign-in/sign-in.tables';
 import type { ImportsTables } from './imports/imports.tables';
 import type { PlacesTables } from './places/places.tables';
 import type { BillsTables } from './bills/bills.tables';
@@ -17,6 +18,7 @@ import type { MailTables } from './mail/mail.tables';
 /** Names are camelCase here and snake_case in SQL. */
 export type Schema = CoreTables &
   AccountsTables &
+  SignInTables &
   ImportsTables &
   PlacesTables &
   BillsTables &

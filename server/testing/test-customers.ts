@@ -2,7 +2,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import type { ConnectionKind } from '../../src/shared/contract/common';
 import { hashSecret } from '../services/sign-in/password-hash';
-import { openSession } from '../services/sign-in/sessions';
+import { openSession } from '../services/sign-in/open-session';
 import type { Context } from '../services/plumbing/context';
 import { alignHolders } from '../storage/accounts/holders.queries';
 

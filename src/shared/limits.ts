@@ -27,6 +27,7 @@ export const LIMITS = {
 } as const satisfies Record<string, LengthLimit>;
 
 export const RESET_CODE_DIGITS = 8;
+export const RESET_CODE_MINUTES = 10;
 /** An authenticator app's code or a recovery code, with any spaces and dashes. */
 export const ONE_TIME_CODE: LengthLimit = { min: 1, max: 60 };
 export const MAX_MAIL_RECIPIENTS = 50;

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { CACHE_FILES, PREFERENCES, SECURE_STORAGE, type Backend } from './backends';
 import { INSTALLED, OWNER } from './keys/shell.keys';
-import { KEPT_PREFIX, WIPED_PREFIX, type StorageKey } from './storage-key';
+import { KEPT_PREFIX, SHARED_PREFIX, WIPED_PREFIX, type StorageKey } from './storage-key';
 
 interface Envelope<T> {
   version: number;
@@ -18,6 +18,7 @@ export class DeviceStorage {
   private readonly queues = new Map<Backend, Promise<unknown>>();
   private readonly textsAhead = new Map<string, Promise<string | null>>();
   private customer: string | undefined;
+  private share: string | undefined;
 
   /** Asks the device for all of these at once, where `read` would wait for each in turn. */
   readAhead(keys: StorageKey<unknown>[]): void {
@@ -34,10 +35,11 @@ export class DeviceStorage {
   /** Never rejects: what is corrupt, outdated or another customer's reads as missing. */
   async read<T>(key: StorageKey<T>): Promise<T | undefined> {
     const owner = this.ownerOf(key);
-    const ahead = this.textsAhead.get(key.name);
-    this.textsAhead.delete(key.name);
+    const name = this.nameOf(key);
+    const ahead = this.textsAhead.get(name);
+    this.textsAhead.delete(name);
     try {
-      const text = await (ahead ?? this.inTurn(this.backendOf(key), (backend) => backend.get(key.name)));
+      const text = await (ahead ?? this.inTurn(this.backendOf(key), (backend) => backend.get(name)));
       const envelope = JSON.parse(text ?? 'null') as Envelope<T> | null;
       return envelope?.version === key.version && envelope.owner === owner ? envelope.value : undefined;
     } catch {
@@ -48,15 +50,16 @@ export class DeviceStorage {
   /** False when the value could not be kept. */
   async write<T>(key: StorageKey<T>, value: T): Promise<boolean> {
     const owner = this.ownerOf(key);
+    const name = this.nameOf(key);
     if (key.place === 'private' && owner === undefined) return false;
     const text = JSON.stringify({ version: key.version, owner, value } satisfies Envelope<T>);
     const writing = this.change(this.backendOf(key), (backend) =>
-      backend.set(key.name, text).catch(async (error: unknown) => {
+      backend.set(name, text).catch(async (error: unknown) => {
         // A browser's web storage has a quota of its own, which removing files does nothing for.
         if (key.place === 'cache' || error instanceof DOMException) throw error;
         // The disk may be full. Cached content can be fetched again, and this cannot.
-        await this.removeWhere(this.files, (name) => !name.startsWith(KEPT_PREFIX));
-        await backend.set(key.name, text);
+        await this.removeWhere(this.files, (file) => !file.startsWith(KEPT_PREFIX));
+        await backend.set(name, text);
       }),
     );
     return succeeds(writing);
@@ -64,7 +67,8 @@ export class DeviceStorage {
 
   async remove(key: StorageKey<unknown>): Promise<boolean> {
     if (key.place === 'private' && this.customer === undefined) return false;
-    return succeeds(this.change(this.backendOf(key), (backend) => backend.remove(key.name)));
+    const name = this.nameOf(key);
+    return succeeds(this.change(this.backendOf(key), (backend) => backend.remove(name)));
   }
 
   /** Calls back when another tab of the browser has changed the value. */
@@ -73,19 +77,20 @@ export class DeviceStorage {
   }
 
   async has(key: StorageKey<unknown>): Promise<boolean> {
-    return (await this.namesBeside(key)).includes(key.name);
+    const name = this.nameOf(key);
+    return (await this.namesBeside(key)).includes(name);
   }
 
   /** The ids of a family's stored members. */
   async members(family: StorageKey<unknown>): Promise<string[]> {
-    const prefix = `${family.name}/`;
+    const prefix = `${this.nameOf(family)}/`;
     const names = await this.namesBeside(family);
     return names.filter((name) => name.startsWith(prefix)).map((name) => name.slice(prefix.length));
   }
 
   /** Removes the members of a family that `keep` turns down. */
   async prune(family: StorageKey<unknown>, keep: (id: string) => boolean): Promise<void> {
-    const prefix = `${family.name}/`;
+    const prefix = `${this.nameOf(family)}/`;
     await this.removeWhere(
       this.backendOf(family),
       (name) => name.startsWith(prefix) && !keep(name.slice(prefix.length)),
@@ -107,6 +112,20 @@ export class DeviceStorage {
     this.customer = customer;
   }
 
+  /** Private keys now lead to this share of another's account, or without one to the person's own account. */
+  openShare(share: string | undefined): void {
+    this.share = share;
+  }
+
+  /** Wipes what was saved from the shares that the person no longer has. */
+  keepShares(shares: readonly string[]): Promise<void> {
+    const kept = shares.map((share) => `${SHARED_PREFIX}${share}.`);
+    return this.removeWhere(
+      this.secure,
+      (name) => name.startsWith(SHARED_PREFIX) && !kept.some((prefix) => name.startsWith(prefix)),
+    );
+  }
+
   /** Hides private data until its customer is back. */
   lock(): void {
     this.customer = undefined;
@@ -119,6 +138,12 @@ export class DeviceStorage {
 
   private namesBeside(key: StorageKey<unknown>): Promise<string[]> {
     return this.inTurn(this.backendOf(key), (backend) => backend.names()).catch(() => []);
+  }
+
+  private nameOf({ place, name, inAllAccounts }: StorageKey<unknown>): string {
+    return place === 'private' && this.share && !inAllAccounts
+      ? `${SHARED_PREFIX}${this.share}.${name}`
+      : name;
   }
 
   private ownerOf(key: StorageKey<unknown>): string | undefined {

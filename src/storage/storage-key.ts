@@ -7,11 +7,15 @@ export interface StorageKey<T> {
   readonly name: string;
   /** A value of another version reads as missing, so raising it for what customers made needs a conversion. */
   readonly version: number;
+  /** A private key belongs to the open account, unless it is the person's in all of them. */
+  readonly inAllAccounts?: true;
   /** Never set; it carries the value's type. */
   readonly type?: T;
 }
 
 export const WIPED_PREFIX = 'private.';
+/** Stands before the private keys of an account that is not the person's own. */
+export const SHARED_PREFIX = `${WIPED_PREFIX}shared.`;
 export const KEPT_PREFIX = 'kept-';
 
 /** Preferences. Stays at sign-out: settings, favourites, reminders, read marks. */
@@ -20,11 +24,16 @@ export function deviceKey<T>(name: string, version = 1): StorageKey<T> {
 }
 
 /**
- * Secure storage, bound to the signed-in customer: account data, drafts, the mail token. Hidden while
- * the session is expired. Wiped at sign-out and when another customer signs in.
+ * Secure storage, bound to the signed-in person and the open account. Hidden while the session is expired.
+ * Wiped at sign-out, when another person signs in, and when their place in that account changes.
  */
 export function privateKey<T>(name: string, version = 1): StorageKey<T> {
   return { place: 'private', name: WIPED_PREFIX + name, version };
+}
+
+/** A private key that stays the same when the person opens another account, such as the mail token. */
+export function crossAccountKey<T>(name: string, version = 1): StorageKey<T> {
+  return { ...privateKey<T>(name, version), inAllAccounts: true };
 }
 
 /** Wiped like a private key, but a guest can use it too. */

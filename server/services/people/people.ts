@@ -36,3 +36,8 @@ export async function confirmPassword(
   await forgive(context, [PASSWORD_TRIES, personId]);
   return person;
 }
+
+/** An invited person's username is made up, and they know only their address. */
+export function signInNameOf({ ownAccountId, username, email }: PersonRow): string {
+  return ownAccountId ? username : (email ?? username);
+}

@@ -23,7 +23,7 @@ export function recoveryHash(typed: string): string {
 }
 
 /** RFC 6238's defaults (SHA-1, six digits, 30 seconds), since some authenticator apps ignore any others. */
-export function newSetup(issuer: string, username: string): SecondFactorSetup {
+export function newSetup(issuer: string, username: string): Omit<SecondFactorSetup, 'replacesEarlier'> {
   // In the address, a colon parts the two names.
   const totp = new TOTP({ issuer: issuer.replaceAll(':', ' '), label: username.replaceAll(':', ' ') });
   return {

@@ -1,91 +1,112 @@
-import { randomInt } from 'node:crypto';
 import type { Language } from '../../../src/shared/contract/common';
 import type { ResetConfirmation, Session } from '../../../src/shared/contract/session';
-import { RESET_CODE_DIGITS } from '../../../src/shared/limits';
-import { findPersonByUsername, holdOffSignIns } from '../../storage/people/people.queries';
-import {
-  deleteResetCode,
-  returnResetAttempt,
-  saveResetCode,
-  spendResetAttempt,
-} from '../../storage/sign-in/password-resets.queries';
-import { after, HOUR, MINUTE } from '../../utils/durations';
-import { notConfigured, Refusal } from '../../utils/refusal';
-import { normaliseUsername } from '../../utils/username';
+import { RESET_CODE_MINUTES } from '../../../src/shared/limits';
+import { findPersonByUsername, holdOffSignIns, type PersonRow } from '../../storage/people/people.queries';
+import { deleteCode } from '../../storage/sign-in/mailed-codes.queries';
+import { HOUR } from '../../utils/durations';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
+import { signInNameOf } from '../people/people';
 import type { Context, Job } from '../plumbing/context';
-import { smtpTransport } from '../plumbing/smtp';
+import { requireRelay } from '../plumbing/relay';
 import { spend, type Throttle } from '../plumbing/throttle';
+import { checkCode, mailCode, wrongMailedCode } from './mailed-codes';
+import {
+  hasOpenedSession,
+  isNewInstallation,
+  openSession,
+  reopenSession,
+  type Attempt,
+} from './open-session';
 import { hashSecret, matchesHash } from './password-hash';
 import { requireStrongPassword } from './password-strength';
 import { replacePassword } from './passwords';
 import { requireUnleakedPassword } from './pwned-passwords';
 import { withSecondFactor } from './second-factor';
 import { logSecurityEvent } from './security-log';
-import { openSession } from './sessions';
-import { forgiveSignIns, networkOf } from './sign-in';
+import { forgiveSignIns, networkOf, spendSignIn } from './sign-in';
+import { findNamed, type Named } from './sign-in-names';
 
-const CODE_LIFE_MINUTES = 10;
-const MAX_ATTEMPTS_PER_CODE = 5;
 const REQUESTS: Throttle = { name: 'reset-request', limit: 5, windowMs: HOUR };
 /** Well above what the thousands of customers behind a carrier's address ask for. */
 const REQUESTS_PER_ADDRESS: Throttle = { name: 'reset-request-address', limit: 1000, windowMs: HOUR };
 
-/** The job looks the customer up and makes the code, so the reply shows nothing and the queue holds no secret. */
+type Reset = ResetConfirmation & Attempt;
+
+/** The job makes the code, so the reply takes as long for any name, and the queue holds no secret. */
 export const sendResetCode: Job<{ username: string; language: Language }> = {
   name: 'send-reset-code',
   retry: { limit: 4, delaySeconds: 10, maxDelaySeconds: 120 },
   async run(context, { username, language }) {
-    const { operator, settings } = context;
     const person = await findPersonByUsername(context.db, username);
-    if (!person?.email || !settings.SMTP_URL) return;
-    const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
-    const expiresAt = after(context.now(), CODE_LIFE_MINUTES * MINUTE);
-    await saveResetCode(context.db, person.id, await hashSecret(code), expiresAt);
-    await smtpTransport(settings.SMTP_URL).sendMail({
-      from: { name: operator.name, address: operator.contacts.email },
-      to: { name: person.name, address: person.email },
-      subject: SIGN_IN_TEXTS.codeSubject(operator.name)[language],
-      text: SIGN_IN_TEXTS.codeMail(operator.name, code, CODE_LIFE_MINUTES)[language],
-    });
+    const to = person?.email;
+    if (!to) return;
+    const operator = context.operator.name;
+    await mailCode(context, 'passwordResets', person.id, (code) => ({
+      to,
+      subject: SIGN_IN_TEXTS.codeSubject(operator)[language],
+      text: SIGN_IN_TEXTS.codeMail(operator, code, RESET_CODE_MINUTES, signInNameOf(person))[language],
+    }));
     logSecurityEvent(context, 'reset-code-sent', person.id);
   },
 };
 
+/** Each person whom the name fits gets a code of their own, which says whose it is. */
 export async function requestResetCode(
   context: Context,
   typed: string,
   language: Language,
   address: string,
 ): Promise<void> {
-  if (!context.settings.SMTP_URL) throw notConfigured('SMTP_URL');
-  const username = normaliseUsername(typed);
   await spend(context, REQUESTS_PER_ADDRESS, networkOf(address));
-  await spend(context, REQUESTS, username);
-  await context.jobs.enqueue(context.db, sendResetCode, { username, language });
+  await requireRelay(context);
+  const { subjects } = await findNamed(context, typed);
+  for (const username of subjects) await spend(context, REQUESTS, username);
+  for (const username of subjects)
+    await context.jobs.enqueue(context.db, sendResetCode, { username, language });
 }
 
-function wrongCode(): Refusal {
-  return new Refusal('invalid', 'wrong-code', SIGN_IN_TEXTS.wrongResetCode, { field: 'code' });
-}
-
-export async function confirmReset(
+/** A code opens the account only while it still has the address that the code went to. */
+async function ownerOfCode(
   context: Context,
-  reset: ResetConfirmation,
-  address: string,
-): Promise<Session> {
-  // Before the code, so that choosing again costs none of its tries.
-  await requireStrongPassword(context, reset.newPassword, { username: reset.username, field: 'newPassword' });
-  const person = await findPersonByUsername(context.db, reset.username);
-  const codeHash = await spendResetAttempt(context.db, person?.id ?? 0, context.now(), MAX_ATTEMPTS_PER_CODE);
-  if (!(await matchesHash(reset.code, codeHash)) || !person || !codeHash) {
-    logSecurityEvent(context, 'wrong-reset-code', person?.id);
-    throw wrongCode();
+  { people }: Named,
+  typed: string,
+): Promise<{ person: PersonRow; codeHash: string }> {
+  for (const person of people.length > 0 ? people : [undefined]) {
+    const code = await checkCode(context, 'passwordResets', person?.id ?? 0, typed);
+    if (code && code.email === person?.email) return { person, codeHash: code.codeHash };
   }
-  // The right code is no guess, and comes again after a leaked password or with the second step.
-  await returnResetAttempt(context.db, person.id, codeHash);
-  // After the code, so that a stranger cannot make the server call out.
-  await requireUnleakedPassword(context, reset.newPassword, 'newPassword');
+  logSecurityEvent(context, 'wrong-reset-code', people[0]?.id);
+  throw wrongMailedCode();
+}
+
+/** After a lost reply the code is spent, and the new password is the person's. */
+async function repeatReset(
+  context: Context,
+  named: Named,
+  reset: Reset,
+  address: string,
+): Promise<Session | undefined> {
+  for (const person of named.people) {
+    if (!(await hasOpenedSession(context, person.id, reset))) continue;
+    await spendSignIn(context, named, address);
+    if (await matchesHash(reset.newPassword, person.passwordHash))
+      return reopenSession(context, person.id, reset);
+  }
+  return undefined;
+}
+
+export async function confirmReset(context: Context, reset: Reset, address: string): Promise<Session> {
+  const field = 'newPassword';
+  // Before the code, so that choosing again costs none of its tries.
+  await requireStrongPassword(context, reset.newPassword, { username: reset.username, field });
+  const named = await findNamed(context, reset.username);
+  const repeated = await repeatReset(context, named, reset, address);
+  if (repeated) return repeated;
+
+  const { person, codeHash } = await ownerOfCode(context, named, reset.code);
+  // After the code, so that a stranger can neither learn the username nor make the server call out.
+  if (person !== named.exact) await requireStrongPassword(context, reset.newPassword, { ...person, field });
+  await requireUnleakedPassword(context, reset.newPassword, field);
   const passwordHash = await hashSecret(reset.newPassword);
   await forgiveSignIns(context, person.username, address);
   const session = await withSecondFactor(
@@ -93,7 +114,8 @@ export async function confirmReset(
     { personId: person.id, code: reset.oneTimeCode },
     (trx) => holdOffSignIns(trx, person.id),
     async (trx) => {
-      if ((await deleteResetCode(trx, person.id)) !== codeHash) throw wrongCode();
+      if (!(await deleteCode(trx, 'passwordResets', person.id, codeHash))) throw wrongMailedCode();
+      await isNewInstallation(context, trx, person.id, reset);
       await replacePassword(trx, person.id, passwordHash);
       return openSession(context, trx, person.id, reset);
     },

@@ -1,13 +1,16 @@
 import type { PasswordChange } from '../../../src/shared/contract/session';
-import { updatePasswordHash } from '../../storage/people/people.queries';
-import { deleteResetCode } from '../../storage/sign-in/password-resets.queries';
-import { deleteSessionsExcept } from '../../storage/sign-in/sessions.queries';
+import { findPerson, updatePasswordHash } from '../../storage/people/people.queries';
+import { deleteCode } from '../../storage/sign-in/mailed-codes.queries';
+import { deleteSessionsExcept, findSession, updateSession } from '../../storage/sign-in/sessions.queries';
 import type { Db } from '../../storage/database';
-import { MINUTE } from '../../utils/durations';
+import { after, MINUTE } from '../../utils/durations';
+import { Refusal } from '../../utils/refusal';
+import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import type { Context } from '../plumbing/context';
 import { spend, type Throttle } from '../plumbing/throttle';
 import { confirmPassword, requirePerson } from '../people/people';
-import { hashSecret } from './password-hash';
+import { REPEAT_WINDOW_MS } from './open-session';
+import { hashSecret, matchesHash } from './password-hash';
 import { requireStrongPassword } from './password-strength';
 import { requireUnleakedPassword } from './pwned-passwords';
 import { logSecurityEvent } from './security-log';
@@ -23,8 +26,19 @@ export async function replacePassword(
   keptSessionId?: number,
 ): Promise<void> {
   await updatePasswordHash(trx, personId, passwordHash);
-  await deleteResetCode(trx, personId);
+  await deleteCode(trx, 'passwordResets', personId);
+  await deleteCode(trx, 'emailChanges', personId);
   await deleteSessionsExcept(trx, personId, keptSessionId);
+}
+
+/** After a lost reply, the change comes again from the same session, and the new password is already set. */
+async function isRepeat(context: Context, caller: Caller, change: PasswordChange): Promise<boolean> {
+  const changedAt = (await findSession(context.db, caller.sessionId))?.passwordChangedAt;
+  if (!changedAt || after(changedAt, REPEAT_WINDOW_MS) <= context.now()) return false;
+  const person = await findPerson(context.db, caller.personId);
+  return (
+    change.newPassword !== change.currentPassword && matchesHash(change.newPassword, person?.passwordHash)
+  );
 }
 
 export async function changePassword(
@@ -32,14 +46,19 @@ export async function changePassword(
   caller: Caller,
   change: PasswordChange,
 ): Promise<void> {
+  const field = 'newPassword';
   await spend(context, CHANGES, caller.personId);
+  if (await isRepeat(context, caller, change)) return;
   const person = await confirmPassword(context, caller.personId, change.currentPassword, 'currentPassword');
-  await requireStrongPassword(context, change.newPassword, { ...person, field: 'newPassword' });
-  await requireUnleakedPassword(context, change.newPassword, 'newPassword');
+  if (await matchesHash(change.newPassword, person.passwordHash))
+    throw new Refusal('invalid', 'same-password', SIGN_IN_TEXTS.samePassword, { field });
+  await requireStrongPassword(context, change.newPassword, { ...person, field });
+  await requireUnleakedPassword(context, change.newPassword, field);
   const passwordHash = await hashSecret(change.newPassword);
-  await context.db
-    .transaction()
-    .execute((trx) => replacePassword(trx, person.id, passwordHash, caller.sessionId));
+  await context.db.transaction().execute(async (trx) => {
+    await replacePassword(trx, person.id, passwordHash, caller.sessionId);
+    await updateSession(trx, caller.sessionId, { passwordChangedAt: context.now() });
+  });
   logSecurityEvent(context, 'password-changed', person.id);
 }
 

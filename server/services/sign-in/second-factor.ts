@@ -18,7 +18,7 @@ import { Refusal } from '../../utils/refusal';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import type { Context } from '../plumbing/context';
 import { forgive, spend, type Throttle } from '../plumbing/throttle';
-import { confirmPassword, requirePerson } from '../people/people';
+import { confirmPassword, requirePerson, signInNameOf } from '../people/people';
 import { afterCode, isRecoveryCode, newSetup, recoveryHash } from './one-time-codes';
 import { logSecurityEvent } from './security-log';
 import type { Caller } from '../accounts/caller';
@@ -101,10 +101,11 @@ export async function beginSetup(
   password: string,
 ): Promise<SecondFactorSetup> {
   const person = await confirmPassword(context, caller.personId, password);
-  const setup = newSetup(context.operator.name, person.username);
+  const setup = newSetup(context.operator.name, signInNameOf(person));
+  const replacesEarlier = (await findSecondFactor(context.db, person.id)) !== undefined;
   if (!(await saveSetup(context.db, person.id, setup.secret, setup.recoveryCodes.map(recoveryHash))))
     throw alreadyOn();
-  return setup;
+  return { ...setup, replacesEarlier };
 }
 
 export async function confirmSetup(context: Context, caller: Caller, code: string): Promise<void> {

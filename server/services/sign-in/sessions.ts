@@ -1,50 +1,33 @@
-import type { Profile, Session, SessionRequest, SignedInDevice } from '../../../src/shared/contract/session';
+import type { Profile, ListedSession } from '../../../src/shared/contract/session';
 import { groupBy } from '../../../src/utils/group-by';
 import { findPerson } from '../../storage/people/people.queries';
 import {
   deleteAllSessions,
   deleteSession,
   deleteSessionsExcept,
-  extendSession,
+  updateSession,
   findSessions,
-  insertSession,
-  keepNewestSessions,
   listLiveSessions,
 } from '../../storage/sign-in/sessions.queries';
-import type { Db } from '../../storage/database';
+import { selectAccountsOf } from '../../storage/accounts/memberships.queries';
 import { after, DAY, HOUR } from '../../utils/durations';
 import { found, notFound, Refusal } from '../../utils/refusal';
 import { ACCOUNT_TEXTS } from '../../utils/texts/account.texts';
-import { newToken, sha256 } from '../../utils/tokens';
+import { sha256 } from '../../utils/tokens';
 import type { Caller } from '../accounts/caller';
 import { batched } from '../plumbing/batching';
 import type { Context } from '../plumbing/context';
-import { confirmPassword, requirePerson } from '../people/people';
+import { confirmPassword, requirePerson, signInNameOf } from '../people/people';
+import { toMembership } from '../accounts/memberships';
+import { IDLE_LIFE_MS } from './open-session';
 import { logSecurityEvent } from './security-log';
 
-const IDLE_LIFE_MS = 30 * DAY;
 const TOTAL_LIFE_MS = 365 * DAY;
 /** Renewing on every request would turn every read into a write. */
 const RENEW_AFTER_MS = HOUR;
-const MAX_SESSIONS_PER_PERSON = 50;
-
-export async function openSession(
-  context: Context,
-  db: Db,
-  personId: number,
-  { deviceName, replaces }: SessionRequest = {},
-): Promise<Session> {
-  const accessToken = newToken('tcs');
-  const now = context.now();
-  const expiresAt = after(now, IDLE_LIFE_MS);
-  const tokenHash = sha256(accessToken);
-  await insertSession(db, { tokenHash, personId, deviceName, createdAt: now, lastSeenAt: now, expiresAt });
-  await keepNewestSessions(db, personId, MAX_SESSIONS_PER_PERSON, replaces);
-  return { userId: String(personId), accessToken, expiresAt: expiresAt.toISOString() };
-}
 
 // Never cached, so a sign-out, a removal from a household or a suspension holds everywhere at once.
-const findSession = batched(500, async (db, hashes: readonly string[]) => {
+const readSession = batched(500, async (db, hashes: readonly string[]) => {
   const rows = groupBy(await findSessions(db, hashes), (row) => row.tokenHash);
   return hashes.map((hash) => rows.get(hash) ?? []);
 });
@@ -55,7 +38,7 @@ export async function identifyCaller(
   token: string,
   wantedAccount?: string,
 ): Promise<Caller | undefined> {
-  const rows = await findSession(context, sha256(token));
+  const rows = await readSession(context, sha256(token));
   const [session] = rows;
   const now = context.now();
   if (!session || session.expiresAt <= now) return undefined;
@@ -74,18 +57,24 @@ export async function identifyCaller(
   let { expiresAt } = session;
   if (after(session.lastSeenAt, RENEW_AFTER_MS) <= now) {
     expiresAt = new Date(Math.min(now.getTime() + IDLE_LIFE_MS, session.createdAt.getTime() + TOTAL_LIFE_MS));
-    await extendSession(context.db, sessionId, now, expiresAt);
+    await updateSession(context.db, sessionId, { lastSeenAt: now, expiresAt });
   }
   const onlyConnectionId = role === 'member' ? (connectionId ?? 0) : undefined;
   return { personId, accountId, role, state, onlyConnectionId, sessionId, expiresAt };
 }
 
 export async function readProfile(context: Context, caller: Caller): Promise<Profile> {
-  const { id, username, name } = found(await findPerson(context.db, caller.personId));
-  return { userId: String(id), username, name, expiresAt: caller.expiresAt.toISOString() };
+  const person = found(await findPerson(context.db, caller.personId));
+  return {
+    userId: String(person.id),
+    username: signInNameOf(person),
+    name: person.name,
+    expiresAt: caller.expiresAt.toISOString(),
+    accounts: (await selectAccountsOf(context.db, person.id)).map(toMembership),
+  };
 }
 
-export async function listSessions(context: Context, caller: Caller): Promise<SignedInDevice[]> {
+export async function listSessions(context: Context, caller: Caller): Promise<ListedSession[]> {
   const sessions = await listLiveSessions(context.db, caller.personId, context.now());
   return sessions.map((session) => ({
     id: String(session.id),

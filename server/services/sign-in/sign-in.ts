@@ -1,20 +1,16 @@
 import ipaddr from 'ipaddr.js';
-import type { Session, SignIn } from '../../../src/shared/contract/session';
-import {
-  findPersonByUsername,
-  holdPasswordHash,
-  swapPasswordHash,
-} from '../../storage/people/people.queries';
+import type { Credentials, Session } from '../../../src/shared/contract/session';
+import { holdPasswordHash, swapPasswordHash, type PersonRow } from '../../storage/people/people.queries';
 import { HOUR, MINUTE } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
-import { normaliseUsername } from '../../utils/username';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import type { Context } from '../plumbing/context';
 import { countUse, forgive, isSpent, spend, type Throttle } from '../plumbing/throttle';
+import { isNewInstallation, openSession, reopenSession, type Attempt } from './open-session';
 import { hashSecret, isWeakHash, matchesHash } from './password-hash';
 import { withSecondFactor } from './second-factor';
 import { logSecurityEvent } from './security-log';
-import { openSession } from './sessions';
+import { findNamed, type Named } from './sign-in-names';
 
 // A carrier puts thousands of customers behind one address, so an address is never shut out. One that
 // guesses across many accounts only gets fewer tries at each, and the right password still signs in.
@@ -23,39 +19,75 @@ const PER_NAME_AND_NOISY_ADDRESS: Throttle = { ...PER_NAME_AND_ADDRESS, limit: 2
 const FAILURES_PER_ADDRESS: Throttle = { name: 'sign-in-failures', limit: 300, windowMs: 15 * MINUTE };
 const PER_NAME: Throttle = { name: 'sign-in-anywhere', limit: 50, windowMs: HOUR };
 
+type SignInAttempt = Credentials & Attempt;
+type Proven = PersonRow & { passwordHash: string };
+
 /** One subscriber holds a whole IPv6 /64. */
 export function networkOf(address: string): string {
   if (!ipaddr.isValid(address)) return address;
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
-function wrongCredentials(): Refusal {
-  return new Refusal('unauthenticated', 'wrong-credentials', SIGN_IN_TEXTS.wrongCredentials);
-}
-
-export async function signIn(context: Context, attempt: SignIn, address: string): Promise<Session> {
-  const name = normaliseUsername(attempt.username);
+/** Counted before the password is checked, so that guesses sent side by side cannot outrun the count. */
+export async function spendSignIn(context: Context, { subjects }: Named, address: string): Promise<void> {
   const network = networkOf(address);
   const noisy = await isSpent(context, FAILURES_PER_ADDRESS, network);
-  // Counted before the password is checked, so that guesses sent side by side cannot outrun the count.
-  await spend(context, noisy ? PER_NAME_AND_NOISY_ADDRESS : PER_NAME_AND_ADDRESS, `${network} ${name}`);
-  await spend(context, PER_NAME, name);
-  return checkAndOpen(context, attempt, address);
+  for (const name of subjects) {
+    await spend(context, noisy ? PER_NAME_AND_NOISY_ADDRESS : PER_NAME_AND_ADDRESS, `${network} ${name}`);
+    await spend(context, PER_NAME, name);
+  }
+}
+
+/** For a customer who has proved who they are. */
+export function forgiveSignIns(context: Context, username: string, address: string): Promise<void> {
+  return forgive(context, [PER_NAME_AND_ADDRESS, `${networkOf(address)} ${username}`], [PER_NAME, username]);
+}
+
+export async function signIn(context: Context, attempt: SignInAttempt, address: string): Promise<Session> {
+  const named = await findNamed(context, attempt.username);
+  await spendSignIn(context, named, address);
+  return checkAndOpen(context, named, attempt, address);
+}
+
+/** The one person whom the name and the password fit together. */
+async function prove(
+  context: Context,
+  { people, exact }: Named,
+  password: string,
+  address: string,
+): Promise<Proven> {
+  const proven: Proven[] = [];
+  // An unknown name costs a hash too, so that it takes as long.
+  for (const person of people.length > 0 ? people : [undefined]) {
+    const passwordHash = person?.passwordHash;
+    if ((await matchesHash(password, passwordHash)) && passwordHash) proven.push({ ...person, passwordHash });
+  }
+  const [person, other] = proven;
+  if (!person) {
+    await countUse(context, FAILURES_PER_ADDRESS, networkOf(address));
+    for (const id of people.length > 0 ? people.map(({ id }) => id) : [undefined])
+      logSecurityEvent(context, 'wrong-password', id);
+    throw new Refusal('unauthenticated', 'wrong-credentials', SIGN_IN_TEXTS.wrongCredentials);
+  }
+  const meant = other ? proven.find(({ id }) => id === exact?.id) : person;
+  if (!meant)
+    throw new Refusal('invalid', 'name-fits-several', SIGN_IN_TEXTS.fitsSeveral, { field: 'username' });
+  return meant;
 }
 
 /** The hash changed after it was checked: to that of a new password, or to a stronger one of the same. */
 class HashChanged extends Error {}
 
-async function checkAndOpen(context: Context, attempt: SignIn, address: string): Promise<Session> {
-  const person = await findPersonByUsername(context.db, attempt.username);
-  const passwordHash = person?.passwordHash;
-  if (!(await matchesHash(attempt.password, passwordHash)) || !person || !passwordHash) {
-    await countUse(context, FAILURES_PER_ADDRESS, networkOf(address));
-    logSecurityEvent(context, 'wrong-password', person?.id);
-    throw wrongCredentials();
-  }
-  const { id } = person;
-  await forgiveSignIns(context, person.username, address);
+async function checkAndOpen(
+  context: Context,
+  named: Named,
+  attempt: SignInAttempt,
+  address: string,
+): Promise<Session> {
+  const { id, username, passwordHash } = await prove(context, named, attempt.password, address);
+  await forgiveSignIns(context, username, address);
+  const repeated = await reopenSession(context, id, attempt);
+  if (repeated) return repeated;
   const stronger = isWeakHash(passwordHash) ? await hashSecret(attempt.password) : undefined;
   try {
     const session = await withSecondFactor(
@@ -64,18 +96,16 @@ async function checkAndOpen(context: Context, attempt: SignIn, address: string):
       async (trx) => {
         if (!(await holdPasswordHash(trx, id, passwordHash))) throw new HashChanged();
       },
-      (trx) => openSession(context, trx, id, attempt),
+      async (trx) => {
+        await isNewInstallation(context, trx, id, attempt);
+        return openSession(context, trx, id, attempt);
+      },
     );
     if (stronger) await swapPasswordHash(context.db, id, passwordHash, stronger);
     logSecurityEvent(context, 'signed-in', id);
     return session;
   } catch (error) {
-    if (error instanceof HashChanged) return checkAndOpen(context, attempt, address);
-    throw error;
+    if (!(error instanceof HashChanged)) throw error;
+    return checkAndOpen(context, await findNamed(context, attempt.username), attempt, address);
   }
-}
-
-/** For a customer who has proved who they are. */
-export function forgiveSignIns(context: Context, username: string, address: string): Promise<void> {
-  return forgive(context, [PER_NAME_AND_ADDRESS, `${networkOf(address)} ${username}`], [PER_NAME, username]);
 }

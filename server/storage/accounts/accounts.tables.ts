@@ -30,6 +30,9 @@ export interface AccountsTables {
     email: string | null;
     language: Language | null;
     passwordHash: string | null;
+    firstSignedInAt: Date | null;
+    /** When staff last asked them to sign in for the first time. */
+    invitedAt: Date | null;
   };
   memberships: {
     personId: number;

@@ -32,10 +32,14 @@ create table people (
   name text not null,
   email text,
   language text check (language in ('en', 'de')),
-  password_hash text
+  password_hash text,
+  first_signed_in_at timestamptz,
+  invited_at timestamptz
 );
-insert into people (id, own_account_id, username, name, email, password_hash)
-  select id, id, username, name, email, password_hash from accounts;
+-- 1.0.0 did not note who had signed in, so whoever has a password is taken to have.
+insert into people (id, own_account_id, username, name, email, password_hash, first_signed_in_at)
+  select id, id, username, name, email, password_hash, case when password_hash is not null then now() end from accounts;
+create index on people (lower(email));
 alter table people add primary key (id), add unique (username), add unique (own_account_id),
   add foreign key (own_account_id) references accounts on delete cascade;
 
@@ -66,6 +70,28 @@ create index on memberships (connection_id) where connection_id is not null;
 ${toAccounts.join('\n')}
 ${toPeople.join('\n')}
 alter table idempotent_writes rename customer_id to person_id;
+
+alter table sessions add column attempt_hash text, add column password_changed_at timestamptz;
+
+create table known_installations (
+  person_id bigint not null references people on delete cascade,
+  installation_hash text not null,
+  signed_in_at timestamptz not null,
+  primary key (person_id, installation_hash)
+);
+
+alter table password_resets add column email text;
+update password_resets r set email = coalesce(p.email, '') from people p where p.id = r.person_id;
+alter table password_resets alter email set not null;
+delete from import_changes where table_name = 'password_resets';
+
+create table email_changes (
+  person_id bigint primary key references people on delete cascade,
+  email text not null,
+  code_hash text not null,
+  attempts integer not null default 0,
+  expires_at timestamptz not null
+);
 
 alter table connections
   add column postcode text,

@@ -5,6 +5,9 @@ import type { Db } from '../database';
 const LEFT_OUT = [
   'password_hash',
   'token_hash',
+  'attempt_hash',
+  'installation_hash',
+  'code_hash',
   'secret',
   'recovery_hashes',
   'last_step',
@@ -32,6 +35,8 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     usage: sql`number in ${numbersOf(id)}`,
     mobile_sessions: sql`number in ${numbersOf(id)}`,
     sessions: own,
+    known_installations: own,
+    email_changes: own,
     second_factors: own,
     bills: held,
     payments: held,
@@ -79,6 +84,8 @@ export async function eraseLineData(trx: Db, numbers: readonly string[]): Promis
 const ERASED = [
   'connections',
   'sessions',
+  'known_installations',
+  'email_changes',
   'second_factors',
   'reports',
   'forum_blocks',

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { normaliseUsername } from '../../utils/username';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
@@ -28,7 +28,7 @@ export async function holdPasswordHash(trx: Db, id: number, passwordHash: string
     .select('id')
     .where('id', '=', id)
     .where('passwordHash', '=', passwordHash)
-    .forShare()
+    .forNoKeyUpdate()
     .executeTakeFirst();
   return row !== undefined;
 }
@@ -46,4 +46,39 @@ export async function swapPasswordHash(db: Db, id: number, from: string, to: str
     .where('id', '=', id)
     .where('passwordHash', '=', from)
     .execute();
+}
+
+/**
+ * Those who belong to an account and have this username, e-mail address or mobile number, the first of these
+ * first. A line names whoever it was given to, and otherwise the account's holder.
+ */
+export async function selectPeopleNamed(
+  db: Db,
+  name: string,
+  number: string,
+  limit: number,
+): Promise<PersonRow[]> {
+  const { rows } = await sql<PersonRow>`
+    select * from people p
+    where id = any (array(
+      select id from people where username = ${name}
+      union (select id from people o where lower(email) = lower(${name})
+        and exists (select from memberships where person_id = o.id) limit ${limit})
+      union select coalesce(m.person_id, c.account_id) from connections c
+        left join memberships m on m.connection_id = c.id and m.account_id = c.account_id
+        where c.number = ${number} and c.kind = 'mobile'))
+      and exists (select from memberships where person_id = p.id)
+    order by username <> ${name}, id limit ${limit}`.execute(db);
+  return rows;
+}
+
+/** True the first time. */
+export async function markSignedIn(trx: Db, id: number, firstSignedInAt: Date): Promise<boolean> {
+  const result = await trx
+    .updateTable('people')
+    .set({ firstSignedInAt })
+    .where('id', '=', id)
+    .where('firstSignedInAt', 'is', null)
+    .executeTakeFirst();
+  return result.numUpdatedRows > 0;
 }

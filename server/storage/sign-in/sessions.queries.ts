@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { AccountState, Role } from '../../../src/shared/contract/accounts';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
@@ -39,10 +39,6 @@ export function listLiveSessions(db: Db, personId: number, now: Date): Promise<S
     .execute();
 }
 
-export async function extendSession(db: Db, id: number, lastSeenAt: Date, expiresAt: Date): Promise<void> {
-  await db.updateTable('sessions').set({ lastSeenAt, expiresAt }).where('id', '=', id).execute();
-}
-
 export async function deleteSession(db: Db, personId: number, id: number): Promise<boolean> {
   const result = await db
     .deleteFrom('sessions')
@@ -60,24 +56,51 @@ export async function deleteAllSessions(db: Db): Promise<number> {
   return Number((await db.deleteFrom('sessions').executeTakeFirst()).numDeletedRows);
 }
 
-/** Deletes the customer's session with `replacedHash`, and those beyond the newest `count`. */
-export async function keepNewestSessions(
-  db: Db,
-  personId: number,
-  count: number,
-  replacedHash = '',
-): Promise<void> {
+export async function deleteReplacedSession(db: Db, personId: number, tokenHash: string): Promise<boolean> {
+  const result = await db
+    .deleteFrom('sessions')
+    .where('personId', '=', personId)
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return result.numDeletedRows > 0;
+}
+
+export async function keepNewestSessions(db: Db, personId: number, count: number): Promise<void> {
   const surplus = db
     .selectFrom('sessions')
     .select('id')
     .where('personId', '=', personId)
-    .where('tokenHash', '!=', replacedHash)
     .orderBy('lastSeenAt', 'desc')
     .orderBy('id', 'desc')
     .offset(count);
-  await db
-    .deleteFrom('sessions')
+  await db.deleteFrom('sessions').where('id', 'in', surplus).execute();
+}
+
+export function findSession(db: Db, id: number): Promise<SessionRow | undefined> {
+  return db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function findOpenedBy(
+  db: Db,
+  personId: number,
+  attemptHash: string,
+  since: Date,
+): Promise<number | undefined> {
+  const session = await db
+    .selectFrom('sessions')
+    .select('id')
     .where('personId', '=', personId)
-    .where((eb) => eb.or([eb('id', 'in', surplus), eb('tokenHash', '=', replacedHash)]))
-    .execute();
+    .where('attemptHash', '=', attemptHash)
+    .where('createdAt', '>', since)
+    .executeTakeFirst();
+  return session?.id;
+}
+
+/** Undefined when the session has ended. */
+export function updateSession(
+  db: Db,
+  id: number,
+  changes: Updateable<Schema['sessions']>,
+): Promise<SessionRow | undefined> {
+  return db.updateTable('sessions').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
 }

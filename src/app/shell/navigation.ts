@@ -5,7 +5,7 @@ import { NavController } from '@ionic/angular/nav-controller';
 import { BackHandlers } from '../../shared/ui/back-handlers';
 import { Clock } from '../../shared/clock';
 import { Toasts } from '../../shared/ui/toasts';
-import { SessionStore } from '../../store/shell/session.store';
+import { SessionStore, type SessionEnd } from '../../store/shell/session.store';
 import { ShellStore } from '../../store/shell/shell.store';
 
 /** Moves between screens when the cause is not a tap on one: a session's end, a link, the back button. */
@@ -19,7 +19,7 @@ export function followAppEvents(): void {
   const clock = inject(Clock);
   const { lifecycle } = inject(ShellStore);
 
-  const toSignIn = (reason: 'expired' | 'signed-out'): void => {
+  const toSignIn = (reason: SessionEnd): void => {
     toasts.dismiss();
     const heading = router.currentNavigation();
     const here = heading ? router.serializeUrl(heading.finalUrl ?? heading.extractedUrl) : location.path();

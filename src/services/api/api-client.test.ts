@@ -5,10 +5,10 @@ import { ApiClient } from './api-client';
 function setUp() {
   const server = stubServer();
   const api = startStores().get(ApiClient);
-  const onRejected = vi.fn();
-  api.setAccount({ token: 'account', onRejected });
+  const onRefused = vi.fn();
+  api.setAccount({ token: 'account', id: '1', onRefused });
   const sent = (name) => server.mock.calls.map(([, init]) => new Headers(init.headers).get(name));
-  return { server, api, onRejected, sent };
+  return { server, api, onRefused, sent };
 }
 
 const kindOf = (request) =>
@@ -31,10 +31,10 @@ describe('failures', () => {
     ['server', problem(503, 'provider-down')],
     ['refused', problem(422, 'invalid')],
   ])('are classified: %s (%#)', async (kind, response) => {
-    const { server, api, onRejected } = setUp();
+    const { server, api, onRefused } = setUp();
     server.mockResolvedValue(response);
     expect(await kindOf(api.get('/bills'))).toBe(kind);
-    expect(onRejected).not.toHaveBeenCalled();
+    expect(onRefused).not.toHaveBeenCalled();
   });
 
   it('include a lost connection, and a portal in place of a file', async () => {
@@ -82,29 +82,29 @@ describe('tokens', () => {
   });
 
   it('end the session only when it is the account token that was rejected', async () => {
-    const { server, api, onRejected } = setUp();
+    const { server, api, onRefused } = setUp();
     server.mockResolvedValueOnce(problem(401, 'mail-session-ended'));
     expect(await kindOf(api.get('/mail/messages', { auth: { bearer: 'mailbox' } }))).toBe('refused');
     server.mockResolvedValueOnce(problem(401, 'wrong-mail-credentials'));
     expect(await kindOf(api.post('/mail/session', {}))).toBe('refused');
-    expect(onRejected).not.toHaveBeenCalled();
+    expect(onRefused).not.toHaveBeenCalled();
 
     server.mockResolvedValueOnce(problem(401, 'session-ended'));
     expect(await kindOf(api.get('/bills'))).toBe('signed-out');
-    expect(onRejected).toHaveBeenCalledOnce();
+    expect(onRefused).toHaveBeenCalledOnce();
   });
 
   it.each([Response.json({ secret: 1 }), problem(401, 'session-ended')])(
     'discard a reply that arrives for an earlier customer (%#)',
     async (response) => {
-      const { server, api, onRejected } = setUp();
+      const { server, api, onRefused } = setUp();
       const reply = deferred<Response>();
       server.mockReturnValue(reply.promise);
       const late = kindOf(api.get('/bills'));
-      api.setAccount({ token: 'another', onRejected });
+      api.setAccount({ token: 'another', id: '2', onRefused });
       reply.resolve(response);
       expect(await late).toBe('signed-out');
-      expect(onRejected).not.toHaveBeenCalled();
+      expect(onRefused).not.toHaveBeenCalled();
     },
   );
 });

@@ -1,5 +1,7 @@
 import { inject, Injectable, untracked } from '@angular/core';
 import { BRAND } from '../../shared/brand';
+import type { Problem } from '../../shared/contract/common';
+import { ACCOUNT_HEADER } from '../../shared/limits';
 import { RequestError } from '../../shared/failure';
 import { Translator } from '../../shared/i18n/translator';
 import { exchange, type Reply } from './exchange';
@@ -11,6 +13,8 @@ const WRITE_TIMEOUT_MS = 20_000;
 export interface RequestOptions {
   /** Whether to send the account token (`required` by default), or another token to send instead. */
   auth?: 'none' | 'optional' | 'required' | { bearer: string };
+  /** Leaves the choice of account to the server, for a request that must work after a removal. */
+  inAnyAccount?: true;
   query?: Record<string, string | number | boolean | undefined>;
   /** For a write that may be retried after a restart: keep the key with the draft. */
   idempotencyKey?: string;
@@ -18,9 +22,20 @@ export interface RequestOptions {
   timeoutMs?: number;
 }
 
+/** The refusals that are about the session itself, and not about one request. */
+const SESSION_REFUSALS = [
+  'session-ended',
+  'not-a-member',
+  'role-forbids',
+  'account-suspended',
+  'account-closed',
+];
+
 interface Account {
   token: string;
-  onRejected: () => void;
+  /** Which of the person's accounts requests are about. */
+  id: string;
+  onRefused: (problem: Problem) => void;
 }
 
 /** Calls `/v1`. Every method rejects with a `RequestError`. */
@@ -96,6 +111,7 @@ export class ApiClient {
     body: unknown,
     {
       auth = 'required',
+      inAnyAccount,
       query = {},
       idempotencyKey,
       timeoutMs,
@@ -110,6 +126,7 @@ export class ApiClient {
 
     const headers = new Headers({ 'Accept-Language': untracked(this.language) });
     if (token) headers.set('Authorization', `Bearer ${token}`);
+    if (asAccount && !inAnyAccount) headers.set(ACCOUNT_HEADER, asAccount.id);
     if (body !== undefined) headers.set('Content-Type', 'application/json');
     if (etag) headers.set('If-None-Match', etag);
     if (idempotencyKey) headers.set('Idempotency-Key', idempotencyKey);
@@ -134,15 +151,9 @@ export class ApiClient {
     if (auth !== 'none' && this.account !== account) throw new RequestError({ kind: 'signed-out' });
     if (outcome.status === 'fulfilled') return outcome.value as Reply<T>;
     const error = outcome.reason as RequestError;
-    if (asAccount && rejectsToken(error)) {
-      asAccount.onRejected();
-      throw new RequestError({ kind: 'signed-out' }, { cause: error });
-    }
-    throw error;
+    const { problem } = error.failure;
+    if (!asAccount || !problem || !SESSION_REFUSALS.includes(problem.code)) throw error;
+    asAccount.onRefused(problem);
+    throw problem.status === 401 ? new RequestError({ kind: 'signed-out' }, { cause: error }) : error;
   }
-}
-
-/** A route that checks a password as well, such as the mailbox's sign-in, has its own 401. */
-function rejectsToken({ failure: { problem } }: RequestError): boolean {
-  return problem?.status === 401 && !problem.code.includes('wrong-');
 }

@@ -7,7 +7,7 @@ import type {
   SecondFactorRemoval,
   SecondFactorSetup,
   Session,
-  SignedInDevice,
+  ListedSession,
   SignIn,
 } from '../../shared/contract/session';
 import { ApiClient } from './api-client';
@@ -17,27 +17,27 @@ import { ApiClient } from './api-client';
 export class SecurityApi {
   private readonly api = inject(ApiClient);
 
-  signIn(request: SignIn): Promise<Session> {
-    return this.api.post('/session', request, { auth: 'none' });
+  signIn(request: SignIn, idempotencyKey: string): Promise<Session> {
+    return this.api.post('/session', request, { auth: 'none', idempotencyKey });
   }
 
   requestCode(username: string): Promise<void> {
     return this.api.post('/password-resets', { username }, { auth: 'none' });
   }
 
-  confirmCode(confirmation: ResetConfirmation): Promise<Session> {
-    return this.api.post('/password-resets/confirmation', confirmation, { auth: 'none' });
+  confirmCode(confirmation: ResetConfirmation, idempotencyKey: string): Promise<Session> {
+    return this.api.post('/password-resets/confirmation', confirmation, { auth: 'none', idempotencyKey });
   }
 
   changePassword(change: PasswordChange): Promise<void> {
     return this.api.put('/password', change);
   }
 
-  devices(): Promise<List<SignedInDevice>> {
+  sessions(): Promise<List<ListedSession>> {
     return this.api.get('/sessions');
   }
 
-  signOutDevice(id: string, password: string): Promise<void> {
+  endSession(id: string, password: string): Promise<void> {
     return this.api.post(`/sessions/${encodeURIComponent(id)}/removal`, { password });
   }
 

@@ -8,7 +8,7 @@ export class SessionApi {
   private readonly api = inject(ApiClient);
 
   profile(): Promise<Profile> {
-    return this.api.get('/session');
+    return this.api.get('/session', { inAnyAccount: true });
   }
 
   /** Takes the token, because the app has already forgotten it. */

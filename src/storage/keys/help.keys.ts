@@ -1,7 +1,7 @@
 import type { List } from '../../shared/contract/common';
 import type { FaqItem } from '../../shared/contract/faqs';
 import type { NewDiscussion } from '../../shared/contract/forum';
-import { cacheKey, privateKey } from '../storage-key';
+import { cacheKey, crossAccountKey } from '../storage-key';
 
 export interface Draft {
   fields: NewDiscussion;
@@ -11,4 +11,4 @@ export interface Draft {
 
 export const FAQS = cacheKey<List<FaqItem>>('faqs');
 /** A family: the new discussion, a reply to each discussion, an edit of each post. */
-export const FORUM_DRAFT = privateKey<Draft | undefined>('forum-draft');
+export const FORUM_DRAFT = crossAccountKey<Draft | undefined>('forum-draft');

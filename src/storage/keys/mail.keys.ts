@@ -1,5 +1,5 @@
 import type { Draft } from '../../utils/mail-draft';
-import { keptFileKey, privateKey } from '../storage-key';
+import { keptFileKey, crossAccountKey } from '../storage-key';
 
 export interface SavedMailbox {
   username: string;
@@ -8,7 +8,7 @@ export interface SavedMailbox {
   accessToken?: string;
 }
 
-export const MAILBOX = privateKey<SavedMailbox | undefined>('mail.session');
-export const MAIL_DRAFTS = privateKey<Draft[]>('mail.drafts');
+export const MAILBOX = crossAccountKey<SavedMailbox | undefined>('mail.session');
+export const MAIL_DRAFTS = crossAccountKey<Draft[]>('mail.drafts');
 /** A family. Each is encrypted with a secret that only its draft holds. */
 export const MAIL_DRAFT_FILE = keptFileKey<string>('mail-draft-file');

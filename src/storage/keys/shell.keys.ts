@@ -1,12 +1,18 @@
 import type { Language } from '../../shared/contract/common';
 import type { Session } from '../../shared/contract/session';
-import { deviceKey, personalKey, privateKey, type StorageKey } from '../storage-key';
+import { deviceKey, personalKey, crossAccountKey, type StorageKey } from '../storage-key';
 
 export interface Settings {
   language: Language | 'system';
   theme: 'light' | 'dark' | 'system';
   notifyOffers: boolean;
   notifyNews: boolean;
+}
+
+/** 1.0.0 saved no accounts, and had only the person's own. */
+export interface SavedSession extends Omit<Session, 'accounts'> {
+  accounts?: Session['accounts'];
+  openAccountId?: string;
 }
 
 export interface Customer {
@@ -18,9 +24,9 @@ export const INSTALLED = deviceKey<boolean>('installed');
 export const WELCOMED = deviceKey<boolean>('welcomed');
 export const SETTINGS = deviceKey<Partial<Settings>>('settings');
 export const HOTSPOT_USERNAME = personalKey<string>('hotspot-username');
-export const CUSTOMER = privateKey<Customer | undefined>('customer');
+export const CUSTOMER = crossAccountKey<Customer | undefined>('customer');
 
 /** Removed when the session ends, whichever way. */
-export const SESSION: StorageKey<Session> = { place: 'secret', name: 'session', version: 1 };
+export const SESSION: StorageKey<SavedSession> = { place: 'secret', name: 'session', version: 1 };
 /** Whose private data the device holds. It outlasts an expired session, and goes at sign-out. */
 export const OWNER: StorageKey<string> = { place: 'secret', name: 'owner', version: 1 };

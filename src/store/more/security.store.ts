@@ -5,26 +5,26 @@ import type { PasswordChange, SecondFactorRemoval, SecondFactorSetup } from '../
 import { problemCode } from '../../shared/failure';
 import { Cache } from '../cache/cache';
 
-/** The customer's password and second factor, and the devices on which they are signed in. */
+/** The customer's password and second factor, and their sessions. */
 @Injectable({ providedIn: 'root' })
 export class SecurityStore {
   private readonly api = inject(SecurityApi);
   private readonly cache = inject(Cache);
   private readonly sharing = inject(Sharing);
 
-  readonly devices = this.cache.resource('memory', async () => (await this.api.devices()).items);
+  readonly sessions = this.cache.resource('memory', async () => (await this.api.sessions()).items);
   readonly secondFactor = this.cache.resource('memory', () => this.api.secondFactor());
 
   changePassword(change: PasswordChange): Promise<void> {
     return this.api.changePassword(change);
   }
 
-  async signOutDevice(id: string, password: string): Promise<void> {
-    await this.api.signOutDevice(id, password).catch((error: unknown) => {
+  async endSession(id: string, password: string): Promise<void> {
+    await this.api.endSession(id, password).catch((error: unknown) => {
       // It signed itself out meanwhile.
       if (problemCode(error) !== 'not-found') throw error;
     });
-    await this.devices.update((devices) => devices.filter((device) => device.id !== id));
+    await this.sessions.update((sessions) => sessions.filter((session) => session.id !== id));
   }
 
   setUpSecondFactor(password: string): Promise<SecondFactorSetup> {

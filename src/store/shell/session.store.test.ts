@@ -1,5 +1,7 @@
-import { expect, it, vi } from 'vitest';
-import { newDisk, problem, sessionOf, startStores, stubServer } from '../../../e2e/support/stores';
+import { describe, expect, it, vi } from 'vitest';
+import { deferred, newDisk, problem, sessionOf, startStores, stubServer } from '../../../e2e/support/stores';
+import { ApiClient } from '../../services/api/api-client';
+import { DeviceStorage } from '../../storage/device-storage';
 import { Toasts } from '../../shared/ui/toasts';
 import { deviceKey, personalKey, privateKey } from '../../storage/storage-key';
 import { Persistence } from '../cache/persistence';
@@ -111,4 +113,73 @@ it('tells the customer when a value could not be saved, and still shows it', asy
   expect(await stars.set([7, 8])).toBe(false);
   expect(shown).toHaveBeenCalledWith('shell.saveFailed');
   expect(stars.value()).toEqual([7, 8]);
+});
+
+describe('a person with several accounts', () => {
+  const [own, parents] = [
+    { id: 'anna', name: 'Anna', role: 'owner', state: 'active' },
+    { id: '7', name: 'Parents', role: 'manager', state: 'active' },
+  ];
+  const NOTE = privateKey<string>('note');
+
+  let server;
+
+  async function inParentsAccount() {
+    server = stubServer();
+    const stores = startStores();
+    const [session, storage] = [stores.get(SessionStore), stores.get(DeviceStorage)];
+    await session.restore();
+    await session.begin({ ...sessionOf('anna'), accounts: [own, parents] });
+    await storage.write(NOTE, 'her own');
+    await session.openAccount(parents.id);
+    expect(await storage.read(NOTE)).toBeUndefined();
+    await storage.write(NOTE, 'of the parents');
+    const saved = () => [...stores.disk.secure.values.values()].join();
+    const answerProfile = (accounts) =>
+      server.mockImplementation(async (url) =>
+        url.endsWith('/session')
+          ? Response.json({ ...sessionOf('anna'), name: 'Anna', accounts })
+          : problem(403, 'not-a-member'),
+      );
+    return { ...stores, session, storage, saved, answerProfile };
+  }
+
+  it('sees nothing of the last account, also from a late reply, and finds each again after a restart', async () => {
+    const { get, session, storage, disk } = await inParentsAccount();
+    const late = deferred<Response>();
+    server.mockReturnValueOnce(late.promise);
+    const request = get(ApiClient).get('/bills');
+    expect(server.mock.lastCall[1].headers.get('telecare-account')).toBe(parents.id);
+    await session.openAccount(own.id);
+    late.resolve(Response.json({ items: ['a bill of the parents'] }));
+    await expect(request).rejects.toMatchObject({ failure: { kind: 'signed-out' } });
+    expect(await storage.read(NOTE)).toBe('her own');
+
+    await session.openAccount(parents.id);
+    const restarted = startStores(disk);
+    await restarted.get(SessionStore).restore();
+    expect(await restarted.get(DeviceStorage).read(NOTE)).toBe('of the parents');
+  });
+
+  it.each([
+    ['removed', [own], own.id],
+    ['made a member', [own, { ...parents, role: 'member' }], parents.id],
+  ])('loses what was saved from an account on being %s', async (_what, accounts, openId) => {
+    const { get, session, saved, answerProfile } = await inParentsAccount();
+    const told = vi.fn();
+    session.accessChanged.subscribe(told);
+    answerProfile(accounts);
+    await expect(get(ApiClient).get('/bills')).rejects.toThrow();
+    await vi.waitFor(() => expect(saved()).not.toContain('of the parents'));
+    expect([session.account().id, told.mock.calls.length]).toEqual([openId, 1]);
+    expect(saved()).toContain('her own');
+  });
+
+  it('loses everything on being removed from the last one', async () => {
+    const { session, saved } = await inParentsAccount();
+    server.mockImplementation(async () => problem(401, 'not-a-member'));
+    await session.renew();
+    await vi.waitFor(() => expect(saved()).toBe(''));
+    expect(session.signedIn()).toBe(false);
+  });
 });

@@ -37,7 +37,7 @@ export class DeviceSignOut {
 
   protected readonly form = inject(NonNullableFormBuilder).group({ password: ['', anyPassword] });
   protected readonly signOut = submission(this.form, async ({ password }) => {
-    await this.store.signOutDevice(this.deviceId(), password);
+    await this.store.endSession(this.deviceId(), password);
     this.toasts.show('settings.devices.done', { name: this.name() });
     this.closed.emit();
   });

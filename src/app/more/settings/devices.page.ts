@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
-import type { SignedInDevice } from '../../../shared/contract/session';
+import type { ListedSession } from '../../../shared/contract/session';
 import { Translator } from '../../../shared/i18n/translator';
 import { Page } from '../../../shared/ui/page';
 import { InstantPipe, RelativePipe, TextPipe } from '../../../shared/ui/pipes';
@@ -12,11 +12,11 @@ import { DeviceSignOut } from './device-sign-out';
   selector: 'app-devices-page',
   imports: [DeviceSignOut, InstantPipe, Page, RelativePipe, ResourceView, Row, TextPipe, VirtualList],
   template: `
-    <app-page back="/more/settings" [heading]="'settings.devices.title' | t" [sources]="[store.devices]">
-      <app-resource [of]="store.devices">
+    <app-page back="/more/settings" [heading]="'settings.devices.title' | t" [sources]="[store.sessions]">
+      <app-resource [of]="store.sessions">
         <p class="pad quiet">{{ 'settings.devices.text' | t }}</p>
         <app-virtual-list [label]="'settings.devices.title' | t">
-          <div *appRow="let device of store.devices.value() ?? []" class="row">
+          <div *appRow="let device of store.sessions.value() ?? []" class="row">
             <span class="row-main">
               <span class="row-title">{{ nameOf(device) }}</span>
               <span class="row-sub">{{
@@ -55,9 +55,9 @@ export class DevicesPage {
   private readonly translator = inject(Translator);
 
   protected readonly store = inject(SecurityStore);
-  protected readonly leaving = signal<SignedInDevice | undefined>(undefined);
+  protected readonly leaving = signal<ListedSession | undefined>(undefined);
 
-  protected nameOf(device: SignedInDevice): string {
+  protected nameOf(device: ListedSession): string {
     return device.deviceName ?? this.translator.t('settings.devices.unnamed');
   }
 }
