@@ -283,3 +283,57 @@ describe('the subscriptions import', () => {
     expect((await holder.activate()).body.code).toBe('not-on-sale');
   });
 });
+
+describe('what was agreed', () => {
+  test('days that are already charged are not ordered again, and the next month is', async () => {
+    const { activate, deactivate, read, orders } = await shopper();
+    const { quote } = await read();
+    await settle(await activate(), 'active');
+    expect((await read()).chargedUntil).toBe(quote.until);
+    await settle(await deactivate(), 'ended');
+    expect((await read()).quote.partMonth).toBe('0.00');
+    await settle(await activate(), 'active');
+    await settle(await deactivate(), 'ended');
+    expect((await orders()).map(({ partMonth }) => partMonth)).toEqual([
+      '0.00',
+      '0.00',
+      '0.00',
+      quote.partMonth,
+    ]);
+
+    const nextMonth = Date.parse(quote.until) + 1.5 * DAY;
+    server.clock.advance((nextMonth - server.clock.now().getTime()) / 2);
+    await read();
+    server.clock.set(new Date(nextMonth));
+    expect((await read()).quote.partMonth).toBe('9.00');
+  });
+
+  test('a held service keeps its price when the catalogue changes, until an import names another', async () => {
+    await stock(item('HELD'));
+    const { activate, deactivate, read, orders, number } = await shopper('HELD');
+    const placed = await activate();
+    await stock(item('HELD', { monthlyPrice: '12.00' }));
+    expect((await read()).monthlyPrice).toBe('9.00');
+    await settle(placed, 'active');
+    await importRecords(server.admin, 'subscriptions', [{ number, code: 'HELD' }]);
+    expect(await read()).toMatchObject({ state: 'active', monthlyPrice: '9.00' });
+
+    await importRecords(server.admin, 'subscriptions', [{ number, code: 'HELD', monthlyPrice: '7.50' }]);
+    await settle(await deactivate(), 'ended');
+    expect((await orders())[0].monthlyPrice).toBe('7.50');
+    expect(await read()).toMatchObject({ state: 'available', monthlyPrice: '12.00' });
+  });
+
+  test("a number's next holder gets neither the last holder's services nor their price", async () => {
+    await stock(item('MOVED'));
+    const { activate, number, path } = await shopper('MOVED');
+    await settle(await activate(), 'active');
+    await stock(item('MOVED', { monthlyPrice: '12.00' }));
+    const { username, token } = await server.addCustomer([]);
+    await importRecords(server.admin, 'connections', [{ username, number, kind: 'mobile', plan: 'New' }]);
+    const read = async () => (await server.call('GET', path, { token })).body;
+    expect(await read()).toMatchObject({ state: 'available', monthlyPrice: '12.00' });
+    await importRecords(server.admin, 'subscriptions', [{ number, code: 'MOVED' }]);
+    expect(await read()).toMatchObject({ state: 'active', monthlyPrice: '12.00' });
+  });
+});

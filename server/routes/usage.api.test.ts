@@ -182,3 +182,38 @@ test("the import gives a customer their own line's figures on any network", asyn
   });
   expect(await load(...short)).toMatchObject({ changed: 0, unchanged: 1 });
 });
+
+test('an allowance of −1 is unlimited', async () => {
+  const { token, connections } = await server.addCustomer();
+  await importRecords(server.admin, 'usage', [
+    { ...FIGURES, number: connections[0]!.number, usedMb: 9, allowanceMb: -1 },
+  ]);
+  const { usage } = (await server.call('GET', '/v1/connections', { token })).body.items[0];
+  expect(usage).toEqual({ usedMb: 9, resetDate: FIGURES.resetDate, measuredAt: FIGURES.measuredAt });
+});
+
+test("a number's next holder is told that it has no figures yet, not the last holder's", async () => {
+  const [last, next] = [await server.addCustomer(), await server.addCustomer([])];
+  const { number, kind, plan } = last.connections[0]!;
+  const measure = (usedMb) =>
+    importRecords(server.admin, 'usage', [{ number, usedMb, resetDate: '2027-02-01' }]);
+  const usageOf = async ({ token }) =>
+    (await server.call('GET', '/v1/connections', { token })).body.items[0].usage;
+  await measure(700);
+  await report(number, '100.64.9.9');
+  const move = await importRecords(server.admin, 'connections', [
+    { username: next.username, number, kind, plan },
+  ]);
+
+  await measure(700);
+  expect(await usageOf(next)).toBeUndefined();
+  const onNetwork = await server.api.inject({ url: '/v1/usage', remoteAddress: '100.64.9.9' });
+  expect(onNetwork.json()).toEqual({ notOnNetwork: true, notMeasured: true });
+
+  await server.admin.post(`/imports/${move.id}/undo`);
+  expect(await usageOf(last)).toMatchObject({ usedMb: 700 });
+  await importRecords(server.admin, 'connections', [{ username: next.username, number, kind, plan }]);
+  server.clock.advance(HOUR);
+  await measure(3);
+  expect(await usageOf(next)).toMatchObject({ usedMb: 3 });
+});

@@ -3,7 +3,7 @@ import { accountsImports } from '../accounts/accounts.imports';
 import { billsImports } from '../bills/bills.imports';
 import { contestsImports } from '../contests/contests.imports';
 import { faqsImports } from '../faqs/faqs.imports';
-import { ordersImports } from '../orders/orders.imports';
+import { servicesImports } from '../services/services.imports';
 import { placesImports } from '../places/places.imports';
 import { requireScope, type Staff } from '../staff/admin-tokens';
 import { tvImports } from '../tv/tv.imports';
@@ -15,7 +15,7 @@ import { quote } from './problems';
 export const KINDS: readonly ImportKind[] = [
   ...accountsImports,
   ...billsImports,
-  ...ordersImports,
+  ...servicesImports,
   ...usageImports,
   ...placesImports,
   ...tvImports,

@@ -1,4 +1,4 @@
-import { keepNewerFigures, stampUnmeasured } from '../../storage/usage/usage-import.queries';
+import { keepNewerFigures, stampUnmeasured, usageRules } from '../../storage/usage/usage-import';
 import { day, instant, number } from '../imports/cells';
 import type { CellType } from '../imports/cells/cell-type';
 import { numberField } from '../imports/common-fields';
@@ -13,6 +13,7 @@ const allowance: CellType<number | null> = {
 };
 
 const usage = tableKind({
+  ...usageRules,
   name: 'usage',
   scope: 'customers',
   table: 'usage',

@@ -15,15 +15,16 @@ export async function keepRecentResults(
 ): Promise<number> {
   const { rows } = await sql<{ kept: number }>`
     with recent as (
-      select distinct connection_id, service_id, state
-      from subscriptions join orders using (connection_id, service_id, state)
+      select distinct connection_id, service_id, state, s.account_id
+      from subscriptions s join orders using (connection_id, service_id, state, account_id)
+      join connections c on (c.id, c.account_id) = (s.connection_id, s.account_id)
       where settled_at > ${since}
     ), overruled as (
       update ${staged} s set state = r.state from recent r
       where (s.connection_id, s.service_id) = (r.connection_id, r.service_id) and s.state not in (r.state, 'ended')
       returning 1
     ), restored as (
-      insert into ${staged} ("row", connection_id, service_id, state)
+      insert into ${staged} ("row", connection_id, service_id, state, account_id)
       select 0, r.* from recent r where ${replacing}::boolean and r.state = 'active' and not exists (
         select from ${staged} s where (s.connection_id, s.service_id) = (r.connection_id, r.service_id)
       )

@@ -1,5 +1,5 @@
-import { subscriptionRules } from '../../storage/orders/subscriptions-import';
-import { keepRecentResults } from '../../storage/orders/subscriptions.queries';
+import { subscriptionRules } from '../../storage/services/subscriptions-import';
+import { keepRecentResults } from '../../storage/services/subscriptions.queries';
 import type { SubscriptionState } from '../../storage/services/services.tables';
 import { after, DAY } from '../../utils/durations';
 import { boolean, identifier, money, oneOf, refined, text } from '../imports/cells';
@@ -10,6 +10,11 @@ import { tableKind } from '../imports/table-kind';
 const codeField = {
   type: refined(identifier(64), (code) => code.toUpperCase()),
   aliases: ['service code', 'product code', 'option code', 'sku', 'service', 'artikelnummer'],
+};
+
+const priceField = {
+  type: money({ negative: false }),
+  aliases: ['price', 'price per month', 'monthly fee', 'monatspreis', 'preis'],
 };
 
 const services = tableKind({
@@ -23,10 +28,7 @@ const services = tableKind({
     kind: connectionKindField,
     name: { type: text(), aliases: ['service name', 'title', 'bezeichnung'] },
     description: { type: text(2000, { multiline: true }), aliases: ['details', 'beschreibung'] },
-    monthlyPrice: {
-      type: money({ negative: false }),
-      aliases: ['price', 'price per month', 'monthly fee', 'monatspreis', 'preis'],
-    },
+    monthlyPrice: priceField,
     onSale: { type: boolean, default: 'yes' },
   },
   notices: [
@@ -63,15 +65,16 @@ const subscriptions = tableKind({
       default: 'active',
       aliases: ['status'],
     },
+    monthlyPrice: { ...priceField, optional: true },
   },
-  shared: ['state'],
   async match(trx, { absent, options, staging, notes, context }) {
     // Being listed means active, also for a service that the customer once ended.
     absent.delete('state');
+    absent.delete('monthly_price');
     const since = after(context.now(), -DAY);
     const kept = await keepRecentResults(trx, staging.table('subscriptions'), since, options.replace);
     if (kept > 0) notes.push(`Started or ended in the app within a day, and left that way: ${kept}.`);
   },
 });
 
-export const ordersImports: ImportKind[] = [services, subscriptions];
+export const servicesImports: ImportKind[] = [services, subscriptions];

@@ -1,6 +1,16 @@
 import { sql } from 'kysely';
 import type { Db } from '../database';
 import type { Sql } from '../imports/sql';
+import type { TableRules } from '../imports/table-shape';
+
+export const usageRules = {
+  computed: { account_id: sql`(select account_id from connections where number = s.number)` },
+  // A measurement that is merely repeated stays with whoever held the number when it was taken.
+  merge: {
+    account_id: sql`case when s.measured_at = t.measured_at then coalesce(t.account_id, s.account_id) else s.account_id end`,
+  },
+  shared: ['account_id'],
+} satisfies TableRules;
 
 /** A staged row without a time was measured now, unless its figures are the ones that we already have. */
 export async function stampUnmeasured(trx: Db, staged: Sql, now: Date): Promise<void> {
