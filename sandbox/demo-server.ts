@@ -1,10 +1,12 @@
 import type { DestinationStream } from 'pino';
 import { AdminClient } from '../server/cli/admin-client';
+import { demoRoutes } from '../server/routes/demo.routes';
 import { startServer, type RunningServer } from '../server/server';
 import { findOperatorFile, loadOperator } from '../server/services/plumbing/operator-file';
 import { readSettings, type SettingValues } from '../server/services/plumbing/settings';
 import { claimDataFolder } from '../server/storage/data-folder';
 import { newToken } from '../server/utils/tokens';
+import { openDemoClock } from './demo-clock';
 import { loadDemoContent } from './demo/content';
 import { DEMO_CUSTOMERS, DEMO_PASSWORD } from './demo/people';
 import { startSandbox, type Sandbox } from './sandbox';
@@ -32,9 +34,11 @@ export interface Demo extends RunningServer {
 
 /** The production server, on loopback, with every outside service played by a stand-in. */
 export async function startDemo(options: DemoOptions): Promise<Demo> {
-  const { dataDir, mailDir, empty = false, clock = () => new Date(), print = () => undefined } = options;
+  const { dataDir, mailDir, empty = false, print = () => undefined } = options;
   const operator = await loadOperator(findOperatorFile(options.operatorFile));
   const databaseFolder = dataDir && (await claimDataFolder(dataDir, 'demo'));
+  const demoClock = await openDemoClock(options.clock ?? (() => new Date()), dataDir);
+  const clock = demoClock.now;
   const adminToken = options.adminToken ?? newToken('tca');
   let server: RunningServer | undefined;
   const admin = (): AdminClient => new AdminClient(server?.url ?? '', adminToken);
@@ -48,7 +52,15 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     const given = { TELECARE_ADMIN_TOKEN: adminToken, TELECARE_LOG_LEVEL: 'warn', ...sandbox.settings };
     const settings = readSettings({ ...given, ...options.settings });
     const { port, logDestination } = options;
-    server = await startServer({ settings, operator, port, databaseFolder, clock, logDestination });
+    server = await startServer({
+      settings,
+      operator,
+      port,
+      databaseFolder,
+      clock,
+      logDestination,
+      extraRoutes: [demoRoutes(demoClock)],
+    });
     if (!empty) await loadDemoContent({ admin: admin(), url: server.url, operator, now: clock() });
     return { ...server, admin: admin(), sandbox, empty, close };
   } catch (error) {
@@ -70,5 +82,6 @@ export function describeDemo({ url, admin, context, empty }: Demo): string {
     '',
     'For staff commands, in another terminal:',
     `  export TELECARE_URL=${url} TELECARE_ADMIN_TOKEN=${admin.token}`,
+    '  telecare demo-clock 30    (watch a month go by)',
   ].join('\n');
 }

@@ -6,11 +6,13 @@ import { startMollie, type Mollie } from './stand-ins/mollie';
 import { startProvisioning, type Provisioning } from './stand-ins/provisioning';
 import { startRelay, type Relay } from './stand-ins/relay';
 import type { StandIn, StandInOptions } from './stand-ins/stand-in';
+import { startWebPush, type WebPush } from './stand-ins/web-push';
 
 export interface Sandbox extends StandIn {
   readonly mailbox: Mailbox;
   readonly mollie: Mollie;
   readonly fcm: Fcm;
+  readonly webPush: WebPush;
   readonly relay: Relay;
   readonly backOffice: BackOffice;
   readonly provisioning: Provisioning;
@@ -22,6 +24,7 @@ export async function startSandbox(options: StandInOptions): Promise<Sandbox> {
     mailbox: await startMailbox(options),
     mollie: await startMollie(options),
     fcm: await startFcm(options),
+    webPush: await startWebPush(options),
     relay: await startRelay(options),
     backOffice: await startBackOffice(options),
   };

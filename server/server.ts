@@ -1,7 +1,7 @@
 import type { DestinationStream } from 'pino';
 import type { Operator } from '../src/shared/contract/operator';
 import { ROUTES } from './routes';
-import type { Api } from './routes/http/api';
+import type { Api, Routes } from './routes/http/api';
 import { createApi } from './routes/http/create-api';
 import type { Context } from './services/plumbing/context';
 import { JOBS } from './services/jobs';
@@ -22,6 +22,8 @@ export interface ServerOptions {
   /** The embedded database's folder. Without it and without DATABASE_URL, data lives in memory. */
   databaseFolder?: string | undefined;
   clock?: (() => Date) | undefined;
+  /** Routes that only the demo has. */
+  extraRoutes?: readonly Routes[];
   logDestination?: DestinationStream | undefined;
 }
 
@@ -86,7 +88,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       publicUrl: () => settings.TELECARE_PUBLIC_URL ?? url,
       onClose: (close) => serviceClosers.push(close),
     };
-    const api = await createApi(context, ROUTES);
+    const api = await createApi(context, [...ROUTES, ...(options.extraRoutes ?? [])]);
     closers.push(() => drain(api));
     url = await listen(api, settings.TELECARE_HOST, options.port);
     await jobs.work(context);

@@ -10,6 +10,9 @@ import type { StandIn, StandInOptions } from './stand-in';
 
 const PROJECT = 'made-up-project';
 const TOPIC_MESSAGE_BYTES = 2048;
+const TOKEN_MESSAGE_BYTES = 4096;
+/** A benchmark sends a million. */
+const MESSAGES_KEPT = 10_000;
 const STATUS_NAMES: Record<number, string> = {
   400: 'INVALID_ARGUMENT',
   401: 'UNAUTHENTICATED',
@@ -21,16 +24,33 @@ const STATUS_NAMES: Record<number, string> = {
 };
 const FCM_CODES: Record<number, string> = { 404: 'UNREGISTERED', 429: 'QUOTA_EXCEEDED' };
 
-const Message = z.strictObject({
-  topic: z.string().regex(/^[\w.~%-]+$/),
-  notification: z.strictObject({ title: z.string(), body: z.string() }).optional(),
-  data: z.record(z.string().regex(/^(?!from$|message_type$|google|gcm)/), z.string()).optional(),
-  android: z.looseObject({}).optional(),
-  apns: z.looseObject({}).optional(),
-});
+const Message = z
+  .strictObject({
+    topic: z
+      .string()
+      .regex(/^[\w.~%-]+$/)
+      .optional(),
+    token: z.string().min(1).optional(),
+    notification: z.strictObject({ title: z.string(), body: z.string() }).optional(),
+    data: z.record(z.string().regex(/^(?!from$|message_type$|google|gcm)/), z.string()).optional(),
+    android: z
+      .looseObject({
+        ttl: z
+          .string()
+          .regex(/^\d+(\.\d+)?s$/)
+          .optional(),
+        notification: z.looseObject({ tag: z.string().optional() }).optional(),
+      })
+      .optional(),
+    apns: z.looseObject({ headers: z.record(z.string(), z.string()).optional() }).optional(),
+  })
+  .refine(
+    ({ topic, token }) => (topic === undefined) !== (token === undefined),
+    'Name one topic or one token.',
+  );
 
 export interface Fcm extends StandIn {
-  /** The topic messages that were accepted. */
+  /** The first messages that were accepted. */
   readonly sent: z.infer<typeof Message>[];
   /** Each registration token's topics. */
   readonly subscriptions: Map<string, Set<string>>;
@@ -87,10 +107,14 @@ export async function startFcm({ print }: StandInOptions): Promise<Fcm> {
     ({ body }, reply) => {
       const { data: message, error } = Message.safeParse(body.message);
       if (!message) return refuse(reply, 400, z.prettifyError(error));
-      if (Buffer.byteLength(JSON.stringify(message)) > TOPIC_MESSAGE_BYTES)
+      if (state.unregistered.has(message.token ?? '')) return refuse(reply, 404, 'Entity was not found.');
+      if (
+        Buffer.byteLength(JSON.stringify(message)) >
+        (message.topic ? TOPIC_MESSAGE_BYTES : TOKEN_MESSAGE_BYTES)
+      )
         return refuse(reply, 400, 'Message is too big.');
-      state.sent.push(message);
-      print(`Push to ${message.topic}: ${message.notification?.title ?? ''}`);
+      if (state.sent.length < MESSAGES_KEPT) state.sent.push(message);
+      print(`Push to ${message.topic ?? 'one phone'}: ${message.notification?.title ?? ''}`);
       return { name: `projects/${PROJECT}/messages/${state.sent.length}` };
     },
   );

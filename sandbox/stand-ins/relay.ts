@@ -7,20 +7,22 @@ import type { StandIn, StandInOptions } from './stand-in';
 
 export interface Relay extends StandIn {
   readonly received: Email[];
-  /** Answers every connection with 421, as a relay that is shutting down does. */
+  /** Answers every connection and message with 421, as a relay that is shutting down does. */
   isDown: boolean;
 }
 
-/** The SMTP relay through which the server sends one-time codes. */
+/** The SMTP relay through which the server sends one-time codes and notifications. */
 export async function startRelay({ print }: StandInOptions): Promise<Relay> {
   const received: Email[] = [];
+  const refusal = (): Error | undefined =>
+    relay.isDown ? Object.assign(new Error('Not available'), { responseCode: 421 }) : undefined;
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) =>
-      done(relay.isDown ? Object.assign(new Error('Not available'), { responseCode: 421 }) : undefined),
+    onConnect: (_session, done) => done(refusal()),
+    onMailFrom: (_address, _session, done) => done(refusal()),
     onData(stream, _session, done) {
       buffer(stream)
         .then((source) => PostalMime.parse(source))

@@ -6,7 +6,7 @@ import type { List } from '../../src/shared/contract/common';
 import type { ImportOptions } from '../services/imports/options';
 import type { ImportRecord, ImportResult, RowNote } from '../../src/shared/contract/imports';
 import { SetupError } from '../utils/setup-error';
-import { formatCount } from '../utils/wording';
+import { counted, formatCount } from '../utils/wording';
 import { AdminClient } from './admin-client';
 import { ImportFailure, importFile, undoImport } from './import-client';
 import { printable, printJson, printList } from './output';
@@ -71,6 +71,10 @@ function printResult(result: ImportResult, refusal: string | undefined): void {
   printRows('Row', result.rejected, result.rejectedCount);
   for (const notice of result.notices) console.log(`${notice}.`);
   if (refusal !== undefined) return;
+  if (result.peopleToTell !== undefined)
+    console.log(
+      `${counted(result.peopleToTell, ['person', 'people'])} will be told, 15 minutes after the import.`,
+    );
   const counts = (['added', 'changed', 'unchanged', 'removed'] as const).map(
     (name) => `${formatCount(result[name])} ${name}`,
   );
@@ -111,6 +115,7 @@ export function importsCommands(program: Command): void {
     .option('--skip-invalid', 'import the valid rows, and list the others')
     .option('--replace', 'remove the records that the file lacks')
     .option('--force', 'let --replace remove over 30%')
+    .option('--silent', 'tell no customer of what the file brings')
     .addOption(new Option('--date-order <order>', 'how to read 01/02/2027').choices(['dmy', 'mdy']))
     .addOption(new Option('--decimal-mark <mark>', 'how to read 1,234').choices(['.', ',']))
     .option('--encoding <name>', 'for text that is not UTF-8, such as windows-1252')

@@ -8,12 +8,14 @@ import { usageCommands } from './usage.commands';
 import { forumCommands } from './forum.commands';
 import { contestsCommands } from './contests.commands';
 import { statusCommands } from './status.commands';
+import { demoClockCommands } from './demo-clock.commands';
 import { newsCommands } from './news.commands';
 import { serverCommands } from './server.commands';
 import { staffCommands } from './staff.commands';
 
 export const COMMANDS: readonly ((program: Command) => void)[] = [
   serverCommands,
+  demoClockCommands,
   customerCommands,
   importsCommands,
   paymentsCommands,

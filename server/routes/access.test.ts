@@ -4,6 +4,8 @@ import { AdminScope } from '../../src/shared/contract/admin';
 import { importRecords } from '../cli/import-client';
 import { openSession } from '../services/sign-in/open-session';
 import { KINDS } from '../services/imports/kinds';
+import { notify } from '../services/notifications/notify';
+import { reportAnswered } from '../services/status/reports.notifications';
 import { KIND_SCOPES, ROUTE_RULES } from '../testing/access-rules';
 import { openMailbox, plainMail } from '../testing/test-mail';
 import { useTestServer } from '../testing/test-server';
@@ -47,7 +49,14 @@ beforeAll(async () => {
   const question = { category: 'general', title: 'A question', body: 'Is anyone here?' };
   const discussion = await succeed('POST /v1/discussions', token, question);
   await openSession(server.context, server.context.db, owner.id);
+  await notify(server.context, server.context.db, reportAnswered, {
+    to: { personId: owner.id },
+    key: 1,
+    data: { reportId: 1 },
+  });
+  await server.deliver();
   ids = {
+    '/v1/notifications/': (await succeed('GET /v1/notifications', token)).items[0].id,
     '/v1/bills/': billId,
     '/v1/payments/': (await succeed(`POST /v1/bills/${billId}/payments`, token)).id,
     '/v1/services/': (await succeed('GET /v1/services', token)).items[0].id,
@@ -162,13 +171,14 @@ test('after all that, the logs and the metrics hold no secret and nothing person
   await succeed('GET /v1/forum/search?q=embarrassing');
   await succeed(`POST /admin/v1/customers/${username}/export`, server.admin.token);
   await succeed('POST /v1/password-resets', undefined, { username });
-  await expect.poll(() => server.sandbox.relay.received).toHaveLength(1);
+  const codeMails = () => server.sandbox.relay.received.filter(({ subject }) => subject.includes('code'));
+  await expect.poll(codeMails).toHaveLength(1);
 
   const { MOLLIE_API_KEY, TELECARE_WEBHOOK_SECRET } = server.context.settings;
   const secrets = [
     ...[password, 'a mistyped password', accessToken, MOLLIE_API_KEY, TELECARE_WEBHOOK_SECRET],
     ...Object.values(tokens).filter(Boolean),
-    /\d{8}/.exec(server.sandbox.relay.received[0].text)[0],
+    /\d{8}/.exec(codeMails()[0].text)[0],
     new URL(pdfUrl).searchParams.get('link'),
   ];
   const logs = server.logs.join('');

@@ -14,6 +14,9 @@ import { forumRoutes } from './forum.routes';
 import { contestsRoutes } from './contests.routes';
 import { statusRoutes } from './status.routes';
 import { newsRoutes } from './news.routes';
+import { notificationsRoutes } from './notifications.routes';
+import { pushRoutes } from './push.routes';
+import { unsubscribeRoutes } from './unsubscribe.routes';
 import { mailRoutes } from './mail.routes';
 import { secondFactorRoutes } from './second-factor.routes';
 import { staffRoutes } from './staff.routes';
@@ -39,6 +42,9 @@ export const ROUTES: readonly Routes[] = [
   contestsRoutes,
   statusRoutes,
   newsRoutes,
+  notificationsRoutes,
+  pushRoutes,
+  unsubscribeRoutes,
   mailRoutes,
   webAppRoutes,
 ];

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
 import { releaseNews } from '../services/news/archive';
-import { tidyDevices } from '../services/news/devices';
+import { tidyPushTokens } from '../services/push/push-tokens';
 import { pushNews } from '../services/news/push';
 import { useTestServer } from '../testing/test-server';
 import { after, DAY, HOUR } from '../utils/durations';
@@ -18,7 +18,7 @@ const staffView = async (id) => (await server.admin.all('/news')).find((item) =>
 const register = (token, topics) => server.call('PUT', '/v1/devices', { body: { token, topics } });
 const topicsOf = (token) => [...(server.sandbox.fcm.subscriptions.get(token) ?? [])].sort();
 const knownTokens = async () =>
-  (await server.context.db.selectFrom('devices').selectAll().execute()).map(({ token }) => token);
+  (await server.context.db.selectFrom('pushTokens').selectAll().execute()).map(({ token }) => token);
 
 async function waitingPush(id) {
   const { rows } = await sql`
@@ -106,7 +106,7 @@ test("subscriptions follow a device's last wish, and dead or forgotten tokens ar
   expect((await register('..', ['news'])).status).toBe(422);
 
   server.clock.advance(271 * DAY);
-  await tidyDevices.run(server.context, {});
+  await tidyPushTokens.run(server.context, {});
   expect(await knownTokens()).toEqual([]);
 });
 

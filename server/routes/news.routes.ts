@@ -1,5 +1,5 @@
 import { IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
-import { DeviceRegistration, NewNews, NewsItem, StaffNews } from '../../src/shared/contract/news';
+import { NewNews, NewsItem, StaffNews } from '../../src/shared/contract/news';
 import {
   listArchive,
   listNewsForStaff,
@@ -8,7 +8,6 @@ import {
   readNewsItem,
   withdrawNews,
 } from '../services/news/archive';
-import { registerDevice } from '../services/news/devices';
 import { rowId } from '../utils/ids';
 import type { Access } from './http/access';
 import type { Routes } from './http/api';
@@ -47,22 +46,6 @@ export const newsRoutes: Routes = (api, context) => {
       sendPublic(context, reply, { content: NEWS_CONTENT, variant: params.id }, () =>
         readNewsItem(context, rowId(params.id)),
       ),
-  );
-
-  api.put(
-    '/v1/devices',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: "Set a device's push topics",
-        body: DeviceRegistration,
-        response: { 204: NoContent },
-      },
-    },
-    async (request, reply) => {
-      await registerDevice(context, request.body, request.ip);
-      return reply.code(204).send();
-    },
   );
 
   api.post(

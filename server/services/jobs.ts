@@ -7,6 +7,8 @@ import { usageJobs } from './usage/usage.jobs';
 import { tvJobs } from './tv/tv.jobs';
 import { statusJobs } from './status/status.jobs';
 import { newsJobs } from './news/news.jobs';
+import { notificationsJobs } from './notifications/notifications.jobs';
+import { pushJobs } from './push/push-tokens';
 import { mailJobs } from './mail/mail.jobs';
 import { pruneRecords } from './plumbing/pruning';
 import { deliverEvent } from './events/events';
@@ -22,5 +24,7 @@ export const JOBS: readonly Job[] = [
   ...tvJobs,
   ...statusJobs,
   ...newsJobs,
+  ...notificationsJobs,
+  ...pushJobs,
   ...mailJobs,
 ];

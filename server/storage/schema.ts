@@ -13,6 +13,8 @@ import type { ForumTables } from './forum/forum.tables';
 import type { ContestsTables } from './contests/contests.tables';
 import type { StatusTables } from './status/status.tables';
 import type { NewsTables } from './news/news.tables';
+import type { NotificationsTables } from './notifications/notifications.tables';
+import type { PushTables } from './push/push.tables';
 import type { MailTables } from './mail/mail.tables';
 
 /** Names are camelCase here and snake_case in SQL. */
@@ -31,4 +33,6 @@ export type Schema = CoreTables &
   ContestsTables &
   StatusTables &
   NewsTables &
+  NotificationsTables &
+  PushTables &
   MailTables;

@@ -8,7 +8,8 @@ const RULES: Record<string, string> = {
     GET /v1/channels; GET /v1/channels/{id}/programmes; GET /v1/guide/{day}; GET /v1/sports; GET /v1/movies
     GET /v1/programmes; GET /v1/programmes/search; GET /v1/programmes/{id}
     GET /v1/faqs; GET /v1/forum/terms; GET /v1/contests/{id}/draw
-    GET /v1/news; GET /v1/news/{id}; PUT /v1/devices`,
+    GET /v1/news; GET /v1/news/{id}; PUT /v1/devices; GET /v1/web-push-key
+    GET /v1/unsubscribe; POST /v1/unsubscribe`,
   'guest customer': `
     GET /v1/discussions; GET /v1/discussions/{id}; GET /v1/discussions/{id}/posts; GET /v1/posts/{id}
     GET /v1/forum/search; GET /v1/forum/similar; GET /v1/contests; GET /v1/contests/{id}`,
@@ -18,12 +19,15 @@ const RULES: Record<string, string> = {
     POST /v1/second-factor/confirmation; POST /v1/second-factor/removal
     GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
     POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
+    GET /v1/notifications; POST /v1/notifications/read
+    GET /v1/notification-choices; PATCH /v1/notification-choices/{subject}
+    PUT /v1/session/push-token; PUT /v1/session/web-push; DELETE /v1/session/web-push
     GET /v1/forum/profile; PUT /v1/forum/profile
     GET /v1/forum/blocks; PUT /v1/forum/blocks/{id}; DELETE /v1/forum/blocks/{id}
     POST /v1/contests/{id}/entry; POST /v1/mail/session`,
   // The one customer whose record it is.
   owner: `
-    POST /v1/sessions/{id}/removal
+    POST /v1/sessions/{id}/removal; GET /v1/notifications/{id}
     GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
     PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports`,
@@ -36,7 +40,7 @@ const RULES: Record<string, string> = {
   system: `
     GET /admin/v1/tokens; POST /admin/v1/tokens; DELETE /admin/v1/tokens/{name}; GET /admin/v1/audit-log
     GET /admin/v1/events; POST /admin/v1/events/{id}/delivery; GET /admin/v1/checks
-    POST /admin/v1/pdf-link-key`,
+    POST /admin/v1/pdf-link-key; POST /admin/v1/demo/clock`,
   customers: `
     PUT /admin/v1/customers/{username}/password; DELETE /admin/v1/customers/{username}/sessions
     DELETE /admin/v1/customers/{username}/second-factor; POST /admin/v1/sessions/removal

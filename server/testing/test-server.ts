@@ -2,6 +2,8 @@ import { execFile } from 'node:child_process';
 import { afterAll, beforeAll } from 'vitest';
 import { startDemo, type DemoOptions } from '../../sandbox/demo-server';
 import type { ConnectionKind } from '../../src/shared/contract/common';
+import { runDueWork } from '../services/demo/demo-clock';
+import { deliverDueNotifications } from '../services/notifications/notifications.jobs';
 import { packagePath } from '../utils/package';
 import { callAt, type CallOptions } from './call';
 import { createTestClock } from './test-clock';
@@ -45,6 +47,12 @@ export async function startTestServer(options: Partial<DemoOptions> = {}) {
     logs,
     call: (method: string, path: string, call?: CallOptions) => callAt(demo.url, method, path, call),
     addCustomer: (kinds?: ConnectionKind[]) => addCustomer(demo.context, kinds),
+    /** Runs every scheduled job, then releases and sends the notifications that are due. */
+    runDueWork: () => runDueWork(demo.context),
+    /** Only releases and sends. */
+    deliver: () => deliverDueNotifications(demo.context),
+    inbox: async (customer: { token: string }) =>
+      (await callAt(demo.url, 'GET', '/v1/notifications?limit=200', { token: customer.token })).body.items,
     telecare: (args: string[], input?: string) =>
       runTelecare(args, { TELECARE_URL: demo.url, TELECARE_ADMIN_TOKEN: demo.admin.token }, input),
     async close() {

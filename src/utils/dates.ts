@@ -73,13 +73,18 @@ export function dayOf(instant: Instant, timeZone?: string): string {
   return toDay(wallClock(instant, timeZone));
 }
 
+/** The first instant at which a zone's clocks show this time ("09:30") on this day, or a later one if they skip it. */
+export function instantAt(day: string, time: string, timeZone?: string): number {
+  const shown = Date.parse(`${day}T${time}Z`);
+  const candidates = [shown - DAY_MS, shown + DAY_MS].map(
+    (near) => shown - (wallClock(near, timeZone) - near),
+  );
+  return Math.min(...candidates.filter((instant) => wallClock(instant, timeZone) >= shown));
+}
+
 /** The first instant of a day. A clock-change day is not 24 hours long, and may lack a midnight. */
 export function startOfDay(day: string, timeZone?: string): number {
-  const midnight = Date.parse(day);
-  const candidates = [midnight - DAY_MS, midnight + DAY_MS].map(
-    (near) => midnight - (wallClock(near, timeZone) - near),
-  );
-  return Math.min(...candidates.filter((instant) => wallClock(instant, timeZone) >= midnight));
+  return instantAt(day, '00:00', timeZone);
 }
 
 export function addDays(day: string, days: number): string {

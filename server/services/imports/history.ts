@@ -4,6 +4,7 @@ import { deleteChanges, findImport, markUndone, selectImports } from '../../stor
 import type { ImportRow } from '../../storage/imports/imports.tables';
 import { withTargetsLocked, writtenKeys } from '../../storage/imports/publish';
 import { revert } from '../../storage/imports/undo';
+import { deleteNotificationsOfImport } from '../../storage/notifications/writing.queries';
 import { readCursor, toPage } from '../../utils/paging';
 import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
@@ -61,6 +62,7 @@ export function undoImport(context: Context, kind: ImportKind, id: number): Prom
       );
       await kind.afterUndo?.(trx, writtenKeys(mainTarget(kind), id));
       await announceChange(context, trx, kind, { importId: id, isUndo: true });
+      if (kind.tells) await deleteNotificationsOfImport(trx, id);
       await deleteChanges(trx, id);
       return toImportRecord(await markUndone(trx, id, context.now()));
     }),

@@ -1,4 +1,6 @@
 import type { Operator } from '../../../src/shared/contract/operator';
+import type { WrittenRows } from '../../storage/imports/written-rows';
+import type { Tidings } from '../notifications/notify';
 import type { Context } from '../plumbing/context';
 import type { Fields } from './fields';
 import type { ImportRun } from './run';
@@ -47,6 +49,11 @@ export interface ImportKind {
   stage(run: ImportRun): Promise<void>;
   /** Runs first in the publishing transaction, when no other import can touch the targets. It may change staged rows. */
   match?(trx: Db, run: ImportRun): Promise<void>;
+  /**
+   * What customers are told of the main target's new and changed records, once there has been time to undo.
+   * A dry run counts the causes before anything is written, so reach the table itself only by a left join.
+   */
+  tells?(rows: WrittenRows, context: Context): Tidings[];
   /** Adds to `run.notices` in a dry run. `rehearse` publishes the file, lets `look` see it, and takes it back. */
   foresee?(
     trx: Db,

@@ -18,6 +18,7 @@ export const ImportOptions = z.strictObject({
   skipInvalid: Flag,
   replace: Flag,
   force: Flag,
+  silent: Flag.describe('Tells no customer of what the file brings'),
   map: Pairs.describe('field=column'),
   set: Pairs.describe('field=value, for rows that lack it'),
   timeZone: TimeZone.optional(),

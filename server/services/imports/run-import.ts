@@ -11,9 +11,11 @@ import {
 import type { ImportRow } from '../../storage/imports/imports.tables';
 import { hashedColumns, publish, withTargetsLocked } from '../../storage/imports/publish';
 import { tentatively } from '../../storage/imports/sql';
+import { writtenRows } from '../../storage/imports/written-rows';
 import { SECOND } from '../../utils/durations';
 import { Refusal } from '../../utils/refusal';
 import { counted, formatCount, inNumber } from '../../utils/wording';
+import { countPeopleTold, notifyAfterHold, type Tidings } from '../notifications/notify';
 import type { Context } from '../plumbing/context';
 import { announceChange, withStaging } from './change';
 import { mainTarget, type ImportKind } from './kind';
@@ -126,14 +128,27 @@ async function compareAndCheck(trx: Db, run: ImportRun, kind: ImportKind, plans:
   await refuseMassRemoval(trx, run, plans);
 }
 
+type Publishing = Pick<ImportRun, 'context' | 'staging'> & { options?: Pick<ImportOptions, 'silent'> };
+
+function tidingsOf(
+  { context, staging, options }: Publishing,
+  kind: ImportKind,
+  plans: readonly Plan[],
+): Tidings[] {
+  const plan = plans.find(({ target }) => target === mainTarget(kind));
+  if (!plan || plan.added + plan.changed === 0 || options?.silent) return [];
+  return kind.tells?.(writtenRows(staging, plan), context) ?? [];
+}
+
 /** Publishes the plans under a new entry of the history. */
 export async function record(
   trx: Db,
-  { context, staging }: Pick<ImportRun, 'context' | 'staging'>,
+  run: Publishing,
   kind: ImportKind,
   plans: readonly Plan[],
   entry: Pick<ImportRow, 'actor' | 'fileName' | 'rejectedCount'>,
 ): Promise<number> {
+  const { context, staging } = run;
   const id = await insertImport(trx, {
     kind: kind.name,
     createdAt: context.now(),
@@ -149,6 +164,7 @@ export async function record(
   for (const { target, added, removed } of plans) {
     if (added + removed >= ROWS_WORTH_ANALYSIS) await refreshStatistics(trx, target);
   }
+  await notifyAfterHold(context, trx, id, tidingsOf(run, kind, plans));
   return id;
 }
 
@@ -167,6 +183,7 @@ export async function runImport(
   const findings: Findings = { rejected: new RowNotes(), warnings: new RowNotes(), notes: [], notices: [] };
   const plans: Plan[] = [];
   let step: ImportProgress['step'] = 'reading';
+  let peopleToTell: number | undefined;
   let ticker: NodeJS.Timeout | undefined;
 
   async function apply(run: ImportRun): Promise<number | undefined> {
@@ -176,6 +193,7 @@ export async function runImport(
       await compareAndCheck(trx, run, kind, plans);
       const entry = { actor, fileName: options.fileName ?? null, rejectedCount: run.rejected.count };
       if (options.dryRun) {
+        peopleToTell = await countPeopleTold(context, trx, tidingsOf(run, kind, plans));
         await kind.foresee?.(trx, run, (look) =>
           tentatively(trx, () => record(trx, run, kind, plans, entry).then(look)),
         );
@@ -204,7 +222,7 @@ export async function runImport(
         }),
       );
     });
-    return toResult(findings, plans, id);
+    return { ...toResult(findings, plans, id), ...(kind.tells && options.dryRun && { peopleToTell }) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     throw new Refusal(error.kind, error.code, error.text, {

@@ -33,7 +33,8 @@ export function toPushMessage(item: Omit<NewsItem, 'receivedAt'>): object {
     notification: { title, body },
     data: { id, title, body, ...(url && bytesOf(url) <= URL_BYTES && { url }) },
     android: { notification: { channel_id: topic, tag } },
-    apns: { headers: { 'apns-collapse-id': tag } },
+    // An iPhone stays silent unless a sound is named.
+    apns: { headers: { 'apns-collapse-id': tag }, payload: { aps: { sound: 'default' } } },
   });
   return withBody(excerpt(item.body, Math.floor((MAX_BYTES - bytesOf(withBody(''))) / 2)));
 }

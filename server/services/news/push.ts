@@ -1,7 +1,7 @@
 import { findNews, updateNews } from '../../storage/news/news.queries';
 import { after, DAY } from '../../utils/durations';
 import type { Job } from '../plumbing/context';
-import { FcmError, sendMessage } from './fcm';
+import { FcmError, sendMessage } from '../push/fcm';
 import { toPushMessage } from './push-message';
 
 /** Later than this it is no longer news, and the archive has it. */

@@ -6,7 +6,7 @@ import { isPwned } from '../sign-in/pwned-passwords';
 import type { Context } from '../plumbing/context';
 import { checkDatabase } from '../plumbing/health';
 import { createImapClient } from '../mail/imap-client';
-import { authoriseFcm } from '../news/fcm';
+import { authoriseFcm } from '../push/fcm';
 import { describeMissingSettings, type Settings } from '../plumbing/settings';
 import { smtpTransport } from '../plumbing/smtp';
 import { listExpiringAdminTokens } from '../staff/admin-tokens';

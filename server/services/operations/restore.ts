@@ -5,6 +5,7 @@ import { createGunzip } from 'node:zlib';
 import type { Logger } from 'pino';
 import { openDatabase, type DatabaseLocation, type Db } from '../../storage/database';
 import { MIGRATIONS } from '../../storage/migrations';
+import { silenceThePast } from '../../storage/notifications/writing.queries';
 import {
   isUnused,
   listTables,
@@ -33,7 +34,8 @@ async function* readLines(file: string): Lines {
 
 async function load(trx: Db, lines: Lines, queue: JobQueue): Promise<void> {
   if (!(await isUnused(trx))) throw new SetupError('The database is in use. Restore into an empty one.');
-  const finishLoading = await prepareForLoading(trx, await listTables(trx));
+  const tables = await listTables(trx);
+  const finishLoading = await prepareForLoading(trx, tables);
   let end: string | undefined;
   // Read past the last line, because gzip's checksum comes after it.
   for await (const { label, json } of lines) {
@@ -44,6 +46,8 @@ async function load(trx: Db, lines: Lines, queue: JobQueue): Promise<void> {
   const { sequences, jobs } = BackupEnd.parse(JSON.parse(end));
   await setSequences(trx, sequences);
   await finishLoading();
+  // An older backup has no notifications, and the migration that adds them does the same.
+  if (tables.includes('notifications')) await silenceThePast(trx, new Date());
   for (const { name, data, startAfter } of jobs) {
     const job = JOBS.find((each) => each.name === name && !each.cron);
     if (job) await queue.enqueue(trx, job, data ?? {}, startAfter);

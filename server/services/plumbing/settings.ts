@@ -61,6 +61,7 @@ const Environment = z.object({
   MOLLIE_API_URL: baseUrl.default('https://api.mollie.com'),
   FCM_CREDENTIALS_FILE: z.string().optional(),
   FCM_API_URL: baseUrl.default('https://fcm.googleapis.com'),
+  WEB_PUSH_EXTRA_ORIGIN: secureUrl.optional(),
 });
 
 export type Settings = z.infer<typeof Environment>;
@@ -106,9 +107,9 @@ export function readSettings(environment: SettingValues): Settings {
 
 const FEATURES: [keyof Settings, string][] = [
   ['MOLLIE_API_KEY', 'bills cannot be paid'],
-  ['SMTP_URL', 'customers cannot set or reset a password'],
+  ['SMTP_URL', 'customers cannot set or reset a password, and get no notification by e-mail'],
   ['TELECARE_WEBHOOK_URL', 'orders, payments and reports reach staff only through the admin API'],
-  ['FCM_CREDENTIALS_FILE', 'news is not pushed'],
+  ['FCM_CREDENTIALS_FILE', 'nothing is pushed to phones'],
   ['MAILBOX_IMAP_URL', 'e-mail is off'],
 ];
 

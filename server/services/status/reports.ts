@@ -18,6 +18,8 @@ import type { Caller } from '../accounts/caller';
 import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
 import { spend, type Throttle } from '../plumbing/throttle';
+import { notify } from '../notifications/notify';
+import { reportAnswered } from './reports.notifications';
 import { subjectOf } from './report-subject';
 
 const REPORTING: Throttle = { name: 'report', limit: 60, windowMs: HOUR };
@@ -96,6 +98,14 @@ export function answerReport(context: Context, id: number, update: ReportUpdate)
     const state = update.state ?? (report.state === 'received' ? 'in-progress' : report.state);
     const updated = { ...report, state, replies, updatedAt };
     await updateReport(trx, updated);
+    if (replies.length > report.replies.length) {
+      const cause = {
+        to: { personId: report.personId },
+        key: `${id} ${replies.length}`,
+        data: { reportId: id },
+      };
+      await notify(context, trx, reportAnswered, cause);
+    }
     return toReport(updated);
   });
 }

@@ -15,6 +15,7 @@ import secondFactors from './014-second-factors';
 import accounts from './015-accounts';
 import invoices from './017-invoices';
 import servicesAndUsage from './023-services-and-usage';
+import notifications from './020-notifications';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +36,5 @@ export const MIGRATIONS: Record<string, string> = {
   '015-accounts': accounts,
   '017-invoices': invoices,
   '023-services-and-usage': servicesAndUsage,
+  '020-notifications': notifications,
 };

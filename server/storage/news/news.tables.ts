@@ -14,13 +14,4 @@ export interface NewsTables {
     pushedAt: Date | null;
     pushError: string | null;
   };
-  devices: {
-    id: Generated<number>;
-    token: string;
-    /** What the customer wants, sorted. */
-    topics: NewsTopic[];
-    /** What FCM is known to have. Null while that is unknown. */
-    subscribedTopics: NewsTopic[] | null;
-    seenAt: Date;
-  };
 }

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import type { List } from '../../shared/contract/common';
-import type { DeviceRegistration, NewsItem } from '../../shared/contract/news';
+import type { NewsItem } from '../../shared/contract/news';
+import type { PushRegistration } from '../../shared/contract/push';
 import { ApiClient } from './api-client';
 
 const PAGE_SIZE = 30;
@@ -17,7 +18,7 @@ export class NewsApi {
     return this.api.get(`/news/${encodeURIComponent(id)}`, { auth: 'none' });
   }
 
-  register(device: DeviceRegistration): Promise<void> {
+  register(device: PushRegistration): Promise<void> {
     return this.api.put('/devices', device, { auth: 'none' });
   }
 }

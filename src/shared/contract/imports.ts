@@ -12,6 +12,7 @@ export const ImportResult = z.object({
   rejectedCount: z.int(),
   warnings: z.array(RowNote).describe('Rows that were left aside, or taken with a part left out'),
   notices: z.array(z.string()).describe('What customers notice'),
+  peopleToTell: z.int().optional().describe('In a dry run of a kind that causes notifications'),
   notes: z.array(z.string()).describe('How the file was read'),
 });
 export type ImportResult = z.infer<typeof ImportResult>;

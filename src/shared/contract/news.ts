@@ -16,12 +16,6 @@ export const NewsItem = z.object({
 });
 export type NewsItem = z.infer<typeof NewsItem>;
 
-export const DeviceRegistration = z.object({
-  token: z.string().regex(/^[\w:%+/=-][\w:%+/=.-]{0,1023}$/),
-  topics: z.array(NewsTopic).max(10),
-});
-export type DeviceRegistration = z.infer<typeof DeviceRegistration>;
-
 export const NewNews = z.object({
   topic: NewsTopic,
   title: text(LIMITS.newsTitle),

@@ -4,6 +4,7 @@ import { Language, WebUrl } from './common';
 const Name = z.string().trim().min(1).max(80);
 const Colour = z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #0055aa');
 const Version = z.string().regex(/^\d+\.\d+\.\d+$/, 'Expected a version such as 1.0.0');
+const TimeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time such as 08:00');
 const NamedLink = z.strictObject({ name: Name, url: WebUrl });
 const Translated = z.partialRecord(Language, z.string().trim().min(1).max(10_000));
 
@@ -70,6 +71,16 @@ export const Operator = z.strictObject({
     .strictObject({
       /** Mollie's method ids. Slow ones, such as bank transfer, hold a bill in `processing` for days. */
       methods: z.array(z.string().min(1)).min(1).default(['creditcard', 'ideal', 'bancontact']),
+    })
+    .prefault({}),
+  notifications: z
+    .strictObject({
+      /** Off by default, since many billing systems send their own. */
+      billEmails: z.boolean().default(false),
+      /** Only security is pushed in these hours. The same time twice turns them off. */
+      quietHours: z
+        .strictObject({ from: TimeOfDay, until: TimeOfDay })
+        .default({ from: '21:00', until: '08:00' }),
     })
     .prefault({}),
   tv: z

@@ -1,5 +1,6 @@
 import type { List } from '../../shared/contract/common';
-import type { DeviceRegistration, NewsItem } from '../../shared/contract/news';
+import type { NewsItem } from '../../shared/contract/news';
+import type { PushRegistration } from '../../shared/contract/push';
 import type { PushedItem } from '../../utils/news';
 import { cacheKey, deviceKey } from '../storage-key';
 
@@ -7,6 +8,6 @@ export const NEWS_ARCHIVE = cacheKey<List<NewsItem>>('news');
 export const PUSHED_NEWS = deviceKey<PushedItem[]>('pushed-news');
 export const READ_NEWS = deviceKey<string[]>('read-news');
 /** What the server was last told, and when. */
-export const PUSH_REGISTRATION = deviceKey<(DeviceRegistration & { at: number }) | undefined>(
+export const PUSH_REGISTRATION = deviceKey<(PushRegistration & { at: number }) | undefined>(
   'push-registration',
 );

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import { SECOND } from '../../utils/durations';
+import { retryAfterMs } from '../../utils/retry-after';
 import { perServer, type Context } from '../plumbing/context';
 
 const TIMEOUT_MS = 10 * SECOND;
@@ -68,13 +69,6 @@ export async function authoriseFcm(context: Context): Promise<{ projectId: strin
   return { projectId, token: (await client.getAccessToken()).token ?? '' };
 }
 
-function waitOf({ status, headers }: Response): number | undefined {
-  const asked = headers.get('retry-after');
-  const waitMs = /^\d+$/.test(asked ?? '') ? Number(asked) * SECOND : Date.parse(asked ?? '') - Date.now();
-  if (waitMs >= 0) return waitMs;
-  return status === 429 ? 60 * SECOND : undefined;
-}
-
 async function call(context: Context, method: string, path: string, body?: object): Promise<void> {
   const { projectId, token } = await authoriseFcm(context);
   const response = await fetch(`${context.settings.FCM_API_URL}/v1/projects/${projectId}/${path}`, {
@@ -88,7 +82,12 @@ async function call(context: Context, method: string, path: string, body?: objec
   if (response.ok) return;
   const error = ErrorReply.safeParse(reply).data?.error;
   const code = error?.details.find((detail) => detail.errorCode)?.errorCode ?? error?.status ?? 'UNKNOWN';
-  throw new FcmError(response.status, code, error?.message ?? '', waitOf(response));
+  throw new FcmError(
+    response.status,
+    code,
+    error?.message ?? '',
+    retryAfterMs(response.status, response.headers.get('retry-after')),
+  );
 }
 
 export function sendMessage(context: Context, message: object): Promise<void> {

@@ -1,0 +1,14 @@
+import { reportsNotifications } from '../status/reports.notifications';
+import type { NotificationKind } from './kind';
+
+/** Every kind, from the `x.notifications.ts` of its feature. A kind's name and data are stored, so they stay. */
+export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
+  // One feature a line.
+  ...reportsNotifications,
+];
+
+export function kindNamed(name: string): NotificationKind {
+  const kind = NOTIFICATION_KINDS.find((each) => each.name === name);
+  if (!kind) throw new Error(`The kind of notification "${name}" is not listed in notifications/kinds.ts`);
+  return kind;
+}
