@@ -10,6 +10,7 @@ import { pruneRecords } from '../services/plumbing/pruning';
 import { openDatabase } from '../storage/database';
 import { personalRows } from '../storage/operations/privacy.queries';
 import { listTables, readUnfinishedJobs } from '../storage/operations/snapshot.queries';
+import { readSetup } from '../storage/notifications/choices.queries';
 import { createTestDatabase, onPostgres } from '../testing/test-database';
 import { runTelecare, useTestServer } from '../testing/test-server';
 import { after, DAY } from '../utils/durations';
@@ -66,7 +67,7 @@ test('a backup restores whole into the other database, and only a whole backup i
   const scheduled = await server.admin.post('/news', later);
   const [file, cut, data] = ['backup.gz', 'cut.gz', 'data'].map((name) => join(folder, name));
   expect((await server.telecare(['backup', file])).code).toBe(0);
-  const changing = ['audit_log', 'news', 'events', 'content_versions'];
+  const changing = ['audit_log', 'news', 'events', 'content_versions', 'deliveries', 'notification_setup'];
   const original = await everything(server.context.db, changing);
 
   const postgres = !onPostgres && process.env.TEST_DATABASE_URL ? await createTestDatabase() : undefined;
@@ -90,6 +91,12 @@ test('a backup restores whole into the other database, and only a whole backup i
   onTestFinished(() => db.destroy().then(() => postgres?.drop()));
   expect(original.bills.length).toBeGreaterThan(10);
   expect(await everything(db, changing)).toEqual(original);
+  // A restore tells nobody of the past, and keeps the keys that links and browsers depend on.
+  expect(await db.selectFrom('deliveries').select('id').execute()).toEqual([]);
+  expect(await readSetup(db)).toEqual({
+    ...(await readSetup(server.context.db)),
+    silentBefore: expect.any(Date),
+  });
   expect(await readUnfinishedJobs(db)).toContainEqual({
     name: 'release-news',
     data: { id: Number(scheduled.id) },

@@ -48,7 +48,7 @@ test('what 1.0.0 stored on the server opens whole', async () => {
 
   for (const { label, json } of backup.trimEnd().split('\n').slice(1, -1).map(fromLine)) {
     const { rows } =
-      await sql`select count(*) from ${sql.id(label === 'customers' ? 'accounts' : label)}`.execute(
+      await sql`select count(*) from ${sql.id({ customers: 'accounts', devices: 'push_tokens' }[label] ?? label)}`.execute(
         server.context.db,
       );
     expect(rows[0].count, label).toBeGreaterThanOrEqual(JSON.parse(json).length);
