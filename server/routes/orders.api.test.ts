@@ -337,3 +337,15 @@ describe('what was agreed', () => {
     expect(await read()).toMatchObject({ state: 'active', monthlyPrice: '12.00' });
   });
 });
+
+test('the customer is told of each result once', async () => {
+  const customer = await shopper();
+  await settle(await customer.activate(), 'failed', 'The line is barred.');
+  const second = await customer.activate();
+  await settle(second, 'active');
+  await settle(second, 'active');
+  expect(await server.inbox(customer)).toMatchObject([
+    { kind: 'order-finished', path: customer.path.replace('/v1', '/account') },
+    { kind: 'order-failed', body: expect.stringMatching(/charge nothing for it. The line is barred.$/) },
+  ]);
+});

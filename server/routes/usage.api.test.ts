@@ -1,7 +1,7 @@
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { importFile, importRecords } from '../cli/import-client';
 import { useTestServer } from '../testing/test-server';
-import { after, HOUR, MINUTE } from '../utils/durations';
+import { after, DAY, HOUR, MINUTE } from '../utils/durations';
 
 const PROXY = '10.0.0.1';
 const GATEWAY = '10.9.0.7';
@@ -216,4 +216,43 @@ test("a number's next holder is told that it has no figures yet, not the last ho
   server.clock.advance(HOUR);
   await measure(3);
   expect(await usageOf(next)).toMatchObject({ usedMb: 3 });
+});
+
+test('a line is told of its pace, of 80% and of 100%, each once a period', async () => {
+  const customer = await server.addCustomer();
+  const { number, id } = customer.connections[0]!;
+  const resetDate = fromNow(20 * DAY).slice(0, 10);
+  async function measure(usedMb, fields = {}) {
+    await importRecords(server.admin, 'usage', [{ number, usedMb, allowanceMb: 5000, resetDate, ...fields }]);
+    server.clock.advance(HOUR);
+    await server.runDueWork();
+    return (await server.inbox(customer)).map(({ kind }) => kind).join(' ');
+  }
+  expect(await measure(500)).toBe('');
+  expect(await measure(3000)).toBe('usage-pace');
+  expect(await measure(4000)).toBe('usage-high usage-pace');
+  expect(await measure(4995)).toBe('usage-high usage-pace');
+  expect(await measure(5000)).toBe('usage-full usage-high usage-pace');
+  expect(await measure(6000)).toBe('usage-full usage-high usage-pace');
+  expect((await server.inbox(customer))[1]).toMatchObject({
+    body: expect.stringContaining('has 1,000 MB left until'),
+    path: `/account/connections/${id}`,
+  });
+  expect(await measure(5000, { resetDate: fromNow(50 * DAY).slice(0, 10) })).toMatch(
+    /^usage-full usage-full/,
+  );
+});
+
+test('a warning is dropped if more data arrived during its wait', async () => {
+  const customer = await server.addCustomer();
+  const figures = {
+    number: customer.connections[0]!.number,
+    usedMb: 900,
+    resetDate: fromNow(2 * DAY).slice(0, 10),
+  };
+  await importRecords(server.admin, 'usage', [{ ...figures, allowanceMb: 1000 }]);
+  await importRecords(server.admin, 'usage', [{ ...figures, allowanceMb: 5000 }]);
+  server.clock.advance(HOUR);
+  await server.runDueWork();
+  expect(await server.inbox(customer)).toEqual([]);
 });

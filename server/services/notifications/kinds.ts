@@ -1,9 +1,13 @@
 import { reportsNotifications } from '../status/reports.notifications';
+import { ordersNotifications } from '../orders/orders.notifications';
+import { usageNotifications } from '../usage/usage.notifications';
 import type { NotificationKind } from './kind';
 
 /** Every kind, from the `x.notifications.ts` of its feature. A kind's name and data are stored, so they stay. */
 export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   // One feature a line.
+  ...ordersNotifications,
+  ...usageNotifications,
   ...reportsNotifications,
 ];
 

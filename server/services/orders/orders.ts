@@ -18,6 +18,8 @@ import { readCursor, toPage } from '../../utils/paging';
 import { found, notConfigured, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
+import { notify } from '../notifications/notify';
+import { orderFailed, orderFinished } from './orders.notifications';
 
 const FIRST_REMINDER_MS = 2 * MINUTE;
 const REMINDER_BATCH = 100;
@@ -84,6 +86,20 @@ export function settleOrder(context: Context, id: number, { state, reason }: Ord
         accountId,
         state,
         monthlyPrice,
+      });
+    }
+    if (connection) {
+      const { action, name, number } = order;
+      await notify(context, trx, state === 'failed' ? orderFailed : orderFinished, {
+        to: { accountId, connectionId: connection.id },
+        key: id,
+        data: {
+          serviceId: `${connection.id}-${order.serviceId}`,
+          action,
+          name,
+          number,
+          reason: outcome.reason,
+        },
       });
     }
     return toOrder({ ...order, ...outcome });

@@ -1,9 +1,12 @@
+import { dayOf } from '../../../src/utils/dates';
+import { linesWithin } from '../../storage/usage/usage-alerts.queries';
 import { keepNewerFigures, stampUnmeasured, usageRules } from '../../storage/usage/usage-import';
 import { day, instant, number } from '../imports/cells';
 import type { CellType } from '../imports/cells/cell-type';
 import { numberField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
 import { tableKind } from '../imports/table-kind';
+import { usageFull, usageHigh } from './usage.notifications';
 
 const UNLIMITED = /^(unlimited|unbegrenzt|flat(rate)?|∞)$/i;
 const megabytes = number({ min: -1e12, max: 1e12, unit: 'MB' });
@@ -32,6 +35,13 @@ const usage = tableKind({
   },
   expires: true,
   undoDepth: 3,
+  tells({ added, changed }, { now, operator }) {
+    const today = dayOf(now().getTime(), operator.timeZone);
+    return [usageHigh, usageFull].map((kind) => ({
+      kind,
+      causes: linesWithin(kind.band, today, [added, changed]),
+    }));
+  },
   async match(trx, { absent, staging, notes, context }) {
     // A row is one whole measurement, so nothing of the one before may stay.
     absent.clear();

@@ -1,6 +1,7 @@
 import { deleteOutdatedUsage } from '../../storage/usage/usage.queries';
 import { after, DAY, HOUR } from '../../utils/durations';
 import type { Job } from '../plumbing/context';
+import { warnOfPace } from './pace';
 
 const pruneUsage: Job = {
   name: 'prune-usage',
@@ -12,4 +13,4 @@ const pruneUsage: Job = {
   },
 };
 
-export const usageJobs: Job[] = [pruneUsage];
+export const usageJobs: Job[] = [pruneUsage, { name: 'warn-of-pace', cron: '11 17 * * *', run: warnOfPace }];

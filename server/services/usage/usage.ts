@@ -1,25 +1,23 @@
 import type { DataUsage, UsageReply } from '../../../src/shared/contract/usage';
 import { clampMb } from '../../../src/utils/data-usage';
-import { selectUsage } from '../../storage/usage/usage.queries';
+import { selectUsage, type UsageRow } from '../../storage/usage/usage.queries';
 import type { Context } from '../plumbing/context';
 import { identifyLine, type NetworkCaller } from './mobile-sessions';
 
 /** How many billing systems write an unlimited allowance. */
 const UNLIMITED_MB = -1;
 
+export function toDataUsage({ usedMb, allowanceMb, resetDate, measuredAt }: UsageRow): DataUsage {
+  return {
+    usedMb: clampMb(usedMb),
+    allowanceMb: allowanceMb === null || allowanceMb === UNLIMITED_MB ? undefined : clampMb(allowanceMb),
+    resetDate,
+    measuredAt: measuredAt.toISOString(),
+  };
+}
+
 export async function usageByNumber(context: Context, numbers: string[]): Promise<Map<string, DataUsage>> {
-  const rows = await selectUsage(context.db, numbers);
-  return new Map(
-    rows.map(({ number, usedMb, allowanceMb, resetDate, measuredAt }) => [
-      number,
-      {
-        usedMb: clampMb(usedMb),
-        allowanceMb: allowanceMb === null || allowanceMb === UNLIMITED_MB ? undefined : clampMb(allowanceMb),
-        resetDate,
-        measuredAt: measuredAt.toISOString(),
-      },
-    ]),
-  );
+  return new Map((await selectUsage(context.db, numbers)).map((row) => [row.number, toDataUsage(row)]));
 }
 
 /** Figures and nothing else, since a tethered laptop looks just like the phone whose line it shares. */
