@@ -2,7 +2,7 @@ import { DEMO_PASSWORD } from '../sandbox/demo/people';
 import { addBill } from '../server/testing/test-bills';
 import { addCustomer } from '../server/testing/test-customers';
 import { expect, expectNothingCutOff, test } from './support/fixtures';
-import { button, heading, signIn } from './support/screens';
+import { button, dialog, heading, signIn } from './support/screens';
 
 const demoCustomer = (username: string) => ({ username, password: DEMO_PASSWORD });
 
@@ -132,7 +132,7 @@ test("after A signs out and B signs in, Back and a late reply show nothing of A'
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('link', { name: /Settings/ }).click();
   await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await button(dialog(page), 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
   await signIn(page, b);
   await expect(page.getByText('Your first bill will appear here.')).toBeVisible();

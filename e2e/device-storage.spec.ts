@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import PostalMime from 'postal-mime';
 import { expect, test } from './support/fixtures';
-import { button, field } from './support/screens';
+import { button, field, segment } from './support/screens';
 import { openMailbox } from './support/walk';
 
 const star = (page: Page, name: string) => button(page, `Favourite: ${name}`);
@@ -36,13 +36,13 @@ test('a corrupt cache and a full disk lose no favourite, reminder or draft', asy
   phone.filesystem.corrupt(/tv-/);
   await phone.restart('/tv');
   await expect(page.getByText('No connection')).toBeVisible();
-  await page.getByRole('radio', { name: 'Favourites' }).click();
+  await segment(page, 'Favourites').click();
   await expect(page.getByRole('list', { name: 'Favourites' })).toContainText('Meridian One');
 
   // With no room, the guide still shows. The next thing that the customer saves costs the cache.
   phone.filesystem.diskFull = true;
   await phone.setNetwork('online');
-  await page.getByRole('radio', { name: 'Channels' }).click();
+  await segment(page, 'Channels').click();
   await expectStarred(page, 'Meridian One');
   const [before] = cached();
   phone.preferences.refusesOnce = 'device.favourites';

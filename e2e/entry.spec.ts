@@ -1,7 +1,7 @@
 import { callAt } from '../server/testing/call';
 import { addCustomer } from '../server/testing/test-customers';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
-import { button, heading, signIn } from './support/screens';
+import { button, dialog, heading, signIn } from './support/screens';
 
 test(
   'the first launch asks for notifications and location, once',
@@ -165,7 +165,7 @@ test('after one customer signs out and another in, nothing of the first is left'
   await page.getByRole('link', { name: 'Settings' }).click();
   await page.getByLabel('Hotspot username').fill(`${customer.username}@net`);
   await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await button(dialog(page), 'Sign out').click();
   await expect(page.getByText('You are signed out')).toBeVisible();
   expect([...phone.secureStorage.values.keys()]).toEqual([]);
   await expect.poll(() => phone.filesystem.files.has(attachment)).toBe(false);
@@ -196,7 +196,7 @@ test('signing in again ends the session that the phone signed out of offline', a
   const [first] = await sessions();
   await phone.setNetwork('offline');
   await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await button(dialog(page), 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
   await phone.restart('/sign-in');
   await phone.setNetwork('online');

@@ -1,5 +1,6 @@
 import { importRecords } from '../server/cli/import-client';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { dialog, expectChosen, segment } from './support/screens';
 
 // Far from every other test's places. A degree of latitude is 111.2 km.
 const HERE = { latitude: -45, longitude: 170 };
@@ -36,7 +37,7 @@ test.beforeEach(async ({ demo }) => {
 });
 
 const rows = (page) => page.locator('app-find-page').getByRole('listitem').getByRole('link');
-const choose = (page, name) => page.getByRole('radio', { name }).click();
+const choose = (page, name) => segment(page, name).click();
 
 test('Acceptance check 1: Empty install', { tag: '@phones' }, async ({ phone, page, shot }) => {
   await phone.setNetwork('offline');
@@ -68,7 +69,7 @@ test('Acceptance check 3: Location refused', { tag: '@phones' }, async ({ phone,
   await phone.launch('/find');
   await choose(page, 'Hotspots');
   await expect(page.getByText('Location is not allowed, so places are sorted by city.')).toBeVisible();
-  await expect(page.getByRole('radio', { name: 'City' })).toBeChecked();
+  await expectChosen(segment(page, 'City'));
   await expect(rows(page).first()).toContainText('Far pier');
   await shot('find-refused');
   expect(phone.calls('Geolocation.requestPermissions')).toHaveLength(0);
@@ -154,7 +155,7 @@ test('behind a portal the saved list stays, and How to connect still opens the l
   await expect(page.getByText('Auroria WiFi')).toBeVisible();
   await shot('find-hotspot');
   await page.getByRole('button', { name: 'How to connect' }).click();
-  await expect(page.getByRole('dialog')).toContainText('me@fibre');
+  await expect(dialog(page)).toContainText('me@fibre');
   await shot('find-connect');
   await page.getByRole('button', { name: 'Open login page' }).click();
   await expect.poll(() => phone.browser.url).toBe(`${demo.url}/healthz`);

@@ -4,7 +4,7 @@ import { addCustomer } from '../server/testing/test-customers';
 import { callAt } from '../server/testing/call';
 import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
-import { button, field, signIn } from './support/screens';
+import { button, dialog, field, signIn } from './support/screens';
 
 const unique = () => `w${randomUUID().slice(0, 8)}`;
 const post = (page, text) => page.getByRole('article').filter({ hasText: text });
@@ -34,7 +34,7 @@ async function choose(page, text, option) {
   await post(page, text)
     .getByRole('button', { name: /^Options/ })
     .click();
-  await page.getByRole('dialog').getByRole('button', { name: option }).click();
+  await dialog(page).getByRole('button', { name: option }).click();
 }
 
 test('FAQs open by category, and search forgives a typo with no network', async ({ phone, page, shot }) => {
@@ -245,7 +245,7 @@ test('an author marks the solution, edits, reports, blocks and deletes', async (
   await button(page, 'Block').click();
   await expect(post(page, 'Buy my things')).toHaveCount(0);
   await choose(page, 'Never mind', 'Delete');
-  await button(page.getByRole('dialog', { name: 'Delete this post?' }), 'Delete').click();
+  await button(dialog(page, 'Delete this post?'), 'Delete').click();
   await expect(page.getByRole('heading', { name: '2 replies' })).toBeVisible();
 
   await button(page, 'Back').click();

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { DEMO_MAILBOX } from '../sandbox/stand-ins/mailbox';
 import { addBill } from '../server/testing/test-bills';
 import { expect, test } from './support/fixtures';
-import { button, field, heading } from './support/screens';
+import { button, dialog, field, heading, segment } from './support/screens';
 
 const MOST_STOPS = 80;
 const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name }).first();
@@ -49,7 +49,7 @@ test.describe('by keyboard alone', { tag: '@web' }, () => {
     await use(link(page, /Extra 5 GB/));
     await expect(heading(page, 'Extra 5 GB')).toBeFocused();
     await use(button(page, 'Activate'));
-    await expect(page.getByRole('dialog')).toBeVisible();
+    await expect(dialog(page)).toBeVisible();
     await page.keyboard.press('Escape');
     await expect(button(page, 'Activate')).toBeFocused();
     await page.keyboard.press('Enter');
@@ -87,7 +87,7 @@ test.describe('by keyboard alone', { tag: '@web' }, () => {
     await tabTo(button(page, 'Back'), 'Shift+Tab');
     await page.keyboard.press('Enter');
 
-    await tabTo(page.getByRole('radio', { name: 'Channels' }), 'Shift+Tab');
+    await tabTo(segment(page, 'Channels'), 'Shift+Tab');
     await page.keyboard.press('ArrowLeft');
     await use(button(page, 'Edit'));
     await use(button(page, 'Move Meridian Two up'));

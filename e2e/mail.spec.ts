@@ -4,7 +4,7 @@ import { madeUpMail } from '../sandbox/stand-ins/mailbox/made-up-mail';
 import { plainMail } from '../server/testing/test-mail';
 import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
-import { button, field } from './support/screens';
+import { button, dialog, expectChosen, field, segment } from './support/screens';
 
 const row = (page, name) => page.getByRole('link', { name });
 
@@ -21,7 +21,7 @@ async function signInToMailbox(page, password = DEMO_MAILBOX.password) {
 async function openMailbox({ device, page, customer }, options = {}) {
   await device.launch('/more/mail', { as: customer, ...options });
   await signInToMailbox(page);
-  await expect(page.getByRole('radio', { name: 'Inbox' })).toBeChecked();
+  await expectChosen(segment(page, 'Inbox'));
 }
 
 async function write(page, to, subject) {
@@ -76,7 +76,7 @@ test('signs in, reads, replies to all and finds the reply in Sent', async ({
 
   await button(page, 'Mark as unread').click();
   await expect(row(page, /^Unread Noor Haddad/)).toBeVisible();
-  await page.getByRole('radio', { name: 'Sent' }).check();
+  await segment(page, 'Sent').click();
   await expect(row(page, 'Re: Walk on Saturday?')).toBeVisible();
   await expect(page.getByRole('list', { name: 'Drafts' })).toHaveCount(0);
 });
@@ -216,7 +216,7 @@ test('an expired mail token keeps the account and the draft, and refused recipie
   await button(page, 'Done').click();
 
   await button(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await dialog(page).getByRole('button', { name: 'Sign out' }).click();
   await expect(field(page, 'E-mail address')).toHaveValue('');
   await expect(page).toHaveURL(/\/more\/mail$/);
 });
@@ -288,7 +288,7 @@ test('pages on, searches, and deletes only after confirmation', async ({
   await button(page, 'Delete').click();
   await button(page, 'Cancel').click();
   await button(page, 'Delete').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await dialog(page).getByRole('button', { name: 'Delete' }).click();
   await expect(row(page, 'Note 3.')).toBeVisible();
   await expect(row(page, 'Note 2.')).toHaveCount(0);
   await page.getByRole('searchbox').fill('nowhere');

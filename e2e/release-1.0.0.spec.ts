@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
+import { segment } from './support/screens';
 
 // What 1.0.0 left on an Android phone, for a made-up customer. It must open whole in every later release.
 const stored = JSON.parse(readFileSync('e2e/fixtures/1.0.0/phone.json', 'utf8'));
@@ -29,7 +30,7 @@ test('what 1.0.0 stored on a phone opens whole, with no network', async ({ phone
     .toMatchObject([{ notifications: [{ title: 'Kept film' }] }]);
 
   await phone.restart('/tv');
-  await page.getByRole('radio', { name: 'Favourites' }).click();
+  await segment(page, 'Favourites').click();
   await expect(page.getByRole('link', { name: /Kept TV/ })).toBeVisible();
 
   await phone.restart('/more/settings');

@@ -3,7 +3,7 @@ import { importRecords } from '../server/cli/import-client';
 import { addCustomer } from '../server/testing/test-customers';
 import type { Order } from '../src/shared/contract/services';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
-import { button } from './support/screens';
+import { button, dialog } from './support/screens';
 
 const ordersOf = async (demo, { username }): Promise<Order[]> =>
   (await demo.admin.all('/orders')).filter((order) => order.username === username);
@@ -33,14 +33,14 @@ test(
     await expect(page.getByText('Five more gigabytes')).toBeVisible();
     await shot('service');
     await button(page, 'Activate').click();
-    const dialog = page.getByRole('dialog', { name: 'Activate Extra 5 GB?' });
-    await expect(dialog).toContainText(
+    const sheet = dialog(page, 'Activate Extra 5 GB?');
+    await expect(sheet).toContainText(
       /Monthly price.*4[.,]99.*Rest of this month.*1[.,]66.*Estimated next bill.*21[.,]66/,
     );
     await shot('service-confirm');
     expect(await ordersOf(demo, customer)).toEqual([]);
 
-    await button(dialog, 'Confirm purchase').dblclick();
+    await button(sheet, 'Confirm purchase').dblclick();
     await expect(stateOn(page)).toContainText('Pending');
     await expect(stateOn(page)).toBeFocused();
     await shot('service-pending');
@@ -72,7 +72,7 @@ test('a failed order gives its reason, can be tried again, and the service can b
   await confirmPurchase(page, 'Try again');
   await expect(stateOn(page)).toContainText('Active');
   await button(page, 'Deactivate').click();
-  await button(page.getByRole('dialog'), 'Deactivate').click();
+  await button(dialog(page), 'Deactivate').click();
   await expect(stateOn(page)).toContainText('Available');
 });
 
@@ -90,11 +90,11 @@ test('a price that changes during the confirmation is asked about again', async 
   await page.getByRole('searchbox').fill(item.name);
   await page.getByRole('link', { name: item.name }).click();
   await button(page, 'Activate').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(dialog(page)).toBeVisible();
 
   await price('7.00');
   await button(page, 'Confirm purchase').click();
-  await expect(page.getByRole('dialog')).toContainText(/price has changed from .?5[.,]00.* to .?7[.,]00/);
+  await expect(dialog(page)).toContainText(/price has changed from .?5[.,]00.* to .?7[.,]00/);
   expect(await ordersOf(demo, customer)).toEqual([]);
   await shot('service-price-changed');
   await expectAccessible(page);

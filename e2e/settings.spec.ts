@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, heading } from './support/screens';
+import { button, dialog, heading, segment } from './support/screens';
 
 test(
   'Contact opens its six targets, offline on a fresh install',
@@ -33,8 +33,8 @@ test(
     await expect.poll(() => phone.systemBars.style).toEqual({ StatusBar: 'LIGHT', NavigationBar: 'DARK' });
     await page.getByRole('switch', { name: 'Offers' }).click();
     await page.getByLabel('Hotspot username').fill('anna@net');
-    await page.getByRole('radio', { name: 'Dark' }).click();
-    await page.getByRole('radio', { name: 'Deutsch' }).click();
+    await segment(page, 'Dark').click();
+    await segment(page, 'Deutsch').click();
     await expect(page).toHaveTitle('Einstellungen · Auroria');
     await expect.poll(() => phone.systemBars.style.StatusBar).toBe('DARK');
 
@@ -86,14 +86,14 @@ test('another device is signed out from here, with the password', async ({
   await expect(page.getByRole('listitem')).toHaveCount(2);
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByLabel('Current password').fill('not the password');
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await button(dialog(page), 'Sign out').click();
   await expect(page.getByLabel('Current password')).toHaveAccessibleDescription(
     'This is not your current password.',
   );
   await expectAccessible(page);
   await shot('device-sign-out');
   await page.getByLabel('Current password').fill(customer.password);
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await button(dialog(page), 'Sign out').click();
   await expect(page.getByRole('listitem')).toHaveCount(1);
   const reply = await fetch(`${demo.url}/v1/session`, {
     headers: { authorization: `Bearer ${customer.token}` },

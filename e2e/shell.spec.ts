@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, heading } from './support/screens';
+import { button, dialog, heading } from './support/screens';
 
 test('Back closes a dialog, then a screen, then a tab, then leaves the app', async ({
   phone,
@@ -9,9 +9,9 @@ test('Back closes a dialog, then a screen, then a tab, then leaves the app', asy
   await phone.launch('/more', { as: customer });
   await page.getByRole('link', { name: 'Settings' }).click();
   await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(dialog(page)).toBeVisible();
   await phone.pressBack();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(dialog(page)).toBeHidden();
   await expect(button(page, 'Sign out')).toBeFocused();
   await phone.pressBack();
   await expect(page.getByRole('link', { name: 'Settings' })).toBeFocused();

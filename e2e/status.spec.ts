@@ -2,7 +2,7 @@ import { importRecords } from '../server/cli/import-client';
 import { addCustomer } from '../server/testing/test-customers';
 import type { StaffReport } from '../src/shared/contract/status';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
-import { signIn } from './support/screens';
+import { select, signIn } from './support/screens';
 
 const TEXT = 'The router shows <script>no light</script>';
 const reportsOf = async (demo, { username }): Promise<StaffReport[]> =>
@@ -51,7 +51,7 @@ test('a fault report shows a known outage first, and its reply comes back', asyn
   const customer = await addCustomer(demo.context, ['mobile', 'internet']);
   await device.launch('/help/status/report');
   await signIn(page, customer);
-  await page.getByLabel('Connection').selectOption({ index: 2 });
+  await select(page, 'Connection', 1);
   await expect(page.getByText('Damaged fibre cable')).toBeVisible();
   await page.getByLabel('What is wrong?').fill('Down');
   await page.getByRole('button', { name: 'Send report anyway' }).click();

@@ -1,9 +1,10 @@
 import { DAY } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { segment } from './support/screens';
 
 const THREE = ['Meridian One', 'Meridian Two', 'Kanal Nord'];
 
-const show = (page, view: string) => page.getByRole('radio', { name: view }).click();
+const show = (page, view: string) => segment(page, view).click();
 const favouritesOf = (page) => page.getByRole('list', { name: 'Favourites' }).getByRole('listitem');
 const expectOrder = (page, names: string[]) =>
   expect(favouritesOf(page)).toContainText(names.map((name) => new RegExp(name)));

@@ -16,7 +16,7 @@
     <app-root></app-root>
     <div id="splash">
       <img loading="lazy" src="logo.svg" alt="" width="72" height="72" />
-      <a class="btn" href="/">Try again · <span lang="de">Erneut versuchen</span></a>
+      <a href="/">Try again · <span lang="de">Erneut versuchen</span></a>
     </div>
   </body>
 </html>

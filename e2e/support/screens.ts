@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export function button(within: Page | Locator, name: string) {
   return within.getByRole('button', { name, exact: true });
@@ -17,4 +17,34 @@ export async function signIn(page: Page, { username, password }) {
 
 export function field(within: Page | Locator, name: string) {
   return within.getByRole('textbox', { name, exact: true });
+}
+
+/** One choice of an `<app-segmented>`. */
+export function segment(within: Page | Locator, name?: string | RegExp) {
+  return within.locator('ion-segment').getByRole('tab', { name });
+}
+
+export function expectChosen(choice: Locator) {
+  return expect(choice).toHaveAttribute('aria-selected', 'true');
+}
+
+/** The open sheet or question. A sheet's role is in Ionic's shadow tree, and its content is not. */
+export function dialog(page: Page, name?: string | RegExp) {
+  const named = page.getByRole('dialog', { name });
+  return page.locator('ion-modal').filter({ has: named }).or(page.getByRole('alertdialog', { name }));
+}
+
+/** Opens an `<ion-select>` and chooses by name or by position. */
+export async function select(page: Page, label: string, option: string | RegExp | number) {
+  await page
+    .locator('ion-select')
+    .filter({ has: page.getByRole('button', { name: label }) })
+    .click();
+  const list = page.locator('ion-popover');
+  await (
+    typeof option === 'number'
+      ? list.getByRole('radio').nth(option)
+      : list.getByRole('radio', { name: option })
+  ).click();
+  await expect(list).toHaveCount(0);
 }

@@ -5,6 +5,7 @@ import type { Demo } from '../../sandbox/demo-server';
 import { DEMO_MAILBOX } from '../../sandbox/stand-ins/mailbox';
 import { addBill } from '../../server/testing/test-bills';
 import type { Screen } from './every-screen';
+import { expectChosen, segment } from './screens';
 
 export const HOUSEHOLD = { username: 'demo', password: DEMO_PASSWORD };
 
@@ -69,7 +70,7 @@ export async function visit(page: Page, screen: Screen, ids: Ids) {
   const shown = page.locator(`app-${screen.page}-page:not(.ion-page-invisible) > app-page:visible`);
   await expect(page.locator('app-page:visible').and(shown), `${screen.name} opens`).toHaveCount(1);
   await expect(page.locator('app-page:visible')).toHaveCount(1);
-  if (screen.segment !== undefined) await shown.getByRole('radio').nth(screen.segment).click();
+  if (screen.segment !== undefined) await segment(shown).nth(screen.segment).click();
   if (screen.press) await shown.locator(screen.press).click();
   return shown;
 }
@@ -83,5 +84,5 @@ export async function openMailbox(page: Page) {
   await shown.locator('input[inputmode="email"]').fill(DEMO_MAILBOX.username);
   await shown.locator('input[type="password"]').fill(DEMO_MAILBOX.password);
   await page.keyboard.press('Enter');
-  await expect(shown.getByRole('radio').first()).toBeChecked();
+  await expectChosen(segment(shown).first());
 }

@@ -5,22 +5,24 @@ import {
   provideBrowserGlobalErrorListeners,
   type ApplicationConfig,
 } from '@angular/core';
-import { REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angular/platform-browser';
-import { provideRouter, withComponentInputBinding, withNavigationErrorHandler } from '@angular/router';
-import { provideTexts } from '../shared/i18n/translator';
+import {
+  provideRouter,
+  RouteReuseStrategy,
+  withComponentInputBinding,
+  withNavigationErrorHandler,
+} from '@angular/router';
+import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
+import { provideIonicAngular } from '@ionic/angular/provide';
 import { restoreFirstScreen } from '../store/shell/first-screen';
 import { routes } from './app.routes';
 import { Faults } from './shell/faults';
-import { provideIonic } from './shell/ionic';
 
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
     { provide: ErrorHandler, useExisting: Faults },
-    // Adding a screen's styles anew makes the browser match them against all that is on the page.
-    { provide: REMOVE_STYLES_ON_COMPONENT_DESTROY, useValue: false },
-    provideTexts(),
-    provideIonic(),
+    provideIonicAngular({ animated: !matchMedia('(prefers-reduced-motion: reduce)').matches }),
+    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     provideRouter(
       routes,
       withComponentInputBinding(),

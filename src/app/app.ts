@@ -1,13 +1,13 @@
-import { ChangeDetectionStrategy, Component, effect, inject } from '@angular/core';
-import { RouterOutlet } from '@angular/router';
-import { APP_PAINTED } from '../shared/app-start';
+import { afterNextRender, ChangeDetectionStrategy, Component, effect, inject, Injector } from '@angular/core';
+import { NavigationEnd, NavigationError, Router, RouterOutlet } from '@angular/router';
+import { IonApp } from '@ionic/angular/ion-app';
+import { first } from 'rxjs';
 import { Translator } from '../shared/i18n/translator';
-import { ToastOutlet } from '../shared/ui/toast-outlet';
 import { ShellStore } from '../store/shell/shell.store';
+import { Background } from './background/background';
 import { Faults } from './shell/faults';
 import { Interruption } from './shell/interruption';
 import { followAppEvents } from './shell/navigation';
-import { afterFirstScreen } from './shell/start';
 import { Tabs } from './shell/tabs';
 
 /**
@@ -16,16 +16,24 @@ import { Tabs } from './shell/tabs';
  */
 @Component({
   selector: 'app-root',
-  imports: [RouterOutlet, Interruption, ToastOutlet],
+  imports: [Background, Interruption, IonApp, RouterOutlet],
   template: `
     @let interrupted = shell.mustUpdate() || faults.current() !== undefined;
-    <div class="ion-page" [inert]="interrupted">
-      <router-outlet (activate)="shell.tabBarShows.set(isTabs($event))" />
-    </div>
-    @if (interrupted) {
-      <app-interruption />
-    }
-    <app-toast-outlet />
+    <ion-app id="app">
+      <div class="ion-page" [inert]="interrupted">
+        <router-outlet (activate)="shell.tabBarShows.set(isTabs($event))" />
+      </div>
+      @if (interrupted) {
+        <app-interruption />
+      }
+      @if (shell.started()) {
+        @defer (on idle) {
+          <app-background />
+        } @error {
+          <!-- A browser that lost its connection this early does without. The screens still work. -->
+        }
+      }
+    </ion-app>
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
@@ -35,17 +43,28 @@ export class App {
 
   constructor() {
     const { language } = inject(Translator);
-    const painted = inject(APP_PAINTED);
     const root = document.documentElement;
     effect(() => (root.lang = language()));
     effect(() => {
       root.dataset['theme'] = this.shell.theme();
-      if (!painted()) return;
+      if (!this.shell.started()) return;
       const ground = getComputedStyle(root).getPropertyValue('--ground');
       document.querySelector('meta[name="theme-color"]')?.setAttribute('content', ground);
     });
     followAppEvents();
-    afterFirstScreen();
+    this.startAfterFirstScreen();
+  }
+
+  private startAfterFirstScreen(): void {
+    const injector = inject(Injector);
+    const start = (): void => {
+      document.getElementById('splash')?.remove();
+      performance.mark('first-screen');
+      this.shell.start();
+    };
+    inject(Router)
+      .events.pipe(first((event) => event instanceof NavigationEnd || event instanceof NavigationError))
+      .subscribe(() => afterNextRender(start, { injector }));
   }
 
   protected isTabs(screen: unknown): boolean {

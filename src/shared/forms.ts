@@ -2,6 +2,7 @@ import { afterNextRender, ElementRef, inject, Injector } from '@angular/core';
 import type { AbstractControl, FormGroup, ValidationErrors, ValidatorFn } from '@angular/forms';
 import { textLength } from '../utils/text-length';
 import { RequestError } from './failure';
+import { focusField, type IonField } from './focus';
 import type { TextParams } from './i18n/translator';
 import type { LengthLimit } from './limits';
 import { action, type Action } from './action';
@@ -47,7 +48,15 @@ export function submission<F extends FormGroup>(
   const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   const injector = inject(Injector);
   const focusFirstError = (): void => {
-    afterNextRender(() => host.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus(), { injector });
+    afterNextRender(
+      () => {
+        const field = host.querySelector<IonField>(
+          'app-field.invalid :is(ion-input, ion-textarea, ion-select)',
+        );
+        if (field) void focusField(field);
+      },
+      { injector },
+    );
   };
 
   form.events.subscribe(() => {

@@ -10,3 +10,8 @@ export function pathOfLink(link: string, scheme: string): string | undefined {
 export function returnPath(requested: string | undefined): string {
   return requested && /^\/(account|find|tv|help|more)([/?#]|$)/.test(requested) ? requested : '/account';
 }
+
+/** The tab that a path lies in. Sign in and the welcome lie in none. */
+export function tabOf(path: string): string | undefined {
+  return /^\/(account|find|tv|help|more)(?=[/?#]|$)/.exec(path)?.[1];
+}

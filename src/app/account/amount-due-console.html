@@ -33,14 +33,16 @@
       }
     </div>
     @if (bill.status === 'processing') {
-      <a class="btn" [routerLink]="['/account/bills', bill.id]">{{ 'account.viewPayment' | t }}</a>
+      <ion-button fill="outline" [routerLink]="['/account/bills', bill.id]">{{
+        'account.viewPayment' | t
+      }}</ion-button>
     } @else {
-      <button type="button" class="btn primary" (click)="pay(bill)">
+      <ion-button (click)="pay(bill)">
         {{
           (due.count > 1 ? 'account.payFor' : 'account.pay')
             | t: { amount: bill.owed | money: bill.currency, month: bill.period | day: 'month' }
         }}
-      </button>
+      </ion-button>
     }
   } @else {
     <h2 class="console-label">{{ 'account.due' | t: { count: 1 } }}</h2>

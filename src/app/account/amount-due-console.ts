@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, Injector, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { BRAND } from '../../shared/brand';
 import type { Bill } from '../../shared/contract/bills';
 import { Clock } from '../../shared/clock';
@@ -13,7 +15,7 @@ const RING_DAYS = 14;
 
 @Component({
   selector: 'app-amount-due',
-  imports: [DayPipe, MoneyPipe, Ring, RouterLink, TextPipe],
+  imports: [DayPipe, IonButton, IonRouterLink, MoneyPipe, Ring, RouterLink, TextPipe],
   templateUrl: './amount-due-console.html',
   styles: `
     .stack {

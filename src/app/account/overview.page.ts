@@ -1,13 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  effect,
-  inject,
-  viewChild,
-  ViewContainerRef,
-} from '@angular/core';
-import { APP_PAINTED } from '../../shared/app-start';
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Translator } from '../../shared/i18n/translator';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
@@ -17,6 +8,7 @@ import { ServicesStore } from '../../store/account/services.store';
 import { SessionStore } from '../../store/shell/session.store';
 import { AmountDueConsole } from './amount-due-console';
 import { BillRow } from './bills/bill-row';
+import { OverviewRest } from './overview-rest';
 import { SignInInvitation } from './sign-in-invitation';
 
 const LATEST_SHOWN = 3;
@@ -24,7 +16,7 @@ const MOST_SHOWN = 8;
 
 @Component({
   selector: 'app-overview-page',
-  imports: [AmountDueConsole, BillRow, Page, ResourceView, SignInInvitation, TextPipe],
+  imports: [AmountDueConsole, BillRow, OverviewRest, Page, ResourceView, SignInInvitation, TextPipe],
   template: `
     <app-page [heading]="'shell.tabs.account' | t" [sources]="sources()">
       @if (session.signedIn()) {
@@ -39,7 +31,12 @@ const MOST_SHOWN = 8;
             </div>
           }
         </app-resource>
-        <ng-container #rest />
+        <!-- What stands below the bills stays out of the first download. -->
+        @defer (when hasTexts(); prefetch on immediate) {
+          <app-overview-rest />
+        } @error {
+          <p class="footnote">{{ 'shell.noConnection' | t }}</p>
+        }
       } @else {
         <app-sign-in-invitation />
       }
@@ -51,7 +48,7 @@ export class OverviewPage {
   protected readonly session = inject(SessionStore);
   protected readonly bills = inject(BillsStore).list;
 
-  private readonly restSlot = viewChild('rest', { read: ViewContainerRef });
+  protected readonly hasTexts = signal(false);
   private readonly services = inject(ServicesStore);
 
   protected readonly sources = computed(() =>
@@ -65,17 +62,7 @@ export class OverviewPage {
   );
 
   constructor() {
-    const [painted, translator] = [inject(APP_PAINTED), inject(Translator)];
-    // What stands below the bills stays out of the first download. `@defer` would cost more than it saves.
-    effect((onCleanup) => {
-      let slot = painted() ? this.restSlot() : undefined;
-      onCleanup(() => (slot = undefined));
-      if (!slot) return;
-      void Promise.all([import('./overview-rest'), translator.load('services')]).then(
-        ([{ OverviewRest }]) => {
-          slot?.createComponent(OverviewRest);
-        },
-      );
-    });
+    const ready = (): void => this.hasTexts.set(true);
+    inject(Translator).load('services').then(ready, ready);
   }
 }

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import chartPie from 'lucide-static/icons/chart-pie.svg';
 import lifeBuoy from 'lucide-static/icons/life-buoy.svg';
 import mapPin from 'lucide-static/icons/map-pin.svg';
@@ -10,13 +12,13 @@ import { TextPipe } from '../../shared/ui/pipes';
 /** What a guest sees on the Account tab. */
 @Component({
   selector: 'app-sign-in-invitation',
-  imports: [Icon, RouterLink, TextPipe],
+  imports: [Icon, IonButton, IonRouterLink, RouterLink, TextPipe],
   template: `
     <section class="console">
       <p class="brand"><img src="logo.svg" alt="" width="32" height="32" />{{ 'shell.brand' | t }}</p>
       <h2 class="console-title">{{ 'shell.invitation.title' | t }}</h2>
       <p class="quiet">{{ 'shell.invitation.text' | t }}</p>
-      <a class="btn primary" routerLink="/sign-in">{{ 'shell.signIn' | t }}</a>
+      <ion-button routerLink="/sign-in">{{ 'shell.signIn' | t }}</ion-button>
     </section>
     <h2 class="section-label">{{ 'shell.invitation.open' | t }}</h2>
     <div class="rows">

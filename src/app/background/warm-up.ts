@@ -7,9 +7,6 @@ import { isPhone } from '../../shared/platform';
 import { FaqsStore } from '../../store/help/faqs.store';
 import { GuideStore } from '../../store/tv/guide.store';
 
-/** The first screen's own refresh comes first. */
-const DELAY_MS = 500;
-
 /**
  * Reads from the phone's disk what screens would otherwise wait for when they first open: their code,
  * their texts and the longest saved lists. A browser would pay for it in data, and never tries a failed
@@ -29,5 +26,5 @@ export function startWarmUp(): void {
     await faqs.source.restore();
   }
   // Whatever fails here is tried, and reported, by the screen that needs it.
-  setTimeout(() => void warmUp().catch(() => undefined), DELAY_MS);
+  warmUp().catch(() => undefined);
 }

@@ -1,49 +1,43 @@
-import {
-  afterNextRender,
-  ChangeDetectionStrategy,
-  Component,
-  input,
-  signal,
-  viewChild,
-  type ElementRef,
-} from '@angular/core';
+import { afterNextRender, ChangeDetectionStrategy, Component, input, signal, viewChild } from '@angular/core';
 import { ReactiveFormsModule, type FormControl } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
 import { Field } from '../../shared/ui/field';
 import { TextPipe } from '../../shared/ui/pipes';
 
 /** Takes an authenticator app's code or a recovery code. The switch is for the phone's keypad. */
 @Component({
   selector: 'app-one-time-code-field',
-  imports: [Field, ReactiveFormsModule, TextPipe],
+  imports: [Field, IonButton, IonInput, ReactiveFormsModule, TextPipe],
   template: `
     @let kind = recovery() ? 'recovery' : 'app';
     <app-field
+      #code
       [label]="'entry.twoStep.' + kind + '.label' | t"
       [hint]="'entry.twoStep.' + kind + '.hint' | t"
     >
-      <input
-        #code
+      <ion-input
         class="figure"
         autocomplete="one-time-code"
         autocapitalize="characters"
-        spellcheck="false"
         enterkeyhint="go"
-        [attr.inputmode]="recovery() ? 'text' : 'numeric'"
+        [inputmode]="recovery() ? 'text' : 'numeric'"
         [formControl]="control()"
       />
     </app-field>
-    <button type="button" class="btn link compact" (click)="switchKind()">
+    <ion-button fill="clear" size="small" (click)="switchKind()">
       {{ 'entry.twoStep.' + kind + '.other' | t }}
-    </button>
+    </ion-button>
   `,
   styles: `
     :host {
       display: flex;
       flex-direction: column;
     }
-    button.btn.link {
+    ion-button {
       align-self: flex-start;
-      padding-inline: 0;
+      --padding-start: 0;
+      --padding-end: 0;
       text-align: start;
     }
   `,
@@ -54,19 +48,19 @@ export class OneTimeCodeField {
   /** For a field that appears in answer to a submission. */
   readonly takesFocus = input(false);
 
-  private readonly code = viewChild.required<ElementRef<HTMLElement>>('code');
+  private readonly code = viewChild.required<Field>('code');
 
   protected readonly recovery = signal(false);
 
   constructor() {
     afterNextRender(() => {
-      if (this.takesFocus()) this.code().nativeElement.focus();
+      if (this.takesFocus()) void this.code().focus();
     });
   }
 
   protected switchKind(): void {
     this.recovery.update((recovery) => !recovery);
     this.control().reset();
-    this.code().nativeElement.focus();
+    void this.code().focus();
   }
 }

@@ -3,16 +3,10 @@
     <form class="pad stack" [formGroup]="request" (ngSubmit)="sendCode.run()">
       <p class="quiet">{{ 'entry.code.text' | t }}</p>
       <app-field [label]="'entry.username' | t">
-        <input
-          formControlName="username"
-          autocomplete="username"
-          autocapitalize="none"
-          spellcheck="false"
-          enterkeyhint="send"
-        />
+        <ion-input formControlName="username" autocomplete="username" enterkeyhint="send" />
       </app-field>
       <app-failure [of]="sendCode.failure()" />
-      <button class="btn primary" [attr.aria-busy]="sendCode.busy()">{{ 'entry.code.send' | t }}</button>
+      <ion-button type="submit" [attr.aria-busy]="sendCode.busy()">{{ 'entry.code.send' | t }}</ion-button>
     </form>
   } @else {
     <form class="pad stack" [formGroup]="confirmation" (ngSubmit)="save.run()">
@@ -21,18 +15,17 @@
       }}</app-banner>
       <!-- Tells a password manager whose password this is. -->
       <input hidden autocomplete="username" [value]="sentFor()" />
-      <app-field [label]="'entry.code.label' | t">
-        <input #code class="figure" formControlName="code" inputmode="numeric" autocomplete="one-time-code" />
+      <app-field #code [label]="'entry.code.label' | t">
+        <ion-input class="figure" formControlName="code" inputmode="numeric" autocomplete="one-time-code" />
       </app-field>
       <app-field
         [label]="'entry.newPassword' | t"
         [hint]="'entry.newPasswordHint' | t: { count: limits.newPassword.min }"
       >
-        <input
+        <ion-input
           formControlName="newPassword"
           type="password"
           autocomplete="new-password"
-          autocapitalize="none"
           enterkeyhint="go"
         />
       </app-field>
@@ -40,19 +33,14 @@
         <app-one-time-code-field [control]="secondStep.control" [takesFocus]="true" />
       }
       <app-failure [of]="save.failure() ?? sendCode.failure()" />
-      <button class="btn primary" [attr.aria-busy]="save.busy()">{{ 'entry.code.save' | t }}</button>
+      <ion-button type="submit" [attr.aria-busy]="save.busy()">{{ 'entry.code.save' | t }}</ion-button>
       <div class="actions">
-        <button
-          type="button"
-          class="btn link compact"
-          [attr.aria-busy]="sendCode.busy()"
-          (click)="sendCode.run()"
-        >
+        <ion-button fill="clear" size="small" [attr.aria-busy]="sendCode.busy()" (click)="sendCode.run()">
           {{ 'entry.code.again' | t }}
-        </button>
-        <button type="button" class="btn link compact" (click)="sentFor.set('')">
+        </ion-button>
+        <ion-button fill="clear" size="small" (click)="sentFor.set('')">
           {{ 'entry.code.otherName' | t }}
-        </button>
+        </ion-button>
       </div>
     </form>
   }

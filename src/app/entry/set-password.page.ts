@@ -7,7 +7,6 @@ import {
   input,
   signal,
   viewChild,
-  type ElementRef,
 } from '@angular/core';
 import {
   NonNullableFormBuilder,
@@ -16,6 +15,8 @@ import {
   type ValidationErrors,
 } from '@angular/forms';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
 import mailCheck from 'lucide-static/icons/mail-check.svg';
 import { BRAND } from '../../shared/brand';
 import { LIMITS, RESET_CODE_DIGITS } from '../../shared/limits';
@@ -47,7 +48,17 @@ function wholeCode({ value }: AbstractControl<string>): ValidationErrors | null 
 /** A forgotten password and a first one are set the same way, by a one-time code. */
 @Component({
   selector: 'app-set-password-page',
-  imports: [Banner, FailureBanner, Field, OneTimeCodeField, Page, ReactiveFormsModule, TextPipe],
+  imports: [
+    Banner,
+    FailureBanner,
+    Field,
+    IonButton,
+    IonInput,
+    OneTimeCodeField,
+    Page,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   templateUrl: './set-password.page.html',
   host: { class: 'narrow' },
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -60,7 +71,7 @@ export class SetPasswordPage {
   private readonly router = inject(Router);
   private readonly toasts = inject(Toasts);
   private readonly forms = inject(NonNullableFormBuilder);
-  private readonly codeField = viewChild<ElementRef<HTMLElement>>('code');
+  private readonly codeField = viewChild<Field>('code');
 
   protected readonly icons = { mailCheck };
   protected readonly limits = LIMITS;
@@ -95,6 +106,6 @@ export class SetPasswordPage {
   });
 
   constructor() {
-    afterRenderEffect(() => this.codeField()?.nativeElement.focus());
+    afterRenderEffect(() => void this.codeField()?.focus());
   }
 }

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
 import { LIMITS } from '../../shared/limits';
 import { Banner } from '../../shared/ui/banner';
 import { FailureBanner } from '../../shared/ui/failure-banner';
@@ -16,7 +18,17 @@ import { SecondStep } from './second-step';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [Banner, FailureBanner, Field, OneTimeCodeField, Page, ReactiveFormsModule, TextPipe],
+  imports: [
+    Banner,
+    FailureBanner,
+    Field,
+    IonButton,
+    IonInput,
+    OneTimeCodeField,
+    Page,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   template: `
     <app-page [back]="back()" [heading]="'shell.signIn' | t">
       <section class="console">
@@ -32,19 +44,13 @@ import { SecondStep } from './second-step';
           }}</app-banner>
         }
         <app-field [label]="'entry.username' | t">
-          <input
-            formControlName="username"
-            autocomplete="username"
-            autocapitalize="none"
-            spellcheck="false"
-          />
+          <ion-input formControlName="username" autocomplete="username" />
         </app-field>
         <app-field [label]="'entry.password' | t">
-          <input
+          <ion-input
             formControlName="password"
             type="password"
             autocomplete="current-password"
-            autocapitalize="none"
             enterkeyhint="go"
           />
         </app-field>
@@ -52,14 +58,14 @@ import { SecondStep } from './second-step';
           <app-one-time-code-field [control]="secondStep.control" [takesFocus]="true" />
         }
         <app-failure [of]="signIn.failure()" />
-        <button class="btn primary" [attr.aria-busy]="signIn.busy()">{{ 'shell.signIn' | t }}</button>
+        <ion-button type="submit" [attr.aria-busy]="signIn.busy()">{{ 'shell.signIn' | t }}</ion-button>
         <div class="actions">
-          <button type="button" class="btn link compact" (click)="choosePassword('forgotten')">
+          <ion-button fill="clear" size="small" (click)="choosePassword('forgotten')">
             {{ 'entry.signIn.forgot' | t }}
-          </button>
-          <button type="button" class="btn link compact" (click)="choosePassword('first')">
+          </ion-button>
+          <ion-button fill="clear" size="small" (click)="choosePassword('first')">
             {{ 'entry.signIn.first' | t }}
-          </button>
+          </ion-button>
         </div>
       </form>
     </app-page>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import bell from 'lucide-static/icons/bell-ring.svg';
 import mapPin from 'lucide-static/icons/map-pin.svg';
 import { action } from '../../shared/action';
@@ -13,7 +14,7 @@ import { returnPath } from '../../utils/app-path';
 /** The two prompts of the first launch. Each says why before the system asks, and can be skipped. */
 @Component({
   selector: 'app-welcome-page',
-  imports: [EmptyState, Page, TextPipe],
+  imports: [EmptyState, IonButton, Page, TextPipe],
   template: `
     <app-page [heading]="'entry.welcome.title' | t">
       <div class="prompt">
@@ -31,12 +32,12 @@ import { returnPath } from '../../utils/app-path';
           />
         </section>
         <div class="pad stack">
-          <button type="button" class="btn primary" [attr.aria-busy]="allow.busy()" (click)="allow.run()">
+          <ion-button [attr.aria-busy]="allow.busy()" (click)="allow.run()">
             {{ 'entry.welcome.' + step() + '.allow' | t }}
-          </button>
-          <button type="button" class="btn link" (click)="leave(step())">
+          </ion-button>
+          <ion-button fill="clear" (click)="leave(step())">
             {{ 'entry.welcome.skip' | t }}
-          </button>
+          </ion-button>
         </div>
       </div>
     </app-page>

@@ -1,28 +1,28 @@
 @let places = store.list();
 <app-page [heading]="'shell.tabs.find' | t" [sources]="sources()" [fill]="onMap()">
-  <button
+  <ion-button
     pageActions
-    type="button"
-    class="btn link compact nearest"
+    fill="clear"
+    size="small"
+    class="nearest"
     [attr.aria-busy]="nearest.busy()"
-    [attr.aria-label]="'find.nearest' | t"
     (click)="nearest.run()"
   >
     @if (!nearest.busy()) {
       <app-icon [svg]="icons.navigation" />
     }
     <span>{{ 'find.nearest' | t }}</span>
-  </button>
-  <button
+  </ion-button>
+  <ion-button
     pageActions
-    type="button"
+    fill="clear"
     class="icon-btn view-switch"
-    [attr.aria-label]="(onMap() ? 'find.list' : 'find.map') | t"
     [title]="(onMap() ? 'find.list' : 'find.map') | t"
     (click)="onMap.set(!onMap())"
   >
     <app-icon [svg]="onMap() ? icons.list : icons.map" />
-  </button>
+    <span class="sr-only">{{ (onMap() ? 'find.list' : 'find.map') | t }}</span>
+  </ion-button>
   <div pageToolbar class="cluster">
     <app-segmented
       [label]="'find.kind' | t"
@@ -61,14 +61,9 @@
   @if (store.refusal(); as refusal) {
     <app-banner tone="waiting" [icon]="icons.mapPin">
       {{ 'find.location.' + refusal | t }}
-      <button
-        type="button"
-        class="btn link compact"
-        [attr.aria-busy]="store.locating()"
-        (click)="store.locate()"
-      >
+      <ion-button fill="clear" size="small" [attr.aria-busy]="store.locating()" (click)="store.locate()">
         {{ (refusal === 'denied' ? 'find.location.allow' : 'shell.retry') | t }}
-      </button>
+      </ion-button>
     </app-banner>
   } @else if (store.position()?.approximate) {
     <app-banner [icon]="icons.mapPin">{{ 'find.location.approximate' | t }}</app-banner>
@@ -83,9 +78,9 @@
       />
     } @else {
       <app-empty [icon]="icons.searchX" [heading]="'find.noMatch' | t" [text]="'find.noMatchHint' | t">
-        <button type="button" class="btn" (click)="store.query.set(''); store.openOnly.set(false)">
+        <ion-button fill="outline" (click)="store.query.set(''); store.openOnly.set(false)">
           {{ 'find.showAll' | t }}
-        </button>
+        </ion-button>
       </app-empty>
     }
     @if (!places.complete() && places.source.state().failure) {

@@ -9,6 +9,7 @@ import {
   viewChild,
 } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import arrowDownUp from 'lucide-static/icons/arrow-down-up.svg';
 import clock from 'lucide-static/icons/clock.svg';
 import list from 'lucide-static/icons/list.svg';
@@ -38,6 +39,7 @@ import { PlaceRow } from './place-row';
     Banner,
     EmptyState,
     Icon,
+    IonButton,
     MapView,
     Page,
     PlaceRow,
@@ -72,7 +74,8 @@ import { PlaceRow } from './place-row';
       border-bottom: 1px solid var(--hairline);
     }
     .nearest {
-      padding-inline: 8px;
+      --padding-start: 8px;
+      --padding-end: 8px;
     }
     @container page (max-width: 16rem) {
       .controls > app-icon {

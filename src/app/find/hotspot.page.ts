@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import navigation from 'lucide-static/icons/navigation.svg';
 import wifi from 'lucide-static/icons/wifi.svg';
 import { Icon } from '../../shared/ui/icon';
@@ -11,7 +12,7 @@ import { PlaceLocation } from './place-location';
 
 @Component({
   selector: 'app-hotspot-page',
-  imports: [HowToConnect, Icon, Page, PlaceFrame, PlaceLocation, TextPipe],
+  imports: [HowToConnect, Icon, IonButton, Page, PlaceFrame, PlaceLocation, TextPipe],
   template: `
     <app-page back="/find" [heading]="hotspot()?.name ?? ('find.hotspot' | t)" [sources]="sources">
       <app-place-frame kind="hotspots" [place]="hotspot()">
@@ -21,12 +22,12 @@ import { PlaceLocation } from './place-location';
             <p class="console-title">{{ hotspot.ssid }}</p>
             <p class="quiet small">{{ 'find.free' | t }}</p>
             <div class="actions">
-              <a class="btn primary" target="_blank" rel="noopener" [href]="store.directionsLink(hotspot)">
+              <ion-button target="_blank" rel="noopener" [href]="store.directionsLink(hotspot)">
                 <app-icon [svg]="icons.navigation" />{{ 'find.directions' | t }}
-              </a>
-              <button type="button" class="btn" (click)="connecting.set(true)">
+              </ion-button>
+              <ion-button fill="outline" (click)="connecting.set(true)">
                 <app-icon [svg]="icons.wifi" />{{ 'find.connect.title' | t }}
-              </button>
+              </ion-button>
             </div>
           </div>
           <h2 class="section-label">{{ 'find.where' | t }}</h2>

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input, output, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Hotspot } from '../../shared/contract/places';
 import { Dialog } from '../../shared/ui/dialog';
 import { TextPipe } from '../../shared/ui/pipes';
@@ -8,7 +10,7 @@ import { SettingsStore } from '../../store/more/settings.store';
 
 @Component({
   selector: 'app-how-to-connect',
-  imports: [Dialog, RouterLink, TextPipe],
+  imports: [Dialog, IonButton, IonRouterLink, RouterLink, TextPipe],
   template: `
     <app-dialog [heading]="'find.connect.title' | t" (dismissed)="dismissed.emit()">
       <ol class="stack">
@@ -22,18 +24,20 @@ import { SettingsStore } from '../../store/more/settings.store';
             <span class="console-label">{{ 'find.connect.username' | t }}</span>
             <span class="figure">{{ username }}</span>
           </span>
-          <button type="button" class="btn link compact" aria-live="polite" (click)="copy(username)">
+          <ion-button fill="clear" size="small" aria-live="polite" (click)="copy(username)">
             {{ 'find.connect.' + copying() | t }}
-          </button>
+          </ion-button>
         } @else {
-          <a class="btn link compact" routerLink="/more/settings">{{ 'find.connect.save' | t }}</a>
+          <ion-button fill="clear" size="small" routerLink="/more/settings">{{
+            'find.connect.save' | t
+          }}</ion-button>
         }
       </div>
       <div class="actions">
-        <button type="button" class="btn" (click)="dismissed.emit()">{{ 'find.close' | t }}</button>
-        <button type="button" class="btn primary" (click)="store.openLoginPage(hotspot())">
+        <ion-button fill="outline" (click)="dismissed.emit()">{{ 'find.close' | t }}</ion-button>
+        <ion-button (click)="store.openLoginPage(hotspot())">
           {{ 'find.connect.loginPage' | t }}
-        </button>
+        </ion-button>
       </div>
     </app-dialog>
   `,

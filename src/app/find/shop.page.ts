@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import navigation from 'lucide-static/icons/navigation.svg';
 import phone from 'lucide-static/icons/phone.svg';
 import { Clock } from '../../shared/clock';
@@ -16,7 +17,7 @@ import { dialLink } from '../../utils/contact-links';
 
 @Component({
   selector: 'app-shop-page',
-  imports: [HoursTable, Icon, OpenStatus, Page, PlaceFrame, PlaceLocation, TextPipe],
+  imports: [HoursTable, Icon, IonButton, OpenStatus, Page, PlaceFrame, PlaceLocation, TextPipe],
   template: `
     <app-page back="/find" [heading]="shop()?.name ?? ('find.shop' | t)" [sources]="sources">
       <app-place-frame kind="shops" [place]="shop()">
@@ -24,12 +25,12 @@ import { dialLink } from '../../utils/contact-links';
           <div class="console">
             <app-open-status [shop]="shop" [large]="true" />
             <div class="actions">
-              <a class="btn primary" target="_blank" rel="noopener" [href]="store.directionsLink(shop)">
+              <ion-button target="_blank" rel="noopener" [href]="store.directionsLink(shop)">
                 <app-icon [svg]="icons.navigation" />{{ 'find.directions' | t }}
-              </a>
+              </ion-button>
               @if (shop.phone) {
-                <a class="btn" [href]="dialLink(shop.phone)"
-                  ><app-icon [svg]="icons.phone" />{{ 'find.call' | t }}</a
+                <ion-button fill="outline" [href]="dialLink(shop.phone)"
+                  ><app-icon [svg]="icons.phone" />{{ 'find.call' | t }}</ion-button
                 >
               }
             </div>

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import arrowUpRight from 'lucide-static/icons/arrow-up-right.svg';
 import circlePlay from 'lucide-static/icons/circle-play.svg';
 import globe from 'lucide-static/icons/globe.svg';
@@ -14,13 +15,13 @@ import { dialLink, shortAddress } from '../../utils/contact-links';
 /** Everything here is part of the page itself, so it works offline on a fresh install. */
 @Component({
   selector: 'app-contact-page',
-  imports: [Icon, Page, TextPipe],
+  imports: [Icon, IonButton, Page, TextPipe],
   template: `
     <app-page back="/more" [heading]="'more.contact' | t">
       <section class="console">
         <h2 class="console-label">{{ 'more.reach.hotline' | t }}</h2>
         <p class="console-figure">{{ contacts.phone }}</p>
-        <a class="btn primary" [href]="dial"><app-icon [svg]="icons.phone" />{{ 'more.reach.call' | t }}</a>
+        <ion-button [href]="dial"><app-icon [svg]="icons.phone" />{{ 'more.reach.call' | t }}</ion-button>
       </section>
       <h2 class="section-label">{{ 'more.reach.write' | t }}</h2>
       <div class="rows">

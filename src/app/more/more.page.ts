@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import chartPie from 'lucide-static/icons/chart-pie.svg';
 import headset from 'lucide-static/icons/headset.svg';
 import mail from 'lucide-static/icons/mail.svg';
@@ -16,7 +17,7 @@ import { SignInGate } from '../sign-in-gate';
 
 @Component({
   selector: 'app-more-page',
-  imports: [Icon, Page, RouterLink, TextPipe],
+  imports: [Icon, IonButton, Page, RouterLink, TextPipe],
   template: `
     <app-page [heading]="'shell.tabs.more' | t">
       <section class="console">
@@ -27,9 +28,9 @@ import { SignInGate } from '../sign-in-gate';
         } @else {
           <h2 class="console-title">{{ brand.name }}</h2>
           <p class="quiet">{{ brand.tagline[language()] }}</p>
-          <button type="button" class="btn primary" (click)="gate.pass('/account')">
+          <ion-button (click)="gate.pass('/account')">
             {{ 'shell.signIn' | t }}
-          </button>
+          </ion-button>
         }
       </section>
       <div class="rows">

@@ -7,18 +7,21 @@ import {
   inject,
 } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { Platform } from '@ionic/angular/platform';
 import circleArrowUp from 'lucide-static/icons/circle-arrow-up.svg';
 import circleAlert from 'lucide-static/icons/circle-alert.svg';
-import { BackHandlers } from '../../shared/ui/back-handlers';
+import { BACK_PRIORITY } from '../../shared/back-priority';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { TextPipe } from '../../shared/ui/pipes';
 import { ShellStore } from '../../store/shell/shell.store';
 import { Faults } from './faults';
+import { closeOverlays } from './overlays';
 
 /** "Please update" and the error screen. They ship with the shell, as loading may be what failed. */
 @Component({
   selector: 'app-interruption',
-  imports: [EmptyState, TextPipe],
+  imports: [EmptyState, IonButton, TextPipe],
   template: `
     <h1 class="sr-only">{{ 'shell.brand' | t }}</h1>
     @if (shell.mustUpdate()) {
@@ -28,13 +31,11 @@ import { Faults } from './faults';
         [text]="'shell.update.text' | t"
       >
         @if (shell.updates.storeUrl; as url) {
-          <a class="btn primary" target="_blank" rel="noopener" [href]="url">{{
-            'shell.update.action' | t
-          }}</a>
+          <ion-button target="_blank" rel="noopener" [href]="url">{{ 'shell.update.action' | t }}</ion-button>
         } @else {
-          <button type="button" class="btn primary" (click)="shell.updates.reloadNewest()">
+          <ion-button (click)="shell.updates.reloadNewest()">
             {{ 'shell.update.action' | t }}
-          </button>
+          </ion-button>
         }
       </app-empty>
     } @else {
@@ -44,8 +45,8 @@ import { Faults } from './faults';
         [heading]="heading() | t"
         [text]="(faults.current()?.url ? 'shell.offlineHint' : 'shell.fault.text') | t"
       >
-        <button type="button" class="btn primary" (click)="reload()">{{ 'shell.retry' | t }}</button>
-        <button type="button" class="btn link" (click)="dismiss()">{{ 'shell.fault.back' | t }}</button>
+        <ion-button (click)="reload()">{{ 'shell.retry' | t }}</ion-button>
+        <ion-button fill="clear" (click)="dismiss()">{{ 'shell.fault.back' | t }}</ion-button>
       </app-empty>
     }
   `,
@@ -74,12 +75,13 @@ export class Interruption {
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     afterNextRender(() => {
       document.getElementById('splash')?.remove();
-      for (const dialog of document.querySelectorAll('dialog')) dialog.close();
+      closeOverlays();
       host.focus();
     });
     const onBack = (): void =>
       this.shell.mustUpdate() ? void this.shell.lifecycle.minimise() : this.dismiss();
-    inject(DestroyRef).onDestroy(inject(BackHandlers).add(onBack));
+    const pressed = inject(Platform).backButton.subscribeWithPriority(BACK_PRIORITY.interruption, onBack);
+    inject(DestroyRef).onDestroy(() => pressed.unsubscribe());
   }
 
   protected heading(): string {

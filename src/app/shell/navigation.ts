@@ -1,12 +1,16 @@
 import { Location } from '@angular/common';
 import { inject } from '@angular/core';
-import { Router } from '@angular/router';
+import { NavigationStart, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { BackHandlers } from '../../shared/ui/back-handlers';
+import { Platform } from '@ionic/angular/platform';
+import { BACK_PRIORITY } from '../../shared/back-priority';
+import { Crossings } from '../../shared/crossings';
 import { Clock } from '../../shared/clock';
 import { Toasts } from '../../shared/ui/toasts';
 import { SessionStore, type SessionEnd } from '../../store/shell/session.store';
 import { ShellStore } from '../../store/shell/shell.store';
+import { tabOf } from '../../utils/app-path';
+import { closeOverlays } from './overlays';
 
 /** Moves between screens when the cause is not a tap on one: a session's end, a link, the back button. */
 export function followAppEvents(): void {
@@ -15,7 +19,8 @@ export function followAppEvents(): void {
   const session = inject(SessionStore);
   const nav = inject(NavController);
   const toasts = inject(Toasts);
-  const backHandlers = inject(BackHandlers);
+  // It must see the first navigation.
+  inject(Crossings);
   const clock = inject(Clock);
   const { lifecycle } = inject(ShellStore);
 
@@ -32,9 +37,12 @@ export function followAppEvents(): void {
   lifecycle.resumed.subscribe(() => clock.tick());
   lifecycle.linkOpened.subscribe((path) => void router.navigateByUrl(path));
 
-  lifecycle.backPressed.subscribe(() => {
-    if (backHandlers.run()) return;
-    if (/^\/(find|tv|help|more)/.test(router.url)) void nav.navigateRoot('/account');
+  router.events.subscribe((event) => {
+    if (event instanceof NavigationStart) closeOverlays();
+  });
+
+  inject(Platform).backButton.subscribeWithPriority(BACK_PRIORITY.tab, () => {
+    if ((tabOf(router.url) ?? 'account') !== 'account') void nav.navigateRoot('/account');
     else void lifecycle.minimise();
   });
 }

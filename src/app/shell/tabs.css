@@ -1,15 +1,6 @@
-:host {
-  position: absolute;
-  inset: 0;
-  display: flex;
+ion-tabs {
   flex-direction: column-reverse;
   --page-bottom: 0px;
-}
-
-.screens {
-  position: relative;
-  flex: 1;
-  contain: layout size style;
 }
 
 nav {
@@ -27,6 +18,7 @@ nav {
 
 ion-tab-bar {
   height: 60px;
+  padding: 0;
   --background: transparent;
   --border: 0;
 }
@@ -41,8 +33,7 @@ ion-tab-button {
   --padding-end: 0;
 }
 
-ion-tab-button::part(native):focus-visible {
-  outline: 2px solid var(--accent);
+ion-tab-button::part(native) {
   outline-offset: -2px;
 }
 
@@ -82,7 +73,7 @@ ion-tab-button::part(native):focus-visible {
 }
 
 @media (min-width: 60rem) {
-  :host {
+  ion-tabs {
     flex-direction: row;
     --page-left: 0px;
     --page-bottom: var(--safe-bottom);

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import chevronLeft from 'lucide-static/icons/chevron-left.svg';
 import chevronRight from 'lucide-static/icons/chevron-right.svg';
 import { Icon } from '../../shared/ui/icon';
@@ -8,18 +9,14 @@ import { GuideStore } from '../../store/tv/guide.store';
 /** The channels before and after this one. Like a remote control, it goes round. */
 @Component({
   selector: 'app-channel-stepper',
-  imports: [Icon, TextPipe],
+  imports: [Icon, IonButton, TextPipe],
   template: `
     @for (step of steps(); track step.label) {
-      <button
-        type="button"
-        class="btn link compact"
-        [attr.aria-label]="step.label | t: { name: step.channel.name }"
-        (click)="chosen.emit(step.channel.id)"
-      >
+      <ion-button fill="clear" size="small" (click)="chosen.emit(step.channel.id)">
         <app-icon [svg]="step.icon" />
-        <span data-truncates>{{ step.channel.name }}</span>
-      </button>
+        <span class="sr-only">{{ step.label | t: { name: step.channel.name } }}</span>
+        <span data-truncates aria-hidden="true">{{ step.channel.name }}</span>
+      </ion-button>
     }
   `,
   styles: `
@@ -28,16 +25,20 @@ import { GuideStore } from '../../store/tv/guide.store';
       grid-template-columns: repeat(2, minmax(0, 1fr));
       margin: -8px -12px;
     }
-    button {
-      justify-content: flex-start;
-      gap: 4px;
-      padding-inline: 8px;
-      outline-offset: -2px;
+    ion-button {
+      justify-self: start;
+      max-width: 100%;
+      --padding-start: 8px;
+      --padding-end: 8px;
     }
-    button + button {
-      flex-direction: row-reverse;
+    ion-button + ion-button {
+      justify-self: end;
     }
-    span {
+    ion-button + ion-button > app-icon {
+      order: 1;
+      margin-inline: 8px 0;
+    }
+    [data-truncates] {
       overflow: hidden;
       text-overflow: ellipsis;
       white-space: nowrap;

@@ -1,8 +1,8 @@
 <div class="cluster spread hint">
   <p class="quiet small">{{ 'tv.favourites.hint' | t }}</p>
-  <button #editButton type="button" class="btn link compact" (click)="editing.set(!editing())">
+  <ion-button #editButton fill="clear" size="small" (click)="editing.set(!editing())">
     {{ (editing() ? 'tv.done' : 'tv.edit') | t }}
-  </button>
+  </ion-button>
 </div>
 <ion-reorder-group
   class="rows"

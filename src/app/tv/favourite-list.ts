@@ -7,9 +7,10 @@ import {
   Injector,
   signal,
   viewChild,
-  type ElementRef,
+  ElementRef,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonItemOption } from '@ionic/angular/ion-item-option';
 import { IonItemOptions } from '@ionic/angular/ion-item-options';
@@ -20,6 +21,7 @@ import arrowDown from 'lucide-static/icons/arrow-down.svg';
 import arrowUp from 'lucide-static/icons/arrow-up.svg';
 import grip from 'lucide-static/icons/grip-vertical.svg';
 import trash from 'lucide-static/icons/trash-2.svg';
+import { focusButton } from '../../shared/focus';
 import { Icon } from '../../shared/ui/icon';
 import { TextPipe } from '../../shared/ui/pipes';
 import { Toasts } from '../../shared/ui/toasts';
@@ -44,6 +46,7 @@ interface Drop {
     Availability,
     ChannelRow,
     Icon,
+    IonButton,
     IonItem,
     IonItemOption,
     IonItemOptions,
@@ -63,7 +66,9 @@ export class FavouriteList {
   private readonly guide = inject(GuideStore);
   private readonly toasts = inject(Toasts);
   private readonly injector = inject(Injector);
-  private readonly editButton = viewChild.required<ElementRef<HTMLElement>>('editButton');
+  private readonly editButton = viewChild.required<unknown, ElementRef<HTMLElement>>('editButton', {
+    read: ElementRef,
+  });
 
   protected readonly icons = { arrowDown, arrowUp, grip, trash };
   protected readonly editing = signal(false);
@@ -100,7 +105,7 @@ export class FavouriteList {
   }
 
   protected async remove(favourite: Favourite): Promise<void> {
-    this.editButton().nativeElement.focus({ preventScroll: true });
+    focusButton(this.editButton().nativeElement);
     const undo = { label: 'tv.undo', run: () => void this.favourites.place(favourite, favourite.favOrder) };
     this.toasts.show('tv.favourites.removed', { name: favourite.name }, undo);
     await this.favourites.remove(favourite);

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import clapperboard from 'lucide-static/icons/clapperboard.svg';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
@@ -12,7 +14,18 @@ import { Picture } from './picture';
 
 @Component({
   selector: 'app-movie-page',
-  imports: [Availability, EmptyState, FavouriteStar, Page, Picture, ResourceView, RouterLink, TextPipe],
+  imports: [
+    Availability,
+    EmptyState,
+    FavouriteStar,
+    IonButton,
+    IonRouterLink,
+    Page,
+    Picture,
+    ResourceView,
+    RouterLink,
+    TextPipe,
+  ],
   template: `
     <app-page back="/tv" [heading]="'tv.views.movies' | t" [sources]="sources">
       @if (movie(); as movie) {
@@ -20,7 +33,7 @@ import { Picture } from './picture';
       }
       <app-resource skeleton="console" [of]="sources" [empty]="!movie()">
         <app-empty [icon]="clapperboard" [heading]="'tv.withdrawn' | t">
-          <a class="btn" routerLink="/tv">{{ 'tv.browse' | t }}</a>
+          <ion-button fill="outline" routerLink="/tv">{{ 'tv.browse' | t }}</ion-button>
         </app-empty>
         @if (movie(); as movie) {
           <section class="console">

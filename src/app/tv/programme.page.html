@@ -2,7 +2,9 @@
   @if (stamp(); as source) {
     <app-resource skeleton="console" [of]="source" [empty]="isDropped()">
       <app-empty [icon]="icons.calendarOff" [heading]="'tv.programme.dropped' | t">
-        <a class="btn" [routerLink]="scheduleLink()">{{ 'tv.programme.schedule' | t }}</a>
+        <ion-button fill="outline" [routerLink]="scheduleLink()">{{
+          'tv.programme.schedule' | t
+        }}</ion-button>
       </app-empty>
     </app-resource>
   }
@@ -27,10 +29,10 @@
       <app-airing [programme]="programme" />
       @if (shown.phase === 'ahead') {
         @let isSet = state === 'on' || state === 'muted';
-        <button type="button" class="btn" [class.primary]="state === 'off'" (click)="bell.toggle(programme)">
+        <ion-button [fill]="state === 'off' ? 'solid' : 'outline'" (click)="bell.toggle(programme)">
           <app-icon [svg]="isSet ? icons.bellOff : icons.bell" />
           {{ (isSet ? 'tv.reminders.cancel' : 'tv.reminders.remindMe') | t }}
-        </button>
+        </ion-button>
         @if (state === 'on') {
           <p class="lamp" data-tone="good">
             {{ 'tv.reminders.ringsAt' | t: { time: shown.fireAt | instant: 'time' } }}

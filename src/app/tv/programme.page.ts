@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, type OnInit } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import bell from 'lucide-static/icons/bell.svg';
 import bellOff from 'lucide-static/icons/bell-off.svg';
 import calendarOff from 'lucide-static/icons/calendar-off.svg';
@@ -29,6 +31,8 @@ import { scheduleLink } from './tv-links';
     EmptyState,
     Icon,
     InstantPipe,
+    IonButton,
+    IonRouterLink,
     Page,
     Picture,
     ReminderNotices,

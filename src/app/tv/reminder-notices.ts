@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import bellOff from 'lucide-static/icons/bell-off.svg';
 import calendarClock from 'lucide-static/icons/calendar-clock.svg';
 import { Banner } from '../../shared/ui/banner';
@@ -8,7 +9,7 @@ import { RemindersStore } from '../../store/tv/reminders.store';
 /** What the schedule did to reminders, and why those that are set may not ring. */
 @Component({
   selector: 'app-reminder-notices',
-  imports: [Banner, InstantPipe, TextPipe],
+  imports: [Banner, InstantPipe, IonButton, TextPipe],
   template: `
     @if (reminders.changes().length > 0) {
       <app-banner tone="waiting" [icon]="icons.calendarClock">
@@ -17,9 +18,9 @@ import { RemindersStore } from '../../store/tv/reminders.store';
           @let time = programme.start | instant: 'weekdayTime';
           <p>{{ 'tv.reminders.' + change.kind | t: { title: programme.title, time } }}</p>
         }
-        <button type="button" class="btn link compact" (click)="reminders.dismissChanges()">
+        <ion-button fill="clear" size="small" (click)="reminders.dismissChanges()">
           {{ 'tv.dismiss' | t }}
-        </button>
+        </ion-button>
       </app-banner>
     }
     @switch (limit()) {
@@ -29,9 +30,9 @@ import { RemindersStore } from '../../store/tv/reminders.store';
       @case ('late') {
         <app-banner tone="waiting">
           {{ 'tv.reminders.limit.late' | t }}
-          <button type="button" class="btn link compact" (click)="reminders.allowExactAlarms()">
+          <ion-button fill="clear" size="small" (click)="reminders.allowExactAlarms()">
             {{ 'tv.reminders.allow' | t }}
-          </button>
+          </ion-button>
         </app-banner>
       }
       @case ('while-open') {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import bell from 'lucide-static/icons/bell.svg';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
@@ -11,7 +12,7 @@ import { ReminderNotices } from './reminder-notices';
 
 @Component({
   selector: 'app-reminders-page',
-  imports: [EmptyState, Page, ProgrammeList, ReminderNotices, TextPipe],
+  imports: [EmptyState, IonButton, Page, ProgrammeList, ReminderNotices, TextPipe],
   template: `
     <app-page #page back="/tv" [heading]="'tv.reminders.title' | t">
       <app-reminder-notices [everyLimit]="true" />
@@ -20,7 +21,7 @@ import { ReminderNotices } from './reminder-notices';
         <p class="footnote">{{ 'tv.reminders.used' | t: { count, max } }}</p>
       } @else {
         <app-empty [icon]="bell" [heading]="'tv.reminders.empty' | t" [text]="'tv.reminders.how' | t">
-          <button type="button" class="btn" (click)="page.goBack()">{{ 'tv.browse' | t }}</button>
+          <ion-button fill="outline" (click)="page.goBack()">{{ 'tv.browse' | t }}</ion-button>
         </app-empty>
       }
     </app-page>

@@ -41,9 +41,9 @@
     @if (hasEarlier()) {
       <div class="cluster spread earlier">
         <h2 class="console-label">{{ (showsEarlier() ? 'tv.today' : 'tv.schedule.later') | t }}</h2>
-        <button type="button" class="btn link compact" (click)="showsEarlier.set(!showsEarlier())">
+        <ion-button fill="clear" size="small" (click)="showsEarlier.set(!showsEarlier())">
           {{ (showsEarlier() ? 'tv.schedule.hideEarlier' : 'tv.schedule.showEarlier') | t }}
-        </button>
+        </ion-button>
       </div>
     }
     <app-virtual-list [label]="day() | dayName">

@@ -8,6 +8,7 @@ import {
   signal,
 } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import calendarOff from 'lucide-static/icons/calendar-off.svg';
 import type { Source } from '../../shared/source';
 import { Clock } from '../../shared/clock';
@@ -37,6 +38,7 @@ import { programmeLink } from './tv-links';
     DayPipe,
     EmptyState,
     FavouriteStar,
+    IonButton,
     Page,
     Picture,
     ProgrammeRow,

@@ -3,7 +3,6 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
-  ElementRef,
   inject,
   resource,
   signal,
@@ -37,9 +36,7 @@ const TYPING_PAUSE_MS = 200;
 })
 export class SearchPage {
   private readonly guide = inject(GuideStore);
-  private readonly field = viewChild.required<SearchField, ElementRef<HTMLElement>>(SearchField, {
-    read: ElementRef,
-  });
+  private readonly field = viewChild.required(SearchField);
   private readonly favourites = inject(FavouritesStore);
 
   protected readonly icons = { cloudOff, search, searchX };
@@ -65,6 +62,6 @@ export class SearchPage {
   });
 
   constructor() {
-    afterNextRender(() => this.field().nativeElement.querySelector('input')?.focus({ preventScroll: true }));
+    afterNextRender(() => void this.field().focus());
   }
 }

@@ -1,14 +1,15 @@
 <app-page #page [heading]="'shell.tabs.tv' | t" [sources]="sources()">
-  <a pageActions class="icon-btn" routerLink="/tv/search" [attr.aria-label]="'tv.search.title' | t">
+  <ion-button pageActions fill="clear" class="icon-btn" routerLink="/tv/search">
     <app-icon [svg]="icons.search" />
-  </a>
-  <a pageActions class="icon-btn" routerLink="/tv/reminders">
+    <span class="sr-only">{{ 'tv.search.title' | t }}</span>
+  </ion-button>
+  <ion-button pageActions fill="clear" class="icon-btn" routerLink="/tv/reminders">
     <app-icon [svg]="icons.bell" />
     <span class="sr-only">{{ 'tv.reminders.title' | t }}</span>
     @if (reminders().length; as count) {
       <span class="badge">{{ count }}</span>
     }
-  </a>
+  </ion-button>
   <app-segmented
     pageToolbar
     [label]="'tv.views.label' | t"
@@ -50,7 +51,7 @@
     @case ('favourites') {
       @if (favourites().length === 0) {
         <app-empty [icon]="icons.star" [heading]="'tv.favourites.empty' | t">
-          <button type="button" class="btn" (click)="view.set('channels')">{{ 'tv.browse' | t }}</button>
+          <ion-button fill="outline" (click)="view.set('channels')">{{ 'tv.browse' | t }}</ion-button>
         </app-empty>
       } @else {
         @if (guide.channels.value()) {

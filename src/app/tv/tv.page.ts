@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import bell from 'lucide-static/icons/bell.svg';
 import clapperboard from 'lucide-static/icons/clapperboard.svg';
 import search from 'lucide-static/icons/search.svg';
@@ -37,6 +39,8 @@ type View = (typeof VIEWS)[number];
     FavouriteList,
     FavouriteStar,
     Icon,
+    IonButton,
+    IonRouterLink,
     MovieList,
     Page,
     ProgrammeList,
@@ -50,9 +54,7 @@ type View = (typeof VIEWS)[number];
   ],
   templateUrl: './tv.page.html',
   styles: `
-    a.icon-btn {
-      position: relative;
-      text-decoration: none;
+    .icon-btn {
       --icon-size: 22px;
     }
     .badge {

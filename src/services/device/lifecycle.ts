@@ -12,8 +12,6 @@ export class Lifecycle {
   readonly resumed = new Subject<void>();
   /** A deep link's path. A late subscriber gets the latest, so also the one that started the app. */
   readonly linkOpened = new ReplaySubject<string>(1);
-  /** Android's back button. */
-  readonly backPressed = new Subject<void>();
 
   constructor() {
     if (isPhone()) return;
@@ -39,7 +37,8 @@ export class Lifecycle {
     };
     await Promise.all([
       App.addListener('resume', () => this.resumed.next()),
-      App.addListener('backButton', () => this.backPressed.next()),
+      // Android hands its back button to the page, and so to Ionic, only while this has a listener.
+      App.addListener('backButton', () => undefined),
       App.addListener('appUrlOpen', ({ url }) => open(url)),
     ]);
     // A link that starts the app usually arrives both ways.

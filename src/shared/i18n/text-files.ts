@@ -1,9 +1,12 @@
-import type { Translation } from '@jsverse/transloco';
 import type { Language } from '../contract/common';
 import accountDe from './texts/account.de.json';
 import accountEn from './texts/account.en.json';
 import shellDe from './texts/shell.de.json';
 import shellEn from './texts/shell.en.json';
+
+export interface Translation {
+  [name: string]: string | Translation;
+}
 
 /** The first screen's texts ship with it, which saves it a round trip. */
 export const FIRST_TEXTS: Partial<Record<string, Record<Language, Translation>>> = {

@@ -1,38 +1,20 @@
-import { inject, Injectable, signal, computed, untracked, type EnvironmentProviders } from '@angular/core';
-import {
-  provideTransloco,
-  provideTranslocoTranspiler,
-  TranslocoService,
-  type TranslocoTranspiler,
-  type TranspileParams,
-} from '@jsverse/transloco';
+import { inject, Injectable, signal, computed, untracked } from '@angular/core';
 import { localeFor } from '../../utils/locale';
 import { BRAND } from '../brand';
 import type { Language } from '../contract/common';
-import { FIRST_TEXTS, readTexts } from './text-files';
+import { FIRST_TEXTS, readTexts, type Translation } from './text-files';
 
 export type TextParams = Record<string, string | number | undefined>;
 
-/** Transloco's own transpiler reads a parameter's text again, so a post titled "{{title}}" would hang it. */
-@Injectable()
-class SinglePassTranspiler implements TranslocoTranspiler {
-  transpile({ value, params }: TranspileParams): string {
-    const values = params as TextParams;
-    return String(value).replace(/{{\s*(\w+)\s*}}/g, (_, name: string) => String(values[name] ?? ''));
-  }
-}
-
-export function provideTexts(): EnvironmentProviders[] {
-  return [
-    ...provideTransloco({ config: { availableLangs: ['en', 'de'] } }),
-    provideTranslocoTranspiler(SinglePassTranspiler),
-  ];
+function flatten(key: string, texts: string | Translation): [string, string][] {
+  if (typeof texts === 'string') return [[key, texts]];
+  return Object.entries(texts).flatMap(([name, inner]) => flatten(`${key}.${name}`, inner));
 }
 
 /** A key's first part names its file: `tv.reminders.title` is in `texts/tv.en.json`. */
 @Injectable({ providedIn: 'root' })
 export class Translator {
-  private readonly transloco = inject(TranslocoService);
+  private readonly texts: Record<Language, Map<string, string>> = { en: new Map(), de: new Map() };
   private readonly brand = inject(BRAND);
   private readonly active = signal(this.brand.languages[0]);
   private readonly loaded = signal<ReadonlySet<string>>(new Set());
@@ -65,18 +47,19 @@ export class Translator {
   t(key: string, params: TextParams = {}): string {
     this.loaded();
     const language = this.language();
-    const texts = this.transloco.getTranslation(language);
+    const texts = this.texts[language];
     const { count } = params;
     const counted = typeof count === 'number';
     const forms = counted ? [`${key}.${this.plurals().select(count)}`, `${key}.other`, key] : [key];
-    const found = forms.find((form) => form in texts);
+    const found = forms.map((form) => texts.get(form)).find(Boolean);
     if (!found) return this.missing(key, language);
-    const values = {
+    const values: TextParams = {
       brand: this.brand.name,
       ...params,
       count: counted ? this.numbers().format(count) : count,
     };
-    return this.transloco.translate(found, values, language);
+    // One pass, so that a post titled "{{title}}" stays text.
+    return found.replace(/{{\s*(\w+)\s*}}/g, (_, name: string) => String(values[name] ?? ''));
   }
 
   private missing(key: string, language: Language): string {
@@ -92,7 +75,7 @@ export class Translator {
     const loading =
       this.files.get(name) ??
       readTexts(feature, language).then((texts) => {
-        this.transloco.setTranslation({ [feature]: texts }, language, { emitChange: false });
+        for (const [key, text] of flatten(feature, texts)) this.texts[language].set(key, text);
         this.loaded.update((names) => new Set(names).add(name));
       });
     this.files.set(name, loading);

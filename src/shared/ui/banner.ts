@@ -4,14 +4,14 @@ import info from 'lucide-static/icons/info.svg';
 import { Icon } from './icon';
 import type { Tone } from './tone';
 
-/** A notice in the flow of a screen, announced when it appears. It may hold one `<button>`. */
+/** A notice in the flow of a screen, announced when it appears. It may hold one `<ion-button>`. */
 @Component({
   selector: 'app-banner',
   imports: [Icon],
   template: `
     <app-icon class="toned" [svg]="icon() ?? (tone() === 'bad' ? icons.circleAlert : icons.info)" />
     <div><ng-content /></div>
-    <ng-content select="button" />
+    <ng-content select="ion-button" />
   `,
   styles: `
     :host {

@@ -1,16 +1,6 @@
-import {
-  ApplicationRef,
-  ChangeDetectionStrategy,
-  Component,
-  createComponent,
-  inject,
-  Injectable,
-  input,
-  output,
-} from '@angular/core';
-import type { TextParams } from '../i18n/translator';
-import { Dialog } from './dialog';
-import { TextPipe } from './pipes';
+import { inject, Injectable } from '@angular/core';
+import { AlertController } from '@ionic/angular/alert-controller';
+import { Translator, type TextParams } from '../i18n/translator';
 
 /** `title`, `message`, `confirm` and `cancel` are text keys, and share `params`. */
 interface Question {
@@ -22,53 +12,31 @@ interface Question {
   danger?: boolean;
 }
 
-@Component({
-  selector: 'app-confirm-dialog',
-  imports: [Dialog, TextPipe],
-  template: `
-    @let asked = question();
-    <app-dialog [heading]="asked.title | t: asked.params" (dismissed)="answered.emit(false)">
-      @if (asked.message) {
-        <p class="quiet">{{ asked.message | t: asked.params }}</p>
-      }
-      <div class="actions">
-        <button type="button" class="btn" (click)="answered.emit(false)">
-          {{ asked.cancel ?? 'shell.cancel' | t }}
-        </button>
-        <button
-          type="button"
-          class="btn"
-          [class]="asked.danger ? 'danger' : 'primary'"
-          (click)="answered.emit(true)"
-        >
-          {{ asked.confirm | t: asked.params }}
-        </button>
-      </div>
-    </app-dialog>
-  `,
-  changeDetection: ChangeDetectionStrategy.OnPush,
-})
-class ConfirmDialog {
-  readonly question = input.required<Question>();
-  readonly answered = output<boolean>();
-}
-
 @Injectable({ providedIn: 'root' })
 export class Confirm {
-  private readonly app = inject(ApplicationRef);
+  private readonly alerts = inject(AlertController);
+  private readonly translator = inject(Translator);
 
-  ask(question: Question): Promise<boolean> {
-    const dialog = createComponent(ConfirmDialog, { environmentInjector: this.app.injector });
-    const element = dialog.location.nativeElement as HTMLElement;
-    dialog.setInput('question', question);
-    document.body.append(element);
-    this.app.attachView(dialog.hostView);
-    return new Promise((resolve) => {
-      dialog.instance.answered.subscribe((answer) => {
-        dialog.destroy();
-        element.remove();
-        resolve(answer);
-      });
+  async ask({
+    title,
+    message,
+    confirm,
+    cancel = 'shell.cancel',
+    params,
+    danger,
+  }: Question): Promise<boolean> {
+    const t = (key: string): string => this.translator.t(key, params);
+    const yes = danger ? 'destructive' : 'confirm';
+    const alert = await this.alerts.create({
+      header: t(title),
+      message: message && t(message),
+      buttons: [
+        { text: t(cancel), role: 'cancel' },
+        { text: t(confirm), role: yes, cssClass: yes },
+      ],
     });
+    const answer = alert.onDidDismiss();
+    await alert.present();
+    return (await answer).role === yes;
   }
 }

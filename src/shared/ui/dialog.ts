@@ -1,5 +1,4 @@
 import {
-  afterNextRender,
   ChangeDetectionStrategy,
   Component,
   DestroyRef,
@@ -7,81 +6,61 @@ import {
   input,
   output,
   viewChild,
-  type ElementRef,
+  type OnDestroy,
 } from '@angular/core';
-import { NavigationStart, Router } from '@angular/router';
-import { BackHandlers } from './back-handlers';
+import { IonModal } from '@ionic/angular/ion-modal';
 
-let dialogs = 0;
-
-/** A modal sheet that is open for as long as it is in the template: put it inside an `@if`. */
+/** A sheet on a phone and a window on a wide screen, open while it is in the template: put it in an `@if`. */
 @Component({
   selector: 'app-dialog',
+  imports: [IonModal],
   template: `
-    <dialog #dialog [attr.aria-labelledby]="headingId" (close)="dismissed.emit()">
-      <div class="stack">
-        <h2 tabindex="-1" [id]="headingId">{{ heading() }}</h2>
-        <ng-content />
-      </div>
-    </dialog>
+    <ion-modal
+      [isOpen]="true"
+      [keepContentsMounted]="true"
+      [breakpoints]="sheet ? [0, 1] : undefined"
+      [initialBreakpoint]="sheet ? 1 : undefined"
+      [expandToScroll]="false"
+      handleBehavior="none"
+      [attr.aria-label]="heading()"
+      (didDismiss)="destroyRef.destroyed || dismissed.emit()"
+    >
+      <ng-template>
+        <div class="stack ion-content-scroll-host">
+          <h2>{{ heading() }}</h2>
+          <ng-content />
+        </div>
+      </ng-template>
+    </ion-modal>
   `,
   styles: `
-    dialog {
-      width: 100%;
-      max-width: 28rem;
-      max-height: calc(100% - var(--safe-top) - var(--keyboard, 0px) - 16px);
-      margin: auto auto var(--keyboard, 0px);
-      padding: 0;
-      border: 1px solid var(--hairline);
-      border-radius: 14px 14px 0 0;
-      background: var(--surface);
-      color: var(--text);
-    }
-    dialog::backdrop {
-      background: rgb(0 0 0 / 60%);
-      animation: fade-in 150ms;
+    :host {
+      display: contents;
     }
     .stack {
       padding: 24px var(--margin) calc(var(--margin) + var(--safe-bottom));
+      overflow-y: auto;
     }
     @media (min-width: 40rem) {
-      dialog {
-        margin: auto;
-        border-radius: 14px;
-      }
       .stack {
         padding: 24px;
       }
     }
   `,
-  host: { '(click)': 'dismissOnBackdrop($event)' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class Dialog {
+export class Dialog implements OnDestroy {
   readonly heading = input.required<string>();
-  /** Escape, the backdrop, Android's back button, or a move to another screen. */
+  /** Escape, the backdrop, a swipe down, Android's back button, or a move to another screen. */
   readonly dismissed = output();
 
-  private readonly dialog = viewChild.required<ElementRef<HTMLDialogElement>>('dialog');
-  protected readonly headingId = `dialog-${++dialogs}`;
+  private readonly modal = viewChild.required(IonModal);
+  protected readonly destroyRef = inject(DestroyRef);
+  protected readonly sheet = !matchMedia('(min-width: 40rem)').matches;
 
-  constructor() {
-    const opener = document.activeElement as HTMLElement | null;
-    const close = (): void => this.dialog().nativeElement.close();
-    const removeBackHandler = inject(BackHandlers).add(close);
-    // Left open on a hidden screen, it would block the whole app.
-    const navigation = inject(Router).events.subscribe((event) => {
-      if (event instanceof NavigationStart) close();
-    });
-    afterNextRender(() => this.dialog().nativeElement.showModal());
-    inject(DestroyRef).onDestroy(() => {
-      removeBackHandler();
-      navigation.unsubscribe();
-      queueMicrotask(() => opener?.focus({ preventScroll: true }));
-    });
-  }
-
-  protected dismissOnBackdrop({ target }: Event): void {
-    if (target === this.dialog().nativeElement) this.dialog().nativeElement.close();
+  ngOnDestroy(): void {
+    // The screen may move the focus at once, while the sheet is still sliding out.
+    this.modal().focusTrap = false;
+    void this.modal().dismiss();
   }
 }

@@ -3,6 +3,7 @@ import {
   Component,
   computed,
   contentChild,
+  ContentChild,
   DestroyRef,
   effect,
   ElementRef,
@@ -12,12 +13,14 @@ import {
   type AfterContentInit,
 } from '@angular/core';
 import { NgControl } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
 import eyeOff from 'lucide-static/icons/eye-off.svg';
 import eye from 'lucide-static/icons/eye.svg';
 import { textLength } from '../../utils/text-length';
 import { Translator, type TextParams } from '../i18n/translator';
 import type { LengthLimit } from '../limits';
 import { submitted } from '../forms';
+import { focusField, isSelect, type IonField, type NativeField } from '../focus';
 import { Icon } from './icon';
 import { NumberPipe, TextPipe } from './pipes';
 
@@ -28,19 +31,19 @@ interface FieldErrors {
 
 let fields = 0;
 
-/** Wraps one `input`, `textarea` or `select` that has a form control, and gives it its label and error. */
+/** Wraps one `ion-input`, `ion-textarea` or `ion-select` that has a form control, and gives it its label and error. */
 @Component({
   selector: 'app-field',
-  imports: [Icon, NumberPipe, TextPipe],
+  imports: [Icon, IonButton, NumberPipe, TextPipe],
   template: `
-    <label [for]="id">{{ label() }}</label>
+    <span class="label" [id]="id">{{ label() }}</span>
     <div class="box">
       <ng-content />
       @if (isPassword()) {
-        <button type="button" class="icon-btn" (click)="revealed.set(!revealed())">
+        <ion-button fill="clear" class="icon-btn" (click)="revealed.set(!revealed())">
           <app-icon [svg]="revealed() ? icons.eyeOff : icons.eye" />
           <span class="sr-only">{{ (revealed() ? 'shell.hidePassword' : 'shell.showPassword') | t }}</span>
-        </button>
+        </ion-button>
       }
     </div>
     <div class="notes">
@@ -58,7 +61,7 @@ let fields = 0;
       flex-direction: column;
       gap: 4px;
     }
-    label {
+    .label {
       font-size: 0.875rem;
       font-weight: 600;
     }
@@ -67,7 +70,8 @@ let fields = 0;
       display: flex;
       align-items: center;
     }
-    button {
+    ion-button {
+      z-index: 3;
       position: absolute;
       right: 2px;
       --icon-size: 20px;
@@ -79,10 +83,18 @@ let fields = 0;
       color: var(--quiet);
       font-size: 0.875rem;
     }
+    :host(.invalid) {
+      --field-border: var(--bad);
+    }
     .error {
       color: var(--bad);
     }
   `,
+  host: {
+    '[class.invalid]': 'error()',
+    '[class.password]': 'isPassword()',
+    '(click)': 'focusFromLabel($event)',
+  },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class Field implements AfterContentInit {
@@ -94,9 +106,7 @@ export class Field implements AfterContentInit {
   private readonly translator = inject(Translator);
   private readonly destroyRef = inject(DestroyRef);
   private readonly control = contentChild.required(NgControl);
-  private readonly element = contentChild.required<NgControl, ElementRef<HTMLElement>>(NgControl, {
-    read: ElementRef,
-  });
+  private element!: IonField;
   private readonly errors = signal<FieldErrors | null>(null);
 
   protected readonly id = `field-${++fields}`;
@@ -110,21 +120,34 @@ export class Field implements AfterContentInit {
     return errors.server ?? this.translator.t(errors.text?.key ?? 'shell.required', errors.text?.params);
   });
 
+  /** Static, because Ionic hands these attributes to its native field once, before the first check. */
+  @ContentChild(NgControl, { static: true, read: ElementRef })
+  protected set wrapped({ nativeElement }: ElementRef<IonField>) {
+    this.element = nativeElement;
+    if (isSelect(nativeElement)) return;
+    nativeElement.setAttribute('aria-labelledby', this.id);
+    nativeElement.setAttribute('aria-describedby', `${this.id}-note`);
+  }
+
   constructor() {
     effect(() => {
-      const element = this.element().nativeElement;
-      element.setAttribute('aria-invalid', String(this.errors() !== null));
-      if (this.isPassword()) element.setAttribute('type', this.revealed() ? 'text' : 'password');
+      const { element } = this;
+      if (isSelect(element)) Object.assign(element, { label: this.label(), interface: 'popover' });
+      else if (this.isPassword()) Object.assign(element, { type: this.revealed() ? 'text' : 'password' });
     });
   }
 
-  ngAfterContentInit(): void {
-    const element = this.element().nativeElement;
-    element.id = this.id;
-    element.setAttribute('aria-describedby', `${this.id}-note`);
-    this.isPassword.set(element.getAttribute('type') === 'password');
-    if (this.isPassword()) element.style.paddingInlineEnd = '48px';
+  /** Resolves to the native field, for placing the caret. */
+  focus(options?: FocusOptions): Promise<NativeField | undefined> {
+    return focusField(this.element, options);
+  }
 
+  protected focusFromLabel({ target }: Event): void {
+    if ((target as Element).id === this.id) void this.focus();
+  }
+
+  ngAfterContentInit(): void {
+    this.isPassword.set(this.element.getAttribute('type') === 'password');
     const { control } = this.control();
     const follow = (): void => {
       // Only a submission shows a new error. One that appeared on leaving the field would move the

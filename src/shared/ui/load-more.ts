@@ -7,6 +7,7 @@ import {
   inject,
   input,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Pages } from '../source';
 import { FailureBanner } from './failure-banner';
 import { TextPipe } from './pipes';
@@ -14,15 +15,15 @@ import { TextPipe } from './pipes';
 /** Goes under a paged list. It loads the next page on coming into view, and is a button as well. */
 @Component({
   selector: 'app-load-more',
-  imports: [FailureBanner, TextPipe],
+  imports: [FailureBanner, IonButton, TextPipe],
   template: `
     @let more = of().more();
     @if (more.available) {
       <div class="pad stack">
         <app-failure [of]="more.failure" />
-        <button type="button" class="btn link" [attr.aria-busy]="more.loading" (click)="of().loadMore()">
+        <ion-button fill="clear" [attr.aria-busy]="more.loading" (click)="of().loadMore()">
           {{ (more.failure ? 'shell.retry' : 'shell.loadMore') | t }}
-        </button>
+        </ion-button>
       </div>
     }
   `,

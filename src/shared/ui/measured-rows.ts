@@ -1,12 +1,7 @@
 import type { CdkVirtualScrollViewport, VirtualScrollStrategy } from '@angular/cdk/scrolling';
 import { NEVER } from 'rxjs';
-import { afterPaint } from './after-paint';
 
 const BUFFER_PX = 240;
-/** For so long a new list draws only the rows in sight, which lets its screen open sooner. */
-const OPENING_MS = 300;
-/** A new list's first frame holds no more. The next one fills the screen. */
-const FIRST_ROWS = 4;
 
 /**
  * The CDK's own strategy needs rows of one known height, which large text and long posts do not have.
@@ -17,9 +12,7 @@ export class MeasuredRows implements VirtualScrollStrategy {
 
   private viewport: CdkVirtualScrollViewport | undefined;
   private heights: (number | undefined)[] = [];
-  private painted = false;
   private guess: number | undefined;
-  private opening: ReturnType<typeof setTimeout> | undefined;
   private readonly resizes = new ResizeObserver(() => this.layOut());
 
   constructor(
@@ -31,20 +24,10 @@ export class MeasuredRows implements VirtualScrollStrategy {
     this.viewport = viewport;
     this.resizes.observe(viewport._contentWrapper.nativeElement);
     this.resizes.observe(this.scroller);
-    this.opening = setTimeout(() => this.endOpening(), OPENING_MS);
-    // Tab must always find a next row, also below the last one in sight.
-    viewport._contentWrapper.nativeElement.addEventListener('focusin', () => this.endOpening(), {
-      once: true,
-    });
-    afterPaint(() => {
-      this.painted = true;
-      this.layOut();
-    });
     this.layOut();
   }
 
   detach(): void {
-    clearTimeout(this.opening);
     this.resizes.disconnect();
     this.viewport = undefined;
   }
@@ -71,13 +54,6 @@ export class MeasuredRows implements VirtualScrollStrategy {
     this.layOut();
   }
 
-  private endOpening(): void {
-    clearTimeout(this.opening);
-    this.opening = undefined;
-    this.painted = true;
-    this.layOut();
-  }
-
   private layOut(measure = true): void {
     const { viewport, scroller } = this;
     // A screen in the back stack may have no size, and must keep its rows for when it returns.
@@ -89,13 +65,12 @@ export class MeasuredRows implements VirtualScrollStrategy {
     const top = Math.min(this.scrolledPast(), total - scroller.clientHeight);
     let start = 0;
     let offset = 0;
-    const above = this.painted ? BUFFER_PX : 0;
-    while (start < count - 1 && offset + this.heightOf(start) < top - above) offset += this.heightOf(start++);
+    while (start < count - 1 && offset + this.heightOf(start) < top - BUFFER_PX)
+      offset += this.heightOf(start++);
     // A list below the fold still draws a screenful, so that the keyboard can reach into it.
-    const bottom = scroller.clientHeight + (this.opening ? top : Math.max(top, 0) + BUFFER_PX);
-    const limit = this.painted ? count : Math.min(count, start + FIRST_ROWS);
+    const bottom = scroller.clientHeight + Math.max(top, 0) + BUFFER_PX;
     let end = start;
-    for (let reached = offset; end < limit && reached < bottom;) reached += this.heightOf(end++);
+    for (let reached = offset; end < count && reached < bottom;) reached += this.heightOf(end++);
 
     viewport.setTotalContentSize(total);
     viewport.setRenderedRange({ start, end });

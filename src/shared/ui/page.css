@@ -10,22 +10,32 @@
 }
 
 /* With large text, the header must leave room for the screen. */
-header {
+ion-header {
   flex: none;
   max-height: 50%;
   overflow-y: auto;
 }
 
-.bar {
+ion-toolbar {
+  /* The page is clear of a notch already. */
+  padding-inline: 0;
+  --min-height: 56px;
+  --padding-top: 4px;
+  --padding-bottom: 4px;
+  --padding-start: var(--margin);
+  --padding-end: 6px;
+}
+
+ion-header ion-toolbar:first-of-type {
+  padding-top: 0;
+}
+
+[slot='end'] {
   display: flex;
   align-items: center;
-  min-height: 56px;
-  padding: 4px 6px 4px var(--margin);
 }
 
 h1 {
-  flex: 1;
-  min-width: 0;
   font-size: min(1.375rem, 9cqi);
   line-height: 1.2;
   letter-spacing: -0.01em;
@@ -35,9 +45,28 @@ h1.long {
   font-size: min(1.125rem, 8cqi);
 }
 
-.back {
+ion-back-button {
+  width: 44px;
+  height: 44px;
   margin-inline: -10px 2px;
-  color: var(--text);
+  --min-width: 44px;
+  --min-height: 44px;
+  --padding-start: 0;
+  --padding-end: 0;
+  --icon-font-size: 24px;
+  --icon-margin-start: 0;
+  --icon-margin-end: 0;
+  --border-radius: 8px;
+  --color: var(--text);
+}
+
+ion-back-button::part(native) {
+  outline-offset: -2px;
+}
+
+/* It names the button for screen readers. */
+ion-back-button::part(text) {
+  display: none;
 }
 
 .refresh {
@@ -118,7 +147,7 @@ footer {
 }
 
 @media (min-width: 60rem) {
-  .bar {
+  ion-toolbar {
     margin-top: 16px;
   }
 }

@@ -1,28 +1,31 @@
-<header>
-  <div class="bar column">
-    @if (back()) {
-      <button type="button" class="icon-btn back" [attr.aria-label]="'shell.back' | t" (click)="goBack()">
-        <app-icon [svg]="icons.arrowLeft" />
-      </button>
+<ion-header role="none" class="ion-no-border">
+  <ion-toolbar class="column">
+    @if (back(); as parent) {
+      <ion-back-button #backButton slot="start" [defaultHref]="parent" [text]="'shell.back' | t" />
     }
     <h1 #title tabindex="-1" [class.long]="heading().length > 20">{{ heading() }}</h1>
-    <ng-content select="[pageActions]" />
-    @if (sources().length > 0) {
-      <button
-        type="button"
-        class="icon-btn refresh"
-        [class.turning]="refreshing()"
-        [attr.aria-label]="'shell.refresh' | t"
-        (click)="refresh()"
-      >
-        <app-icon [svg]="icons.rotateCw" />
-      </button>
-    }
-  </div>
+    <div slot="end">
+      <ng-content select="[pageActions]" />
+      @if (sources().length > 0) {
+        <ion-button fill="clear" class="icon-btn refresh" [class.turning]="refreshing()" (click)="refresh()">
+          <app-icon [svg]="icons.rotateCw" />
+          <span class="sr-only">{{ 'shell.refresh' | t }}</span>
+        </ion-button>
+      }
+    </div>
+  </ion-toolbar>
   <div class="toolbar column"><ng-content select="[pageToolbar]" /></div>
-</header>
+</ion-header>
 <ion-content role="none" [scrollY]="false">
-  <ng-container #refresherSlot />
+  @if (canPull()) {
+    @defer (on idle) {
+      <ion-refresher slot="fixed" aria-hidden="true" (ionRefresh)="pulled($event.detail)">
+        <ion-refresher-content />
+      </ion-refresher>
+    } @error {
+      <!-- The header's button still refreshes. -->
+    }
+  }
   <div #scroller class="scroller ion-content-scroll-host" [class.fill]="fill()">
     <div class="content column"><ng-content /></div>
   </div>

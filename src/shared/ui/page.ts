@@ -13,27 +13,29 @@ import {
   signal,
   untracked,
   viewChild,
-  ViewContainerRef,
   type OnInit,
 } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonBackButton } from '@ionic/angular/ion-back-button';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { IonRefresher } from '@ionic/angular/ion-refresher';
+import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
+import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
-import arrowLeft from 'lucide-static/icons/arrow-left.svg';
+import { Platform } from '@ionic/angular/platform';
 import rotateCw from 'lucide-static/icons/rotate-cw.svg';
-import { APP_PAINTED, APP_SETTLED } from '../app-start';
+import { tabOf } from '../../utils/app-path';
+import { BACK_PRIORITY } from '../back-priority';
 import { BRAND } from '../brand';
+import { Crossings } from '../crossings';
 import type { Source } from '../source';
-import { afterPaint } from './after-paint';
-import { BackHandlers } from './back-handlers';
 import { Icon } from './icon';
 import { TextPipe } from './pipes';
 import { Toasts } from './toasts';
 import { WatchedSources } from '../watched-sources';
-
-/** Nobody pulls a screen while it slides in, and the refresher costs as much to draw as a short screen. */
-const OPENING_MS = 300;
 
 /**
  * The frame of every screen, and the root element of its template. Slots: `pageActions` in the header,
@@ -41,7 +43,17 @@ const OPENING_MS = 300;
  */
 @Component({
   selector: 'app-page',
-  imports: [IonContent, Icon, TextPipe],
+  imports: [
+    Icon,
+    IonBackButton,
+    IonButton,
+    IonContent,
+    IonHeader,
+    IonRefresher,
+    IonRefresherContent,
+    IonToolbar,
+    TextPipe,
+  ],
   templateUrl: './page.html',
   styleUrl: './page.css',
   host: { class: 'ion-page', role: 'main' },
@@ -59,15 +71,17 @@ export class Page implements OnInit {
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly outlet = inject(IonRouterOutlet, { optional: true });
   private readonly nav = inject(NavController);
+  private readonly platform = inject(Platform);
   private readonly router = inject(Router);
   private readonly toasts = inject(Toasts);
-  private readonly appPainted = inject(APP_PAINTED);
+  private readonly crossings = inject(Crossings);
   private readonly watched = new WatchedSources();
-  private readonly hasPainted = signal(false);
   private readonly showing = signal(true);
   private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
-  private readonly refresherSlot = viewChild.required('refresherSlot', { read: ViewContainerRef });
-  private readonly canPull = computed(
+  private readonly backButton = viewChild<unknown, ElementRef<HTMLElement>>('backButton', {
+    read: ElementRef,
+  });
+  protected readonly canPull = computed(
     () => navigator.maxTouchPoints > 0 && this.sources().length > 0 && !this.fill(),
   );
   private lastFocused: HTMLElement | undefined;
@@ -75,40 +89,47 @@ export class Page implements OnInit {
   readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
   /** False while the screen waits in the back stack or in another tab. */
   readonly active = this.showing.asReadonly();
-  /** True after the screen's first frame. What stands below the fold can wait for it. */
-  readonly painted = this.hasPainted.asReadonly();
 
-  protected readonly icons = { arrowLeft, rotateCw };
+  protected readonly icons = { rotateCw };
   protected readonly refreshing = signal(false);
 
   constructor() {
     const { name } = inject(BRAND);
-    const backHandlers = inject(BackHandlers);
-    const settled = inject(APP_SETTLED);
 
     // Ionic detaches a hidden screen's view, which would halt a view's effects before their clean-up.
     const ofTheApp = { injector: inject(EnvironmentInjector) };
     const effects = [
       effect(() => this.watchSources(), ofTheApp),
       effect((onCleanup) => {
-        if (this.showing() && this.back()) onCleanup(backHandlers.add(() => void this.goBack()));
+        if (!this.showing() || !this.back()) return;
+        const pressed = this.platform.backButton.subscribeWithPriority(BACK_PRIORITY.screen, () =>
+          this.goBack(),
+        );
+        onCleanup(() => pressed.unsubscribe());
       }, ofTheApp),
     ];
     inject(DestroyRef).onDestroy(() => {
       for (const each of effects) each.destroy();
       this.watched.set([]);
     });
-    afterPaint(() => this.hasPainted.set(true));
     effect(() => {
       if (this.showing()) document.title = `${this.heading()} · ${name}`;
     });
-    effect((onCleanup) => {
-      if (settled() && this.canPull()) onCleanup(this.addRefresher());
+    effect(() => {
+      // Ionic's button knows only the stack of its own tab.
+      const takeOver = (click: Event): void => {
+        if (this.outlet && !this.crossings.current()) return;
+        click.stopPropagation();
+        void this.goBack();
+      };
+      this.backButton()?.nativeElement.addEventListener('click', takeOver, { capture: true });
     });
     afterEveryRender(() => {
       // A screen of text alone needs a tab stop to be scrolled by keyboard. Any other would gain a useless one.
       const scroller = this.scroller().nativeElement;
-      const tabIndex = scroller.querySelector('a[href], button:enabled, input, textarea, summary')
+      const tabIndex = scroller.querySelector(
+        'a[href], button:enabled, ion-button, ion-input, ion-textarea, summary',
+      )
         ? '-1'
         : '0';
       if (scroller.getAttribute('tabindex') !== tabIndex) scroller.setAttribute('tabindex', tabIndex);
@@ -126,20 +147,31 @@ export class Page implements OnInit {
     const screen = this.host.parentElement;
     screen?.addEventListener('ionViewWillEnter', () => this.showing.set(true));
     screen?.addEventListener('ionViewDidEnter', () => {
+      // A swipe would uncover the screen beneath, which is not where Back leads after a crossing.
+      if (this.outlet && this.platform.is('ios')) this.outlet.swipeGesture = !this.crossings.current();
       if (!this.host.contains(document.activeElement)) this.takeFocus();
     });
     screen?.addEventListener('ionViewWillLeave', () => this.showing.set(false));
     this.host.addEventListener('focusin', (event) => {
       // Going back to a field would raise the keyboard.
-      const target = event.target as HTMLElement;
+      const target = event.composedPath()[0] as HTMLElement;
       this.lastFocused = target.matches('a, button') ? target : undefined;
     });
   }
 
   async goBack(): Promise<void> {
     const fallback = this.back() ?? '/';
+    const crossing = this.crossings.current();
     if (!this.outlet) await this.router.navigateByUrl(fallback, { replaceUrl: true });
-    else if (!(await this.outlet.pop())) await this.nav.navigateBack(fallback);
+    else if (crossing) {
+      // This screen leaves its own tab first, which would otherwise open on it the next time.
+      this.crossings.forget();
+      this.nav.setDirection('back', false);
+      if (!(await this.outlet.pop()))
+        await this.nav.navigateBack(`/${tabOf(crossing.to) ?? ''}`, { animated: false });
+      this.crossings.skipNext();
+      await this.nav.navigateBack(crossing.from, { animated: false, replaceUrl: true });
+    } else if (!(await this.outlet.pop())) await this.nav.navigateBack(fallback);
   }
 
   scrollToTop(): void {
@@ -158,32 +190,18 @@ export class Page implements OnInit {
     if (this.sources().every((source) => !source.state().failure)) this.toasts.announce('shell.refreshed');
   }
 
+  protected async pulled(refresher: { complete(): void }): Promise<void> {
+    await this.refresh();
+    refresher.complete();
+  }
+
   private watchSources(): void {
-    const sources = this.showing() && this.appPainted() ? this.sources() : [];
+    const sources = this.showing() ? this.sources() : [];
     untracked(() => this.watched.set(sources));
   }
 
   private takeFocus(): void {
     if (this.lastFocused?.isConnected) this.lastFocused.focus({ preventScroll: true });
     else this.focusTitle();
-  }
-
-  private addRefresher(): () => void {
-    const slot = this.refresherSlot();
-    let wanted = true;
-    const opened = new Promise((resolve) => setTimeout(resolve, OPENING_MS));
-    opened
-      .then(() => import('./pull-to-refresh'))
-      .then(
-        ({ PullToRefresh }) => {
-          if (wanted) slot.createComponent(PullToRefresh).setInput('refresh', () => this.refresh());
-        },
-        // The header's button still refreshes.
-        () => undefined,
-      );
-    return () => {
-      wanted = false;
-      slot.clear();
-    };
   }
 }

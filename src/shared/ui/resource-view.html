@@ -4,9 +4,9 @@
     <app-banner tone="waiting" [icon]="offline() ? icons.cloudOff : icons.circleAlert">
       <strong>{{ (offline() ? 'shell.noConnection' : 'shell.notRefreshed') | t }}</strong>
       <div>{{ 'shell.lastUpdated' | t: { time: fetchedAt() | instant: 'dayTime' } }}</div>
-      <button type="button" class="btn link compact" [attr.aria-busy]="loading()" (click)="retry()">
+      <ion-button fill="clear" size="small" [attr.aria-busy]="loading()" (click)="retry()">
         {{ 'shell.retry' | t }}
-      </button>
+      </ion-button>
     </app-banner>
   }
   @if (empty()) {
@@ -22,9 +22,9 @@
     [heading]="failed | failure"
     [text]="hint ? (hint | t) : undefined"
   >
-    <button type="button" class="btn" [attr.aria-busy]="loading()" (click)="retry()">
+    <ion-button fill="outline" [attr.aria-busy]="loading()" (click)="retry()">
       {{ 'shell.retry' | t }}
-    </button>
+    </ion-button>
   </app-empty>
 } @else {
   <div role="progressbar" [attr.aria-label]="'shell.loading' | t">

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import circleAlert from 'lucide-static/icons/circle-alert.svg';
 import cloudOff from 'lucide-static/icons/cloud-off.svg';
 import { isConnectionFailure, type Failure } from '../failure';
@@ -22,7 +23,7 @@ const HINTS: Partial<Record<Failure['kind'], string>> = {
  */
 @Component({
   selector: 'app-resource',
-  imports: [Banner, EmptyState, FailurePipe, InstantPipe, TextPipe],
+  imports: [Banner, EmptyState, FailurePipe, InstantPipe, IonButton, TextPipe],
   templateUrl: './resource-view.html',
   styles: `
     :host {

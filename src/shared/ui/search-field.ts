@@ -1,37 +1,37 @@
-import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
-import search from 'lucide-static/icons/search.svg';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  input,
+  model,
+  viewChild,
+} from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonSearchbar } from '@ionic/angular/ion-searchbar';
 import x from 'lucide-static/icons/x.svg';
 import { LIMITS } from '../limits';
 import { Icon } from './icon';
 import { TextPipe } from './pipes';
 
+/** Ionic names its field "search text" and its clear button "reset" in every language, so both are named here. */
 @Component({
   selector: 'app-search',
-  imports: [Icon, TextPipe],
+  imports: [Icon, IonButton, IonSearchbar, TextPipe],
   template: `
-    <app-icon class="lens" [svg]="icons.search" />
-    <input
-      #field
-      class="input"
-      type="search"
+    <ion-searchbar
+      mode="md"
       enterkeyhint="search"
-      autocomplete="off"
-      autocapitalize="none"
-      [maxLength]="maxLength"
-      [attr.aria-label]="label()"
+      showClearButton="never"
+      [attr.maxlength]="maxLength"
       [placeholder]="hint() ?? label()"
       [value]="value()"
-      (input)="value.set(field.value)"
+      (ionInput)="value.set($event.detail.value ?? '')"
     />
     @if (value()) {
-      <button
-        type="button"
-        class="icon-btn"
-        [attr.aria-label]="'shell.clear' | t"
-        (click)="value.set(''); field.focus()"
-      >
-        <app-icon [svg]="icons.x" />
-      </button>
+      <ion-button fill="clear" class="icon-btn" (click)="value.set(''); focus()">
+        <app-icon [svg]="x" />
+        <span class="sr-only">{{ 'shell.clear' | t }}</span>
+      </ion-button>
     }
   `,
   styles: `
@@ -41,26 +41,7 @@ import { TextPipe } from './pipes';
       align-items: center;
       --icon-size: 20px;
     }
-    .lens {
-      position: absolute;
-      left: 12px;
-      color: var(--quiet);
-      pointer-events: none;
-    }
-    input {
-      min-height: 44px;
-      padding: 8px 44px 8px 40px;
-      border-color: var(--hairline);
-      appearance: none;
-      text-overflow: ellipsis;
-    }
-    input:placeholder-shown {
-      padding-inline-end: 8px;
-    }
-    input::-webkit-search-cancel-button {
-      display: none;
-    }
-    button {
+    ion-button {
       position: absolute;
       right: 0;
     }
@@ -73,6 +54,23 @@ export class SearchField {
   readonly hint = input<string>();
   readonly value = model('');
 
-  protected readonly icons = { search, x };
+  private readonly bar = viewChild.required(IonSearchbar);
+  protected readonly x = x;
   protected readonly maxLength = LIMITS.search.max;
+
+  constructor() {
+    afterRenderEffect(() => {
+      const label = this.label();
+      void this.field().then((field) => field?.setAttribute('aria-label', label));
+    });
+  }
+
+  async focus(): Promise<void> {
+    (await this.field())?.focus({ preventScroll: true });
+  }
+
+  /** Missing if the screen has closed before Ionic drew it. */
+  private field(): Promise<HTMLInputElement | undefined> {
+    return this.bar().getInputElement();
+  }
 }

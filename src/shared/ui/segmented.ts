@@ -1,5 +1,14 @@
-import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
-import { afterPaint } from './after-paint';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  input,
+  output,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { IonSegment } from '@ionic/angular/ion-segment';
+import { IonSegmentButton } from '@ionic/angular/ion-segment-button';
 import { TextPipe } from './pipes';
 
 export interface Segment<T> {
@@ -8,108 +17,102 @@ export interface Segment<T> {
   label: string;
 }
 
-let groups = 0;
-
 /**
- * One choice of a few, as radio buttons. It shows `value`, so the owner may turn a choice down.
- * The class `subtle` takes its box away, for a lesser choice under another.
+ * One choice of a few. It shows `value`, so the owner may turn a choice down. The class `subtle` takes
+ * its box away, for a lesser choice under another.
  */
 @Component({
   selector: 'app-segmented',
-  imports: [TextPipe],
+  imports: [IonSegment, IonSegmentButton, TextPipe],
   template: `
-    @for (option of options(); track option.value) {
-      <label [class.chosen]="option.value === value()">
-        <input
-          type="radio"
-          [name]="name"
-          [checked]="option.value === value()"
-          (click)="choose(option.value, $event)"
-        />
-        {{ option.label | t }}
-      </label>
-    }
+    <ion-segment
+      mode="md"
+      [swipeGesture]="false"
+      [selectOnFocus]="true"
+      [value]="value()"
+      [attr.aria-label]="label()"
+      (ionChange)="choose($event.detail.value)"
+    >
+      @for (option of options(); track option.value) {
+        <ion-segment-button mode="md" [value]="option.value" [class.chosen]="option.value === value()">
+          {{ option.label | t }}
+        </ion-segment-button>
+      }
+    </ion-segment>
   `,
   styles: `
-    :host {
+    ion-segment {
       display: flex;
       flex-wrap: wrap;
       border-radius: 8px;
-      background: var(--surface);
       box-shadow: inset 0 0 0 1px var(--hairline);
+      --background: var(--surface);
     }
-    label {
-      position: relative;
-      display: grid;
+    ion-segment-button {
       flex: 1 1 0;
       min-width: fit-content;
-      place-items: center;
       min-height: 44px;
-      padding: 4px 8px;
-      border: 1px solid transparent;
-      border-radius: 8px;
-      color: var(--quiet);
+      font: inherit;
       font-size: 0.875rem;
       font-weight: 600;
-      text-align: center;
+      letter-spacing: 0;
+      text-transform: none;
+      white-space: normal;
+      --border-radius: 8px;
+      --color: var(--quiet);
+      --color-checked: var(--text);
+      --background-checked: color-mix(in srgb, var(--accent) 8%, var(--surface));
+      --padding-start: 8px;
+      --padding-end: 8px;
+      --indicator-height: 0;
     }
-    @container page (max-width: 26rem) {
-      :host(:has(label:nth-child(4))) label {
-        flex-basis: auto;
-        padding-inline: 4px;
-        font-size: 0.8125rem;
-      }
-    }
-    label:active {
-      background: var(--raised);
+    ion-segment-button::part(native) {
+      min-width: 0;
+      border-radius: 8px;
+      outline-offset: -3px;
+      pointer-events: auto;
     }
     .chosen {
-      border-color: var(--accent);
-      background: color-mix(in srgb, var(--accent) 8%, var(--surface));
-      box-shadow: inset 0 0 0 0.5px var(--accent);
-      color: var(--text);
+      box-shadow: inset 0 0 0 1.5px var(--accent);
     }
-    :host(.subtle),
-    :host(.subtle) label {
-      border: 0;
-      background: none;
+    @container page (max-width: 26rem) {
+      ion-segment:has(> :nth-child(4)) > * {
+        flex-basis: auto;
+        font-size: 0.8125rem;
+        --padding-start: 4px;
+        --padding-end: 4px;
+      }
+    }
+    :host(.subtle) :is(ion-segment, .chosen) {
       box-shadow: none;
-    }
-    :host(.subtle) label:active {
-      background: var(--raised);
+      --background: none;
+      --background-checked: none;
     }
     :host(.subtle) .chosen {
       text-decoration: underline 2px var(--accent);
       text-underline-offset: 8px;
     }
-    input[type='radio'] {
-      position: absolute;
-      inset: 0;
-      width: 100%;
-      height: 100%;
-      border-radius: 8px;
-      outline-offset: -3px;
-      appearance: none;
-      cursor: pointer;
-    }
   `,
-  host: { role: 'radiogroup', '[attr.aria-label]': 'label()' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class Segmented<T> {
+export class Segmented<T extends string> {
   readonly label = input.required<string>();
   readonly options = input.required<readonly Segment<T>[]>();
   readonly value = input.required<T>();
   readonly valueChange = output<T>();
 
-  protected readonly name = `segments-${++groups}`;
+  private readonly segment = viewChild.required(IonSegment);
+  private readonly choices = signal(0);
 
-  protected choose(value: T, { target }: Event): void {
-    this.valueChange.emit(value);
-    // The browser has moved the check already, and a binding that did not change will not move it back.
-    const radios = (target as HTMLElement).closest('app-segmented')?.querySelectorAll('input');
-    afterPaint(() =>
-      radios?.forEach((radio, at) => (radio.checked = this.options()[at]?.value === this.value())),
-    );
+  constructor() {
+    // Ionic has moved its mark already, and a binding that did not change will not move it back.
+    afterRenderEffect(() => {
+      if (this.choices() > 0) this.segment().value = this.value();
+    });
+  }
+
+  protected choose(value: unknown): void {
+    this.valueChange.emit(value as T);
+    this.choices.update((count) => count + 1);
   }
 }

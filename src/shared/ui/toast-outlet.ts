@@ -1,71 +1,50 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
-import type { Failure } from '../failure';
-import type { TextParams } from '../i18n/translator';
+import { ChangeDetectionStrategy, Component, computed, effect, inject, untracked } from '@angular/core';
+import { ToastController } from '@ionic/angular/toast-controller';
 import { FailurePipe, TextPipe } from './pipes';
-import { Toasts } from './toasts';
+import { Toasts, type Message } from './toasts';
 
+/** Presents what `Toasts` holds. It loads after the first screen, which stores can do without. */
 @Component({
   selector: 'app-toast-outlet',
-  imports: [TextPipe],
   providers: [TextPipe, FailurePipe],
-  template: `
-    <div aria-live="polite">
-      @if (toasts.shown(); as toast) {
-        <div class="toast graphite">
-          <span>{{ words(toast) }}</span>
-          @if (toast.action; as action) {
-            <button type="button" class="btn link compact" (click)="toasts.dismiss(); action.run()">
-              {{ action.label | t }}
-            </button>
-          }
-        </div>
-      }
-    </div>
-    <div class="sr-only" aria-live="polite">{{ announcement() }}</div>
-  `,
-  styles: `
-    :host {
-      position: absolute;
-      inset: auto var(--margin) calc(max(72px + var(--safe-bottom), var(--keyboard, 0px) + 8px));
-      z-index: 20;
-      pointer-events: none;
-    }
-    .toast {
-      display: flex;
-      flex-wrap: wrap;
-      align-items: center;
-      justify-content: space-between;
-      max-width: 28rem;
-      margin-inline: auto;
-      padding: 2px 4px 2px 16px;
-      border: 1px solid var(--outline);
-      border-radius: 8px;
-      background: var(--raised);
-      color: var(--text);
-    }
-    span {
-      flex: 1 1 10rem;
-      padding: 11px 12px 11px 0;
-    }
-    button {
-      pointer-events: auto;
-    }
-  `,
+  template: '{{ announcement() }}',
+  host: { class: 'sr-only', 'aria-live': 'polite' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class ToastOutlet {
   private readonly text = inject(TextPipe);
   private readonly failure = inject(FailurePipe);
+  private readonly toasts = inject(Toasts);
+  private readonly controller = inject(ToastController);
   private announcements = 0;
 
-  protected readonly toasts = inject(Toasts);
   protected readonly announcement = computed(() => {
     const message = this.toasts.announced();
     // A live region is silent when its text stays the same, so a repeat differs by a space.
     return message ? this.words(message) + '\u00a0'.repeat(this.announcements++ % 2) : '';
   });
 
-  protected words({ text, params }: { text: string | Failure; params?: TextParams }): string {
+  constructor() {
+    effect((onCleanup) => {
+      const message = this.toasts.shown();
+      if (!message) return;
+      const words = this.words(message);
+      const presented = untracked(() => this.present(words, message));
+      onCleanup(() => void presented.then((toast) => toast.dismiss()));
+    });
+  }
+
+  private async present(message: string, { action }: Message): Promise<HTMLIonToastElement> {
+    const toast = await this.controller.create({
+      message,
+      cssClass: 'graphite',
+      buttons: action ? [{ text: this.text.transform(action.label), handler: action.run }] : [],
+    });
+    await toast.present();
+    return toast;
+  }
+
+  private words({ text, params }: Message): string {
     return typeof text === 'string' ? this.text.transform(text, params) : this.failure.transform(text);
   }
 }

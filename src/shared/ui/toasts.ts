@@ -8,7 +8,7 @@ interface ToastAction {
   run: () => void;
 }
 
-interface Message {
+export interface Message {
   text: string | Failure;
   params?: TextParams;
   action?: ToastAction;

@@ -1,44 +1,25 @@
 import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 
 @Component({
   selector: 'app-toggle-row',
+  imports: [IonToggle],
   template: `
-    <label class="row">
+    <ion-toggle
+      class="row"
+      justify="space-between"
+      [checked]="checked()"
+      (ionChange)="checked.set($event.detail.checked)"
+    >
       <span class="row-main">
         <span class="row-title">{{ label() }}</span>
         @if (hint()) {
           <span class="row-sub">{{ hint() }}</span>
         }
       </span>
-      <input #box type="checkbox" role="switch" [checked]="checked()" (change)="checked.set(box.checked)" />
-    </label>
+    </ion-toggle>
   `,
-  styles: `
-    :host {
-      display: block;
-    }
-    input[type='checkbox'] {
-      width: 48px;
-      height: 28px;
-      border: 1.5px solid var(--outline);
-      border-radius: 14px;
-      background: radial-gradient(circle, var(--knob, var(--quiet)) 8px, transparent 9px) 0 / 25px no-repeat;
-      appearance: none;
-      cursor: pointer;
-      transition: background var(--fade);
-    }
-    input[type='checkbox']:checked {
-      border-color: var(--accent);
-      background-color: var(--accent);
-      background-position: 100%;
-      --knob: var(--on-accent);
-    }
-    @media (forced-colors: active) {
-      input[type='checkbox'] {
-        appearance: auto;
-      }
-    }
-  `,
+  styles: ':host { display: block; }',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class ToggleRow {

@@ -3,9 +3,7 @@ import { SessionApi } from '../../services/api/session.api';
 import { AppUpdates } from '../../services/device/app-updates';
 import { Lifecycle } from '../../services/device/lifecycle';
 import { Network } from '../../services/device/network';
-import { whenSettled } from '../../services/device/settled';
 import { matchSystemBars } from '../../services/device/system-bars';
-import { APP_PAINTED, APP_SETTLED } from '../../shared/app-start';
 import { BRAND } from '../../shared/brand';
 import { isOlderVersion } from '../../utils/version';
 import { SessionStore } from './session.store';
@@ -19,13 +17,13 @@ export class ShellStore {
   private readonly session = inject(SessionStore);
   private readonly settings = inject(SettingsStore);
   private readonly network = inject(Network);
-  private readonly painted = inject(APP_PAINTED);
-  private readonly settled = inject(APP_SETTLED);
   private readonly version = inject(BRAND).version;
   private readonly darkQuery = matchMedia('(prefers-color-scheme: dark)');
   private readonly systemIsDark = signal(this.darkQuery.matches);
   private readonly tooOld = signal(false);
 
+  /** True once the first screen has been drawn. What that screen can do without waits for this. */
+  readonly started = signal(false);
   readonly lifecycle = inject(Lifecycle);
   readonly updates = inject(AppUpdates);
   /** The tab bar is graphite in both themes, and lies under Android's navigation bar. */
@@ -40,20 +38,16 @@ export class ShellStore {
   constructor() {
     this.darkQuery.addEventListener('change', ({ matches }) => this.systemIsDark.set(matches));
     effect(() => {
-      if (this.painted()) void matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme());
+      if (this.started()) void matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme());
     });
     inject(WAKE_UPS).subscribe(() => this.checkIn());
   }
 
-  /** Call after the first paint. Resolves when background work may start. */
-  async settle(): Promise<void> {
-    this.painted.set(true);
+  start(): void {
+    this.started.set(true);
     void this.lifecycle.listenToPhone();
     void this.network.listenToPhone();
     this.checkIn();
-    await whenSettled();
-    this.settled.set(true);
-    void this.updates.keepOffline();
   }
 
   private checkIn(): void {

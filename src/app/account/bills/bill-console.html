@@ -38,25 +38,20 @@
 
   @if (!settled) {
     @if (open()?.checkoutUrl) {
-      <button
-        type="button"
-        class="btn primary"
-        [attr.aria-busy]="phase === 'starting'"
-        (click)="payments.pay(it)"
-      >
+      <ion-button [attr.aria-busy]="phase === 'starting'" (click)="payments.pay(it)">
         {{ 'bills.continue' | t }}
-      </button>
+      </ion-button>
     }
-    <button
-      type="button"
-      class="btn primary"
-      [disabled]="open()"
+    <ion-button
+      [disabled]="!!open()"
       [attr.aria-busy]="phase === 'starting' && !open()"
       (click)="payments.pay(it)"
     >
       {{ 'account.pay' | t: { amount: it.owed | money: it.currency } }}
-    </button>
+    </ion-button>
   } @else if (receipt(); as receipt) {
-    <a class="btn" [routerLink]="['/account/payments', receipt.id]">{{ 'bills.viewReceipt' | t }}</a>
+    <ion-button fill="outline" [routerLink]="['/account/payments', receipt.id]">{{
+      'bills.viewReceipt' | t
+    }}</ion-button>
   }
 </section>

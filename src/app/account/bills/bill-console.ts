@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import circleCheck from 'lucide-static/icons/circle-check.svg';
 import type { BillDetail } from '../../../shared/contract/bills';
 import { Banner } from '../../../shared/ui/banner';
@@ -16,7 +18,18 @@ import { billLamp } from './bill-lamp';
 /** What is owed on a bill, the way to pay it, and how paying is going. */
 @Component({
   selector: 'app-bill-console',
-  imports: [Banner, DayPipe, FailureBanner, InstantPipe, MoneyPipe, Ring, RouterLink, TextPipe],
+  imports: [
+    Banner,
+    DayPipe,
+    FailureBanner,
+    InstantPipe,
+    IonButton,
+    IonRouterLink,
+    MoneyPipe,
+    Ring,
+    RouterLink,
+    TextPipe,
+  ],
   templateUrl: './bill-console.html',
   styles: `
     .waiting {
@@ -25,7 +38,7 @@ import { billLamp } from './bill-lamp';
       --size: 28px;
       --stroke: 8;
     }
-    .btn + .btn {
+    ion-button + ion-button {
       margin-top: 0;
     }
     app-banner,

@@ -40,7 +40,6 @@ import { BillLines } from './bill-lines';
   template: `
     @let bill = source().value();
     <app-page
-      #page
       back="/account"
       [heading]="bill ? (bill.period | day: 'month') : ('bills.bill' | t)"
       [sources]="[source()]"
@@ -61,10 +60,8 @@ import { BillLines } from './bill-lines';
           </div>
           <app-failure class="pad" [of]="pdf.failure()" />
           <app-bill-changes [bill]="bill" />
-          @if (page.painted()) {
-            <app-bill-lines [bill]="bill" />
-          }
-          @if (page.painted() && bill.payments.length > 0) {
+          <app-bill-lines [bill]="bill" />
+          @if (bill.payments.length > 0) {
             <h2 class="section-label">{{ 'bills.payments' | t }}</h2>
             <div class="rows">
               @for (payment of bill.payments; track payment.id) {

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import receipt from 'lucide-static/icons/receipt-text.svg';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { LoadMore } from '../../../shared/ui/load-more';
@@ -12,12 +14,24 @@ import { PaymentRow } from './payment-row';
 
 @Component({
   selector: 'app-payments-page',
-  imports: [EmptyState, LoadMore, Page, PaymentRow, ResourceView, RouterLink, Row, TextPipe, VirtualList],
+  imports: [
+    EmptyState,
+    IonButton,
+    IonRouterLink,
+    LoadMore,
+    Page,
+    PaymentRow,
+    ResourceView,
+    RouterLink,
+    Row,
+    TextPipe,
+    VirtualList,
+  ],
   template: `
     <app-page back="/account" [heading]="'account.history' | t" [sources]="[history]">
       <app-resource [of]="history" [empty]="history.items().length === 0">
         <app-empty [icon]="icons.receipt" [heading]="'bills.noPayments' | t" [text]="'bills.historyHint' | t">
-          <a class="btn" routerLink="/account/bills">{{ 'bills.seeBills' | t }}</a>
+          <ion-button fill="outline" routerLink="/account/bills">{{ 'bills.seeBills' | t }}</ion-button>
         </app-empty>
         <app-virtual-list [label]="'account.history' | t">
           <app-payment-row *appRow="let payment of history.items()" [payment]="payment" />

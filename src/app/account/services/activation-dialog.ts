@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Quote, Service } from '../../../shared/contract/services';
 import type { Failure } from '../../../shared/failure';
 import { Banner } from '../../../shared/ui/banner';
@@ -16,7 +17,7 @@ export interface Offer {
 /** The price before the purchase. */
 @Component({
   selector: 'app-activation-dialog',
-  imports: [Banner, DayPipe, Dialog, FailureBanner, MoneyPipe, TextPipe],
+  imports: [Banner, DayPipe, Dialog, FailureBanner, IonButton, MoneyPipe, TextPipe],
   template: `
     @let service = offer().service;
     @let quote = offer().quote;
@@ -55,10 +56,10 @@ export interface Offer {
       </dl>
       <app-failure [of]="failure()" />
       <div class="actions">
-        <button type="button" class="btn" (click)="cancelled.emit()">{{ 'shell.cancel' | t }}</button>
-        <button type="button" class="btn primary" [attr.aria-busy]="busy()" (click)="confirm($event)">
+        <ion-button fill="outline" (click)="cancelled.emit()">{{ 'shell.cancel' | t }}</ion-button>
+        <ion-button [attr.aria-busy]="busy()" (click)="confirm($event)">
           {{ 'services.confirm.order' | t }}
-        </button>
+        </ion-button>
       </div>
     </app-dialog>
   `,

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import unplug from 'lucide-static/icons/unplug.svg';
 import wrench from 'lucide-static/icons/wrench.svg';
 import { EmptyState } from '../../../shared/ui/empty-state';
@@ -17,6 +19,8 @@ import { ServiceRow } from './service-row';
   imports: [
     EmptyState,
     Icon,
+    IonButton,
+    IonRouterLink,
     Page,
     ResourceView,
     RouterLink,
@@ -35,7 +39,7 @@ import { ServiceRow } from './service-row';
     >
       <app-resource skeleton="console" [of]="store.sources" [empty]="!line">
         <app-empty [icon]="icons.unplug" [heading]="'services.connectionGone' | t">
-          <a class="btn" routerLink="/account">{{ 'services.toAccount' | t }}</a>
+          <ion-button fill="outline" routerLink="/account">{{ 'services.toAccount' | t }}</ion-button>
         </app-empty>
         @if (line) {
           @let kind = 'services.kind.' + line.kind | t;

@@ -2,7 +2,7 @@
 <app-page back="/account" [heading]="item?.name ?? ('services.service' | t)" [sources]="store.sources">
   <app-resource skeleton="console" [of]="store.sources" [empty]="!item">
     <app-empty [icon]="icons.packageX" [heading]="'services.notOffered' | t">
-      <a class="btn" routerLink="/account">{{ 'services.toAccount' | t }}</a>
+      <ion-button fill="outline" routerLink="/account">{{ 'services.toAccount' | t }}</ion-button>
     </app-empty>
     @if (item) {
       <section class="console">
@@ -31,13 +31,13 @@
         @if (item.state !== 'pending') {
           <app-failure [of]="ask.failure()" />
           @if (item.state === 'active') {
-            <button type="button" class="btn" [attr.aria-busy]="ask.busy()" (click)="ask.run(item)">
+            <ion-button fill="outline" [attr.aria-busy]="ask.busy()" (click)="ask.run(item)">
               {{ 'services.deactivate' | t }}
-            </button>
+            </ion-button>
           } @else if (item.onSale) {
-            <button type="button" class="btn primary" [attr.aria-busy]="ask.busy()" (click)="ask.run(item)">
+            <ion-button [attr.aria-busy]="ask.busy()" (click)="ask.run(item)">
               {{ (item.state === 'failed' ? 'shell.retry' : 'services.activate') | t }}
-            </button>
+            </ion-button>
           } @else {
             <p class="quiet">{{ 'services.notOffered' | t }}</p>
           }

@@ -13,6 +13,8 @@ import {
   type ElementRef,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import packageX from 'lucide-static/icons/package-x.svg';
 import type { OrderAction } from '../../../shared/contract/orders';
 import type { Service } from '../../../shared/contract/services';
@@ -38,6 +40,8 @@ import { ServiceLamp } from './service-lamp';
     ConnectionRow,
     EmptyState,
     FailureBanner,
+    IonButton,
+    IonRouterLink,
     MoneyPipe,
     Page,
     ResourceView,

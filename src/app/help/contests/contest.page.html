@@ -16,9 +16,9 @@
           }
         </p>
         @if (contest.state === 'open' && !contest.entered) {
-          <button type="button" class="btn primary" [attr.aria-busy]="enter.busy()" (click)="enter.run()">
+          <ion-button [attr.aria-busy]="enter.busy()" (click)="enter.run()">
             {{ 'contests.enter' | t }}
-          </button>
+          </ion-button>
           <p class="quiet small">{{ 'contests.consent' | t }}</p>
         }
         <app-failure [of]="enter.failure()" />

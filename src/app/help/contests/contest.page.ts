@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import externalLink from 'lucide-static/icons/external-link.svg';
 import gift from 'lucide-static/icons/gift.svg';
 import ticket from 'lucide-static/icons/ticket.svg';
@@ -15,7 +16,7 @@ import { ContestLamp } from './contest-lamp';
 
 @Component({
   selector: 'app-contest-page',
-  imports: [ContestLamp, FailureBanner, Icon, InstantPipe, Page, ResourceView, RichText, TextPipe],
+  imports: [ContestLamp, FailureBanner, Icon, InstantPipe, IonButton, Page, ResourceView, RichText, TextPipe],
   templateUrl: './contest.page.html',
   styles: `
     .text {

@@ -1,5 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import { FormControl, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { IonTextarea } from '@ionic/angular/ion-textarea';
 import type { AbuseReason } from '../../../shared/contract/forum';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -11,37 +15,36 @@ import { ForumStore } from '../../../store/help/forum.store';
 
 @Component({
   selector: 'app-abuse-form',
-  imports: [FailureBanner, Field, ReactiveFormsModule, TextPipe],
+  imports: [
+    FailureBanner,
+    Field,
+    IonButton,
+    IonRadio,
+    IonRadioGroup,
+    IonTextarea,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="send.run()">
-      <div role="radiogroup" [attr.aria-label]="'forum.reason' | t">
+      <ion-radio-group formControlName="reason" [attr.aria-label]="'forum.reason' | t">
         @for (reason of reasons; track reason) {
-          <label
-            ><input type="radio" formControlName="reason" [value]="reason" />{{
-              'forum.reasons.' + reason | t
-            }}</label
-          >
+          <ion-radio labelPlacement="end" justify="start" [value]="reason">{{
+            'forum.reasons.' + reason | t
+          }}</ion-radio>
         }
-      </div>
+      </ion-radio-group>
       <app-field [label]="'forum.note' | t" [counter]="limit">
-        <textarea formControlName="note" rows="2"></textarea>
+        <ion-textarea formControlName="note" [rows]="2" autocapitalize="sentences" [spellcheck]="true" />
       </app-field>
       <app-failure [of]="send.failure()" />
       <div class="actions">
-        <button type="button" class="btn" (click)="closed.emit()">{{ 'shell.cancel' | t }}</button>
-        <button type="submit" class="btn primary" [attr.aria-busy]="send.busy()">
+        <ion-button fill="outline" (click)="closed.emit()">{{ 'shell.cancel' | t }}</ion-button>
+        <ion-button type="submit" [attr.aria-busy]="send.busy()">
           {{ 'forum.sendReport' | t }}
-        </button>
+        </ion-button>
       </div>
     </form>
-  `,
-  styles: `
-    label {
-      display: flex;
-      align-items: center;
-      gap: 12px;
-      min-height: 44px;
-    }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })

@@ -72,8 +72,8 @@
   } @else if (discussion?.locked) {
     <p pageFooter class="quiet small">{{ 'forum.closedText' | t }}</p>
   } @else if (discussion && !gone()) {
-    <button #replyButton pageFooter type="button" class="btn primary" (click)="startReply()">
+    <ion-button #replyButton pageFooter (click)="startReply()">
       <app-icon [svg]="icons.reply" />{{ 'forum.reply' | t }}
-    </button>
+    </ion-button>
   }
 </app-page>

@@ -10,14 +10,16 @@ import {
   linkedSignal,
   signal,
   viewChild,
-  type ElementRef,
+  ElementRef,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import eyeOff from 'lucide-static/icons/eye-off.svg';
 import reply from 'lucide-static/icons/reply.svg';
 import type { NewDiscussion, Post } from '../../../shared/contract/forum';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { Icon } from '../../../shared/ui/icon';
 import { LoadMore } from '../../../shared/ui/load-more';
+import { focusButton } from '../../../shared/focus';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
@@ -38,6 +40,7 @@ const REPLIES_IN_SIGHT = 2;
   imports: [
     EmptyState,
     Icon,
+    IonButton,
     LoadMore,
     Page,
     PostForm,
@@ -70,7 +73,9 @@ export class DiscussionPage {
   private readonly page = viewChild.required(Page);
   private readonly list = viewChild(VirtualList);
   private readonly form = viewChild(PostForm);
-  private readonly replyButton = viewChild<ElementRef<HTMLElement>>('replyButton');
+  private readonly replyButton = viewChild<unknown, ElementRef<HTMLElement>>('replyButton', {
+    read: ElementRef,
+  });
 
   protected readonly icons = { eyeOff, reply };
   protected readonly chosen = signal<Post | undefined>(undefined);
@@ -137,7 +142,7 @@ export class DiscussionPage {
 
   protected stopReply(): void {
     this.store.wantsToReplyTo.set(undefined);
-    this.afterRender(() => this.replyButton()?.nativeElement.focus());
+    this.afterRender(() => focusButton(this.replyButton()?.nativeElement));
   }
 
   private afterRender(run: () => void): void {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { action } from '../../../shared/action';
 import { Banner } from '../../../shared/ui/banner';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -12,7 +13,18 @@ import { NicknameForm } from './nickname-form';
 
 @Component({
   selector: 'app-forum-profile-page',
-  imports: [Banner, FailureBanner, InstantPipe, NicknameForm, Page, ResourceView, Row, TextPipe, VirtualList],
+  imports: [
+    Banner,
+    FailureBanner,
+    InstantPipe,
+    IonButton,
+    NicknameForm,
+    Page,
+    ResourceView,
+    Row,
+    TextPipe,
+    VirtualList,
+  ],
   template: `
     <app-page back="/help/forum" [heading]="'forum.profile' | t" [sources]="sources">
       <app-resource [of]="sources">
@@ -42,9 +54,9 @@ import { NicknameForm } from './nickname-form';
         <app-virtual-list [label]="'forum.blockedMembers' | t">
           <div *appRow="let member of blocked" class="row">
             <span class="row-main row-title">{{ member.nickname }}</span>
-            <button type="button" class="btn link compact" (click)="unblock.run(member.id)">
+            <ion-button fill="clear" size="small" (click)="unblock.run(member.id)">
               {{ 'forum.unblock' | t }}<span class="sr-only">{{ member.nickname }}</span>
-            </button>
+            </ion-button>
           </div>
         </app-virtual-list>
         <app-failure class="pad" [of]="unblock.failure()" />

@@ -1,13 +1,8 @@
 <app-page #page back="/help" [heading]="'help.forum' | t" [sources]="sources()">
-  <button
-    pageActions
-    type="button"
-    class="icon-btn"
-    [attr.aria-label]="'forum.profile' | t"
-    (click)="open('/help/forum/profile')"
-  >
+  <ion-button pageActions fill="clear" class="icon-btn" (click)="open('/help/forum/profile')">
     <app-icon [svg]="icons.userRound" />
-  </button>
+    <span class="sr-only">{{ 'forum.profile' | t }}</span>
+  </ion-button>
   <app-search pageToolbar [label]="'forum.search' | t" [(value)]="typed" (valueChange)="page.scrollToTop()" />
   @if (!results()) {
     <app-contest-strip [contests]="contests.value()?.items ?? []" />
@@ -63,7 +58,7 @@
       <app-load-more [of]="discussions" />
     </app-resource>
   }
-  <button pageFooter type="button" class="btn primary" (click)="open('/help/forum/new')">
+  <ion-button pageFooter (click)="open('/help/forum/new')">
     <app-icon [svg]="icons.plus" />{{ 'forum.new' | t }}
-  </button>
+  </ion-button>
 </app-page>

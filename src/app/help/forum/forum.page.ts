@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import messagesSquare from 'lucide-static/icons/messages-square.svg';
 import plus from 'lucide-static/icons/plus.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
@@ -29,6 +30,7 @@ import { DiscussionRow } from './discussion-row';
     DiscussionRow,
     EmptyState,
     Icon,
+    IonButton,
     LoadMore,
     Page,
     ResourceView,

@@ -17,6 +17,9 @@ import {
   Validators,
   type AbstractControl,
 } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { IonInput } from '@ionic/angular/ion-input';
 import chevronDown from 'lucide-static/icons/chevron-down.svg';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -30,11 +33,22 @@ import { Icon } from '../../../shared/ui/icon';
 
 @Component({
   selector: 'app-nickname-form',
-  imports: [FailureBanner, Field, Icon, ReactiveFormsModule, ResourceView, RichText, TextPipe],
+  imports: [
+    FailureBanner,
+    Field,
+    Icon,
+    IonButton,
+    IonCheckbox,
+    IonInput,
+    ReactiveFormsModule,
+    ResourceView,
+    RichText,
+    TextPipe,
+  ],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="save.run()">
       <app-field [label]="'forum.nickname' | t" [hint]="'forum.nicknameHint' | t"
-        ><input formControlName="nickname" autocomplete="nickname"
+        ><ion-input formControlName="nickname" autocomplete="nickname"
       /></app-field>
       <app-resource [of]="store.terms">
         @if (store.terms.value(); as terms) {
@@ -43,34 +57,25 @@ import { Icon } from '../../../shared/ui/icon';
             <app-rich-text class="small" [text]="terms.text" />
           </details>
           @if (!joined()) {
-            <label class="accept"
-              ><input
-                type="checkbox"
-                formControlName="acceptsTerms"
-                aria-describedby="terms-error"
-                [attr.aria-invalid]="unaccepted()"
-              />{{ 'forum.accept' | t }}</label
-            >
+            <ion-checkbox formControlName="acceptsTerms" labelPlacement="end" justify="start">{{
+              'forum.accept' | t
+            }}</ion-checkbox>
             @if (unaccepted()) {
-              <p id="terms-error" class="small toned" data-tone="bad" role="alert">
+              <p class="small toned unaccepted" data-tone="bad" role="alert">
                 {{ 'forum.acceptNeeded' | t }}
               </p>
             }
           }
           <app-failure [of]="save.failure()" />
-          <button type="submit" class="btn primary" [attr.aria-busy]="save.busy()" (click)="tried.set(true)">
+          <ion-button type="submit" [attr.aria-busy]="save.busy()" (click)="tried.set(true)">
             {{ submitLabel() }}
-          </button>
+          </ion-button>
         }
       </app-resource>
     </form>
   `,
   styles: `
-    .accept {
-      display: flex;
-      align-items: center;
-      gap: 12px;
-      min-height: 44px;
+    ion-checkbox {
       font-weight: 600;
     }
     summary {
@@ -90,7 +95,7 @@ import { Icon } from '../../../shared/ui/icon';
     details {
       margin-block: -8px;
     }
-    #terms-error {
+    .unaccepted {
       margin-top: -16px;
     }
   `,

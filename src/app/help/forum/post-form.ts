@@ -9,10 +9,14 @@ import {
   signal,
   untracked,
   viewChild,
-  type ElementRef,
 } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import { FormControl, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonSelect } from '@ionic/angular/ion-select';
+import { IonSelectOption } from '@ionic/angular/ion-select-option';
+import { IonTextarea } from '@ionic/angular/ion-textarea';
 import type { ForumCategory, NewDiscussion } from '../../../shared/contract/forum';
 import { problemCode } from '../../../shared/failure';
 import { LIMITS } from '../../../shared/limits';
@@ -30,37 +34,59 @@ import { NicknameForm } from './nickname-form';
 /** Every form that writes to the forum. It keeps a draft, and asks for a nickname when the server wants one. */
 @Component({
   selector: 'app-post-form',
-  imports: [Dialog, FailureBanner, Field, NicknameForm, ReactiveFormsModule, TextPipe],
+  imports: [
+    Dialog,
+    FailureBanner,
+    Field,
+    IonButton,
+    IonInput,
+    IonSelect,
+    IonSelectOption,
+    IonTextarea,
+    NicknameForm,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   template: `
     <form class="stack" [class.brief]="kind() === 'reply'" [formGroup]="form" (ngSubmit)="submit.run()">
       @if (kind() === 'discussion') {
         <app-field [label]="'forum.category' | t">
-          <select formControlName="category">
+          <ion-select formControlName="category">
             @for (category of categories; track category) {
-              <option [value]="category">{{ 'help.category.' + category | t }}</option>
+              <ion-select-option [value]="category">{{ 'help.category.' + category | t }}</ion-select-option>
             }
-          </select>
+          </ion-select>
         </app-field>
       }
       @if (kind() !== 'reply') {
         <app-field [label]="'forum.title' | t" [counter]="limits.discussionTitle"
-          ><input formControlName="title" autocomplete="off"
+          ><ion-input
+            formControlName="title"
+            autocapitalize="sentences"
+            [spellcheck]="true"
+            [autocorrect]="true"
         /></app-field>
       }
       <ng-content />
       <app-field
+        #body
         [label]="(kind() === 'reply' ? 'forum.yourReply' : 'forum.body') | t"
         [hint]="'forum.public' | t"
         [counter]="bodyLimit()"
       >
-        <textarea #body formControlName="body" [rows]="kind() === 'reply' ? 3 : 6"></textarea>
+        <ion-textarea
+          formControlName="body"
+          [rows]="kind() === 'reply' ? 3 : 6"
+          autocapitalize="sentences"
+          [spellcheck]="true"
+        />
       </app-field>
       <app-failure [of]="submit.failure()" />
       <div class="actions">
-        <button type="button" class="btn" (click)="discard()">{{ 'shell.cancel' | t }}</button>
-        <button type="submit" class="btn primary" [attr.aria-busy]="submit.busy()">
+        <ion-button fill="outline" (click)="discard()">{{ 'shell.cancel' | t }}</ion-button>
+        <ion-button type="submit" [attr.aria-busy]="submit.busy()">
           {{ submitLabel() }}
-        </button>
+        </ion-button>
       </div>
     </form>
     @if (joining()) {
@@ -95,7 +121,7 @@ export class PostForm {
 
   private readonly drafts = inject(ForumDraftsStore);
   private readonly confirm = inject(Confirm);
-  private readonly body = viewChild.required<ElementRef<HTMLElement>>('body');
+  private readonly body = viewChild.required<Field>('body');
   protected readonly categories = FORUM_CATEGORIES;
   protected readonly limits = LIMITS;
   protected readonly bodyLimit = computed(() =>
@@ -133,7 +159,7 @@ export class PostForm {
   }
 
   focus(): void {
-    this.body().nativeElement.focus();
+    void this.body().focus();
   }
 
   protected async discard(): Promise<void> {

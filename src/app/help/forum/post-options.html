@@ -31,9 +31,9 @@
         }
       </div>
       <app-failure [of]="perform.failure()" />
-      <button type="button" class="btn" [attr.aria-busy]="perform.busy()" (click)="closed.emit()">
+      <ion-button fill="outline" [attr.aria-busy]="perform.busy()" (click)="closed.emit()">
         {{ 'shell.cancel' | t }}
-      </button>
+      </ion-button>
     </app-dialog>
   }
   @case ('edit') {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import ban from 'lucide-static/icons/ban.svg';
 import circleCheck from 'lucide-static/icons/circle-check.svg';
 import flag from 'lucide-static/icons/flag.svg';
@@ -20,7 +21,7 @@ import { AbuseForm } from './abuse-form';
 /** What a customer can do with one post. */
 @Component({
   selector: 'app-post-options',
-  imports: [Dialog, FailureBanner, Icon, PostForm, AbuseForm, TextPipe],
+  imports: [AbuseForm, Dialog, FailureBanner, Icon, IonButton, PostForm, TextPipe],
   templateUrl: './post-options.html',
   styles: `
     .rows {

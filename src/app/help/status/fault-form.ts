@@ -1,6 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, type OnInit } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonSelect } from '@ionic/angular/ion-select';
+import { IonSelectOption } from '@ionic/angular/ion-select-option';
+import { IonTextarea } from '@ionic/angular/ion-textarea';
 import type { Connection } from '../../../shared/contract/services';
 import { LIMITS } from '../../../shared/limits';
 import { Clock } from '../../../shared/clock';
@@ -17,22 +22,32 @@ const MATCHES_SHOWN = 3;
 
 @Component({
   selector: 'app-fault-form',
-  imports: [FailureBanner, Field, NoticeView, ReactiveFormsModule, TextPipe],
+  imports: [
+    FailureBanner,
+    Field,
+    IonButton,
+    IonInput,
+    IonSelect,
+    IonSelectOption,
+    IonTextarea,
+    NoticeView,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   template: `
     <form [formGroup]="form" (ngSubmit)="send.run()">
       <div class="pad stack">
         <app-field [label]="'services.connection' | t">
-          <select formControlName="connectionId">
-            <option value="" disabled>{{ 'status.report.choose' | t }}</option>
+          <ion-select formControlName="connectionId" [placeholder]="'status.report.choose' | t">
             @for (line of connections(); track line.id) {
-              <option [value]="line.id">
+              <ion-select-option [value]="line.id">
                 {{ 'services.kind.' + line.kind | t }} · {{ line.displayNumber }}
-              </option>
+              </ion-select-option>
             }
-          </select>
+          </ion-select>
         </app-field>
         <app-field [label]="'status.place' | t" [hint]="'status.report.placeHint' | t">
-          <input formControlName="area" autocomplete="address-level2" />
+          <ion-input formControlName="area" autocomplete="address-level2" autocapitalize="words" />
         </app-field>
       </div>
       <div aria-live="polite">
@@ -53,12 +68,17 @@ const MATCHES_SHOWN = 3;
       </div>
       <div class="pad stack">
         <app-field [label]="'status.report.what' | t" [hint]="'status.report.whatHint' | t" [counter]="limit">
-          <textarea formControlName="description" rows="4"></textarea>
+          <ion-textarea
+            formControlName="description"
+            [rows]="4"
+            autocapitalize="sentences"
+            [spellcheck]="true"
+          />
         </app-field>
         <app-failure [of]="send.failure()" />
-        <button class="btn primary" [attr.aria-busy]="send.busy()">
+        <ion-button type="submit" [attr.aria-busy]="send.busy()">
           {{ (matches().length > 0 ? 'status.report.sendAnyway' : 'status.report.send') | t }}
-        </button>
+        </ion-button>
       </div>
     </form>
   `,

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { FormGroup, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonTextarea } from '@ionic/angular/ion-textarea';
 import type { Bill, BillLine } from '../../../shared/contract/bills';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -11,7 +13,17 @@ import { LineNumberPipe } from '../../line-number.pipe';
 
 @Component({
   selector: 'app-question-form',
-  imports: [DayPipe, FailureBanner, Field, LineNumberPipe, MoneyPipe, ReactiveFormsModule, TextPipe],
+  imports: [
+    DayPipe,
+    FailureBanner,
+    Field,
+    IonButton,
+    IonTextarea,
+    LineNumberPipe,
+    MoneyPipe,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   template: `
     <section class="console">
       <h2 class="console-label">{{ 'status.billOf' | t: { month: bill().period | day: 'month' } }}</h2>
@@ -23,12 +35,17 @@ import { LineNumberPipe } from '../../line-number.pipe';
     </section>
     <form class="pad stack" [formGroup]="form" (ngSubmit)="send.run()">
       <app-field [label]="'status.report.yourQuestion' | t" [counter]="limit">
-        <textarea formControlName="description" rows="4"></textarea>
+        <ion-textarea
+          formControlName="description"
+          [rows]="4"
+          autocapitalize="sentences"
+          [spellcheck]="true"
+        />
       </app-field>
       <app-failure [of]="send.failure()" />
-      <button class="btn primary" [attr.aria-busy]="send.busy()">
+      <ion-button type="submit" [attr.aria-busy]="send.busy()">
         {{ 'status.report.sendQuestion' | t }}
-      </button>
+      </ion-button>
     </form>
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,

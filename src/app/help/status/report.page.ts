@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import unplug from 'lucide-static/icons/unplug.svg';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { Page } from '../../../shared/ui/page';
@@ -14,7 +16,17 @@ import { QuestionForm } from './question-form';
 /** A fault, perhaps on `?connection=`, or a question about `?bill=` and `?line=`. */
 @Component({
   selector: 'app-report-page',
-  imports: [EmptyState, FaultForm, Page, QuestionForm, ResourceView, RouterLink, TextPipe],
+  imports: [
+    EmptyState,
+    FaultForm,
+    IonButton,
+    IonRouterLink,
+    Page,
+    QuestionForm,
+    ResourceView,
+    RouterLink,
+    TextPipe,
+  ],
   template: `
     <app-page
       back="/help"
@@ -29,7 +41,7 @@ import { QuestionForm } from './question-form';
           [icon]="icons.unplug"
           [heading]="(bill() ? 'status.report.noLine' : 'services.noConnections') | t"
         >
-          <a class="btn" routerLink="/more/contact">{{ 'status.report.contact' | t }}</a>
+          <ion-button fill="outline" routerLink="/more/contact">{{ 'status.report.contact' | t }}</ion-button>
         </app-empty>
         @if (question(); as about) {
           <app-question-form [bill]="about.bill" [index]="about.index" [line]="about.line" />

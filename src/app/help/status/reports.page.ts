@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import clipboardList from 'lucide-static/icons/clipboard-list.svg';
 import { Confirm } from '../../../shared/ui/confirm';
 import { EmptyState } from '../../../shared/ui/empty-state';
@@ -16,6 +18,8 @@ import { ReportView } from './report-view';
   imports: [
     EmptyState,
     InstantPipe,
+    IonButton,
+    IonRouterLink,
     LoadMore,
     Page,
     ReportView,
@@ -41,18 +45,18 @@ import { ReportView } from './report-view';
               <p class="row-sub">{{ item.refusal ?? ('status.reports.waitingHint' | t) }}</p>
               <div class="cluster">
                 @if (!item.refusal) {
-                  <button
-                    type="button"
-                    class="btn compact"
+                  <ion-button
+                    fill="outline"
+                    size="small"
                     [attr.aria-busy]="sending"
                     (click)="store.sendWaiting()"
                   >
                     {{ 'status.reports.sendNow' | t }}
-                  </button>
+                  </ion-button>
                 }
-                <button type="button" class="btn compact link" (click)="discard(item.id)">
+                <ion-button fill="clear" size="small" (click)="discard(item.id)">
                   {{ 'status.reports.delete' | t }}
-                </button>
+                </ion-button>
               </div>
             </app-report>
           }
@@ -65,7 +69,9 @@ import { ReportView } from './report-view';
             [heading]="'status.reports.none' | t"
             [text]="'status.reports.noneHint' | t"
           >
-            <a class="btn" routerLink="/help/status/report">{{ 'status.report.fault' | t }}</a>
+            <ion-button fill="outline" routerLink="/help/status/report">{{
+              'status.report.fault' | t
+            }}</ion-button>
           </app-empty>
           <h2 class="section-label">{{ 'status.reports.withUs' | t }}</h2>
           <app-virtual-list [rowHeight]="120" [label]="'status.reports.withUs' | t">

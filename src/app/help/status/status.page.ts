@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { Page } from '../../../shared/ui/page';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
@@ -10,7 +12,19 @@ import { NoticeView } from './notice-view';
 
 @Component({
   selector: 'app-status-page',
-  imports: [InstantPipe, NoticeView, Page, ResourceView, RouterLink, Row, SearchField, TextPipe, VirtualList],
+  imports: [
+    InstantPipe,
+    IonButton,
+    IonRouterLink,
+    NoticeView,
+    Page,
+    ResourceView,
+    RouterLink,
+    Row,
+    SearchField,
+    TextPipe,
+    VirtualList,
+  ],
   template: `
     @let verdict = store.verdict();
     <app-page back="/help" [heading]="'status.title' | t" [sources]="[store.notices]">
@@ -31,7 +45,9 @@ import { NoticeView } from './notice-view';
               {{ 'status.checked' | t: { time: snapshot.fetchedAt | instant: 'dayTime' } }}
             </p>
           }
-          <a class="btn" routerLink="/help/status/report">{{ 'status.report.fault' | t }}</a>
+          <ion-button fill="outline" routerLink="/help/status/report">{{
+            'status.report.fault' | t
+          }}</ion-button>
         </section>
         @if (store.nearby().length > 0) {
           <h2 class="section-label">{{ 'status.notices' | t }}</h2>
@@ -41,9 +57,9 @@ import { NoticeView } from './notice-view';
         </app-virtual-list>
         @if (elsewhere(); as count) {
           <div class="pad stack">
-            <button type="button" class="btn link" (click)="store.place.clear()">
+            <ion-button fill="clear" (click)="store.place.clear()">
               {{ 'status.elsewhere' | t: { count } }}
-            </button>
+            </ion-button>
           </div>
         }
       </app-resource>

@@ -2,16 +2,10 @@
 @let sending = send.busy();
 <app-page #page back="/more/mail" [heading]="'mail.compose.title' | t">
   @if (writing) {
-    <button
-      pageActions
-      type="button"
-      class="icon-btn"
-      [attr.aria-label]="'mail.discard.label' | t"
-      [disabled]="sending"
-      (click)="discard()"
-    >
+    <ion-button pageActions fill="clear" class="icon-btn" [disabled]="sending" (click)="discard()">
       <app-icon [svg]="icons.trash" />
-    </button>
+      <span class="sr-only">{{ 'mail.discard.label' | t }}</span>
+    </ion-button>
   }
 
   @if (mishap(); as result) {
@@ -26,49 +20,39 @@
       @if (result.copyFailed) {
         <p>{{ 'mail.outcome.noCopy' | t }}</p>
       }
-      <button type="button" class="btn primary" (click)="page.goBack()">{{ 'mail.outcome.done' | t }}</button>
+      <ion-button (click)="page.goBack()">{{ 'mail.outcome.done' | t }}</ion-button>
     </app-empty>
   } @else if (writing) {
     <!-- It has no submit button, so Enter in a field cannot send a half-written message. -->
     <form class="pad stack" [formGroup]="form">
       <div class="from cluster spread">
         <span class="quiet small">{{ 'mail.from' | t }} {{ session.address() }}</span>
-        <button
-          type="button"
-          class="btn link compact"
+        <ion-button
+          fill="clear"
+          size="small"
           [style.visibility]="showsCc() ? 'hidden' : null"
           (click)="showCc()"
         >
           {{ 'mail.compose.addCc' | t }}
-        </button>
+        </ion-button>
       </div>
       <app-field [label]="'mail.to' | t">
-        <input
-          formControlName="to"
-          inputmode="email"
-          autocomplete="off"
-          autocapitalize="none"
-          autocorrect="off"
-          spellcheck="false"
-          [readOnly]="sending"
-        />
+        <ion-input formControlName="to" inputmode="email" [readonly]="sending" />
       </app-field>
       @if (showsCc()) {
-        <app-field [label]="'mail.cc' | t">
-          <input
-            #ccField
-            formControlName="cc"
-            inputmode="email"
-            autocomplete="off"
-            autocapitalize="none"
-            autocorrect="off"
-            spellcheck="false"
-            [readOnly]="sending"
-          />
+        <app-field #ccField [label]="'mail.cc' | t">
+          <ion-input formControlName="cc" inputmode="email" [readonly]="sending" />
         </app-field>
       }
       <app-field [label]="'mail.compose.subject' | t">
-        <input formControlName="subject" dir="auto" autocomplete="off" [readOnly]="sending" />
+        <ion-input
+          formControlName="subject"
+          dir="auto"
+          [readonly]="sending"
+          autocapitalize="sentences"
+          [spellcheck]="true"
+          [autocorrect]="true"
+        />
       </app-field>
       <!-- Above the text, under which a long quotation would hide them. -->
       @if (draft().files.length > 0) {
@@ -80,21 +64,23 @@
                 <span class="row-title">{{ file.name }}</span>
                 <span class="row-sub figure">{{ file.size | fileSize }}</span>
               </span>
-              <button
-                type="button"
-                class="icon-btn"
-                [attr.aria-label]="'mail.compose.remove' | t: { name: file.name }"
-                [disabled]="sending"
-                (click)="removeFile(file)"
-              >
+              <ion-button fill="clear" class="icon-btn" [disabled]="sending" (click)="removeFile(file)">
                 <app-icon [svg]="icons.x" />
-              </button>
+                <span class="sr-only">{{ 'mail.compose.remove' | t: { name: file.name } }}</span>
+              </ion-button>
             </li>
           }
         </ul>
       }
-      <app-field [label]="'mail.compose.body' | t">
-        <textarea #bodyField formControlName="body" dir="auto" rows="10" [readOnly]="sending"></textarea>
+      <app-field #bodyField [label]="'mail.compose.body' | t">
+        <ion-textarea
+          formControlName="body"
+          dir="auto"
+          [rows]="10"
+          [readonly]="sending"
+          autocapitalize="sentences"
+          [spellcheck]="true"
+        />
       </app-field>
     </form>
 
@@ -118,25 +104,18 @@
       <app-failure [of]="send.failure() ?? attach.failure()" />
       <div class="cluster">
         <input #picker type="file" multiple hidden (change)="attach.run(picker)" />
-        <button
-          type="button"
-          class="btn"
+        <ion-button
+          fill="outline"
           [attr.aria-busy]="attach.busy()"
           [disabled]="sending"
           (click)="picker.click()"
         >
           <app-icon [svg]="icons.paperclip" />
           {{ 'mail.compose.attach' | t }}
-        </button>
-        <button
-          type="button"
-          class="btn primary send"
-          [attr.aria-busy]="sending"
-          [disabled]="attach.busy()"
-          (click)="send.run()"
-        >
+        </ion-button>
+        <ion-button class="send" [attr.aria-busy]="sending" [disabled]="attach.busy()" (click)="send.run()">
           {{ 'mail.compose.send' | t }}
-        </button>
+        </ion-button>
       </div>
     </div>
   }

@@ -12,7 +12,6 @@ import {
   untracked,
   viewChild,
   effect,
-  type ElementRef,
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import {
@@ -21,6 +20,9 @@ import {
   type AbstractControl,
   type ValidatorFn,
 } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonTextarea } from '@ionic/angular/ion-textarea';
 import circleAlert from 'lucide-static/icons/circle-alert.svg';
 import file from 'lucide-static/icons/file.svg';
 import paperclip from 'lucide-static/icons/paperclip.svg';
@@ -81,6 +83,9 @@ function recipients(least: number): ValidatorFn {
     Field,
     FileSizePipe,
     Icon,
+    IonButton,
+    IonInput,
+    IonTextarea,
     MailSignIn,
     Page,
     ReactiveFormsModule,
@@ -96,11 +101,10 @@ function recipients(least: number): ValidatorFn {
       margin-block: -12px;
       overflow-wrap: anywhere;
     }
-    .from .btn {
+    .from ion-button {
       margin-inline-end: -12px;
     }
-    textarea {
-      min-height: 12rem;
+    ion-textarea {
       line-height: 1.5;
       field-sizing: content;
     }
@@ -130,8 +134,8 @@ export class ComposePage {
   private readonly injector = inject(Injector);
   private readonly toasts = inject(Toasts);
   private readonly page = viewChild.required(Page);
-  private readonly bodyField = viewChild<ElementRef<HTMLTextAreaElement>>('bodyField');
-  private readonly ccField = viewChild<ElementRef<HTMLInputElement>>('ccField');
+  private readonly bodyField = viewChild<Field>('bodyField');
+  private readonly ccField = viewChild<Field>('ccField');
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
   protected readonly session = inject(MailSessionStore);
 
@@ -171,16 +175,17 @@ export class ComposePage {
     this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => this.change(this.form.getRawValue()));
     afterNextRender(() => {
       // A reply is written above its quotation.
-      const body = this.draft().inReplyTo ? this.bodyField()?.nativeElement : undefined;
-      body?.setSelectionRange(0, 0);
-      body?.focus({ preventScroll: true });
+      if (!this.draft().inReplyTo) return;
+      void this.bodyField()
+        ?.focus({ preventScroll: true })
+        .then((body) => body?.setSelectionRange(0, 0));
     });
     inject(DestroyRef).onDestroy(() => this.saveNow());
   }
 
   protected showCc(): void {
     this.showsCc.set(true);
-    afterNextRender(() => this.ccField()?.nativeElement.focus(), { injector: this.injector });
+    afterNextRender(() => void this.ccField()?.focus(), { injector: this.injector });
   }
 
   protected removeFile(removed: DraftFile): void {

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
@@ -12,7 +14,7 @@ import { MailSessionStore } from '../../../store/more/mail-session.store';
 /** Stands in for a mail screen's content while there is no mail token, so the customer keeps their place. */
 @Component({
   selector: 'app-mail-sign-in',
-  imports: [FailureBanner, Field, ReactiveFormsModule, TextPipe],
+  imports: [FailureBanner, Field, IonButton, IonInput, ReactiveFormsModule, TextPipe],
   template: `
     <section class="console">
       <h2 class="console-title">{{ 'mail.signIn.title' | t }}</h2>
@@ -20,17 +22,10 @@ import { MailSessionStore } from '../../../store/more/mail-session.store';
     </section>
     <form class="pad stack" [formGroup]="form" (ngSubmit)="signIn.run()">
       <app-field [label]="'mail.signIn.address' | t">
-        <input
-          formControlName="username"
-          inputmode="email"
-          autocomplete="section-mailbox username"
-          autocapitalize="none"
-          autocorrect="off"
-          spellcheck="false"
-        />
+        <ion-input formControlName="username" inputmode="email" autocomplete="section-mailbox username" />
       </app-field>
       <app-field [label]="'mail.signIn.password' | t">
-        <input
+        <ion-input
           formControlName="password"
           type="password"
           autocomplete="section-mailbox current-password"
@@ -38,7 +33,7 @@ import { MailSessionStore } from '../../../store/more/mail-session.store';
         />
       </app-field>
       <app-failure [of]="signIn.failure()" />
-      <button class="btn primary" [attr.aria-busy]="signIn.busy()">{{ 'shell.signIn' | t }}</button>
+      <ion-button type="submit" [attr.aria-busy]="signIn.busy()">{{ 'shell.signIn' | t }}</ion-button>
     </form>
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,

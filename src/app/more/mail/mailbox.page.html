@@ -20,9 +20,9 @@
     @let isInbox = store.folder() === 'inbox';
     <div class="address cluster spread">
       <span class="quiet small">{{ session.address() }}</span>
-      <button type="button" class="btn link compact" (click)="signOut()">
+      <ion-button fill="clear" size="small" (click)="signOut()">
         {{ 'mail.signOut.action' | t }}
-      </button>
+      </ion-button>
     </div>
     @if (!store.search() && drafts.drafts().length > 0) {
       <app-virtual-list class="drafts" [label]="'mail.drafts' | t">
@@ -64,8 +64,8 @@
     <app-mail-sign-in />
   }
   @if (session.signedIn()) {
-    <button pageFooter type="button" class="btn primary" (click)="write()">
+    <ion-button pageFooter (click)="write()">
       <app-icon [svg]="icons.squarePen" />{{ 'mail.compose.title' | t }}
-    </button>
+    </ion-button>
   }
 </app-page>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, effect, inject, linkedSignal } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import inbox from 'lucide-static/icons/inbox.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
 import sent from 'lucide-static/icons/send.svg';
@@ -29,6 +30,7 @@ const TYPING_PAUSE_MS = 400;
   imports: [
     EmptyState,
     Icon,
+    IonButton,
     LoadMore,
     MailRow,
     MailSignIn,

@@ -56,9 +56,10 @@ dt {
   overflow-wrap: anywhere;
 }
 
-.actions > .btn {
+.actions > ion-button {
   flex: 1 1 auto;
-  padding-inline: 12px;
+  --padding-start: 12px;
+  --padding-end: 12px;
 }
 
 @container page (min-width: 44rem) {

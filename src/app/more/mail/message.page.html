@@ -2,24 +2,24 @@
 <app-page back="/more/mail" [heading]="'mail.message.title' | t" [sources]="sources()">
   @if (mail) {
     <ng-container pageActions>
-      <button
-        type="button"
+      <ion-button
+        fill="clear"
         class="icon-btn"
-        [attr.aria-label]="'mail.message.markUnread' | t"
         [attr.aria-busy]="busyWith() === 'unread'"
         (click)="markUnread(mail)"
       >
         <app-icon [svg]="icons.unread" />
-      </button>
-      <button
-        type="button"
+        <span class="sr-only">{{ 'mail.message.markUnread' | t }}</span>
+      </ion-button>
+      <ion-button
+        fill="clear"
         class="icon-btn"
-        [attr.aria-label]="'mail.delete.action' | t"
         [attr.aria-busy]="busyWith() === 'delete'"
         (click)="delete(mail)"
       >
         <app-icon [svg]="icons.trash" />
-      </button>
+        <span class="sr-only">{{ 'mail.delete.action' | t }}</span>
+      </ion-button>
     </ng-container>
   }
 
@@ -50,10 +50,10 @@
               }
             </dl>
             @if (hasOthers()) {
-              <button type="button" class="btn link compact reply-all" (click)="reply(mail, true)">
+              <ion-button fill="clear" size="small" class="reply-all" (click)="reply(mail, true)">
                 <app-icon [svg]="icons.replyAll" />
                 {{ 'mail.message.replyAll' | t }}
-              </button>
+              </ion-button>
             }
           </div>
           @if (mail.partial) {
@@ -62,14 +62,9 @@
           @if (mail.hasRemoteImages && !remoteImages()) {
             <app-banner tone="accent" [icon]="icons.imageOff">
               {{ 'mail.message.imagesHidden' | t }}
-              <button
-                type="button"
-                class="btn link compact"
-                [attr.aria-label]="'mail.message.showImages' | t"
-                (click)="remoteImages.set(true)"
-              >
+              <ion-button fill="clear" size="small" (click)="remoteImages.set(true)">
                 {{ 'mail.message.show' | t }}
-              </button>
+              </ion-button>
             </app-banner>
           }
         </div>
@@ -124,10 +119,10 @@
 
   @if (mail) {
     <div pageFooter class="actions">
-      <button type="button" class="btn primary" (click)="reply(mail, false)">
+      <ion-button (click)="reply(mail, false)">
         {{ 'mail.message.reply' | t }}
-      </button>
-      <button type="button" class="btn" (click)="forward(mail)">{{ 'mail.message.forward' | t }}</button>
+      </ion-button>
+      <ion-button fill="outline" (click)="forward(mail)">{{ 'mail.message.forward' | t }}</ion-button>
     </div>
   }
 </app-page>

@@ -8,6 +8,7 @@ import {
   viewChild,
 } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import download from 'lucide-static/icons/download.svg';
 import file from 'lucide-static/icons/file.svg';
 import imageOff from 'lucide-static/icons/image-off.svg';
@@ -40,7 +41,18 @@ const MAX_LINKED_LENGTH = 50_000;
 
 @Component({
   selector: 'app-message-page',
-  imports: [Banner, FileSizePipe, HtmlFrame, Icon, InstantPipe, MailSignIn, Page, ResourceView, TextPipe],
+  imports: [
+    Banner,
+    FileSizePipe,
+    HtmlFrame,
+    Icon,
+    InstantPipe,
+    IonButton,
+    MailSignIn,
+    Page,
+    ResourceView,
+    TextPipe,
+  ],
   templateUrl: './message.page.html',
   styleUrl: './message.page.css',
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -7,6 +7,7 @@ import {
   input,
   untracked,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import externalLink from 'lucide-static/icons/external-link.svg';
 import newspaper from 'lucide-static/icons/newspaper.svg';
 import share from 'lucide-static/icons/share-2.svg';
@@ -19,7 +20,7 @@ import { NewsStore } from '../../../store/more/news.store';
 
 @Component({
   selector: 'app-news-item-page',
-  imports: [EmptyState, Icon, InstantPipe, Page, ResourceView, TextPipe],
+  imports: [EmptyState, Icon, InstantPipe, IonButton, Page, ResourceView, TextPipe],
   template: `
     <app-page
       back="/more/news"
@@ -41,13 +42,13 @@ import { NewsStore } from '../../../store/more/news.store';
             <p class="prose">{{ item.body }}</p>
             <div class="actions">
               @if (item.url) {
-                <a class="btn primary" target="_blank" rel="noopener" [href]="item.url">
+                <ion-button target="_blank" rel="noopener" [href]="item.url">
                   <app-icon [svg]="icons.externalLink" />{{ 'news.readMore' | t }}
-                </a>
+                </ion-button>
               }
-              <button type="button" class="btn" (click)="store.share(item)">
+              <ion-button fill="outline" (click)="store.share(item)">
                 <app-icon [svg]="icons.share" />{{ 'news.share' | t }}
-              </button>
+              </ion-button>
             </div>
           </div>
         </article>

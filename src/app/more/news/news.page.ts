@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import checkCheck from 'lucide-static/icons/check-check.svg';
 import newspaper from 'lucide-static/icons/newspaper.svg';
 import share from 'lucide-static/icons/share-2.svg';
@@ -18,6 +19,7 @@ import { NewsStore } from '../../../store/more/news.store';
   imports: [
     EmptyState,
     Icon,
+    IonButton,
     LoadMore,
     Page,
     RelativePipe,
@@ -29,15 +31,10 @@ import { NewsStore } from '../../../store/more/news.store';
   ],
   template: `
     <app-page back="/more" [heading]="'more.news' | t" [sources]="sources">
-      <button
-        pageActions
-        type="button"
-        class="icon-btn"
-        [attr.aria-label]="'news.markAllRead' | t"
-        (click)="markAllRead()"
-      >
+      <ion-button pageActions fill="clear" class="icon-btn" (click)="markAllRead()">
         <app-icon [svg]="icons.checkCheck" />
-      </button>
+        <span class="sr-only">{{ 'news.markAllRead' | t }}</span>
+      </ion-button>
       <app-resource [of]="store.archive" [empty]="store.inbox().length === 0">
         <app-empty [icon]="icons.newspaper" [heading]="'news.none' | t" [text]="'news.noneHint' | t" />
       </app-resource>

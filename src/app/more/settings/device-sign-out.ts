@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Dialog } from '../../../shared/ui/dialog';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { submission } from '../../../shared/forms';
@@ -11,7 +12,7 @@ import { CurrentPasswordField } from './current-password-field';
 
 @Component({
   selector: 'app-device-sign-out',
-  imports: [CurrentPasswordField, Dialog, FailureBanner, ReactiveFormsModule, TextPipe],
+  imports: [CurrentPasswordField, Dialog, FailureBanner, IonButton, ReactiveFormsModule, TextPipe],
   template: `
     <app-dialog [heading]="'settings.devices.question' | t: { name: name() }" (dismissed)="closed.emit()">
       <form class="stack" [formGroup]="form" (ngSubmit)="signOut.run()">
@@ -19,8 +20,10 @@ import { CurrentPasswordField } from './current-password-field';
         <app-current-password-field [control]="form.controls.password" />
         <app-failure [of]="signOut.failure()" />
         <div class="actions">
-          <button type="button" class="btn" (click)="closed.emit()">{{ 'shell.cancel' | t }}</button>
-          <button class="btn danger" [attr.aria-busy]="signOut.busy()">{{ 'settings.signOut' | t }}</button>
+          <ion-button fill="outline" (click)="closed.emit()">{{ 'shell.cancel' | t }}</ion-button>
+          <ion-button type="submit" fill="outline" color="danger" [attr.aria-busy]="signOut.busy()">{{
+            'settings.signOut' | t
+          }}</ion-button>
         </div>
       </form>
     </app-dialog>

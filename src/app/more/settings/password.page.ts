@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
@@ -13,7 +15,16 @@ import { CurrentPasswordField } from './current-password-field';
 
 @Component({
   selector: 'app-password-page',
-  imports: [CurrentPasswordField, FailureBanner, Field, Page, ReactiveFormsModule, TextPipe],
+  imports: [
+    CurrentPasswordField,
+    FailureBanner,
+    Field,
+    IonButton,
+    IonInput,
+    Page,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   template: `
     <app-page back="/more/settings" [heading]="'settings.password.title' | t">
       <form class="pad stack" [formGroup]="form" (ngSubmit)="save.run()">
@@ -23,17 +34,12 @@ import { CurrentPasswordField } from './current-password-field';
           [label]="'entry.newPassword' | t"
           [hint]="'entry.newPasswordHint' | t: { count: limits.newPassword.min }"
         >
-          <input
-            formControlName="newPassword"
-            type="password"
-            autocomplete="new-password"
-            autocapitalize="none"
-          />
+          <ion-input formControlName="newPassword" type="password" autocomplete="new-password" />
         </app-field>
         <app-failure [of]="save.failure()" />
-        <button class="btn primary" [attr.aria-busy]="save.busy()">
+        <ion-button type="submit" [attr.aria-busy]="save.busy()">
           {{ 'settings.password.title' | t }}
-        </button>
+        </ion-button>
       </form>
     </app-page>
   `,

@@ -4,9 +4,9 @@
     <app-banner tone="waiting" [icon]="icons.bellOff">
       {{ 'settings.access.' + access | t }}
       @if (access === 'prompt') {
-        <button type="button" class="btn link compact" (click)="permissions.askForNotifications()">
+        <ion-button fill="clear" size="small" (click)="permissions.askForNotifications()">
           {{ 'settings.allow' | t }}
-        </button>
+        </ion-button>
       }
     </app-banner>
   }
@@ -52,19 +52,14 @@
   <h2 class="section-label">{{ 'settings.hotspots' | t }}</h2>
   <div class="rows">
     <div class="row stack">
-      <label class="row-title" for="hotspot-username">{{ 'settings.hotspotUsername' | t }}</label>
-      <input
-        #username
-        id="hotspot-username"
-        class="input"
-        autocomplete="off"
-        autocapitalize="none"
-        spellcheck="false"
+      <span id="hotspot-username" class="row-title">{{ 'settings.hotspotUsername' | t }}</span>
+      <ion-input
+        aria-labelledby="hotspot-username"
         aria-describedby="hotspot-hint"
-        [maxLength]="limits.hotspotUsername.max"
+        [maxlength]="limits.hotspotUsername.max"
         [value]="settings.hotspotUsername.value()"
-        (input)="settings.hotspotUsername.set(username.value)"
-        (change)="settings.hotspotUsername.set(username.value.trim())"
+        (ionInput)="settings.hotspotUsername.set($event.detail.value ?? '')"
+        (ionChange)="settings.hotspotUsername.set($event.detail.value?.trim() ?? '')"
       />
       <span id="hotspot-hint" class="row-sub">{{ 'settings.hotspotHint' | t }}</span>
     </div>

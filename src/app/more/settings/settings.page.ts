@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
 import arrowUpRight from 'lucide-static/icons/arrow-up-right.svg';
 import bellOff from 'lucide-static/icons/bell-off.svg';
 import keyRound from 'lucide-static/icons/key-round.svg';
@@ -23,7 +25,7 @@ import { SignInGate } from '../../sign-in-gate';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [Banner, Icon, Page, RouterLink, Segmented, TextPipe, ToggleRow],
+  imports: [Banner, Icon, IonButton, IonInput, Page, RouterLink, Segmented, TextPipe, ToggleRow],
   templateUrl: './settings.page.html',
   styles: `
     app-banner {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { renderSVG } from 'uqr';
 import type { SecondFactorSetup } from '../../../shared/contract/session';
 import { isPhone } from '../../../shared/platform';
@@ -9,7 +10,7 @@ import { SecurityStore } from '../../../store/more/security.store';
 /** The key for the authenticator app, and the recovery codes. */
 @Component({
   selector: 'app-two-step-setup',
-  imports: [TextPipe],
+  imports: [IonButton, TextPipe],
   template: `
     <h2 class="section-label">{{ 'settings.twoStep.add' | t }}</h2>
     <div class="pad stack">
@@ -21,13 +22,13 @@ import { SecurityStore } from '../../../store/more/security.store';
       </div>
       <div class="actions">
         @if (isPhone) {
-          <a class="btn" target="_blank" rel="noopener" [href]="setup().uri">{{
+          <ion-button fill="outline" target="_blank" rel="noopener" [href]="setup().uri">{{
             'settings.twoStep.open' | t
-          }}</a>
+          }}</ion-button>
         }
-        <button type="button" class="btn" (click)="copy(setup().secret)">
+        <ion-button fill="outline" (click)="copy(setup().secret)">
           {{ 'settings.twoStep.copyKey' | t }}
-        </button>
+        </ion-button>
       </div>
     </div>
 
@@ -39,9 +40,9 @@ import { SecurityStore } from '../../../store/more/security.store';
           <li>{{ code }}</li>
         }
       </ul>
-      <button type="button" class="btn" (click)="copy(codeLines())">
+      <ion-button fill="outline" (click)="copy(codeLines())">
         {{ 'settings.twoStep.copyCodes' | t }}
-      </button>
+      </ion-button>
     </div>
   `,
   styles: `

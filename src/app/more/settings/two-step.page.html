@@ -15,16 +15,16 @@
         <app-current-password-field [control]="removal.controls.password" />
         <app-one-time-code-field [control]="removal.controls.oneTimeCode" />
         <app-failure [of]="turnOff.failure()" />
-        <button class="btn danger" [attr.aria-busy]="turnOff.busy()">
+        <ion-button type="submit" fill="outline" color="danger" [attr.aria-busy]="turnOff.busy()">
           {{ 'settings.twoStep.turnOff' | t }}
-        </button>
+        </ion-button>
       </form>
     } @else if (setup(); as setup) {
       <app-two-step-setup [setup]="setup" />
       <h2 class="section-label">{{ 'settings.twoStep.confirm' | t }}</h2>
       <form class="pad stack" [formGroup]="confirmation" (ngSubmit)="turnOn.run()">
         <app-field [label]="'entry.twoStep.app.label' | t" [hint]="'entry.twoStep.app.hint' | t">
-          <input
+          <ion-input
             class="figure"
             formControlName="oneTimeCode"
             inputmode="numeric"
@@ -34,9 +34,9 @@
         </app-field>
         <p class="quiet">{{ 'settings.password.text' | t }}</p>
         <app-failure [of]="turnOn.failure()" />
-        <button class="btn primary" [attr.aria-busy]="turnOn.busy()">
+        <ion-button type="submit" [attr.aria-busy]="turnOn.busy()">
           {{ 'settings.twoStep.turnOn' | t }}
-        </button>
+        </ion-button>
       </form>
     } @else {
       <section class="console">
@@ -46,9 +46,9 @@
       <form class="pad stack" [formGroup]="start" (ngSubmit)="begin.run()">
         <app-current-password-field [control]="start.controls.password" />
         <app-failure [of]="begin.failure()" />
-        <button class="btn primary" [attr.aria-busy]="begin.busy()">
+        <ion-button type="submit" [attr.aria-busy]="begin.busy()">
           {{ 'settings.twoStep.setUp' | t }}
-        </button>
+        </ion-button>
       </form>
     }
   </app-resource>

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, linkedSignal, viewChild } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
 import type { SecondFactorSetup } from '../../../shared/contract/session';
 import { ONE_TIME_CODE } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -22,6 +24,8 @@ import { TwoStepSetup } from './two-step-setup';
     CurrentPasswordField,
     FailureBanner,
     Field,
+    IonButton,
+    IonInput,
     OneTimeCodeField,
     Page,
     ReactiveFormsModule,

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import wifiOff from 'lucide-static/icons/wifi-off.svg';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { Page } from '../../../shared/ui/page';
@@ -14,21 +15,20 @@ import { SignInGate } from '../../sign-in-gate';
 
 @Component({
   selector: 'app-usage-page',
-  imports: [ConnectionRow, EmptyState, Page, ResourceView, Row, TextPipe, UsageGauge, VirtualList],
+  imports: [ConnectionRow, EmptyState, IonButton, Page, ResourceView, Row, TextPipe, UsageGauge, VirtualList],
   template: `
     <app-page back="/more" [heading]="'more.usage' | t" [sources]="sources()">
       <app-resource skeleton="console" [of]="store.reply" [empty]="!store.figures()">
         <app-empty [icon]="icons.wifiOff" [heading]="'usage.guidance' | t" [text]="'usage.vpn' | t">
-          <button
-            type="button"
-            class="btn"
+          <ion-button
+            fill="outline"
             [attr.aria-busy]="store.reply.state().loading"
             (click)="store.reply.refresh()"
           >
             {{ 'usage.checkAgain' | t }}
-          </button>
+          </ion-button>
           @if (!signedIn()) {
-            <button type="button" class="btn link" (click)="gate.pass()">{{ 'usage.signIn' | t }}</button>
+            <ion-button fill="clear" (click)="gate.pass()">{{ 'usage.signIn' | t }}</ion-button>
           }
         </app-empty>
         @if (store.figures(); as figures) {

@@ -15,14 +15,7 @@
 body {
   background: var(--ground);
   color: var(--text);
-  font:
-    1rem/1.4 -apple-system,
-    BlinkMacSystemFont,
-    'Segoe UI',
-    Roboto,
-    'Helvetica Neue',
-    Arial,
-    sans-serif;
+  font: 1rem/1.4 var(--ion-font-family);
   overflow-wrap: anywhere;
 }
 
@@ -79,41 +72,6 @@ button {
 
 [hidden] {
   display: none !important;
-}
-
-/* The few rules of Ionic's core.css that its router outlet needs. */
-.ion-page {
-  position: absolute;
-  inset: 0;
-  z-index: 0;
-  display: flex;
-  flex-direction: column;
-  contain: layout size style;
-}
-
-/* A screen that waits in the back stack keeps its layout, so that coming back costs only a paint. */
-.ion-page-hidden {
-  content-visibility: hidden;
-  pointer-events: none;
-}
-
-@supports not (content-visibility: hidden) {
-  .ion-page-hidden {
-    display: none;
-  }
-}
-
-.ion-page-invisible {
-  opacity: 0;
-}
-
-.md ion-router-outlet > .ion-page:not(.ion-page-invisible) {
-  animation: screen-in var(--fade) ease-out;
-}
-
-/* Ionic turns this off and on around each transition, which would restyle all of both screens twice. */
-.md app-page {
-  pointer-events: auto;
 }
 
 .figure {
@@ -185,6 +143,10 @@ app-icon svg {
 }
 
 /* If the app's script never arrives, this is the way out. */
+#splash a {
+  padding: 12px;
+}
+
 #splash:not(.failed) a {
   animation: withheld 12s step-end !important;
 }
@@ -199,12 +161,6 @@ app-icon svg {
 @keyframes spin {
   to {
     rotate: 1turn;
-  }
-}
-
-@keyframes screen-in {
-  from {
-    opacity: 0.3;
   }
 }
 

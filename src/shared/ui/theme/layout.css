@@ -93,12 +93,13 @@
   mask-image: radial-gradient(circle at 100% 0, #000, transparent 180px);
 }
 
-.console > :is(.btn, .actions) {
+.console > :is(ion-button, .actions) {
   margin-top: 8px;
 }
 
 /* The console's rings pass behind these. */
-.console :where(.btn, app-ring) {
+.console :where(ion-button, app-ring) {
+  border-radius: 8px;
   background: var(--console);
 }
 
@@ -113,7 +114,7 @@
 }
 
 @container page (min-width: 44rem) {
-  .console > .btn {
+  .console > ion-button {
     align-self: flex-start;
     min-width: 14rem;
   }
@@ -180,9 +181,4 @@
   border-radius: 4px;
   background: var(--hairline);
   animation: fade-in 900ms infinite alternate-reverse;
-}
-
-/* A toast must not hide the buttons at a screen's foot. */
-app-root:has(:not(.ion-page-hidden) > app-page > footer:not(:empty)) .toast {
-  margin-bottom: 64px;
 }

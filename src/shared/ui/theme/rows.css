@@ -69,7 +69,7 @@ a.row-main::before {
   inset: 0;
 }
 
-.row > button {
+.row > :is(button, ion-button) {
   position: relative;
 }
 

@@ -29,13 +29,6 @@
   --safe-right: var(--safe-area-inset-right, env(safe-area-inset-right, 0px));
   --safe-bottom: var(--safe-area-inset-bottom, env(safe-area-inset-bottom, 0px));
   --safe-left: var(--safe-area-inset-left, env(safe-area-inset-left, 0px));
-
-  --ion-background-color: var(--ground);
-  --ion-text-color: var(--text);
-  --ion-color-primary: var(--accent);
-  --ion-color-primary-contrast: var(--on-accent);
-  --ion-item-background: var(--surface);
-  --ion-item-border-color: var(--hairline);
 }
 
 :root[data-theme='light'] {

@@ -1,0 +1,30 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ToastOutlet } from '../../shared/ui/toast-outlet';
+import { ShellStore } from '../../store/shell/shell.store';
+import { keepFieldsAboveKeyboard } from '../shell/keyboard';
+import { startMail } from './mail';
+import { startNews } from './news';
+import { startPayments } from './payments';
+import { startReminders } from './reminders';
+import { startReports } from './reports';
+import { startWarmUp } from './warm-up';
+
+/** What goes on whichever screen is open. The shell defers it until the first screen has been drawn. */
+@Component({
+  selector: 'app-background',
+  imports: [ToastOutlet],
+  template: '<app-toast-outlet />',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+})
+export class Background {
+  constructor() {
+    void inject(ShellStore).updates.keepOffline();
+    keepFieldsAboveKeyboard();
+    startPayments();
+    startReminders();
+    startNews();
+    startReports();
+    startMail();
+    startWarmUp();
+  }
+}
