@@ -107,7 +107,7 @@ test.describe('by keyboard alone', { tag: '@web' }, () => {
     await type(field(page, 'Message'), 'Written without a mouse.');
     await use(button(page, 'Post'));
     await type(field(page, 'Nickname'), `Zebra ${customer.id}`);
-    await use(page.getByLabel('I accept the forum terms'), 'Space');
+    await use(page.getByRole('checkbox', { name: 'I accept the forum terms' }), 'Space');
     await use(button(page, 'Join and post'));
     await expect(heading(page, 'Discussion')).toBeFocused();
 

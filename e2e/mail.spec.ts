@@ -287,6 +287,7 @@ test('pages on, searches, and deletes only after confirmation', async ({
   await row(page, 'Note 2.').click();
   await button(page, 'Delete').click();
   await button(page, 'Cancel').click();
+  await expect(dialog(page)).toBeHidden();
   await button(page, 'Delete').click();
   await dialog(page).getByRole('button', { name: 'Delete' }).click();
   await expect(row(page, 'Note 3.')).toBeVisible();

@@ -150,11 +150,11 @@ test('a changed amount is shown again, and a checkout for the old one cannot be 
   pageErrors.allow(/409/);
   const bill = await addBill(demo.context, customer);
   await phone.launch(`/account/bills/${bill.id}`, { as: customer });
-  await expect(pay(page)).toHaveText('Pay €16.10');
+  await expect(pay(page)).toHaveAccessibleName('Pay €16.10');
   await payElsewhere(demo.context, bill, 600);
   await pay(page).click();
   await expect(panel(page)).toContainText('The amount has changed');
-  await expect(pay(page)).toHaveText('Pay €10.10');
+  await expect(pay(page)).toHaveAccessibleName('Pay €10.10');
   expect(phone.browser.isOpen).toBe(false);
 
   await pay(page).click();

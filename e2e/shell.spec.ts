@@ -116,7 +116,7 @@ test('a field stays above a keyboard that covers the page', async ({ phone, page
     expect(y + height).toBeLessThanOrEqual(400);
   }).toPass();
   await shot('keyboard');
-  await expect(page.getByRole('tablist')).toBeHidden();
+  await expect(page.getByRole('navigation')).toBeHidden();
 });
 
 test('an app that is too old asks to be updated', async ({ phone, page, demo, shot }) => {

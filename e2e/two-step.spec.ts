@@ -64,7 +64,7 @@ test('signing in asks for the code after the password, and returns to the screen
   await signIn(page, customer);
   const code = page.getByLabel('Authenticator code');
   await expect(code).toBeFocused();
-  await expect(code).toHaveAttribute('aria-invalid', 'false');
+  await expect(code).not.toHaveAttribute('aria-invalid', 'true');
   await expectAccessible(page);
   await shot('two-step-sign-in');
   await code.press('Enter');

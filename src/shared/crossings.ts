@@ -14,17 +14,17 @@ export class Crossings {
   private readonly router = inject(Router);
   private readonly byTab = new Map<string, Crossing>();
   private previous = '';
-  private isLink = true;
+  private isLink = false;
 
   constructor() {
+    // Neither a tap on the tab bar nor the notification that starts the app is a step to retrace.
+    const noteTap = ({ target }: Event): void => {
+      this.isLink = target instanceof Element && !target.closest('ion-tab-bar');
+    };
+    document.addEventListener('click', noteTap, { capture: true });
     this.router.events.subscribe((event) => {
       if (event instanceof NavigationEnd) this.arrive(event.urlAfterRedirects);
     });
-  }
-
-  /** Call before a move between tabs that Back must not undo: a tap on the tab bar, or Back itself. */
-  skipNext(): void {
-    this.isLink = false;
   }
 
   /** The link that led to the screen which shows now, if it came from another tab. */
@@ -39,7 +39,7 @@ export class Crossings {
 
   private arrive(to: string): void {
     const [from, isLink] = [this.previous, this.isLink];
-    [this.previous, this.isLink] = [to, true];
+    [this.previous, this.isLink] = [to, false];
     const [fromTab, toTab] = [tabOf(from), tabOf(to)];
     const { trigger, extras } = this.router.currentNavigation() ?? {};
     const crossing = this.byTab.get(toTab ?? '');

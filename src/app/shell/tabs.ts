@@ -7,7 +7,6 @@ import layoutGrid from 'lucide-static/icons/layout-grid.svg';
 import lifeBuoy from 'lucide-static/icons/life-buoy.svg';
 import mapPin from 'lucide-static/icons/map-pin.svg';
 import tv from 'lucide-static/icons/tv.svg';
-import { Crossings } from '../../shared/crossings';
 import { Icon } from '../../shared/ui/icon';
 import { TextPipe } from '../../shared/ui/pipes';
 import { UNREAD_NEWS } from '../../store/more/unread-news';
@@ -24,11 +23,7 @@ import { UNREAD_NEWS } from '../../store/more/unread-news';
         </div>
         <ion-tab-bar slot="bottom">
           @for (tab of entries; track tab.name) {
-            <ion-tab-button
-              [tab]="tab.name"
-              [href]="'/' + tab.name"
-              (ionTabButtonClick)="crossings.skipNext()"
-            >
+            <ion-tab-button [tab]="tab.name" [href]="'/' + tab.name">
               <span class="tab">
                 <app-icon [svg]="tab.icon" />
                 <span class="name">{{ 'shell.tabs.' + tab.name | t }}</span>
@@ -47,7 +42,6 @@ import { UNREAD_NEWS } from '../../store/more/unread-news';
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class Tabs {
-  protected readonly crossings = inject(Crossings);
   protected readonly unread = inject(UNREAD_NEWS);
   protected readonly entries = [
     { name: 'account', icon: gauge },

@@ -59,8 +59,18 @@ export class Dialog implements OnDestroy {
   protected readonly sheet = !matchMedia('(min-width: 40rem)').matches;
 
   ngOnDestroy(): void {
-    // The screen may move the focus at once, while the sheet is still sliding out.
-    this.modal().focusTrap = false;
-    void this.modal().dismiss();
+    // Ionic holds the focus until the sheet has left, so a screen that moves it at once gets it then.
+    let wanted: EventTarget | undefined;
+    const note = (event: Event): void => {
+      if (event.target instanceof Element && !event.target.closest('ion-modal'))
+        wanted = event.composedPath()[0];
+    };
+    addEventListener('focus', note, { capture: true });
+    void this.modal()
+      .dismiss()
+      .then(() => {
+        removeEventListener('focus', note, { capture: true });
+        if (wanted instanceof HTMLElement) wanted.focus({ preventScroll: true });
+      });
   }
 }

@@ -169,7 +169,6 @@ export class Page implements OnInit {
       this.nav.setDirection('back', false);
       if (!(await this.outlet.pop()))
         await this.nav.navigateBack(`/${tabOf(crossing.to) ?? ''}`, { animated: false });
-      this.crossings.skipNext();
       await this.nav.navigateBack(crossing.from, { animated: false, replaceUrl: true });
     } else if (!(await this.outlet.pop())) await this.nav.navigateBack(fallback);
   }

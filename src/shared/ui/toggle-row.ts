@@ -6,7 +6,6 @@ import { IonToggle } from '@ionic/angular/ion-toggle';
   imports: [IonToggle],
   template: `
     <ion-toggle
-      class="row"
       justify="space-between"
       [checked]="checked()"
       (ionChange)="checked.set($event.detail.checked)"
@@ -19,7 +18,16 @@ import { IonToggle } from '@ionic/angular/ion-toggle';
       </span>
     </ion-toggle>
   `,
-  styles: ':host { display: block; }',
+  styles: `
+    :host {
+      padding-block: 0;
+    }
+    ion-toggle {
+      min-height: 55px;
+      flex: 1;
+    }
+  `,
+  host: { class: 'row' },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class ToggleRow {

@@ -63,7 +63,9 @@
             <app-banner tone="accent" [icon]="icons.imageOff">
               {{ 'mail.message.imagesHidden' | t }}
               <ion-button fill="clear" size="small" (click)="remoteImages.set(true)">
-                {{ 'mail.message.show' | t }}
+                <span aria-hidden="true">{{ 'mail.message.show' | t }}</span><span class="sr-only">{{
+                  'mail.message.showImages' | t
+                }}</span>
               </ion-button>
             </app-banner>
           }

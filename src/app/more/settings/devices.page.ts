@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { ListedSession } from '../../../shared/contract/session';
 import { Translator } from '../../../shared/i18n/translator';
 import { Page } from '../../../shared/ui/page';
@@ -10,7 +11,17 @@ import { DeviceSignOut } from './device-sign-out';
 
 @Component({
   selector: 'app-devices-page',
-  imports: [DeviceSignOut, InstantPipe, Page, RelativePipe, ResourceView, Row, TextPipe, VirtualList],
+  imports: [
+    DeviceSignOut,
+    InstantPipe,
+    IonButton,
+    Page,
+    RelativePipe,
+    ResourceView,
+    Row,
+    TextPipe,
+    VirtualList,
+  ],
   template: `
     <app-page back="/more/settings" [heading]="'settings.devices.title' | t" [sources]="[store.sessions]">
       <app-resource [of]="store.sessions">
@@ -32,9 +43,9 @@ import { DeviceSignOut } from './device-sign-out';
               @if (device.current) {
                 <span class="lamp" data-tone="good">{{ 'settings.devices.current' | t }}</span>
               } @else {
-                <button type="button" class="btn compact" (click)="leaving.set(device)">
+                <ion-button fill="outline" size="small" (click)="leaving.set(device)">
                   {{ 'settings.signOut' | t }} <span class="sr-only">{{ nameOf(device) }}</span>
-                </button>
+                </ion-button>
               }
             </span>
           </div>

@@ -25,7 +25,7 @@ ion-toast::part(button):focus-visible,
 ion-select:focus-within,
 #app :is(ion-input, ion-textarea, ion-searchbar) :is(input, textarea):focus-visible,
 #app .alert-button:focus-visible {
-  outline: 2px solid var(--accent);
+  outline: 2px solid var(--field-border, var(--accent));
 }
 
 ion-button {
@@ -130,7 +130,6 @@ ion-select {
   border: 1px solid var(--field-border, var(--outline));
   border-radius: 8px;
   background: var(--surface);
-  outline-color: var(--field-border, var(--accent));
   outline-offset: -1px;
   scroll-margin: 40px;
 }
@@ -139,7 +138,11 @@ ion-select {
   padding-inline-end: 48px;
 }
 
-ion-textarea textarea {
+#app ion-textarea div {
+  padding-block: 0;
+}
+
+#app ion-textarea textarea {
   resize: vertical;
 }
 
