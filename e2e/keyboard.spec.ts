@@ -33,13 +33,13 @@ function expectAnnounced(page: Page, text: string | RegExp) {
   return expect(regions.filter({ hasText: text }).first()).toBeVisible();
 }
 
-const expectFocusKept = (page: Page) => expect(page.locator('app-page:visible :focus')).toHaveCount(1);
+const expectFocusKept = (page: Page) => expect(page.locator('app-page:visible:focus-within')).toHaveCount(1);
 
 test.describe('by keyboard alone', { tag: '@web' }, () => {
   test('a customer signs in, activates a service and pays', async ({ device, page, demo, customer }) => {
     await addBill(demo.context, customer);
     await device.launch('/account');
-    await use(page.getByText('Sign in', { exact: true }));
+    await use(link(page, 'Sign in'));
     await expect(heading(page, 'Sign in')).toBeFocused();
     await type(field(page, 'Username'), `${customer.username}\n`);
     await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
