@@ -19,8 +19,8 @@ function usageKind(name: string, band: Band, words: Words): NotificationKind<Usa
 
 export const usagePace = usageKind('usage-pace', [LEAST_USAGE_FOR_PACE, HIGH_USAGE], {
   title: () => USAGE_TEXTS.paceTitle,
-  body: ({ number, resetDate, runsOutOn = resetDate }, { day }) =>
-    USAGE_TEXTS.paceBody(displayLineNumber(number), day(runsOutOn), day(resetDate)),
+  body: ({ number, resetDate, runsOutOn = resetDate }, formats) =>
+    USAGE_TEXTS.paceBody(displayLineNumber(number), formats.day(runsOutOn), formats.day(resetDate)),
 });
 
 export const usageHigh = usageKind('usage-high', [HIGH_USAGE, 1], {
@@ -35,7 +35,8 @@ export const usageHigh = usageKind('usage-high', [HIGH_USAGE, 1], {
 
 export const usageFull = usageKind('usage-full', [1, Infinity], {
   title: () => USAGE_TEXTS.fullTitle,
-  body: ({ number, resetDate }, { day }) => USAGE_TEXTS.fullBody(displayLineNumber(number), day(resetDate)),
+  body: ({ number, resetDate }, formats) =>
+    USAGE_TEXTS.fullBody(displayLineNumber(number), formats.day(resetDate)),
 });
 
 export const usageNotifications: NotificationKind[] = [usagePace, usageHigh, usageFull];
