@@ -1,7 +1,7 @@
 const TESTS = '\\.test\\.ts$|/testing/';
 const LIMITS = '^src/shared/limits\\.ts$';
 const CONTRACT = '^src/shared/contract/';
-const PROJECT = '^(src|server|sandbox|scripts|bench|e2e)/';
+const PROJECT = '^(src|staff|server|sandbox|scripts|bench|e2e)/';
 
 /** Of the project's own files, those under `from` may import only `allowed`. Tests may import anything. */
 function only(name, from, allowed, except = []) {
@@ -19,6 +19,7 @@ function never(name, from, to) {
 
 const app = (...folders) => folders.map((folder) => `^src/${folder}/`);
 const server = (...folders) => [...folders.map((folder) => `^server/${folder}/`), ...BORROWED];
+const staff = (...folders) => [...folders.map((folder) => `^staff/${folder}/`), ...BORROWED];
 const BORROWED = [CONTRACT, LIMITS, '^src/utils/'];
 
 export default {
@@ -29,7 +30,7 @@ export default {
       from: {},
       to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
     },
-    never('tests-stay-apart', { path: '^(src|server|sandbox)/' }, { path: TESTS }),
+    never('tests-stay-apart', { path: '^(src|staff|server|sandbox)/' }, { path: TESTS }),
 
     // The app: app → store → services, storage → utils. Any layer may use shared.
     only('app-stays-in-src', '^src/', ['^src/']),
@@ -51,6 +52,19 @@ export default {
       { path: '^(src|server|sandbox)/', pathNot: app('services/device', 'storage') },
       { path: 'node_modules/(@capacitor|@aparajita)/' },
     ),
+
+    // The staff app has the same layers, and borrows the rules but none of the phone app's code.
+    only('staff-screens-use-stores', '^staff/app/', staff('app', 'store', 'shared', 'utils')),
+    only(
+      'staff-stores-use-services',
+      '^staff/store/',
+      staff('store', 'services', 'storage', 'shared', 'utils'),
+    ),
+    only('staff-services-use-utils', '^staff/services/', staff('services', 'shared', 'utils')),
+    only('staff-storage-uses-utils', '^staff/storage/', staff('storage', 'shared', 'utils')),
+    only('staff-shared-uses-utils', '^staff/shared/', staff('shared', 'utils')),
+    only('staff-utils-use-no-layer', '^staff/utils/', staff('utils')),
+    never('staff-is-a-web-app', { path: '^staff/' }, { path: 'node_modules/(@capacitor|@aparajita)/' }),
 
     // The server: routes and cli → services → storage → utils.
     only('server-borrows-only-rules', '^server/', ['^server/', '^sandbox/', ...BORROWED]),

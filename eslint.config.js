@@ -49,7 +49,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.ts'],
+    files: ['{src,staff}/**/*.ts'],
     ignores: [...tests, 'src/shared/contract/**'],
     extends: [angular.configs.tsRecommended],
     processor: angular.processInlineTemplates,
@@ -76,7 +76,22 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.html'],
+    files: ['staff/**/*.ts'],
+    rules: {
+      // Angular's Validators are static methods.
+      '@typescript-eslint/unbound-method': ['error', { ignoreStatic: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Identifier[name=/^(innerHTML|outerHTML|insertAdjacentHTML|createContextualFragment|DomSanitizer)$/], TemplateElement[value.raw=/innerHTML/]',
+          message: 'What customers wrote stays text: the staff app makes no markup from strings.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{src,staff}/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
   },
 );

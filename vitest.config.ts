@@ -11,7 +11,7 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'unit',
-          include: ['{src,server,sandbox}/**/*.test.ts', 'e2e/support/*.test.ts'],
+          include: ['{src,staff,server,sandbox}/**/*.test.ts', 'e2e/support/*.test.ts'],
           exclude: onDatabase,
         },
       },

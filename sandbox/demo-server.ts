@@ -9,6 +9,7 @@ import { newToken } from '../server/utils/tokens';
 import { openDemoClock } from './demo-clock';
 import { loadDemoContent } from './demo/content';
 import { DEMO_CUSTOMERS, DEMO_PASSWORD } from './demo/people';
+import { DEMO_STAFF } from './demo/staff';
 import { startSandbox, type Sandbox } from './sandbox';
 
 export interface DemoOptions {
@@ -61,7 +62,15 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       logDestination,
       extraRoutes: [demoRoutes(demoClock)],
     });
-    if (!empty) await loadDemoContent({ admin: admin(), url: server.url, operator, now: clock() });
+    if (!empty)
+      await loadDemoContent({
+        admin: admin(),
+        url: server.url,
+        operator,
+        now: clock(),
+        authenticator: sandbox.authenticator,
+        staff: {},
+      });
     return { ...server, admin: admin(), sandbox, empty, close };
   } catch (error) {
     await close();
@@ -69,16 +78,23 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
   }
 }
 
-export function describeDemo({ url, admin, context, empty }: Demo): string {
+export function describeDemo({ url, admin, context, sandbox, empty }: Demo): string {
   const signIns = DEMO_CUSTOMERS.map(
     ({ username, story }) => `  Sign in   ${username} / ${DEMO_PASSWORD}   (${story})`,
   );
+  const staff = [
+    '',
+    `The staff app is at ${url}/staff`,
+    ...DEMO_STAFF.map(({ email, role }) => `  Sign in   ${email} / ${DEMO_PASSWORD}   (${role})`),
+    `  Code      ${sandbox.authenticator.url}   (stands in for their authenticator apps)`,
+  ];
   return [
     `${context.operator.name} is running at ${url}`,
     'Everything in it is made up. No money moves, and nothing leaves this machine.',
     '',
     ...(empty ? [] : signIns),
     '  Mailbox   demo@example.test / demo',
+    ...(empty ? [] : staff),
     '',
     'For staff commands, in another terminal:',
     `  export TELECARE_URL=${url} TELECARE_ADMIN_TOKEN=${admin.token}`,

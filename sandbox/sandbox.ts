@@ -1,4 +1,5 @@
 import type { SettingValues } from '../server/services/plumbing/settings';
+import { startAuthenticator, type Authenticator } from './stand-ins/authenticator';
 import { startBackOffice, type BackOffice } from './stand-ins/back-office';
 import { startFcm, type Fcm } from './stand-ins/fcm';
 import { startMailbox, type Mailbox } from './stand-ins/mailbox';
@@ -13,6 +14,7 @@ export interface Sandbox extends StandIn {
   readonly mollie: Mollie;
   readonly fcm: Fcm;
   readonly webPush: WebPush;
+  readonly authenticator: Authenticator;
   readonly relay: Relay;
   readonly backOffice: BackOffice;
   readonly provisioning: Provisioning;
@@ -25,6 +27,7 @@ export async function startSandbox(options: StandInOptions): Promise<Sandbox> {
     mollie: await startMollie(options),
     fcm: await startFcm(options),
     webPush: await startWebPush(options),
+    authenticator: await startAuthenticator(options),
     relay: await startRelay(options),
     backOffice: await startBackOffice(options),
   };

@@ -17,7 +17,7 @@ import { brotliCompress } from 'node:zlib';
 import { build } from 'esbuild';
 import { WORKERS } from '../server/utils/workers';
 
-// `npm run build [app|server]` builds each part whose sources have changed since it was last built.
+// `npm run build [app|staff|server]` builds each part whose sources have changed since it was last built.
 
 interface Part {
   sources: string[];
@@ -28,11 +28,15 @@ const PARTS: Record<string, Part> = {
   app: {
     sources: ['src', 'public', 'angular.json', 'ngsw-config.json', 'tsconfig.json', 'tsconfig.app.json'],
     build() {
-      const ng = createRequire(import.meta.url).resolve('@angular/cli/bin/ng.js');
-      const env = { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: '1', NG_CLI_ANALYTICS: 'false' };
-      execFileSync(process.execPath, [ng, 'build'], { env, stdio: ['ignore', 2, 2] });
-      addFontLicence();
+      buildWithAngular('app');
       return compressApp();
+    },
+  },
+  staff: {
+    sources: ['staff', 'src/shared', 'src/utils', 'angular.json', 'tsconfig.json', 'tsconfig.staff.json'],
+    build() {
+      buildWithAngular('staff');
+      return undefined;
     },
   },
   server: {
@@ -51,11 +55,21 @@ const PARTS: Record<string, Part> = {
   },
 };
 
+function buildWithAngular(project: string): void {
+  const ng = createRequire(import.meta.url).resolve('@angular/cli/bin/ng.js');
+  const env = { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: '1', NG_CLI_ANALYTICS: 'false' };
+  execFileSync(process.execPath, [ng, 'build', project], { env, stdio: ['ignore', 2, 2] });
+  addFontLicence(project);
+}
+
 /** Angular lists the licences of bundled scripts only, and the font's asks to travel with it. */
-function addFontLicence(): void {
+function addFontLicence(project: string): void {
   const font = '@fontsource/ibm-plex-mono';
   const licence = readFileSync(`node_modules/${font}/LICENSE`, 'utf8');
-  appendFileSync('dist/app/3rdpartylicenses.txt', `\nPackage: ${font}\nLicense: "OFL-1.1"\n\n${licence}`);
+  appendFileSync(
+    `dist/${project}/3rdpartylicenses.txt`,
+    `\nPackage: ${font}\nLicense: "OFL-1.1"\n\n${licence}`,
+  );
 }
 
 /** Beside the app and not in it, because the phone projects copy `dist/app` whole. */

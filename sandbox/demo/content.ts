@@ -9,10 +9,12 @@ import { seedForum } from './forum';
 import { seedContests } from './contests';
 import { seedStatus } from './status';
 import { seedNews } from './news';
+import { seedStaff } from './staff';
 import type { Seed, SeedTarget } from './seed';
 
 const SEEDS: readonly Seed[] = [
   seedCustomers,
+  seedStaff,
   seedPlaces,
   seedBilling,
   seedOrders,

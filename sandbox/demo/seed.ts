@@ -1,11 +1,16 @@
 import type { AdminClient } from '../../server/cli/admin-client';
 import type { Operator } from '../../src/shared/contract/operator';
+import type { Authenticator } from '../stand-ins/authenticator';
+import type { StaffRole } from '../../src/shared/contract/staff';
 
 export interface SeedTarget {
   readonly admin: AdminClient;
   readonly url: string;
   readonly operator: Operator;
   readonly now: Date;
+  readonly authenticator: Authenticator;
+  /** The admin API as the made-up member of each role, once `seedStaff` has run. */
+  readonly staff: Partial<Record<StaffRole, AdminClient>>;
 }
 
 /** Loads one feature's made-up content through the public interfaces. It runs at every start, so it must be safe to repeat. */

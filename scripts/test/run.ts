@@ -31,9 +31,10 @@ function playwright(name: string): Step {
 const checks: Step[] = [
   { name: 'lint', command: 'eslint --max-warnings 0 .' },
   { name: 'app types', command: 'tsc -p tsconfig.app.json --noEmit' },
+  { name: 'staff app types', command: 'tsc -p tsconfig.staff.json --noEmit' },
   { name: 'server types', command: 'tsc -p tsconfig.server.json --noEmit' },
   { name: 'benchmark types', command: 'tsc -p bench/app' },
-  { name: 'import rules', command: 'depcruise src server sandbox' },
+  { name: 'import rules', command: 'depcruise src staff server sandbox' },
   { name: 'unused code', command: 'knip --no-config-hints' },
   { name: 'formatting', command: 'prettier --check .' },
 ];

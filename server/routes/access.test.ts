@@ -1,13 +1,15 @@
 import { beforeAll, expect, test } from 'vitest';
 import { DEMO_MAILBOX } from '../../sandbox/stand-ins/mailbox';
 import { AdminScope } from '../../src/shared/contract/admin';
+import { StaffRole } from '../../src/shared/contract/staff';
 import { importRecords } from '../cli/import-client';
 import { openSession } from '../services/sign-in/open-session';
 import { KINDS } from '../services/imports/kinds';
 import { notify } from '../services/notifications/notify';
 import { reportAnswered } from '../services/status/reports.notifications';
-import { KIND_SCOPES, ROUTE_RULES } from '../testing/access-rules';
+import { KIND_SCOPES, ROLE_RULES, ROUTE_RULES } from '../testing/access-rules';
 import { openMailbox, plainMail } from '../testing/test-mail';
+import { addStaff } from '../testing/test-staff';
 import { useTestServer } from '../testing/test-server';
 
 const METRICS_TOKEN = 'the-token-for-metrics';
@@ -86,6 +88,7 @@ beforeAll(async () => {
   for (const scope of AdminScope.options) {
     tokens[scope] = (await server.admin.post('/tokens', { name: scope, scopes: [scope] })).token;
   }
+  for (const role of StaffRole.options) tokens[`role ${role}`] = (await addStaff(server, role)).token;
   Object.assign(tokens, { 'all-scopes': server.admin.token, owner: token });
   personal = [username, connections[0].number.slice(3), BILL, FAULT, SUBJECT];
 });
@@ -98,7 +101,13 @@ const operations = () =>
 function isAdmitted(caller: string, callers: string[]) {
   if (callers.includes('anyone') || callers.includes(caller)) return true;
   if (caller === 'owner' || caller === 'stranger') return callers.includes('customer');
-  return caller === 'all-scopes' && AdminScope.options.some((scope) => callers.includes(scope));
+  const isStaff = caller.startsWith('role ') || ['all-scopes', ...AdminScope.options].includes(caller);
+  if (callers.includes('any-staff')) return isStaff;
+  const hasAll = caller === 'all-scopes' || caller === 'role admin';
+  const scopes = hasAll
+    ? ['all-scopes', ...AdminScope.options]
+    : (ROLE_RULES[caller.replace('role ', '')] ?? []);
+  return isStaff && (hasAll || caller.startsWith('role ')) && scopes.some((scope) => callers.includes(scope));
 }
 
 /** Routes for every kind become one for each. Those that end something come last. */

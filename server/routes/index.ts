@@ -19,6 +19,9 @@ import { pushRoutes } from './push.routes';
 import { unsubscribeRoutes } from './unsubscribe.routes';
 import { mailRoutes } from './mail.routes';
 import { secondFactorRoutes } from './second-factor.routes';
+import { staffAppRoutes } from './staff-app.routes';
+import { staffMembersRoutes } from './staff-members.routes';
+import { staffSessionRoutes } from './staff-session.routes';
 import { staffRoutes } from './staff.routes';
 import { systemRoutes } from './system.routes';
 import { webAppRoutes } from './web-app.routes';
@@ -28,6 +31,9 @@ export const ROUTES: readonly Routes[] = [
   signInRoutes,
   secondFactorRoutes,
   staffRoutes,
+  staffSessionRoutes,
+  staffMembersRoutes,
+  staffAppRoutes,
   operationsRoutes,
   importsRoutes,
   placesRoutes,

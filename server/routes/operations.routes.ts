@@ -6,7 +6,7 @@ import { createBackup } from '../services/operations/backup';
 import { runChecks } from '../services/operations/doctor';
 import { metricsOf } from '../services/operations/metrics';
 import { eraseCustomer, exportCustomer } from '../services/operations/privacy';
-import { requireScope } from '../services/staff/admin-tokens';
+import { requireScope } from '../services/staff/staff';
 import { Refusal } from '../utils/refusal';
 import { sha256 } from '../utils/tokens';
 import { bearerToken, staffOf } from './http/access';

@@ -2,12 +2,13 @@ import { z } from 'zod';
 import {
   AdminToken,
   AuditEntry,
+  AuditQuery,
   EventQuery,
   IssuedAdminToken,
   NewAdminToken,
   OperatorEvent,
 } from '../../src/shared/contract/admin';
-import { Id, IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
+import { Id, IdParams, listOf, NoContent } from '../../src/shared/contract/common';
 import { replaceLinkKey } from '../services/bills/pdf-link';
 import { issueAdminToken, listAdminTokens, revokeAdminToken } from '../services/staff/admin-tokens';
 import { listAuditLog } from '../services/staff/audit-log';
@@ -69,7 +70,7 @@ export const staffRoutes: Routes = (api, context) => {
       config: { access },
       schema: {
         summary: 'List staff writes and reads of personal data, newest first',
-        querystring: PageQuery,
+        querystring: AuditQuery,
         response: { 200: listOf(AuditEntry) },
       },
     },

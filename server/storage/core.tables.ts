@@ -25,6 +25,9 @@ export interface CoreTables {
     id: Generated<number>;
     at: Date;
     tokenName: string;
+    memberId: number | null;
+    accountId: number | null;
+    reason: string | null;
     method: string;
     path: string;
     status: number | null;

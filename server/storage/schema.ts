@@ -16,6 +16,7 @@ import type { NewsTables } from './news/news.tables';
 import type { NotificationsTables } from './notifications/notifications.tables';
 import type { PushTables } from './push/push.tables';
 import type { MailTables } from './mail/mail.tables';
+import type { StaffTables } from './staff/staff.tables';
 
 /** Names are camelCase here and snake_case in SQL. */
 export type Schema = CoreTables &
@@ -35,4 +36,5 @@ export type Schema = CoreTables &
   NewsTables &
   NotificationsTables &
   PushTables &
+  StaffTables &
   MailTables;

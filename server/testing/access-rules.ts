@@ -4,6 +4,7 @@ const RULES: Record<string, string> = {
   anyone: `
     GET /healthz; GET /readyz; GET /openapi.json; GET /v1/app
     POST /v1/session; POST /v1/password-resets; POST /v1/password-resets/confirmation
+    POST /admin/v1/sign-in; POST /admin/v1/sign-in/setup; POST /admin/v1/sign-in/acceptance
     GET /v1/shops; GET /v1/hotspots; GET /v1/usage; GET /v1/status; POST /v1/webhooks/mollie
     GET /v1/channels; GET /v1/channels/{id}/programmes; GET /v1/guide/{day}; GET /v1/sports; GET /v1/movies
     GET /v1/programmes; GET /v1/programmes/search; GET /v1/programmes/{id}
@@ -37,7 +38,10 @@ const RULES: Record<string, string> = {
     GET /v1/mail/messages/{id}/attachments/{attachmentId}`,
   metrics: 'GET /metrics',
   'all-scopes': 'POST /admin/v1/backups',
+  'any-staff': 'GET /admin/v1/me; PUT /admin/v1/me/password; DELETE /admin/v1/me/session',
   system: `
+    GET /admin/v1/staff; POST /admin/v1/staff; POST /admin/v1/staff/{id}/invitation
+    GET /admin/v1/staff/{id}; PATCH /admin/v1/staff/{id}; DELETE /admin/v1/staff/{id}
     GET /admin/v1/tokens; POST /admin/v1/tokens; DELETE /admin/v1/tokens/{name}; GET /admin/v1/audit-log
     GET /admin/v1/events; POST /admin/v1/events/{id}/delivery; GET /admin/v1/checks
     POST /admin/v1/pdf-link-key; POST /admin/v1/demo/clock`,
@@ -57,7 +61,8 @@ const RULES: Record<string, string> = {
   'network support': `
     GET /admin/v1/notices; PUT /admin/v1/notices/{id}; DELETE /admin/v1/notices/{id}
     POST /admin/v1/notices/{id}/resolution`,
-  support: 'GET /admin/v1/reports; GET /admin/v1/reports/{id}; POST /admin/v1/reports/{id}/updates',
+  support:
+    'GET /admin/v1/colleagues; GET /admin/v1/reports; GET /admin/v1/reports/{id}; POST /admin/v1/reports/{id}/updates',
   moderation: `
     GET /admin/v1/forum/reports; GET /admin/v1/forum/posts
     PUT /admin/v1/forum/posts/{id}/hidden; DELETE /admin/v1/forum/posts/{id}/hidden
@@ -67,6 +72,14 @@ const RULES: Record<string, string> = {
   content: `
     GET /admin/v1/draws; GET /admin/v1/draws/{id}; POST /admin/v1/draws/{id}; GET /admin/v1/draws/{id}/entries
     GET /admin/v1/news; POST /admin/v1/news; DELETE /admin/v1/news/{id}`,
+};
+
+/** The scopes that each role of staff has. An admin has all. */
+export const ROLE_RULES = {
+  agent: ['care', 'support'],
+  billing: ['care', 'billing', 'orders'],
+  editor: ['content'],
+  moderator: ['moderation'],
 };
 
 /** The scope that each import kind needs. */

@@ -15,6 +15,8 @@ export type RefusalKind =
   | 'not-found'
   | 'too-slow'
   | 'conflict'
+  | 'outdated'
+  | 'unconditional'
   | 'too-large'
   | 'invalid'
   | 'too-many'

@@ -22,6 +22,8 @@ export const LIMITS = {
   area: { min: 1, max: 80 },
   newsTitle: { min: 1, max: 200 },
   newsBody: { min: 1, max: 20_000 },
+  staffName: { min: 2, max: 80 },
+  reason: { min: 3, max: 500 },
   mailSubject: { min: 0, max: 500 },
   mailBody: { min: 0, max: 200_000 },
 } as const satisfies Record<string, LengthLimit>;

@@ -5,14 +5,15 @@ import { isPermission, type Permission } from '../../../src/utils/permissions';
 import { requirePermission, type Caller } from '../../services/accounts/caller';
 import { identifyCaller } from '../../services/sign-in/sessions';
 import type { Context } from '../../services/plumbing/context';
-import { identifyStaff, requireScope, type Staff } from '../../services/staff/admin-tokens';
+import { identifyStaff, requireScope, type Staff } from '../../services/staff/staff';
 import { Refusal } from '../../utils/refusal';
 import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 
 /**
  * Who may call a route; the server does not start with a route that lacks one. `optional` takes a
  * guest or a valid account token. `customer` takes anyone who is signed in, and a `Permission` those
- * whose role and account allow it. `admin` takes a token with any of the scopes. A route for another
+ * whose role and account allow it. `admin` takes a token or a member of staff with any of the scopes.
+ * A route for another
  * kind of token (`mailbox`, `metrics`) checks it in an `onRequest` hook of its own.
  */
 export type Access =
@@ -56,6 +57,9 @@ export function staffOf(request: FastifyRequest): Staff {
   return request.staff;
 }
 
+/** The one part of the admin API that takes no token. It is under /admin so that a proxy restricts it too. */
+const STAFF_SIGN_IN = '/admin/v1/sign-in';
+
 type Guard = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 function guardFor(context: Context, access: Access): Guard | undefined {
@@ -84,7 +88,8 @@ export function guardRoute(context: Context, route: RouteOptions): Access {
   const access = route.config?.access;
   const name = `${String(route.method)} ${route.url}`;
   if (!access) throw new Error(`${name} does not say who may call it: set config.access`);
-  if (route.url.startsWith('/admin/') !== (typeof access === 'object')) {
+  const isAdminRoute = route.url.startsWith('/admin/') && !route.url.startsWith(STAFF_SIGN_IN);
+  if (isAdminRoute !== (typeof access === 'object')) {
     throw new Error(`${name}: routes under /admin, and only those, take admin tokens`);
   }
   if ((access === 'mailbox' || access === 'metrics') && !route.onRequest) {

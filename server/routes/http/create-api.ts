@@ -19,7 +19,8 @@ import { collectOpenApi } from './openapi';
 import { sendProblem } from './problems';
 import { sendInBursts } from './send-encoded';
 import { shedOverload } from './shedding';
-import { trackReads, trackWrites } from './writes';
+import { auditStaffWrites, guardEdits, refuseUnknownParameters, trackStaffReads } from './staff-requests';
+import { replayWrites } from './writes';
 
 const SLOW_REQUEST_MS = SECOND;
 const DENIALS = new Set([401, 403, 429]);
@@ -93,9 +94,17 @@ export async function createApi(context: Context, features: readonly Routes[]): 
     const route = options as RouteOptions;
     const access = guardRoute(context, route);
     shedOverload(route, context.settings.TELECARE_MAX_REQUESTS);
-    if ([route.method].flat().every((method) => READS.has(method))) return trackReads(context, route, access);
+    const isStaff = typeof access === 'object';
+    if (isStaff) refuseUnknownParameters(route);
+    if ([route.method].flat().every((method) => READS.has(method))) {
+      if (isStaff) trackStaffReads(context, route);
+      return;
+    }
     boundBodies(route);
-    trackWrites(context, route, access);
+    if (isStaff) auditStaffWrites(context, route);
+    replayWrites(context, route, access);
+    // After the replay, or a repeat of an edit would be refused because of that very edit.
+    if (isStaff) guardEdits(context, route);
   });
   for (const routes of features) await api.register(async (scope: Api) => routes(scope, context));
   return api;

@@ -15,8 +15,10 @@ const STATUS: Record<RefusalKind, number> = {
   'not-found': 404,
   'too-slow': 408,
   conflict: 409,
+  outdated: 412,
   'too-large': 413,
   invalid: 422,
+  unconditional: 428,
   'too-many': 429,
   unavailable: 503,
 };

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import type { FastifyRequest, RouteOptions } from 'fastify';
 import { v5 as uuidFromName } from 'uuid';
 import type { Context } from '../../services/plumbing/context';
 import { beginWrite, finishWrite } from '../../services/plumbing/idempotency';
-import { recheckPublicContent } from '../../services/plumbing/public-content';
-import { auditRequest } from '../../services/staff/audit-log';
 import { Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/tokens';
-import { bearerToken, staffOf, type Access } from './access';
+import { bearerToken, type Access } from './access';
+import { around } from './around';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -43,51 +42,8 @@ export function writeIdOf(request: FastifyRequest): string {
   return uuidFromName(JSON.stringify([owner, request.method, request.url, key, ...elsewhere]), KEY_NAMESPACE);
 }
 
-type Finish = (status: number, body: string | null) => Promise<void>;
-
-/** Adds a step before the handler, which may leave a second step to run before the reply goes out. */
-function around(
-  route: RouteOptions,
-  begin: (request: FastifyRequest, reply: FastifyReply) => Promise<Finish | undefined>,
-): void {
-  const finishes = new WeakMap<FastifyRequest, Finish>();
-  const before = async (request: FastifyRequest, reply: FastifyReply): Promise<void> => {
-    const finish = await begin(request, reply);
-    if (finish) finishes.set(request, finish);
-  };
-  const onSend = async (request: FastifyRequest, reply: FastifyReply, payload: unknown): Promise<unknown> => {
-    // The write itself is done, so a failure to note it must not turn its reply into an error.
-    await finishes
-      .get(request)?.(reply.statusCode, typeof payload === 'string' ? payload : null)
-      .catch((err: unknown) => request.log.error({ err }, 'could not record the outcome of a write'));
-    return payload;
-  };
-  route.preHandler = [route.preHandler ?? [], before].flat();
-  route.onSend = [route.onSend ?? [], onSend].flat();
-}
-
-/** Staff's reads that show nothing of a customer. The audit log would fill itself if reading it counted. */
-const UNAUDITED_READS = /^\/admin\/v1\/(audit-log|checks|imports|news|notices|tokens)$/;
-
-/** Gives staff's reads of personal data an audit entry. A query may name a customer, so it is left out. */
-export function trackReads(context: Context, route: RouteOptions, access: Access): void {
-  if (typeof access !== 'object' || UNAUDITED_READS.test(route.url)) return;
-  around(route, (request) =>
-    auditRequest(context, staffOf(request), request.method, request.url.replace(/\?.*/s, '')),
-  );
-}
-
-/** Gives a write route its audit entry, if it is staff's, and its Idempotency-Key handling. */
-export function trackWrites(context: Context, route: RouteOptions, access: Access): void {
-  if (typeof access === 'object') {
-    around(route, async (request) => {
-      const finish = await auditRequest(context, staffOf(request), request.method, request.url);
-      return (status) => {
-        recheckPublicContent(context);
-        return finish(status);
-      };
-    });
-  }
+/** Answers a write that is repeated with its Idempotency-Key from the first reply. */
+export function replayWrites(context: Context, route: RouteOptions, access: Access): void {
   if (access === 'public' || route.config?.replay === false) return;
   around(route, async (request, reply) => {
     if (request.headers['idempotency-key'] === undefined || !bearerToken(request)) return undefined;

@@ -33,8 +33,16 @@ function brandOf(operator: Operator, { apiUrl, native }: Target): Brand {
   };
 }
 
-function head(operator: Operator, target: Target): string {
+/** The operator's colours and settings, as an app reads them from its page. */
+export function brandTags(operator: Operator, target: Target): string[] {
   const { brand } = operator.colours;
+  return [
+    `<style>:root{--accent-on-dark:${readableAccent(brand, 'dark')};--accent-on-light:${readableAccent(brand, 'light')}}</style>`,
+    `<script type="application/json" id="brand">${JSON.stringify(brandOf(operator, target)).replaceAll('<', '\\u003c')}</script>`,
+  ];
+}
+
+function head(operator: Operator, target: Target): string {
   const tagline = operator.tagline[operator.languages[0]] ?? operator.name;
   const forBrowsers = [
     `<meta name="description" content="${escapeAttribute(tagline)}">`,
@@ -45,8 +53,7 @@ function head(operator: Operator, target: Target): string {
   return [
     `<title>${escapeText(operator.name)}</title>`,
     ...(target.native ? [] : forBrowsers),
-    `<style>:root{--accent-on-dark:${readableAccent(brand, 'dark')};--accent-on-light:${readableAccent(brand, 'light')}}</style>`,
-    `<script type="application/json" id="brand">${JSON.stringify(brandOf(operator, target)).replaceAll('<', '\\u003c')}</script>`,
+    ...brandTags(operator, target),
   ].join('\n');
 }
 

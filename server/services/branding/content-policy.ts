@@ -30,3 +30,8 @@ export function contentPolicy(operator: Operator, apiUrl = ''): string {
 export function workerPolicy(operator: Operator): string {
   return `frame-ancestors 'none'; default-src 'self' https: ${tileSource(operator)}`.trim();
 }
+
+/** The staff app shows what customers wrote only as text, so it needs no frame, and nothing may frame it. */
+export function staffPolicy(operator: Operator): string {
+  return `${contentPolicy(operator)}; frame-src 'none'; worker-src 'none'; frame-ancestors 'none'`;
+}

@@ -8,7 +8,7 @@ import { deleteNotificationsOfImport } from '../../storage/notifications/writing
 import { readCursor, toPage } from '../../utils/paging';
 import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
-import type { Staff } from '../staff/admin-tokens';
+import type { Staff } from '../staff/staff';
 import { announceChange, withStaging } from './change';
 import { mainTarget, type ImportKind } from './kind';
 import { kindFor, KINDS } from './kinds';

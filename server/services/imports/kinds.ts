@@ -5,7 +5,7 @@ import { contestsImports } from '../contests/contests.imports';
 import { faqsImports } from '../faqs/faqs.imports';
 import { servicesImports } from '../services/services.imports';
 import { placesImports } from '../places/places.imports';
-import { requireScope, type Staff } from '../staff/admin-tokens';
+import { requireScope, type Staff } from '../staff/staff';
 import { tvImports } from '../tv/tv.imports';
 import { usageImports } from '../usage/usage.imports';
 import type { ImportKind } from './kind';

@@ -36,7 +36,11 @@ export function newSetup(issuer: string, username: string): Omit<SecondFactorSet
 }
 
 /** The factor as it is after taking this code, or undefined when the code is wrong or already spent. */
-export function afterCode(factor: SecondFactorRow, typed: string, now: Date): SecondFactorRow | undefined {
+export function afterCode<Factor extends Pick<SecondFactorRow, 'secret' | 'recoveryHashes' | 'lastStep'>>(
+  factor: Factor,
+  typed: string,
+  now: Date,
+): Factor | undefined {
   if (isRecoveryCode(typed)) {
     const used = recoveryHash(typed);
     const recoveryHashes = factor.recoveryHashes.filter((hash) => hash !== used);

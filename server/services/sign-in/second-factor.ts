@@ -34,7 +34,7 @@ function codeNeeded(): Refusal {
   return new Refusal('invalid', 'second-factor-needed', SIGN_IN_TEXTS.codeNeeded, { field });
 }
 
-function wrongCode(): Refusal {
+export function wrongCode(): Refusal {
   return new Refusal('invalid', 'wrong-second-factor', SIGN_IN_TEXTS.wrongCode, { field });
 }
 
@@ -53,10 +53,7 @@ export async function withSecondFactor<T>(
   lock: (trx: Db) => Promise<unknown>,
   work: (trx: Db) => Promise<T>,
 ): Promise<T> {
-  // Counted first, so that guesses sent side by side cannot outrun the count. Recovery codes are not
-  // counted, so whoever uses up the tries cannot shut the owner out.
-  if (code !== undefined && !isRecoveryCode(code))
-    for (const throttle of TRIES) await spend(context, throttle, personId);
+  if (code !== undefined) await countCodeTry(context, personId, code);
   const { result, spent } = await context.db.transaction().execute(async (trx) => {
     await lock(trx);
     return { spent: await spendCode(context, trx, personId, code), result: await work(trx) };
@@ -65,8 +62,16 @@ export async function withSecondFactor<T>(
   return result;
 }
 
-function forgiveTries(context: Context, personId: number): Promise<void> {
-  return forgive(context, ...TRIES.map((throttle): [Throttle, number] => [throttle, personId]));
+/**
+ * Counted before the code is checked, so that guesses sent side by side cannot outrun the count. Recovery
+ * codes are not counted, so whoever uses up the tries cannot shut the owner out.
+ */
+export async function countCodeTry(context: Context, subject: string | number, code: string): Promise<void> {
+  if (!isRecoveryCode(code)) for (const throttle of TRIES) await spend(context, throttle, subject);
+}
+
+export function forgiveTries(context: Context, subject: string | number): Promise<void> {
+  return forgive(context, ...TRIES.map((throttle): [Throttle, string | number] => [throttle, subject]));
 }
 
 /** False when the customer has no second factor. */

@@ -29,7 +29,11 @@ export function networkOf(address: string): string {
 }
 
 /** Counted before the password is checked, so that guesses sent side by side cannot outrun the count. */
-export async function spendSignIn(context: Context, { subjects }: Named, address: string): Promise<void> {
+export async function spendSignIn(
+  context: Context,
+  { subjects }: Pick<Named, 'subjects'>,
+  address: string,
+): Promise<void> {
   const network = networkOf(address);
   const noisy = await isSpent(context, FAILURES_PER_ADDRESS, network);
   for (const name of subjects) {

@@ -1,11 +1,5 @@
+import type { AdminToken, IssuedAdminToken, NewAdminToken } from '../../../src/shared/contract/admin';
 import {
-  AdminScope,
-  type AdminToken,
-  type IssuedAdminToken,
-  type NewAdminToken,
-} from '../../../src/shared/contract/admin';
-import {
-  findLiveAdminToken,
   insertAdminToken,
   markAdminTokenRevoked,
   selectAdminTokens,
@@ -15,31 +9,9 @@ import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
 import type { Context } from '../plumbing/context';
-
-/** The staff system behind a request. */
-export interface Staff {
-  readonly name: string;
-  readonly scopes: readonly AdminScope[];
-}
+import { requireScope, type Staff } from './staff';
 
 const EXPIRY_NOTICE_MS = 30 * DAY;
-
-/** The brackets keep it apart from every name that a token can be given. */
-const FIRST_TOKEN: Staff = { name: '(environment)', scopes: AdminScope.options };
-
-export async function identifyStaff(context: Context, token: string): Promise<Staff | undefined> {
-  const first = context.settings.TELECARE_ADMIN_TOKEN;
-  const tokenHash = sha256(token);
-  // Comparing hashes gives away nothing through the time it takes.
-  return first && sha256(first) === tokenHash
-    ? FIRST_TOKEN
-    : findLiveAdminToken(context.db, tokenHash, context.now());
-}
-
-export function requireScope(staff: Staff, ...anyOf: AdminScope[]): void {
-  if (anyOf.some((scope) => staff.scopes.includes(scope))) return;
-  throw new Refusal('forbidden', 'missing-scope', `This needs a token with the scope ${anyOf.join(' or ')}.`);
-}
 
 function toAdminToken({ name, scopes, createdAt, expiresAt, revokedAt }: AdminTokenRow): AdminToken {
   return {

@@ -1,31 +1,78 @@
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { AuditEntry } from '../../../src/shared/contract/admin';
-import type { List, PageQuery } from '../../../src/shared/contract/common';
-import { insertAuditEntry, selectAuditEntries, setAuditStatus } from '../../storage/staff/audit-log.queries';
+import type { AuditEntry, AuditQuery } from '../../../src/shared/contract/admin';
+import type { List } from '../../../src/shared/contract/common';
+import {
+  insertAuditEntry,
+  selectAuditEntries,
+  setAuditStatus,
+  type AuditRow,
+  type AuditSubject,
+} from '../../storage/staff/audit-log.queries';
+import { MINUTE } from '../../utils/durations';
+import { rowId } from '../../utils/ids';
 import { readCursor, toPage } from '../../utils/paging';
-import type { Context } from '../plumbing/context';
-import type { Staff } from './admin-tokens';
+import { normaliseUsername } from '../../utils/username';
+import { perServer, type Context } from '../plumbing/context';
+import type { Staff } from './staff';
+
+export type { AuditSubject };
+
+export interface AuditedRequest {
+  method: string;
+  path: string;
+  subject: AuditSubject | undefined;
+  reason?: string | undefined;
+}
+
+/** A screen that stays open asks again every few seconds, which is still one look. */
+const SAME_LOOK_MS = 5 * MINUTE;
+const looksOf = perServer(() => new LRUCache<string, number>({ max: 10_000 }));
 
 /** Written before the work, so that nothing escapes the log. Gives the function that adds the outcome. */
 export async function auditRequest(
   context: Context,
   staff: Staff,
-  method: string,
-  path: string,
+  { subject, ...request }: AuditedRequest,
 ): Promise<(status: number) => Promise<void>> {
-  const id = await insertAuditEntry(context.db, { at: context.now(), tokenName: staff.name, method, path });
-  return (status) => setAuditStatus(context.db, id, status);
+  const at = context.now();
+  const look = staff.member && request.method === 'GET' ? `${staff.member.id} ${request.path}` : undefined;
+  const lookedAt = look && looksOf(context).get(look);
+  if (lookedAt && at.getTime() - lookedAt < SAME_LOOK_MS) return () => Promise.resolve();
+  const entry = { ...request, at, tokenName: staff.name, memberId: staff.member?.id };
+  const id = await insertAuditEntry(context.db, entry, subject);
+  return (status) => {
+    if (look && status === 200) looksOf(context).set(look, at.getTime());
+    return setAuditStatus(context.db, id, status);
+  };
 }
 
-export async function listAuditLog(
-  context: Context,
-  { cursor, limit }: PageQuery,
-): Promise<List<AuditEntry>> {
-  const rows = await selectAuditEntries(context.db, readCursor(cursor, z.int()), limit + 1);
+function toAuditEntry(row: AuditRow): AuditEntry {
+  return {
+    id: String(row.id),
+    at: row.at.toISOString(),
+    tokenName: row.tokenName,
+    memberId: row.memberId?.toString(),
+    username: row.username ?? undefined,
+    method: row.method,
+    path: row.path,
+    reason: row.reason ?? undefined,
+    status: row.status ?? undefined,
+  };
+}
+
+export async function listAuditLog(context: Context, query: AuditQuery): Promise<List<AuditEntry>> {
+  const { cursor, limit, memberId, username, writesOnly } = query;
+  const filter = {
+    memberId: memberId === undefined ? undefined : rowId(memberId),
+    username: username && normaliseUsername(username),
+    writesOnly,
+    beforeId: readCursor(cursor, z.int()),
+  };
   return toPage(
-    rows,
+    await selectAuditEntries(context.db, filter, limit + 1),
     limit,
     (row) => row.id,
-    (row) => ({ ...row, id: String(row.id), at: row.at.toISOString(), status: row.status ?? undefined }),
+    toAuditEntry,
   );
 }

@@ -16,6 +16,7 @@ import accounts from './015-accounts';
 import invoices from './017-invoices';
 import servicesAndUsage from './023-services-and-usage';
 import notifications from './020-notifications';
+import staff from './024-staff';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, string> = {
   '017-invoices': invoices,
   '023-services-and-usage': servicesAndUsage,
   '020-notifications': notifications,
+  '024-staff': staff,
 };

@@ -114,6 +114,10 @@ export async function eraseCopies(trx: Db, identity: Identity): Promise<void> {
   await eraseFromEvents(trx, identity, discussions);
   // Others' replies stay, so the title that the customer wrote above them is blanked.
   await sql`update discussions set title = '…' where id = any (${discussions}::bigint[])`.execute(trx);
+  // A reason may tell of the customer. That of this erasure, whose entry has no outcome yet, stays.
+  await sql`
+    update audit_log set reason = null where account_id = any (${ids}::bigint[]) and status is not null
+  `.execute(trx);
   // Replies to staff name the customer, and a reply to another member may quote a post.
   await sql`
     delete from idempotent_writes where person_id = any (${ids}::bigint[])

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Id, Instant, PageQuery } from './common';
 
 export const AdminScope = z.enum([
+  'care',
   'customers',
   'billing',
   'orders',
@@ -33,12 +34,22 @@ export type IssuedAdminToken = z.infer<typeof IssuedAdminToken>;
 export const AuditEntry = z.object({
   id: Id,
   at: Instant,
-  tokenName: z.string(),
+  tokenName: z.string().describe('The name of the token, or of the member of staff'),
+  memberId: Id.optional(),
+  username: z.string().optional().describe('The customer whom it concerned'),
+  reason: z.string().optional(),
   method: z.string(),
   path: z.string(),
   status: z.int().optional().describe('Absent while the request runs, or if the server died during it'),
 });
 export type AuditEntry = z.infer<typeof AuditEntry>;
+
+export const AuditQuery = PageQuery.extend({
+  memberId: Id.optional(),
+  username: Id.optional(),
+  writesOnly: z.stringbool().default(false),
+});
+export type AuditQuery = z.infer<typeof AuditQuery>;
 
 export const EventQuery = PageQuery.extend({ undelivered: z.stringbool().default(false) });
 export type EventQuery = z.infer<typeof EventQuery>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Language, WebUrl } from './common';
+import { Decimal, Language, WebUrl } from './common';
 
 const Name = z.string().trim().min(1).max(80);
 const Colour = z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #0055aa');
@@ -98,6 +98,18 @@ export const Operator = z.strictObject({
     .strictObject({
       /** Groups of words or phrases, any of which finds the others in every search but mail's. */
       synonyms: z.array(z.array(Name).min(2).max(12)).max(200).default([]),
+    })
+    .prefault({}),
+  staff: z
+    .strictObject({
+      /** The most that a role may refund of one payment, in `currency`. An admin has no ceiling unless given one. */
+      refundCeilings: z
+        .strictObject({
+          agent: Decimal.default('25'),
+          billing: Decimal.default('500'),
+          admin: Decimal.optional(),
+        })
+        .prefault({}),
     })
     .prefault({}),
   forum: z

@@ -5,9 +5,9 @@ import { Id, Instant, text } from './common';
 
 const Username = text(LIMITS.username).describe('A username, an e-mail address or a mobile number');
 // Passwords are taken as typed: a space at either end is part of them.
-const Password = z.string().min(LIMITS.password.min).max(LIMITS.password.max);
+export const Password = z.string().min(LIMITS.password.min).max(LIMITS.password.max);
 export const NewPassword = z.string().min(LIMITS.newPassword.min).max(LIMITS.newPassword.max);
-const OneTimeCode = text(ONE_TIME_CODE);
+export const OneTimeCode = text(ONE_TIME_CODE);
 
 /** What may come with either way into a session. */
 export const SessionRequest = z.object({

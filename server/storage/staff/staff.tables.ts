@@ -1,0 +1,25 @@
+import type { Generated } from 'kysely';
+import type { StaffRole } from '../../../src/shared/contract/staff';
+
+export interface StaffTables {
+  staffMembers: {
+    id: Generated<number>;
+    name: string;
+    email: string;
+    role: StaffRole;
+    /** Null until an invitation is accepted, which also proves the second step. */
+    passwordHash: string | null;
+    secret: string | null;
+    recoveryHashes: Generated<string[]>;
+    lastStep: Generated<number>;
+    invitationHash: string | null;
+    invitationExpiresAt: Date | null;
+    createdAt: Date;
+    signedInAt: Date | null;
+    /** The row stays, so that the audit log can still be read by person. */
+    removedAt: Date | null;
+  };
+  staffSessions: { tokenHash: string; memberId: number; expiresAt: Date };
+  /** Records that a request is comparing and writing right now. */
+  editClaims: { path: string; claimedAt: Date };
+}
