@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { runEmbeddedKills } from './embedded-kills';
 import { runFaults } from './fault-run';
+import { runFullDisk } from './full-disk';
+import { runFrozenConnections, runOrphanedImport } from './lost-connections';
 
 // `npm run faults [SEED]`
 
@@ -11,6 +13,9 @@ const onWave = (wave: number) => console.error(`Wave ${wave} of ${waves}`);
 const RUNS = {
   'Three processes on PostgreSQL': () => runFaults({ seed, waves, waveSize: 40, onWave }),
   'The embedded database': () => runEmbeddedKills({ seed, kills: 20 }),
+  'Frozen connections': runFrozenConnections,
+  "An import's orphaned transaction": runOrphanedImport,
+  'A full disk': runFullDisk,
 };
 
 for (const [name, run] of Object.entries(RUNS)) {

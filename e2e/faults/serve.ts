@@ -16,13 +16,16 @@ export interface ServeOptions {
   /** The folder of the server bundle. */
   bundle?: string;
   heapMegabytes?: number;
+  /** A command that runs Node. */
+  through?: string[];
 }
 
 /** A real `telecare serve`, from the build. It can be killed before it is ready. */
-export function spawnServe({ settings, dataDir, bundle = BUILT_SERVER, heapMegabytes }: ServeOptions) {
+export function spawnServe({ settings, dataDir, bundle = BUILT_SERVER, heapMegabytes, through = [] }: ServeOptions) {
   const node = heapMegabytes ? [`--max-old-space-size=${heapMegabytes}`] : [];
   const serve = [`${bundle}/telecare.js`, 'serve', '--port', '0', ...(dataDir ? ['--data', dataDir] : [])];
-  const child = spawn(process.execPath, [...node, ...serve], {
+  const [program, ...args] = [...through, process.execPath, ...node, ...serve];
+  const child = spawn(program, args, {
     cwd: packagePath(''),
     env: { PATH: process.env.PATH, TELECARE_ADMIN_TOKEN: ADMIN_TOKEN, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -42,6 +45,9 @@ export function spawnServe({ settings, dataDir, bundle = BUILT_SERVER, heapMegab
   return {
     ready,
     logs,
+    /** Gives the exit code. */
+    ended: closed.then(([code]) => code as number | null),
+    stop: () => child.kill('SIGTERM'),
     /** It ended without being killed. */
     hasCrashed: () => !child.killed && (child.exitCode !== null || child.signalCode !== null),
     async kill() {

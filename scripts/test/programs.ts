@@ -1,4 +1,6 @@
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
@@ -21,4 +23,9 @@ export function findChromium(): string | undefined {
 /** A Node that Capacitor's command line accepts. */
 export function findNewNode(): string | undefined {
   return process.env.TEST_NEW_NODE ?? (parseInt(process.versions.node) >= 22 ? process.execPath : undefined);
+}
+
+/** Whether a process may have a small disk in memory that only it sees, as on most Linux machines. */
+export function canMountDisk(): boolean {
+  return spawnSync('unshare', ['--map-root-user', '--mount', 'mount', '-t', 'tmpfs', 'none', tmpdir()]).status === 0;
 }

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { installChromium } from './install-chromium';
-import { findNewNode, findProgram } from './programs';
+import { canMountDisk, findNewNode, findProgram } from './programs';
 import { runStep, runSteps, type Step, type Tally } from './steps';
 
 const inCi = process.env.CI === 'true';
@@ -13,6 +13,9 @@ const missing = [
   !process.env.TEST_POSTGRES_BIN && 'the tests that restart PostgreSQL, for want of TEST_POSTGRES_BIN',
   !findProgram('oathtool') && "the test of the authenticator's link, for want of oathtool",
   !findProgram('dovecot') && 'the mail tests on Dovecot, for want of dovecot',
+  !findProgram('nginx') && 'the tests of deploy/nginx.conf, for want of nginx',
+  !findProgram('pgbouncer') && 'the test through PgBouncer, for want of pgbouncer',
+  !canMountDisk() && 'the test of a full disk, for want of unshare and user namespaces',
   !findNewNode() && 'the tests of the native projects, for want of Node 22 or newer (TEST_NEW_NODE)',
 ].filter((suite) => suite !== false);
 

@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 export const POSTGRES_BIN = process.env.TEST_POSTGRES_BIN;
 
 /** PostgreSQL will not run as root. */
-function unprivileged() {
+export function unprivileged() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
   return { uid: id('-u'), gid: id('-g') };
@@ -42,6 +42,8 @@ export async function startCluster(settings: Record<string, string | number> = {
   await start();
   return {
     url: `postgres://postgres@localhost/postgres?host=${encodeURIComponent(folder)}`,
+    /** Holds its socket, `.s.PGSQL.5432`. */
+    folder,
     start,
     crash,
     close() {
