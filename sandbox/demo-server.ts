@@ -53,6 +53,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     const given = { TELECARE_ADMIN_TOKEN: adminToken, TELECARE_LOG_LEVEL: 'warn', ...sandbox.settings };
     const settings = readSettings({ ...given, ...options.settings });
     const { port, logDestination } = options;
+    let isLoaded = false;
     server = await startServer({
       settings,
       operator,
@@ -60,6 +61,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       databaseFolder,
       clock,
       logDestination,
+      isLoading: () => !isLoaded,
       extraRoutes: [demoRoutes(demoClock)],
     });
     if (!empty)
@@ -71,6 +73,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
         authenticator: sandbox.authenticator,
         staff: {},
       });
+    isLoaded = true;
     return { ...server, admin: admin(), sandbox, empty, close };
   } catch (error) {
     await close();

@@ -13,9 +13,9 @@ import {
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress } from 'node:zlib';
-import { build } from 'esbuild';
-import { WORKERS } from '../server/utils/workers';
+import { brotliCompress, gzip } from 'node:zlib';
+import { HASHED_FILE } from '../server/utils/hashed-file';
+import { buildServer } from './build-server';
 
 // `npm run build [app|staff|server]` builds each part whose sources have changed since it was last built.
 
@@ -40,18 +40,8 @@ const PARTS: Record<string, Part> = {
     },
   },
   server: {
-    sources: ['server', 'sandbox', 'src/shared', 'src/utils'],
-    build: () =>
-      build({
-        entryPoints: { telecare: 'server/telecare.ts', ...WORKERS },
-        outdir: 'dist/server',
-        bundle: true,
-        splitting: true,
-        packages: 'external',
-        platform: 'node',
-        format: 'esm',
-        target: 'node20',
-      }),
+    sources: ['server', 'sandbox', 'src/shared', 'src/utils', 'scripts/build-server.ts'],
+    build: buildServer,
   },
 };
 
@@ -74,15 +64,15 @@ function addFontLicence(project: string): void {
 
 /** Beside the app and not in it, because the phone projects copy `dist/app` whole. */
 async function compressApp(): Promise<void> {
-  rmSync('dist/app-brotli', { recursive: true, force: true });
-  mkdirSync('dist/app-brotli');
-  const hashed = readdirSync('dist/app').filter((name) => /^(main|chunk|styles)-/.test(name));
+  const folder = 'dist/app-compressed';
+  rmSync(folder, { recursive: true, force: true });
+  mkdirSync(folder);
+  const hashed = readdirSync('dist/app').filter((name) => HASHED_FILE.test(name));
   await Promise.all(
     hashed.map(async (name) => {
-      writeFileSync(
-        `dist/app-brotli/${name}`,
-        await promisify(brotliCompress)(readFileSync(`dist/app/${name}`)),
-      );
+      const content = readFileSync(`dist/app/${name}`);
+      writeFileSync(`${folder}/${name}.br`, await promisify(brotliCompress)(content));
+      writeFileSync(`${folder}/${name}.gz`, await promisify(gzip)(content));
     }),
   );
 }

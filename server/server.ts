@@ -21,6 +21,8 @@ export interface ServerOptions {
   port: number;
   /** The embedded database's folder. Without it and without DATABASE_URL, data lives in memory. */
   databaseFolder?: string | undefined;
+  /** While this is true, `/readyz` says no. */
+  isLoading?: () => boolean;
   clock?: (() => Date) | undefined;
   /** Routes that only the demo has. */
   extraRoutes?: readonly Routes[];
@@ -86,6 +88,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       log,
       now: options.clock ?? (() => new Date()),
       publicUrl: () => settings.TELECARE_PUBLIC_URL ?? url,
+      isLoading: options.isLoading ?? (() => false),
       onClose: (close) => serviceClosers.push(close),
     };
     const api = await createApi(context, [...ROUTES, ...(options.extraRoutes ?? [])]);

@@ -1,9 +1,12 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { COMMANDS } from './cli';
+import { guardConsole } from './cli/output';
 import { SECOND } from './utils/durations';
 import { VERSION } from './utils/package';
 import { SetupError } from './utils/setup-error';
+
+guardConsole();
 
 const program = new Command('telecare')
   .description('Runs the customer-care server, and feeds it through its admin API.')

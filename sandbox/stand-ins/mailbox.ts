@@ -38,6 +38,8 @@ export async function startMailbox({ mailDir, empty, now, print }: StandInOption
   const uidvalidity = Math.floor(Date.now() / 1000);
   const imap = hoodiecrow({
     plugins: ['ID', 'NAMESPACE', 'SPECIAL-USE', 'UIDPLUS', 'MOVE', 'UNSELECT'],
+    // It speaks no TLS here, and would otherwise read a key from its package.
+    credentials: {},
     users: { [username]: { password } },
     storage: {
       INBOX: { uidvalidity },

@@ -6,7 +6,7 @@ import type { DrawRecord, StaffContest, Winner } from '../../src/shared/contract
 import { faultsOfDraw } from '../utils/draw';
 import { SetupError } from '../utils/setup-error';
 import { AdminClient } from './admin-client';
-import { printJson, printList } from './output';
+import { fileOutput, printJson, printList } from './output';
 
 const drawPath = (id: string): string => `/draws/${encodeURIComponent(id)}`;
 
@@ -37,7 +37,7 @@ export function contestsCommands(program: Command): void {
     .description('print the entries as CSV')
     .action(async (id: string) => {
       const { body } = await AdminClient.fromEnvironment().fetch(`${drawPath(id)}/entries`);
-      await pipeline(body ?? [], process.stdout, { end: false });
+      await pipeline(body ?? [], fileOutput(), { end: false });
     });
   contest
     .command('draw <id>')

@@ -8,7 +8,7 @@ import { MAX_PAGE_SIZE } from '../../src/shared/limits';
 import { addDays, dayOf } from '../../src/utils/dates';
 import { SECOND } from '../utils/durations';
 import { AdminClient, AdminRefusal } from './admin-client';
-import { printList } from './output';
+import { fileOutput, printList } from './output';
 
 const TEXTS = [
   'id',
@@ -54,7 +54,8 @@ function toCsvRow(payment: ExportedPayment): string {
 }
 
 async function write(text: string): Promise<void> {
-  if (!process.stdout.write(text)) await once(process.stdout, 'drain');
+  const output = fileOutput();
+  if (!output.write(text)) await once(output, 'drain');
 }
 
 /** Prints page by page, so that memory does not grow with the range. */

@@ -35,6 +35,29 @@ test('a wrong operator file is refused with the place of the mistake', async () 
   expect(stderr).toMatch(/Expected a time zone[^]*timeZone/);
 });
 
+test("a rehearsal serves no made-up content, has every stand-in, and refuses a live installation's settings", async () => {
+  const args = ['rehearse', '--port', '0', '--data', join(folder, 'rehearsal')];
+  const live = await runTelecare(args, { MOLLIE_API_KEY: 'live_secret' });
+  expect([live.code, live.stderr]).toEqual([1, expect.stringContaining('Unset MOLLIE_API_KEY.')]);
+
+  const child = spawn(process.execPath, [...TELECARE, ...args], { env: { PATH: process.env.PATH } });
+  const exited = once(child, 'exit');
+  let printed = '';
+  child.stdout.on('data', (chunk) => (printed += chunk));
+  try {
+    await expect.poll(() => printed, { timeout: 80_000 }).toMatch(/TELECARE_ADMIN_TOKEN=\S+\n/);
+    const [, url, token] = /TELECARE_URL=(\S+) TELECARE_ADMIN_TOKEN=(\S+)/.exec(printed);
+    const { items } = (await callAt(url, 'GET', '/admin/v1/checks', { token })).body;
+    expect(items).toContainEqual({ name: 'MOLLIE_API_KEY', result: 'ok' });
+    expect(items.filter(({ result }) => result === 'failed')).toEqual([]);
+    expect((await callAt(url, 'GET', '/admin/v1/records/customers', { token })).body.items).toEqual([]);
+  } finally {
+    child.kill('SIGTERM');
+  }
+  expect(await exited).toEqual([0, null]);
+  expect((await runTelecare(['serve', ...args.slice(1)])).stderr).toMatch('"telecare rehearse"');
+});
+
 test('serve starts empty, stops cleanly on SIGTERM, and keeps the demo out of its folder', async () => {
   const env = { PATH: process.env.PATH, TELECARE_ADMIN_TOKEN: 'a-token-for-this-test' };
   const child = spawn(process.execPath, [...TELECARE, 'serve', '--port', '0', '--data', data], { env });

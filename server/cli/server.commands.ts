@@ -1,14 +1,9 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { SECOND } from '../utils/durations';
 import { DEFAULT_PORT } from './admin-client';
+import type { ServeFlags } from './serve';
 
 const LONGEST_SHUTDOWN_MS = 40 * SECOND;
-
-interface ServerFlags {
-  port: number;
-  data: string;
-  operator?: string;
-}
 
 function parsePort(value: string): number {
   if (!/^\d+$/.test(value) || Number(value) > 65_535) throw new InvalidArgumentError('Expected 0 to 65535.');
@@ -37,16 +32,23 @@ function closeOnSignal(server: { close: () => Promise<void> }): void {
 export function serverCommands(program: Command): void {
   serverCommand(program, 'serve', 'data')
     .description('run the API, the web app and the background jobs')
-    .action(async (flags: ServerFlags) => {
+    .action(async (flags: ServeFlags) => {
       const { serve } = await import('./serve');
       closeOnSignal(await serve(flags));
+    });
+
+  serverCommand(program, 'rehearse', 'rehearsal-data')
+    .description('serve your own brand, data and DATABASE_URL on this machine, with stand-ins for payments, mail and push')
+    .action(async (flags: ServeFlags) => {
+      const { startRehearsal } = await import('../../sandbox/rehearsal');
+      closeOnSignal(await startRehearsal(flags, process.env));
     });
 
   serverCommand(program, 'demo', 'demo-data')
     .description('run on this machine only, with stand-ins and a made-up operator')
     .option('--empty', 'load no content')
     .option('--mail <folder>', 'fill the demo mailbox from .eml files')
-    .action(async (flags: ServerFlags & { empty?: boolean; mail?: string }) => {
+    .action(async (flags: ServeFlags & { empty?: boolean; mail?: string }) => {
       const { describeDemo, startDemo } = await import('../../sandbox/demo-server');
       const demo = await startDemo({
         port: flags.port,

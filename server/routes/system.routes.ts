@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AppStatus } from '../../src/shared/contract/operator';
-import { checkDatabase } from '../services/plumbing/health';
+import { checkReady } from '../services/plumbing/health';
 import type { Routes } from './http/api';
 import { sendPublic } from './http/send-encoded';
 
@@ -19,9 +19,9 @@ export const systemRoutes: Routes = (api, context) => {
 
   api.get(
     '/readyz',
-    { config, schema: { summary: 'Whether the database answers', response: { 200: Healthy } } },
+    { config, schema: { summary: 'Whether the database answers and has room', response: { 200: Healthy } } },
     async () => {
-      await checkDatabase(context);
+      await checkReady(context);
       return { status: 'ok' as const };
     },
   );

@@ -1,4 +1,5 @@
 import type { Engine } from './engine';
+import { untilCalm } from './strain';
 
 /** An object or array goes in as JSON. */
 export type CopyValue = string | number | boolean | Date | object | null | undefined;
@@ -31,6 +32,7 @@ export async function copyRows(
   rows: readonly (readonly CopyValue[])[],
 ): Promise<void> {
   if (rows.length === 0) return;
+  await untilCalm(engine);
   const text = rows.map((row) => `${row.map(toField).join('\t')}\n`).join('');
   await engine.copy(`${table} (${columns.map((column) => `"${column}"`).join(', ')})`, text);
 }

@@ -6,6 +6,8 @@ export interface Engine {
   readonly kind: 'embedded' | 'postgres';
   readonly pool: PostgresPool;
   readonly bossOptions: ConstructorOptions;
+  /** How many statements and transactions wait for a connection. */
+  waiting(): number;
   /** Runs `COPY <target> FROM` over rows in COPY's text format. */
   copy(target: string, rows: string): Promise<void>;
   /** Throws while writes are refused for want of room. */

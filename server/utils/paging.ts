@@ -1,6 +1,9 @@
 import type { z } from 'zod';
-import type { List } from '../../src/shared/contract/common';
+import { Instant, type List } from '../../src/shared/contract/common';
 import { Refusal } from './refusal';
+
+/** A time in a cursor. */
+export const CursorTime = Instant.transform((instant) => new Date(instant));
 
 /** The sort position that a cursor carries, or undefined on the first page. */
 export function readCursor<T>(cursor: string | undefined, position: z.ZodType<T>): T | undefined {

@@ -6,7 +6,10 @@ import type { Api } from './api';
 /** The origins of the app inside Capacitor on iOS and on Android. */
 const APP_ORIGINS = ['capacitor://localhost', 'https://localhost'];
 
-/** Replies are private and cannot be framed, unless a route says otherwise. Of other origins, only the app may read them. */
+/**
+ * Replies are private and cannot be framed, unless a route says otherwise. Of other origins, only the app
+ * may read them. Sending the same security headers, @fastify/helmet added a quarter to a short reply's time.
+ */
 export async function setCommonHeaders(api: Api, context: Context): Promise<void> {
   const forAll = {
     'cache-control': 'no-store',

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -14,15 +15,16 @@ import { guardRoute } from './access';
 import type { Api, Routes } from './api';
 import { BODY_LIMIT_BYTES, boundBodies, parseJsonBodies } from './bodies';
 import { setCommonHeaders } from './common-headers';
-import { compressPrivate } from './compress-private';
 import { collectOpenApi } from './openapi';
 import { sendProblem } from './problems';
 import { sendInBursts } from './send-encoded';
-import { shedOverload } from './shedding';
+import { shedByPriority, shedOverload } from './shedding';
 import { auditStaffWrites, guardEdits, refuseUnknownParameters, trackStaffReads } from './staff-requests';
 import { replayWrites } from './writes';
 
 const SLOW_REQUEST_MS = SECOND;
+/** The threshold is above a household's replies, for which the work would outweigh the bytes. */
+const COMPRESSION = { threshold: 4096, globalDecompression: false };
 const DENIALS = new Set([401, 403, 429]);
 const READS = new Set(['GET', 'HEAD', 'OPTIONS']);
 
@@ -64,6 +66,19 @@ function observeRequests(api: Api, context: Context): void {
   });
 }
 
+/** Behind a proxy that is not trusted, all customers share one address and its limits. Nothing else would say so. */
+function noticeUntrustedProxy(api: Api, { log }: Context): void {
+  let isSaid = false;
+  api.addHook('onRequest', (request, _reply, done) => {
+    const forwarded = !isSaid && request.headers['x-forwarded-for'];
+    if (forwarded && request.ip === request.socket.remoteAddress && !forwarded.includes(request.ip)) {
+      isSaid = true;
+      log.warn(`${request.ip} forwards requests. If it is your proxy, add it to TELECARE_TRUSTED_PROXIES.`);
+    }
+    done();
+  });
+}
+
 export async function createApi(context: Context, features: readonly Routes[]): Promise<Api> {
   const loggerInstance: FastifyBaseLogger = context.log;
   const api = Fastify({
@@ -86,13 +101,14 @@ export async function createApi(context: Context, features: readonly Routes[]): 
 
   await setCommonHeaders(api, context);
   observeRequests(api, context);
+  noticeUntrustedProxy(api, context);
   api.addHook('onSend', sendInBursts);
-  api.addHook('onSend', compressPrivate);
   await collectOpenApi(api);
 
   api.addHook('onRoute', (options) => {
     const route = options as RouteOptions;
     const access = guardRoute(context, route);
+    shedByPriority(context, route);
     shedOverload(route, context.settings.TELECARE_MAX_REQUESTS);
     const isStaff = typeof access === 'object';
     if (isStaff) refuseUnknownParameters(route);
@@ -100,12 +116,15 @@ export async function createApi(context: Context, features: readonly Routes[]): 
       if (isStaff) trackStaffReads(context, route);
       return;
     }
+    // A write's reply is stored as text to answer a repeat, or reports progress line by line.
+    route.compress = false;
     boundBodies(route);
     if (isStaff) auditStaffWrites(context, route);
     replayWrites(context, route, access);
     // After the replay, or a repeat of an edit would be refused because of that very edit.
     if (isStaff) guardEdits(context, route);
   });
+  await api.register(compress, COMPRESSION);
   for (const routes of features) await api.register(async (scope: Api) => routes(scope, context));
   return api;
 }

@@ -2,7 +2,7 @@ import type { FastifyReply, onSendHookHandler } from 'fastify';
 import type { Context } from '../../services/plumbing/context';
 import { publicBody, type EncodedBody } from '../../services/plumbing/public-content';
 
-export const ACCEPTS_BROTLI = /\bbr\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
+const ACCEPTS_BROTLI = /\bbr\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(\.0*)?(?![.\d]))/;
 
 /**
@@ -19,10 +19,9 @@ export function chooseEncoded(
   reply: FastifyReply,
   type: string,
   body: EncodedBody,
-  caching = 'public, no-cache',
 ): Buffer | undefined {
   const { headers } = reply.request;
-  reply.headers({ etag: body.etag, vary: 'Origin, Accept-Encoding', 'cache-control': caching });
+  reply.headers({ etag: body.etag, vary: 'Origin, Accept-Encoding', 'cache-control': 'public, no-cache' });
   if (headers['if-none-match']?.includes(body.etag)) {
     reply.code(304);
     return undefined;

@@ -1,5 +1,21 @@
-import type { RouteOptions } from 'fastify';
+import type { onRequestHookHandler, RouteOptions } from 'fastify';
+import type { Context } from '../../services/plumbing/context';
+import { refusalUnderLoad, type Priority } from '../../services/plumbing/shedding';
 import { busy } from '../../utils/refusal';
+
+/** By address, so that a new route is covered without asking. The first match counts. */
+const PRIORITIES: [RegExp, Priority][] = [
+  [/\/pdf$/, 'low'],
+  [/^\/v1\/(session$|password|second-factor)|\/payments\b/, 'vital'],
+  [/^\/v1\//, 'usual'],
+];
+
+/** Refuses before the token is looked up, since that too would queue. Staff, providers and checks are never refused so. */
+export function shedByPriority(context: Context, route: RouteOptions): void {
+  const [, priority = 'vital'] = PRIORITIES.find(([address]) => address.test(route.url)) ?? [];
+  const shed: onRequestHookHandler = (_request, _reply, done) => done(refusalUnderLoad(context, priority));
+  route.onRequest = [shed, route.onRequest ?? []].flat();
+}
 
 /**
  * Refuses at once when a route already has `limit` requests under way. Each route counts for itself,

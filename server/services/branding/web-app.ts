@@ -1,63 +1,35 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
+import { join } from 'node:path';
+import { HASHED_FILE } from '../../utils/hashed-file';
 import { packagePath } from '../../utils/package';
 import { perServer, type Context } from '../plumbing/context';
 import { encodeBody, type EncodedBody } from '../plumbing/public-content';
 import { PNG_ICONS, pngIcon } from './app-icon';
 import { brandedFiles } from './branded-files';
 
-const APP_DIR = packagePath('dist/app');
-/** The build's own brotli copies, which are smaller than any that a request could wait for. */
-const BROTLI_DIR = packagePath('dist/app-brotli');
+export const APP_DIR = packagePath('dist/app');
 
-type Files = Map<string, () => Promise<EncodedBody>>;
-
-function once(load: () => Promise<EncodedBody>): () => Promise<EncodedBody> {
-  let body: Promise<EncodedBody> | undefined;
-  return async () => {
-    try {
-      return await (body ??= load());
-    } catch (error) {
-      body = undefined;
-      throw error;
-    }
-  };
+async function loadFiles({ operator }: Context): Promise<Map<string, EncodedBody>> {
+  const files = new Map<string, Buffer>();
+  for (const entry of await readdir(APP_DIR, { withFileTypes: true })) {
+    if (entry.isFile() && !HASHED_FILE.test(entry.name))
+      files.set(entry.name, await readFile(join(APP_DIR, entry.name)));
+  }
+  for (const [name, content] of await brandedFiles(APP_DIR, operator, { apiUrl: '' })) files.set(name, content);
+  const bodies = new Map<string, EncodedBody>();
+  for (const [name, content] of files) bodies.set(name, await encodeBody(content));
+  return bodies;
 }
 
-async function builtFile(name: string): Promise<EncodedBody> {
-  const body = await encodeBody(await readFile(join(APP_DIR, name)));
-  return { ...body, br: await readFile(join(BROTLI_DIR, name)).catch(() => body.br) };
-}
+const stateOf = perServer<{ files?: Map<string, EncodedBody> }>(() => ({}));
 
-async function listFiles({ operator }: Context): Promise<Files> {
-  const files: Files = new Map();
-  for (const entry of await readdir(APP_DIR, { recursive: true, withFileTypes: true })) {
-    const name = relative(APP_DIR, join(entry.parentPath, entry.name)).replaceAll(sep, '/');
-    if (entry.isFile())
-      files.set(
-        name,
-        once(() => builtFile(name)),
-      );
-  }
-  for (const [name, content] of await brandedFiles(APP_DIR, operator, { apiUrl: '' })) {
-    files.set(
-      name,
-      once(() => encodeBody(content)),
-    );
-  }
-  for (const [name, size] of Object.entries(PNG_ICONS)) {
-    files.set(
-      name,
-      once(async () => encodeBody(await pngIcon(operator, size))),
-    );
-  }
-  return files;
-}
-
-const stateOf = perServer<{ files?: Files }>(() => ({}));
-
-/** One file of the operator's web app. Only listed names are served, so no path can lead elsewhere. */
+/**
+ * One of the few files whose names never change: the operator's own, and the service worker. Their tags
+ * come from their content, since npm gives the files of every release the same date.
+ */
 export async function webAppFile(context: Context, name: string): Promise<EncodedBody | undefined> {
-  const files = (stateOf(context).files ??= await listFiles(context));
-  return files.get(name)?.();
+  const files = (stateOf(context).files ??= await loadFiles(context));
+  const size = new Map<string, number>(Object.entries(PNG_ICONS)).get(name);
+  if (size && !files.has(name)) files.set(name, await encodeBody(await pngIcon(context.operator, size)));
+  return files.get(name);
 }

@@ -4,14 +4,14 @@ import type { NewNews, NewsItem, StaffNews } from '../../../src/shared/contract/
 import { touchContent } from '../../storage/content-versions.queries';
 import type { Db } from '../../storage/database';
 import { findNews, insertNews, selectNews, updateNews, type NewsRow } from '../../storage/news/news.queries';
-import { readCursor, toPage } from '../../utils/paging';
+import { CursorTime, readCursor, toPage } from '../../utils/paging';
 import { found } from '../../utils/refusal';
 import type { Context, Job } from '../plumbing/context';
 import { pushNews } from './push';
 
 export const NEWS_CONTENT = 'news';
 
-const Position = z.tuple([z.iso.datetime().transform((instant) => new Date(instant)), z.int()]);
+const Position = z.tuple([CursorTime, z.int()]);
 
 function toNewsItem({ id, topic, title, body, url, publishAt }: NewsRow): NewsItem {
   return { id: String(id), topic, title, body, url: url ?? undefined, receivedAt: publishAt.toISOString() };

@@ -9,7 +9,7 @@ import {
   selectShownPayments,
   type ShownPaymentRow,
 } from '../../storage/payments/payments.queries';
-import { readCursor, toPage } from '../../utils/paging';
+import { CursorTime, readCursor, toPage } from '../../utils/paging';
 import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import { netOf } from './payment-state';
@@ -70,7 +70,7 @@ export async function exportPayments(
 ): Promise<List<ExportedPayment>> {
   const { from, before } = instantsOf(context, query);
   const column = query.all ? 'createdAt' : 'paidAt';
-  const after = readCursor(query.cursor, z.tuple([z.coerce.date(), z.int()])) ?? [from, 0];
+  const after = readCursor(query.cursor, z.tuple([CursorTime, z.int()])) ?? [from, 0];
   const rows = await selectPaymentsInRange(context.db, column, { after, before }, query.limit + 1);
   return toPage(
     rows,

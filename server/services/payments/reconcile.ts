@@ -10,7 +10,7 @@ import {
   selectUnlistedPayments,
   type PaymentRow,
 } from '../../storage/payments/payments.queries';
-import { readCursor, writeCursor } from '../../utils/paging';
+import { CursorTime, readCursor, writeCursor } from '../../utils/paging';
 import { Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import { fetchFromMollie, listMolliePayments, MollieError, type MolliePayment } from './mollie';
@@ -24,7 +24,7 @@ const BILLS_PER_STEP = 500;
 /** A reconciliation goes in short steps: through Mollie's list, then our payments that it lacked, then bills. */
 const Position = z.object({
   phase: z.enum(['mollie', 'payments', 'bills']),
-  startedAt: z.coerce.date(),
+  startedAt: CursorTime,
   from: z.string().optional(),
   afterId: z.int().default(0),
 });

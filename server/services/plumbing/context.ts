@@ -16,6 +16,8 @@ export interface Context {
   readonly now: () => Date;
   /** The address at which customers and providers reach this server, without a final slash. */
   readonly publicUrl: () => string;
+  /** The demo is still loading its content. */
+  readonly isLoading: () => boolean;
   /** Runs at shutdown, after requests and jobs have ended and before the database closes. */
   readonly onClose: (close: () => unknown) => void;
 }
@@ -28,6 +30,8 @@ export interface Job<Data extends object = object> {
   readonly retry?: { limit: number; delaySeconds: number; maxDelaySeconds: number };
   /** How long one run may take. Fifteen minutes unless stated. */
   readonly timeoutSeconds?: number;
+  /** Somebody waits for it to sign in, so it does not give way when the server is overloaded. */
+  readonly isUrgent?: true;
   /** May run more than once for the same data. */
   run(context: Context, data: Data): Promise<void>;
 }

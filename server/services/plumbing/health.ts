@@ -22,3 +22,8 @@ export async function checkDatabase({ db, engine }: Context): Promise<void> {
     throw new Refusal('unavailable', 'disk-full', 'The database cannot write.', { cause });
   }
 }
+
+export async function checkReady(context: Context): Promise<void> {
+  if (context.isLoading()) throw new Refusal('unavailable', 'loading', 'The content is still being loaded.');
+  await checkDatabase(context);
+}

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fromKysely, PgBoss, type JobResult } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Engine } from '../../storage/engine';
+import { untilCalm } from '../../storage/strain';
 import { DAY, SECOND } from '../../utils/durations';
 import type { Context, Job, JobQueue } from './context';
 
@@ -45,6 +46,7 @@ export async function openJobRunner(engine: Engine, jobs: readonly Job[], log: L
 
   async function attempt(context: Context, job: Job, id: string, data: object | null): Promise<JobResult> {
     try {
+      if (!job.isUrgent) await untilCalm(engine);
       await job.run(context, data ?? {});
       return { id, status: 'completed' };
     } catch (err) {

@@ -1,4 +1,5 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
+import { forTerminal } from '../../utils/terminal-text';
 
 const MAX_CAUSES = 4;
 
@@ -27,5 +28,5 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
       route: request.routeOptions?.url,
     }),
   };
-  return pino({ level, serializers, timestamp: pino.stdTimeFunctions.isoTime }, destination);
+  return pino({ level, serializers, timestamp: pino.stdTimeFunctions.isoTime, hooks: { streamWrite: forTerminal } }, destination);
 }

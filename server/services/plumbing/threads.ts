@@ -1,13 +1,13 @@
 import { Piscina } from 'piscina';
 import { MINUTE } from '../../utils/durations';
-import { packagePath } from '../../utils/package';
+import { IS_BUILT, packagePath } from '../../utils/package';
 import { WORKERS } from '../../utils/workers';
 import { perServer, type Context } from './context';
 
 type Worker = keyof typeof WORKERS;
 
 function filesOf(name: Worker): { filename: string; execArgv: string[] } {
-  if (!import.meta.url.endsWith('.ts'))
+  if (IS_BUILT)
     return { filename: packagePath(`dist/server/${name}.js`), execArgv: [] };
   // Run from source, a thread does not inherit the TypeScript loader.
   const tsx = import.meta.resolve('tsx/esm/api');

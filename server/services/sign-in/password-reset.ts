@@ -35,6 +35,7 @@ type Reset = ResetConfirmation & Attempt;
 /** The job makes the code, so the reply takes as long for any name, and the queue holds no secret. */
 export const sendResetCode: Job<{ username: string; language: Language }> = {
   name: 'send-reset-code',
+  isUrgent: true,
   retry: { limit: 4, delaySeconds: 10, maxDelaySeconds: 120 },
   async run(context, { username, language }) {
     const person = await findPersonByUsername(context.db, username);

@@ -187,3 +187,19 @@ test('a copy that is taken during writes holds one moment', async () => {
   expect(written).toBeGreaterThan(0);
   expect(fs.readdirSync(`${folder}.copies`)).toEqual([]);
 });
+
+test('one statement cannot use up the reserve of disk, and the database works on', async () => {
+  const { db } = await open();
+  await sql`create table growing (filler text)`.execute(db);
+  const room = (bavail) => ({ bavail, bsize: 1e6 });
+  const statfs = vi.spyOn(fs, 'statfsSync').mockReturnValue(room(60)).mockReturnValueOnce(room(70));
+  syncBuiltinESMExports();
+  const grow = (rows) => sql`insert into growing select repeat('x', 500) from generate_series(1, ${rows}::int)`.execute(db);
+  await expect(grow(50_000)).rejects.toThrow(/The disk of .* is too full: \d+ MB are free/);
+  expect(await one(sql`select pg_relation_size('growing')`)).toBeLessThan(2e6);
+  await expect(grow(1)).rejects.toThrow('too full');
+
+  statfs.mockReturnValue(room(1000));
+  await grow(5000);
+  expect(await one(sql`select count(*) from growing`)).toBe(5000);
+});

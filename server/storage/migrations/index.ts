@@ -14,6 +14,7 @@ import mail from './013-mail';
 import secondFactors from './014-second-factors';
 import accounts from './015-accounts';
 import invoices from './017-invoices';
+import instants from './018-instants';
 import servicesAndUsage from './023-services-and-usage';
 import notifications from './020-notifications';
 import staff from './024-staff';
@@ -36,6 +37,7 @@ export const MIGRATIONS: Record<string, string> = {
   '014-second-factors': secondFactors,
   '015-accounts': accounts,
   '017-invoices': invoices,
+  '018-instants': instants,
   '023-services-and-usage': servicesAndUsage,
   '020-notifications': notifications,
   '024-staff': staff,

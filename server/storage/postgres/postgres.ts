@@ -72,6 +72,7 @@ export async function openPostgres(connectionString: string, poolSize: number, l
     kind: 'postgres',
     pool: { connect: connect as () => Promise<Connection & PostgresPoolClient>, end: () => pool.end() },
     bossOptions: bossPool,
+    waiting: () => pool.waitingCount,
     async copy(target, rows) {
       const connection = await connect();
       await connection.copy(target, rows).finally(() => connection.release());
