@@ -74,7 +74,9 @@ describe.concurrent('trouble on the host', () => {
       const bills = await server.admin.all('/records/bills').finally(server.kill);
       expect(bills).toHaveLength(before.bills.flatMap((rows) => JSON.parse(rows)).length);
       const { db } = await openDatabase(where, log);
-      const { rows } = await sql`select name from kysely_migration order by 1`.execute(db).finally(() => db.destroy());
+      const { rows } = await sql`select name from kysely_migration order by 1`
+        .execute(db)
+        .finally(() => db.destroy());
       expect(rows.map(({ name }) => name)).toEqual(Object.keys(MIGRATIONS).sort());
     },
   );

@@ -12,7 +12,9 @@ function refuseLiveSettings(environment: SettingValues, standIns: SettingValues)
   const names = [...Object.keys(standIns), 'TELECARE_HOST', 'TELECARE_PUBLIC_URL'] as (keyof SettingValues)[];
   const live = names.filter((name) => environment[name]);
   if (live.length === 0) return;
-  throw new SetupError(`A rehearsal stays on this machine and reaches nothing real. Unset ${live.join(', ')}.`);
+  throw new SetupError(
+    `A rehearsal stays on this machine and reaches nothing real. Unset ${live.join(', ')}.`,
+  );
 }
 
 /** `telecare serve` on the operator's own database and data, with a stand-in for each outside service. */
@@ -24,7 +26,12 @@ export async function startRehearsal(
   let server: RunningServer | undefined;
   const admin = (): AdminClient => new AdminClient(server?.url ?? '', token);
   await claimDataFolder(flags.data, 'rehearse');
-  const sandbox = await startSandbox({ admin, now: () => new Date(), print: console.log, dataDir: flags.data });
+  const sandbox = await startSandbox({
+    admin,
+    now: () => new Date(),
+    print: console.log,
+    dataDir: flags.data,
+  });
   async function close(): Promise<void> {
     await server?.close();
     await sandbox.close();
@@ -32,7 +39,12 @@ export async function startRehearsal(
 
   try {
     refuseLiveSettings(environment, sandbox.settings);
-    const settings = { TELECARE_LOG_LEVEL: 'warn', ...environment, ...sandbox.settings, TELECARE_ADMIN_TOKEN: token };
+    const settings = {
+      TELECARE_LOG_LEVEL: 'warn',
+      ...environment,
+      ...sandbox.settings,
+      TELECARE_ADMIN_TOKEN: token,
+    };
     server = await serve(flags, settings, 'rehearse');
   } catch (error) {
     await close();

@@ -23,7 +23,14 @@ async function mountDisk() {
   const filler = join(seenFromHere, 'filler');
   return {
     folder,
-    through: ['nsenter', `--target=${holder.pid}`, '--user', '--mount', '--preserve-credentials', `--wd=${process.cwd()}`],
+    through: [
+      'nsenter',
+      `--target=${holder.pid}`,
+      '--user',
+      '--mount',
+      '--preserve-credentials',
+      `--wd=${process.cwd()}`,
+    ],
     leave(megabytes: number) {
       rmSync(filler, { force: true });
       const { bavail, bsize } = statfsSync(seenFromHere);
@@ -43,7 +50,8 @@ export async function runFullDisk() {
   const findings = new Findings();
   const site = await startSmallOperator(CUSTOMERS, { dataDir: disk.folder, through: disk.through });
   const importMonth = () => importRecords(site.server.admin, 'bills', billsOf(CUSTOMERS, '2026-02'));
-  const namesDisk = (kind: string, said: string) => findings.expect(kind, /The disk of .* is too full/.test(said), said);
+  const namesDisk = (kind: string, said: string) =>
+    findings.expect(kind, /The disk of .* is too full/.test(said), said);
   const answers = async (kind: string, reply: Promise<{ status: number }>, wanted: number) => {
     const { status } = await reply;
     findings.expect(kind, status === wanted, status);

@@ -21,7 +21,13 @@ export interface ServeOptions {
 }
 
 /** A real `telecare serve`, from the build. It can be killed before it is ready. */
-export function spawnServe({ settings, dataDir, bundle = BUILT_SERVER, heapMegabytes, through = [] }: ServeOptions) {
+export function spawnServe({
+  settings,
+  dataDir,
+  bundle = BUILT_SERVER,
+  heapMegabytes,
+  through = [],
+}: ServeOptions) {
   const node = heapMegabytes ? [`--max-old-space-size=${heapMegabytes}`] : [];
   const serve = [`${bundle}/telecare.js`, 'serve', '--port', '0', ...(dataDir ? ['--data', dataDir] : [])];
   const [program, ...args] = [...through, process.execPath, ...node, ...serve];

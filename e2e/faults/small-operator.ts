@@ -25,7 +25,11 @@ export async function startSmallOperator(customers: number, options: ServeOption
   const sandbox = await startSandbox({ admin: () => admin, now: () => new Date(), print() {}, empty: true });
   // The server's port is not known in advance, so it learns of payments by asking.
   sandbox.mollie.webhooks.fate = () => 'drop';
-  const settings = { ...sandbox.settings, TELECARE_PUBLIC_URL: sandbox.settings.MOLLIE_API_URL, ...options.settings };
+  const settings = {
+    ...sandbox.settings,
+    TELECARE_PUBLIC_URL: sandbox.settings.MOLLIE_API_URL,
+    ...options.settings,
+  };
   const site = {
     sandbox,
     server: undefined as unknown as Serve,

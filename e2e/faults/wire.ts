@@ -40,7 +40,8 @@ export async function startWire(cluster: { folder: string }) {
   return {
     url: `postgres://postgres@127.0.0.1:${(server.address() as AddressInfo).port}/postgres`,
     /** After such a statement, open connections carry nothing and new ones work, as after a failover. */
-    freezeAfter: (statement: RegExp) => after(statement, () => links.forEach((link) => (link.isBroken = true))),
+    freezeAfter: (statement: RegExp) =>
+      after(statement, () => links.forEach((link) => (link.isBroken = true))),
     /** Resets our end of the next connection that has sent such a statement. */
     cutAfter: (statement: RegExp) =>
       after(statement, (link) => {

@@ -27,5 +27,8 @@ export function findNewNode(): string | undefined {
 
 /** Whether a process may have a small disk in memory that only it sees, as on most Linux machines. */
 export function canMountDisk(): boolean {
-  return spawnSync('unshare', ['--map-root-user', '--mount', 'mount', '-t', 'tmpfs', 'none', tmpdir()]).status === 0;
+  return (
+    spawnSync('unshare', ['--map-root-user', '--mount', 'mount', '-t', 'tmpfs', 'none', tmpdir()]).status ===
+    0
+  );
 }

@@ -38,7 +38,9 @@ export function serverCommands(program: Command): void {
     });
 
   serverCommand(program, 'rehearse', 'rehearsal-data')
-    .description('serve your own brand, data and DATABASE_URL on this machine, with stand-ins for payments, mail and push')
+    .description(
+      'serve your own brand, data and DATABASE_URL on this machine, with stand-ins for payments, mail and push',
+    )
     .action(async (flags: ServeFlags) => {
       const { startRehearsal } = await import('../../sandbox/rehearsal');
       closeOnSignal(await startRehearsal(flags, process.env));

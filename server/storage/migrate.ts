@@ -24,7 +24,9 @@ export function migrate<Tables>(db: Kysely<Tables>, upTo?: string): Promise<void
       );
     }
 
-    for (const [name, statements] of Object.entries(MIGRATIONS).sort(([one], [other]) => one.localeCompare(other))) {
+    for (const [name, statements] of Object.entries(MIGRATIONS).sort(([one], [other]) =>
+      one.localeCompare(other),
+    )) {
       if (applied.includes(name) || (upTo && name > upTo)) continue;
       await sql.raw(statements).execute(trx);
       await sql`insert into kysely_migration values (${name}, ${new Date().toISOString()})`.execute(trx);

@@ -15,11 +15,7 @@ export const sendInBursts: onSendHookHandler = (_request, _reply, payload, done)
 };
 
 /** What the handler returns: nothing, with 304, if the client has the body, else the smallest encoding that it accepts. */
-export function chooseEncoded(
-  reply: FastifyReply,
-  type: string,
-  body: EncodedBody,
-): Buffer | undefined {
+export function chooseEncoded(reply: FastifyReply, type: string, body: EncodedBody): Buffer | undefined {
   const { headers } = reply.request;
   reply.headers({ etag: body.etag, vary: 'Origin, Accept-Encoding', 'cache-control': 'public, no-cache' });
   if (headers['if-none-match']?.includes(body.etag)) {

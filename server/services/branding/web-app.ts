@@ -15,7 +15,8 @@ async function loadFiles({ operator }: Context): Promise<Map<string, EncodedBody
     if (entry.isFile() && !HASHED_FILE.test(entry.name))
       files.set(entry.name, await readFile(join(APP_DIR, entry.name)));
   }
-  for (const [name, content] of await brandedFiles(APP_DIR, operator, { apiUrl: '' })) files.set(name, content);
+  for (const [name, content] of await brandedFiles(APP_DIR, operator, { apiUrl: '' }))
+    files.set(name, content);
   const bodies = new Map<string, EncodedBody>();
   for (const [name, content] of files) bodies.set(name, await encodeBody(content));
   return bodies;

@@ -28,5 +28,8 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
       route: request.routeOptions?.url,
     }),
   };
-  return pino({ level, serializers, timestamp: pino.stdTimeFunctions.isoTime, hooks: { streamWrite: forTerminal } }, destination);
+  return pino(
+    { level, serializers, timestamp: pino.stdTimeFunctions.isoTime, hooks: { streamWrite: forTerminal } },
+    destination,
+  );
 }

@@ -7,8 +7,7 @@ import { perServer, type Context } from './context';
 type Worker = keyof typeof WORKERS;
 
 function filesOf(name: Worker): { filename: string; execArgv: string[] } {
-  if (IS_BUILT)
-    return { filename: packagePath(`dist/server/${name}.js`), execArgv: [] };
+  if (IS_BUILT) return { filename: packagePath(`dist/server/${name}.js`), execArgv: [] };
   // Run from source, a thread does not inherit the TypeScript loader.
   const tsx = import.meta.resolve('tsx/esm/api');
   const loader = `data:text/javascript,${encodeURIComponent(`import { register } from ${JSON.stringify(tsx)}; register();`)}`;

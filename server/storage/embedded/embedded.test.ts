@@ -194,7 +194,8 @@ test('one statement cannot use up the reserve of disk, and the database works on
   const room = (bavail) => ({ bavail, bsize: 1e6 });
   const statfs = vi.spyOn(fs, 'statfsSync').mockReturnValue(room(60)).mockReturnValueOnce(room(70));
   syncBuiltinESMExports();
-  const grow = (rows) => sql`insert into growing select repeat('x', 500) from generate_series(1, ${rows}::int)`.execute(db);
+  const grow = (rows) =>
+    sql`insert into growing select repeat('x', 500) from generate_series(1, ${rows}::int)`.execute(db);
   await expect(grow(50_000)).rejects.toThrow(/The disk of .* is too full: \d+ MB are free/);
   expect(await one(sql`select pg_relation_size('growing')`)).toBeLessThan(2e6);
   await expect(grow(1)).rejects.toThrow('too full');

@@ -24,7 +24,8 @@ const TYPES = {
   parsers: PARSERS,
   serializers: {
     // The end of 31 December 9999 is in a year that JavaScript writes with a sign, which PostgreSQL does not read.
-    [types.TIMESTAMPTZ]: (time: Date | string) => (time instanceof Date ? time.toISOString().replace(/^\+/, '') : time),
+    [types.TIMESTAMPTZ]: (time: Date | string) =>
+      time instanceof Date ? time.toISOString().replace(/^\+/, '') : time,
   },
 };
 

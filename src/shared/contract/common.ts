@@ -10,12 +10,12 @@ const storable = z.string().regex(/^[^\0]*$/);
 
 export const Id = storable.min(1).max(200);
 export const IdParams = z.object({ id: Id });
-/** The years, in UTC, that four digits can write and that both databases read back as they were. */
+/** Later years need five digits, and earlier ones have no time zones. */
 function isStorableTime(written: string): boolean {
   const year = new Date(written).getUTCFullYear();
-  return year >= 100 && year <= 9999;
+  return year >= 1900 && year <= 9999;
 }
-const YEARS = 'Give a time in the years 100 to 9999, in UTC.';
+const YEARS = 'Give a time in the years 1900 to 9999, in UTC.';
 /** An instant, such as `2027-01-05T09:30:00.000Z`. */
 export const Instant = z.iso.datetime({ offset: true, abort: true }).refine(isStorableTime, YEARS);
 /** A calendar day, the same in every time zone. */
