@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isLive, totalOf, type StoredPayment } from '../../sandbox/stand-ins/mollie/ledger';
 import { FAILING_SERVICE } from '../../sandbox/stand-ins/provisioning';
+import { readBooksOf } from '../../server/services/ledger/ledger';
 import { groupBy } from '../../src/utils/group-by';
-import type { Customer } from './customers';
+import { REFUNDS, type Customer } from './customers';
 import { countUnfinished } from './settle';
 import type { Site } from './site';
 
@@ -13,6 +14,7 @@ export interface Finding {
 
 type Compare = (kind: string, subject: string, found: unknown, expected: unknown) => void;
 
+const sum = (amounts: number[]) => amounts.reduce((all, amount) => all + amount, 0);
 const cents = (value: unknown) => Math.round(Number(value) * 100);
 
 function moneyOf({ status, amount, refunds, chargebacks }: StoredPayment) {
@@ -33,6 +35,8 @@ async function auditPayments(site: Site, customers: Customer[], compare: Compare
   const ours = await site.db.selectFrom('payments').selectAll().execute();
   const oursWithId = lookUpBy(ours, (payment) => payment.providerPaymentId);
   const eventsAbout = lookUpBy(eventsTaken(site).values(), ({ data }) => data.providerPaymentId);
+  const sent = await site.db.selectFrom('events').select(['id', 'messageId']).execute();
+  const sentAs = new Map(sent.map(({ id, messageId }) => [messageId, id]));
   for (const payment of theirs) {
     const money = moneyOf(payment);
     const recorded = oursWithId(payment.id).map(({ status, amount, refunded, chargedBack }) => {
@@ -40,9 +44,9 @@ async function auditPayments(site: Site, customers: Customer[], compare: Compare
     });
     compare(recorded.length > 0 ? 'payment differs' : 'payment lost', payment.id, recorded, [money]);
     const events = eventsAbout(payment.id);
-    const highest = (sum: string) => Math.max(0, ...events.map(({ data }) => cents(data[sum])));
+    const latest = events.toSorted((one, other) => sentAs.get(one.id) - sentAs.get(other.id)).at(-1);
     const told = [events.filter(({ type }) => type === 'payment.paid').length];
-    told.push(highest('refunded'), highest('chargedBack'));
+    told.push(cents(latest?.data.refunded ?? 0), cents(latest?.data.chargedBack ?? 0));
     const happened = [Number(money.status === 'paid'), money.refunded, money.chargedBack];
     compare('operator told wrongly', `paid, refunded, charged back of ${payment.id}`, told, happened);
   }
@@ -51,18 +55,30 @@ async function auditPayments(site: Site, customers: Customer[], compare: Compare
   compare('payment differs', 'payments that Mollie lacks', unknown.length, 0);
   compare('stuck', 'live checkouts at Mollie', theirs.filter(isLive).length, 0);
 
-  const bills = lookUpBy(await site.db.selectFrom('bills').selectAll().execute(), ({ number }) => number);
-  const paidFor = lookUpBy(
+  const paidBy = lookUpBy(
     theirs.filter(({ status }) => status === 'paid'),
-    ({ description }) => description.split(' ')[0],
+    ({ description }) => description.split('/')[0],
   );
-  for (const { bill, amount, habit } of customers) {
-    const charges = paidFor(bill).map(moneyOf);
-    const due = habit === 'walks away' ? [] : [cents(amount)];
-    const taken = charges.map((charge) => charge.amount);
-    compare(taken.length > 1 ? 'charged twice' : 'charged wrongly', bill, taken, due);
-    const net = charges.reduce((sum, one) => sum + one.amount - one.refunded - one.chargedBack, 0);
-    compare('bill differs', bill, bills(bill)[0].paidInApp, net);
+  const accounts = await site.db.selectFrom('accounts').select(['id as accountId', 'username']).execute();
+  const books = await readBooksOf(site.db, accounts, '2026-11-01', 'all');
+  const booksOf = new Map(accounts.map(({ username }, index) => [username, books[index]]));
+  for (const { username, bill, amounts, habit } of customers) {
+    const charges = paidBy(bill).map(moneyOf);
+    const total = (part: 'amount' | 'refunded' | 'chargedBack') => sum(charges.map((charge) => charge[part]));
+    const billed = sum(amounts.map(cents));
+    const due = habit === 'walks away' ? 0 : billed;
+    compare(total('amount') > due ? 'charged twice' : 'charged wrongly', bill, total('amount'), due);
+    compare(
+      'refunded wrongly',
+      bill,
+      total('refunded'),
+      habit === 'is refunded' ? sum(REFUNDS.map(cents)) : 0,
+    );
+    const { balances, bills } = booksOf.get(username);
+    const left = billed - total('amount') + total('chargedBack');
+    compare('balance differs', bill, [balances[0].due, balances[0].credit], [left, 0]);
+    const entered = sum(bills.flatMap(({ entries }) => entries.map(({ amount }) => amount)));
+    compare('ledger differs', bill, entered, total('amount') - total('refunded') - total('chargedBack'));
   }
 }
 

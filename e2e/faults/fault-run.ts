@@ -82,7 +82,7 @@ async function countSweeps({ db }: Site) {
   return (await sql`select from pgboss.job where name = 'sweep-payments'`.execute(db)).rows.length;
 }
 
-/** Each customer pays a bill and orders a service while things break. The findings are what went wrong. */
+/** Each customer pays their bills and orders a service while things break. The findings are what went wrong. */
 export async function runFaults(run: FaultRun) {
   const started = Date.now();
   const site = await startSite({ bundle: run.bundle });
@@ -106,11 +106,15 @@ export async function runFaults(run: FaultRun) {
     findings.push(...(await audit(site, customers)));
 
     const { mollie, provisioning, backOffice } = site.sandbox;
+    const paid = mollie.payments().filter(({ status }) => status === 'paid');
     const figures = {
       ...strikes,
       sweeps,
       payments: mollie.payments().length,
-      paid: mollie.payments().filter(({ status }) => status === 'paid').length,
+      paid: paid.length,
+      payers: new Set(paid.map(({ description }) => description.split('/')[0])).size,
+      forSeveralBills: paid.filter(({ description }) => description.includes(',')).length,
+      refunds: paid.flatMap(({ refunds }) => refunds).length,
       orders: provisioning.orders.size,
       events: new Set(backOffice.received.map(({ id }) => id)).size,
       deliveries: backOffice.received.length,

@@ -39,7 +39,7 @@ export function startMischief({ mollie, backOffice, provisioning }: Sandbox, see
     [1, 'hang', { answer: 'hang' }],
     [5, 'late and stale', { wait: 700 }],
   );
-  mollie.fault = (operation) => (operation === 'create' ? create() : read());
+  mollie.fault = (operation) => (operation === 'create' || operation === 'refund' ? create() : read());
   mollie.webhooks.fate = faults<WebhookFate>(
     "Mollie's webhook",
     [5, '', 'deliver'],

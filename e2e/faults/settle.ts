@@ -16,7 +16,9 @@ const LEAP_MS = 20 * MINUTE;
 
 export async function countUnfinished(db: Db) {
   const { rows } = await sql<Record<string, number>>`select
-    (select count(*) from payments where status in ('starting', 'open') or next_check_at is not null) as payments,
+    (select count(*) from payments where status in ('starting', 'open') 
+      or next_check_at is not null and status <> 'paid') as payments,
+    (select count(*) from reversals where status in ('starting', 'pending')) as refunds,
     (select count(*) from bills where processing) as bills,
     (select count(*) from orders where state = 'pending') as orders,
     (select count(*) from events where delivered_at is null) as events`.execute(db);
@@ -52,7 +54,9 @@ export async function settle(site: Site) {
   balancer.upstreams.add(url);
   try {
     const patience = AbortSignal.timeout(PATIENCE_MS);
+    clock.advance(LEAP_MS);
     await queueReversedPayments(context);
+    await sweepPayments(context);
     while (!patience.aborted) {
       const unfinished = await countUnfinished(db);
       if (Object.values(unfinished).every((count) => count === 0)) return;

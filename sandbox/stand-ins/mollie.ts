@@ -3,13 +3,13 @@ import formbody from '@fastify/formbody';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { failure, MollieApi, type Reply } from './mollie/api';
 import { checkoutPage, OUTCOMES } from './mollie/checkout-page';
-import { Ledger, type Status, type StoredPayment } from './mollie/ledger';
+import { Ledger, type RefundStatus, type Status, type StoredPayment } from './mollie/ledger';
 import { Webhooks } from './mollie/webhooks';
 import type { StandIn, StandInOptions } from './stand-in';
 
 const API_KEY = 'test_standInKeyThatOpensNothingReal';
 
-export type Operation = 'create' | 'get' | 'update' | 'list';
+export type Operation = 'create' | 'get' | 'update' | 'list' | 'refund';
 
 export interface Fault {
   /** A status, no answer at all, or a dropped connection. Without it, the true answer. */
@@ -23,10 +23,13 @@ export interface Fault {
 export interface Mollie extends StandIn {
   /** Oldest first. */
   payments(): StoredPayment[];
-  /** Each of these three resolves once its webhook has been tried. */
+  /** Each of these resolves once its webhook, if Mollie sends one, has been tried. */
   setStatus(id: string, status: Status): Promise<void>;
-  refund(id: string, value?: string): Promise<void>;
-  chargeBack(id: string, value?: string): Promise<void>;
+  /** These two give the id of what they made. */
+  refund(id: string, value?: string, status?: RefundStatus): Promise<string>;
+  chargeBack(id: string, value?: string): Promise<string>;
+  setRefundStatus(refundId: string, status: RefundStatus): Promise<void>;
+  reverseChargeback(chargebackId: string): Promise<void>;
   /** Changes a payment as Mollie never should, and tells nobody. */
   tamper(id: string, changes: Partial<StoredPayment>): void;
   readonly webhooks: Webhooks;
@@ -39,13 +42,19 @@ export interface Mollie extends StandIn {
   heal(): void;
 }
 
-type IdRequest = FastifyRequest<{ Params: { id: string }; Body: { status?: string } | undefined }>;
+type IdRequest = FastifyRequest<{
+  Params: { id: string };
+  Querystring: { from?: string; limit?: string; declined?: string };
+  Body: { status?: string; method?: string } | undefined;
+}>;
 
 function addCheckout(app: FastifyInstance, ledger: Ledger): void {
   app.get('/checkout/:id', (request: IdRequest, reply) => {
     const payment = ledger.find(request.params.id);
     return payment
-      ? reply.type('text/html; charset=utf-8').send(checkoutPage(payment))
+      ? reply
+          .type('text/html; charset=utf-8')
+          .send(checkoutPage(payment, request.query.declined !== undefined))
       : reply.callNotFound();
   });
   app.post('/checkout/:id', async (request: IdRequest, reply) => {
@@ -56,8 +65,13 @@ function addCheckout(app: FastifyInstance, ledger: Ledger): void {
       if (!Object.hasOwn(OUTCOMES, status)) {
         return reply.code(422).send(`status must be one of ${Object.keys(OUTCOMES).join(', ')}`);
       }
+      // With several methods on offer, a failed attempt leads back to them, and the payment stays open.
+      if (status === 'declined' && payment.methods.length > 1)
+        return reply.redirect(`/checkout/${payment.id}?declined`, 303);
+      const method = payment.methods.find((each) => each === request.body?.method);
+      if (method && status === 'paid') ledger.update(payment.id, { method });
       // The customer's return races the webhook, as it does at Mollie.
-      void ledger.setStatus(payment.id, status as Status);
+      void ledger.setStatus(payment.id, status === 'declined' ? 'failed' : (status as Status));
     }
     return reply.redirect(payment.redirectUrl, 303);
   });
@@ -81,7 +95,7 @@ function addApi(app: FastifyInstance, api: MollieApi, faultFor: (operation: Oper
     if (request.headers.authorization !== `Bearer ${API_KEY}`) {
       return send(failure(401, 'Missing authentication, or failed to authenticate'));
     }
-    const key = operation === 'create' ? keyOf(request) : undefined;
+    const key = request.method === 'POST' ? keyOf(request) : undefined;
     if (key && keysInFlight.has(key))
       return send(failure(409, 'A request with this key is still being processed.'));
 
@@ -108,6 +122,14 @@ function addApi(app: FastifyInstance, api: MollieApi, faultFor: (operation: Oper
   app.patch('/v2/payments/:id', (request: IdRequest, reply) =>
     serve('update', request, reply, () => api.update(request.params.id, request.body)),
   );
+  app.post('/v2/payments/:id/refunds', (request: IdRequest, reply) =>
+    serve('refund', request, reply, () => api.refund(request.params.id, request.body, keyOf(request))),
+  );
+  for (const name of ['refunds', 'chargebacks'] as const) {
+    app.get(`/v2/payments/:id/${name}`, (request: IdRequest, reply) =>
+      serve('list', request, reply, () => api.list(name, request.query, request.params.id)),
+    );
+  }
   for (const name of ['payments', 'refunds', 'chargebacks'] as const) {
     app.get<{ Querystring: { from?: string; limit?: string } }>(`/v2/${name}`, (request, reply) =>
       serve('list', request, reply, () => api.list(name, request.query)),
@@ -136,19 +158,21 @@ export async function startMollie({
     return next?.fault ?? mollie.fault(operation) ?? {};
   });
   api.origin = await app.listen({ host: '127.0.0.1', port: 0 });
-  const expiry = setInterval(() => void ledger.expireOverdue(), 1000).unref();
+  const expiry = setInterval(() => void ledger.passTime(), 1000).unref();
 
   const mollie: Mollie = {
     settings: { MOLLIE_API_KEY: API_KEY, MOLLIE_API_URL: api.origin },
     payments: () => ledger.all(),
     setStatus: (id, status) => ledger.setStatus(id, status),
-    refund: (id, value) => ledger.reverse('refunds', id, value),
+    refund: (id, value, status = 'refunded') => ledger.reverse('refunds', id, value, { status }),
+    setRefundStatus: (id, status) => ledger.changeReversal('refunds', id, { status }),
+    reverseChargeback: (id) => ledger.changeReversal('chargebacks', id, { reversedAt: now().toISOString() }),
     chargeBack: (id, value) => ledger.reverse('chargebacks', id, value),
     tamper: (id, changes) => void ledger.update(id, changes),
     webhooks,
     fault: () => undefined,
     failNext: (operation, fault) => void queued.push({ operation, fault }),
-    calls: { create: 0, get: 0, update: 0, list: 0 },
+    calls: { create: 0, get: 0, update: 0, list: 0, refund: 0 },
     heal() {
       queued = [];
       mollie.fault = () => undefined;

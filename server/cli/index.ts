@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { customerCommands } from './customer.commands';
 import { importsCommands } from './imports.commands';
+import { ledgerCommands } from './ledger.commands';
 import { paymentsCommands } from './payments.commands';
 import { operationsCommands } from './operations.commands';
 import { ordersCommands } from './orders.commands';
@@ -18,6 +19,7 @@ export const COMMANDS: readonly ((program: Command) => void)[] = [
   demoClockCommands,
   customerCommands,
   importsCommands,
+  ledgerCommands,
   paymentsCommands,
   ordersCommands,
   usageCommands,

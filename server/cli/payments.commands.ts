@@ -1,14 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Option, type Command } from 'commander';
 import { stringify } from 'csv-stringify/sync';
-import type { ExportedPayment, Finding } from '../../src/shared/contract/bills';
 import type { List } from '../../src/shared/contract/common';
+import type { ExportedPayment, Finding, Refund } from '../../src/shared/contract/payments';
 import { MAX_PAGE_SIZE } from '../../src/shared/limits';
 import { addDays, dayOf } from '../../src/utils/dates';
 import { SECOND } from '../utils/durations';
 import { AdminClient, AdminRefusal } from './admin-client';
-import { fileOutput, printList } from './output';
+import { fileOutput, printJson, printList } from './output';
 
 const TEXTS = [
   'id',
@@ -24,6 +25,8 @@ const TEXTS = [
   'currency',
 ] as const;
 const AMOUNTS = ['amount', 'refunded', 'chargedBack', 'net', 'billBalance'] as const;
+/** After the others, which scripts may count on. */
+const ADDED = ['type', 'date', 'reference', 'bills'] as const;
 const DEFAULT_DAYS = 30;
 const RETRIES = 3;
 
@@ -49,8 +52,10 @@ function rangeOf(flags: RangeFlags): { from: string; to: string } {
 
 /** A spreadsheet would run a text that starts like a formula. Amounts are left alone, so -5.00 stays a number. */
 function toCsvRow(payment: ExportedPayment): string {
-  const texts = stringify([TEXTS.map((name) => payment[name])], { escape_formulas: true, eof: false });
-  return `${[texts, ...AMOUNTS.map((name) => payment[name])].join(',')}\n`;
+  const cells = (texts: unknown[]): string => stringify([texts], { escape_formulas: true, eof: false });
+  const bills = payment.bills.map(({ number, amount }) => `${number}: ${amount}`).join('; ');
+  const added = cells(ADDED.map((name) => (name === 'bills' ? bills : payment[name])));
+  return `${[cells(TEXTS.map((name) => payment[name])), ...AMOUNTS.map((name) => payment[name]), added].join(',')}\n`;
 }
 
 async function write(text: string): Promise<void> {
@@ -71,7 +76,7 @@ async function exportPayments(flags: RangeFlags & { all?: boolean; format: strin
   const toJsonRow = (payment: ExportedPayment): string =>
     `${count++ ? ',' : ''}\n  ${JSON.stringify(payment)}`;
   // The opening waits for the first page, so that a refused request prints nothing.
-  let opening = json ? '[' : `${[...TEXTS, ...AMOUNTS].join(',')}\n`;
+  let opening = json ? '[' : `${[...TEXTS, ...AMOUNTS, ...ADDED].join(',')}\n`;
   for await (const page of admin.pages<ExportedPayment>(`/payments?${query.toString()}`)) {
     await write(opening + page.map(json ? toJsonRow : toCsvRow).join(''));
     opening = '';
@@ -79,10 +84,10 @@ async function exportPayments(flags: RangeFlags & { all?: boolean; format: strin
   if (json) await write('\n]\n');
 }
 
-async function reconcileStep(admin: AdminClient, body: object): Promise<List<Finding>> {
+async function whileMollieFails<T>(request: () => Promise<T>): Promise<T> {
   for (let retry = 0; ; retry++) {
     try {
-      return await admin.post('/reconciliation', body);
+      return await request();
     } catch (error) {
       const passing = error instanceof AdminRefusal && error.problem.code === 'provider-unreachable';
       if (!passing || retry === RETRIES) throw error;
@@ -94,27 +99,61 @@ async function reconcileStep(admin: AdminClient, body: object): Promise<List<Fin
 async function reconcile(flags: RangeFlags & { fix?: boolean }): Promise<void> {
   const admin = AdminClient.fromEnvironment();
   const request = { ...rangeOf(flags), fix: flags.fix };
-  const findings: Finding[] = [];
+  const found = new Map<string, Finding>();
   let cursor: string | undefined;
   do {
-    const step = await reconcileStep(admin, { ...request, cursor });
-    findings.push(...step.items);
+    const step = await whileMollieFails(() =>
+      admin.post<List<Finding>>('/reconciliation', { ...request, cursor }),
+    );
+    // A payment can turn up in several of Mollie's lists.
+    for (const finding of step.items) found.set(JSON.stringify(finding), finding);
     cursor = step.next;
   } while (cursor);
+  const findings = [...found.values()];
   if (findings.length === 0 && !flags.json)
-    console.log("Our records and Mollie's agree, and no bill is overpaid.");
+    console.log("Our records and Mollie's agree, and no bill needs a look.");
   else printList(findings, ['kind', 'bill', 'providerPaymentId', 'fixed', 'detail'], flags);
   if (findings.some(({ fixed }) => !fixed)) process.exitCode = 1;
 }
 
+async function refund(
+  payment: string,
+  amount: string,
+  flags: { reason: string; key?: string; json?: boolean },
+): Promise<void> {
+  const admin = AdminClient.fromEnvironment();
+  const response = await whileMollieFails(() =>
+    admin.fetch(`/payments/${encodeURIComponent(payment)}/refunds`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'idempotency-key': (flags.key ??= randomUUID()) },
+      body: JSON.stringify({ amount, reason: flags.reason }),
+    }),
+  );
+  const made = (await response.json()) as Refund;
+  if (flags.json) printJson(made);
+  else
+    console.log(
+      `Refund ${made.providerRefundId} of ${made.currency} ${made.amount} is ${made.status} at Mollie.`,
+    );
+}
+
 export function paymentsCommands(program: Command): void {
+  program
+    .command('refund')
+    .description('pay back all or part of a payment; the bill stays paid')
+    .argument('<payment>', "the payment's id, or Mollie's (tr_…)")
+    .argument('<amount>', 'such as 5.00')
+    .requiredOption('--reason <text>', 'kept for staff')
+    .option('--key <key>', 'a refund with the same key is made only once, however often it is asked for')
+    .option('--json', 'print JSON')
+    .action(refund);
   withRange(program.command('export').description('print records for other systems').command('payments'))
-    .description('print the payments that were paid in a range of days')
+    .description('print the payments, refunds and chargebacks of a range of days')
     .addOption(new Option('--format <format>').choices(['csv', 'json']).default('csv'))
     .option('--all', 'unpaid ones too, all by the day they began')
     .action(exportPayments);
   withRange(program.command('reconcile'))
-    .description("list where our payments and Mollie's differ, and overpaid bills; exit 1 if any remain")
+    .description("list where our payments and Mollie's differ, and the bills to review; exit 1 if any remain")
     .option('--fix', "bring our records in line with Mollie's")
     .action(reconcile);
 }

@@ -69,6 +69,7 @@ beforeAll(async () => {
     '/admin/v1/imports/': undoable.id,
   };
   bodies = {
+    'POST /v1/payments': { amount: '1.00' },
     'POST /v1/sessions/{id}/removal': { password: owner.password },
     'POST /v1/services/{id}/activation': { monthlyPrice: '1.00' },
     'PUT /v1/posts/{id}': { body: 'Changed' },

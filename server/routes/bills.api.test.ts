@@ -286,13 +286,17 @@ describe('staff', () => {
   test('reconcile lists each mismatch and overpayment, and --fix mends what it can', async () => {
     server.clock.set('2032-06-10T10:00:00Z');
     const customer = await server.addCustomer();
-    const [fine, overpaid, outdated, lost, unknown] = await Promise.all(
+    const other = await server.addCustomer();
+    const overpaid = await addBill(server.context, other);
+    await payInFull(overpaid, other);
+    await payElsewhere(server.context, overpaid, 500);
+    const [fine, repeated, outdated, lost, unknown] = await Promise.all(
       [1, 2, 3, 4, 5].map(() => addBill(server.context, customer)),
     );
     await payInFull(fine!, customer);
-    await payInFull(overpaid!, customer);
+    await payInFull(repeated!, customer);
     await start(outdated!, customer);
-    await payElsewhere(server.context, overpaid!, 1610);
+    await payElsewhere(server.context, repeated!, 1610);
     await payElsewhere(server.context, outdated!, 1610);
     mollie().tamper((await start(lost!, customer)).providerPaymentId, { status: 'paid' });
     const stray = await start(unknown!, customer);
@@ -306,9 +310,10 @@ describe('staff', () => {
     const findings: { bill: string; kind: string }[] = JSON.parse(stdout);
     const kindsOf = (bill: typeof fine) =>
       findings.filter((each) => each.bill === bill!.number).map(({ kind }) => kind);
-    expect([fine, overpaid, outdated, lost, unknown].map(kindsOf)).toEqual([
+    expect([fine, overpaid, repeated, outdated, lost, unknown].map(kindsOf)).toEqual([
       [],
       ['overpaid'],
+      ['review'],
       ['outdated-checkout'],
       ['differs'],
       ['missing-here', 'missing-at-mollie'],

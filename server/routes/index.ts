@@ -3,6 +3,8 @@ import type { Routes } from './http/api';
 import { importsRoutes } from './imports.routes';
 import { placesRoutes } from './places.routes';
 import { billsRoutes } from './bills.routes';
+import { ledgerRoutes } from './ledger.routes';
+import { paymentsRoutes } from './payments.routes';
 import { operationsRoutes } from './operations.routes';
 import { connectionsRoutes } from './connections.routes';
 import { servicesRoutes } from './services.routes';
@@ -38,6 +40,8 @@ export const ROUTES: readonly Routes[] = [
   importsRoutes,
   placesRoutes,
   billsRoutes,
+  ledgerRoutes,
+  paymentsRoutes,
   connectionsRoutes,
   servicesRoutes,
   ordersRoutes,

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, test } from 'vitest';
-import { LOOKUPS_PER_SECOND } from '../services/payments/prompts';
+import { LOOKUPS_PER_SECOND } from '../services/payments/polls';
 import { queueReversedPayments, sweepPayments } from '../services/payments/sweep';
 import { addBill, payElsewhere, type TestBill } from '../testing/test-bills';
 import { useTestServer } from '../testing/test-server';
@@ -160,7 +160,7 @@ describe('when Mollie fails', () => {
     await server.context.db
       .updateTable('payments')
       .set({ leasedUntil })
-      .where('billId', '=', bill.id)
+      .where('accountId', '=', bill.accountId)
       .execute();
     const retry = pay();
     server.clock.advance(11 * SECOND);
@@ -286,12 +286,12 @@ describe('settling', () => {
     expect((await events()).map(({ type }) => type)).toEqual(['payment.paid', 'payment.charged_back']);
   });
 
-  test('a partial refund leaves that much to pay', async () => {
+  test('a partial refund leaves the bill paid', async () => {
     const { start, pay } = await billed();
     const id = await start();
     await mollie().setStatus(id, 'paid');
     await mollie().refund(id, '6.00');
-    expect((await pay()).body.amount).toBe('6.00');
+    expect((await pay()).body.code).toBe('nothing-owed');
   });
 
   test('money taken after the bill was paid in a shop is recorded as overpaid', async () => {
@@ -337,9 +337,9 @@ describe('settling', () => {
       .select('id')
       .where('checkedAt', '>=', frozen)
       .where(
-        'billId',
+        'accountId',
         'in',
-        waiting.map(({ bill }) => bill.id),
+        waiting.map(({ bill }) => bill.accountId),
       )
       .execute();
     expect(asked.length).toBeGreaterThan(0);

@@ -4,6 +4,8 @@ import type { SignInTables } from './sign-in/sign-in.tables';
 import type { ImportsTables } from './imports/imports.tables';
 import type { PlacesTables } from './places/places.tables';
 import type { BillsTables } from './bills/bills.tables';
+import type { LedgerTables } from './ledger/ledger.tables';
+import type { PaymentsTables } from './payments/payments.tables';
 import type { OrdersTables } from './orders/orders.tables';
 import type { ServicesTables } from './services/services.tables';
 import type { UsageTables } from './usage/usage.tables';
@@ -25,6 +27,8 @@ export type Schema = CoreTables &
   ImportsTables &
   PlacesTables &
   BillsTables &
+  LedgerTables &
+  PaymentsTables &
   OrdersTables &
   ServicesTables &
   UsageTables &

@@ -18,6 +18,7 @@ const RULES: Record<string, string> = {
     GET /v1/session; DELETE /v1/session; GET /v1/sessions; PUT /v1/password
     GET /v1/second-factor; POST /v1/second-factor/setup
     POST /v1/second-factor/confirmation; POST /v1/second-factor/removal
+    GET /v1/balance; GET /v1/statement; POST /v1/payments
     GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
     POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
     GET /v1/notifications; POST /v1/notifications/read
@@ -30,6 +31,7 @@ const RULES: Record<string, string> = {
   owner: `
     POST /v1/sessions/{id}/removal; GET /v1/notifications/{id}
     GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
+    POST /v1/payments/{id}/checkout
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
     PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports`,
   mailbox: `
@@ -49,7 +51,10 @@ const RULES: Record<string, string> = {
     PUT /admin/v1/customers/{username}/password; DELETE /admin/v1/customers/{username}/sessions
     DELETE /admin/v1/customers/{username}/second-factor; POST /admin/v1/sessions/removal
     POST /admin/v1/customers/{username}/export; POST /admin/v1/customers/{username}/erasure`,
-  billing: 'GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo',
+  billing: `
+    GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo
+    GET /admin/v1/payments/{id}; POST /admin/v1/payments/{id}/refunds
+    GET /admin/v1/bill-reviews; DELETE /admin/v1/bill-reviews/{id}; GET /admin/v1/balance-changes`,
   'customers billing content': 'GET /admin/v1/imports',
   'by-kind': `
     POST /admin/v1/imports/{kind}; GET /admin/v1/records/{kind}; POST /admin/v1/records/{kind}

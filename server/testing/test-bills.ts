@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Charge } from '../../src/utils/charges';
 import type { Context } from '../services/plumbing/context';
+import { postImport } from '../services/ledger/post-import';
 import { jsonb } from '../storage/database';
 
 export interface TestBill {
@@ -25,6 +27,7 @@ export async function addBill(context: Context, customer: { id: number }, bill: 
       currency: 'EUR',
       total: lines.reduce((sum, line) => sum + line.amount, 0),
       lines: jsonb(lines),
+      importedAt: context.now(),
       ...rest,
     })
     .returningAll()
@@ -33,5 +36,9 @@ export async function addBill(context: Context, customer: { id: number }, bill: 
 
 /** What an import does when the billing system hears of a payment in a shop. */
 export async function payElsewhere(context: Context, bill: { id: number }, paidElsewhere: number) {
-  await context.db.updateTable('bills').set({ paidElsewhere }).where('id', '=', bill.id).execute();
+  await context.db.transaction().execute(async (trx) => {
+    await trx.updateTable('bills').set({ paidElsewhere }).where('id', '=', bill.id).execute();
+    const bills = sql`(select number from bills where id = ${bill.id})`;
+    await postImport(context, trx, { bills, importId: 0, isUndo: false });
+  });
 }

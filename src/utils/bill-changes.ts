@@ -63,6 +63,18 @@ function pairsOf({ kind, before, after }: Group): (Charge | undefined)[][] {
   return Array.from({ length: Math.max(gone.length, come.length) }, (_, at) => [gone[at], come[at]]);
 }
 
+/** A carried balance and the payments on it are one figure, so that a month paid in full shows no change. */
+function carriedChange(before: readonly Charge[], after: readonly Charge[]): Change[] {
+  const [old = [], now = []] = [before, after].map((lines) => lines.filter(({ carried }) => carried));
+  const amount = sumOf(now) - sumOf(old);
+  const description = (now[0] ?? old[0])?.description;
+  if (amount === 0 || description === undefined) return [];
+  const cause = sumOf(now) === 0 ? 'ended-charge' : sumOf(old) === 0 ? 'new-charge' : 'price-change';
+  return [
+    { cause, kind: 'one-off', description, before: sumOf(old), after: sumOf(now), amount, carried: true },
+  ];
+}
+
 /** Why one bill differs from the one before, largest effect first. The amounts sum to the difference. */
 export function compareBills(before: readonly Charge[], after: readonly Charge[]): Change[] {
   const groups = new Map<string, Group>();
@@ -73,8 +85,8 @@ export function compareBills(before: readonly Charge[], after: readonly Charge[]
     groups.set(identity, group);
     group[side].push(charge);
   }
-  for (const charge of after) add('after', charge);
-  for (const charge of before) add('before', charge);
+  for (const charge of after) if (!charge.carried) add('after', charge);
+  for (const charge of before) if (!charge.carried) add('before', charge);
 
   return [...groups.values()]
     .flatMap((group) =>
@@ -88,5 +100,6 @@ export function compareBills(before: readonly Charge[], after: readonly Charge[]
         return [{ cause: causeOf(kind, old, now), kind, description, connection, ...amounts, amount }];
       }),
     )
+    .concat(carriedChange(before, after))
     .sort((one, other) => Math.abs(other.amount) - Math.abs(one.amount));
 }

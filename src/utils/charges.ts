@@ -8,6 +8,8 @@ export interface Charge {
   /** The number of the connection that it belongs to. */
   connection?: string | undefined;
   category?: string | undefined;
+  /** A carried balance, or a payment received on it: no charge of this bill. */
+  carried?: true | undefined;
 }
 
 export type ChargeKind = 'recurring' | 'usage' | 'discount' | 'one-off' | 'tax';
@@ -22,7 +24,8 @@ const CATEGORY_WORDS: [ChargeKind, RegExp][] = [
 ];
 
 /** Without a category that says otherwise, a charge recurs, and a negative one is a discount. */
-export function chargeKind({ category, amount }: Pick<Charge, 'category' | 'amount'>): ChargeKind {
+export function chargeKind({ category, amount, carried }: Omit<Charge, 'description'>): ChargeKind {
+  if (carried) return 'one-off';
   const words = fold(category ?? '');
   const kind = CATEGORY_WORDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'recurring';
   return kind === 'recurring' && amount < 0 ? 'discount' : kind;

@@ -2,7 +2,8 @@ import { STATUS_CODES } from 'node:http';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { HOUR } from '../../../server/utils/durations';
-import { isLive, totalOf, type Ledger, type ReversalKind, type StoredPayment } from './ledger';
+import { isLive, type Ledger, type ReversalKind, type StoredPayment } from './ledger';
+import { DOCUMENTATION, link, presentPayment, presentReversal, remainingOf } from './resources';
 
 const KEY_LIFE_MS = HOUR;
 const WITHOUT_DECIMALS = ['JPY', 'ISK'];
@@ -49,7 +50,16 @@ function invalid({ issues: [issue] }: z.ZodError): Reply {
   return failure(422, issue?.message ?? 'Invalid request', issue?.path.join('.'));
 }
 
-const inSeconds = (instant: string): string => instant.replace(/\.\d+Z$/, '+00:00');
+const RefundRequest = CreateRequest.pick({ amount: true, metadata: true }).extend({
+  description: z.string().max(255).optional(),
+});
+
+/** A replay is the first reply again, however things have moved on since. */
+function replay({ request }: { request: string }, body: unknown, first: object): Reply {
+  if (!isDeepStrictEqual(JSON.parse(request), body))
+    return failure(400, 'This Idempotency-Key was used with other parameters.');
+  return { status: 201, body: first, headers: { 'idempotent-replayed': 'true' } };
+}
 
 /** The endpoints of Mollie's Payments, Refunds and Chargebacks APIs that the server uses. */
 export class MollieApi {
@@ -60,19 +70,10 @@ export class MollieApi {
     private readonly now: () => Date,
   ) {}
 
-  checkoutUrl(id: string): string {
-    return `${this.origin}/checkout/${id}`;
-  }
-
   create(body: unknown, key: string | undefined): Reply {
     const earlier = key ? this.ledger.findByKey(key) : undefined;
     if (earlier?.idempotency && this.now().getTime() - Date.parse(earlier.createdAt) < KEY_LIFE_MS) {
-      if (!isDeepStrictEqual(JSON.parse(earlier.idempotency.request), body)) {
-        return failure(400, 'This Idempotency-Key was used with other parameters.');
-      }
-      // A replay is the first reply again, however the payment has moved on since.
-      const first = this.present({ ...earlier, status: 'open' });
-      return { status: 201, body: first, headers: { 'idempotent-replayed': 'true' } };
+      return replay(earlier.idempotency, body, this.present({ ...earlier, status: 'open' }));
     }
     const { data, error } = CreateRequest.safeParse(body);
     if (error) return invalid(error);
@@ -103,55 +104,69 @@ export class MollieApi {
     return { status: 200, body: this.present(this.ledger.update(id, data)) };
   }
 
-  list(name: 'payments' | ReversalKind, query: { from?: string; limit?: string }): Reply {
-    const payments = this.ledger.all().toReversed();
-    const all =
+  refund(id: string, body: unknown, key: string | undefined): Reply {
+    const payment = this.ledger.find(id);
+    if (!payment) return this.get(id);
+    const recent = payment.refunds.filter(
+      ({ createdAt }) => this.now().getTime() - Date.parse(createdAt) < KEY_LIFE_MS,
+    );
+    const earlier = recent.find(({ idempotency }) => key !== undefined && idempotency?.key === key);
+    if (earlier?.idempotency)
+      return replay(
+        earlier.idempotency,
+        body,
+        presentReversal(this.origin, 'refunds', { ...earlier, status: 'pending' }),
+      );
+    const { data, error } = RefundRequest.safeParse(body);
+    if (error) return invalid(error);
+    const { currency, value } = data.amount;
+    if (payment.status !== 'paid')
+      return failure(422, `The payment is ${payment.status}, and cannot be refunded.`);
+    if (currency !== payment.amount.currency || Number(value) > Number(remainingOf(payment).value)) {
+      return failure(422, 'The specified amount cannot be refunded.', 'amount.value');
+    }
+    if (recent.some((each) => each.amount.value === value))
+      return failure(409, 'A duplicate refund has been detected.');
+    const idempotency = key ? { key, request: JSON.stringify(body) } : undefined;
+    const refund = this.ledger.addReversal('refunds', id, { ...data, status: 'pending', idempotency });
+    return { status: 201, body: presentReversal(this.origin, 'refunds', refund) };
+  }
+
+  /** With `paymentId`, that payment's refunds or chargebacks. */
+  list(name: 'payments' | ReversalKind, query: { from?: string; limit?: string }, paymentId?: string): Reply {
+    const own = paymentId === undefined ? undefined : this.ledger.find(paymentId);
+    if (paymentId !== undefined && !own) return this.get(paymentId);
+    const payments = own ? [own] : this.ledger.all();
+    const all: { id: string; present: () => object }[] =
       name === 'payments'
-        ? payments
+        ? payments.map((payment) => ({ id: payment.id, present: () => this.present(payment) }))
         : payments
             .flatMap((payment) => payment[name])
-            .sort((one, other) => other.createdAt.localeCompare(one.createdAt));
+            .sort((one, other) => one.createdAt.localeCompare(other.createdAt))
+            .map((reversal) => ({
+              id: reversal.id,
+              present: () => presentReversal(this.origin, name, reversal),
+            }));
+    all.reverse();
     const limit = Number(query.limit ?? 50);
     if (!(limit >= 1 && limit <= 250)) return failure(400, 'The limit must be from 1 to 250.', 'limit');
     const start = query.from ? all.findIndex(({ id }) => id === query.from) : 0;
     if (start < 0) return failure(400, 'Invalid cursor value', 'from');
-    const items = all
-      .slice(start, start + limit)
-      .map((item) =>
-        'status' in item
-          ? this.present(item)
-          : { ...item, resource: name.slice(0, -1), createdAt: inSeconds(item.createdAt) },
-      );
-    const following = all[start + limit];
-    const next = following
-      ? {
-          href: `${this.origin}/v2/${name}?from=${following.id}&limit=${limit}`,
-          type: 'application/hal+json',
-        }
-      : null;
-    return { status: 200, body: { count: items.length, _embedded: { [name]: items }, _links: { next } } };
+    const items = all.slice(start, start + limit).map(({ present }) => present());
+    const address = `${this.origin}/v2${own ? `/payments/${own.id}` : ''}/${name}`;
+    const pageAt = (index: number): object | null =>
+      all[index] ? link(`${address}?from=${all[index].id}&limit=${limit}`) : null;
+    const previous = start > 0 ? pageAt(Math.max(0, start - limit)) : null;
+    const _links = {
+      self: link(address),
+      previous,
+      next: pageAt(start + limit),
+      documentation: DOCUMENTATION,
+    };
+    return { status: 200, body: { count: items.length, _embedded: { [name]: items }, _links } };
   }
 
   private present(payment: StoredPayment): object {
-    const { id, status, amount, description, redirectUrl, webhookUrl, locale, metadata } = payment;
-    const chosen = status === 'paid' || payment.methods.length === 1;
-    return {
-      ...{ resource: 'payment', mode: 'test', sequenceType: 'oneoff' },
-      ...{ id, status, amount, description, redirectUrl, webhookUrl, locale, metadata },
-      method: chosen ? payment.methods[0] : null,
-      createdAt: inSeconds(payment.createdAt),
-      ...(isLive(payment)
-        ? { expiresAt: inSeconds(payment.expiresAt), isCancelable: false }
-        : { [`${status}At`]: inSeconds(payment.endedAt ?? payment.createdAt) }),
-      ...(status === 'paid' && { amountRefunded: totalOf(payment.refunds, amount.currency) }),
-      ...(status === 'paid' &&
-        payment.chargebacks.length > 0 && {
-          amountChargedBack: totalOf(payment.chargebacks, amount.currency),
-        }),
-      _links: {
-        self: { href: `${this.origin}/v2/payments/${id}`, type: 'application/hal+json' },
-        ...(status === 'open' && { checkout: { href: this.checkoutUrl(id), type: 'text/html' } }),
-      },
-    };
+    return presentPayment(this.origin, payment);
   }
 }

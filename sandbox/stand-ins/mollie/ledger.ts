@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { MINUTE } from '../../../server/utils/durations';
+import { HOUR, MINUTE } from '../../../server/utils/durations';
 import { toDecimal, toMinor } from '../../../src/utils/money';
 
 const EXPIRY_MS = 15 * MINUTE;
+/** Mollie waits this long before it pays a refund out, so that it can be cancelled. */
+const REFUND_WAIT_MS = 2 * HOUR;
 
 export interface Amount {
   currency: string;
@@ -14,11 +16,21 @@ export interface Amount {
 export type Status = 'open' | 'pending' | 'authorized' | 'paid' | 'failed' | 'canceled' | 'expired';
 export type ReversalKind = 'refunds' | 'chargebacks';
 
+export type RefundStatus = 'queued' | 'pending' | 'processing' | 'refunded' | 'failed' | 'canceled';
+
 export interface Reversal {
   id: string;
   paymentId: string;
   amount: Amount;
   createdAt: string;
+  /** Of a refund. One without it is `refunded`. */
+  status?: RefundStatus;
+  description?: string | undefined;
+  metadata?: unknown;
+  idempotency?: { key: string; request: string } | undefined;
+  /** Of a chargeback. */
+  reversedAt?: string;
+  reason?: { code: string; description: string };
 }
 
 export interface StoredPayment extends Record<ReversalKind, Reversal[]> {
@@ -29,6 +41,8 @@ export interface StoredPayment extends Record<ReversalKind, Reversal[]> {
   redirectUrl: string;
   webhookUrl?: string | undefined;
   methods: string[];
+  /** The one that the customer chose at the checkout. */
+  method?: string;
   locale?: string | undefined;
   metadata: unknown;
   createdAt: string;
@@ -44,8 +58,12 @@ export function isLive({ status }: StoredPayment): boolean {
   return ['open', 'pending', 'authorized'].includes(status);
 }
 
+/** Of those that were not undone. */
 export function totalOf(reversals: Reversal[], currency: string): Amount {
-  const minor = reversals.reduce((sum, { amount }) => sum + toMinor(amount.value, currency), 0);
+  const standing = reversals.filter(
+    ({ status, reversedAt }) => !reversedAt && status !== 'failed' && status !== 'canceled',
+  );
+  const minor = standing.reduce((sum, { amount }) => sum + toMinor(amount.value, currency), 0);
   return { currency, value: toDecimal(minor, currency) };
 }
 
@@ -104,23 +122,67 @@ export class Ledger {
     if (status !== 'open' && status !== 'pending') await this.announce(payment);
   }
 
-  /** The payment stays `paid`. Without a value, all of it goes back. */
-  async reverse(kind: ReversalKind, id: string, value?: string): Promise<void> {
+  /** The payment stays `paid`. Without an amount, all of it goes back. Sends no webhook. */
+  addReversal(kind: ReversalKind, id: string, details: Partial<Reversal>): Reversal {
     const payment = this.get(id);
     if (payment.status !== 'paid') throw new Error(`${id} is ${payment.status}, not paid`);
     const reversal = {
       id: newId(kind === 'refunds' ? 're' : 'chb'),
       paymentId: id,
-      amount: { ...payment.amount, ...(value && { value }) },
+      amount: payment.amount,
       createdAt: this.now().toISOString(),
+      ...details,
     };
-    await this.announce(this.update(id, { [kind]: [...payment[kind], reversal] }));
+    this.update(id, { [kind]: [...payment[kind], reversal] });
+    return reversal;
   }
 
-  async expireOverdue(): Promise<void> {
-    const now = this.now().toISOString();
-    const overdue = this.all().filter(({ status, expiresAt }) => status === 'open' && expiresAt <= now);
-    await Promise.all(overdue.map(({ id }) => this.setStatus(id, 'expired')));
+  /** As from Mollie's dashboard or the customer's bank. Gives its id, once its webhook has been tried. */
+  async reverse(
+    kind: ReversalKind,
+    id: string,
+    value?: string,
+    details: Partial<Reversal> = {},
+  ): Promise<string> {
+    const amount = { ...this.get(id).amount, ...(value && { value }) };
+    const reversal = this.addReversal(kind, id, { amount, ...details });
+    await this.announceReversal(reversal);
+    return reversal.id;
+  }
+
+  async changeReversal(kind: ReversalKind, reversalId: string, changes: Partial<Reversal>): Promise<void> {
+    const reversal = this.all()
+      .flatMap((payment) => payment[kind])
+      .find(({ id }) => id === reversalId);
+    if (!reversal) throw new Error(`The Mollie stand-in has no ${reversalId}`);
+    const changed = { ...reversal, ...changes };
+    const all = this.get(reversal.paymentId)[kind].map((each) => (each === reversal ? changed : each));
+    this.update(reversal.paymentId, { [kind]: all });
+    await this.announceReversal(changed);
+  }
+
+  /** Expires checkouts and pays refunds out, when their time has come. */
+  async passTime(): Promise<void> {
+    const now = this.now();
+    const overdue = this.all().filter(
+      ({ status, expiresAt }) => status === 'open' && expiresAt <= now.toISOString(),
+    );
+    const waited = this.all()
+      .flatMap(({ refunds }) => refunds)
+      .filter(
+        ({ status, createdAt }) =>
+          status === 'pending' && Date.parse(createdAt) + REFUND_WAIT_MS <= now.getTime(),
+      );
+    await Promise.all([
+      ...overdue.map(({ id }) => this.setStatus(id, 'expired')),
+      ...waited.map(({ id }) => this.changeReversal('refunds', id, { status: 'refunded' })),
+    ]);
+  }
+
+  /** Mollie sends no webhook for a refund that waits or is cancelled, nor for a chargeback that is reversed. */
+  private async announceReversal({ paymentId, status = 'refunded', reversedAt }: Reversal): Promise<void> {
+    if (!reversedAt && ['processing', 'refunded', 'failed'].includes(status))
+      await this.announce(this.get(paymentId));
   }
 
   private get(id: string): StoredPayment {

@@ -4,6 +4,7 @@ import { toDecimal } from '../../../src/utils/money';
 import { currency, day, identifier, money, month, text } from '../imports/cells';
 import { customerField, numberField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
+import { postImport } from '../ledger/post-import';
 import { tableKind } from '../imports/table-kind';
 
 const bills = tableKind({
@@ -48,6 +49,7 @@ const bills = tableKind({
     },
     paidElsewhere: { type: money({ negative: false }), optional: true, aliases: ['anderweitig bezahlt'] },
   },
+  afterChange: (trx, bills, context, change) => postImport(context, trx, { ...change, bills }),
   show(shown, stored) {
     const decimal = (minor: unknown): string => toDecimal(Number(minor), String(stored['currency']));
     const lines = (stored['lines'] as Charge[]).map((line) => ({ ...line, amount: decimal(line.amount) }));

@@ -1,69 +1,66 @@
 import { z } from 'zod';
 import type { Bill, BillDetail } from '../../../src/shared/contract/bills';
 import type { Language, List, PageQuery } from '../../../src/shared/contract/common';
-import { overpaidOn, owedOn, statusOf } from '../../../src/utils/bill-balance';
-import { compareBills } from '../../../src/utils/bill-changes';
+import { compareBills, type Change } from '../../../src/utils/bill-changes';
 import { chargeKind } from '../../../src/utils/charges';
-import { dayOf } from '../../../src/utils/dates';
+import type { Standing } from '../../../src/utils/ledger/balance';
+import { isCollected } from '../../../src/utils/ledger/bill-balance';
+import { chargeOf } from '../../../src/utils/ledger/ledger';
 import { toDecimal } from '../../../src/utils/money';
-import {
-  findBill,
-  selectBillPages,
-  selectPrecedingBills,
-  type BillRow,
-  type BillSummaryRow,
-} from '../../storage/bills/bills.queries';
+import { findBill, selectLastBilledMonth, type BillRow } from '../../storage/bills/bills.queries';
+import type { Db } from '../../storage/database';
+import type { ListedBill } from '../../storage/ledger/ledger.queries';
 import { selectShownPayments } from '../../storage/payments/payments.queries';
-import { MINUTE } from '../../utils/durations';
 import { readCursor, toPage } from '../../utils/paging';
-import { notFound } from '../../utils/refusal';
-import { batched } from '../plumbing/batching';
-import { perServer, type Context } from '../plumbing/context';
+import { found, notFound } from '../../utils/refusal';
+import { checkoutStateOf } from '../ledger/balance';
+import { loadBooks, readBooks } from '../ledger/ledger';
+import { statementRowsOf } from '../ledger/statement';
 import { toPayment } from '../payments/payments';
+import { checkOnPayment } from '../payments/polls';
+import type { Context } from '../plumbing/context';
 import { pdfLink } from './pdf-link';
-import { checkOnPayment } from '../payments/prompts';
 
 const PAYMENTS_SHOWN = 20;
-const BILLS_IN_A_MONTH = 20;
 const Position = z.tuple([z.string().regex(/^\d{4}-\d\d$/), z.int()]);
 
-const calendarOf = perServer(() => ({ minute: 0, today: '' }));
-
-/** Worked out once a minute, since that costs more than the rest of a bill list. */
-function todayOf(context: Context): string {
-  const calendar = calendarOf(context);
-  const minute = Math.floor(context.now().getTime() / MINUTE);
-  if (calendar.minute !== minute) {
-    Object.assign(calendar, { minute, today: dayOf(minute * MINUTE, context.operator.timeZone) });
-  }
-  return calendar.today;
-}
-
-function toBill(row: BillSummaryRow, today: string): Bill {
-  const { number, period, currency, dueDate } = row;
+/** A bill without a standing is one that the ledger left out, because it is settled. */
+function toBill(row: ListedBill, standing: Standing | undefined): Bill {
+  const { number, period, currency, dueDate, issueDate } = row;
+  const ifAny = (minor = 0): string | undefined => (minor ? toDecimal(minor, currency) : undefined);
+  const isReturned = standing ? !isCollected(standing.bill) : row.debitReturned;
+  const checkout = standing?.bill.checkout;
   return {
     id: String(row.id),
     number,
     period,
     amount: toDecimal(row.total, currency),
-    owed: toDecimal(owedOn(row), currency),
+    owed: toDecimal(standing?.owed ?? 0, currency),
     currency,
     dueDate,
-    status: statusOf(row, today),
+    status: standing?.status ?? 'paid',
+    issueDate,
+    carried: ifAny(row.carried),
+    covered: ifAny(standing?.covered),
+    collecting: ifAny(standing?.collecting),
+    debit: row.collected ? (isReturned ? 'returned' : 'collected') : undefined,
+    checkout: checkout && checkoutStateOf(checkout),
+    overdue: standing?.isOverdue ? true : undefined,
+    void: row.state === 'void' ? true : undefined,
   };
 }
 
-const readBillPage = batched(100, selectBillPages);
-
-export async function listBills(context: Context, accountId: number, page: PageQuery): Promise<List<Bill>> {
-  const before = readCursor(page.cursor, Position);
-  const rows = await readBillPage(context, { accountId, before, limit: page.limit + 1 });
-  const today = todayOf(context);
+export async function listBills(context: Context, accountId: number, query: PageQuery): Promise<List<Bill>> {
+  const before = readCursor(query.cursor, Position);
+  const { page, standings } = await loadBooks(context, {
+    accountId,
+    page: { before, limit: query.limit + 1 },
+  });
   return toPage(
-    rows,
-    page.limit,
+    page,
+    query.limit,
     (row) => [row.period, row.id],
-    (row) => toBill(row, today),
+    (row) => toBill(row, standings.get(row.id)),
   );
 }
 
@@ -73,12 +70,42 @@ export async function ownBill(context: Context, accountId: number, id: number): 
   return bill;
 }
 
-/** Where connections are billed separately, a month has several bills: take the one most like this. */
-function predecessorOf(bill: BillRow, candidates: BillRow[]): BillRow | undefined {
+/** How a bill's total comes down to what it lacks. In minor units. */
+export interface BillSums {
+  onEarlierBills: number;
+  paidInApp: number;
+  paidElsewhere: number;
+  /** After the account's credit, and with what a debit will take. Negative when the bill is in credit. */
+  balance: number;
+}
+
+function sumsOf({ bill, balance, covered, opening, paidInApp }: Standing): BillSums {
+  return {
+    onEarlierBills: bill.state === 'issued' ? (bill.carried ?? 0) - opening : 0,
+    paidInApp,
+    paidElsewhere: Math.max(0, chargeOf(bill) + opening - paidInApp - balance),
+    balance: balance - covered,
+  };
+}
+
+export async function readBillSums(context: Context, { id, accountId }: BillRow): Promise<BillSums> {
+  return sumsOf(found((await readBooks(context, context.db, accountId, 'all')).standings.get(id)));
+}
+
+/**
+ * The bill to compare with, and why this one differs. Where connections are billed separately, a month
+ * has several bills, and the one most like this is taken. A credit note or a void bill has none.
+ */
+export async function explainBill(db: Db, bill: BillRow): Promise<{ previous?: BillRow; changes: Change[] }> {
+  if (bill.state !== 'issued' || bill.total < (bill.carried ?? 0)) return { changes: [] };
   const connections = new Set(bill.lines.flatMap(({ connection }) => connection ?? []));
   const likeness = ({ lines }: BillRow): number =>
     lines.filter(({ connection }) => connection && connections.has(connection)).length;
-  return candidates.toSorted((one, other) => likeness(other) - likeness(one))[0];
+  const distance = ({ total }: BillRow): number => Math.abs(total - bill.total);
+  const [previous] = (await selectLastBilledMonth(db, bill)).toSorted(
+    (one, other) => likeness(other) - likeness(one) || distance(one) - distance(other),
+  );
+  return previous ? { previous, changes: compareBills(previous.lines, bill.lines) } : { changes: [] };
 }
 
 export async function readBill(
@@ -87,34 +114,50 @@ export async function readBill(
   id: number,
   language: Language,
 ): Promise<BillDetail> {
-  let bill = await ownBill(context, accountId, id);
-  if (bill.processing) await checkOnPayment(context, id);
-  const [payments, preceding] = await Promise.all([
-    selectShownPayments(context.db, { accountId, billId: id }, PAYMENTS_SHOWN),
-    selectPrecedingBills(context.db, bill, BILLS_IN_A_MONTH),
-  ]);
-  // The payments were read later, and in one statement with the bill's sums: the two must not disagree.
-  const [latest] = payments;
-  if (latest) {
-    const processing = payments.some(({ status }) => status === 'open');
-    bill = { ...bill, paidInApp: latest.paidInApp, processing };
+  const bill = await ownBill(context, accountId, id);
+  const readPayments = (): ReturnType<typeof selectShownPayments> =>
+    selectShownPayments(context.db, { accountId, billId: id }, PAYMENTS_SHOWN);
+  let payments = await readPayments();
+  const open = payments.find(({ status }) => status === 'open');
+  if (open) await checkOnPayment(context, open.id);
+  let books = await readBooks(context, context.db, accountId, 'all');
+  // A payment that began or ended between the two readings would make them disagree.
+  if (books.standings.get(id)?.bill.checkout?.paymentId !== open?.id) {
+    payments = await readPayments();
+    books = await readBooks(context, context.db, accountId, 'all');
   }
-  const previous = predecessorOf(bill, preceding);
+  const standing = found(books.standings.get(id));
+  const [{ previous, changes }, statement] = await Promise.all([
+    explainBill(context.db, bill),
+    statementRowsOf(context, books),
+  ]);
+  const sums = sumsOf(standing);
   const money = (minor: number): string => toDecimal(minor, bill.currency);
+  const ifAny = (minor: number | null): string | undefined => (minor ? money(minor) : undefined);
+  const paidBy = new Set(payments.map((payment) => String(payment.id)));
   return {
-    ...toBill(bill, todayOf(context)),
+    ...toBill(standing.bill, standing),
     pdfUrl: await pdfLink(context, bill, language),
-    paidElsewhere: money(bill.paidElsewhere),
-    paidInApp: money(bill.paidInApp),
-    overpaid: overpaidOn(bill) > 0 ? money(overpaidOn(bill)) : undefined,
+    paidElsewhere: money(sums.paidElsewhere),
+    paidInApp: money(sums.paidInApp),
+    onEarlierBills: ifAny(sums.onEarlierBills),
+    overpaid: ifAny(Math.min(sums.paidInApp + sums.paidElsewhere, Math.max(0, -standing.balance))),
     lines: bill.lines.map((line) => ({ ...line, amount: money(line.amount), kind: chargeKind(line) })),
-    previous: previous && { id: String(previous.id), period: previous.period, amount: money(previous.total) },
-    changes: (previous ? compareBills(previous.lines, bill.lines) : []).map((change) => ({
+    previous: previous && {
+      id: String(previous.id),
+      period: previous.period,
+      amount: money(previous.total),
+      carried: ifAny(previous.carried),
+    },
+    changes: changes.map((change) => ({
       ...change,
       before: money(change.before),
       after: money(change.after),
       amount: money(change.amount),
     })),
-    payments: payments.map(toPayment),
+    payments: payments.map((payment) => toPayment(payment, books.balances)),
+    movements: statement
+      .filter((row) => row.bill?.id === String(id) || paidBy.has(row.paymentId ?? ''))
+      .map(({ balance: _balance, ...row }) => row),
   };
 }

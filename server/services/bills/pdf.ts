@@ -5,12 +5,12 @@ import PdfDocument from 'pdfkit';
 import drawSvg from 'svg-to-pdfkit';
 import type { Language } from '../../../src/shared/contract/common';
 import type { Operator } from '../../../src/shared/contract/operator';
-import { balanceOf } from '../../../src/utils/bill-balance';
 import { byConnection, sumOf } from '../../../src/utils/charges';
 import { formatDay, formatInstant } from '../../../src/utils/dates';
 import { localeFor } from '../../../src/utils/locale';
 import { formatMoney, toDecimal } from '../../../src/utils/money';
 import { readBillHolder, type BillRow } from '../../storage/bills/bills.queries';
+import { readBillSums, type BillSums } from './bills';
 import { MINUTE } from '../../utils/durations';
 import type { Context } from '../plumbing/context';
 import { spend, type Throttle } from '../plumbing/throttle';
@@ -78,10 +78,9 @@ function drawHead(sheet: Sheet, bill: BillRow, holder: string): void {
   doc.y = bottom + 20;
 }
 
-function drawPanel(sheet: Sheet, bill: BillRow, now: Date): void {
+function drawPanel(sheet: Sheet, { balance }: BillSums, now: Date): void {
   const { doc, operator, words, locale } = sheet;
   const top = doc.y;
-  const balance = balanceOf(bill);
   doc.roundedRect(LEFT, top, WIDTH, 92, 10).fill(INK.text);
   doc.save().roundedRect(LEFT, top, WIDTH, 92, 10).clip().lineWidth(0.7);
   for (let ring = 1; ring <= 5; ring++) {
@@ -132,7 +131,7 @@ function drawRow(
   sheet.doc.y = top + height;
 }
 
-async function drawLines(sheet: Sheet, bill: BillRow): Promise<void> {
+async function drawLines(sheet: Sheet, bill: BillRow, sums: BillSums): Promise<void> {
   const { doc, words } = sheet;
   const groups = byConnection(bill.lines);
   for (const { connection, items } of groups) {
@@ -148,8 +147,8 @@ async function drawLines(sheet: Sheet, bill: BillRow): Promise<void> {
   }
   doc.y = makeRoom(sheet, 100) + 12;
   drawRow(sheet, words.total, bill.total, 'bold');
-  if (bill.paidElsewhere) drawRow(sheet, words.paidElsewhere, -bill.paidElsewhere);
-  if (bill.paidInApp) drawRow(sheet, words.paidInApp, -bill.paidInApp);
+  if (sums.paidElsewhere) drawRow(sheet, words.paidElsewhere, -sums.paidElsewhere);
+  if (sums.paidInApp) drawRow(sheet, words.paidInApp, -sums.paidInApp);
 }
 
 function drawFooters(sheet: Sheet, bill: BillRow): void {
@@ -169,6 +168,7 @@ function drawFooters(sheet: Sheet, bill: BillRow): void {
 export async function renderBill(context: Context, bill: BillRow, language: Language): Promise<Buffer> {
   await spend(context, PDFS, bill.accountId);
   const { operator } = context;
+  const sums = await readBillSums(context, bill);
   const { name } = await readBillHolder(context.db, bill.accountId);
   const words = PDF_WORDS[language];
   const locale = localeFor(language, operator.country);
@@ -188,8 +188,8 @@ export async function renderBill(context: Context, bill: BillRow, language: Lang
     formatMoney(toDecimal(minor, bill.currency), bill.currency, locale);
   const sheet = { doc, operator, words, locale, money };
   drawHead(sheet, bill, name);
-  drawPanel(sheet, bill, context.now());
-  await drawLines(sheet, bill);
+  drawPanel(sheet, sums, context.now());
+  await drawLines(sheet, bill, sums);
   drawFooters(sheet, bill);
   doc.end();
   return buffer(doc);

@@ -5,6 +5,16 @@ export function nothingOwed(): Refusal {
   return new Refusal('conflict', 'nothing-owed', PAYMENT_TEXTS.nothingOwed);
 }
 
+export function nothingDue(): Refusal {
+  return new Refusal('conflict', 'nothing-owed', PAYMENT_TEXTS.nothingDue);
+}
+
+export function otherCheckout(paymentId: number): Refusal {
+  return new Refusal('conflict', 'other-checkout', PAYMENT_TEXTS.otherCheckout, {
+    extra: { paymentId: String(paymentId) },
+  });
+}
+
 export function amountChanged(owed: string): Refusal {
   return new Refusal('conflict', 'amount-changed', PAYMENT_TEXTS.amountChanged, { extra: { owed } });
 }

@@ -1,109 +1,84 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { NewPayment, Payment } from '../../../src/shared/contract/bills';
-import type { Language } from '../../../src/shared/contract/common';
-import { owedOn } from '../../../src/utils/bill-balance';
-import { parseMinor, toDecimal } from '../../../src/utils/money';
-import type { CheckoutRequest } from '../../storage/bills/bills.tables';
-import { lockBill, type BillSummaryRow } from '../../storage/bills/bills.queries';
+import type { Payment } from '../../../src/shared/contract/payments';
+import type { Db } from '../../storage/database';
+import { lockOpenBills } from '../../storage/ledger/ledger.queries';
 import {
   countAttemptsSince,
-  findLivePayment,
   insertPayment,
   notePayments,
+  readPayment,
+  selectLivePayments,
+  type PaymentPart,
   type PaymentRow,
+  type PaymentWithParts,
 } from '../../storage/payments/payments.queries';
-import type { Db } from '../../storage/database';
-import { after, HOUR, MINUTE, SECOND } from '../../utils/durations';
-import { isLoopback } from '../../utils/loopback';
-import { notFound } from '../../utils/refusal';
-import type { Context } from '../plumbing/context';
+import { after, HOUR, SECOND } from '../../utils/durations';
 import { ownBill } from '../bills/bills';
+import { readBooks } from '../ledger/ledger';
+import { todayOf } from '../ledger/today';
+import type { Context } from '../plumbing/context';
 import * as refuse from './checkout-refusals';
+import { debtOf, requestFor, requireShownAmount, returnUrl, type PayOrder } from './checkout-request';
 import { createAtMollie, MollieError, redirectAtMollie, requireMollie } from './mollie';
-import { differences } from './payment-state';
+import { ATTEMPT_LIFE_MS, differences } from './payment-state';
 import { readOwnPayment } from './payments';
-import { checkOnPayment } from './prompts';
+import { checkOnPayment } from './polls';
 import { recordChange, withLockedPayment } from './settle';
 
-export const WEBHOOK_PATH = '/v1/webhooks/mollie';
-/** Well within both the hour for which Mollie remembers a key and its shortest expiry, of 15 minutes. */
-export const ATTEMPT_LIFE_MS = 5 * MINUTE;
 const DEADLINE_MS = 8 * SECOND;
 const LEASE_MS = DEADLINE_MS + 2 * SECOND;
 const WAIT_STEP_MS = 100;
 const MAX_ATTEMPTS_PER_HOUR = 30;
-const MOLLIE_LOCALES: Record<Language, string> = { en: 'en_US', de: 'de_DE' };
 
-export interface PayOrder extends NewPayment {
-  accountId: number;
-  billId: number;
-  language: Language;
+function isSame(parts: readonly PaymentPart[], others: readonly PaymentPart[]): boolean {
+  const isAmong = ({ billId, amount }: PaymentPart): boolean =>
+    others.some((other) => other.billId === billId && other.amount === amount);
+  return parts.length === others.length && parts.every(isAmong);
 }
 
-function returnUrl(context: Context, { billId, returnTo }: PayOrder): string {
-  const base = returnTo === 'app' ? `${context.operator.app.urlScheme}://app` : context.publicUrl();
-  return `${base}/account/bills/${billId}`;
-}
-
-function requestFor(
-  context: Context,
-  order: PayOrder,
-  bill: BillSummaryRow,
-  attempt: string,
-): CheckoutRequest {
-  const webhookUrl = context.publicUrl() + WEBHOOK_PATH;
-  // Mollie refuses a webhook that it cannot reach. Polls and the sweep then do its work.
-  const reachable = !isLoopback(webhookUrl) || isLoopback(context.settings.MOLLIE_API_URL);
-  return {
-    amount: { currency: bill.currency, value: toDecimal(owedOn(bill), bill.currency) },
-    // Bank statements cut this short, so the number comes first.
-    description: `${bill.number} ${context.operator.name} ${bill.period}`,
-    redirectUrl: returnUrl(context, order),
-    ...(reachable && { webhookUrl }),
-    method: context.operator.payments.methods,
-    locale: MOLLIE_LOCALES[order.language],
-    metadata: { attempt, bill: bill.number },
-  };
-}
-
-/** The bill's open payment, or an attempt that is now this request's to create, or nothing yet. */
+/** The debt's open payment, or an attempt that is now this request's to create, or nothing yet. */
 async function takeTurn(context: Context, trx: Db, order: PayOrder): Promise<PaymentRow | undefined> {
-  const bill = await lockBill(trx, order.billId);
-  if (bill?.accountId !== order.accountId) throw notFound();
-  const owed = owedOn(bill);
-  if (owed === 0) throw refuse.nothingOwed();
-  const live = await findLivePayment(trx, bill.id);
-  if (live?.status === 'open' && live.amount !== owed) throw refuse.checkoutOutdated();
-  if (order.amount !== undefined && parseMinor(order.amount, bill.currency) !== owed) {
-    throw refuse.amountChanged(toDecimal(owed, bill.currency));
+  await lockOpenBills(trx, order.accountId, todayOf(context));
+  const books = await readBooks(context, trx, order.accountId);
+  const debt = debtOf(books, order);
+  const overlaps = ({ parts }: PaymentWithParts): boolean =>
+    parts.some(({ billId }) => debt.parts.some((part) => part.billId === billId));
+  const live = (await selectLivePayments(trx, order.accountId)).filter(overlaps);
+  const same = live.find(({ parts }) => isSame(parts, debt.parts));
+  const other = live.find((each) => each !== same && each.status === 'open');
+  if (other) {
+    const stillFits = other.parts.every(({ billId, amount }) => books.standings.get(billId)?.owed === amount);
+    throw stillFits ? refuse.otherCheckout(other.id) : refuse.checkoutOutdated();
   }
-  if (live?.status === 'open') return live;
+  requireShownAmount(order, debt);
+  if (same?.status === 'open') return same;
 
   const now = context.now();
   const leasedUntil = after(now, LEASE_MS);
-  if (live?.leasedUntil && live.leasedUntil > now) return undefined;
-  if (live?.amount === owed && after(live.createdAt, ATTEMPT_LIFE_MS) > now) {
-    await notePayments(trx, [live.id], { leasedUntil });
-    return live;
+  if (live.some((each) => each.leasedUntil && each.leasedUntil > now)) return undefined;
+  if (same && after(same.createdAt, ATTEMPT_LIFE_MS) > now) {
+    await notePayments(trx, [same.id], { leasedUntil });
+    return same;
   }
-  if (live) await recordChange(context, trx, live, { status: 'abandoned', nextCheckAt: now });
-  if ((await countAttemptsSince(trx, bill.id, after(now, -HOUR))) >= MAX_ATTEMPTS_PER_HOUR) {
+  for (const attempt of live)
+    await recordChange(context, trx, attempt, { status: 'abandoned', nextCheckAt: now });
+  if ((await countAttemptsSince(trx, debt.parts[0].billId, after(now, -HOUR))) >= MAX_ATTEMPTS_PER_HOUR) {
     throw refuse.tooManyAttempts();
   }
   const attemptKey = randomUUID();
-  return insertPayment(trx, {
-    billId: bill.id,
-    accountId: bill.accountId,
+  const attempt = {
+    accountId: order.accountId,
     status: 'starting',
-    amount: owed,
-    currency: bill.currency,
+    amount: debt.amount,
+    currency: debt.currency,
     attemptKey,
-    request: requestFor(context, order, bill, attemptKey),
+    request: requestFor(context, order, debt, attemptKey),
     createdAt: now,
     leasedUntil,
     nextCheckAt: after(now, ATTEMPT_LIFE_MS),
-  });
+  } as const;
+  return insertPayment(trx, attempt, debt.parts);
 }
 
 async function createCheckout(context: Context, attempt: PaymentRow, signal: AbortSignal): Promise<void> {
@@ -145,14 +120,15 @@ async function redirect(
 }
 
 /**
- * The bill's one live payment, made if there is none. The attempt is stored before Mollie is called,
- * and no lock is held during the call. What is owed is checked again afterwards, in the next turn.
+ * The one live payment for a bill, or for all that is due, made if there is none. The attempt is stored
+ * before Mollie is called, and no lock is held during the call. What is owed is checked again afterwards.
  */
 export async function startPayment(context: Context, order: PayOrder): Promise<Payment> {
-  const bill = await ownBill(context, order.accountId, order.billId);
+  if (order.billId !== undefined) await ownBill(context, order.accountId, order.billId);
   requireMollie(context);
   const deadline = AbortSignal.timeout(DEADLINE_MS);
-  if (bill.processing) await checkOnPayment(context, bill.id);
+  const live = await selectLivePayments(context.db, order.accountId);
+  await Promise.all(live.map(({ id }) => checkOnPayment(context, id)));
   for (;;) {
     const payment = await context.db.transaction().execute((trx) => takeTurn(context, trx, order));
     if (payment?.status === 'open') {
@@ -163,4 +139,15 @@ export async function startPayment(context: Context, order: PayOrder): Promise<P
     else if (deadline.aborted) throw refuse.providerUnreachable();
     else await sleep(WAIT_STEP_MS);
   }
+}
+
+/** An open checkout as it is, whatever has become due beside it, set to end on the device that asks. */
+export async function continuePayment(context: Context, order: PayOrder, id: number): Promise<Payment> {
+  const payment = await readOwnPayment(context, order.accountId, id);
+  if (payment.status !== 'open') return payment;
+  if (!payment.checkoutUrl && payment.checkout === 'unfinished') throw refuse.checkoutOutdated();
+  const billId = payment.bills.length === 1 ? Number(payment.billId) : undefined;
+  const row = await readPayment(context.db, id);
+  await redirect(context, row, returnUrl(context, { ...order, billId }), AbortSignal.timeout(DEADLINE_MS));
+  return payment;
 }

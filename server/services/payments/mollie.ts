@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CheckoutRequest } from '../../storage/bills/bills.tables';
+import type { CheckoutRequest } from '../../storage/payments/payments.tables';
 import { SECOND } from '../../utils/durations';
 import { notConfigured } from '../../utils/refusal';
 import { perServer, type Context } from '../plumbing/context';
@@ -23,12 +23,30 @@ const MolliePayment = z.object({
   method: z.string().nullish(),
   // Other systems on the same Mollie profile may put anything here.
   metadata: z.object({ attempt: z.uuid(), bill: z.string() }).optional().catch(undefined),
-  _links: z.object({ checkout: Link }),
+  _links: z.object({ checkout: Link, refunds: Link, chargebacks: Link }),
 });
 export type MolliePayment = z.infer<typeof MolliePayment>;
 
-/** A refund or a chargeback. */
-const Reversal = z.object({ paymentId: z.string(), createdAt: z.coerce.date() });
+/** A refund, which has a `status`, or a chargeback, which may have `reversedAt` and a `reason`. */
+const MollieReversal = z.object({
+  id: z.string(),
+  paymentId: z.string(),
+  amount: Amount,
+  createdAt: z.coerce.date(),
+  status: z.string().optional(),
+  description: z.string().nullish(),
+  metadata: z.object({ attempt: z.uuid() }).optional().catch(undefined),
+  reversedAt: z.coerce.date().nullish(),
+  reason: z.object({ code: z.string() }).nullish(),
+});
+export type MollieReversal = z.infer<typeof MollieReversal>;
+export type ReversalKind = 'refund' | 'chargeback';
+
+export interface RefundRequest {
+  amount: z.infer<typeof Amount>;
+  description: string;
+  metadata: { attempt: string };
+}
 
 export interface MolliePage<T> {
   items: T[];
@@ -125,10 +143,11 @@ async function list<T>(
   name: string,
   item: z.ZodType<T>,
   from: string | undefined,
+  parent = '',
 ): Promise<MolliePage<T>> {
   const page = z.object({ _embedded: z.record(z.string(), z.array(item)), _links: z.object({ next: Link }) });
   const query = new URLSearchParams({ limit: String(PAGE_SIZE), ...(from && { from }) });
-  const { _embedded, _links } = await call(context, `/${name}?${query.toString()}`, page);
+  const { _embedded, _links } = await call(context, `${parent}/${name}?${query.toString()}`, page);
   // Only the id is taken from the link, so that the API key never follows an address in a reply.
   const next = _links.next && new URL(_links.next.href).searchParams.get('from');
   return { items: _embedded[name] ?? [], next: next ?? undefined };
@@ -139,11 +158,40 @@ export function listMolliePayments(context: Context, from?: string): Promise<Mol
   return list(context, 'payments', MolliePayment, from);
 }
 
-/** Newest first. */
+/** Those of all payments, newest first. */
 export function listMollieReversals(
   context: Context,
-  name: 'refunds' | 'chargebacks',
+  kind: ReversalKind,
   from?: string,
-): Promise<MolliePage<z.infer<typeof Reversal>>> {
-  return list(context, name, Reversal, from);
+): Promise<MolliePage<MollieReversal>> {
+  return list(context, `${kind}s`, MollieReversal, from);
+}
+
+/** All of one payment's, oldest first. */
+export async function fetchMollieReversals(
+  context: Context,
+  kind: ReversalKind,
+  paymentId: string,
+): Promise<MollieReversal[]> {
+  const all: MollieReversal[] = [];
+  let from: string | undefined;
+  do {
+    const page = await list(context, `${kind}s`, MollieReversal, from, pathOf(paymentId));
+    all.push(...page.items);
+    from = page.next;
+  } while (from);
+  return all.reverse();
+}
+
+export function refundAtMollie(
+  context: Context,
+  paymentId: string,
+  request: RefundRequest,
+): Promise<MollieReversal> {
+  const headers = { 'idempotency-key': request.metadata.attempt };
+  return call(context, `${pathOf(paymentId)}/refunds`, MollieReversal, {
+    method: 'POST',
+    body: request,
+    headers,
+  });
 }

@@ -1,16 +1,23 @@
-import { parseMinor, toMinor } from '../../../src/utils/money';
-import type { AttemptStatus } from '../../storage/bills/bills.tables';
-import type { PaymentChanges, PaymentRow } from '../../storage/payments/payments.queries';
+import type { Standing } from '../../../src/utils/ledger/balance';
+import { parseMinor } from '../../../src/utils/money';
+import type { AttemptStatus } from '../../storage/payments/payments.tables';
+import type { PaymentChanges, PaymentPart, PaymentRow } from '../../storage/payments/payments.queries';
 import { after, HOUR, MINUTE } from '../../utils/durations';
 import type { MolliePayment } from './mollie';
 
+/** Well within both the hour for which Mollie remembers a key and its shortest expiry, of 15 minutes. */
+export const ATTEMPT_LIFE_MS = 5 * MINUTE;
 const FINAL: readonly AttemptStatus[] = ['paid', 'failed', 'canceled', 'expired'];
+
+export function isLive(status: AttemptStatus): boolean {
+  return status === 'starting' || status === 'open';
+}
 
 export function isFinal(status: AttemptStatus): boolean {
   return FINAL.includes(status);
 }
 
-/** What counts towards the bill. */
+/** What the operator has kept of it. */
 export function netOf({ status, amount, refunded, chargedBack }: PaymentRow): number {
   return status === 'paid' ? Math.max(0, amount - refunded - chargedBack) : 0;
 }
@@ -19,8 +26,14 @@ function asMollieHasIt(payment: PaymentRow, remote: MolliePayment, now: Date): P
   const { currency, value } = remote.amount;
   const status = FINAL.find((each) => each === remote.status);
   // `pending`, `authorized` and any status that Mollie may add can all still end as paid.
-  if (!status) return { checkoutUrl: remote._links.checkout?.href ?? payment.checkoutUrl };
-  const ended = { checkoutUrl: null, method: remote.method ?? null };
+  if (!status) {
+    if (isFinal(payment.status)) return {};
+    return {
+      checkoutUrl: remote._links.checkout?.href ?? payment.checkoutUrl,
+      isPending: remote.status !== 'open',
+    };
+  }
+  const ended = { checkoutUrl: null, isPending: false, method: remote.method ?? null };
   if (status !== 'paid') return payment.status === 'paid' ? {} : { ...ended, status };
   if (currency !== payment.currency || parseMinor(value, currency) !== payment.amount) {
     return { ...ended, status: 'failed', wrongAmount: `${currency} ${value}` };
@@ -30,8 +43,6 @@ function asMollieHasIt(payment: PaymentRow, remote: MolliePayment, now: Date): P
     status,
     wrongAmount: null,
     paidAt: payment.paidAt ?? remote.paidAt ?? now,
-    refunded: toMinor(remote.amountRefunded?.value ?? '0', currency),
-    chargedBack: toMinor(remote.amountChargedBack?.value ?? '0', currency),
   };
 }
 
@@ -56,4 +67,15 @@ export function nextCheckOf(
   if (isFinal(status)) return null;
   const age = now.getTime() - createdAt.getTime();
   return after(now, Math.min(Math.max(age / 4, MINUTE / 2), HOUR));
+}
+
+/** What a payment's bills still lack together, after credit; negative when they are in credit themselves. */
+export function balanceOfBills(
+  standings: ReadonlyMap<number, Standing>,
+  parts: readonly PaymentPart[],
+): number {
+  return parts.reduce((sum, { billId }) => {
+    const { balance = 0, covered = 0 } = standings.get(billId) ?? {};
+    return sum + balance - covered;
+  }, 0);
 }

@@ -3,6 +3,8 @@ interface PaymentEvent {
   providerPaymentId: string | null;
   billId: string;
   bill: string;
+  /** Each bill's part of the payment. `billId` and `bill` are the first of these. */
+  bills: { billId: string; bill: string; amount: string }[];
   username: string;
   amount: string;
   currency: string;

@@ -1,29 +1,34 @@
 import { z } from 'zod';
-import type { ExportedPayment, Payment, PaymentExportQuery } from '../../../src/shared/contract/bills';
 import type { List, PageQuery } from '../../../src/shared/contract/common';
-import { balanceOf, owedOn } from '../../../src/utils/bill-balance';
-import { addDays, startOfDay } from '../../../src/utils/dates';
+import type { Payment } from '../../../src/shared/contract/payments';
+import { isPayable, type Balance } from '../../../src/utils/ledger/balance';
 import { toDecimal } from '../../../src/utils/money';
-import {
-  selectPaymentsInRange,
-  selectShownPayments,
-  type ShownPaymentRow,
-} from '../../storage/payments/payments.queries';
-import { CursorTime, readCursor, toPage } from '../../utils/paging';
-import { found, Refusal } from '../../utils/refusal';
+import { selectShownPayments, type ShownPaymentRow } from '../../storage/payments/payments.queries';
+import { readCursor, toPage } from '../../utils/paging';
+import { found } from '../../utils/refusal';
+import { checkoutStateOf } from '../ledger/balance';
+import { loadBooks } from '../ledger/ledger';
 import type { Context } from '../plumbing/context';
-import { netOf } from './payment-state';
+import { checkOnPayment } from './polls';
 
-export function toPayment(row: ShownPaymentRow): Payment {
-  const { currency, status } = row;
-  const payable = status === 'open' && row.amount === owedOn(row);
+/** Without the account's balances, its checkout is left out. */
+export function toPayment(row: ShownPaymentRow, balances: readonly Balance[] = []): Payment {
+  const { currency, status, parts } = row;
+  const payable = status === 'open' && !row.isPending && isPayable(balances, row.id);
   return {
     id: String(row.id),
-    billId: String(row.billId),
-    billNumber: row.billNumber,
-    period: row.period,
+    billId: String(parts[0].billId),
+    billNumber: parts[0].number,
+    period: parts[0].period,
+    bills: parts.map(({ billId, number, period, amount }) => ({
+      id: String(billId),
+      number,
+      period,
+      amount: toDecimal(amount, currency),
+    })),
     providerPaymentId: row.providerPaymentId,
     status,
+    checkout: status === 'open' ? checkoutStateOf(row) : undefined,
     amount: toDecimal(row.amount, currency),
     currency,
     createdAt: row.createdAt.toISOString(),
@@ -36,9 +41,26 @@ export function toPayment(row: ShownPaymentRow): Payment {
   };
 }
 
+async function balancesFor(
+  context: Context,
+  accountId: number,
+  rows: readonly ShownPaymentRow[],
+): Promise<Balance[]> {
+  return rows.some(({ status }) => status === 'open')
+    ? (await loadBooks(context, { accountId })).balances
+    : [];
+}
+
 export async function readOwnPayment(context: Context, accountId: number, id: number): Promise<Payment> {
-  const [row] = await selectShownPayments(context.db, { accountId, id }, 1);
-  return toPayment(found(row));
+  const rows = await selectShownPayments(context.db, { accountId, ids: [id] }, 1);
+  return toPayment(found(rows[0]), await balancesFor(context, accountId, rows));
+}
+
+/** For a customer who is waiting on it: an open payment is looked up at Mollie first. */
+export async function pollOwnPayment(context: Context, accountId: number, id: number): Promise<Payment> {
+  const payment = await readOwnPayment(context, accountId, id);
+  const mayHaveChanged = payment.status === 'open' && (await checkOnPayment(context, id));
+  return mayHaveChanged ? readOwnPayment(context, accountId, id) : payment;
 }
 
 export async function listPayments(
@@ -48,42 +70,11 @@ export async function listPayments(
 ): Promise<List<Payment>> {
   const beforeId = readCursor(page.cursor, z.int());
   const rows = await selectShownPayments(context.db, { accountId, beforeId }, page.limit + 1);
-  return toPage(rows, page.limit, (row) => row.id, toPayment);
-}
-
-/** From the start of one of the operator's days to the end of another. */
-export function instantsOf(
-  context: Context,
-  days: { from: string; to: string },
-): { from: Date; before: Date } {
-  if (days.to < days.from) {
-    throw new Refusal('invalid', 'bad-range', 'The last day is before the first.', { field: 'to' });
-  }
-  const startOf = (day: string): Date => new Date(startOfDay(day, context.operator.timeZone));
-  return { from: startOf(days.from), before: startOf(addDays(days.to, 1)) };
-}
-
-/** Paid payments by the day they were paid or, with `all`, every payment by the day it began. */
-export async function exportPayments(
-  context: Context,
-  query: PaymentExportQuery,
-): Promise<List<ExportedPayment>> {
-  const { from, before } = instantsOf(context, query);
-  const column = query.all ? 'createdAt' : 'paidAt';
-  const after = readCursor(query.cursor, z.tuple([CursorTime, z.int()])) ?? [from, 0];
-  const rows = await selectPaymentsInRange(context.db, column, { after, before }, query.limit + 1);
+  const balances = await balancesFor(context, accountId, rows);
   return toPage(
     rows,
-    query.limit,
-    (row) => [row[column], row.id],
-    (row) => ({
-      ...toPayment(row),
-      username: row.username,
-      description: row.request.description,
-      refunded: toDecimal(row.refunded, row.currency),
-      chargedBack: toDecimal(row.chargedBack, row.currency),
-      net: toDecimal(netOf(row), row.currency),
-      billBalance: toDecimal(balanceOf(row), row.currency),
-    }),
+    page.limit,
+    (row) => row.id,
+    (row) => toPayment(row, balances),
   );
 }

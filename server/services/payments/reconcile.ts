@@ -1,29 +1,33 @@
 import { z } from 'zod';
-import type { Finding, ReconciliationRequest } from '../../../src/shared/contract/bills';
 import type { List } from '../../../src/shared/contract/common';
-import { overpaidOn, owedOn } from '../../../src/utils/bill-balance';
+import type { Finding, ReconciliationRequest } from '../../../src/shared/contract/payments';
 import { toDecimal } from '../../../src/utils/money';
-import { selectBillsToReview } from '../../storage/bills/bills.queries';
 import {
   notePayments,
   selectPaymentsBy,
   selectUnlistedPayments,
   type PaymentRow,
 } from '../../storage/payments/payments.queries';
+import { selectReversals } from '../../storage/payments/reversals.queries';
+import { after, DAY } from '../../utils/durations';
 import { CursorTime, readCursor, writeCursor } from '../../utils/paging';
 import { Refusal } from '../../utils/refusal';
+import { listBillReviews } from '../ledger/reviews';
 import type { Context } from '../plumbing/context';
-import { fetchFromMollie, listMolliePayments, MollieError, type MolliePayment } from './mollie';
+import { instantsOf } from './export';
+import { listMolliePayments, listMollieReversals, MollieError, type ReversalKind } from './mollie';
 import { differences, isFinal } from './payment-state';
-import { instantsOf } from './payments';
-import { recordChange, settlePayment, withLockedPayment } from './settle';
+import { paymentsBehind, reversalDifferences, sumReversed, withChanges } from './reversal-state';
+import { askMollie, recordChange, settlePayment, withLockedPayment, type Answer } from './settle';
 
 const LOOKUPS_PER_STEP = 25;
-const BILLS_PER_STEP = 500;
+/** A bank transfer is paid up to two weeks after it began, and a refund can fail a month after. */
+const PAID_WITHIN_MS = 15 * DAY;
+const FAILS_WITHIN_MS = 35 * DAY;
 
-/** A reconciliation goes in short steps: through Mollie's list, then our payments that it lacked, then bills. */
+/** A reconciliation goes in short steps: through Mollie's three lists, our payments that they lacked, and bills. */
 const Position = z.object({
-  phase: z.enum(['mollie', 'payments', 'bills']),
+  phase: z.enum(['mollie', 'refund', 'chargeback', 'payments', 'bills']),
   startedAt: CursorTime,
   from: z.string().optional(),
   afterId: z.int().default(0),
@@ -54,13 +58,22 @@ function describe({ status, amount, refunded, chargedBack, currency }: PaymentRo
 async function compare(
   context: Context,
   ours: PaymentRow,
-  remote: MolliePayment,
+  { remote, reversals }: Answer,
   fix: boolean,
 ): Promise<Finding[]> {
   const subject = { bill: ours.request.metadata.bill, providerPaymentId: remote.id };
   const changes = differences(ours, remote, context.now());
   const theirs = { ...ours, ...changes };
-  if (changes && fix) await settlePayment(context, ours, remote.id);
+  const known = reversals.refund ? await selectReversals(context.db, ours.id) : [];
+  const reversalChanges = reversalDifferences(known, reversals, context.now());
+  if (reversalChanges.length > 0) {
+    const all = withChanges(known, reversalChanges);
+    Object.assign(theirs, {
+      refunded: sumReversed(all, 'refund'),
+      chargedBack: sumReversed(all, 'chargeback'),
+    });
+  }
+  if ((changes ?? reversalChanges[0]) && fix) await settlePayment(context, ours, remote.id);
   if (theirs.wrongAmount) {
     const detail = `Mollie took ${theirs.wrongAmount} in place of ${money(ours.amount, ours.currency)}. It is not counted.`;
     return [{ ...subject, kind: 'wrong-amount', detail }];
@@ -77,7 +90,9 @@ async function compare(
 
 async function throughMollie(context: Context, { from, before, fix, position }: Run): Promise<Step> {
   const page = await listMolliePayments(context, position.from);
-  const inRange = page.items.filter(({ createdAt }) => createdAt >= from && createdAt < before);
+  const inRange = page.items.filter(({ createdAt, paidAt }) =>
+    [createdAt, paidAt].some((at) => at && at >= from && at < before),
+  );
   const keys = inRange.flatMap(({ metadata }) => metadata?.attempt ?? []);
   const attempts = await selectPaymentsBy(context.db, 'attemptKey', keys);
   const byKey = new Map(attempts.map((attempt) => [attempt.attemptKey, attempt]));
@@ -87,7 +102,7 @@ async function throughMollie(context: Context, { from, before, fix, position }: 
     const ours = byKey.get(remote.metadata?.attempt ?? '');
     if (ours && (ours.providerPaymentId ?? remote.id) === remote.id) {
       seen.push(ours.id);
-      findings.push(...(await compare(context, ours, remote, fix)));
+      findings.push(...(await compare(context, ours, { remote, reversals: {} }, fix)));
     } else if (remote.status === 'paid') {
       const detail = `Mollie took ${remote.amount.currency} ${remote.amount.value}, and we have no such payment.`;
       findings.push({
@@ -99,14 +114,38 @@ async function throughMollie(context: Context, { from, before, fix, position }: 
     }
   }
   await notePayments(context.db, seen, { listedAt: context.now() });
-  const more = page.next && page.items.every(({ createdAt }) => createdAt >= from);
-  return { findings, next: more ? { from: page.next } : { phase: 'payments' } };
+  const more = page.next && page.items.every(({ createdAt }) => createdAt >= after(from, -PAID_WITHIN_MS));
+  return { findings, next: more ? { from: page.next } : { phase: 'refund', from: undefined } };
+}
+
+/** Whatever went back or was undone in the range, however old its payment. Chargebacks are few, so all are read. */
+async function throughReversals(
+  context: Context,
+  { from, before, fix, position }: Run,
+  kind: ReversalKind,
+): Promise<Step> {
+  const page = await listMollieReversals(context, kind, position.from);
+  const since = kind === 'refund' ? after(from, -FAILS_WITHIN_MS) : from;
+  const moved = page.items.filter(({ createdAt, reversedAt }) =>
+    [createdAt, reversedAt].some((at) => at && at >= since && at < before),
+  );
+  const findings: Finding[] = [];
+  for (const ours of await paymentsBehind(context.db, kind, moved))
+    findings.push(...(await lookUp(context, ours, fix)));
+  const more =
+    page.next && (kind === 'chargeback' || page.items.every(({ createdAt }) => createdAt >= since));
+  return {
+    findings,
+    next: more
+      ? { from: page.next }
+      : { phase: kind === 'refund' ? 'chargeback' : 'payments', from: undefined },
+  };
 }
 
 async function lookUp(context: Context, ours: PaymentRow, fix: boolean): Promise<Finding[]> {
   const providerPaymentId = ours.providerPaymentId ?? '';
   try {
-    return await compare(context, ours, await fetchFromMollie(context, providerPaymentId), fix);
+    return await compare(context, ours, await askMollie(context, ours, providerPaymentId), fix);
   } catch (error) {
     if (!(error instanceof MollieError) || error.status !== 404) throw error;
   }
@@ -132,22 +171,21 @@ async function throughPayments(context: Context, { from, before, fix, position }
 }
 
 async function throughBills(context: Context, { position }: Run): Promise<Step> {
-  const bills = await selectBillsToReview(context.db, position.afterId, BILLS_PER_STEP);
-  const findings = bills.flatMap((bill): Finding[] => {
-    const sum = (minor: number): string => money(minor, bill.currency);
-    if (overpaidOn(bill) > 0) {
-      const detail = `Overpaid by ${sum(overpaidOn(bill))}: ${sum(bill.total)} billed, ${sum(bill.paidElsewhere)} paid elsewhere, ${sum(bill.paidInApp)} paid in the app.`;
-      return [{ kind: 'overpaid', bill: bill.number, detail }];
-    }
-    if (bill.openAmount === null || bill.openAmount === owedOn(bill)) return [];
-    const detail = `A checkout for ${sum(bill.openAmount)} is open, but ${sum(owedOn(bill))} is owed.`;
-    return [{ kind: 'outdated-checkout', bill: bill.number, detail }];
+  const { items, next } = await listBillReviews(context, { cursor: position.from });
+  const findings = items.map(({ reason, bill, detail }): Finding => {
+    const kind = reason === 'overpaid' || reason === 'outdated-checkout' ? reason : 'review';
+    return { kind, bill, detail };
   });
-  const last = bills[BILLS_PER_STEP - 1];
-  return last ? { findings, next: { afterId: last.id } } : { findings };
+  return next ? { findings, next: { from: next } } : { findings };
 }
 
-const PHASES = { mollie: throughMollie, payments: throughPayments, bills: throughBills };
+const PHASES: Record<Position['phase'], (context: Context, run: Run) => Promise<Step>> = {
+  mollie: throughMollie,
+  refund: (context, run) => throughReversals(context, run, 'refund'),
+  chargeback: (context, run) => throughReversals(context, run, 'chargeback'),
+  payments: throughPayments,
+  bills: throughBills,
+};
 
 export async function reconcile(context: Context, request: ReconciliationRequest): Promise<List<Finding>> {
   const position = readCursor(request.cursor, Position) ?? {

@@ -1,76 +1,109 @@
-import { balanceOf, overpaidOn } from '../../../src/utils/bill-balance';
-import { toDecimal } from '../../../src/utils/money';
-import { lockBill, readBillHolder, restatePayments } from '../../storage/bills/bills.queries';
+import type { Db } from '../../storage/database';
+import { lockBillsOfPayment } from '../../storage/ledger/ledger.queries';
+import { dropImportedDoubles, restateBillsOfPayment } from '../../storage/ledger/postings.queries';
 import {
   notePayments,
   readPayment,
   revisePayment,
+  updatePaymentParts,
   type PaymentChanges,
   type PaymentRow,
 } from '../../storage/payments/payments.queries';
-import type { Db } from '../../storage/database';
+import { selectReversals } from '../../storage/payments/reversals.queries';
 import type { Context } from '../plumbing/context';
-import { emitEvent } from '../events/events';
-import { fetchFromMollie, MollieError } from './mollie';
-import { differences, netOf, nextCheckOf } from './payment-state';
-import type { PaymentsEvents } from './payments.events';
+import { announcePayment } from './announcements';
+import { fetchFromMollie, fetchMollieReversals, MollieError, type MolliePayment } from './mollie';
+import { differences, isLive, nextCheckOf } from './payment-state';
+import { postPayment, postReversal } from './postings';
+import {
+  nextReversalCheckOf,
+  reversalDifferences,
+  sumReversed,
+  withChanges,
+  type RemoteReversals,
+  type Reversal,
+} from './reversal-state';
 
 const MAX_ROUNDS = 5;
 
-function eventsOf(before: PaymentRow, now: PaymentRow): (keyof PaymentsEvents)[] {
-  const happened = {
-    'payment.paid': now.status === 'paid' && before.status !== 'paid',
-    'payment.refunded': now.refunded !== before.refunded,
-    'payment.charged_back': now.chargedBack !== before.chargedBack,
-    'payment.wrong_amount': now.wrongAmount !== null && now.wrongAmount !== before.wrongAmount,
-  };
-  return (Object.keys(happened) as (keyof PaymentsEvents)[]).filter((type) => happened[type]);
-}
-
-/** The only writer of a payment's state. Its bill, which must be locked, and its events change with it. */
+/**
+ * The only writer of a payment's state. Its ledger entries, its bills and its events change with it.
+ * The account's ledger must be locked.
+ */
 export async function recordChange(
   context: Context,
   trx: Db,
   before: PaymentRow,
   changes: PaymentChanges,
+  reversalChanges: readonly Reversal[] = [],
 ): Promise<PaymentRow> {
-  const checkedAt = context.now();
-  const nextCheckAt = nextCheckOf({ ...before, status: changes.status ?? before.status }, checkedAt);
-  const payment = await revisePayment(trx, before.id, { checkedAt, nextCheckAt, ...changes });
-  const bill = await restatePayments(trx, payment.billId);
-  const money = (minor: number): string => toDecimal(minor, payment.currency);
-  for (const type of eventsOf(before, payment)) {
-    await emitEvent(context, trx, type, {
-      paymentId: String(payment.id),
-      providerPaymentId: payment.providerPaymentId,
-      billId: String(bill.id),
-      bill: bill.number,
-      username: (await readBillHolder(trx, payment.accountId)).username,
-      amount: money(payment.amount),
-      currency: payment.currency,
-      method: payment.method,
-      paidAt: payment.paidAt?.toISOString(),
-      refunded: money(payment.refunded),
-      chargedBack: money(payment.chargedBack),
-      net: money(netOf(payment)),
-      billBalance: money(balanceOf(bill)),
-      overpaid: overpaidOn(bill) > 0 ? money(overpaidOn(bill)) : undefined,
-      taken: payment.wrongAmount ?? undefined,
-    });
-  }
+  const now = context.now();
+  const status = changes.status ?? before.status;
+  const reversals = withChanges(
+    before.status === 'paid' ? await selectReversals(trx, before.id) : [],
+    reversalChanges,
+  );
+  const payment = await revisePayment(trx, before.id, {
+    checkedAt: now,
+    nextCheckAt: nextCheckOf({ ...before, status }, now) ?? nextReversalCheckOf(reversals, now),
+    refunded: sumReversed(reversals, 'refund'),
+    chargedBack: sumReversed(reversals, 'chargeback'),
+    ...changes,
+  });
+  const isHeld = isLive(status) || status === 'paid' || payment.wrongAmount !== null;
+  const parts = await updatePaymentParts(trx, payment, { isLive: isLive(status), isHeld });
+  const isNowPaid = status === 'paid' && before.status !== 'paid';
+  if (isNowPaid) await postPayment(trx, payment, parts, now);
+  for (const reversal of reversalChanges) await postReversal(trx, payment, reversal, now);
+  const providerIds = [
+    isNowPaid ? payment.providerPaymentId : null,
+    ...reversalChanges.map(({ providerId }) => providerId),
+  ];
+  await dropImportedDoubles(
+    trx,
+    providerIds.flatMap((id) => id ?? []),
+    now,
+  );
+  await restateBillsOfPayment(trx, payment.id);
+  await announcePayment(
+    context,
+    trx,
+    before,
+    payment,
+    parts.toSorted((one, other) => one.position - other.position),
+  );
   return payment;
 }
 
-/** Runs `work` on the payment as it stands once its bill is locked. */
+/** Runs `work` on the payment as it stands once its account's ledger is locked. */
 export function withLockedPayment<T>(
   context: Context,
-  { id, billId }: PaymentRow,
+  { id, accountId }: Pick<PaymentRow, 'id' | 'accountId'>,
   work: (trx: Db, current: PaymentRow) => Promise<T>,
 ): Promise<T> {
   return context.db.transaction().execute(async (trx) => {
-    await lockBill(trx, billId);
+    await lockBillsOfPayment(trx, accountId, id);
     return work(trx, await readPayment(trx, id));
   });
+}
+
+export interface Answer {
+  remote: MolliePayment;
+  reversals: RemoteReversals;
+}
+
+/** A payment's sums at Mollie lag or are missing, so its refunds and chargebacks are read one by one. */
+export async function askMollie(context: Context, ours: PaymentRow, providerId: string): Promise<Answer> {
+  const remote = await fetchFromMollie(context, providerId);
+  const hasAny =
+    Number(remote.amountRefunded?.value) > 0 ||
+    Boolean(remote.amountChargedBack ?? remote._links.refunds ?? remote._links.chargebacks);
+  if (remote.status !== 'paid' || (ours.status !== 'paid' && !hasAny)) return { remote, reversals: {} };
+  const [refund, chargeback] = await Promise.all([
+    fetchMollieReversals(context, 'refund', providerId),
+    fetchMollieReversals(context, 'chargeback', providerId),
+  ]);
+  return { remote, reversals: { refund, chargeback } };
 }
 
 /**
@@ -83,19 +116,25 @@ export async function settlePayment(
   payment: PaymentRow,
   providerId: string,
 ): Promise<void> {
-  let revision = payment.revision;
+  let asked = payment;
   for (let round = 0; round < MAX_ROUNDS; round++) {
-    const remote = await fetchFromMollie(context, providerId);
+    const answer = await askMollie(context, asked, providerId);
     const overtakenBy = await withLockedPayment(context, payment, async (trx, current) => {
       const now = context.now();
-      const changes = differences(current, remote, now);
-      if (changes && current.revision !== revision) return current.revision;
-      if (changes) await recordChange(context, trx, current, changes);
-      else await notePayments(trx, [current.id], { checkedAt: now, nextCheckAt: nextCheckOf(current, now) });
+      const changes = differences(current, answer.remote, now);
+      const isPaid = (changes?.status ?? current.status) === 'paid';
+      const ours = isPaid ? await selectReversals(trx, current.id) : [];
+      const reversalChanges = isPaid ? reversalDifferences(ours, answer.reversals, now) : [];
+      if (!changes && reversalChanges.length === 0) {
+        const nextCheckAt = nextCheckOf(current, now) ?? nextReversalCheckOf(ours, now);
+        await notePayments(trx, [current.id], { checkedAt: now, nextCheckAt });
+      } else if (current.revision === asked.revision)
+        await recordChange(context, trx, current, changes ?? {}, reversalChanges);
+      else return current;
       return undefined;
     });
-    if (overtakenBy === undefined) return;
-    revision = overtakenBy;
+    if (!overtakenBy) return;
+    asked = overtakenBy;
   }
   throw new MollieError(`Payment ${providerId} kept changing`);
 }

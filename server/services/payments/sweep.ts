@@ -1,12 +1,7 @@
-import {
-  notePayments,
-  selectDuePayments,
-  selectPaymentsBy,
-  type PaymentRow,
-} from '../../storage/payments/payments.queries';
+import { notePayments, selectDuePayments, type PaymentRow } from '../../storage/payments/payments.queries';
+import { readLastScan, updateLastScan } from '../../storage/payments/reversals.queries';
 import { after, DAY, MINUTE, SECOND } from '../../utils/durations';
 import type { Context } from '../plumbing/context';
-import { ATTEMPT_LIFE_MS } from './checkout';
 import {
   isMollieBusy,
   listMolliePayments,
@@ -14,7 +9,8 @@ import {
   MollieError,
   type MolliePage,
 } from './mollie';
-import { nextCheckOf } from './payment-state';
+import { ATTEMPT_LIFE_MS, nextCheckOf } from './payment-state';
+import { paymentsBehind } from './reversal-state';
 import { recordChange, settlePayment, withLockedPayment } from './settle';
 
 const PAYMENTS_PER_SWEEP = 1200;
@@ -23,7 +19,7 @@ const SWEEP_TIME_MS = 50 * SECOND;
 const MAX_LIST_PAGES = 200;
 /** How far Mollie's clock may be from ours. */
 const CLOCK_MARGIN_MS = 5 * MINUTE;
-const REVERSALS_WINDOW_MS = 3 * DAY;
+const REVERSALS_OVERLAP_MS = 3 * DAY;
 
 async function* pagesSince<T extends { createdAt: Date }>(
   since: Date,
@@ -73,7 +69,9 @@ async function recheck(context: Context, payment: PaymentRow): Promise<void> {
     // To the back of the queue, so that one that always fails holds up no other.
     const now = context.now();
     const lasting = err instanceof MollieError && err.isFinal;
-    await notePayments(context.db, [payment.id], { nextCheckAt: lasting ? nextCheckOf(payment, now) : now });
+    await notePayments(context.db, [payment.id], {
+      nextCheckAt: lasting ? (nextCheckOf(payment, now) ?? after(now, DAY)) : now,
+    });
   }
 }
 
@@ -94,19 +92,18 @@ export async function sweepPayments(context: Context): Promise<void> {
   await Promise.all(Array.from({ length: AT_ONCE }, work));
 }
 
-/** A paid payment is no longer swept, so a refund or chargeback whose webhook was lost is found here. */
+/**
+ * A paid payment is swept only while it has a refund or chargeback that can change. One that we have
+ * not heard of, because its webhook was lost, is found in Mollie's lists, however old its payment is.
+ */
 export async function queueReversedPayments(context: Context): Promise<void> {
   if (!context.settings.MOLLIE_API_KEY) return;
   const now = context.now();
-  const since = after(now, -REVERSALS_WINDOW_MS);
-  for (const name of ['refunds', 'chargebacks'] as const) {
-    for await (const page of pagesSince(since, (from) => listMollieReversals(context, name, from))) {
-      const latest = new Map(page.toReversed().map(({ paymentId, createdAt }) => [paymentId, createdAt]));
-      const payments = await selectPaymentsBy(context.db, 'providerPaymentId', [...latest.keys()]);
-      const behind = payments.filter(({ providerPaymentId, checkedAt }) => {
-        const reversedAt = latest.get(providerPaymentId ?? '') ?? now;
-        return !checkedAt || checkedAt < after(reversedAt, CLOCK_MARGIN_MS);
-      });
+  const lastScan = await readLastScan(context.db);
+  const since = lastScan ? after(lastScan < now ? lastScan : now, -REVERSALS_OVERLAP_MS) : new Date(0);
+  for (const kind of ['refund', 'chargeback'] as const) {
+    for await (const page of pagesSince(since, (from) => listMollieReversals(context, kind, from))) {
+      const behind = await paymentsBehind(context.db, kind, page);
       await notePayments(
         context.db,
         behind.map(({ id }) => id),
@@ -114,4 +111,5 @@ export async function queueReversedPayments(context: Context): Promise<void> {
       );
     }
   }
+  await updateLastScan(context.db, now);
 }

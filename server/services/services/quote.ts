@@ -8,7 +8,7 @@ import {
   type LastBill,
   type ServiceChange,
 } from '../../../src/utils/service-price';
-import { findLatestBill, selectPrecedingBills } from '../../storage/bills/bills.queries';
+import { selectLastBilledMonth } from '../../storage/bills/bills.queries';
 import type { Db } from '../../storage/database';
 import { hasEndedSince, selectEffectiveOrders } from '../../storage/orders/orders.queries';
 import type { ServiceRow } from '../../storage/services/services.queries';
@@ -16,7 +16,6 @@ import type { Context } from '../plumbing/context';
 
 /** An older bill says too little about the next one. */
 const OLDEST_BILL_MONTHS = 3;
-const MAX_BILLS_A_MONTH = 500;
 const REGULAR: readonly ChargeKind[] = ['recurring', 'discount', 'tax'];
 
 function operatorDay(context: Context, instant: Date): string {
@@ -29,14 +28,9 @@ async function lastBilledMonth(
   accountId: number,
   oldest: string,
 ): Promise<LastBill | undefined> {
-  const latest = await findLatestBill(context.db, accountId);
-  if (latest?.currency !== context.operator.currency || latest.period < oldest) return undefined;
-  const { period } = latest;
-  const bills = await selectPrecedingBills(
-    context.db,
-    { ...latest, period: addMonths(period, 1) },
-    MAX_BILLS_A_MONTH,
-  );
+  const bills = await selectLastBilledMonth(context.db, { accountId, currency: context.operator.currency });
+  const period = bills[0]?.period;
+  if (period === undefined || period < oldest) return undefined;
   const lines = bills.flatMap((bill) => bill.lines);
   return { period, regularMinor: sumOf(lines.filter((line) => REGULAR.includes(chargeKind(line)))) };
 }

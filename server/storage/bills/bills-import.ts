@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { hasPayments, paidSince } from '../ledger/bill-conditions';
 import type { TableRules } from '../imports/table-shape';
 
 const MAX_LINES = 5000;
@@ -45,8 +46,8 @@ export const billRules = {
     {
       // A trigger holds the same rule against a payment that begins after this check.
       when: sql`exists (
-        select from bills t join payments p on p.bill_id = t.id
-        where t.number = s.bill and (t.account_id <> s.account_id or t.currency <> s.currency))`,
+        select from bills t
+        where t.number = s.bill and (t.account_id <> s.account_id or t.currency <> s.currency) and ${hasPayments})`,
       reason: sql`format('Bill "%s" has payments, so its customer and currency cannot change.', s.bill)`,
     },
   ],
@@ -55,14 +56,14 @@ export const billRules = {
     {
       what: 'amount',
       columns: ['total'],
-      ofThem: { are: 'already paid', when: sql`t.total > 0 and t.paid_in_app + t.paid_elsewhere >= t.total` },
+      ofThem: { are: 'already paid', when: sql`t.total > 0 and t.paid_in + t.paid_elsewhere >= t.total` },
     },
     {
       what: 'in what was paid elsewhere',
       columns: ['paid_elsewhere'],
       ofThem: {
         are: 'now overpaid',
-        when: sql`t.paid_in_app > 0 and t.paid_in_app + s.paid_elsewhere > s.total`,
+        when: sql`t.paid_in > 0 and t.paid_in + s.paid_elsewhere > s.total`,
       },
     },
     { what: 'owner', columns: ['account_id'] },
@@ -71,8 +72,6 @@ export const billRules = {
   ],
   undoBlock: {
     because: 'a payment has since been made',
-    // Mollie gives whole seconds.
-    when: (importedAt) =>
-      sql`exists (select from payments where bill_id = t.id and (status = 'open' or paid_at >= date_trunc('second', ${importedAt}::timestamptz)))`,
+    when: paidSince,
   },
 } satisfies TableRules;

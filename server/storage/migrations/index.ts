@@ -13,6 +13,7 @@ import news from './012-news';
 import mail from './013-mail';
 import secondFactors from './014-second-factors';
 import accounts from './015-accounts';
+import ledger from './016-ledger';
 import invoices from './017-invoices';
 import instants from './018-instants';
 import servicesAndUsage from './023-services-and-usage';
@@ -36,6 +37,7 @@ export const MIGRATIONS: Record<string, string> = {
   '013-mail': mail,
   '014-second-factors': secondFactors,
   '015-accounts': accounts,
+  '016-ledger': ledger,
   '017-invoices': invoices,
   '018-instants': instants,
   '023-services-and-usage': servicesAndUsage,

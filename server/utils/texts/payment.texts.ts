@@ -13,6 +13,11 @@ export const PAYMENT_TEXTS = {
     en: 'The amount changed after a payment was started. You can pay once that one has expired.',
     de: 'Der Betrag hat sich nach Beginn einer Zahlung geändert. Sie können bezahlen, sobald diese abgelaufen ist.',
   },
+  nothingDue: { en: 'There is nothing to pay.', de: 'Es ist nichts zu zahlen.' },
+  otherCheckout: {
+    en: 'Another payment was started that includes this bill. Finish that one, or pay once it has expired.',
+    de: 'Es wurde eine andere Zahlung begonnen, die diese Rechnung enthält. Schließen Sie diese ab, oder bezahlen Sie, sobald sie abgelaufen ist.',
+  },
   tooManyAttempts: {
     en: 'Too many payments were started for this bill. Please try again in an hour.',
     de: 'Für diese Rechnung wurden zu viele Zahlungen begonnen. Bitte versuchen Sie es in einer Stunde erneut.',

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import type { Bill, BillDetail, NewPayment, Payment } from '../../shared/contract/bills';
+import type { Bill, BillDetail } from '../../shared/contract/bills';
+import type { NewPayment, Payment } from '../../shared/contract/payments';
 import type { List } from '../../shared/contract/common';
 import { MAX_PAGE_SIZE } from '../../shared/limits';
 import { ApiClient } from './api-client';

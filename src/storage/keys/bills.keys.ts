@@ -1,4 +1,5 @@
-import type { Bill, BillDetail, Payment } from '../../shared/contract/bills';
+import type { Bill, BillDetail } from '../../shared/contract/bills';
+import type { Payment } from '../../shared/contract/payments';
 import type { List } from '../../shared/contract/common';
 import { privateKey } from '../storage-key';
 

@@ -1,4 +1,4 @@
-import type { Payment } from '../../../shared/contract/bills';
+import type { Payment } from '../../../shared/contract/payments';
 import type { Tone } from '../../../shared/ui/tone';
 
 /** `text` is a key. */

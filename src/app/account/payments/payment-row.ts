@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { Payment } from '../../../shared/contract/bills';
+import type { Payment } from '../../../shared/contract/payments';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { paymentLamp } from './payment-lamp';
 

@@ -1,9 +1,7 @@
-import { claimLookup, notePayments, selectPaymentsBy } from '../../storage/payments/payments.queries';
-import { after, MINUTE, SECOND } from '../../utils/durations';
-import { busy } from '../../utils/refusal';
+import { claimLookup } from '../../storage/payments/payments.queries';
+import { after, SECOND } from '../../utils/durations';
 import { perServer, type Context } from '../plumbing/context';
-import { spend, type Throttle } from '../plumbing/throttle';
-import { isMollieBusy, MollieError } from './mollie';
+import { isMollieBusy } from './mollie';
 import { settlePayment } from './settle';
 
 /** Just under the app's three seconds, so that each poll of a lone customer gets a fresh answer. */
@@ -11,7 +9,6 @@ const LOOKUP_INTERVAL_MS = 2.5 * SECOND;
 export const LOOKUPS_PER_SECOND = 10;
 /** A slow Mollie must not hold up a bill: the lookup goes on, and the next poll sees its result. */
 const LOOKUP_WAIT_MS = 1.5 * SECOND;
-const WEBHOOKS: Throttle = { name: 'mollie-webhook', limit: 30, windowMs: MINUTE };
 
 const lookupsOf = perServer((context) => {
   const lookups = { second: 0, count: 0, running: new Set<Promise<void>>() };
@@ -20,10 +17,10 @@ const lookupsOf = perServer((context) => {
 });
 
 /**
- * A customer is waiting on this bill's open payment. Webhooks bring most news; this covers for a late
- * or lost one, within a fixed budget however many are waiting. True if the bill may have changed.
+ * A customer is waiting on this open payment. Webhooks bring most news; this covers for a late
+ * or lost one, within a fixed budget however many are waiting. True if it may have changed.
  */
-export async function checkOnPayment(context: Context, billId: number): Promise<boolean> {
+export async function checkOnPayment(context: Context, paymentId: number): Promise<boolean> {
   const lookups = lookupsOf(context);
   const now = context.now();
   const second = Math.floor(now.getTime() / SECOND);
@@ -31,7 +28,7 @@ export async function checkOnPayment(context: Context, billId: number): Promise<
   if (lookups.count >= LOOKUPS_PER_SECOND || isMollieBusy(context)) return false;
 
   lookups.count++;
-  const payment = await claimLookup(context.db, billId, now, after(now, -LOOKUP_INTERVAL_MS));
+  const payment = await claimLookup(context.db, paymentId, now, after(now, -LOOKUP_INTERVAL_MS));
   if (!payment?.providerPaymentId) {
     if (lookups.second === second) lookups.count--;
     return false;
@@ -48,21 +45,4 @@ export async function checkOnPayment(context: Context, billId: number): Promise<
     });
   });
   return true;
-}
-
-/**
- * Mollie's webhook is unsigned, so it is only a hint to go and ask. An unknown id costs no call: a
- * checkout is sent out only after its id is stored, and the sweep finds those whose id was lost.
- */
-export async function hearWebhook(context: Context, providerId: string): Promise<void> {
-  const [payment] = await selectPaymentsBy(context.db, 'providerPaymentId', [providerId]);
-  if (!payment) return;
-  await spend(context, WEBHOOKS, payment.id);
-  try {
-    await settlePayment(context, payment, providerId);
-  } catch (error) {
-    if (!(error instanceof MollieError)) throw error;
-    await notePayments(context.db, [payment.id], { nextCheckAt: context.now() });
-    throw busy(error);
-  }
 }
