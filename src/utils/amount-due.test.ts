@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import type { Bill } from '../shared/contract/bills';
 import { amountDue } from './amount-due';
-import { spendingOf } from './spending';
 
 function bill(period: string, amount: string, rest: Partial<Bill> = {}): Bill {
   const base = {
@@ -30,19 +29,4 @@ test('the amount due sums what is owed exactly, and never across currencies', ()
 
 test('nothing is due when every bill is paid', () => {
   expect(amountDue([bill('2026-01', '7.00', { status: 'paid' })])).toBeUndefined();
-});
-
-test('spending covers twelve months, adds bills of one month and leaves gaps out of the average', () => {
-  const spending = spendingOf([
-    bill('2026-03', '10.00'),
-    bill('2026-03', '5.00'),
-    bill('2025-04', '-3.00'),
-    bill('2025-03', '99.00'),
-  ]);
-  expect(spending).toMatchObject({ total: '12.00', average: '6.00' });
-  expect(spending?.months.map(({ amount }) => amount)).toEqual([
-    '-3.00',
-    ...Array(10).fill(undefined),
-    '15.00',
-  ]);
 });

@@ -1,36 +1,54 @@
 import type { Bill } from '../shared/contract/bills';
 import { addMonths } from './dates';
+import { groupBy } from './group-by';
 import { toDecimal, toMinor } from './money';
 
 const MONTHS = 12;
 
+export interface SpendingMonth {
+  period: string;
+  /** New charges less credit notes, so negative in a credit month. */
+  amount: string | undefined;
+  /** Its largest bill or credit note. */
+  billId: string | undefined;
+  isCredit: boolean;
+}
+
 export interface Spending {
   currency: string;
   /** Oldest first. A month without a bill has no amount. */
-  months: { period: string; amount: string | undefined }[];
+  months: SpendingMonth[];
   total: string;
   /** Over the months that have a bill. */
   average: string;
 }
 
+/** A carried balance was spent in an earlier month. */
+function chargeOf({ amount, carried = '0', currency }: Bill): number {
+  return toMinor(amount, currency) - toMinor(carried, currency);
+}
+
+const sumOf = (bills: readonly Bill[]): number => bills.reduce((sum, bill) => sum + chargeOf(bill), 0);
+
 /** The twelve months up to the latest bill, in that bill's currency. `bills` are newest first. */
 export function spendingOf(bills: readonly Bill[]): Spending | undefined {
-  const [latest] = bills;
+  const valid = bills.filter((bill) => !bill.void);
+  const [latest] = valid;
   if (!latest) return undefined;
   const { currency } = latest;
   const periods = Array.from({ length: MONTHS }, (_, at) => addMonths(latest.period, at + 1 - MONTHS));
-  const sums = new Map<string, number>();
-  for (const bill of bills.filter((each) => each.currency === currency && periods.includes(each.period))) {
-    sums.set(bill.period, (sums.get(bill.period) ?? 0) + toMinor(bill.amount, currency));
-  }
-  const total = [...sums.values()].reduce((sum, amount) => sum + amount, 0);
+  const shown = valid.filter((each) => each.currency === currency && periods.includes(each.period));
+  const byMonth = groupBy(shown, ({ period }) => period);
   return {
     currency,
     months: periods.map((period) => {
-      const sum = sums.get(period);
-      return { period, amount: sum === undefined ? undefined : toDecimal(sum, currency) };
+      const own = [...(byMonth.get(period) ?? [])].sort(
+        (one, other) => Math.abs(chargeOf(other)) - Math.abs(chargeOf(one)),
+      );
+      const amount = own.length > 0 ? toDecimal(sumOf(own), currency) : undefined;
+      return { period, amount, billId: own[0]?.id, isCredit: sumOf(own) < 0 };
     }),
-    total: toDecimal(total, currency),
-    average: toDecimal(Math.round(total / sums.size), currency),
+    total: toDecimal(sumOf(shown), currency),
+    average: toDecimal(Math.round(sumOf(shown) / byMonth.size), currency),
   };
 }
