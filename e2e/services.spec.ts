@@ -1,7 +1,7 @@
 import { usualResult } from '../sandbox/stand-ins/provisioning';
 import { importRecords } from '../server/cli/import-client';
 import { addCustomer } from '../server/testing/test-customers';
-import type { Order } from '../src/shared/contract/services';
+import type { Order } from '../src/shared/contract/orders';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
 import { button, dialog } from './support/screens';
 
@@ -72,6 +72,7 @@ test('a failed order gives its reason, can be tried again, and the service can b
   await confirmPurchase(page, 'Try again');
   await expect(stateOn(page)).toContainText('Active');
   await button(page, 'Deactivate').click();
+  await expect(dialog(page)).toContainText(/still charged up to \d+ \w+ 20\d\d, at €\d/);
   await button(dialog(page), 'Deactivate').click();
   await expect(stateOn(page)).toContainText('Available');
 });
@@ -139,4 +140,23 @@ test('offline, services can be read but not ordered', async ({ phone, page, demo
   await button(page, 'Activate').click();
   await expect(page.getByRole('alert')).toHaveText('No connection');
   await shot('service-offline');
+});
+
+test('a late order gives its date and a way to ask, and its result reaches the open screen', async ({ phone, page, demo, customer, shot }) => {
+  demo.sandbox.provisioning.decide = () => undefined;
+  demo.clock.set('2026-11-01T10:00:00Z');
+  await phone.launch('/account', { as: customer, now: new Date('2026-11-21T10:00:00Z') });
+  await page.getByRole('link', { name: /Extra 5 GB.*Available/ }).click();
+  await confirmPurchase(page);
+  await expect(stateOn(page)).toContainText('You ordered this on 1 November 2026, and it is taking longer');
+  await expect(page.getByRole('link', { name: 'Ask us about it' })).toBeVisible();
+  await shot('service-late');
+
+  await phone.advanceClock(120_000);
+  const [order] = await ordersOf(demo, customer);
+  await demo.admin.post(`/orders/${order.id}/result`, { state: 'active' });
+  await expect(async () => {
+    await phone.advanceClock(15_000);
+    await expect(stateOn(page)).toContainText('Active', { timeout: 1000 });
+  }).toPass();
 });

@@ -70,10 +70,32 @@ test('a signed-in customer sees their own line on Wi-Fi', async ({ phone, page, 
   await putOnNetwork(demo, customer, { usedMb: 161_240 });
   await phone.setNetwork('online', 'wifi');
   await phone.launch('/more/usage', { as: customer, now: NOW });
-  await page.getByRole('link', { name: /Test mobile plan/ }).click();
+  const line = page.getByRole('link', { name: /Test mobile plan.*161.240 MB used, unlimited/ });
+  const guidance = page.getByRole('heading', { name: GUIDANCE });
+  await expect(guidance).toBeVisible();
+  expect((await line.boundingBox())!.y).toBeLessThan((await guidance.boundingBox())!.y);
+  await shot('usage-own-lines');
+  await line.click();
   await expect(page.getByText('Unlimited data')).toBeVisible();
-  await expect(page.getByText(/161.240 MB/)).toBeVisible();
+  await expect(page.locator('app-usage-gauge').getByText(/161.240 MB/)).toBeVisible();
   await shot('connection');
   await expectAccessible(page);
   await expectNothingCutOff(page);
+});
+
+test('a known line without figures is not told to turn off Wi-Fi', async ({ phone, page, demo, customer, network }) => {
+  network.address = `127.5.1.${++lines}`;
+  const session = { number: customer.connections[0].number, address: network.address };
+  await demo.admin.post('/mobile-sessions', { ...session, expiresAt: '2099-01-01T00:00:00Z' });
+  await phone.setNetwork('online', 'cellular');
+  await phone.launch('/more/usage');
+  await expect(page.getByRole('heading', { name: 'We have no data usage for this line yet.' })).toBeVisible();
+  await expect(page.getByText(GUIDANCE)).toBeHidden();
+});
+
+test('the overview shows data above the bills, also when it is overrun', async ({ phone, page, demo, customer }) => {
+  await putOnNetwork(demo, customer, { usedMb: 650, allowanceMb: 500 });
+  await phone.launch('/account', { as: customer, now: NOW });
+  await page.locator('app-data-left').getByRole('link', { name: /150 MB over your allowance.*until 1 Dec/ }).click();
+  await expect(page.getByText('650 / 500 MB used')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { SessionStore } from '../../store/shell/session.store';
 import { AmountDueConsole } from './amount-due-console';
 import { BillRow } from './bills/bill-row';
 import { OverviewRest } from './overview-rest';
+import { DataLeft } from './services/data-left';
 import { SignInInvitation } from './sign-in-invitation';
 
 const LATEST_SHOWN = 3;
@@ -16,12 +17,15 @@ const MOST_SHOWN = 8;
 
 @Component({
   selector: 'app-overview-page',
-  imports: [AmountDueConsole, BillRow, OverviewRest, Page, ResourceView, SignInInvitation, TextPipe],
+  imports: [AmountDueConsole, BillRow, DataLeft, OverviewRest, Page, ResourceView, SignInInvitation, TextPipe],
   template: `
     <app-page [heading]="'shell.tabs.account' | t" [sources]="sources()">
       @if (session.signedIn()) {
         <app-resource skeleton="console" [of]="bills">
           <app-amount-due [bills]="bills.items()" />
+          @defer (when hasTexts()) {
+ <app-data-left />
+ } @error {}
           @if (shown().length > 0) {
             <h2 class="section-label">{{ 'account.bills' | t }}</h2>
             <div class="rows">

@@ -4,6 +4,7 @@ import { ShellStore } from '../../store/shell/shell.store';
 import { keepFieldsAboveKeyboard } from '../shell/keyboard';
 import { startMail } from './mail';
 import { startNews } from './news';
+import { startOfflineEssentials } from './offline';
 import { startPayments } from './payments';
 import { startReminders } from './reminders';
 import { startReports } from './reports';
@@ -25,6 +26,7 @@ export class Background {
     startNews();
     startReports();
     startMail();
+    startOfflineEssentials();
     startWarmUp();
   }
 }

@@ -1,5 +1,6 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, untracked } from '@angular/core';
 import type { Failure } from '../failure';
+import { WAKE_COUNT } from '../wake-count';
 import { Banner } from './banner';
 import { FailurePipe } from './pipes';
 
@@ -8,13 +9,21 @@ import { FailurePipe } from './pipes';
   selector: 'app-failure',
   imports: [Banner, FailurePipe],
   template: `
-    @if (of(); as failure) {
+    @if (shown(); as failure) {
       <app-banner tone="bad">{{ failure | failure }}</app-banner>
     }
   `,
-  host: { '[style.display]': "of() ? 'block' : 'none'" },
+  host: { '[style.display]': "shown() ? 'block' : 'none'" },
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class FailureBanner {
   readonly of = input.required<Failure | undefined>();
+
+  private readonly wakeCount = inject(WAKE_COUNT);
+  private readonly met = computed(() => ({ failure: this.of(), wakeCount: untracked(this.wakeCount) }));
+  /** A refusal stays true. Any other cause may have passed once the app has woken up. */
+  protected readonly shown = computed(() => {
+    const { failure, wakeCount } = this.met();
+    return failure?.kind === 'refused' || wakeCount === this.wakeCount() ? failure : undefined;
+  });
 }

@@ -26,13 +26,16 @@ export class MoneyPipe implements PipeTransform {
   }
 }
 
-/** A calendar day or a month, which reads the same in every time zone. */
+const WITH_YEAR: Partial<Record<DateStyle, DateStyle>> = { dayMonth: 'long', short: 'medium' };
+
+/** A calendar day or a month, which reads the same in every time zone. Another year than this is named. */
 @Pipe({ name: 'day', pure: false })
 export class DayPipe implements PipeTransform {
   private readonly locale = inject(Translator).locale;
 
   transform(day: string, style?: DateStyle): string {
-    return formatDay(day, this.locale(), style);
+    const isThisYear = day.startsWith(String(new Date().getFullYear()));
+    return formatDay(day, this.locale(), (style && !isThisYear && WITH_YEAR[style]) || style);
   }
 }
 

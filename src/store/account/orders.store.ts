@@ -46,7 +46,7 @@ export class OrdersStore {
     });
   }
 
-  private show({ quote: _quote, ...service }: ServiceDetail): Promise<void> {
+  private show({ quote: _quote, chargedUntil: _until, ...service }: ServiceDetail): Promise<void> {
     return this.services.update((all) => all.map((each) => (each.id === service.id ? service : each)));
   }
 }

@@ -12,7 +12,9 @@ export class ServicesStore {
   private readonly cache = inject(Cache);
 
   readonly connections = this.cache.resource(CONNECTIONS, () => this.api.connections());
-  readonly services = this.cache.resource(SERVICES, () => this.api.services());
+  readonly services = this.cache.resource(SERVICES, () => this.api.services(), {
+    isChanging: (all) => all.some(({ state }) => state === 'pending'),
+  });
   readonly sources = [this.connections, this.services];
 
   private readonly connectionsById = computed(

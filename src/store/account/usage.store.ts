@@ -15,6 +15,8 @@ export class UsageStore {
     const reply = this.reply.value();
     return reply && 'usedMb' in reply ? reply : undefined;
   });
+  /** The network knows this line, but there are no figures for it. */
+  readonly isUnmeasured = computed(() => 'notMeasured' in (this.reply.value() ?? {}));
 
   /** On another phone's hotspot, the server would answer with that phone's line. */
   private async ask(): Promise<UsageReply> {

@@ -1,6 +1,7 @@
 import { effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { dequal } from 'dequal/lite';
 import { isYoungerThan, type Snapshot } from '../../shared/source';
+import { WAKE_COUNT } from '../../shared/wake-count';
 import { DeviceStorage } from '../../storage/device-storage';
 import { memberKey, type StorageKey } from '../../storage/storage-key';
 import { MINUTE_MS } from '../../utils/dates';
@@ -27,7 +28,11 @@ export class Cache {
   private readonly watched = new Set<{ catchUp(): Promise<void> }>();
 
   constructor() {
-    inject(WAKE_UPS).subscribe(() => this.catchUp());
+    const wakeCount = inject(WAKE_COUNT);
+    inject(WAKE_UPS).subscribe(() => {
+ wakeCount.update((count) => count + 1);
+ this.catchUp();
+});
     let seen = untracked(this.epoch);
     effect(() => {
       if (this.epoch() === seen) return;

@@ -9,7 +9,7 @@ import { Icon } from '../../../shared/ui/icon';
 import { NumberPipe, TextPipe } from '../../../shared/ui/pipes';
 import { BRAND } from '../../../shared/brand';
 import { Clock } from '../../../shared/clock';
-import { summariseUsage, usageTone } from '../../../utils/data-usage';
+import { dataFigure } from './data-figure';
 
 @Component({
   selector: 'app-connection-row',
@@ -23,8 +23,8 @@ import { summariseUsage, usageTone } from '../../../utils/data-usage';
         <span class="row-sub">{{ 'services.kind.' + line.kind | t }} · {{ line.plan }}</span>
         @if (data(); as data) {
           <span class="data row-sub">
-            <span class="progress" [attr.data-tone]="data.tone" [style.--value]="data.share"></span>
-            {{ 'services.dataLeft' | t: { left: data.leftMb | num } }}
+            @if (data.share !== undefined) {<span class="progress" [attr.data-tone]="data.tone" [style.--value]="data.share"></span>}
+            {{ data.text | t: { amount: data.megabytes | num } }}
           </span>
         }
       </span>
@@ -54,11 +54,5 @@ export class ConnectionRow {
   private readonly timeZone = inject(BRAND).timeZone;
 
   protected readonly icons = { mobile: smartphone, fixed: phone, internet: router, tv };
-  /** Only for a measured allowance whose period is still running. */
-  protected readonly data = computed(() => {
-    const { usage } = this.connection();
-    const summary = usage && summariseUsage(usage, this.clock.now(), this.timeZone);
-    if (summary?.leftMb === undefined || summary.outdated) return undefined;
-    return { leftMb: summary.leftMb, share: summary.share, tone: usageTone(summary) };
-  });
+  protected readonly data = computed(() => dataFigure(this.connection().usage, this.clock.now(), this.timeZone));
 }

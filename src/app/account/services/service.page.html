@@ -10,7 +10,9 @@
         <p class="console-figure">{{ item.monthlyPrice | money: item.currency }}</p>
         <div #status class="stack" role="status" tabindex="-1" [style.--gap.px]="12">
           <app-service-lamp [state]="item.state" />
-          @if (item.state === 'pending') {
+          @if (lateOrder(); as order) {
+            <p>{{ 'services.late' | t: { day: order.placedAt | instant: 'long' } }}</p>
+          } @else if (item.state === 'pending') {
             <p class="cluster progress-note">
               @if (orders.isFollowing(item.id)) {
                 <app-ring tone="waiting" [label]="'shell.loading' | t" />
@@ -28,7 +30,11 @@
             </p>
           }
         </div>
-        @if (item.state !== 'pending') {
+        @if (lateOrder()) {
+          <ion-button fill="outline" routerLink="/help/status/report" [queryParams]="{ connection: item.connectionId }">
+            {{ 'services.askAboutOrder' | t }}
+          </ion-button>
+        } @else if (item.state !== 'pending') {
           <app-failure [of]="ask.failure()" />
           @if (item.state === 'active') {
             <ion-button fill="outline" [attr.aria-busy]="ask.busy()" (click)="ask.run(item)">

@@ -20,15 +20,20 @@ import type { OrderAction } from '../../../shared/contract/orders';
 import type { Service } from '../../../shared/contract/services';
 import { problemCode } from '../../../shared/failure';
 import { action } from '../../../shared/action';
+import { Clock } from '../../../shared/clock';
+import { Translator } from '../../../shared/i18n/translator';
 import { Confirm } from '../../../shared/ui/confirm';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Page } from '../../../shared/ui/page';
-import { MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
+import { InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Ring } from '../../../shared/ui/ring';
 import { OrdersStore } from '../../../store/account/orders.store';
 import { ServicesStore } from '../../../store/account/services.store';
+import { formatDay } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
+import { isOrderLate } from '../../../utils/orders';
 import { ActivationDialog, type Offer } from './activation-dialog';
 import { ConnectionRow } from './connection-row';
 import { ServiceLamp } from './service-lamp';
@@ -42,6 +47,7 @@ import { ServiceLamp } from './service-lamp';
     FailureBanner,
     IonButton,
     IonRouterLink,
+    InstantPipe,
     MoneyPipe,
     Page,
     ResourceView,
@@ -67,6 +73,8 @@ import { ServiceLamp } from './service-lamp';
 export class ServicePage {
   readonly id = input.required<string>();
 
+  private readonly now = inject(Clock).now;
+  private readonly locale = inject(Translator).locale;
   private readonly confirm = inject(Confirm);
   private readonly injector = inject(Injector);
   private readonly status = viewChild<ElementRef<HTMLElement>>('status');
@@ -77,6 +85,10 @@ export class ServicePage {
     this.store.services.value()?.find(({ id }) => id === this.id()),
   );
   protected readonly connection = computed(() => this.store.connection(this.service()?.connectionId ?? ''));
+  protected readonly lateOrder = computed(() => {
+    const { state, order } = this.service() ?? {};
+    return state === 'pending' && order && isOrderLate(order.placedAt, this.now()) ? order : undefined;
+  });
   protected readonly offer = signal<Offer | undefined>(undefined);
 
   /** The main button: it asks whether to end an active service, or to activate any other. */
@@ -112,18 +124,21 @@ export class ServicePage {
   }
 
   private async makeOffer(seen: Service): Promise<void> {
-    const { quote, ...service } = await this.orders.check(seen.id);
+    const service = await this.orders.check(seen.id);
     const formerPrice = service.monthlyPrice === seen.monthlyPrice ? undefined : seen.monthlyPrice;
     this.tried.set(false);
-    this.offer.set(quote && { service, quote, formerPrice });
+    this.offer.set(service.quote && { service, quote: service.quote, formerPrice });
   }
 
-  private async askToEnd(service: Service): Promise<void> {
+  private async askToEnd(seen: Service): Promise<void> {
+    const { chargedUntil, ...service } = await this.orders.check(seen.id);
+    if (!chargedUntil) return;
     const confirmed = await this.confirm.ask({
       title: 'services.end.title',
       message: service.onSale ? 'services.end.text' : 'services.end.forGood',
       confirm: 'services.deactivate',
-      params: { name: service.name, number: this.connection()?.displayNumber },
+      params: { name: service.name, number: this.connection()?.displayNumber,
+ until: formatDay(chargedUntil, this.locale()), price: formatMoney(service.monthlyPrice, service.currency, this.locale()) },
       danger: true,
     });
     if (confirmed) await this.order('deactivate', service);
