@@ -1,3 +1,6 @@
+import { detailsRoutes } from './details.routes';
+import { householdRoutes } from './household.routes';
+import { privacyRoutes } from './privacy.routes';
 import { signInRoutes } from './sign-in.routes';
 import type { Routes } from './http/api';
 import { importsRoutes } from './imports.routes';
@@ -31,6 +34,9 @@ import { webAppRoutes } from './web-app.routes';
 export const ROUTES: readonly Routes[] = [
   systemRoutes,
   signInRoutes,
+  detailsRoutes,
+  householdRoutes,
+  privacyRoutes,
   secondFactorRoutes,
   staffRoutes,
   staffSessionRoutes,

@@ -1,18 +1,14 @@
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
-import { z } from 'zod';
 import { Check } from '../../src/shared/contract/admin';
-import { Id, listOf } from '../../src/shared/contract/common';
+import { listOf } from '../../src/shared/contract/common';
 import { createBackup } from '../services/operations/backup';
 import { runChecks } from '../services/operations/doctor';
 import { metricsOf } from '../services/operations/metrics';
-import { eraseCustomer, exportCustomer } from '../services/operations/privacy';
 import { requireScope } from '../services/staff/staff';
 import { Refusal } from '../utils/refusal';
 import { sha256 } from '../utils/tokens';
 import { bearerToken, staffOf } from './http/access';
 import type { Routes } from './http/api';
-
-const params = z.object({ username: Id });
 
 export const operationsRoutes: Routes = (api, context) => {
   function checkMetricsToken(
@@ -47,7 +43,7 @@ export const operationsRoutes: Routes = (api, context) => {
     async () => ({ items: await runChecks(context) }),
   );
 
-  // A backup and an export are POSTs so that the audit log has them.
+  // A POST, so that the audit log has it.
   api.post(
     '/admin/v1/backups',
     {
@@ -59,31 +55,5 @@ export const operationsRoutes: Routes = (api, context) => {
       const { content, bytes } = await createBackup(context);
       return reply.type('application/gzip').header('content-length', bytes).send(content);
     },
-  );
-
-  api.post(
-    '/admin/v1/customers/:username/export',
-    {
-      config: { access: { admin: ['customers'] }, replay: false },
-      schema: {
-        summary: 'Everything held about a customer, by table',
-        params,
-        response: { 200: z.record(z.string(), z.array(z.record(z.string(), z.unknown()))) },
-      },
-    },
-    (request) => exportCustomer(context, request.params.username),
-  );
-
-  api.post(
-    '/admin/v1/customers/:username/erasure',
-    {
-      config: { access: { admin: ['customers'] } },
-      schema: {
-        summary: 'Erase a customer, keeping bills, payments and orders',
-        params,
-        response: { 200: z.object({ keptAs: z.string() }) },
-      },
-    },
-    (request) => eraseCustomer(context, request.params.username),
   );
 };

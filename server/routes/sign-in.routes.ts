@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { Id, IdParams, listOf, NoContent } from '../../src/shared/contract/common';
+import { UsernameParams } from '../../src/shared/contract/accounts';
+import { IdParams, listOf, NoContent } from '../../src/shared/contract/common';
 import {
   NewPassword,
   PasswordChange,
@@ -131,7 +132,7 @@ export const signInRoutes: Routes = (api, context) => {
       config: { access: { admin: ['customers'] }, replay: false },
       schema: {
         summary: "Set a customer's password and end their sessions",
-        params: z.object({ username: Id }),
+        params: UsernameParams,
         body: z.object({ password: NewPassword }),
         response: { 204: NoContent },
       },
@@ -148,7 +149,7 @@ export const signInRoutes: Routes = (api, context) => {
       config: { access: { admin: ['customers'] } },
       schema: {
         summary: 'Sign a customer out of every device',
-        params: z.object({ username: Id }),
+        params: UsernameParams,
         response: { 204: NoContent },
       },
     },

@@ -1,3 +1,4 @@
+import { sendWelcomes } from './people/welcome';
 import { sendResetCode } from './sign-in/password-reset';
 import type { Job } from './plumbing/context';
 import { importsJobs } from './imports/imports.jobs';
@@ -15,6 +16,7 @@ import { deliverEvent } from './events/events';
 
 export const JOBS: readonly Job[] = [
   sendResetCode,
+  sendWelcomes,
   deliverEvent,
   pruneRecords,
   ...importsJobs,

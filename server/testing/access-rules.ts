@@ -50,11 +50,12 @@ const RULES: Record<string, string> = {
   customers: `
     PUT /admin/v1/customers/{username}/password; DELETE /admin/v1/customers/{username}/sessions
     DELETE /admin/v1/customers/{username}/second-factor; POST /admin/v1/sessions/removal
-    POST /admin/v1/customers/{username}/export; POST /admin/v1/customers/{username}/erasure`,
+    POST /admin/v1/customers/{username}/export`,
   billing: `
     GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo
     GET /admin/v1/payments/{id}; POST /admin/v1/payments/{id}/refunds
     GET /admin/v1/bill-reviews; DELETE /admin/v1/bill-reviews/{id}; GET /admin/v1/balance-changes`,
+  erasure: 'POST /admin/v1/customers/{username}/erasure; DELETE /admin/v1/customers/{username}/erasure',
   'customers billing content': 'GET /admin/v1/imports',
   'by-kind': `
     POST /admin/v1/imports/{kind}; GET /admin/v1/records/{kind}; POST /admin/v1/records/{kind}

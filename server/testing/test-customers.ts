@@ -1,10 +1,9 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { sql } from 'kysely';
 import type { ConnectionKind } from '../../src/shared/contract/common';
 import { hashSecret } from '../services/sign-in/password-hash';
 import { openSession } from '../services/sign-in/open-session';
 import type { Context } from '../services/plumbing/context';
-import { alignHolders } from '../storage/accounts/holders.queries';
+import { alignHolder } from '../storage/accounts/holders.queries';
 
 const password = 'a password for tests';
 let passwordHash: Promise<string> | undefined;
@@ -18,7 +17,7 @@ export async function addCustomer(context: Context, kinds: ConnectionKind[] = ['
     .values({ ...details, passwordHash: await (passwordHash ??= hashSecret(password)) })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await alignHolders(context.db, sql`(select ${username}::text as username)`);
+  await alignHolder(context.db, username);
   const connections = [];
   for (const kind of kinds) {
     const connection = {

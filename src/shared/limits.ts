@@ -10,6 +10,12 @@ export const LIMITS = {
   username: { min: 1, max: 254 },
   password: { min: 1, max: 256 },
   newPassword: { min: 10, max: 256 },
+  name: { min: 1, max: 200 },
+  email: { min: 3, max: 254 },
+  address: { min: 1, max: 200 },
+  postcode: { min: 1, max: 20 },
+  city: { min: 1, max: 80 },
+  invitationCode: { min: 1, max: 60 },
   deviceName: { min: 1, max: 80 },
   hotspotUsername: { min: 0, max: 254 },
   search: { min: 1, max: 200 },
@@ -30,6 +36,9 @@ export const LIMITS = {
 
 export const RESET_CODE_DIGITS = 8;
 export const RESET_CODE_MINUTES = 10;
+export const INVITATION_DAYS = 7;
+/** People in one account, with its owner and those who are invited. */
+export const MAX_HOUSEHOLD = 10;
 /** An authenticator app's code or a recovery code, with any spaces and dashes. */
 export const ONE_TIME_CODE: LengthLimit = { min: 1, max: 60 };
 export const MAX_MAIL_RECIPIENTS = 50;

@@ -1,6 +1,11 @@
-import { alignHolders, HASH_UNLESS_SET } from '../../storage/accounts/holders.queries';
+import type { AccountState } from '../../../src/shared/contract/accounts';
+import type { Language } from '../../../src/shared/contract/common';
+import { LIMITS } from '../../../src/shared/limits';
+import { customerRules, withdrawImportedPasswords } from '../../storage/accounts/accounts-import';
+import { alignHolders } from '../../storage/accounts/holders.queries';
 import { recountDiscussionsOf } from '../../storage/forum/discussions.queries';
-import { email, refined, text } from '../imports/cells';
+import { joinedName, languageNamed } from '../../utils/personal-details';
+import { day, email, identifier, money, oneOf, refined, text } from '../imports/cells';
 import { connectionKindField, customerField, numberField, usernameField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
 import { Invalid } from '../imports/problems';
@@ -24,6 +29,20 @@ const passwordHash = refined(text(500), (hash) => {
   return isAffordable ? hash : new Invalid('asks for over 256 MB, 16 passes or 16 lanes. Leave it empty');
 });
 
+const state = oneOf<AccountState>({
+  active: ['aktiv', 'enabled', 'live', 'open', 'current'],
+  suspended: ['gesperrt', 'blocked', 'barred', 'locked', 'on hold', 'ruhend'],
+  closed: ['geschlossen', 'beendet', 'inactive', 'inaktiv', 'terminated', 'ceased', 'disconnected', 'cancelled', 'canceled'],
+});
+
+const postcodeField = {
+  type: identifier(LIMITS.postcode.max),
+  optional: true,
+  aliases: ['postal code', 'zip', 'zip code', 'plz', 'postleitzahl'],
+} as const;
+const cityField = { type: text(LIMITS.city.max), optional: true, aliases: ['town', 'ort', 'stadt', 'wohnort'] } as const;
+const part = { type: text(), optional: true, column: false } as const;
+
 const customers = tableKind({
   name: 'customers',
   scope: 'customers',
@@ -32,20 +51,42 @@ const customers = tableKind({
   key: ['username'],
   fields: {
     username: usernameField,
-    name: { type: text(), aliases: ['full name', 'customer name', 'display name', 'kundenname'] },
+    name: {
+      type: text(LIMITS.name.max),
+      optional: true,
+      neededWithout: 'lastName',
+      aliases: ['full name', 'customer name', 'display name', 'kundenname', 'company', 'company name', 'firma'],
+    },
+    firstName: { ...part, aliases: ['given name', 'forename', 'vorname'] },
+    lastName: { ...part, aliases: ['surname', 'family name', 'nachname', 'familienname'] },
     email: { type: email, optional: true, aliases: ['email address', 'mail', 'e-mail-adresse'] },
+    language: { type: text(), optional: true, aliases: ['preferred language', 'locale', 'lang', 'sprache'] },
+    state: { type: state, default: 'active', aliases: ['account state', 'account status', 'customer status', 'kundenstatus', 'status'] },
+    address: {
+      type: text(LIMITS.address.max),
+      optional: true,
+      aliases: ['street address', 'street', 'address line 1', 'address 1', 'straße', 'straße und hausnummer', 'adresse', 'anschrift'],
+    },
+    houseNumber: { ...part, aliases: ['hausnummer', 'hausnr'] },
+    postcode: postcodeField,
+    city: cityField,
     passwordHash: { type: passwordHash, optional: true, secret: true },
   },
-  merge: { password_hash: HASH_UNLESS_SET },
-  shared: ['password_hash'],
-  parts: ['people', 'memberships'],
-  afterChange: alignHolders,
+  ...customerRules,
+  refine(row, { absent }) {
+    row.name = joinedName(row);
+    if (row.name === null) return { field: 'name', reason: 'is empty. Fill it in' };
+    absent.delete('name');
+    if (row.address && row.houseNumber) row.address += ` ${row.houseNumber}`;
+    // Billing systems know languages that the app does not, and those customers get the operator's.
+    row.language &&= languageNamed(row.language) satisfies Language | null;
+    return undefined;
+  },
+  async afterChange(trx, usernames, _context, { importId, isUndo }) {
+    if (isUndo) await withdrawImportedPasswords(trx, importId);
+    await alignHolders(trx, usernames);
+  },
   afterUndo: recountDiscussionsOf,
-  notices: [
-    { what: 'name', columns: ['name'] },
-    { what: 'e-mail address', columns: ['email'] },
-    { what: 'from no password to one', columns: ['password_hash'] },
-  ],
 });
 
 const connections = tableKind({
@@ -59,10 +100,25 @@ const connections = tableKind({
     number: numberField,
     kind: connectionKindField,
     plan: { type: text(), aliases: ['plan name', 'tariff', 'package', 'product', 'tarif'] },
+    postcode: postcodeField,
+    city: cityField,
+    monthlyPrice: {
+      type: money({ negative: false }),
+      optional: true,
+      aliases: ['price', 'monthly fee', 'monthly charge', 'grundgebühr', 'grundpreis', 'monatspreis'],
+    },
+    contractEnd: {
+      type: day,
+      optional: true,
+      aliases: ['contract end date', 'contract ends', 'minimum term end', 'vertragsende', 'laufzeitende'],
+    },
   },
   notices: [
     { what: 'owner', columns: ['account_id'] },
     { what: 'plan', columns: ['plan', 'kind'] },
+    { what: 'price', columns: ['monthly_price'] },
+    { what: 'contract end', columns: ['contract_end'] },
+    { what: 'place', columns: ['postcode', 'city'] },
   ],
 });
 

@@ -1,6 +1,6 @@
 import type { Membership } from '../../../src/shared/contract/accounts';
-import type { MembershipRow } from '../../storage/accounts/memberships.queries';
+import type { AccountOfPerson } from '../../storage/accounts/memberships.queries';
 
-export function toMembership({ accountId, name, state, role, connectionId }: MembershipRow): Membership {
+export function toMembership({ accountId, name, state, role, connectionId }: AccountOfPerson): Membership {
   return { id: String(accountId), name, state, role, connectionId: connectionId?.toString() };
 }

@@ -114,7 +114,8 @@ export function findLayout(grids: Grid[], fields: Fields, options: ImportOptions
         `Columns ${first + 1} and ${second + 1} both stand for ${name}. Rename or remove one.`,
       );
     }
-    if (first === undefined && !field.optional && field.default === undefined && !given.has(name))
+    const isNeeded = field.neededWithout ? !positions.get(field.neededWithout)?.length : !field.optional;
+    if (first === undefined && isNeeded && field.default === undefined && !given.has(name))
       missing.push(name);
   }
   if (missing[0] !== undefined) {

@@ -30,6 +30,7 @@ export const customerField = {
     column: 'username',
     as: 'account_id',
     unknown: 'is not a customer. Import the customers first',
+    erasedAs: 'username',
   },
 } as const satisfies StoredField;
 
@@ -56,6 +57,7 @@ export const connectionField = {
     column: 'number',
     as: 'connection_id',
     unknown: 'is not a connection. Import the connections first',
+    erasedAs: 'number',
   },
 } as const satisfies StoredField;
 

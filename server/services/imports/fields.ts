@@ -5,6 +5,8 @@ export interface Field<T = unknown> {
   readonly type: CellType<T>;
   /** An optional field may lack its column, and its empty cells are null. */
   readonly optional?: true;
+  /** An optional field's column is still needed in a file that lacks this other one. */
+  readonly neededWithout?: string;
   /** What a missing column or an empty cell means, written as in a file. */
   readonly default?: string;
   /** Other headers, best first. Case, accents, spaces and punctuation never matter. */

@@ -1,4 +1,5 @@
-import { findPerson, findPersonByUsername, type PersonRow } from '../../storage/people/people.queries';
+import type { Db } from '../../storage/database';
+import { findInvitedPerson, findPerson, findPersonByUsername, type PersonRow } from '../../storage/people/people.queries';
 import { MINUTE } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
@@ -13,9 +14,14 @@ export function noSuchCustomer(username: string): Refusal {
   return new Refusal('not-found', 'not-found', `There is no customer "${username}".`);
 }
 
+/** By username, or an invited person by their address. */
+export async function findAsStaffNameThem(db: Db, name: string): Promise<PersonRow | undefined> {
+  return (await findPersonByUsername(db, name)) ?? findInvitedPerson(db, name);
+}
+
 /** For staff, who may be told that a username does not exist. */
 export async function requirePerson(context: Context, username: string): Promise<PersonRow> {
-  const person = await findPersonByUsername(context.db, username);
+  const person = await findAsStaffNameThem(context.db, username);
   if (!person) throw noSuchCustomer(username);
   return person;
 }

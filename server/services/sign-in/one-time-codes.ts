@@ -5,7 +5,7 @@ import { sha256 } from '../../utils/tokens';
 
 const RECOVERY_CODES = 10;
 /** 120 bits, which nobody guesses: they need neither a slow hash nor a limit on tries. */
-const RECOVERY_BYTES = 15;
+const LONG_CODE_BYTES = 15;
 const RECOVERY_CODE = /^[A-Z\d]{24}$/;
 
 /** People group a code as they copy it, in either case. */
@@ -17,8 +17,13 @@ export function isRecoveryCode(typed: string): boolean {
   return RECOVERY_CODE.test(plain(typed));
 }
 
+/** For recovery and for invitations. */
+export function newLongCode(): string {
+  return new Secret({ size: LONG_CODE_BYTES }).base32.replace(/.{4}(?=.)/g, '$&-');
+}
+
 /** Base32 has no 0, 1 or 8, so those are misread letters. */
-export function recoveryHash(typed: string): string {
+export function longCodeHash(typed: string): string {
   return sha256(plain(typed).replaceAll('0', 'O').replaceAll('1', 'I').replaceAll('8', 'B'));
 }
 
@@ -29,9 +34,7 @@ export function newSetup(issuer: string, username: string): Omit<SecondFactorSet
   return {
     secret: totp.secret.base32,
     uri: totp.toString(),
-    recoveryCodes: Array.from({ length: RECOVERY_CODES }, () =>
-      new Secret({ size: RECOVERY_BYTES }).base32.replace(/.{4}(?=.)/g, '$&-'),
-    ),
+    recoveryCodes: Array.from({ length: RECOVERY_CODES }, newLongCode),
   };
 }
 
@@ -42,7 +45,7 @@ export function afterCode<Factor extends Pick<SecondFactorRow, 'secret' | 'recov
   now: Date,
 ): Factor | undefined {
   if (isRecoveryCode(typed)) {
-    const used = recoveryHash(typed);
+    const used = longCodeHash(typed);
     const recoveryHashes = factor.recoveryHashes.filter((hash) => hash !== used);
     return recoveryHashes.length < factor.recoveryHashes.length ? { ...factor, recoveryHashes } : undefined;
   }

@@ -1,7 +1,7 @@
 import type { Session, SessionRequest } from '../../../src/shared/contract/session';
 import { selectAccountsOf } from '../../storage/accounts/memberships.queries';
 import type { Db } from '../../storage/database';
-import { markSignedIn } from '../../storage/people/people.queries';
+import { markSignedIn, type PersonRow } from '../../storage/people/people.queries';
 import { noteInstallation } from '../../storage/sign-in/installations.queries';
 import {
   deleteReplacedSession,
@@ -14,10 +14,13 @@ import { after, DAY, HOUR } from '../../utils/durations';
 import { newToken, sha256 } from '../../utils/tokens';
 import { toMembership } from '../accounts/memberships';
 import type { Context } from '../plumbing/context';
+import { spend, type Throttle } from '../plumbing/throttle';
+import { matchesHash } from './password-hash';
 
 export const IDLE_LIFE_MS = 30 * DAY;
 /** How long a request whose reply was lost may be repeated. */
 export const REPEAT_WINDOW_MS = HOUR;
+const REPEATS: Throttle = { name: 'session-repeat', limit: 10, windowMs: REPEAT_WINDOW_MS };
 const MAX_SESSIONS_PER_PERSON = 50;
 /** A shorter key could be guessed by someone who has the password but not the second step. */
 const MIN_KEY_LENGTH = 16;
@@ -78,14 +81,6 @@ async function openedBy(context: Context, personId: number, attempt: Attempt): P
   return attemptHash ? findOpenedBy(context.db, personId, attemptHash, since) : undefined;
 }
 
-export async function hasOpenedSession(
-  context: Context,
-  personId: number,
-  attempt: Attempt,
-): Promise<boolean> {
-  return (await openedBy(context, personId, attempt)) !== undefined;
-}
-
 /**
  * Gives the session that this attempt has already opened, with a new token. Its codes are spent, so a
  * repeat after a lost reply could not open another. Check the person's password first.
@@ -100,4 +95,15 @@ export async function reopenSession(
   const accessToken = newToken('tcs');
   const session = await updateSession(context.db, id, { tokenHash: sha256(accessToken) });
   return session && toSession(context.db, personId, accessToken, session.expiresAt);
+}
+
+/** For an attempt that set the password: after a lost reply, the password that it names is the person's. */
+export async function repeatWithNewPassword(
+  context: Context,
+  { id, passwordHash }: PersonRow,
+  attempt: Attempt & { newPassword: string },
+): Promise<Session | undefined> {
+  if (!(await openedBy(context, id, attempt))) return undefined;
+  await spend(context, REPEATS, id);
+  return (await matchesHash(attempt.newPassword, passwordHash)) ? reopenSession(context, id, attempt) : undefined;
 }

@@ -10,20 +10,14 @@ import type { Context, Job } from '../plumbing/context';
 import { requireRelay } from '../plumbing/relay';
 import { spend, type Throttle } from '../plumbing/throttle';
 import { checkCode, mailCode, wrongMailedCode } from './mailed-codes';
-import {
-  hasOpenedSession,
-  isNewInstallation,
-  openSession,
-  reopenSession,
-  type Attempt,
-} from './open-session';
-import { hashSecret, matchesHash } from './password-hash';
+import { isNewInstallation, openSession, repeatWithNewPassword, type Attempt } from './open-session';
+import { hashSecret } from './password-hash';
 import { requireStrongPassword } from './password-strength';
 import { replacePassword } from './passwords';
 import { requireUnleakedPassword } from './pwned-passwords';
 import { withSecondFactor } from './second-factor';
 import { logSecurityEvent } from './security-log';
-import { forgiveSignIns, networkOf, spendSignIn } from './sign-in';
+import { forgiveSignIns, networkOf } from './sign-in';
 import { findNamed, type Named } from './sign-in-names';
 
 const REQUESTS: Throttle = { name: 'reset-request', limit: 5, windowMs: HOUR };
@@ -80,29 +74,15 @@ async function ownerOfCode(
   throw wrongMailedCode();
 }
 
-/** After a lost reply the code is spent, and the new password is the person's. */
-async function repeatReset(
-  context: Context,
-  named: Named,
-  reset: Reset,
-  address: string,
-): Promise<Session | undefined> {
-  for (const person of named.people) {
-    if (!(await hasOpenedSession(context, person.id, reset))) continue;
-    await spendSignIn(context, named, address);
-    if (await matchesHash(reset.newPassword, person.passwordHash))
-      return reopenSession(context, person.id, reset);
-  }
-  return undefined;
-}
-
 export async function confirmReset(context: Context, reset: Reset, address: string): Promise<Session> {
   const field = 'newPassword';
   // Before the code, so that choosing again costs none of its tries.
   await requireStrongPassword(context, reset.newPassword, { username: reset.username, field });
   const named = await findNamed(context, reset.username);
-  const repeated = await repeatReset(context, named, reset, address);
-  if (repeated) return repeated;
+  for (const person of named.people) {
+    const repeated = await repeatWithNewPassword(context, person, reset);
+    if (repeated) return repeated;
+  }
 
   const { person, codeHash } = await ownerOfCode(context, named, reset.code);
   // After the code, so that a stranger can neither learn the username nor make the server call out.

@@ -1,5 +1,5 @@
 import type { PasswordChange } from '../../../src/shared/contract/session';
-import { findPerson, updatePasswordHash } from '../../storage/people/people.queries';
+import { findPerson, updatePerson } from '../../storage/people/people.queries';
 import { deleteCode } from '../../storage/sign-in/mailed-codes.queries';
 import { deleteSessionsExcept, findSession, updateSession } from '../../storage/sign-in/sessions.queries';
 import type { Db } from '../../storage/database';
@@ -25,7 +25,7 @@ export async function replacePassword(
   passwordHash: string,
   keptSessionId?: number,
 ): Promise<void> {
-  await updatePasswordHash(trx, personId, passwordHash);
+  await updatePerson(trx, personId, { passwordHash });
   await deleteCode(trx, 'passwordResets', personId);
   await deleteCode(trx, 'emailChanges', personId);
   await deleteSessionsExcept(trx, personId, keptSessionId);

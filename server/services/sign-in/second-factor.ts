@@ -19,7 +19,7 @@ import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import type { Context } from '../plumbing/context';
 import { forgive, spend, type Throttle } from '../plumbing/throttle';
 import { confirmPassword, requirePerson, signInNameOf } from '../people/people';
-import { afterCode, isRecoveryCode, newSetup, recoveryHash } from './one-time-codes';
+import { afterCode, isRecoveryCode, longCodeHash, newSetup } from './one-time-codes';
 import { logSecurityEvent } from './security-log';
 import type { Caller } from '../accounts/caller';
 
@@ -108,7 +108,7 @@ export async function beginSetup(
   const person = await confirmPassword(context, caller.personId, password);
   const setup = newSetup(context.operator.name, signInNameOf(person));
   const replacesEarlier = (await findSecondFactor(context.db, person.id)) !== undefined;
-  if (!(await saveSetup(context.db, person.id, setup.secret, setup.recoveryCodes.map(recoveryHash))))
+  if (!(await saveSetup(context.db, person.id, setup.secret, setup.recoveryCodes.map(longCodeHash))))
     throw alreadyOn();
   return { ...setup, replacesEarlier };
 }

@@ -1,6 +1,7 @@
 import { dayOf } from '../../../src/utils/dates';
 import { linesWithin } from '../../storage/usage/usage-alerts.queries';
 import { keepNewerFigures, stampUnmeasured, usageRules } from '../../storage/usage/usage-import';
+import { SKIP_ERASED_LINE } from '../../storage/accounts/erasures.queries';
 import { day, instant, number } from '../imports/cells';
 import type { CellType } from '../imports/cells/cell-type';
 import { numberField } from '../imports/common-fields';
@@ -34,6 +35,7 @@ const usage = tableKind({
     measuredAt: { type: instant(), optional: true, aliases: ['measured', 'as of', 'timestamp', 'stand'] },
   },
   expires: true,
+  skips: [SKIP_ERASED_LINE],
   undoDepth: 3,
   tells({ added, changed }, { now, operator }) {
     const today = dayOf(now().getTime(), operator.timeZone);

@@ -19,7 +19,11 @@ export interface AccountsTables {
     passwordHash: string | null;
     /** For each column that was corrected here, what the billing system last said. */
     exported: Record<string, unknown> | null;
+    /** Closed only because an import that replaced all customers lacked it. */
+    isDelisted: Generated<boolean>;
+    erasedAt: Date | null;
   };
+  erasures: { keyHash: string; expiresAt: Date | null };
   /** Those who sign in. */
   people: {
     id: Generated<number>;
@@ -40,6 +44,26 @@ export interface AccountsTables {
     role: Role;
     /** The one line that a member sees. */
     connectionId: number | null;
+  };
+  invitations: {
+    id: Generated<number>;
+    accountId: number;
+    email: string;
+    role: Exclude<Role, 'owner'>;
+    connectionId: number | null;
+    codeHash: string;
+    expiresAt: Date;
+    /** Who accepted it. */
+    personId: number | null;
+  };
+  /** Has one row at most: staff's invitation of all who have never signed in. */
+  welcomeRuns: {
+    id: Generated<boolean>;
+    perHour: number;
+    startedAt: Date;
+    endedAt: Date | null;
+    lastPersonId: number;
+    sent: number;
   };
   connections: {
     id: Generated<number>;

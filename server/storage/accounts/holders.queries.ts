@@ -2,11 +2,6 @@ import { sql } from 'kysely';
 import type { Db } from '../database';
 import type { Sql } from '../imports/sql';
 
-/** An imported hash is for a holder who has no password yet. */
-export const HASH_UNLESS_SET = sql`
-  case when not exists (select from people p where p.id = t.id and p.password_hash is not null)
-    then s.password_hash end`;
-
 /** Gives each of these accounts a holder with its details. `usernames` is a relation. */
 export async function alignHolders(trx: Db, usernames: Sql): Promise<void> {
   const accounts = sql`(select a.* from accounts a join ${usernames} k using (username)) a`;
@@ -31,4 +26,8 @@ export async function alignHolders(trx: Db, usernames: Sql): Promise<void> {
     update accounts a set password_hash = null from ${usernames} k
     where k.username = a.username and a.password_hash is not null
   `.execute(trx);
+}
+
+export function alignHolder(trx: Db, username: string): Promise<void> {
+  return alignHolders(trx, sql`(select ${username}::text as username)`);
 }

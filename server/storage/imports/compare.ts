@@ -77,16 +77,18 @@ export async function planRemoval(
   if (removal.removed === 0) return removal;
 
   const dependants = await dependantsOf(trx, target.table);
-  for (const holder of dependants.filter(({ cascades }) => !cascades)) {
+  const holders = dependants.filter(({ cascades }) => !cascades);
+  const byKeys = holders.map((holder) => ({ when: hasAny(holder), what: inWords(holder.table) }));
+  for (const { when, what } of [...byKeys, ...(target.holds ?? [])]) {
     const { numAffectedRows } = await sql`
-      delete from ${gone} g using ${table} t where ${sameKey(key, 't', 'g')} and ${hasAny(holder)}`.execute(
+      delete from ${gone} g using ${table} t where ${sameKey(key, 't', 'g')} and ${when}`.execute(
       trx,
     );
     const count = Number(numAffectedRows ?? 0);
     if (count === 0) continue;
     removal.removed -= count;
     removal.kept.push(
-      `${counted(count, noun)} ${inNumber(count, 'stays, since it has', 'stay, since they have')} ${inWords(holder.table)}`,
+      `${counted(count, noun)} ${inNumber(count, 'stays, since it has', 'stay, since they have')} ${what}`,
     );
   }
   if (removal.removed === 0) return removal;
@@ -157,7 +159,7 @@ export async function compare(
   const { lock, absent } = comparison;
   const given = (name: string): Sql =>
     !target.isSupporting && absent.has(name)
-      ? column('t', name)
+      ? (target.whenAbsent?.[name] ?? column('t', name))
       : (target.merge?.[name] ?? column('s', name));
   const next = withCorrections(target, given, comparison);
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { ERASED_REASON, wasErased } from '../accounts/erasures.queries';
 import type { Db } from '../database';
 import { column, columnList, inBulk, sameKey, type Sql } from './sql';
 import { NOTED, type Staging } from './staging';
@@ -92,7 +93,10 @@ function resolved(spec: TableShape, records: Sql): Sql {
   );
   const reasons = (checks: readonly Check[] = []): Sql[] =>
     checks.map(({ when, reason }) => sql`case when ${when} then ${reason} end`);
-  const skipped = sql`coalesce(${sql.join([...reasons(spec.skips), sql`null::text`])})`;
+  const erased = references.flatMap(({ value, as, erasedAs }) =>
+    erasedAs ? { when: sql`${column('s', found(as))} is null and ${wasErased(value, erasedAs)}`, reason: ERASED_REASON } : [],
+  );
+  const skipped = sql`coalesce(${sql.join([...reasons(erased), ...reasons(spec.skips), sql`null::text`])})`;
   const problems = [
     sql`s.problem`,
     sql`case when s.skipped is not null then ${sql.lit(NOTED)} end`,

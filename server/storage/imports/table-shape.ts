@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { ErasedKey } from '../accounts/erasures.queries';
 import { column, type Sql } from './sql';
 import type { Target } from './target';
 
@@ -13,6 +14,8 @@ export interface Reference {
   readonly as: string;
   /** Follows the value in the message, such as `is not a customer. Import customers first`. */
   readonly unknown: string;
+  /** A row whose value is unknown because its customer was erased is skipped, and blocks nothing. */
+  readonly erasedAs?: ErasedKey;
 }
 
 export interface FieldStorage {

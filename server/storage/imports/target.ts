@@ -27,6 +27,8 @@ export interface Target {
   readonly onInsert?: Readonly<Record<string, Sql>>;
   /** For a record that exists, a column's new value where that is not simply `s.column`. */
   readonly merge?: Readonly<Record<string, Sql>>;
+  /** For a record that exists, a column's new value when the file lacks the column, if it is not simply kept. */
+  readonly whenAbsent?: Readonly<Record<string, Sql>>;
   /** Columns that the app changes too. A later change to one is kept by undo, and does not stop it. */
   readonly shared?: readonly string[];
   /**
@@ -36,6 +38,8 @@ export interface Target {
   readonly correctable?: readonly string[];
   /** Records that `--replace` leaves alone. */
   readonly spared?: Sql;
+  /** Stop a record's removal as a foreign key does: "it stays, since it has `what`". */
+  readonly holds?: readonly { readonly when: Sql; readonly what: string }[];
   /** What `--replace` does to a record that it cannot remove, and the notice: "3 customers `are closed`". */
   readonly insteadOfRemoval?: { readonly set: Readonly<Record<string, Sql>>; readonly notice: Noun };
   readonly notices?: readonly Notice[];

@@ -88,6 +88,8 @@ async function removeAdded(undo: Undo, target: Target): Promise<void> {
     const because = `what it added now has ${inWords(dependant.table)}`;
     await refuseIf(undo, target, sql`h.h_action = 'added' and ${hasAny(dependant)}`, because);
   }
+  for (const { when, what } of target.holds ?? [])
+    await refuseIf(undo, target, sql`h.h_action = 'added' and ${when}`, `what it added now has ${what}`);
   await sql`
     delete from ${sql.id(target.table)} t using ${undo.staging.table(historyOf(target))} h
     where ${sameKey(target.key, 't', 'h')} and h.h_action = 'added'`.execute(undo.trx);

@@ -51,7 +51,16 @@ alter table accounts
   add column address text,
   add column postcode text,
   add column city text,
-  add column exported jsonb;
+  add column exported jsonb,
+  add column is_delisted boolean not null default false,
+  add column erased_at timestamptz;
+update accounts set erased_at = now(), state = 'closed' where username = 'erased-' || id and name = username;
+create index on accounts (id) where erased_at is not null;
+
+create table erasures (
+  key_hash text primary key,
+  expires_at timestamptz
+);
 
 create table memberships (
   person_id bigint not null,

@@ -19,6 +19,7 @@ import instants from './018-instants';
 import servicesAndUsage from './023-services-and-usage';
 import notifications from './020-notifications';
 import staff from './024-staff';
+import households from './026-households';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -43,4 +44,5 @@ export const MIGRATIONS: Record<string, string> = {
   '023-services-and-usage': servicesAndUsage,
   '020-notifications': notifications,
   '024-staff': staff,
+  '026-households': households,
 };

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { alignHolder } from '../accounts/holders.queries';
 import type { Db } from '../database';
 
 /** Secrets and bookkeeping, which say nothing about the person. */
@@ -29,7 +30,8 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
   return {
     accounts: sql`id = ${id}`,
     people: sql`id = ${id}`,
-    memberships: own,
+    memberships: sql`${own} or ${held}`,
+    invitations: sql`${own} or ${held} or lower(email) = (select lower(email) from people where id = ${id})`,
     connections: held,
     subscriptions: sql`connection_id in (select id from connections where ${held})`,
     usage: sql`number in ${numbersOf(id)}`,
@@ -45,9 +47,9 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     imported_payments: held,
     ledger_entries: sql`bill_id in (select id from bills where ${held}) or (bill_id is null and ${held})`,
     orders: held,
-    reports: own,
-    notifications: own,
+    notifications: sql`${own} or ${held}`,
     notification_mutes: own,
+    reports: sql`${own} or ${held}`,
     forum_members: own,
     discussions: authored,
     posts: authored,
@@ -87,34 +89,18 @@ export async function eraseLineData(trx: Db, numbers: readonly string[]): Promis
     await sql`delete from ${sql.id(table)} where number = any (${numbers}::text[])`.execute(trx);
 }
 
-const ERASED = [
-  'connections',
-  'sessions',
-  'known_installations',
-  'email_changes',
-  'second_factors',
-  'reports',
-  'notifications',
-  'notification_mutes',
-  'forum_blocks',
-  'forum_reports',
-  'forum_members',
-];
+/** What goes of an account. Whatever hangs on the person goes with them, by its foreign key. */
+const ERASED = ['notifications', 'invitations', 'connections', 'reports', 'memberships', 'people'];
 
-/** Leaves bills, payments and orders, under a customer row that names nobody. */
-export async function erasePersonalData(trx: Db, id: number, pseudonym: string): Promise<void> {
+/** Leaves bills, payments and orders, under a closed account that names nobody. */
+export async function erasePersonalData(trx: Db, id: number, pseudonym: string, erasedAt: Date): Promise<void> {
   const rows = personalRows(id);
   for (const table of ERASED) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
-  await sql`update contest_entries set person_id = null where person_id = ${id}`.execute(trx);
-  await trx.deleteFrom('passwordResets').where('personId', '=', id).execute();
+  const blank = { email: null, language: null, address: null, postcode: null, city: null, exported: null };
   await trx
     .updateTable('accounts')
-    .set({ username: pseudonym, name: pseudonym, email: null, address: null, postcode: null, city: null })
+    .set({ ...blank, username: pseudonym, name: pseudonym, state: 'closed', isDelisted: false, erasedAt })
     .where('id', '=', id)
     .execute();
-  await trx
-    .updateTable('people')
-    .set({ username: pseudonym, name: pseudonym, email: null, passwordHash: null })
-    .where('id', '=', id)
-    .execute();
+  await alignHolder(trx, pseudonym);
 }

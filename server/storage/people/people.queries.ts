@@ -1,4 +1,4 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import { normaliseUsername } from '../../utils/username';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
@@ -17,8 +17,12 @@ export function findPersonByUsername(db: Db, username: string): Promise<PersonRo
     .executeTakeFirst();
 }
 
-export async function updatePasswordHash(db: Db, id: number, passwordHash: string): Promise<void> {
-  await db.updateTable('people').set({ passwordHash }).where('id', '=', id).execute();
+export async function insertPerson(db: Db, person: Insertable<Schema['people']>): Promise<number> {
+  return (await db.insertInto('people').values(person).returning('id').executeTakeFirstOrThrow()).id;
+}
+
+export async function updatePerson(db: Db, id: number, changes: Updateable<Schema['people']>): Promise<void> {
+  await db.updateTable('people').set(changes).where('id', '=', id).execute();
 }
 
 /** Holds off a password change until the transaction ends. False when one has already happened. */
@@ -81,4 +85,15 @@ export async function markSignedIn(trx: Db, id: number, firstSignedInAt: Date): 
     .where('firstSignedInAt', 'is', null)
     .executeTakeFirst();
   return result.numUpdatedRows > 0;
+}
+
+/** Someone who was only invited has no username that staff or they themselves would know. */
+export function findInvitedPerson(db: Db, email: string): Promise<PersonRow | undefined> {
+  return db
+    .selectFrom('people')
+    .selectAll()
+    .where(sql`lower(email)`, '=', sql`lower(${email.trim()})`)
+    .where('ownAccountId', 'is', null)
+    .orderBy('id')
+    .executeTakeFirst();
 }

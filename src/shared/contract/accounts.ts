@@ -16,3 +16,5 @@ export const Membership = z.object({
   connectionId: Id.optional().describe("The person's own line"),
 });
 export type Membership = z.infer<typeof Membership>;
+
+export const UsernameParams = z.object({ username: Id });

@@ -10,6 +10,7 @@ export const AdminScope = z.enum([
   'content',
   'moderation',
   'support',
+  'erasure',
   'system',
 ]);
 export type AdminScope = z.infer<typeof AdminScope>;

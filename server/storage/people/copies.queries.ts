@@ -10,6 +10,8 @@ export interface Identity {
   /** Every id that the username has had, the present one too. */
   readonly ids: readonly number[];
   readonly username: string;
+  /** In lower case. */
+  readonly email: string | undefined;
   readonly numbers: readonly string[];
   readonly pseudonym: string;
 }
@@ -97,7 +99,7 @@ async function eraseFromEvents(
   discussions: number[],
 ): Promise<void> {
   await sql`
-    delete from events where (type = 'report.created' and data->>'username' = ${username})
+    delete from events where (type in ('report.created', 'record.corrected') and data->>'username' = ${username})
       or (type = 'discussion.started' and (data->>'discussionId')::bigint = any (${discussions}::bigint[]))
   `.execute(trx);
   const member = (name: string): RawBuilder<string> => sql`'"username": ' || to_jsonb(${name}::text)::text`;
