@@ -7,7 +7,9 @@ import { openSession } from '../services/sign-in/open-session';
 import { KINDS } from '../services/imports/kinds';
 import { notify } from '../services/notifications/notify';
 import { reportAnswered } from '../services/status/reports.notifications';
-import { KIND_SCOPES, ROLE_RULES, ROUTE_RULES } from '../testing/access-rules';
+import { insertMembership } from '../storage/accounts/memberships.queries';
+import { KEPT_FROM_MANAGERS, KEPT_FROM_MEMBERS, KIND_SCOPES, ROLE_RULES, ROUTE_RULES } from '../testing/access-rules';
+import { addToHousehold } from '../testing/test-customers';
 import { openMailbox, plainMail } from '../testing/test-mail';
 import { addStaff } from '../testing/test-staff';
 import { useTestServer } from '../testing/test-server';
@@ -20,10 +22,12 @@ const [BILL, FAULT, SUBJECT] = ['R-OWNERS-BILL', 'The router in my attic blinks'
 const server = useTestServer({
   settings: { TELECARE_METRICS_TOKEN: METRICS_TOKEN, TELECARE_TRUSTED_PROXIES: '127.0.0.1' },
 });
-let document, owner, stranger, tokens, ids, bodies, personal;
+/** These callers name the owner's account in every request. */
+const IN_THE_ACCOUNT = ['manager', 'member', 'removed', 'intruder'];
+let household, document, owner, stranger, tokens, ids, bodies, personal;
 
-const call = (route: string, token?: string, body?: unknown) =>
-  server.call(...route.split(' '), { token, body, headers: { 'x-forwarded-for': ADDRESS } });
+const call = (route: string, token?: string, body?: unknown, headers = {}) =>
+  server.call(...route.split(' '), { token, body, headers: { 'x-forwarded-for': ADDRESS, ...headers } });
 
 async function succeed(route: string, token?: string, body?: unknown) {
   const reply = await call(route, token, body);
@@ -34,7 +38,7 @@ async function succeed(route: string, token?: string, body?: unknown) {
 /** A customer with one of everything, and a stranger who may do all that a customer may. */
 beforeAll(async () => {
   document = await succeed('GET /openapi.json');
-  [owner, stranger] = [await server.addCustomer(), await server.addCustomer()];
+  [owner, stranger] = [await server.addCustomer(['mobile', 'mobile']), await server.addCustomer()];
   const { username, token, connections } = owner;
   const month = { period: '2026-10', dueDate: '2026-11-20', currency: 'EUR' };
   const bill = { username, ...month, description: 'Calls', amount: '9.99' };
@@ -57,7 +61,18 @@ beforeAll(async () => {
     data: { reportId: 1 },
   });
   await server.deliver();
+  const join = (role, line?) => addToHousehold(server.context, owner, role, line);
+  household = { manager: await join('manager'), member: await join('member', connections[1]) };
+  const [removed, spare] = [await join('manager'), await join('manager')];
+  await succeed(`DELETE /v1/household/people/${removed.id}`, token);
+  const proof = { role: 'manager', password: owner.password };
+  const { invitations } = await succeed('POST /v1/household/invitations', token, { ...proof, email: 'invited@example.test' });
+  for (const [nickname, person] of Object.entries(household))
+    await succeed('PUT /v1/forum/profile', person.token, { nickname: `The ${nickname}`, acceptsTerms: true });
   ids = {
+    '/v1/household/people/': spare.id,
+    '/v1/household/invitations/': invitations[0].id,
+    '/v1/services/{id}/wish': (await succeed('GET /v1/services', household.member.token)).items[0].id,
     '/v1/notifications/': (await succeed('GET /v1/notifications', token)).items[0].id,
     '/v1/bills/': billId,
     '/v1/payments/': (await succeed(`POST /v1/bills/${billId}/payments`, token)).id,
@@ -70,6 +85,7 @@ beforeAll(async () => {
   };
   bodies = {
     'POST /v1/payments': { amount: '1.00' },
+    'PUT /v1/household/people/{id}': proof,
     'POST /v1/sessions/{id}/removal': { password: owner.password },
     'POST /v1/services/{id}/activation': { monthlyPrice: '1.00' },
     'PUT /v1/posts/{id}': { body: 'Changed' },
@@ -83,6 +99,10 @@ beforeAll(async () => {
     guest: undefined,
     forger: 'tcs_made-up',
     stranger: stranger.token,
+    intruder: stranger.token,
+    removed: removed.token,
+    member: household.member.token,
+    manager: household.manager.token,
     mailbox: mailbox.token,
     metrics: METRICS_TOKEN,
   };
@@ -99,8 +119,11 @@ const operations = () =>
     Object.entries(methods).map(([method, operation]) => [`${method.toUpperCase()} ${path}`, operation]),
   );
 
-function isAdmitted(caller: string, callers: string[]) {
+function isAdmitted(caller: string, callers: string[], route: string) {
   if (callers.includes('anyone') || callers.includes(caller)) return true;
+  const forAll = callers.includes('customer');
+  if (caller === 'member') return forAll && !KEPT_FROM_MEMBERS.test(route);
+  if (caller === 'manager') return callers.includes('guest') || ((forAll || callers.includes('owner')) && !KEPT_FROM_MANAGERS.test(route));
   if (caller === 'owner' || caller === 'stranger') return callers.includes('customer');
   const isStaff = caller.startsWith('role ') || ['all-scopes', ...AdminScope.options].includes(caller);
   if (callers.includes('any-staff')) return isStaff;
@@ -155,14 +178,18 @@ test("each route takes exactly the callers of its rule, and shows no one else a 
     const isOwned = callers.includes('owner');
     // The owner is last, and shows that the id and the body were good.
     for (const [caller, token] of Object.entries<string>(tokens)) {
-      const reply = await call(route.replace(/\{\w+\}/g, id), token, body);
+      const headers = IN_THE_ACCOUNT.includes(caller) ? { 'telecare-account': String(owner.id) } : {};
+      const reply = await call(route.replace(/\{\w+\}/g, id), token, body, headers);
+      // Those who have just left come back for the remaining routes.
+      if (route === 'DELETE /v1/membership' && caller in household)
+        await insertMembership(server.context.db, { personId: household[caller].id, accountId: owner.id, role: caller, connectionId: owner.connections[1].id });
       const { status } = reply;
-      const isAllowed = isAdmitted(caller, callers);
+      const isAllowed = isAdmitted(caller, callers, route);
       const gotIn = isOwned
         ? ![401, 403, 404].includes(status) && status !== 422
         : ![401, 403].includes(status);
       const isStaff = route.includes(' /admin/') && isAllowed;
-      const mayRead = isStaff || caller === 'owner' || (caller === 'mailbox' && callers.includes('mailbox'));
+      const mayRead = isStaff || caller === 'owner' || caller === 'manager' || (caller === 'mailbox' && callers.includes('mailbox'));
       const leaks = !mayRead && personal.some((text) => JSON.stringify(reply.body).includes(text));
       if (gotIn !== isAllowed || leaks || status >= 500) {
         wrong.push(`${route} as ${caller}: ${status} ${JSON.stringify(reply.body).slice(0, 200)}`);

@@ -13,6 +13,7 @@ import { requireAccount } from '../services/accounts/corrections';
 import { changePlace, readHousehold, removePerson } from '../services/accounts/household';
 import { invite, withdrawInvitation } from '../services/accounts/invitations';
 import { acceptInvitation, openInvitation, signUp } from '../services/accounts/joining';
+import { askOwnerFor } from '../services/accounts/wishes';
 import type { Context } from '../services/plumbing/context';
 import { rowId } from '../utils/ids';
 import { callerOf } from './http/access';
@@ -88,6 +89,15 @@ function inviteeRoutes(api: Api, context: Context): void {
       schema: { summary: 'Accept an invitation as the signed-in person', body: InvitationCode, response: { 200: Membership } },
     },
     (request) => acceptInvitation(context, callerOf(request), request.body.code),
+  );
+
+  api.post(
+    '/v1/services/:id/wish',
+    { config: { access: 'ask-owner' }, schema: { summary: "Ask the account's owner to order a service", params: IdParams, response: done } },
+    async (request, reply) => {
+      await askOwnerFor(context, callerOf(request), request.params.id);
+      return reply.code(204).send();
+    },
   );
 
   api.delete(

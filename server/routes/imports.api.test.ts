@@ -239,6 +239,7 @@ describe('single records', () => {
       key: '+491713920001',
       number: '+491713920001',
       plan: 'L',
+      ...{ postcode: null, city: null, monthlyPrice: null, contractEnd: null },
     });
     expect(await call('PATCH', 'connections/01713920001', { kind: 'pager' })).toMatchObject({
       status: 422,
@@ -309,7 +310,8 @@ describe('single records', () => {
         key: `user${index}`,
         username: `user${index}`,
         name: 'Name',
-        email: null,
+        state: 'active',
+        ...{ email: null, language: null, address: null, postcode: null, city: null },
       })),
     );
   });

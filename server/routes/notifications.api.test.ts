@@ -133,7 +133,7 @@ describe('one notification', () => {
     await tell(
       alarm,
       { personId: anna.id },
-      { data: { text: '<b>\r\n.\r\nQUIT' }, alsoMailTo: 'old@example.test' },
+      { data: { text: '<b>\r\n.\r\nQUIT', alsoMailTo: 'old@example.test' } },
     );
     await server.deliver();
     const [mail] = mails(anna);

@@ -5,6 +5,7 @@ const RULES: Record<string, string> = {
     GET /healthz; GET /readyz; GET /openapi.json; GET /v1/app
     POST /v1/session; POST /v1/password-resets; POST /v1/password-resets/confirmation
     POST /admin/v1/sign-in; POST /admin/v1/sign-in/setup; POST /admin/v1/sign-in/acceptance
+    POST /v1/invitations/lookup; POST /v1/invitations/sign-up
     GET /v1/shops; GET /v1/hotspots; GET /v1/usage; GET /v1/status; POST /v1/webhooks/mollie
     GET /v1/channels; GET /v1/channels/{id}/programmes; GET /v1/guide/{day}; GET /v1/sports; GET /v1/movies
     GET /v1/programmes; GET /v1/programmes/search; GET /v1/programmes/{id}
@@ -19,6 +20,9 @@ const RULES: Record<string, string> = {
     GET /v1/second-factor; POST /v1/second-factor/setup
     POST /v1/second-factor/confirmation; POST /v1/second-factor/removal
     GET /v1/balance; GET /v1/statement; POST /v1/payments
+    GET /v1/details; PUT /v1/details/language; PUT /v1/details/address
+    POST /v1/details/email; POST /v1/details/email/confirmation
+    GET /v1/household; POST /v1/household/invitations; POST /v1/invitations/acceptance
     GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
     POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
     GET /v1/notifications; POST /v1/notifications/read
@@ -29,11 +33,14 @@ const RULES: Record<string, string> = {
     POST /v1/contests/{id}/entry; POST /v1/mail/session`,
   // The one customer whose record it is.
   owner: `
+    PUT /v1/household/people/{id}; DELETE /v1/household/people/{id}; DELETE /v1/household/invitations/{id}
     POST /v1/sessions/{id}/removal; GET /v1/notifications/{id}
     GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
     POST /v1/payments/{id}/checkout
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
     PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports`,
+  'manager member': 'DELETE /v1/membership',
+  member: 'POST /v1/services/{id}/wish',
   mailbox: `
     DELETE /v1/mail/session; GET /v1/mail/messages; POST /v1/mail/messages
     GET /v1/mail/messages/{id}; PATCH /v1/mail/messages/{id}; DELETE /v1/mail/messages/{id}
@@ -50,6 +57,10 @@ const RULES: Record<string, string> = {
   customers: `
     PUT /admin/v1/customers/{username}/password; DELETE /admin/v1/customers/{username}/sessions
     DELETE /admin/v1/customers/{username}/second-factor; POST /admin/v1/sessions/removal
+    GET /admin/v1/customers/{username}; PATCH /admin/v1/customers/{username}
+    GET /admin/v1/customers/{username}/household; DELETE /admin/v1/customers/{username}/household/{id}
+    POST /admin/v1/customers/{username}/invitation
+    GET /admin/v1/welcome-run; PUT /admin/v1/welcome-run; DELETE /admin/v1/welcome-run
     POST /admin/v1/customers/{username}/export`,
   billing: `
     GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo
@@ -87,6 +98,11 @@ export const ROLE_RULES = {
   editor: ['content'],
   moderator: ['moderation'],
 };
+
+// In the owner's account, a manager gets into every `customer` and `owner` route, and a member whose line
+// is another into every `customer` route, except for those that these match.
+export const KEPT_FROM_MANAGERS = /\/v1\/(household|details\/address|(sessions|notifications|posts|discussions)\/\{id\}(\/removal|\/solution)?$)/;
+export const KEPT_FROM_MEMBERS = /\/v1\/(household|details\/address|bills|payments|balance|statement|autopay)/;
 
 /** The scope that each import kind needs. */
 export const KIND_SCOPES = {

@@ -4,6 +4,8 @@ import { hashSecret } from '../services/sign-in/password-hash';
 import { openSession } from '../services/sign-in/open-session';
 import type { Context } from '../services/plumbing/context';
 import { alignHolder } from '../storage/accounts/holders.queries';
+import { insertMembership } from '../storage/accounts/memberships.queries';
+import { insertPerson } from '../storage/people/people.queries';
 
 const password = 'a password for tests';
 let passwordHash: Promise<string> | undefined;
@@ -32,4 +34,14 @@ export async function addCustomer(context: Context, kinds: ConnectionKind[] = ['
   }
   const session = await openSession(context, context.db, id);
   return { id, ...details, password, connections, session, token: session.accessToken };
+}
+
+/** A new person in the customer's account, already signed in. They hold no account of their own. */
+export async function addToHousehold(context: Context, account: { id: number }, role: 'manager' | 'member', connection?: { id: number }) {
+  const username = `invited-${randomBytes(5).toString('hex')}`;
+  const details = { username, name: `Test ${role}`, email: `${username}@example.test` };
+  const id = await insertPerson(context.db, { ...details, passwordHash: await (passwordHash ??= hashSecret(password)) });
+  await insertMembership(context.db, { personId: id, accountId: account.id, role, connectionId: connection?.id ?? null });
+  const session = await openSession(context, context.db, id);
+  return { id, ...details, password, session, token: session.accessToken };
 }

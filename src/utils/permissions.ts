@@ -11,6 +11,7 @@ const RULES = {
   pay: { roles: ['owner', 'manager'] },
   order: { roles: ['owner', 'manager'], states: ['active'] },
   'manage-account': { roles: ['owner'] },
+  'ask-owner': { roles: ['member'], states: ['active'] },
   leave: { roles: ['manager', 'member'] },
   invite: { roles: ['owner'], states: ['active', 'suspended'] },
 } satisfies Record<string, Rule>;

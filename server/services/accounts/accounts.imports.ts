@@ -1,7 +1,7 @@
 import type { AccountState } from '../../../src/shared/contract/accounts';
 import type { Language } from '../../../src/shared/contract/common';
 import { LIMITS } from '../../../src/shared/limits';
-import { customerRules, withdrawImportedPasswords } from '../../storage/accounts/accounts-import';
+import { changedAddresses, customerRules, withdrawImportedPasswords } from '../../storage/accounts/accounts-import';
 import { alignHolders } from '../../storage/accounts/holders.queries';
 import { recountDiscussionsOf } from '../../storage/forum/discussions.queries';
 import { joinedName, languageNamed } from '../../utils/personal-details';
@@ -10,6 +10,7 @@ import { connectionKindField, customerField, numberField, usernameField } from '
 import type { ImportKind } from '../imports/kind';
 import { Invalid } from '../imports/problems';
 import { tableKind } from '../imports/table-kind';
+import { emailChanged } from '../sign-in/security.notifications';
 
 const ARGON2ID = /^\$argon2id\$v=19\$((?:[mtp]=\d{1,7},?){3})\$[A-Za-z0-9+/]{11,}\$[A-Za-z0-9+/]{16,}$/;
 /** Every sign-in pays what the hash asks for, so a file must not be able to ask for everything. */
@@ -86,6 +87,7 @@ const customers = tableKind({
     if (isUndo) await withdrawImportedPasswords(trx, importId);
     await alignHolders(trx, usernames);
   },
+  tells: (rows, { now }) => [{ kind: emailChanged, causes: changedAddresses(rows, now()) }],
   afterUndo: recountDiscussionsOf,
 });
 

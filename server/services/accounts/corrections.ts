@@ -12,6 +12,8 @@ import { found, Refusal } from '../../utils/refusal';
 import { emitEvent } from '../events/events';
 import { noSuchCustomer } from '../people/people';
 import type { Context } from '../plumbing/context';
+import { alertPerson } from '../sign-in/alerts';
+import { emailChanged } from '../sign-in/security.notifications';
 
 /** For staff, who may be told that a username does not exist. */
 export async function requireAccount(context: Context, username: string): Promise<AccountRow> {
@@ -31,6 +33,7 @@ export async function correctAccount(context: Context, trx: Db, accountId: numbe
   if (Object.keys(changes).length === 0) return;
   await saveCorrection(trx, accountId, changes);
   await alignHolder(trx, username);
+  if ('email' in changes) await alertPerson(context, trx, accountId, emailChanged, { alsoMailTo: account.email });
   await emitEvent(context, trx, 'record.corrected', { kind: 'customers', key: username, username, changes });
 }
 

@@ -1,14 +1,17 @@
 import type { Household, Place, PlaceChange } from '../../../src/shared/contract/household';
-import { hasConnection } from '../../storage/accounts/accounts.queries';
+import { findAccount, hasConnection } from '../../storage/accounts/accounts.queries';
 import { selectOpenInvitations } from '../../storage/accounts/invitations.queries';
 import { deleteMembership, selectPeopleIn, updateMembership } from '../../storage/accounts/memberships.queries';
+import type { Db } from '../../storage/database';
 import { rowId } from '../../utils/ids';
-import { notFound, Refusal } from '../../utils/refusal';
+import { found, notFound, Refusal } from '../../utils/refusal';
 import { ACCOUNT_TEXTS } from '../../utils/texts/account.texts';
 import { confirmPassword } from '../people/people';
 import type { Context } from '../plumbing/context';
+import { alertPerson } from '../sign-in/alerts';
 import { logSecurityEvent } from '../sign-in/security-log';
 import type { Caller } from './caller';
+import { accessChanged } from './household.notifications';
 
 export async function readHousehold(context: Context, accountId: number): Promise<Household> {
   const people = await selectPeopleIn(context.db, accountId);
@@ -37,18 +40,31 @@ export async function lineOf(context: Context, accountId: number, place: Place):
   throw new Refusal('invalid', 'line-needed', ACCOUNT_TEXTS.lineNeeded, { field: 'connectionId' });
 }
 
+async function tellOfAccess(context: Context, trx: Db, accountId: number, personId: number, role: Place['role'] | 'none'): Promise<void> {
+  const { name } = found(await findAccount(trx, accountId));
+  await alertPerson(context, trx, personId, accessChanged, { about: accountId, accountName: name, role });
+}
+
 /** Takes the password, since those whom it concerns may have the owner's unlocked phone at hand. */
 export async function changePlace(context: Context, caller: Caller, personId: number, change: PlaceChange): Promise<Household> {
   const { accountId } = caller;
   await confirmPassword(context, caller.personId, change.password);
   const connectionId = await lineOf(context, accountId, change);
-  if (!(await updateMembership(context.db, { personId, accountId, role: change.role, connectionId }))) throw notFound();
+  await context.db.transaction().execute(async (trx) => {
+    const before = found((await selectPeopleIn(trx, accountId)).find((person) => person.personId === personId));
+    if (before.role === change.role && before.connectionId === connectionId) return;
+    if (!(await updateMembership(trx, { personId, accountId, role: change.role, connectionId }))) throw notFound();
+    await tellOfAccess(context, trx, accountId, personId, change.role);
+  });
   logSecurityEvent(context, 'role-changed', personId);
   return readHousehold(context, accountId);
 }
 
 /** Every request looks the membership up, so this holds from the next one. */
 export async function removePerson(context: Context, accountId: number, personId: number): Promise<void> {
-  if (!(await deleteMembership(context.db, accountId, personId))) throw notFound();
+  await context.db.transaction().execute(async (trx) => {
+    if (!(await deleteMembership(trx, accountId, personId))) throw notFound();
+    await tellOfAccess(context, trx, accountId, personId, 'none');
+  });
   logSecurityEvent(context, 'left-account', personId);
 }

@@ -12,6 +12,7 @@ import { deleteSecondFactor } from '../../storage/sign-in/second-factors.queries
 import { found, Refusal } from '../../utils/refusal';
 import { ACCOUNT_TEXTS } from '../../utils/texts/account.texts';
 import { normaliseUsername } from '../../utils/username';
+import { notify } from '../notifications/notify';
 import type { Context } from '../plumbing/context';
 import { longCodeHash } from '../sign-in/one-time-codes';
 import { isNewInstallation, openSession, repeatWithNewPassword, type Attempt } from '../sign-in/open-session';
@@ -21,6 +22,7 @@ import { replacePassword } from '../sign-in/passwords';
 import { requireUnleakedPassword } from '../sign-in/pwned-passwords';
 import { logSecurityEvent } from '../sign-in/security-log';
 import type { Caller } from './caller';
+import { personJoined } from './household.notifications';
 import { toMembership } from './memberships';
 
 function noSuchInvitation(): Refusal {
@@ -47,10 +49,12 @@ export async function openInvitation(context: Context, code: string): Promise<Op
 }
 
 async function join(context: Context, trx: Db, invitation: InvitationRow, personId: number): Promise<void> {
-  const { id, accountId, role, connectionId } = invitation;
+  const { id, accountId, email, role, connectionId } = invitation;
   if (!(await markAccepted(trx, id, personId))) throw noSuchInvitation();
   if (!(await insertMembership(trx, { personId, accountId, role, connectionId })))
     throw new Refusal('conflict', 'already-in-account', ACCOUNT_TEXTS.alreadyInAccount);
+  const { name } = found(await findPerson(trx, personId));
+  await notify(context, trx, personJoined, { to: { accountId }, key: id, data: { about: personId, name, email } });
   logSecurityEvent(context, 'joined-account', personId);
 }
 

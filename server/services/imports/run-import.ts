@@ -134,10 +134,11 @@ function tidingsOf(
   { context, staging, options }: Publishing,
   kind: ImportKind,
   plans: readonly Plan[],
+  importId?: number,
 ): Tidings[] {
   const plan = plans.find(({ target }) => target === mainTarget(kind));
   if (!plan || plan.added + plan.changed === 0 || options?.silent) return [];
-  return kind.tells?.(writtenRows(staging, plan), context) ?? [];
+  return kind.tells?.({ ...writtenRows(staging, plan), importId }, context) ?? [];
 }
 
 /** Publishes the plans under a new entry of the history. */
@@ -164,7 +165,7 @@ export async function record(
   for (const { target, added, removed } of plans) {
     if (added + removed >= ROWS_WORTH_ANALYSIS) await refreshStatistics(trx, target);
   }
-  await notifyAfterHold(context, trx, id, tidingsOf(run, kind, plans));
+  await notifyAfterHold(context, trx, id, tidingsOf(run, kind, plans, id));
   return id;
 }
 

@@ -1,3 +1,5 @@
+import { householdNotifications } from '../accounts/household.notifications';
+import { securityNotifications } from '../sign-in/security.notifications';
 import { reportsNotifications } from '../status/reports.notifications';
 import { ordersNotifications } from '../orders/orders.notifications';
 import { usageNotifications } from '../usage/usage.notifications';
@@ -9,6 +11,8 @@ export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   ...ordersNotifications,
   ...usageNotifications,
   ...reportsNotifications,
+  ...securityNotifications,
+  ...householdNotifications,
 ];
 
 export function kindNamed(name: string): NotificationKind {

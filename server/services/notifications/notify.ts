@@ -33,7 +33,7 @@ async function write(
   context: Context,
   trx: Db,
   tidings: Tidings,
-  options: { bulk: boolean; alsoMailTo?: string | undefined },
+  options: { bulk: boolean },
 ): Promise<number> {
   const dispatch = { ...dispatchOf(context, tidings.kind), ...options };
   const written = await insertNotifications(trx, toTelling(context, tidings), dispatch);
@@ -41,18 +41,18 @@ async function write(
   return written;
 }
 
-/** Tells of one thing, if and only if the transaction commits. `alsoMailTo` is for an address that was replaced. */
+/** Tells of one thing, if and only if the transaction commits. `data.alsoMailTo` gets the e-mail too. */
 export async function notify<Data extends object>(
   context: Context,
   trx: Db,
   kind: NotificationKind<Data>,
-  { alsoMailTo, ...cause }: Cause<NoInfer<Data>> & { alsoMailTo?: string | null },
+  cause: Cause<NoInfer<Data>>,
 ): Promise<void> {
   await write(
     context,
     trx,
     { kind, causes: oneCause(cause) },
-    { bulk: false, alsoMailTo: alsoMailTo ?? undefined },
+    { bulk: false },
   );
 }
 

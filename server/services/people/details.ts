@@ -14,6 +14,8 @@ import type { Caller } from '../accounts/caller';
 import { correctAccount } from '../accounts/corrections';
 import type { Context } from '../plumbing/context';
 import { spend, type Throttle } from '../plumbing/throttle';
+import { alertPerson } from '../sign-in/alerts';
+import { emailChanged } from '../sign-in/security.notifications';
 import { checkCode, mailCode, wrongMailedCode } from '../sign-in/mailed-codes';
 import { logSecurityEvent } from '../sign-in/security-log';
 import { confirmPassword } from './people';
@@ -42,13 +44,15 @@ export async function readDetails(context: Context, caller: Caller): Promise<Det
 }
 
 /** A holder's details are their account's, and the billing system hears of them. */
-function changePerson(
+async function changePerson(
   context: Context,
   trx: Db,
-  { id, ownAccountId }: PersonRow,
+  { id, ownAccountId, email }: PersonRow,
   changes: { email: string } | { language: Language },
 ): Promise<void> {
-  return ownAccountId ? correctAccount(context, trx, ownAccountId, changes) : updatePerson(trx, id, changes);
+  if (ownAccountId) return correctAccount(context, trx, ownAccountId, changes);
+  await updatePerson(trx, id, changes);
+  if ('email' in changes) await alertPerson(context, trx, id, emailChanged, { alsoMailTo: email });
 }
 
 export async function changeLanguage(context: Context, caller: Caller, language: Language): Promise<Details> {

@@ -9,6 +9,7 @@ import { signInNameOf } from '../people/people';
 import type { Context, Job } from '../plumbing/context';
 import { requireRelay } from '../plumbing/relay';
 import { spend, type Throttle } from '../plumbing/throttle';
+import { alertPerson } from './alerts';
 import { checkCode, mailCode, wrongMailedCode } from './mailed-codes';
 import { isNewInstallation, openSession, repeatWithNewPassword, type Attempt } from './open-session';
 import { hashSecret } from './password-hash';
@@ -17,6 +18,7 @@ import { replacePassword } from './passwords';
 import { requireUnleakedPassword } from './pwned-passwords';
 import { withSecondFactor } from './second-factor';
 import { logSecurityEvent } from './security-log';
+import { passwordChanged } from './security.notifications';
 import { forgiveSignIns, networkOf } from './sign-in';
 import { findNamed, type Named } from './sign-in-names';
 
@@ -97,6 +99,7 @@ export async function confirmReset(context: Context, reset: Reset, address: stri
     async (trx) => {
       if (!(await deleteCode(trx, 'passwordResets', person.id, codeHash))) throw wrongMailedCode();
       await isNewInstallation(context, trx, person.id, reset);
+      if (person.passwordHash) await alertPerson(context, trx, person.id, passwordChanged, { byStaff: false });
       await replacePassword(trx, person.id, passwordHash);
       return openSession(context, trx, person.id, reset);
     },

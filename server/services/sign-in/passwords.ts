@@ -9,10 +9,12 @@ import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import type { Context } from '../plumbing/context';
 import { spend, type Throttle } from '../plumbing/throttle';
 import { confirmPassword, requirePerson } from '../people/people';
+import { alertPerson } from './alerts';
 import { REPEAT_WINDOW_MS } from './open-session';
 import { hashSecret, matchesHash } from './password-hash';
 import { requireStrongPassword } from './password-strength';
 import { requireUnleakedPassword } from './pwned-passwords';
+import { passwordChanged } from './security.notifications';
 import { logSecurityEvent } from './security-log';
 import type { Caller } from '../accounts/caller';
 
@@ -58,6 +60,7 @@ export async function changePassword(
   await context.db.transaction().execute(async (trx) => {
     await replacePassword(trx, person.id, passwordHash, caller.sessionId);
     await updateSession(trx, caller.sessionId, { passwordChangedAt: context.now() });
+    await alertPerson(context, trx, person.id, passwordChanged, { byStaff: false });
   });
   logSecurityEvent(context, 'password-changed', person.id);
 }
@@ -71,6 +74,9 @@ export async function setPasswordAsStaff(
   await requireStrongPassword(context, password, { ...person, field: 'password' });
   await requireUnleakedPassword(context, password, 'password');
   const passwordHash = await hashSecret(password);
-  await context.db.transaction().execute((trx) => replacePassword(trx, person.id, passwordHash));
+  await context.db.transaction().execute(async (trx) => {
+    await replacePassword(trx, person.id, passwordHash);
+    await alertPerson(context, trx, person.id, passwordChanged, { byStaff: true });
+  });
   logSecurityEvent(context, 'password-set-by-staff', person.id);
 }

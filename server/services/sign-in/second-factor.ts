@@ -20,6 +20,8 @@ import type { Context } from '../plumbing/context';
 import { forgive, spend, type Throttle } from '../plumbing/throttle';
 import { confirmPassword, requirePerson, signInNameOf } from '../people/people';
 import { afterCode, isRecoveryCode, longCodeHash, newSetup } from './one-time-codes';
+import { alertPerson } from './alerts';
+import { secondStepChanged } from './security.notifications';
 import { logSecurityEvent } from './security-log';
 import type { Caller } from '../accounts/caller';
 
@@ -125,6 +127,7 @@ export async function confirmSetup(context: Context, caller: Caller, code: strin
     if (!spent) throw wrongCode();
     await updateSecondFactor(trx, { ...spent, enabledAt: context.now() });
     await deleteSessionsExcept(trx, personId, caller.sessionId);
+    await alertPerson(context, trx, personId, secondStepChanged, { change: 'on' });
   });
   // Earlier guesses were not at this key.
   await forgiveTries(context, personId);
@@ -141,7 +144,7 @@ export async function removeSecondFactor(
     context,
     { personId, code: oneTimeCode },
     (trx) => holdOffSignIns(trx, personId),
-    (trx) => turnOff(trx, personId, sessionId),
+    (trx) => turnOff(context, trx, personId, sessionId),
   );
   logSecurityEvent(context, 'second-factor-off', personId);
 }
@@ -149,13 +152,16 @@ export async function removeSecondFactor(
 /** For a customer who has lost the app and the codes, or whose factor someone else turned on. */
 export async function clearSecondFactorAsStaff(context: Context, username: string): Promise<void> {
   const { id } = await requirePerson(context, username);
-  await context.db.transaction().execute((trx) => turnOff(trx, id));
+  await context.db.transaction().execute((trx) => turnOff(context, trx, id));
   // The customer's form still holds the last code that they tried, and sends it again.
   await forgiveTries(context, id);
   logSecurityEvent(context, 'second-factor-cleared-by-staff', id);
 }
 
-async function turnOff(trx: Db, personId: number, keptSessionId?: number): Promise<void> {
+/** Staff keep no session. */
+async function turnOff(context: Context, trx: Db, personId: number, keptSessionId?: number): Promise<void> {
+  if ((await lockSecondFactor(trx, personId))?.enabledAt)
+    await alertPerson(context, trx, personId, secondStepChanged, { change: keptSessionId ? 'off' : 'cleared' });
   await deleteSecondFactor(trx, personId);
   await deleteSessionsExcept(trx, personId, keptSessionId);
 }

@@ -6,10 +6,12 @@ import { Refusal } from '../../utils/refusal';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import type { Context } from '../plumbing/context';
 import { countUse, forgive, isSpent, spend, type Throttle } from '../plumbing/throttle';
+import { alertPerson } from './alerts';
 import { isNewInstallation, openSession, reopenSession, type Attempt } from './open-session';
 import { hashSecret, isWeakHash, matchesHash } from './password-hash';
 import { withSecondFactor } from './second-factor';
 import { logSecurityEvent } from './security-log';
+import { newDevice } from './security.notifications';
 import { findNamed, type Named } from './sign-in-names';
 
 // A carrier puts thousands of customers behind one address, so an address is never shut out. One that
@@ -101,7 +103,10 @@ async function checkAndOpen(
         if (!(await holdPasswordHash(trx, id, passwordHash))) throw new HashChanged();
       },
       async (trx) => {
-        await isNewInstallation(context, trx, id, attempt);
+        if (await isNewInstallation(context, trx, id, attempt)) {
+          const at = context.now().toISOString();
+          await alertPerson(context, trx, id, newDevice, { deviceName: attempt.deviceName, at });
+        }
         return openSession(context, trx, id, attempt);
       },
     );

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../database';
+import type { WrittenRows } from '../imports/written-rows';
+import type { Causes } from '../notifications/writing.queries';
 import type { TableRules } from '../imports/table-shape';
 import { ERASED_REASON, wasErased } from './erasures.queries';
 
@@ -49,4 +51,19 @@ export async function withdrawImportedPasswords(trx: Db, importId: number): Prom
     where c.import_id = ${importId} and c.table_name = 'accounts' and c.action = 'changed'
       and c.before->>'password_hash' is null
       and p.username = c.key->>'username' and p.password_hash = c.after->>'password_hash'`.execute(trx);
+}
+
+/**
+ * The holders in use whose e-mail address is among these changes, with the former one. A dry run still
+ * finds that on the account, and the import itself in the history that it has just written.
+ */
+export function changedAddresses({ changed, importId }: WrittenRows, at: Date): Causes {
+  const written = sql`(
+    select key->>'username' as username, before->>'email' as email from import_changes
+    where table_name = 'accounts' and action = 'changed' and import_id = ${importId ?? null})`;
+  return sql`
+    select p.id as person_id, gen_random_uuid() as key, jsonb_build_object('alsoMailTo', former) as data, ${at}::timestamptz as at
+    from ${changed} s join people p using (username) left join ${written} h using (username),
+      lateral (select case when h.username is null then p.email else h.email end as former) f
+    where p.first_signed_in_at is not null and lower(former) is distinct from lower(s.email)`;
 }

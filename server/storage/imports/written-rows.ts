@@ -7,6 +7,8 @@ import type { Staging } from './staging';
 export interface WrittenRows {
   readonly added: Sql;
   readonly changed: Sql;
+  /** Under which the history has the values from before. A dry run has none, and the table still holds those. */
+  readonly importId?: number | undefined;
 }
 
 export function writtenRows(staging: Staging, { target, changed, unchanged }: Plan): WrittenRows {

@@ -36,7 +36,6 @@ export interface Dispatch {
   bulk: boolean;
   now: Date;
   pushAt: Date;
-  alsoMailTo?: string | undefined;
 }
 
 export function oneCause({ to, key, data }: Cause<object>): Causes {
@@ -67,11 +66,11 @@ function insertion(telling: Telling, createdAt: Date, importId: number | null): 
     on conflict do nothing`;
 }
 
-/** Runs a statement that returns notifications' `id` and `person_id`, and queues their pushes and e-mails. */
+/** Runs a statement that returns notifications' `id`, `person_id` and `data`, and queues their pushes and e-mails. */
 async function dispatch(
   trx: Db,
   statement: RawBuilder<unknown>,
-  { routes, bulk, now, pushAt, alsoMailTo }: Dispatch,
+  { routes, bulk, now, pushAt }: Dispatch,
 ): Promise<number> {
   const toDevices = (route: DeliveryRoute, table: string): RawBuilder<unknown> => sql`
     select w.id, ${route}::text, s.id, null::text, ${pushAt}::timestamptz from written w
@@ -86,8 +85,8 @@ async function dispatch(
         union all ${toDevices('web-push', 'web_push_subscriptions')}
         union all select w.id, 'email', null, null, ${now} from written w
           join people p on p.id = w.person_id and p.email is not null where ${mails}
-        union all select w.id, 'email', null, ${alsoMailTo ?? null}, ${now} from written w
-          where ${mails} and ${sql.lit(alsoMailTo !== undefined)}
+        union all select w.id, 'email', null, w.data->>'alsoMailTo', ${now} from written w
+          where ${mails} and w.data->>'alsoMailTo' is not null
       ) targets
     )
     select count(*)::int as count from written`.execute(trx);
@@ -96,7 +95,7 @@ async function dispatch(
 
 /** Gives the number that were new. */
 export function insertNotifications(trx: Db, telling: Telling, how: Dispatch): Promise<number> {
-  return dispatch(trx, sql`${insertion(telling, how.now, null)} returning id, person_id`, how);
+  return dispatch(trx, sql`${insertion(telling, how.now, null)} returning id, person_id, data`, how);
 }
 
 /** They stay out of the inbox, and nothing is queued, until they are released. */
@@ -152,7 +151,7 @@ export async function releaseNotifications(
 ): Promise<void> {
   const release = sql`
     update notifications set held = false, created_at = ${how.now} where id = any (${kept}::bigint[])
-    returning id, person_id`;
+    returning id, person_id, data`;
   await dispatch(trx, release, how);
   const released = new Set(kept);
   const dropped = ids.filter((id) => !released.has(id));

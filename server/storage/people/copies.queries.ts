@@ -111,7 +111,7 @@ async function eraseFromEvents(
 
 /** Call it before the customer's own rows go, since it finds some copies through them. */
 export async function eraseCopies(trx: Db, identity: Identity): Promise<void> {
-  const { id, ids, username } = identity;
+  const { id, ids, username, email } = identity;
   const discussions = await eraseFromHistory(trx, identity);
   await eraseFromEvents(trx, identity, discussions);
   // Others' replies stay, so the title that the customer wrote above them is blanked.
@@ -126,6 +126,8 @@ export async function eraseCopies(trx: Db, identity: Identity): Promise<void> {
       or strpos(body, ${`"username":${JSON.stringify(username)}`}) > 0
       or strpos(body, (select format('"authorId":"%s"', id) from forum_members where person_id = ${id ?? null})) > 0
   `.execute(trx);
+  await sql`delete from notifications where data->'about' = to_jsonb(${id ?? 0}::bigint)`.execute(trx);
+  await sql`delete from deliveries where lower(address) = ${email ?? null}`.execute(trx);
   await sql`delete from pgboss.job where data->>'username' = ${username}`.execute(trx);
 }
 
