@@ -147,11 +147,11 @@ describe('details', () => {
     const bill = await addBill(server.context, customer);
     const order = async () => (await as(customer)('POST /services/1-1/activation', { monthlyPrice: '1.00' })).code;
     for (const state of ['suspended', 'closed']) {
-      await server.admin.patch(`/customers/${customer.username}`, { state });
+      await server.admin.send('PATCH', `/customers/${customer.username}`, { state });
       expect(await order()).toBe(`account-${state}`);
       expect(await as(customer)(`POST /bills/${bill.id}/payments`)).toHaveProperty('checkoutUrl');
     }
-    await server.admin.patch(`/customers/${customer.username}`, { state: 'active' });
+    await server.admin.send('PATCH', `/customers/${customer.username}`, { state: 'active' });
     expect(await order()).toBe('not-found');
   });
 });
@@ -170,7 +170,7 @@ describe('security notifications', () => {
     await as(person)('PUT /password', { currentPassword: password, newPassword: PASSWORD });
     for (let times = 0; times < 2; times++) await server.admin.delete(`/customers/${username}/second-factor`);
     await server.admin.put(`/customers/${username}/password`, { password });
-    await server.admin.patch(`/customers/${username}`, { email: newAddress() });
+    await server.admin.send('PATCH', `/customers/${username}`, { email: newAddress() });
     expect((await server.inbox(await signIn(phone))).map(({ body }) => body).reverse()).toEqual(
       [/new device \(Tablet\)/, /turned on/, /password was changed/, /staff have turned off/, /staff have set/, /e-mail address/].map((text) => expect.stringMatching(text)),
     );

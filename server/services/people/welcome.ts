@@ -22,7 +22,7 @@ async function welcome(context: Context, person: PersonRow): Promise<void> {
   if (!person.email) throw new Refusal('conflict', 'no-email', 'The customer has no e-mail address. Add one first.');
   const { name: operator, languages } = context.operator;
   const language = person.language ?? languages[0];
-  const link = `${context.publicUrl()}/set-password?why=first`;
+  const link = `${context.publicUrl()}/sign-in/password?why=first`;
   await sendLetter(context, {
     to: person.email,
     subject: ACCOUNT_TEXTS.welcomeSubject(operator)[language],

@@ -21,7 +21,7 @@ import { ROLE_SCOPES } from '../../utils/staff-roles';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import { STAFF_TEXTS } from '../../utils/texts/staff.texts';
 import { newToken, sha256 } from '../../utils/tokens';
-import { afterCode, isRecoveryCode, newSetup, recoveryHash } from '../sign-in/one-time-codes';
+import { afterCode, isRecoveryCode, newSetup, longCodeHash } from '../sign-in/one-time-codes';
 import { hashSecret, matchesHash } from '../sign-in/password-hash';
 import { requireStrongPassword } from '../sign-in/password-strength';
 import { requireUnleakedPassword } from '../sign-in/pwned-passwords';
@@ -111,7 +111,7 @@ export function beginInvitation(context: Context, token: string): Promise<Invita
   return context.db.transaction().execute(async (trx) => {
     const { id, email } = await lockInvited(context, trx, token);
     const setup = newSetup(`${context.operator.name} staff`, email);
-    const recoveryHashes = setup.recoveryCodes.map(recoveryHash);
+    const recoveryHashes = setup.recoveryCodes.map(longCodeHash);
     const member = await updateMember(trx, id, { secret: setup.secret, recoveryHashes, lastStep: 0 });
     return { ...setup, member: toStaffMember(member) };
   });
