@@ -85,9 +85,7 @@ export function customerCommands(program: Command): void {
     .command('export <username>')
     .description('print everything held about the customer, as JSON')
     .action(async (username: string) => {
-      printJson(
-        await AdminClient.fromEnvironment().post(`${pathOf(username)}/export`),
-      );
+      printJson(await AdminClient.fromEnvironment().post(`${pathOf(username)}/export`));
     });
 
   customer

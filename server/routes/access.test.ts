@@ -8,7 +8,13 @@ import { KINDS } from '../services/imports/kinds';
 import { notify } from '../services/notifications/notify';
 import { reportAnswered } from '../services/status/reports.notifications';
 import { insertMembership } from '../storage/accounts/memberships.queries';
-import { KEPT_FROM_MANAGERS, KEPT_FROM_MEMBERS, KIND_SCOPES, ROLE_RULES, ROUTE_RULES } from '../testing/access-rules';
+import {
+  KEPT_FROM_MANAGERS,
+  KEPT_FROM_MEMBERS,
+  KIND_SCOPES,
+  ROLE_RULES,
+  ROUTE_RULES,
+} from '../testing/access-rules';
 import { addToHousehold } from '../testing/test-customers';
 import { openMailbox, plainMail } from '../testing/test-mail';
 import { addStaff } from '../testing/test-staff';
@@ -66,7 +72,10 @@ beforeAll(async () => {
   const [removed, spare] = [await join('manager'), await join('manager')];
   await succeed(`DELETE /v1/household/people/${removed.id}`, token);
   const proof = { role: 'manager', password: owner.password };
-  const { invitations } = await succeed('POST /v1/household/invitations', token, { ...proof, email: 'invited@example.test' });
+  const { invitations } = await succeed('POST /v1/household/invitations', token, {
+    ...proof,
+    email: 'invited@example.test',
+  });
   for (const [nickname, person] of Object.entries(household))
     await succeed('PUT /v1/forum/profile', person.token, { nickname: `The ${nickname}`, acceptsTerms: true });
   ids = {
@@ -123,7 +132,10 @@ function isAdmitted(caller: string, callers: string[], route: string) {
   if (callers.includes('anyone') || callers.includes(caller)) return true;
   const forAll = callers.includes('customer');
   if (caller === 'member') return forAll && !KEPT_FROM_MEMBERS.test(route);
-  if (caller === 'manager') return callers.includes('guest') || ((forAll || callers.includes('owner')) && !KEPT_FROM_MANAGERS.test(route));
+  if (caller === 'manager')
+    return (
+      callers.includes('guest') || ((forAll || callers.includes('owner')) && !KEPT_FROM_MANAGERS.test(route))
+    );
   if (caller === 'owner' || caller === 'stranger') return callers.includes('customer');
   const isStaff = caller.startsWith('role ') || ['all-scopes', ...AdminScope.options].includes(caller);
   if (callers.includes('any-staff')) return isStaff;
@@ -182,14 +194,23 @@ test("each route takes exactly the callers of its rule, and shows no one else a 
       const reply = await call(route.replace(/\{\w+\}/g, id), token, body, headers);
       // Those who have just left come back for the remaining routes.
       if (route === 'DELETE /v1/membership' && caller in household)
-        await insertMembership(server.context.db, { personId: household[caller].id, accountId: owner.id, role: caller, connectionId: owner.connections[1].id });
+        await insertMembership(server.context.db, {
+          personId: household[caller].id,
+          accountId: owner.id,
+          role: caller,
+          connectionId: owner.connections[1].id,
+        });
       const { status } = reply;
       const isAllowed = isAdmitted(caller, callers, route);
       const gotIn = isOwned
         ? ![401, 403, 404].includes(status) && status !== 422
         : ![401, 403].includes(status);
       const isStaff = route.includes(' /admin/') && isAllowed;
-      const mayRead = isStaff || caller === 'owner' || caller === 'manager' || (caller === 'mailbox' && callers.includes('mailbox'));
+      const mayRead =
+        isStaff ||
+        caller === 'owner' ||
+        caller === 'manager' ||
+        (caller === 'mailbox' && callers.includes('mailbox'));
       // Whoever is in an account knows its name.
       const shown = JSON.stringify(reply.body).replace(caller === 'member' ? owner.name : '', '');
       const leaks = !mayRead && personal.some((text) => shown.includes(text));

@@ -12,7 +12,13 @@ import {
   WelcomeRun,
 } from '../../src/shared/contract/details';
 import { correctAsStaff, readCustomerDetails } from '../services/accounts/corrections';
-import { beginEmailChange, changeAddress, changeLanguage, confirmEmailChange, readDetails } from '../services/people/details';
+import {
+  beginEmailChange,
+  changeAddress,
+  changeLanguage,
+  confirmEmailChange,
+  readDetails,
+} from '../services/people/details';
 import { readWelcomeRun, startWelcomeRun, stopWelcomeRun, welcomeCustomer } from '../services/people/welcome';
 import type { Context } from '../services/plumbing/context';
 import { callerOf, type Access } from './http/access';
@@ -23,13 +29,18 @@ function ownRoutes(api: Api, context: Context): void {
   const config = { access: 'customer', replay: false } as const;
   const response = { 200: Details };
 
-  api.get('/v1/details', { config, schema: { summary: "The signed-in person's details", response } }, (request) =>
-    readDetails(context, callerOf(request)),
+  api.get(
+    '/v1/details',
+    { config, schema: { summary: "The signed-in person's details", response } },
+    (request) => readDetails(context, callerOf(request)),
   );
 
   api.put(
     '/v1/details/language',
-    { config, schema: { summary: 'Set the language of e-mails and notifications', body: LanguageChange, response } },
+    {
+      config,
+      schema: { summary: 'Set the language of e-mails and notifications', body: LanguageChange, response },
+    },
     (request) => changeLanguage(context, callerOf(request), request.body.language),
   );
 
@@ -50,7 +61,10 @@ function ownRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/details/email/confirmation',
-    { config, schema: { summary: 'Change the e-mail address, with its code', body: EmailConfirmation, response } },
+    {
+      config,
+      schema: { summary: 'Change the e-mail address, with its code', body: EmailConfirmation, response },
+    },
     (request) => confirmEmailChange(context, callerOf(request), request.body),
   );
 }
@@ -71,7 +85,12 @@ function customerRoutes(api: Api, context: Context): void {
     '/admin/v1/customers/:username',
     {
       config: { access, replay: false },
-      schema: { summary: "Correct a customer's details, or suspend them", params, body: Correction, response },
+      schema: {
+        summary: "Correct a customer's details, or suspend them",
+        params,
+        body: Correction,
+        response,
+      },
     },
     (request) => correctAsStaff(context, request.params.username, request.body),
   );
@@ -80,7 +99,11 @@ function customerRoutes(api: Api, context: Context): void {
     '/admin/v1/customers/:username/invitation',
     {
       config: { access },
-      schema: { summary: 'Mail a customer how to sign in for the first time', params, response: { 204: NoContent } },
+      schema: {
+        summary: 'Mail a customer how to sign in for the first time',
+        params,
+        response: { 204: NoContent },
+      },
     },
     async (request, reply) => {
       await welcomeCustomer(context, request.params.username);
@@ -91,7 +114,10 @@ function customerRoutes(api: Api, context: Context): void {
 
 function welcomeRoutes(api: Api, context: Context): void {
   const path = '/admin/v1/welcome-run';
-  const config = { access: { admin: ['customers'] }, replay: false } satisfies { access: Access; replay: false };
+  const config = { access: { admin: ['customers'] }, replay: false } satisfies {
+    access: Access;
+    replay: false;
+  };
   const response = { 200: WelcomeRun };
 
   api.get(path, { config, schema: { summary: 'How far inviting all customers has come', response } }, () =>
@@ -100,7 +126,10 @@ function welcomeRoutes(api: Api, context: Context): void {
 
   api.put(
     path,
-    { config, schema: { summary: 'Invite all who have never signed in, at this rate', body: NewWelcomeRun, response } },
+    {
+      config,
+      schema: { summary: 'Invite all who have never signed in, at this rate', body: NewWelcomeRun, response },
+    },
     (request) => startWelcomeRun(context, request.body.perHour),
   );
 

@@ -13,12 +13,18 @@ const server = useTestServer();
 afterEach(() => server.clock.reset());
 
 const PASSWORD = 'chosen by the invited person';
-const as = ({ token }, account?) => async (route, body?, headers = {}) => {
-  const inAccount = account && { 'telecare-account': String(account.id) };
-  const [method, path] = route.split(' ');
-  const reply = await server.call(method, `/v1${path}`, { token, body, headers: { ...inAccount, ...headers } });
-  return reply.body || reply.status;
-};
+const as =
+  ({ token }, account?) =>
+  async (route, body?, headers = {}) => {
+    const inAccount = account && { 'telecare-account': String(account.id) };
+    const [method, path] = route.split(' ');
+    const reply = await server.call(method, `/v1${path}`, {
+      token,
+      body,
+      headers: { ...inAccount, ...headers },
+    });
+    return reply.body || reply.status;
+  };
 const guest = as({});
 const mailsTo = (email) => server.sandbox.relay.received.filter(({ to }) => to[0].address === email);
 const send = (kind, lines, options = {}) => importFile(server.admin, kind, lines.join('\n'), options);
@@ -27,7 +33,11 @@ const kindsTold = async (person) => (await server.inbox(person)).map(({ kind }) 
 const newAddress = () => `${randomUUID()}@example.test`;
 
 async function invite(owner, email, place = { role: 'manager' }) {
-  const household = await as(owner)('POST /household/invitations', { email, password: owner.password, ...place });
+  const household = await as(owner)('POST /household/invitations', {
+    email,
+    password: owner.password,
+    ...place,
+  });
   return { ...household, code: household.code ?? /\/join#(\S+)/.exec(mailsTo(email).at(-1).text)[1] };
 }
 
@@ -36,28 +46,57 @@ describe('a household', () => {
     const owner = await server.addCustomer(['mobile', 'mobile']);
     const [other, line] = owner.connections;
     await addBill(server.context, owner);
-    await importRecords(server.admin, 'services', [{ code: 'PACK', kind: 'mobile', name: 'Pack', description: 'More', monthlyPrice: '5.00' }]);
-    await as(owner)('POST /reports', { kind: 'fault', connectionId: String(line.id), description: 'Written by the owner' });
+    await importRecords(server.admin, 'services', [
+      { code: 'PACK', kind: 'mobile', name: 'Pack', description: 'More', monthlyPrice: '5.00' },
+    ]);
+    await as(owner)('POST /reports', {
+      kind: 'fault',
+      connectionId: String(line.id),
+      description: 'Written by the owner',
+    });
     const email = newAddress();
     expect((await invite(owner, email, { role: 'member' })).code).toBe('line-needed');
     const { code } = await invite(owner, email, { role: 'member', connectionId: String(line.id) });
-    expect(await guest('POST /invitations/lookup', { code: code.toLowerCase() })).toEqual({ accountName: owner.name, role: 'member', email, hasSignIn: false });
+    expect(await guest('POST /invitations/lookup', { code: code.toLowerCase() })).toEqual({
+      accountName: owner.name,
+      role: 'member',
+      email,
+      hasSignIn: false,
+    });
 
-    const signUp = (key) => guest('POST /invitations/sign-up', { code, name: 'Kim', newPassword: PASSWORD }, { 'idempotency-key': key });
+    const signUp = (key) =>
+      guest(
+        'POST /invitations/sign-up',
+        { code, name: 'Kim', newPassword: PASSWORD },
+        { 'idempotency-key': key },
+      );
     const key = randomUUID();
     await signUp(key);
     const session = await signUp(key);
-    expect(session.accounts).toEqual([{ id: String(owner.id), name: owner.name, state: 'active', role: 'member', connectionId: String(line.id) }]);
+    expect(session.accounts).toEqual([
+      {
+        id: String(owner.id),
+        name: owner.name,
+        state: 'active',
+        role: 'member',
+        connectionId: String(line.id),
+      },
+    ]);
     expect((await signUp(randomUUID())).code).toBe('wrong-invitation');
     for (const username of [email, line.number])
       expect((await guest('POST /session', { username, password: PASSWORD })).userId).toBe(session.userId);
 
     const member = as({ token: session.accessToken });
     expect((await member('GET /connections')).items.map(({ id }) => id)).toEqual([String(line.id)]);
-    expect([(await member('GET /bills')).code, (await member('GET /reports')).items]).toEqual(['role-forbids', []]);
+    expect([(await member('GET /bills')).code, (await member('GET /reports')).items]).toEqual([
+      'role-forbids',
+      [],
+    ]);
     expect(await member('GET /details')).toEqual({ name: 'Kim', email, language: 'en' });
     const [{ id }] = (await member('GET /services')).items;
-    expect((await member(`POST /services/${id}/activation`, { monthlyPrice: '5.00' })).code).toBe('role-forbids');
+    expect((await member(`POST /services/${id}/activation`, { monthlyPrice: '5.00' })).code).toBe(
+      'role-forbids',
+    );
     expect((await member(`POST /services/${id.replace(/^\d+/, other.id)}/wish`)).status).toBe(404);
     for (let taps = 0; taps < 2; taps++) expect(await member(`POST /services/${id}/wish`)).toBe(204);
     expect(await kindsTold(owner)).toEqual(['person-joined', 'service-wished']);
@@ -80,13 +119,25 @@ describe('a household', () => {
     for (let taps = 0; taps < 2; taps++)
       expect(await as(child)('POST /invitations/acceptance', { code })).toMatchObject({ role: 'manager' });
     const visiting = as(child, parent);
-    expect([(await as(child)('GET /bills')).items.length, (await visiting('GET /bills')).items.length]).toEqual([0, 1]);
+    expect([
+      (await as(child)('GET /bills')).items.length,
+      (await visiting('GET /bills')).items.length,
+    ]).toEqual([0, 1]);
 
-    const place = { role: 'member', connectionId: String(parent.connections[0].id), password: parent.password };
+    const place = {
+      role: 'member',
+      connectionId: String(parent.connections[0].id),
+      password: parent.password,
+    };
     const change = (id, changes = {}) => as(parent)(`PUT /household/people/${id}`, { ...place, ...changes });
     expect((await change(child.id, { password: 'not it' })).code).toBe('wrong-password');
-    expect((await change(child.id, { connectionId: String(child.connections[0].id) })).code).toBe('line-needed');
-    expect([(await change(parent.id)).status, (await as(parent)(`DELETE /household/people/${parent.id}`)).status]).toEqual([404, 404]);
+    expect((await change(child.id, { connectionId: String(child.connections[0].id) })).code).toBe(
+      'line-needed',
+    );
+    expect([
+      (await change(parent.id)).status,
+      (await as(parent)(`DELETE /household/people/${parent.id}`)).status,
+    ]).toEqual([404, 404]);
     await change(child.id);
     expect((await visiting('GET /bills')).code).toBe('role-forbids');
     expect(await visiting('DELETE /membership')).toBe(204);
@@ -105,7 +156,10 @@ describe('a household', () => {
     server.sandbox.relay.isDown = false;
     expect([await opens(replaced), await opens(withdrawn)]).toEqual([false, true]);
     await as(owner)(`DELETE /household/invitations/${withdrawn.invitations[0].id}`);
-    expect([await opens(withdrawn), (await invite(owner, owner.email.toUpperCase())).code]).toEqual([false, 'already-in-account']);
+    expect([await opens(withdrawn), (await invite(owner, owner.email.toUpperCase())).code]).toEqual([
+      false,
+      'already-in-account',
+    ]);
 
     for (let n = 0; n < 8; n++) await addToHousehold(server.context, owner, 'manager');
     const last = await invite(owner, newAddress());
@@ -121,10 +175,16 @@ describe('details', () => {
     const { username, name, password } = customer;
     const [me, email] = [as(customer), newAddress()];
     expect((await me('POST /details/email', { email, password: 'not it' })).code).toBe('wrong-password');
-    expect(await me('POST /details/email', { email, password })).toMatchObject({ email: customer.email, awaitedEmail: email });
+    expect(await me('POST /details/email', { email, password })).toMatchObject({
+      email: customer.email,
+      awaitedEmail: email,
+    });
     const [code] = /\d{8}/.exec(mailsTo(email)[0].text);
-    expect((await me('POST /details/email/confirmation', { email: newAddress(), code })).code).toBe('wrong-code');
-    for (let taps = 0; taps < 2; taps++) expect((await me('POST /details/email/confirmation', { email, code })).email).toBe(email);
+    expect((await me('POST /details/email/confirmation', { email: newAddress(), code })).code).toBe(
+      'wrong-code',
+    );
+    for (let taps = 0; taps < 2; taps++)
+      expect((await me('POST /details/email/confirmation', { email, code })).email).toBe(email);
     await me('PUT /details/address', { address: 'Neuer Weg 2', postcode: '01067', city: 'Dresden' });
     await server.deliver();
     for (const address of [customer.email, email])
@@ -135,17 +195,26 @@ describe('details', () => {
       ['record.corrected', ['email']],
     ]);
 
-    const exportOf = (address) => importRecords(server.admin, 'customers', [{ username, name, email: address, city: '' }]);
+    const exportOf = (address) =>
+      importRecords(server.admin, 'customers', [{ username, name, email: address, city: '' }]);
     expect(await exportOf(customer.email)).toMatchObject({ unchanged: 1 });
-    expect(await detailsOf(username)).toMatchObject({ email, city: 'Dresden', corrected: expect.arrayContaining(['email', 'city']) });
+    expect(await detailsOf(username)).toMatchObject({
+      email,
+      city: 'Dresden',
+      corrected: expect.arrayContaining(['email', 'city']),
+    });
     await exportOf('billing@example.test');
-    expect(await me('GET /details')).toMatchObject({ email: 'billing@example.test', postal: { city: 'Dresden' } });
+    expect(await me('GET /details')).toMatchObject({
+      email: 'billing@example.test',
+      postal: { city: 'Dresden' },
+    });
   });
 
   test('a suspended account reads and pays but cannot order, until staff lift that', async () => {
     const customer = await server.addCustomer();
     const bill = await addBill(server.context, customer);
-    const order = async () => (await as(customer)('POST /services/1-1/activation', { monthlyPrice: '1.00' })).code;
+    const order = async () =>
+      (await as(customer)('POST /services/1-1/activation', { monthlyPrice: '1.00' })).code;
     for (const state of ['suspended', 'closed']) {
       await server.admin.send('PATCH', `/customers/${customer.username}`, { state });
       expect(await order()).toBe(`account-${state}`);
@@ -162,7 +231,8 @@ describe('security notifications', () => {
     const [phone, tablet] = [randomUUID(), randomUUID()];
     const signIn = async (installation, typed = password) => ({
       password: typed,
-      token: (await guest('POST /session', { username, password: typed, installation, deviceName: 'Tablet' })).accessToken,
+      token: (await guest('POST /session', { username, password: typed, installation, deviceName: 'Tablet' }))
+        .accessToken,
     });
     for (const installation of [phone, phone, tablet]) await signIn(installation);
     const person = await signIn(tablet);
@@ -172,7 +242,14 @@ describe('security notifications', () => {
     await server.admin.put(`/customers/${username}/password`, { password });
     await server.admin.send('PATCH', `/customers/${username}`, { email: newAddress() });
     expect((await server.inbox(await signIn(phone))).map(({ body }) => body).reverse()).toEqual(
-      [/new device \(Tablet\)/, /turned on/, /password was changed/, /staff have turned off/, /staff have set/, /e-mail address/].map((text) => expect.stringMatching(text)),
+      [
+        /new device \(Tablet\)/,
+        /turned on/,
+        /password was changed/,
+        /staff have turned off/,
+        /staff have set/,
+        /e-mail address/,
+      ].map((text) => expect.stringMatching(text)),
     );
   });
 
@@ -180,11 +257,15 @@ describe('security notifications', () => {
     const [used, unused] = [await server.addCustomer(), await server.addCustomer()];
     await guest('POST /session', { username: used.username, password: used.password });
     const rows = [used, unused].map(({ username }) => ({ username, name: 'Renamed', email: newAddress() }));
-    expect(await importRecords(server.admin, 'customers', rows, { dryRun: true })).toMatchObject({ peopleToTell: 1 });
+    expect(await importRecords(server.admin, 'customers', rows, { dryRun: true })).toMatchObject({
+      peopleToTell: 1,
+    });
     await importRecords(server.admin, 'customers', rows);
     server.clock.advance(16 * MINUTE);
     await server.deliver();
-    await expect.poll(() => [used.email, rows[0].email].map((address) => mailsTo(address).length)).toEqual([1, 1]);
+    await expect
+      .poll(() => [used.email, rows[0].email].map((address) => mailsTo(address).length))
+      .toEqual([1, 1]);
     expect(await kindsTold(unused)).toEqual([]);
   });
 });
@@ -195,20 +276,35 @@ describe('importing customers', () => {
       'Kundennummer;Name;Vorname;Straße;Hausnummer;PLZ;Ort;Sprache;Status',
       'de-1;Müller;Jörg;Beispielweg;1a;01067;Dresden;Deutsch;Gesperrt',
     ]);
-    await send('customers', ['Account,First name,Last name,Locale,Company', 'en-1,Ann,Lee,en_GB,', 'en-2,,,fr,Example Ltd']);
+    await send('customers', [
+      'Account,First name,Last name,Locale,Company',
+      'en-1,Ann,Lee,en_GB,',
+      'en-2,,,fr,Example Ltd',
+    ]);
     await send('customers', ['Account,First name,Last name', 'en-1,Ann,Park']);
     expect(await Promise.all(['de-1', 'en-1', 'en-2'].map(detailsOf))).toMatchObject([
-      { name: 'Jörg Müller', address: 'Beispielweg 1a', postcode: '01067', language: 'de', state: 'suspended' },
+      {
+        name: 'Jörg Müller',
+        address: 'Beispielweg 1a',
+        postcode: '01067',
+        language: 'de',
+        state: 'suspended',
+      },
       { name: 'Ann Park', language: 'en', state: 'active' },
       { name: 'Example Ltd', language: null },
     ]);
-    await expect(send('customers', ['username,firstName', 'en-3,Ann'])).rejects.toThrow('No column holds name');
+    await expect(send('customers', ['username,firstName', 'en-3,Ann'])).rejects.toThrow(
+      'No column holds name',
+    );
     await expect(send('customers', ['username,firstName,lastName', 'en-3,,'])).rejects.toThrow('invalid');
   });
 
   test('undone, takes back the first password that it gave', async () => {
     await send('customers', ['username,name', 'hashed,Ann']);
-    const { id } = await send('customers', ['username,name,passwordHash', `hashed,Ann,"${await hashSecret(PASSWORD)}"`]);
+    const { id } = await send('customers', [
+      'username,name,passwordHash',
+      `hashed,Ann,"${await hashSecret(PASSWORD)}"`,
+    ]);
     const signIn = () => guest('POST /session', { username: 'hashed', password: PASSWORD });
     expect(await signIn()).toHaveProperty('accessToken');
     await undoImport(server.admin, id);
@@ -219,45 +315,87 @@ describe('importing customers', () => {
     const customer = await server.addCustomer();
     const { username } = customer;
     const { number } = customer.connections[0];
-    const [manager, other] = [await addToHousehold(server.context, customer, 'manager'), await server.addCustomer()];
+    const [manager, other] = [
+      await addToHousehold(server.context, customer, 'manager'),
+      await server.addCustomer(),
+    ];
     await addBill(server.context, customer);
     const { keptAs } = await server.admin.post(`/customers/${username}/erasure`);
     expect((await as(manager)('GET /bills')).code).toBe('not-a-member');
 
-    const bill = { period: '2026-10', dueDate: '2026-11-20', currency: 'EUR', description: 'Calls', amount: '9.99' };
+    const bill = {
+      period: '2026-10',
+      dueDate: '2026-11-20',
+      currency: 'EUR',
+      description: 'Calls',
+      amount: '9.99',
+    };
     const files = {
       customers: (who) => ({ username: who.username, name: 'Back again' }),
-      connections: (who) => ({ username: who.username, number: who.connections[0].number, kind: 'mobile', plan: 'M' }),
+      connections: (who) => ({
+        username: who.username,
+        number: who.connections[0].number,
+        kind: 'mobile',
+        plan: 'M',
+      }),
       bills: (who) => ({ ...bill, username: who.username, bill: `R-${who.id}` }),
       usage: (who) => ({ number: who.connections[0].number, usedMb: 1, resetDate: '2099-01-01' }),
     };
     for (const [kind, row] of Object.entries(files)) {
-      const { added, changed, warnings } = await importRecords(server.admin, kind, [row(customer), row(other)]);
-      expect([added + changed, warnings.filter(({ reason }) => reason.includes('erased')).length], kind).toEqual([1, 1]);
+      const { added, changed, warnings } = await importRecords(server.admin, kind, [
+        row(customer),
+        row(other),
+      ]);
+      expect(
+        [added + changed, warnings.filter(({ reason }) => reason.includes('erased')).length],
+        kind,
+      ).toEqual([1, 1]);
     }
     await expect(server.admin.delete(`/records/customers/${keptAs}`)).rejects.toThrow('an erasure keeps');
 
     await server.admin.delete(`/customers/${username}/erasure`);
     await importRecords(server.admin, 'customers', [files.customers(customer)]);
-    expect(await importRecords(server.admin, 'connections', [files.connections(customer)])).toMatchObject({ added: 1 });
-    expect(await server.admin.post(`/customers/${username}/export`)).toMatchObject({ bills: [], connections: [{ number }] });
+    expect(await importRecords(server.admin, 'connections', [files.connections(customer)])).toMatchObject({
+      added: 1,
+    });
+    expect(await server.admin.post(`/customers/${username}/export`)).toMatchObject({
+      bills: [],
+      connections: [{ number }],
+    });
     await server.admin.post(`/customers/${manager.email}/erasure`);
-    await expect(server.admin.post(`/customers/${manager.email}/export`)).rejects.toThrow('There is no customer');
+    await expect(server.admin.post(`/customers/${manager.email}/export`)).rejects.toThrow(
+      'There is no customer',
+    );
   });
 
   test('with --replace closes those whom it cannot remove, removes no invited person, and reopens who comes back', async () => {
-    const [stays, payer, helper, plain, erased] = await Promise.all(Array.from({ length: 5 }, () => server.addCustomer()));
+    const [stays, payer, helper, plain, erased] = await Promise.all(
+      Array.from({ length: 5 }, () => server.addCustomer()),
+    );
     const invited = await addToHousehold(server.context, stays, 'manager');
     await as(helper)('POST /invitations/acceptance', { code: (await invite(stays, helper.email)).code });
     await as(payer)(`POST /bills/${(await addBill(server.context, payer)).id}/payments`);
     await addBill(server.context, erased);
     const { keptAs } = await server.admin.post(`/customers/${erased.username}/erasure`);
 
-    const list = (...customers) => send('customers', ['username,name', ...customers.map(({ username, name }) => `${username},${name}`)], { replace: true, force: true });
-    const states = () => Promise.all([payer, helper, plain].map(({ username }) => detailsOf(username).then(({ state }) => state, () => 'gone')));
+    const list = (...customers) =>
+      send('customers', ['username,name', ...customers.map(({ username, name }) => `${username},${name}`)], {
+        replace: true,
+        force: true,
+      });
+    const states = () =>
+      Promise.all(
+        [payer, helper, plain].map(({ username }) =>
+          detailsOf(username).then(
+            ({ state }) => state,
+            () => 'gone',
+          ),
+        ),
+      );
     const { id } = await list(stays);
     expect(await states()).toEqual(['closed', 'closed', 'gone']);
-    for (const person of [invited, helper]) expect((await as(person, stays)('GET /connections')).items).toHaveLength(1);
+    for (const person of [invited, helper])
+      expect((await as(person, stays)('GET /connections')).items).toHaveLength(1);
     expect((await server.admin.post(`/customers/${keptAs}/export`)).bills).toHaveLength(1);
     await undoImport(server.admin, id);
     expect(await states()).toEqual(['active', 'active', 'active']);
@@ -270,7 +408,13 @@ describe('importing customers', () => {
 
 test('staff invite all who have never signed in, each once and at the rate asked for', async () => {
   await server.context.db.updateTable('people').set({ firstSignedInAt: new Date() }).execute();
-  const rows = Array.from({ length: 6 }, (_, n) => ({ username: `new-${n}`, name: 'New', email: `new-${n}@example.test`, language: 'de', state: n === 5 ? 'closed' : 'active' }));
+  const rows = Array.from({ length: 6 }, (_, n) => ({
+    username: `new-${n}`,
+    name: 'New',
+    email: `new-${n}@example.test`,
+    language: 'de',
+    state: n === 5 ? 'closed' : 'active',
+  }));
   await importRecords(server.admin, 'customers', rows);
   const counts = () => rows.map(({ email }) => mailsTo(email).length).join('');
   // In a transaction, where the schedule's own runs cannot see it.
@@ -287,7 +431,9 @@ test('staff invite all who have never signed in, each once and at the rate asked
   });
   expect(counts()).toBe('111110');
   expect(mailsTo('new-0@example.test')[0].text).toMatch(/Benutzername ist:\s+new-0/);
-  expect((await server.telecare(['customer', 'invite-all', '--status'])).stdout).toBe('Not inviting. Sent: 5. Waiting: 0.\n');
+  expect((await server.telecare(['customer', 'invite-all', '--status'])).stdout).toBe(
+    'Not inviting. Sent: 5. Waiting: 0.\n',
+  );
   await server.admin.post('/customers/new-0/invitation');
   expect(counts()).toBe('211110');
 });

@@ -27,13 +27,18 @@ const done = { 204: NoContent };
 function ownerRoutes(api: Api, context: Context): void {
   const config = { access: 'manage-account', replay: false } as const;
 
-  api.get('/v1/household', { config, schema: { summary: 'Who else is in the account', response } }, (request) =>
-    readHousehold(context, callerOf(request).accountId),
+  api.get(
+    '/v1/household',
+    { config, schema: { summary: 'Who else is in the account', response } },
+    (request) => readHousehold(context, callerOf(request).accountId),
   );
 
   api.post(
     '/v1/household/invitations',
-    { config: { ...config, access: 'invite' }, schema: { summary: 'Invite someone by e-mail', body: NewInvitation, response } },
+    {
+      config: { ...config, access: 'invite' },
+      schema: { summary: 'Invite someone by e-mail', body: NewInvitation, response },
+    },
     (request) => invite(context, callerOf(request), request.body, languageOf(context, request)),
   );
 
@@ -48,7 +53,10 @@ function ownerRoutes(api: Api, context: Context): void {
 
   api.put(
     '/v1/household/people/:id',
-    { config, schema: { summary: "Change someone's role or line", params: IdParams, body: PlaceChange, response } },
+    {
+      config,
+      schema: { summary: "Change someone's role or line", params: IdParams, body: PlaceChange, response },
+    },
     (request) => changePlace(context, callerOf(request), rowId(request.params.id), request.body),
   );
 
@@ -68,7 +76,11 @@ function inviteeRoutes(api: Api, context: Context): void {
     '/v1/invitations/lookup',
     {
       config: { access: 'public' },
-      schema: { summary: 'What a code invites to', body: InvitationCode, response: { 200: OpenedInvitation } },
+      schema: {
+        summary: 'What a code invites to',
+        body: InvitationCode,
+        response: { 200: OpenedInvitation },
+      },
     },
     (request) => openInvitation(context, request.body.code),
   );
@@ -77,7 +89,11 @@ function inviteeRoutes(api: Api, context: Context): void {
     '/v1/invitations/sign-up',
     {
       config: { access: 'public' },
-      schema: { summary: 'Accept an invitation with a new sign-in', body: SignUp, response: { 200: Session } },
+      schema: {
+        summary: 'Accept an invitation with a new sign-in',
+        body: SignUp,
+        response: { 200: Session },
+      },
     },
     (request) => signUp(context, attemptOf(request), languageOf(context, request)),
   );
@@ -86,14 +102,21 @@ function inviteeRoutes(api: Api, context: Context): void {
     '/v1/invitations/acceptance',
     {
       config: { access: 'customer', replay: false },
-      schema: { summary: 'Accept an invitation as the signed-in person', body: InvitationCode, response: { 200: Membership } },
+      schema: {
+        summary: 'Accept an invitation as the signed-in person',
+        body: InvitationCode,
+        response: { 200: Membership },
+      },
     },
     (request) => acceptInvitation(context, callerOf(request), request.body.code),
   );
 
   api.post(
     '/v1/services/:id/wish',
-    { config: { access: 'ask-owner' }, schema: { summary: "Ask the account's owner to order a service", params: IdParams, response: done } },
+    {
+      config: { access: 'ask-owner' },
+      schema: { summary: "Ask the account's owner to order a service", params: IdParams, response: done },
+    },
     async (request, reply) => {
       await askOwnerFor(context, callerOf(request), request.params.id);
       return reply.code(204).send();

@@ -101,8 +101,10 @@ export const ROLE_RULES = {
 
 // In the owner's account, a manager gets into every `customer` and `owner` route, and a member whose line
 // is another into every `customer` route, except for those that these match.
-export const KEPT_FROM_MANAGERS = /\/v1\/(household|details\/address|(sessions|notifications|posts|discussions)\/\{id\}(\/removal|\/solution)?$)/;
-export const KEPT_FROM_MEMBERS = /\/v1\/(household|details\/address|bills|payments|balance|statement|autopay)/;
+export const KEPT_FROM_MANAGERS =
+  /\/v1\/(household|details\/address|(sessions|notifications|posts|discussions)\/\{id\}(\/removal|\/solution)?$)/;
+export const KEPT_FROM_MEMBERS =
+  /\/v1\/(household|details\/address|bills|payments|balance|statement|autopay)/;
 
 /** The scope that each import kind needs. */
 export const KIND_SCOPES = {

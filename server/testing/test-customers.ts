@@ -37,11 +37,24 @@ export async function addCustomer(context: Context, kinds: ConnectionKind[] = ['
 }
 
 /** A new person in the customer's account, already signed in. They hold no account of their own. */
-export async function addToHousehold(context: Context, account: { id: number }, role: 'manager' | 'member', connection?: { id: number }) {
+export async function addToHousehold(
+  context: Context,
+  account: { id: number },
+  role: 'manager' | 'member',
+  connection?: { id: number },
+) {
   const username = `invited-${randomBytes(5).toString('hex')}`;
   const details = { username, name: `Test ${role}`, email: `${username}@example.test` };
-  const id = await insertPerson(context.db, { ...details, passwordHash: await (passwordHash ??= hashSecret(password)) });
-  await insertMembership(context.db, { personId: id, accountId: account.id, role, connectionId: connection?.id ?? null });
+  const id = await insertPerson(context.db, {
+    ...details,
+    passwordHash: await (passwordHash ??= hashSecret(password)),
+  });
+  await insertMembership(context.db, {
+    personId: id,
+    accountId: account.id,
+    role,
+    connectionId: connection?.id ?? null,
+  });
   const session = await openSession(context, context.db, id);
   return { id, ...details, password, session, token: session.accessToken };
 }

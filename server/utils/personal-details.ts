@@ -9,12 +9,19 @@ const LANGUAGE_NAMES: Record<Language, readonly string[]> = {
 /** From a name or a tag such as `de_AT`. */
 export function languageNamed(written: string): Language | null {
   const [word = ''] = fold(written).split(/[^a-z]/);
-  return (Object.keys(LANGUAGE_NAMES) as Language[]).find((code) => LANGUAGE_NAMES[code].includes(word)) ?? null;
+  return (
+    (Object.keys(LANGUAGE_NAMES) as Language[]).find((code) => LANGUAGE_NAMES[code].includes(word)) ?? null
+  );
 }
 
 /** Beside a first name and no last name, `name` may be the last name, as in German exports. */
-export function joinedName({ name, firstName, lastName }: Record<'name' | 'firstName' | 'lastName', string | null>): string | null {
+export function joinedName({
+  name,
+  firstName,
+  lastName,
+}: Record<'name' | 'firstName' | 'lastName', string | null>): string | null {
   if (name === null) return [firstName, lastName].filter(Boolean).join(' ') || null;
-  const isWhole = firstName === null || lastName !== null || name.split(/[\s,]+/).includes(firstName.split(' ')[0] ?? '');
+  const isWhole =
+    firstName === null || lastName !== null || name.split(/[\s,]+/).includes(firstName.split(' ')[0] ?? '');
   return isWhole ? name : `${firstName} ${name}`;
 }

@@ -1,14 +1,18 @@
 import type { AccountState } from '../../../src/shared/contract/accounts';
 import type { Language } from '../../../src/shared/contract/common';
 import { LIMITS } from '../../../src/shared/limits';
-import { changedAddresses, customerRules, withdrawImportedPasswords } from '../../storage/accounts/accounts-import';
+import {
+  changedAddresses,
+  customerRules,
+  withdrawImportedPasswords,
+} from '../../storage/accounts/accounts-import';
 import { alignHolders } from '../../storage/accounts/holders.queries';
 import { recountDiscussionsOf } from '../../storage/forum/discussions.queries';
 import { joinedName, languageNamed } from '../../utils/personal-details';
 import { day, email, identifier, money, oneOf, refined, text } from '../imports/cells';
 import { connectionKindField, customerField, numberField, usernameField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
-import { Invalid } from '../imports/problems';
+import { Invalid, RowProblem } from '../imports/problems';
 import { tableKind } from '../imports/table-kind';
 import { emailChanged } from '../sign-in/security.notifications';
 
@@ -33,7 +37,17 @@ const passwordHash = refined(text(500), (hash) => {
 const state = oneOf<AccountState>({
   active: ['aktiv', 'enabled', 'live', 'open', 'current'],
   suspended: ['gesperrt', 'blocked', 'barred', 'locked', 'on hold', 'ruhend'],
-  closed: ['geschlossen', 'beendet', 'inactive', 'inaktiv', 'terminated', 'ceased', 'disconnected', 'cancelled', 'canceled'],
+  closed: [
+    'geschlossen',
+    'beendet',
+    'inactive',
+    'inaktiv',
+    'terminated',
+    'ceased',
+    'disconnected',
+    'cancelled',
+    'canceled',
+  ],
 });
 
 const postcodeField = {
@@ -41,7 +55,11 @@ const postcodeField = {
   optional: true,
   aliases: ['postal code', 'zip', 'zip code', 'plz', 'postleitzahl'],
 } as const;
-const cityField = { type: text(LIMITS.city.max), optional: true, aliases: ['town', 'ort', 'stadt', 'wohnort'] } as const;
+const cityField = {
+  type: text(LIMITS.city.max),
+  optional: true,
+  aliases: ['town', 'ort', 'stadt', 'wohnort'],
+} as const;
 const part = { type: text(), optional: true, column: false } as const;
 
 const customers = tableKind({
@@ -56,17 +74,38 @@ const customers = tableKind({
       type: text(LIMITS.name.max),
       optional: true,
       neededWithout: 'lastName',
-      aliases: ['full name', 'customer name', 'display name', 'kundenname', 'company', 'company name', 'firma'],
+      aliases: [
+        'full name',
+        'customer name',
+        'display name',
+        'kundenname',
+        'company',
+        'company name',
+        'firma',
+      ],
     },
     firstName: { ...part, aliases: ['given name', 'forename', 'vorname'] },
     lastName: { ...part, aliases: ['surname', 'family name', 'nachname', 'familienname'] },
     email: { type: email, optional: true, aliases: ['email address', 'mail', 'e-mail-adresse'] },
     language: { type: text(), optional: true, aliases: ['preferred language', 'locale', 'lang', 'sprache'] },
-    state: { type: state, default: 'active', aliases: ['account state', 'account status', 'customer status', 'kundenstatus', 'status'] },
+    state: {
+      type: state,
+      default: 'active',
+      aliases: ['account state', 'account status', 'customer status', 'kundenstatus', 'status'],
+    },
     address: {
       type: text(LIMITS.address.max),
       optional: true,
-      aliases: ['street address', 'street', 'address line 1', 'address 1', 'straße', 'straße und hausnummer', 'adresse', 'anschrift'],
+      aliases: [
+        'street address',
+        'street',
+        'address line 1',
+        'address 1',
+        'straße',
+        'straße und hausnummer',
+        'adresse',
+        'anschrift',
+      ],
     },
     houseNumber: { ...part, aliases: ['hausnummer', 'hausnr'] },
     postcode: postcodeField,
@@ -76,7 +115,7 @@ const customers = tableKind({
   ...customerRules,
   refine(row, { absent }) {
     row.name = joinedName(row);
-    if (row.name === null) return { field: 'name', reason: 'is empty. Fill it in' };
+    if (row.name === null) return new RowProblem('name', 'is empty. Fill it in');
     absent.delete('name');
     if (row.address && row.houseNumber) row.address += ` ${row.houseNumber}`;
     // Billing systems know languages that the app does not, and those customers get the operator's.

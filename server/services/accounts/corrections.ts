@@ -23,7 +23,12 @@ export async function requireAccount(context: Context, username: string): Promis
 }
 
 /** Changes what the billing system exports, and tells it so. A value that is already there changes nothing. */
-export async function correctAccount(context: Context, trx: Db, accountId: number, wanted: Correction): Promise<void> {
+export async function correctAccount(
+  context: Context,
+  trx: Db,
+  accountId: number,
+  wanted: Correction,
+): Promise<void> {
   const account = found(await lockAccount(trx, accountId));
   const { username } = account;
   if (account.erasedAt) throw new Refusal('conflict', 'erased', `The customer ${username} was erased.`);
@@ -33,7 +38,8 @@ export async function correctAccount(context: Context, trx: Db, accountId: numbe
   if (Object.keys(changes).length === 0) return;
   await saveCorrection(trx, accountId, changes);
   await alignHolder(trx, username);
-  if ('email' in changes) await alertPerson(context, trx, accountId, emailChanged, { alsoMailTo: account.email });
+  if ('email' in changes)
+    await alertPerson(context, trx, accountId, emailChanged, { alsoMailTo: account.email });
   await emitEvent(context, trx, 'record.corrected', { kind: 'customers', key: username, username, changes });
 }
 
@@ -52,7 +58,11 @@ export async function readCustomerDetails(context: Context, typed: string): Prom
   };
 }
 
-export async function correctAsStaff(context: Context, username: string, changes: Correction): Promise<CustomerDetails> {
+export async function correctAsStaff(
+  context: Context,
+  username: string,
+  changes: Correction,
+): Promise<CustomerDetails> {
   const { id } = await requireAccount(context, username);
   await context.db.transaction().execute((trx) => correctAccount(context, trx, id, changes));
   return readCustomerDetails(context, username);

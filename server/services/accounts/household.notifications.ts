@@ -16,18 +16,25 @@ export const personJoined: NotificationKind<About & { name: string; email: strin
   path: () => '/more/household',
 };
 
-const ACCESS = { manager: HOUSEHOLD_TEXTS.nowManager, member: HOUSEHOLD_TEXTS.nowMember, none: HOUSEHOLD_TEXTS.removed };
-
-export const accessChanged: NotificationKind<About & { accountName: string; role: Place['role'] | 'none' }> = {
-  name: 'access-changed',
-  subject: 'security',
-  audience: 'person',
-  title: () => HOUSEHOLD_TEXTS.accessTitle,
-  body: ({ accountName, role }) => ACCESS[role](accountName),
-  path: () => '/accounts',
+const ACCESS = {
+  manager: HOUSEHOLD_TEXTS.nowManager,
+  member: HOUSEHOLD_TEXTS.nowMember,
+  none: HOUSEHOLD_TEXTS.removed,
 };
 
-export const serviceWished: NotificationKind<About & Record<'name' | 'service' | 'number' | 'serviceId', string>> = {
+export const accessChanged: NotificationKind<About & { accountName: string; role: Place['role'] | 'none' }> =
+  {
+    name: 'access-changed',
+    subject: 'security',
+    audience: 'person',
+    title: () => HOUSEHOLD_TEXTS.accessTitle,
+    body: ({ accountName, role }) => ACCESS[role](accountName),
+    path: () => '/accounts',
+  };
+
+export const serviceWished: NotificationKind<
+  About & Record<'name' | 'service' | 'number' | 'serviceId', string>
+> = {
   name: 'service-wished',
   subject: 'requests',
   audience: 'owner',

@@ -1,7 +1,11 @@
 import type { Household, Place, PlaceChange } from '../../../src/shared/contract/household';
 import { findAccount, hasConnection } from '../../storage/accounts/accounts.queries';
 import { selectOpenInvitations } from '../../storage/accounts/invitations.queries';
-import { deleteMembership, selectPeopleIn, updateMembership } from '../../storage/accounts/memberships.queries';
+import {
+  deleteMembership,
+  selectPeopleIn,
+  updateMembership,
+} from '../../storage/accounts/memberships.queries';
 import type { Db } from '../../storage/database';
 import { rowId } from '../../utils/ids';
 import { found, notFound, Refusal } from '../../utils/refusal';
@@ -20,7 +24,13 @@ export async function readHousehold(context: Context, accountId: number): Promis
     people: people.flatMap(({ personId, name, email, role, connectionId }) =>
       role === 'owner'
         ? []
-        : { id: String(personId), name, email: email ?? undefined, role, connectionId: connectionId?.toString() },
+        : {
+            id: String(personId),
+            name,
+            email: email ?? undefined,
+            role,
+            connectionId: connectionId?.toString(),
+          },
     ),
     invitations: invitations.map(({ id, email, role, connectionId, expiresAt }) => ({
       id: String(id),
@@ -40,20 +50,34 @@ export async function lineOf(context: Context, accountId: number, place: Place):
   throw new Refusal('invalid', 'line-needed', ACCOUNT_TEXTS.lineNeeded, { field: 'connectionId' });
 }
 
-async function tellOfAccess(context: Context, trx: Db, accountId: number, personId: number, role: Place['role'] | 'none'): Promise<void> {
+async function tellOfAccess(
+  context: Context,
+  trx: Db,
+  accountId: number,
+  personId: number,
+  role: Place['role'] | 'none',
+): Promise<void> {
   const { name } = found(await findAccount(trx, accountId));
   await alertPerson(context, trx, personId, accessChanged, { about: accountId, accountName: name, role });
 }
 
 /** Takes the password, since those whom it concerns may have the owner's unlocked phone at hand. */
-export async function changePlace(context: Context, caller: Caller, personId: number, change: PlaceChange): Promise<Household> {
+export async function changePlace(
+  context: Context,
+  caller: Caller,
+  personId: number,
+  change: PlaceChange,
+): Promise<Household> {
   const { accountId } = caller;
   await confirmPassword(context, caller.personId, change.password);
   const connectionId = await lineOf(context, accountId, change);
   await context.db.transaction().execute(async (trx) => {
-    const before = found((await selectPeopleIn(trx, accountId)).find((person) => person.personId === personId));
+    const before = found(
+      (await selectPeopleIn(trx, accountId)).find((person) => person.personId === personId),
+    );
     if (before.role === change.role && before.connectionId === connectionId) return;
-    if (!(await updateMembership(trx, { personId, accountId, role: change.role, connectionId }))) throw notFound();
+    if (!(await updateMembership(trx, { personId, accountId, role: change.role, connectionId })))
+      throw notFound();
     await tellOfAccess(context, trx, accountId, personId, change.role);
   });
   logSecurityEvent(context, 'role-changed', personId);

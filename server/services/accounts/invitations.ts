@@ -24,7 +24,8 @@ import { lineOf, readHousehold } from './household';
 const INVITATIONS: Throttle = { name: 'invitation', limit: 20, windowMs: DAY };
 
 async function requireRoom(context: Context, trx: Db, accountId: number, email: string): Promise<void> {
-  const isOther = (other: { email: string | null }): boolean => other.email?.toLowerCase() !== email.toLowerCase();
+  const isOther = (other: { email: string | null }): boolean =>
+    other.email?.toLowerCase() !== email.toLowerCase();
   const people = await selectPeopleIn(trx, accountId);
   if (!people.every(isOther))
     throw new Refusal('invalid', 'already-in-account', ACCOUNT_TEXTS.addressInAccount, { field: 'email' });
@@ -34,7 +35,12 @@ async function requireRoom(context: Context, trx: Db, accountId: number, email: 
 }
 
 /** Inviting an address again replaces its earlier invitation, once the new one is on its way. */
-export async function invite(context: Context, caller: Caller, wish: NewInvitation, language: Language): Promise<Household> {
+export async function invite(
+  context: Context,
+  caller: Caller,
+  wish: NewInvitation,
+  language: Language,
+): Promise<Household> {
   const { accountId } = caller;
   const { email, role } = wish;
   await confirmPassword(context, caller.personId, wish.password);
@@ -55,7 +61,13 @@ export async function invite(context: Context, caller: Caller, wish: NewInvitati
     await sendLetter(context, {
       to: email,
       subject: ACCOUNT_TEXTS.invitationSubject(operator, account.name)[language],
-      text: ACCOUNT_TEXTS.invitationMail({ operator, owner: account.name, link, code, days: INVITATION_DAYS })[language],
+      text: ACCOUNT_TEXTS.invitationMail({
+        operator,
+        owner: account.name,
+        link,
+        code,
+        days: INVITATION_DAYS,
+      })[language],
     });
   } catch (error) {
     await deleteOpenInvitation(context.db, accountId, invitation.id);

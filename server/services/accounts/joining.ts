@@ -7,7 +7,13 @@ import { findAccount } from '../../storage/accounts/accounts.queries';
 import { findInvitation, markAccepted, type InvitationRow } from '../../storage/accounts/invitations.queries';
 import { insertMembership, selectAccountsOf } from '../../storage/accounts/memberships.queries';
 import type { Db } from '../../storage/database';
-import { findInvitedPerson, findPerson, insertPerson, selectPeopleNamed, updatePerson } from '../../storage/people/people.queries';
+import {
+  findInvitedPerson,
+  findPerson,
+  insertPerson,
+  selectPeopleNamed,
+  updatePerson,
+} from '../../storage/people/people.queries';
 import { deleteSecondFactor } from '../../storage/sign-in/second-factors.queries';
 import { found, Refusal } from '../../utils/refusal';
 import { ACCOUNT_TEXTS } from '../../utils/texts/account.texts';
@@ -43,7 +49,8 @@ async function hasSignIn(db: Db, email: string): Promise<boolean> {
 
 export async function openInvitation(context: Context, code: string): Promise<OpenedInvitation> {
   const { accountId, email, role, personId } = await invitationOf(context, code);
-  if (personId) throw new Refusal('invalid', 'invitation-used', ACCOUNT_TEXTS.invitationUsed, { field: 'code' });
+  if (personId)
+    throw new Refusal('invalid', 'invitation-used', ACCOUNT_TEXTS.invitationUsed, { field: 'code' });
   const { name } = found(await findAccount(context.db, accountId));
   return { accountName: name, role, email, hasSignIn: await hasSignIn(context.db, email) };
 }
@@ -54,11 +61,19 @@ async function join(context: Context, trx: Db, invitation: InvitationRow, person
   if (!(await insertMembership(trx, { personId, accountId, role, connectionId })))
     throw new Refusal('conflict', 'already-in-account', ACCOUNT_TEXTS.alreadyInAccount);
   const { name } = found(await findPerson(trx, personId));
-  await notify(context, trx, personJoined, { to: { accountId }, key: id, data: { about: personId, name, email } });
+  await notify(context, trx, personJoined, {
+    to: { accountId },
+    key: id,
+    data: { about: personId, name, email },
+  });
   logSecurityEvent(context, 'joined-account', personId);
 }
 
-export async function acceptInvitation(context: Context, { personId }: Caller, code: string): Promise<Membership> {
+export async function acceptInvitation(
+  context: Context,
+  { personId }: Caller,
+  code: string,
+): Promise<Membership> {
   const invitation = await invitationOf(context, code);
   if (invitation.personId !== personId)
     await context.db.transaction().execute((trx) => join(context, trx, invitation, personId));
@@ -69,8 +84,13 @@ export async function acceptInvitation(context: Context, { personId }: Caller, c
 }
 
 /** Someone who has left every account comes back as who they were, with a new way in. */
-async function enrol(trx: Db, details: { email: string; name: string; language: Language }, passwordHash: string): Promise<number> {
-  if (await hasSignIn(trx, details.email)) throw new Refusal('conflict', 'sign-in-first', ACCOUNT_TEXTS.signInFirst);
+async function enrol(
+  trx: Db,
+  details: { email: string; name: string; language: Language },
+  passwordHash: string,
+): Promise<number> {
+  if (await hasSignIn(trx, details.email))
+    throw new Refusal('conflict', 'sign-in-first', ACCOUNT_TEXTS.signInFirst);
   const former = await findInvitedPerson(trx, details.email);
   if (!former) return insertPerson(trx, { ...details, passwordHash, username: `invited-${randomUUID()}` });
   await updatePerson(trx, former.id, details);
@@ -79,11 +99,19 @@ async function enrol(trx: Db, details: { email: string; name: string; language: 
   return former.id;
 }
 
-export async function signUp(context: Context, request: SignUp & Attempt, language: Language): Promise<Session> {
+export async function signUp(
+  context: Context,
+  request: SignUp & Attempt,
+  language: Language,
+): Promise<Session> {
   const { name, newPassword } = request;
   const invitation = await invitationOf(context, request.code);
   if (invitation.personId) {
-    const repeated = await repeatWithNewPassword(context, found(await findPerson(context.db, invitation.personId)), request);
+    const repeated = await repeatWithNewPassword(
+      context,
+      found(await findPerson(context.db, invitation.personId)),
+      request,
+    );
     if (!repeated) throw noSuchInvitation();
     return repeated;
   }

@@ -24,7 +24,13 @@ export async function askOwnerFor(context: Context, caller: Caller, serviceId: s
     notify(context, trx, serviceWished, {
       to: { accountId },
       key: [personId, ...key, today].join(' '),
-      data: { about: personId, name, service: service.name, number: displayLineNumber(service.number), serviceId },
+      data: {
+        about: personId,
+        name,
+        service: service.name,
+        number: displayLineNumber(service.number),
+        serviceId,
+      },
     }),
   );
 }

@@ -66,7 +66,7 @@ async function stageRecords(
   const repeats = shape.group ? 0 : await settleRepeats(context.db, staging, shape);
   if (repeats > 0) notes.push(`Repeated rows, counted once: ${repeats}.`);
   await deriveRecords(staging, shape);
-  if (shape.skips)
+  if (shape.skips ?? Object.values(shape.fields).some(({ references }) => references?.erasedAs))
     warnings.addFirst(
       await selectNotes(context.db, staging.table(shape.table), 'skipped', IMPORT_LIMITS.listedRows),
     );

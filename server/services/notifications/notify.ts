@@ -48,12 +48,7 @@ export async function notify<Data extends object>(
   kind: NotificationKind<Data>,
   cause: Cause<NoInfer<Data>>,
 ): Promise<void> {
-  await write(
-    context,
-    trx,
-    { kind, causes: oneCause(cause) },
-    { bulk: false },
-  );
+  await write(context, trx, { kind, causes: oneCause(cause) }, { bulk: false });
 }
 
 /** Tells of any number of things in one statement, and gives the number of new inbox items. It is safe to repeat. */

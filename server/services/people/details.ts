@@ -1,5 +1,10 @@
 import type { Language } from '../../../src/shared/contract/common';
-import type { Details, EmailChange, EmailConfirmation, PostalAddress } from '../../../src/shared/contract/details';
+import type {
+  Details,
+  EmailChange,
+  EmailConfirmation,
+  PostalAddress,
+} from '../../../src/shared/contract/details';
 import { RESET_CODE_MINUTES } from '../../../src/shared/limits';
 import { may } from '../../../src/utils/permissions';
 import { findAccount } from '../../storage/accounts/accounts.queries';
@@ -62,7 +67,11 @@ export async function changeLanguage(context: Context, caller: Caller, language:
   return readDetails(context, caller);
 }
 
-export async function changeAddress(context: Context, caller: Caller, address: PostalAddress): Promise<Details> {
+export async function changeAddress(
+  context: Context,
+  caller: Caller,
+  address: PostalAddress,
+): Promise<Details> {
   await spend(context, CHANGES, caller.personId);
   await context.db.transaction().execute((trx) => correctAccount(context, trx, caller.accountId, address));
   return readDetails(context, caller);
@@ -76,7 +85,8 @@ export async function beginEmailChange(
   language: Language,
 ): Promise<Details> {
   const person = await confirmPassword(context, caller.personId, password);
-  if (email === person.email) throw new Refusal('invalid', 'same-email', ACCOUNT_TEXTS.sameEmail, { field: 'email' });
+  if (email === person.email)
+    throw new Refusal('invalid', 'same-email', ACCOUNT_TEXTS.sameEmail, { field: 'email' });
   await spend(context, EMAIL_CODES, person.id);
   const operator = context.operator.name;
   await mailCode(context, 'emailChanges', person.id, (code) => ({

@@ -1,5 +1,10 @@
 import type { Db } from '../../storage/database';
-import { findInvitedPerson, findPerson, findPersonByUsername, type PersonRow } from '../../storage/people/people.queries';
+import {
+  findInvitedPerson,
+  findPerson,
+  findPersonByUsername,
+  type PersonRow,
+} from '../../storage/people/people.queries';
 import { MINUTE } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';

@@ -33,7 +33,9 @@ export async function exportCustomer(
   username: string,
 ): Promise<Record<string, Record<string, unknown>[]>> {
   const { id } = await requirePerson(context, username);
-  const { accounts = [], ...rest } = await inLongTransaction(context.db, (trx) => selectPersonalData(trx, id));
+  const { accounts = [], ...rest } = await inLongTransaction(context.db, (trx) =>
+    selectPersonalData(trx, id),
+  );
   return { customers: accounts, ...rest };
 }
 
@@ -42,7 +44,14 @@ async function identify(trx: Db, typed: string): Promise<Identity> {
   const { id, username = normaliseUsername(typed), email } = person ?? {};
   const ids = [...(id ? [id] : []), ...(await selectRemovedIds(trx, username))];
   if (ids.length === 0) throw noSuchCustomer(typed);
-  return { id, ids, username, email: email?.toLowerCase(), numbers: await selectNumbers(trx, ids), pseudonym: `erased-${ids[0]}` };
+  return {
+    id,
+    ids,
+    username,
+    email: email?.toLowerCase(),
+    numbers: await selectNumbers(trx, ids),
+    pseudonym: `erased-${ids[0]}`,
+  };
 }
 
 /** A path holds a username or number as staff spelt and encoded it. */
@@ -53,7 +62,11 @@ async function eraseFromAuditLog(context: Context, trx: Db, identity: Identity):
     kind === 'customers'
       ? [username, email].includes(normaliseUsername(key))
       : numbers.includes(canonicalLineNumber(key, context.operator.country));
-  const paths = await selectAuditedPaths(trx, [plain(username), plain(email), ...numbers.map((n) => plain(n).slice(-5))]);
+  const paths = await selectAuditedPaths(trx, [
+    plain(username),
+    plain(email),
+    ...numbers.map((n) => plain(n).slice(-5)),
+  ]);
   const erased = (path: string): string =>
     path.replace(
       /\/(customers|connections|usage|subscriptions)\/([^/?]+)/,

@@ -19,7 +19,8 @@ const REST_MS = 30 * DAY;
 
 /** The mail holds no secret, so it neither expires nor opens anything in the wrong hands. */
 async function welcome(context: Context, person: PersonRow): Promise<void> {
-  if (!person.email) throw new Refusal('conflict', 'no-email', 'The customer has no e-mail address. Add one first.');
+  if (!person.email)
+    throw new Refusal('conflict', 'no-email', 'The customer has no e-mail address. Add one first.');
   const { name: operator, languages } = context.operator;
   const language = person.language ?? languages[0];
   const link = `${context.publicUrl()}/sign-in/password?why=first`;
@@ -51,7 +52,13 @@ export async function readWelcomeRun(context: Context): Promise<WelcomeRun> {
 export async function startWelcomeRun(context: Context, perHour: number): Promise<WelcomeRun> {
   await requireRelay(context);
   if (!(await updateWelcomeRun(context.db, { perHour })))
-    await saveWelcomeRun(context.db, { perHour, startedAt: context.now(), endedAt: null, lastPersonId: 0, sent: 0 });
+    await saveWelcomeRun(context.db, {
+      perHour,
+      startedAt: context.now(),
+      endedAt: null,
+      lastPersonId: 0,
+      sent: 0,
+    });
   return readWelcomeRun(context);
 }
 

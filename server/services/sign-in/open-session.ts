@@ -105,5 +105,7 @@ export async function repeatWithNewPassword(
 ): Promise<Session | undefined> {
   if (!(await openedBy(context, id, attempt))) return undefined;
   await spend(context, REPEATS, id);
-  return (await matchesHash(attempt.newPassword, passwordHash)) ? reopenSession(context, id, attempt) : undefined;
+  return (await matchesHash(attempt.newPassword, passwordHash))
+    ? reopenSession(context, id, attempt)
+    : undefined;
 }

@@ -99,7 +99,8 @@ export async function confirmReset(context: Context, reset: Reset, address: stri
     async (trx) => {
       if (!(await deleteCode(trx, 'passwordResets', person.id, codeHash))) throw wrongMailedCode();
       await isNewInstallation(context, trx, person.id, reset);
-      if (person.passwordHash) await alertPerson(context, trx, person.id, passwordChanged, { byStaff: false });
+      if (person.passwordHash)
+        await alertPerson(context, trx, person.id, passwordChanged, { byStaff: false });
       await replacePassword(trx, person.id, passwordHash);
       return openSession(context, trx, person.id, reset);
     },

@@ -161,7 +161,9 @@ export async function clearSecondFactorAsStaff(context: Context, username: strin
 /** Staff keep no session. */
 async function turnOff(context: Context, trx: Db, personId: number, keptSessionId?: number): Promise<void> {
   if ((await lockSecondFactor(trx, personId))?.enabledAt)
-    await alertPerson(context, trx, personId, secondStepChanged, { change: keptSessionId ? 'off' : 'cleared' });
+    await alertPerson(context, trx, personId, secondStepChanged, {
+      change: keptSessionId ? 'off' : 'cleared',
+    });
   await deleteSecondFactor(trx, personId);
   await deleteSessionsExcept(trx, personId, keptSessionId);
 }

@@ -15,7 +15,8 @@ export const passwordChanged: NotificationKind<{ byStaff: boolean }> = {
   ...security,
   name: 'password-changed',
   title: () => SECURITY_TEXTS.passwordTitle,
-  body: ({ byStaff }) => SECURITY_TEXTS.unlessYou(byStaff ? SECURITY_TEXTS.passwordByStaff : SECURITY_TEXTS.password),
+  body: ({ byStaff }) =>
+    SECURITY_TEXTS.unlessYou(byStaff ? SECURITY_TEXTS.passwordByStaff : SECURITY_TEXTS.password),
   path: () => '/more/contact',
 };
 
@@ -28,7 +29,11 @@ export const emailChanged: NotificationKind<{ alsoMailTo: string | null }> = {
   path: () => '/more/details',
 };
 
-const SECOND_STEP = { on: SECURITY_TEXTS.secondStepOn, off: SECURITY_TEXTS.secondStepOff, cleared: SECURITY_TEXTS.secondStepCleared };
+const SECOND_STEP = {
+  on: SECURITY_TEXTS.secondStepOn,
+  off: SECURITY_TEXTS.secondStepOff,
+  cleared: SECURITY_TEXTS.secondStepCleared,
+};
 
 export const secondStepChanged: NotificationKind<{ change: keyof typeof SECOND_STEP }> = {
   ...security,
@@ -38,4 +43,9 @@ export const secondStepChanged: NotificationKind<{ change: keyof typeof SECOND_S
   path: () => '/more/settings/two-step',
 };
 
-export const securityNotifications: NotificationKind[] = [newDevice, passwordChanged, emailChanged, secondStepChanged];
+export const securityNotifications: NotificationKind[] = [
+  newDevice,
+  passwordChanged,
+  emailChanged,
+  secondStepChanged,
+];

@@ -39,7 +39,11 @@ export const customerRules = {
     { what: 'e-mail address', columns: ['email'] },
     { what: 'postal address', columns: ['address', 'postcode', 'city'] },
     { what: 'language', columns: ['language'] },
-    { what: 'state', columns: ['state'], ofThem: { are: 'no longer active', when: sql`s.state <> 'active'` } },
+    {
+      what: 'state',
+      columns: ['state'],
+      ofThem: { are: 'no longer active', when: sql`s.state <> 'active'` },
+    },
     { what: 'from no password to one', columns: ['password_hash'] },
   ],
 } satisfies TableRules;

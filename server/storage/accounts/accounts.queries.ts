@@ -12,7 +12,11 @@ export function findAccount(db: Db, id: number): Promise<AccountRow | undefined>
 }
 
 export function findAccountByUsername(db: Db, username: string): Promise<AccountRow | undefined> {
-  return db.selectFrom('accounts').selectAll().where('username', '=', normaliseUsername(username)).executeTakeFirst();
+  return db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('username', '=', normaliseUsername(username))
+    .executeTakeFirst();
 }
 
 export function lockAccount(trx: Db, id: number): Promise<AccountRow | undefined> {
@@ -23,12 +27,20 @@ export function lockAccount(trx: Db, id: number): Promise<AccountRow | undefined
 export async function saveCorrection(trx: Db, id: number, changes: Correction): Promise<void> {
   await trx
     .updateTable('accounts')
-    .set({ ...changes, exported: asCorrected(...Object.keys(changes)), ...(changes.state && { isDelisted: false }) })
+    .set({
+      ...changes,
+      exported: asCorrected(...Object.keys(changes)),
+      ...(changes.state && { isDelisted: false }),
+    })
     .where('id', '=', id)
     .execute();
 }
 
 export async function hasConnection(db: Db, accountId: number, id: number): Promise<boolean> {
-  const line = db.selectFrom('connections').select('id').where('accountId', '=', accountId).where('id', '=', id);
+  const line = db
+    .selectFrom('connections')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .where('id', '=', id);
   return (await line.executeTakeFirst()) !== undefined;
 }

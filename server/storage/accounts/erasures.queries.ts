@@ -28,7 +28,12 @@ export const SKIP_ERASED_LINE: Check = {
 };
 
 /** A username stays out for good. A number is given to someone else in time, so it has `until`. */
-export async function noteErased(trx: Db, kind: ErasedKey, keys: readonly string[], until?: Date): Promise<void> {
+export async function noteErased(
+  trx: Db,
+  kind: ErasedKey,
+  keys: readonly string[],
+  until?: Date,
+): Promise<void> {
   await sql`
     insert into erasures (key_hash, expires_at)
     select distinct ${hashOf(kind, sql`key`)}, ${until ?? null}::timestamptz from unnest(${keys}::text[]) key

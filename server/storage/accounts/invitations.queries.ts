@@ -4,7 +4,10 @@ import type { Schema } from '../schema';
 
 export type InvitationRow = Selectable<Schema['invitations']>;
 
-export function insertInvitation(db: Db, invitation: Insertable<Schema['invitations']>): Promise<InvitationRow> {
+export function insertInvitation(
+  db: Db,
+  invitation: Insertable<Schema['invitations']>,
+): Promise<InvitationRow> {
   return db.insertInto('invitations').values(invitation).returningAll().executeTakeFirstOrThrow();
 }
 
@@ -50,7 +53,10 @@ export async function deleteOpenInvitation(db: Db, accountId: number, id: number
   return result.numDeletedRows > 0;
 }
 
-export async function deleteEarlierInvitations(db: Db, { id, accountId, email }: InvitationRow): Promise<void> {
+export async function deleteEarlierInvitations(
+  db: Db,
+  { id, accountId, email }: InvitationRow,
+): Promise<void> {
   await db
     .deleteFrom('invitations')
     .where('accountId', '=', accountId)

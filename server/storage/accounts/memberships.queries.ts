@@ -50,7 +50,10 @@ export async function insertMembership(db: Db, membership: MembershipRow): Promi
 }
 
 /** Neither this nor `deleteMembership` touches an owner's. */
-export async function updateMembership(db: Db, { personId, accountId, ...place }: MembershipRow): Promise<boolean> {
+export async function updateMembership(
+  db: Db,
+  { personId, accountId, ...place }: MembershipRow,
+): Promise<boolean> {
   const result = await db
     .updateTable('memberships')
     .set(place)

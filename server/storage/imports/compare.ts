@@ -81,9 +81,7 @@ export async function planRemoval(
   const byKeys = holders.map((holder) => ({ when: hasAny(holder), what: inWords(holder.table) }));
   for (const { when, what } of [...byKeys, ...(target.holds ?? [])]) {
     const { numAffectedRows } = await sql`
-      delete from ${gone} g using ${table} t where ${sameKey(key, 't', 'g')} and ${when}`.execute(
-      trx,
-    );
+      delete from ${gone} g using ${table} t where ${sameKey(key, 't', 'g')} and ${when}`.execute(trx);
     const count = Number(numAffectedRows ?? 0);
     if (count === 0) continue;
     removal.removed -= count;

@@ -94,7 +94,12 @@ function resolved(spec: TableShape, records: Sql): Sql {
   const reasons = (checks: readonly Check[] = []): Sql[] =>
     checks.map(({ when, reason }) => sql`case when ${when} then ${reason} end`);
   const erased = references.flatMap(({ value, as, erasedAs }) =>
-    erasedAs ? { when: sql`${column('s', found(as))} is null and ${wasErased(value, erasedAs)}`, reason: ERASED_REASON } : [],
+    erasedAs
+      ? {
+          when: sql`${column('s', found(as))} is null and ${wasErased(value, erasedAs)}`,
+          reason: ERASED_REASON,
+        }
+      : [],
   );
   const skipped = sql`coalesce(${sql.join([...reasons(erased), ...reasons(spec.skips), sql`null::text`])})`;
   const problems = [

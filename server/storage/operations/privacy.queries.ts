@@ -93,7 +93,12 @@ export async function eraseLineData(trx: Db, numbers: readonly string[]): Promis
 const ERASED = ['notifications', 'invitations', 'connections', 'reports', 'memberships', 'people'];
 
 /** Leaves bills, payments and orders, under a closed account that names nobody. */
-export async function erasePersonalData(trx: Db, id: number, pseudonym: string, erasedAt: Date): Promise<void> {
+export async function erasePersonalData(
+  trx: Db,
+  id: number,
+  pseudonym: string,
+  erasedAt: Date,
+): Promise<void> {
   const rows = personalRows(id);
   for (const table of ERASED) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
   const blank = { email: null, language: null, address: null, postcode: null, city: null, exported: null };

@@ -13,11 +13,18 @@ const awaitingWelcome = (afterId: number, invitedBefore: Date): Sql => sql`
     and (p.invited_at is null or p.invited_at < ${invitedBefore})`;
 
 export async function countAwaitingWelcome(db: Db, afterId: number, invitedBefore: Date): Promise<number> {
-  const count = sql<{ count: number }>`select count(*)::int as count from ${awaitingWelcome(afterId, invitedBefore)}`;
+  const count = sql<{
+    count: number;
+  }>`select count(*)::int as count from ${awaitingWelcome(afterId, invitedBefore)}`;
   return (await count.execute(db)).rows[0]?.count ?? 0;
 }
 
-export async function selectAwaitingWelcome(db: Db, afterId: number, invitedBefore: Date, limit: number): Promise<PersonRow[]> {
+export async function selectAwaitingWelcome(
+  db: Db,
+  afterId: number,
+  invitedBefore: Date,
+  limit: number,
+): Promise<PersonRow[]> {
   const people = sql<PersonRow>`select p.* from ${awaitingWelcome(afterId, invitedBefore)} order by p.id limit ${limit}`;
   return (await people.execute(db)).rows;
 }
@@ -37,6 +44,10 @@ export async function saveWelcomeRun(db: Db, run: WelcomeRunRow): Promise<void> 
 
 /** False when the run has ended. */
 export async function updateWelcomeRun(db: Db, changes: Partial<WelcomeRunRow>): Promise<boolean> {
-  const result = await db.updateTable('welcomeRuns').set(changes).where('endedAt', 'is', null).executeTakeFirst();
+  const result = await db
+    .updateTable('welcomeRuns')
+    .set(changes)
+    .where('endedAt', 'is', null)
+    .executeTakeFirst();
   return result.numUpdatedRows > 0;
 }

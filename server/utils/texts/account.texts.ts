@@ -51,7 +51,9 @@ export const ACCOUNT_TEXTS = {
     en: `${owner} invites you to their ${operator} account`,
     de: `${owner} lädt Sie in ein Konto bei ${operator} ein`,
   }),
-  invitationMail: (invitation: Record<'operator' | 'owner' | 'link' | 'code', string> & { days: number }): Text => {
+  invitationMail: (
+    invitation: Record<'operator' | 'owner' | 'link' | 'code', string> & { days: number },
+  ): Text => {
     const { operator, owner, link, code, days } = invitation;
     return {
       en: `${owner} invites you to their ${operator} account, with a sign-in of your own. Open this link to accept:\n\n${link}\n\nOr choose “I have an invitation” on the app’s sign-in screen, and enter this code:\n\n${code}\n\nIt works once, for ${days} days. If you do not know the sender, you need do nothing.\n`,

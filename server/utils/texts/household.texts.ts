@@ -6,7 +6,10 @@ export const HOUSEHOLD_TEXTS = {
     en: `${name} has accepted the invitation that you sent to ${email}.`,
     de: `${name} hat Ihre Einladung an ${email} angenommen.`,
   }),
-  accessTitle: { en: 'Your access to an account has changed', de: 'Ihr Zugang zu einem Konto hat sich geändert' },
+  accessTitle: {
+    en: 'Your access to an account has changed',
+    de: 'Ihr Zugang zu einem Konto hat sich geändert',
+  },
   nowManager: (account: string): Text => ({
     en: `You now manage the account of ${account}. You can see every line, pay bills and order.`,
     de: `Sie verwalten jetzt das Konto von ${account}. Sie können alle Anschlüsse sehen, Rechnungen bezahlen und bestellen.`,

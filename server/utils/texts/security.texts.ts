@@ -9,15 +9,27 @@ export const SECURITY_TEXTS = {
   }),
   passwordTitle: { en: 'Your password was changed', de: 'Ihr Passwort wurde geändert' },
   password: { en: 'Your password was changed.', de: 'Ihr Passwort wurde geändert.' },
-  passwordByStaff: { en: 'Our staff have set a new password for you.', de: 'Unser Kundenservice hat ein neues Passwort für Sie festgelegt.' },
+  passwordByStaff: {
+    en: 'Our staff have set a new password for you.',
+    de: 'Unser Kundenservice hat ein neues Passwort für Sie festgelegt.',
+  },
   emailTitle: { en: 'Your e-mail address was changed', de: 'Ihre E-Mail-Adresse wurde geändert' },
   email: {
     en: 'The e-mail address of your account was changed. Codes and messages no longer go to the earlier one.',
     de: 'Die E-Mail-Adresse Ihres Kontos wurde geändert. Codes und Nachrichten gehen nicht mehr an die bisherige.',
   },
-  secondStepTitle: { en: 'Two-step sign-in was changed', de: 'Die Anmeldung in zwei Schritten wurde geändert' },
-  secondStepOn: { en: 'Two-step sign-in was turned on.', de: 'Die Anmeldung in zwei Schritten wurde eingeschaltet.' },
-  secondStepOff: { en: 'Two-step sign-in was turned off.', de: 'Die Anmeldung in zwei Schritten wurde ausgeschaltet.' },
+  secondStepTitle: {
+    en: 'Two-step sign-in was changed',
+    de: 'Die Anmeldung in zwei Schritten wurde geändert',
+  },
+  secondStepOn: {
+    en: 'Two-step sign-in was turned on.',
+    de: 'Die Anmeldung in zwei Schritten wurde eingeschaltet.',
+  },
+  secondStepOff: {
+    en: 'Two-step sign-in was turned off.',
+    de: 'Die Anmeldung in zwei Schritten wurde ausgeschaltet.',
+  },
   secondStepCleared: {
     en: 'Our staff have turned off your two-step sign-in.',
     de: 'Unser Kundenservice hat Ihre Anmeldung in zwei Schritten ausgeschaltet.',

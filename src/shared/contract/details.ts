@@ -5,7 +5,10 @@ import { AccountState } from './accounts';
 import { Instant, Language, text } from './common';
 import { MailedCode, PasswordProof } from './session';
 
-export const EmailAddress = text(LIMITS.email).refine(isMailAddress, 'Write one address, such as name@example.com.');
+export const EmailAddress = text(LIMITS.email).refine(
+  isMailAddress,
+  'Write one address, such as name@example.com.',
+);
 
 export const PostalAddress = z.object({
   address: text(LIMITS.address).describe('The street and the number'),
@@ -56,7 +59,9 @@ export const CustomerDetails = z.object({
   address: z.string().nullable(),
   postcode: z.string().nullable(),
   city: z.string().nullable(),
-  corrected: z.array(z.string()).describe("The fields in which the billing system's export still says otherwise"),
+  corrected: z
+    .array(z.string())
+    .describe("The fields in which the billing system's export still says otherwise"),
   hasSignedIn: z.boolean(),
   invitedAt: Instant.optional(),
 });
