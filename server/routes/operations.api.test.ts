@@ -1,6 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { importRecords, undoImport } from '../cli/import-client';
@@ -67,7 +68,15 @@ test('a backup restores whole into the other database, and only a whole backup i
   const scheduled = await server.admin.post('/news', later);
   const [file, cut, data] = ['backup.gz', 'cut.gz', 'data'].map((name) => join(folder, name));
   expect((await server.telecare(['backup', file])).code).toBe(0);
-  const changing = ['audit_log', 'news', 'events', 'content_versions', 'deliveries', 'notification_setup'];
+  const changing = [
+    'audit_log',
+    'news',
+    'events',
+    'content_versions',
+    'deliveries',
+    'notification_setup',
+    'bill_link_key',
+  ];
   const original = await everything(server.context.db, changing);
 
   const postgres = !onPostgres && process.env.TEST_DATABASE_URL ? await createTestDatabase() : undefined;
@@ -91,6 +100,12 @@ test('a backup restores whole into the other database, and only a whole backup i
   onTestFinished(() => db.destroy().then(() => postgres?.drop()));
   expect(original.bills.length).toBeGreaterThan(10);
   expect(await everything(db, changing)).toEqual(original);
+  // Whoever reads a backup must not be able to sign links to the live server's bills.
+  const { secret } = await server.context.db.selectFrom('billLinkKey').selectAll().executeTakeFirstOrThrow();
+  expect(gunzipSync(readFileSync(file)).toString()).not.toContain(secret);
+  expect(await db.selectFrom('billLinkKey').selectAll().execute()).toEqual([
+    { secret: expect.stringMatching(/^.{72}$/) },
+  ]);
   // A restore tells nobody of the past, and keeps the keys that links and browsers depend on.
   expect(await db.selectFrom('deliveries').select('id').execute()).toEqual([]);
   expect(await readSetup(db)).toEqual({

@@ -8,6 +8,7 @@ import {
   readSequences,
   readTable,
   readUnfinishedJobs,
+  UNSAVED_TABLE,
 } from '../../storage/operations/snapshot.queries';
 import { inLongTransaction } from '../../storage/transactions';
 import { VERSION } from '../../utils/package';
@@ -19,6 +20,7 @@ async function* snapshotLines(trx: Db): AsyncGenerator<string> {
     JSON.stringify({ format: 1, version: VERSION, migration: await latestMigration(trx) }),
   );
   for (const table of await listTables(trx)) {
+    if (table === UNSAVED_TABLE) continue;
     for await (const rows of readTable(trx, table)) yield toLine(table, rows);
   }
   yield toLine(

@@ -7,6 +7,7 @@ import { openDatabase, type DatabaseLocation, type Db } from '../../storage/data
 import { MIGRATIONS } from '../../storage/migrations';
 import { silenceThePast } from '../../storage/notifications/writing.queries';
 import {
+  ensureLinkKey,
   isUnused,
   listTables,
   loadRows,
@@ -45,6 +46,7 @@ async function load(trx: Db, lines: Lines, queue: JobQueue): Promise<void> {
   if (!end) throw new SetupError('The backup is cut short.');
   const { sequences, jobs } = BackupEnd.parse(JSON.parse(end));
   await setSequences(trx, sequences);
+  await ensureLinkKey(trx);
   await finishLoading();
   // An older backup has no notifications, and the migration that adds them does the same.
   if (tables.includes('notifications')) await silenceThePast(trx, new Date());

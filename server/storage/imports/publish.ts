@@ -91,7 +91,7 @@ async function remove(trx: Db, staging: Staging, target: Target, id: number): Pr
   await sql`delete from ${table} t using ${gone} where ${match}`.execute(trx);
 }
 
-async function update(trx: Db, staging: Staging, target: Target, id: number): Promise<void> {
+async function update(trx: Db, staging: Staging, target: Target, id: number, slice: Sql): Promise<void> {
   const { key, shared } = target;
   const columns = updatedColumns(target);
   const table = sql.id(target.table);
@@ -102,7 +102,7 @@ async function update(trx: Db, staging: Staging, target: Target, id: number): Pr
     with updated as (
       update ${table} t set ${sql.join(columns.map((name) => sql`${sql.id(name)} = ${column('s', name)}`))}
       from ${changed} s join ${table} o on ${sameKey(key, 'o', 's')}
-      where ${sameKey(key, 't', 's')}
+      where ${sameKey(key, 't', 's')} and ${slice}
       returning ${jsonOf(key, 't')} as key, ${jsonOf(columns, 'o')} as before,
         ${shared ? jsonOf(shared, 't') : sql`null::jsonb`} as after, ${fingerprint(target, 't')} as fingerprint
     )
@@ -114,6 +114,7 @@ async function insert(
   staging: Staging,
   { target, changed, unchanged }: Plan,
   id: number,
+  slice: Sql,
 ): Promise<void> {
   const { key, columns, onInsert = {} } = target;
   const isNew =
@@ -125,7 +126,7 @@ async function insert(
     with added as (
       insert into ${sql.id(target.table)} as t (${columnList([...copied, ...Object.keys(onInsert)])})
       select ${sql.join([columnList(copied, 's'), ...Object.values(onInsert)])}
-      from ${staging.table(target.table)} s where s.problem is null and ${isNew}
+      from ${staging.table(target.table)} s where s.problem is null and ${isNew} and ${slice}
       returning ${jsonOf(key, 't')} as key, ${fingerprint(target, 't')} as fingerprint
     )
     ${remember(id, 'added', target.table, { key: sql`key`, fingerprint: sql`fingerprint` }, sql`added`)}`.execute(
@@ -139,8 +140,11 @@ export async function publish(trx: Db, staging: Staging, plans: readonly Plan[],
     if (removed > 0) await remove(trx, staging, target, id);
   }
   for (const plan of plans) {
-    if (plan.changed > 0) await update(trx, staging, plan.target, id);
-    if (plan.added > 0) await insert(trx, staging, plan, id);
+    const { target, changed, added } = plan;
+    for (const slice of await staging.slices(changedOf(target), changed, trx))
+      await update(trx, staging, target, id, slice);
+    for (const slice of await staging.slices(target.table, added, trx))
+      await insert(trx, staging, plan, id, slice);
   }
 }
 

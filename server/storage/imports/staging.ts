@@ -8,6 +8,9 @@ import { inBulk, type Sql } from './sql';
 const SCHEMA = 'staging';
 const BATCH_ROWS = 2000;
 const BATCHES_IN_FLIGHT = 2;
+const SLICE_ROWS = 2500;
+/** Each slice may read a whole table for its join. */
+const MAX_SLICES = 20;
 
 /** The `problem` of a staged row that is already among an import's rejected rows or warnings. */
 export const NOTED = '';
@@ -87,6 +90,25 @@ export class Staging {
       await this.analyse(name, db);
     };
     await (trx ? create(trx) : inBulk(this.context.db, create));
+  }
+
+  /**
+   * Conditions that together cover a staged table `s`, for writing about `rows` records from it. The embedded
+   * database answers others only between statements, so there they are several.
+   */
+  async slices(name: string, rows: number, trx: Db): Promise<Sql[]> {
+    if (rows === 0) return [];
+    const count = Math.min(MAX_SLICES, Math.ceil(rows / SLICE_ROWS));
+    if (this.context.engine.kind !== 'embedded' || count < 2) return [sql`true`];
+    const measured = await sql<{ pages: number }>`
+      select pg_relation_size(format('%I.%I', ${SCHEMA}::text, ${`${this.prefix}_${name}`}::text))
+        / current_setting('block_size')::int as pages`.execute(trx);
+    const step = Math.ceil((measured.rows[0]?.pages ?? 0) / count);
+    const start = (slice: number): Sql => sql`${sql.lit(`(${slice * step},0)`)}::tid`;
+    return Array.from(
+      { length: count },
+      (_, slice) => sql`s.ctid >= ${start(slice)} and s.ctid < ${start(slice + 1)}`,
+    );
   }
 
   async drop(): Promise<void> {

@@ -13,6 +13,15 @@ export async function listTables(db: Db): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
+/** With it, whoever read a backup could sign links to the live server's bills. A restore makes a new one. */
+export const UNSAVED_TABLE = 'bill_link_key';
+
+export async function ensureLinkKey(trx: Db): Promise<void> {
+  await sql`
+    insert into bill_link_key select gen_random_uuid()::text || gen_random_uuid()::text
+    where not exists (select from bill_link_key)`.execute(trx);
+}
+
 export async function latestMigration(db: Db): Promise<string> {
   const { rows } = await sql<{ name: string }>`select max(name) as name from kysely_migration`.execute(db);
   return rows[0]?.name ?? '';
