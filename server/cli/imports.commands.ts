@@ -4,7 +4,8 @@ import { SingleBar } from 'cli-progress';
 import { Option, type Command } from 'commander';
 import type { List } from '../../src/shared/contract/common';
 import type { ImportOptions } from '../services/imports/options';
-import type { ImportRecord, ImportResult, RowNote } from '../../src/shared/contract/imports';
+import type { ImportPreset, ImportRecord, ImportResult, RowNote } from '../../src/shared/contract/imports';
+import { layOver } from '../utils/import-reading';
 import { SetupError } from '../utils/setup-error';
 import { counted, formatCount } from '../utils/wording';
 import { AdminClient } from './admin-client';
@@ -13,25 +14,31 @@ import { printable, printJson, printList } from './output';
 
 const ROWS_SHOWN = 20;
 
-type Flags = Partial<ImportOptions> & { json?: boolean };
+type Flags = Partial<ImportOptions> & { json?: boolean; savePreset?: string };
 
 function collect(value: string, earlier: string[] = []): string[] {
   return [...earlier, value];
 }
 
-async function openFile(path: string): Promise<{ chunks: AsyncIterable<Uint8Array>; size: number }> {
+async function openFile(
+  kind: string,
+  path: string,
+): Promise<{ chunks: AsyncIterable<Uint8Array>; size: number }> {
   if (path === '-') return { chunks: process.stdin, size: 0 };
   const file = await open(path).catch((cause: unknown) => {
     throw new SetupError(`Cannot read the file: ${(cause as Error).message}`, { cause });
   });
   const stats = await file.stat();
-  if (stats.isDirectory()) throw new SetupError(`${path} is a folder. Name a file.`);
-  return { chunks: file.createReadStream(), size: stats.size };
+  if (!stats.isDirectory()) return { chunks: file.createReadStream(), size: stats.size };
+  await file.close();
+  if (kind !== 'invoices') throw new SetupError(`${path} is a folder. Name a file.`);
+  const { zipFolder } = await import('./zip-folder');
+  return { chunks: await zipFolder(path), size: 0 };
 }
 
 async function send(kind: string, path: string, options: Partial<ImportOptions>): Promise<ImportResult> {
   const admin = AdminClient.fromEnvironment();
-  const { chunks, size } = await openFile(path);
+  const { chunks, size } = await openFile(kind, path);
   // The bar draws on standard error, and only on a terminal.
   const bar = new SingleBar({
     format: '{step} {bar} {percentage}%, {duration_formatted}',
@@ -84,7 +91,22 @@ function printResult(result: ImportResult, refusal: string | undefined): void {
   );
 }
 
-async function importCommand(kind: string, path: string, { json, ...options }: Flags): Promise<void> {
+const presetPath = (kind: string, name: string): string =>
+  `/import-presets/${encodeURIComponent(kind)}/${encodeURIComponent(name)}`;
+
+async function saveAsPreset(kind: string, name: string, options: Partial<ImportOptions>): Promise<void> {
+  const admin = AdminClient.fromEnvironment();
+  const saved =
+    options.preset === undefined ? {} : await admin.get<ImportPreset>(presetPath(kind, options.preset));
+  await admin.send('PUT', presetPath(kind, name), layOver(saved, options));
+  console.error(printable(`Saved as --preset ${name}.`));
+}
+
+async function importCommand(
+  kind: string,
+  path: string,
+  { json, savePreset, ...options }: Flags,
+): Promise<void> {
   const { result, detail } = await send(kind, path, options).then(
     (applied) => ({ result: applied, detail: undefined }),
     (error: unknown) => {
@@ -96,6 +118,7 @@ async function importCommand(kind: string, path: string, { json, ...options }: F
   else printResult(result, detail);
   if (detail !== undefined)
     throw new SetupError(`${detail.split('\n').map(printable).join('\n')}\nNothing was changed.`);
+  if (savePreset !== undefined) await saveAsPreset(kind, savePreset, options);
 }
 
 export function importsCommands(program: Command): void {
@@ -104,13 +127,24 @@ export function importsCommands(program: Command): void {
     .description('add and update records from a file')
     .argument(
       '<kind>',
-      'customers, connections, bills, services, subscriptions, usage, shops, hotspots, listings, channels, movies, faqs or contests',
+      'customers, connections, bills, invoices, payments, services, subscriptions, usage, shops, hotspots, listings, channels, movies, faqs or contests',
     )
-    .argument('<file>', 'CSV, TSV, XLSX, GeoJSON or XMLTV, plain or gzipped; - for standard input')
+    .argument(
+      '<file>',
+      'CSV, TSV, XLSX, GeoJSON or XMLTV, plain or gzipped; for invoices XML, PDF, ZIP or a folder; - for standard input',
+    )
     .option('--dry-run', 'say what customers would notice, and change nothing')
     .option('--json', 'print the result as JSON')
     .option('--map <field=column>', 'read a field from this column; may be repeated', collect)
     .option('--set <field=value>', 'a value for the rows that lack one; may be repeated', collect)
+    .option('--ignore <column>', 'do not read this column, which changes nothing; may be repeated', collect)
+    .option(
+      '--means <word=meaning>',
+      'what a status, a type or a line of a bill means; may be repeated',
+      collect,
+    )
+    .option('--preset <name>', 'start from saved flags')
+    .option('--save-preset <name>', 'save how the file was read, if it is accepted')
     .option('--time-zone <zone>', 'for times and opening hours that name none')
     .option('--skip-invalid', 'import the valid rows, and list the others')
     .option('--replace', 'remove the records that the file lacks')
@@ -154,6 +188,14 @@ export function importsCommands(program: Command): void {
         ],
         {},
       );
+    });
+
+  command
+    .command('presets')
+    .description('show the saved presets; takes --json')
+    .action(async () => {
+      const { items } = await AdminClient.fromEnvironment().get<List<ImportPreset>>('/import-presets');
+      printList(items, ['kind', 'name', 'updatedAt', 'updatedBy'], command.opts<Flags>());
     });
 
   command

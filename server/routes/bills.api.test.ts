@@ -232,7 +232,8 @@ describe('the bills import', () => {
         skipInvalid: true,
       });
     await expect(loadWith(',,,,,Loyalty discount,-10,,')).rejects.toThrow('Row 3 cannot be skipped');
-    expect(await loadWith(',,,,,Grand total,30,,')).toMatchObject({ added: 1, rejectedCount: 1 });
+    expect(await loadWith(',,,,,Grand total,30,,')).toMatchObject({ added: 1, rejectedCount: 0 });
+    expect(await loadWith(',,,,,,30,,')).toMatchObject({ unchanged: 1, rejectedCount: 1 });
   });
 
   test('a bill with payments keeps its customer and currency', async () => {

@@ -3,7 +3,8 @@ import { Bill, BillDetail } from '../../src/shared/contract/bills';
 import { Id, IdParams, Language, listOf, PageQuery } from '../../src/shared/contract/common';
 import { requirePermission } from '../services/accounts/caller';
 import { listBills, ownBill, readBill } from '../services/bills/bills';
-import { billOfLink } from '../services/bills/pdf-link';
+import { pdfOf } from '../services/bills/pdf/pdf';
+import { billOfLink } from '../services/bills/pdf/pdf-link';
 import { rowId } from '../utils/ids';
 import { callerOf } from './http/access';
 import type { Routes } from './http/api';
@@ -56,9 +57,7 @@ export const billsRoutes: Routes = (api, context) => {
       const bill = await (request.caller
         ? ownBill(context, request.caller.accountId, id)
         : billOfLink(context, id, link));
-      // The PDF library is slow to load, and most runs of the command never need it.
-      const { renderBill } = await import('../services/bills/pdf');
-      const pdf = await renderBill(context, bill, language);
+      const pdf = await pdfOf(context, bill, language);
       return reply
         .type('application/pdf')
         .header('content-disposition', `inline; filename="${bill.number.replace(/[^\w-]+/g, '_')}.pdf"`)

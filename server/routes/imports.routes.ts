@@ -1,11 +1,13 @@
 import { PassThrough } from 'node:stream';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Id, IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
 import { kindOfImport, listImports, undoImport } from '../services/imports/history';
 import { kindFor } from '../services/imports/kinds';
 import { IMPORT_LIMITS } from '../services/imports/limits';
 import { ImportOptions } from '../services/imports/options';
+import { withPreset } from '../services/imports/presets';
+import { previewFile } from '../services/imports/preview';
 import { tooLarge } from '../services/imports/readers/source';
 import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../services/imports/progress';
 import {
@@ -15,7 +17,7 @@ import {
   readRecord,
   writeRecord,
 } from '../services/imports/records';
-import { ImportRecord, ImportResult } from '../../src/shared/contract/imports';
+import { ImportPreview, ImportRecord, ImportResult } from '../../src/shared/contract/imports';
 import { runImport } from '../services/imports/run-import';
 import { SECOND } from '../utils/durations';
 import { rowId } from '../utils/ids';
@@ -23,6 +25,7 @@ import { outageOf } from '../utils/outage';
 import { Refusal } from '../utils/refusal';
 import { staffOf, type Access } from './http/access';
 import type { Api, Routes } from './http/api';
+import { importPresetsRoutes } from './import-presets.routes';
 
 /** Each kind then asks for its own scope. */
 const access: Access = { admin: ['customers', 'billing', 'content'] };
@@ -70,6 +73,12 @@ async function withProgress<T>(
   return reply as unknown as T;
 }
 
+function uploadOf(request: FastifyRequest): AsyncIterable<Uint8Array> {
+  const { uploadBytes } = IMPORT_LIMITS;
+  if (Number(request.headers['content-length']) > uploadBytes) throw tooLarge('The file', uploadBytes);
+  return request.raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Uint8Array>;
+}
+
 const fileRoutes: Routes = (api, context) => {
   // The handler reads the body itself, whatever type the client claims.
   api.removeAllContentTypeParsers();
@@ -86,25 +95,40 @@ const fileRoutes: Routes = (api, context) => {
         response: { 200: ImportResult },
       },
     },
-    (request, reply) => {
+    async (request, reply) => {
       const staff = staffOf(request);
       const kind = kindFor(staff, request.params.kind);
-      const { uploadBytes } = IMPORT_LIMITS;
-      if (Number(request.headers['content-length']) > uploadBytes) throw tooLarge('The file', uploadBytes);
-
+      const upload = uploadOf(request);
       const leaving = new AbortController();
       reply.raw.once('close', () =>
         leaving.abort(new Refusal('invalid', 'import-abandoned', 'The client has gone.')),
       );
-      const upload = request.raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Uint8Array>;
+      const options = await withPreset(context, kind, request.query);
       return withProgress(reply, (onProgress) =>
         runImport(context, kind, upload, {
           actor: staff.name,
-          options: request.query,
+          options,
           signal: leaving.signal,
           onProgress,
         }),
       );
+    },
+  );
+
+  api.post(
+    '/admin/v1/imports/:kind/preview',
+    {
+      config: { access, replay: false },
+      schema: {
+        summary: "Show the file's first rows, and how its columns would be matched",
+        params: KindParams,
+        querystring: ImportOptions,
+        response: { 200: ImportPreview },
+      },
+    },
+    async (request) => {
+      const kind = kindFor(staffOf(request), request.params.kind);
+      return previewFile(context, kind, uploadOf(request), await withPreset(context, kind, request.query));
     },
   );
 };
@@ -222,7 +246,7 @@ const recordRoutes: Routes = (api, context) => {
 };
 
 export const importsRoutes: Routes = async (api, context) => {
-  for (const routes of [fileRoutes, historyRoutes, recordRoutes]) {
+  for (const routes of [fileRoutes, historyRoutes, recordRoutes, importPresetsRoutes]) {
     await api.register(async (scope: Api) => routes(scope, context));
   }
 };

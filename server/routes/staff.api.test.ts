@@ -1,5 +1,5 @@
 import { afterEach, expect, test } from 'vitest';
-import { pdfLink } from '../services/bills/pdf-link';
+import { pdfLink } from '../services/bills/pdf/pdf-link';
 import { runChecks } from '../services/operations/doctor';
 import { findBill } from '../storage/bills/bills.queries';
 import { addBill } from '../testing/test-bills';

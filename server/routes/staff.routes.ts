@@ -9,7 +9,7 @@ import {
   OperatorEvent,
 } from '../../src/shared/contract/admin';
 import { Id, IdParams, listOf, NoContent } from '../../src/shared/contract/common';
-import { replaceLinkKey } from '../services/bills/pdf-link';
+import { replaceLinkKey } from '../services/bills/pdf/pdf-link';
 import { issueAdminToken, listAdminTokens, revokeAdminToken } from '../services/staff/admin-tokens';
 import { listAuditLog } from '../services/staff/audit-log';
 import { listEvents, redeliverEvent } from '../services/events/events';

@@ -67,8 +67,11 @@ const RULES: Record<string, string> = {
     GET /admin/v1/payments/{id}; POST /admin/v1/payments/{id}/refunds
     GET /admin/v1/bill-reviews; DELETE /admin/v1/bill-reviews/{id}; GET /admin/v1/balance-changes`,
   erasure: 'POST /admin/v1/customers/{username}/erasure; DELETE /admin/v1/customers/{username}/erasure',
-  'customers billing content': 'GET /admin/v1/imports',
+  'customers billing content':
+    'GET /admin/v1/imports; GET /admin/v1/import-kinds; GET /admin/v1/import-presets',
   'by-kind': `
+    POST /admin/v1/imports/{kind}/preview; GET /admin/v1/import-presets/{kind}/{name}
+    PUT /admin/v1/import-presets/{kind}/{name}; DELETE /admin/v1/import-presets/{kind}/{name}
     POST /admin/v1/imports/{kind}; GET /admin/v1/records/{kind}; POST /admin/v1/records/{kind}
     GET /admin/v1/records/{kind}/{key}; PATCH /admin/v1/records/{kind}/{key}; DELETE /admin/v1/records/{kind}/{key}`,
   orders: `
@@ -113,6 +116,8 @@ export const KIND_SCOPES = {
   subscriptions: 'customers',
   usage: 'customers',
   bills: 'billing',
+  invoices: 'billing',
+  payments: 'billing',
   services: 'content',
   shops: 'content',
   hotspots: 'content',

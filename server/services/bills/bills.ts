@@ -19,7 +19,7 @@ import { statementRowsOf } from '../ledger/statement';
 import { toPayment } from '../payments/payments';
 import { checkOnPayment } from '../payments/polls';
 import type { Context } from '../plumbing/context';
-import { pdfLink } from './pdf-link';
+import { pdfLink } from './pdf/pdf-link';
 
 const PAYMENTS_SHOWN = 20;
 const Position = z.tuple([z.string().regex(/^\d{4}-\d\d$/), z.int()]);

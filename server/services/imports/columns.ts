@@ -1,8 +1,14 @@
+import type { Operator } from '../../../src/shared/contract/operator';
 import { keyword } from './cells/text';
-import type { Fields } from './fields';
+import { isRequired, type Fields } from './fields';
 import type { ImportOptions } from './options';
 import { ImportRefused, quote } from './problems';
 import type { Grid, GridRow } from './readers/grid';
+
+export interface Reading {
+  readonly options: ImportOptions;
+  readonly operator: Operator;
+}
 
 /** Where a file keeps each field. */
 export interface Layout {
@@ -11,6 +17,8 @@ export interface Layout {
   header: string[];
   /** By field, the positions of its columns, best first. A field without a column has none. */
   positions: Map<string, number[]>;
+  /** The columns that staff have turned away, with `--ignore` or an empty `--map`. */
+  declined: Set<number>;
 }
 
 /** The `field=value` pairs of `--map` or `--set`, by the fields' proper names. */
@@ -33,13 +41,23 @@ function positionsOf(names: readonly string[], wanted: string): number[] {
   return names.flatMap((name, position) => (name === wanted && name !== '' ? [position] : []));
 }
 
+interface Choices {
+  mapped: Map<string, string>;
+  /** As keywords. */
+  ignored: Set<string>;
+  /** The operator's, at the end of a header such as "Betrag (EUR)". */
+  currency: RegExp;
+}
+
 function match(
   row: GridRow,
   fields: Fields,
-  mapped: Map<string, string>,
-): Pick<Layout, 'header' | 'positions'> {
+  { mapped, ignored, currency }: Choices,
+): Pick<Layout, 'header' | 'positions' | 'declined'> {
   const header = row.map((cell) => String(cell ?? '').trim());
   const keywords = header.map((name) => keyword(name.slice(0, 200)));
+  const withoutCurrency = header.map((name) => keyword(name.slice(0, 200).replace(currency, '')));
+  const declined = new Set(keywords.flatMap((name, position) => (ignored.has(name) ? [position] : [])));
   const positions = new Map<string, number[]>();
   for (const [field, column] of mapped) {
     const exact = positionsOf(header, column);
@@ -47,20 +65,24 @@ function match(
   }
 
   // A column that has one field's own name is never another's alias.
-  const taken = new Set([...positions.values()].flat());
+  const taken = new Set([...declined, ...[...positions.values()].flat()]);
   const ownNames = new Set(Object.keys(fields).map(keyword));
   for (const [name, { aliases = [], anyColumn }] of Object.entries(fields)) {
-    if (mapped.has(name)) continue;
+    if (mapped.get(name)) continue;
     const others = aliases.map(keyword).filter((alias) => !ownNames.has(alias));
     const candidates = [keyword(name), ...others]
-      .map((wanted) => positionsOf(keywords, wanted).filter((position) => !taken.has(position)))
+      .map((wanted) => positionsOf(withoutCurrency, wanted).filter((position) => !taken.has(position)))
       .filter((found) => found.length > 0);
     const best = candidates[0] ?? [];
+    if (mapped.has(name)) {
+      for (const position of best) declined.add(position);
+      continue;
+    }
     const exact = best.filter((position) => header[position] === name);
     const chosen = exact.length > 0 ? exact : best;
     positions.set(name, anyColumn ? [...new Set([...chosen, ...candidates.flat()])] : chosen);
   }
-  return { header, positions };
+  return { header, positions, declined };
 }
 
 function score({ positions }: Layout): number {
@@ -88,18 +110,32 @@ export function listColumns(names: readonly string[]): string {
   );
 }
 
-/** Finds the separator or sheet, and the header below any title: the row that names the most fields. */
-export function findLayout(grids: Grid[], fields: Fields, options: ImportOptions): Layout {
-  const mapped = byField(options.map, fields, '--map');
-  const given = byField(options.set, fields, '--set');
+/** Each separator or sheet with each row that could be its header, those that name the most fields first. */
+export function rankLayouts(
+  grids: Grid[],
+  fields: Fields,
+  { options, operator }: Reading,
+): [Layout, ...Layout[]] {
+  const choices = {
+    mapped: byField(options.map, fields, '--map'),
+    ignored: new Set(options.ignore.map(keyword)),
+    currency: new RegExp(`(?<=\\S)[ _(\\[]+(in )?${operator.currency}[)\\]]?$| in €$`, 'i'),
+  };
   const ranked = chooseSheets(grids, options.sheet)
     .flatMap((grid) =>
-      grid.top.map((row, headerIndex) => ({ grid, headerIndex, ...match(row, fields, mapped) })),
+      grid.top.map((row, headerIndex) => ({ grid, headerIndex, ...match(row, fields, choices) })),
     )
     .sort((a, b) => score(b) - score(a) || (score(a) === 0 ? filled(b) - filled(a) : 0));
-  const [layout] = ranked;
+  const [layout, ...others] = ranked;
   if (!layout || filled(layout) === 0) throw new ImportRefused('The file is empty. Export it again.');
+  return [layout, ...others];
+}
 
+/** The best layout, if it has what the kind needs and no sheet rivals it. */
+export function chooseLayout(ranked: [Layout, ...Layout[]], fields: Fields, options: ImportOptions): Layout {
+  const mapped = byField(options.map, fields, '--map');
+  const given = byField(options.set, fields, '--set');
+  const [layout] = ranked;
   const { header, positions, grid } = layout;
   const has = `The file has: ${listColumns(header)}.`;
   const missing: string[] = [];
@@ -114,9 +150,8 @@ export function findLayout(grids: Grid[], fields: Fields, options: ImportOptions
         `Columns ${first + 1} and ${second + 1} both stand for ${name}. Rename or remove one.`,
       );
     }
-    const isNeeded = field.neededWithout ? !positions.get(field.neededWithout)?.length : !field.optional;
-    if (first === undefined && isNeeded && field.default === undefined && !given.has(name))
-      missing.push(name);
+    const isNeeded = field.neededWithout ? !positions.get(field.neededWithout)?.length : isRequired(field);
+    if (first === undefined && isNeeded && !given.has(name)) missing.push(name);
   }
   if (missing[0] !== undefined) {
     throw new ImportRefused(
@@ -131,4 +166,10 @@ export function findLayout(grids: Grid[], fields: Fields, options: ImportOptions
     );
   }
   return layout;
+}
+
+/** The named columns that no field reads, and that staff have not turned away. */
+export function unusedColumns({ header, positions, declined }: Layout): { name: string; position: number }[] {
+  const known = new Set([...declined, ...[...positions.values()].flat()]);
+  return header.flatMap((name, position) => (name === '' || known.has(position) ? [] : [{ name, position }]));
 }

@@ -7,6 +7,8 @@ export interface Field<T = unknown> {
   readonly optional?: true;
   /** An optional field's column is still needed in a file that lacks this other one. */
   readonly neededWithout?: string;
+  /** For an optional field whose column must be there all the same. */
+  readonly needsColumn?: true;
   /** What a missing column or an empty cell means, written as in a file. */
   readonly default?: string;
   /** Other headers, best first. Case, accents, spaces and punctuation never matter. */
@@ -15,6 +17,10 @@ export interface Field<T = unknown> {
   readonly anyColumn?: true;
   /** Never quoted in a message, nor shown by the admin API. */
   readonly secret?: true;
+}
+
+export function isRequired(field: Field): boolean {
+  return field.needsColumn ?? (!field.optional && field.default === undefined);
 }
 
 export type Fields = Readonly<Record<string, Field>>;

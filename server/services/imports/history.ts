@@ -11,7 +11,7 @@ import type { Context } from '../plumbing/context';
 import type { Staff } from '../staff/staff';
 import { announceChange, withStaging } from './change';
 import { mainTarget, type ImportKind } from './kind';
-import { kindFor, KINDS } from './kinds';
+import { kindFor, KINDS, kindsFor } from './kinds';
 import { IMPORT_LIMITS } from './limits';
 import type { ImportRecord } from '../../../src/shared/contract/imports';
 
@@ -29,7 +29,7 @@ export async function listImports(
   staff: Staff,
   { cursor, limit }: PageQuery,
 ): Promise<List<ImportRecord>> {
-  const kinds = KINDS.filter(({ scope }) => staff.scopes.includes(scope)).map(({ name }) => name);
+  const kinds = kindsFor(staff).map(({ name }) => name);
   const rows = await selectImports(context.db, kinds, readCursor(cursor, z.int()), limit + 1);
   return toPage(rows, limit, ({ id }) => id, toImportRecord);
 }

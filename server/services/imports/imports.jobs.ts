@@ -1,3 +1,4 @@
+import { deleteUnusedOriginals } from '../../storage/bills/originals.queries';
 import { deleteImportsBefore } from '../../storage/imports/imports.queries';
 import { dropStagingBefore } from '../../storage/imports/staging';
 import { after, DAY, HOUR } from '../../utils/durations';
@@ -16,4 +17,10 @@ export const pruneImports: Job = {
   },
 };
 
-export const importsJobs: Job[] = [pruneImports];
+export const pruneOriginals: Job = {
+  name: 'prune-originals',
+  cron: '53 3 * * *',
+  run: ({ db }) => deleteUnusedOriginals(db),
+};
+
+export const importsJobs: Job[] = [pruneImports, pruneOriginals];

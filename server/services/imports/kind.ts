@@ -14,6 +14,8 @@ import type { Target } from '../../storage/imports/target';
 export interface RecordAccess {
   /** The fields that name a record in a URL. */
   readonly key: readonly string[];
+  /** Shown fields that a change leaves out unless it names them, since repeating one would be news. */
+  readonly statements?: readonly string[];
   /** A condition on `t`, from those fields as the URL has them. */
   find(key: readonly string[], operator: Operator): Sql;
   /** `t` as jsonb, with whatever `show` needs from other tables. */

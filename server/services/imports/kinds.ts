@@ -4,6 +4,7 @@ import { billsImports } from '../bills/bills.imports';
 import { contestsImports } from '../contests/contests.imports';
 import { faqsImports } from '../faqs/faqs.imports';
 import { servicesImports } from '../services/services.imports';
+import { paymentsImports } from '../payments/payments.imports';
 import { placesImports } from '../places/places.imports';
 import { requireScope, type Staff } from '../staff/staff';
 import { tvImports } from '../tv/tv.imports';
@@ -15,6 +16,7 @@ import { quote } from './problems';
 export const KINDS: readonly ImportKind[] = [
   ...accountsImports,
   ...billsImports,
+  ...paymentsImports,
   ...servicesImports,
   ...usageImports,
   ...placesImports,
@@ -22,6 +24,10 @@ export const KINDS: readonly ImportKind[] = [
   ...faqsImports,
   ...contestsImports,
 ];
+
+export function kindsFor(staff: Staff): ImportKind[] {
+  return KINDS.filter(({ scope }) => staff.scopes.includes(scope));
+}
 
 /** The kind of that name, if these staff may touch it. */
 export function kindFor(staff: Staff, name: string): ImportKind {

@@ -13,10 +13,12 @@ export const IMPORT_LIMITS = {
   columns: 2000,
   /** Places are compared with each other in memory. */
   placeRows: 250_000,
+  invoices: { files: 200_000, fileBytes: 32 * MEGABYTE, depth: 32, elements: 500_000 },
   titleRows: 50,
   listedRows: 1000,
   /** `--replace` needs `--force` to remove more than this share. */
   removedPercent: 30,
+  presets: 100,
   historyDays: 90,
   /** In one server process. Further imports wait their turn. */
   atOnce: 3,

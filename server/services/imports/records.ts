@@ -154,11 +154,18 @@ async function tryChange(
     if (!isDeepStrictEqual(await readRecord(context, kind, key, trx), current)) throw new Overtaken();
     await kind.match?.(trx, run);
   };
+  const unsaid = Object.fromEntries((accessOf(kind).statements ?? []).map((name) => [name, undefined]));
   const afterChange: ImportKind['afterChange'] = async (trx, ...rest) => {
     await kind.afterChange?.(trx, ...rest);
     await tellOfCorrection(context, trx, kind, current, await readRecord(context, kind, key, trx));
   };
-  return writeRecord(context, { ...kind, match, afterChange }, actor, { ...current, ...fields }, true);
+  return writeRecord(
+    context,
+    { ...kind, match, afterChange },
+    actor,
+    { ...current, ...unsaid, ...fields },
+    true,
+  );
 }
 
 /** Changes in one process queue up, which spares them overtaking each other. */

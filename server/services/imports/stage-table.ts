@@ -7,11 +7,13 @@ import { IMPORT_LIMITS } from './limits';
 import { ImportRefused, quote, type RowProblem } from './problems';
 import type { ImportRun } from './run';
 import { TableReader } from './table-reader';
+import { watchUnusedColumns, type Vigilance } from './unused-columns';
 
 const NAMES_A_TOTAL = /total|\bsum\b|summe|gesamt/i;
 
 interface Spec extends TableShape {
   readonly fields: StoredFields;
+  vigilance?(has: (field: string) => boolean): Vigilance;
   refine?(row: Record<string, unknown>, run: ImportRun): RowProblem | undefined;
 }
 
@@ -40,11 +42,18 @@ async function loadRows(run: ImportRun, spec: Spec): Promise<void> {
     if (stored && !reader.has(name)) run.absent.add(stored);
   }
 
+  const watch =
+    spec.vigilance &&
+    watchUnusedColumns(
+      reader.unused,
+      spec.vigilance((name) => reader.has(name)),
+    );
   const types = Object.fromEntries(fields.map(([name, { type }]) => [stagedColumn(name), type.sql]));
   const writer = await run.staging.create(ROWS, { row: 'integer', problem: 'text', ...types });
   for await (const batch of reader.batches()) {
     await writer.write(
       batch.map(({ row, cells, values, problem }) => {
+        watch?.(row, cells);
         const refusal = problem === null ? spec.refine?.(values, run) : undefined;
         const reason = refusal ? reader.describe(refusal.field, cells, refusal.reason) : problem;
         if (reason)

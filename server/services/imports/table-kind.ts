@@ -5,6 +5,7 @@ import type { RowProblem } from './problems';
 import type { ImportRun } from './run';
 import { stageTable } from './stage-table';
 import { recordAccess, type ShowRecord } from './table-records';
+import type { Vigilance } from './unused-columns';
 
 export interface TableKindSpec<F extends StoredFields>
   extends TableShape, Omit<ImportKind, 'targets' | 'stage' | 'records' | 'fields'> {
@@ -12,6 +13,8 @@ export interface TableKindSpec<F extends StoredFields>
   readonly key: readonly (keyof F & string)[];
   /** Checks a valid row across its fields, or fills some in. */
   refine?(row: RowOf<F>, run: ImportRun): RowProblem<keyof F & string> | undefined;
+  /** For a kind that moves money: which of a file's other columns must not be passed over. */
+  vigilance?(has: (field: keyof F & string) => boolean): Vigilance;
   readonly show?: ShowRecord;
 }
 

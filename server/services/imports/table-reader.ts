@@ -1,9 +1,18 @@
 import type { Operator } from '../../../src/shared/contract/operator';
 import type { Cell, CellContext, Convention } from './cells/cell-type';
-import { byField, findLayout, listColumns, type Layout } from './columns';
+import { keyword } from './cells/text';
+import {
+  byField,
+  chooseLayout,
+  listColumns,
+  rankLayouts,
+  unusedColumns,
+  type Layout,
+  type Reading,
+} from './columns';
 import type { Field, Fields, RowOf } from './fields';
 import { IMPORT_LIMITS } from './limits';
-import type { ImportOptions } from './options';
+import { meaningsOf, type ImportOptions } from './options';
 import { formatCount } from '../../utils/wording';
 import { Ambiguous, ImportRefused, Invalid, quote } from './problems';
 import type { GridRow } from './readers/grid';
@@ -50,15 +59,18 @@ function cellOf(column: Column, cells: GridRow): Cell | undefined {
 /** Reads CSV, TSV, XLSX, GeoJSON or JSON as typed rows of a kind's fields. */
 export class TableReader<F extends Fields> {
   private readonly columns: Column[];
+  /** A kind may know many more fields than a file has. */
+  private readonly spoken: Column[];
+  private readonly blank: Record<string, unknown>;
   private hasSurveyed = false;
 
   static async open<F extends Fields>(
     source: Source,
     fields: F,
-    { options, operator }: { options: ImportOptions; operator: Operator },
+    { options, operator }: Reading,
   ): Promise<TableReader<F>> {
     return new TableReader<F>(
-      findLayout(await openGrids(source), fields, options),
+      chooseLayout(rankLayouts(await openGrids(source), fields, { options, operator }), fields, options),
       fields,
       options,
       operator,
@@ -72,6 +84,7 @@ export class TableReader<F extends Fields> {
     operator: Operator,
   ) {
     const given = byField(options.set, fields, '--set');
+    const meanings = meaningsOf(options, keyword);
     this.columns = Object.entries(fields).map(([name, field]) => {
       const flag = field.type.ambiguity?.flag;
       const implied = layout.grid.isKeyed && flag === 'decimalMark' ? '.' : undefined;
@@ -84,10 +97,13 @@ export class TableReader<F extends Fields> {
           operator,
           timeZone: options.timeZone ?? operator.timeZone,
           convention: (flag && options[flag]) ?? implied,
+          meanings,
           row: {},
         },
       };
     });
+    this.spoken = this.columns.filter(({ name }) => this.has(name));
+    this.blank = Object.fromEntries(this.columns.map(({ name }) => [name, null]));
   }
 
   /** Whether a column, `--set` or a default speaks for the field. */
@@ -101,10 +117,18 @@ export class TableReader<F extends Fields> {
     return listColumns(this.layout.header);
   }
 
+  get unused(): { name: string; position: number }[] {
+    return unusedColumns(this.layout);
+  }
+
+  /** The header of a field's column, else the field's name. */
+  headerOf(name: keyof F & string): string {
+    return this.layout.header[this.layout.positions.get(name)?.[0] ?? -1] ?? name;
+  }
+
   /** So that a misspelt optional column does not go unnoticed. */
   notes(): string[] {
-    const used = new Set(this.columns.flatMap(({ positions }) => positions));
-    const unused = listColumns(this.layout.header.filter((_, position) => !used.has(position)));
+    const unused = listColumns(this.unused.map(({ name }) => name));
     return unused ? [`Columns not used: ${unused}.`] : [];
   }
 
@@ -120,6 +144,10 @@ export class TableReader<F extends Fields> {
     return cell === undefined || column.field.secret
       ? `${place} ${reason}.`
       : `${place}: ${quote(cell)} ${reason}.`;
+  }
+
+  describeEmpty(name: keyof F & string, cells: GridRow): string {
+    return this.describe(name, cells, this.emptyReason(name, cells));
   }
 
   async *batches(): AsyncGenerator<ReadRow<F>[]> {
@@ -161,7 +189,7 @@ export class TableReader<F extends Fields> {
 
   /** Undefined when a value is ambiguous and the rest of its column has not been asked yet. */
   private read(row: number, cells: GridRow): ReadRow<F> | undefined {
-    const values: Record<string, unknown> = {};
+    const values = { ...this.blank };
     const width = this.layout.header.length;
     let problem: string | null = null;
     if (
@@ -171,12 +199,11 @@ export class TableReader<F extends Fields> {
       problem = `The row has ${cells.length} cells and the header ${width}. Put quotation marks around values that hold the separator.`;
     }
 
-    for (const column of this.columns) {
+    for (const column of this.spoken) {
       const { name, field, context } = column;
       const cell = cellOf(column, cells);
-      values[name] = null;
       if (cell === undefined) {
-        if (!field.optional) problem ??= this.describe(name, cells, this.emptyReason(name, cells));
+        if (!field.optional) problem ??= this.describeEmpty(name, cells);
         continue;
       }
       context.row = values;

@@ -40,6 +40,17 @@ const Environment = z.object({
   TELECARE_GATEWAY_HEADER: z.string().toLowerCase().optional(),
   TELECARE_LISTINGS_URL: webUrl.optional(),
   TELECARE_LISTINGS_ALLOW_HTTP: z.stringbool().default(false),
+  INVOICE_ARCHIVE_URL: secureUrl
+    .refine(
+      (url) =>
+        url.includes('{number}') && /^\w+:\/\/[^/{}]+\/([^{}]|\{(number|username|period|year)\})+$/.test(url),
+      'must have {number} after the host, and may have {username}, {period} and {year}',
+    )
+    .optional(),
+  INVOICE_ARCHIVE_AUTHORIZATION: z
+    .string()
+    .regex(/^[ -~]+$/, 'must be the value of a header, such as Bearer and a token')
+    .optional(),
   PWNED_PASSWORDS_URL: baseUrl.optional(),
   SMTP_URL: serverUrl('smtp').optional(),
   MAILBOX_IMAP_URL: serverUrl('imap').optional(),
@@ -72,6 +83,7 @@ const NEEDS: [keyof Settings, keyof Settings][] = [
   ['TELECARE_WEBHOOK_URL', 'TELECARE_WEBHOOK_SECRET'],
   ['TELECARE_GATEWAY_HEADER', 'TELECARE_GATEWAY_ADDRESSES'],
   ['TELECARE_GATEWAY_ADDRESSES', 'TELECARE_GATEWAY_HEADER'],
+  ['INVOICE_ARCHIVE_AUTHORIZATION', 'INVOICE_ARCHIVE_URL'],
   ['MAILBOX_IMAP_URL', 'MAILBOX_SMTP_URL'],
   ['MAILBOX_SMTP_URL', 'MAILBOX_IMAP_URL'],
 ];

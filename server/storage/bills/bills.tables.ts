@@ -13,6 +13,8 @@ export interface BillsTables {
     total: number;
     paidElsewhere: Generated<number>;
     lines: Charge[];
+    /** The hash of the operator's own PDF. */
+    original: string | null;
     /** From here to `importedAt`, what the export says; `LedgerBill` has their meanings. */
     carried: number | null;
     issueDate: string | null;
@@ -32,5 +34,6 @@ export interface BillsTables {
     /** The finding that staff have dismissed. Another one lists the bill again. */
     reviewedAs: string | null;
   };
+  billOriginals: { hash: string; part: number; bytes: Uint8Array };
   billLinkKey: { secret: string };
 }

@@ -1,4 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
+import type { ImportReading } from '../../../src/shared/contract/imports';
 
 interface ImportsTable {
   id: Generated<number>;
@@ -19,8 +20,17 @@ interface ImportsTable {
 
 export type ImportRow = Selectable<ImportsTable>;
 
+export interface PresetRow {
+  kind: string;
+  name: string;
+  reading: ImportReading;
+  updatedAt: Date;
+  updatedBy: string;
+}
+
 export interface ImportsTables {
   imports: ImportsTable;
+  importPresets: PresetRow;
   /** Its other columns follow each kind's table, so only the SQL in this folder reads them. */
   importChanges: { importId: number };
 }

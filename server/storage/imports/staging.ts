@@ -39,7 +39,11 @@ export class Staging {
   }
 
   /** `columns` gives each column's PostgreSQL type. */
-  async create(name: string, columns: Readonly<Record<string, string>>): Promise<StagedWriter> {
+  async create(
+    name: string,
+    columns: Readonly<Record<string, string>>,
+    batchRows = BATCH_ROWS,
+  ): Promise<StagedWriter> {
     const { db } = this.context;
     const definitions = Object.entries(columns).map(
       ([column, type]) => sql`${sql.id(column)} ${sql.raw(type)}`,
@@ -47,6 +51,11 @@ export class Staging {
     this.names.add(name);
     await sql`create unlogged table ${this.table(name)} (${sql.join(definitions)})`.execute(db);
 
+    return this.appendTo(name, Object.keys(columns), batchRows);
+  }
+
+  appendTo(name: string, columns: readonly string[], batchRows = BATCH_ROWS): StagedWriter {
+    const { db } = this.context;
     let batch: (readonly unknown[])[] = [];
     // The database loads earlier batches while the caller parses the next.
     const flush = async (): Promise<void> => {
@@ -56,7 +65,7 @@ export class Staging {
       const copy = copyRows(
         this.context.engine,
         `${SCHEMA}.${this.prefix}_${name}`,
-        Object.keys(columns),
+        columns,
         rows as CopyValue[][],
       );
       // A failure is met when its turn comes to be awaited.
@@ -65,7 +74,7 @@ export class Staging {
     };
     return {
       write: async (rows) => {
-        for (const row of rows) if (batch.push(row) >= BATCH_ROWS) await flush();
+        for (const row of rows) if (batch.push(row) >= batchRows) await flush();
       },
       close: async () => {
         await flush();

@@ -71,6 +71,8 @@ export const Operator = z.strictObject({
     .strictObject({
       /** Mollie's method ids. Slow ones, such as bank transfer, hold a bill in `processing` for days. */
       methods: z.array(z.string().min(1)).min(1).default(['creditcard', 'ideal', 'bancontact']),
+      /** For a bill that names no due date: the days from its issue. */
+      termDays: z.int().min(0).max(365).default(14),
     })
     .prefault({}),
   notifications: z

@@ -12,6 +12,8 @@ export interface CellContext {
   /** For times written without a zone. */
   readonly timeZone: string;
   convention?: Convention;
+  /** From `--means`, by keyword. */
+  readonly meanings?: ReadonlyMap<string, string>;
   /** The fields of this row that are declared before this one. */
   row: Readonly<Record<string, unknown>>;
 }

@@ -44,7 +44,7 @@ describe('money', () => {
     [0.1 + 0.2, 30],
   ])('%s is %i cents', (cell, cents) => expect(parse(money(), cell)).toBe(cents));
 
-  test.each(['$5', '0.005', '1,23,4', '12 50', 'NaN', 'about 5', '--5', '.', '1e99', '5 CR'])(
+  test.each(['$5', '0.005', '1,23,4', '12 50', 'NaN', 'about 5', '--5', '.', '1e99', '5 XR'])(
     '%s is rejected',
     (cell) => expect(parse(money(), cell)).toBeInstanceOf(Invalid),
   );

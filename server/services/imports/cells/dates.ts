@@ -9,6 +9,7 @@ const DAY_THEN_NAME = /^(?:\p{L}+,? )?(\d{1,2})(?:st|nd|rd|th|\.)?[ -]?(\p{L}+)\
 const NAME_THEN_DAY = /^(?:\p{L}+,? )?(\p{L}+)\.? (\d{1,2})(?:st|nd|rd|th)?,? (\d{4})$/u;
 const WITH_TIME =
   /^(.+?)(?:T|,? )(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(am|pm)? ?(Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?$/i;
+const END_OF_RANGE = /(?<=\d{4}|\d{4}-\d\d-\d\d)(?: (?:[-–]|to|bis) |[-–](?=\d\d?[./]\d\d?[./]))\d.*$/;
 const NOT_A_DAY = new Invalid('is not a date. Write it as YYYY-MM-DD');
 const NOT_A_MONTH = new Invalid('is not a month. Write it as YYYY-MM');
 
@@ -87,14 +88,14 @@ export const day: CellType<string> = {
   parse: (cell, { convention }) => readDay(withoutTime(plain(cell)), convention),
 };
 
-/** A month, as `YYYY-MM`. Spreadsheets turn one into its first day, so a whole date gives its month. */
+/** A month, as `YYYY-MM`. Spreadsheets turn one into its first day, so a whole date gives its month, and a range that of its start. */
 export const month: CellType<string> = {
   sql: 'text',
   ambiguity: DATE_ORDER,
   parse(cell, { convention }) {
     // As a number, 2026.10 and 2026.1 are the same.
     if (typeof cell === 'number' && !Number.isInteger(cell)) return NOT_A_MONTH;
-    const text = plain(cell);
+    const text = plain(cell).replace(END_OF_RANGE, '');
     const { year, name } =
       (
         /^(?<year>\d{4})(?:[-/. ]|(?=\d\d$))(?<name>\d\d?|\p{L}+)$/u.exec(text) ??

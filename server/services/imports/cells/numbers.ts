@@ -6,6 +6,7 @@ const SIMPLE = /^-?\d+(?:\.\d{1,2})?$/;
 const EXPONENT = /^(\d+)(?:[.,](\d+))?e([+-]?\d{1,2})$/i;
 const WITH_POINT = /^(\d*|[1-9]\d{0,2}(?:(?:,\d{2,3})*,\d{3}|(?:[ '’]\d{3})+))(?:\.(\d+))?$/;
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(?:(?:\.\d{3})+|(?:[ '’]\d{3})+))(?:,(\d+))?$/;
+const SIDE_MARK = /^[cd]r\.? ?|\s*(?:[cd]r\.?|soll|haben|[sh])$/i;
 const NOT_A_NUMBER = new Invalid('is not a number. Write digits, such as 1234.50');
 const TOO_LONG = 60;
 
@@ -131,9 +132,9 @@ const MAX_MINOR = 1e12;
 
 /**
  * An exact amount in minor units. Its currency is the row's `currency` field, which must be declared
- * first, or else the operator's.
+ * first, or else the operator's. A mark such as `CR` or `H` gives it `creditSign`, and `DR` or `S` the other.
  */
-export function money({ negative = true } = {}): CellType<number> {
+export function money({ negative = true, creditSign = -1 } = {}): CellType<number> {
   const currencyOf = (row: Readonly<Record<string, unknown>>, fallback: string): string =>
     typeof row['currency'] === 'string' ? row['currency'] : fallback;
   return {
@@ -143,7 +144,9 @@ export function money({ negative = true } = {}): CellType<number> {
     parse(cell, { row, operator, convention }) {
       const currency = currencyOf(row, operator.currency);
       const isBare = typeof cell === 'number' || SIMPLE.test(cell);
-      const decimal = readDecimal(isBare ? cell : cell.replace(currencySigns(currency), ''), convention);
+      const unmarked = isBare ? cell : cell.replace(currencySigns(currency), ' ').trim();
+      const side = isBare ? null : SIDE_MARK.exec(String(unmarked));
+      const decimal = readDecimal(side ? String(unmarked).replace(SIDE_MARK, '') : unmarked, convention);
       if (decimal === NOT_A_NUMBER) {
         return new Invalid(
           `is not an amount in ${currency}. Write digits, such as ${toDecimal(123450, currency)}`,
@@ -153,10 +156,12 @@ export function money({ negative = true } = {}): CellType<number> {
       if (Math.abs(Number(decimal)) * 10 ** currencyDecimals(currency) > MAX_MINOR) {
         return new Invalid('is too large for an amount. Check the column');
       }
-      const minor = parseMinor(decimal, currency);
-      if (minor === undefined) {
+      const written = parseMinor(decimal, currency);
+      if (written === undefined) {
         return new Invalid(`is not exact in ${currency}. Round it to ${currencyDecimals(currency)} decimals`);
       }
+      const isCredit = side && /^[ch]/i.test(side[0].trim());
+      const minor = side ? (isCredit ? Math.abs(written) : -written) * creditSign || 0 : written;
       return minor < 0 && !negative ? new Invalid('is negative. Write 0 or more') : minor;
     },
     show: (stored, record, operator) => toDecimal(Number(stored), currencyOf(record, operator.currency)),

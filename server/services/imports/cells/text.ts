@@ -4,7 +4,7 @@ import { TimeZone } from '../../../../src/shared/contract/operator';
 import { fold } from '../../../../src/utils/fold';
 import { textLength } from '../../../../src/utils/text-length';
 import { canonicalLineNumber } from '../../../utils/line-number';
-import { Invalid } from '../problems';
+import { Invalid, quote } from '../problems';
 import type { Cell, CellType } from './cell-type';
 
 const PLAIN = /^[!-~]+(?: [!-~]+)*$/;
@@ -75,8 +75,19 @@ export function oneOf<T extends string>(spellings: Record<T, readonly string[]>)
   const byKeyword = new Map(
     values.flatMap((value) => [value, ...spellings[value]].map((word) => [keyword(word), value] as const)),
   );
-  const unknown = new Invalid(`is not known. Write one of: ${values.join(', ')}`);
-  return { sql: 'text', parse: (cell) => byKeyword.get(keyword(String(cell))) ?? unknown };
+  return {
+    sql: 'text',
+    parse(cell, { meanings }) {
+      const word = keyword(String(cell));
+      return (
+        byKeyword.get(keyword(meanings?.get(word) ?? '')) ??
+        byKeyword.get(word) ??
+        new Invalid(
+          `is not known. Write one of: ${values.join(', ')}, or pass --means ${quote(`${cell}=ONE OF THESE`)}`,
+        )
+      );
+    },
+  };
 }
 
 export const boolean: CellType<boolean> = {

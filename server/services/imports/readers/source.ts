@@ -17,6 +17,10 @@ export interface Source {
   bytes(): AsyncGenerator<Uint8Array>;
   /** Decoded by `--encoding`, else by `encoding`, else as UTF-8. */
   text(encoding?: string): AsyncGenerator<string>;
+  /** The upload as it came, for a format that is read out of order. */
+  readonly descriptor: number;
+  /** Such a reader says how far it is, from 0 to 1. This throws once the import is abandoned. */
+  reach(share: number): void;
   /** How much the furthest reader has read, from 0 to 1. */
   progress(): number;
 }
@@ -134,6 +138,11 @@ export async function withSource<T>(
     return await use({
       bytes,
       text: (declared = 'UTF-8') => decode(bytes(), encoding ?? declared),
+      descriptor: file.fd,
+      reach(share) {
+        signal?.throwIfAborted();
+        furthest = share * size;
+      },
       progress: () => furthest / size,
     });
   } finally {

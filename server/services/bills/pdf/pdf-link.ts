@@ -1,12 +1,17 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
-import type { Language } from '../../../src/shared/contract/common';
-import { findBill, readLinkSecret, updateLinkSecret, type BillRow } from '../../storage/bills/bills.queries';
-import { MINUTE, SECOND } from '../../utils/durations';
-import { notFound, Refusal } from '../../utils/refusal';
-import { newToken, sha256 } from '../../utils/tokens';
-import { BILL_TEXTS } from '../../utils/texts/bill.texts';
-import { perServer, type Context } from '../plumbing/context';
+import type { Language } from '../../../../src/shared/contract/common';
+import {
+  findBill,
+  readLinkSecret,
+  updateLinkSecret,
+  type BillRow,
+} from '../../../storage/bills/bills.queries';
+import { MINUTE, SECOND } from '../../../utils/durations';
+import { notFound, Refusal } from '../../../utils/refusal';
+import { newToken, sha256 } from '../../../utils/tokens';
+import { BILL_TEXTS } from '../../../utils/texts/bill.texts';
+import { perServer, type Context } from '../../plumbing/context';
 
 const LINK_LIFE_MS = 5 * MINUTE;
 

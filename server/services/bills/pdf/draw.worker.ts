@@ -1,24 +1,22 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { create, type Font } from 'fontkit';
 import PdfDocument from 'pdfkit';
 import drawSvg from 'svg-to-pdfkit';
-import type { Language } from '../../../src/shared/contract/common';
-import type { Operator } from '../../../src/shared/contract/operator';
-import { byConnection, sumOf } from '../../../src/utils/charges';
-import { formatDay, formatInstant } from '../../../src/utils/dates';
-import { localeFor } from '../../../src/utils/locale';
-import { formatMoney, toDecimal } from '../../../src/utils/money';
-import { readBillHolder, type BillRow } from '../../storage/bills/bills.queries';
-import { readBillSums, type BillSums } from './bills';
-import { MINUTE } from '../../utils/durations';
-import type { Context } from '../plumbing/context';
-import { spend, type Throttle } from '../plumbing/throttle';
-import { PDF_WORDS, type PdfWords } from '../../utils/texts/pdf.texts';
+import type { Language } from '../../../../src/shared/contract/common';
+import type { Operator } from '../../../../src/shared/contract/operator';
+import { byConnection, sumOf } from '../../../../src/utils/charges';
+import { formatDay, formatInstant } from '../../../../src/utils/dates';
+import { localeFor } from '../../../../src/utils/locale';
+import { formatMoney, toDecimal } from '../../../../src/utils/money';
+import type { BillRow } from '../../../storage/bills/bills.queries';
+import type { BillSums } from '../bills';
+import { PDF_WORDS, type PdfWords } from '../../../utils/texts/pdf.texts';
 
-const PDFS: Throttle = { name: 'bill-pdf', limit: 60, windowMs: 5 * MINUTE };
+const FIRST_LIGATURE = 0xfb00;
 /** DejaVu has Latin, Greek, Cyrillic, Armenian and Georgian; PDF's own fonts stop at Western Europe. */
-const FONTS = { text: 'DejaVuSans', bold: 'DejaVuSans-Bold', figure: 'DejaVuSansMono' };
+const FONTS = { text: open('DejaVuSans'), bold: open('DejaVuSans-Bold'), figure: open('DejaVuSansMono') };
 const INK = {
   text: '#11161c',
   quiet: '#515d6b',
@@ -31,6 +29,26 @@ const LEFT = 56;
 const WIDTH = 483;
 const AMOUNT_WIDTH = 120;
 const BOTTOM = 762;
+
+export interface Drawing {
+  operator: Operator;
+  bill: BillRow;
+  sums: BillSums;
+  holder: string;
+  language: Language;
+  now: Date;
+}
+
+/** Parsing a font takes longer than drawing a bill, so it is done once. The PDF library's types lack this form. */
+function open(file: string): Buffer {
+  const font = create(
+    readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${file}.ttf`)),
+  ) as Font;
+  // A glyph that is first met as a part of another, as "a" is of "ä", would not know its letter ever after.
+  for (const codePoint of font.characterSet)
+    if (codePoint < FIRST_LIGATURE) font.glyphForCodePoint(codePoint);
+  return font as unknown as Buffer;
+}
 
 interface Sheet {
   doc: PDFKit.PDFDocument;
@@ -78,7 +96,7 @@ function drawHead(sheet: Sheet, bill: BillRow, holder: string): void {
   doc.y = bottom + 20;
 }
 
-function drawPanel(sheet: Sheet, { balance }: BillSums, now: Date): void {
+function drawPanel(sheet: Sheet, { state }: BillRow, { balance }: BillSums, now: Date): void {
   const { doc, operator, words, locale } = sheet;
   const top = doc.y;
   doc.roundedRect(LEFT, top, WIDTH, 92, 10).fill(INK.text);
@@ -90,7 +108,8 @@ function drawPanel(sheet: Sheet, { balance }: BillSums, now: Date): void {
       .stroke(operator.colours.brand);
   }
   doc.restore();
-  const heading = balance > 0 ? words.owed : balance < 0 ? words.credit : words.settled;
+  const heading =
+    balance > 0 ? words.owed : balance < 0 ? words.credit : state === 'void' ? words.void : words.settled;
   label(sheet, heading, LEFT + 18, top + 16, INK.quietOnPanel);
   pen(sheet, 'figure', 26, INK.onPanel).text(sheet.money(Math.abs(balance)), LEFT + 18, top + 30);
   const asOf = formatInstant(now.getTime(), locale, 'long', operator.timeZone);
@@ -131,22 +150,19 @@ function drawRow(
   sheet.doc.y = top + height;
 }
 
-async function drawLines(sheet: Sheet, bill: BillRow, sums: BillSums): Promise<void> {
+function drawLines(sheet: Sheet, bill: BillRow, sums: BillSums): void {
   const { doc, words } = sheet;
   const groups = byConnection(bill.lines);
   for (const { connection, items } of groups) {
     label(sheet, connection ?? words.account, LEFT, makeRoom(sheet, 60) + 12);
     doc.y += 5;
-    for (const { description, amount } of items) {
-      drawRow(sheet, description, amount);
-      // A bill of thousands of lines must not keep other requests waiting.
-      await nextTurn();
-    }
+    for (const { description, amount } of items) drawRow(sheet, description, amount);
     if (groups.length > 1 && items.length > 1)
       drawRow(sheet, words.subtotal, sumOf(items), 'text', INK.quiet);
   }
   doc.y = makeRoom(sheet, 100) + 12;
   drawRow(sheet, words.total, bill.total, 'bold');
+  if (sums.onEarlierBills) drawRow(sheet, words.onEarlierBills, -sums.onEarlierBills);
   if (sums.paidElsewhere) drawRow(sheet, words.paidElsewhere, -sums.paidElsewhere);
   if (sums.paidInApp) drawRow(sheet, words.paidInApp, -sums.paidInApp);
 }
@@ -165,31 +181,25 @@ function drawFooters(sheet: Sheet, bill: BillRow): void {
   }
 }
 
-export async function renderBill(context: Context, bill: BillRow, language: Language): Promise<Buffer> {
-  await spend(context, PDFS, bill.accountId);
-  const { operator } = context;
-  const sums = await readBillSums(context, bill);
-  const { name } = await readBillHolder(context.db, bill.accountId);
+export default function draw({ operator, bill, sums, holder, language, now }: Drawing): Promise<Buffer> {
   const words = PDF_WORDS[language];
   const locale = localeFor(language, operator.country);
   const doc = new PdfDocument({
     size: 'A4',
     margin: LEFT,
+    font: FONTS.text as unknown as string,
     bufferPages: true,
     lang: language,
     displayTitle: true,
     info: { Title: `${words.title} ${bill.number}`, Author: operator.name },
   });
-  const require = createRequire(import.meta.url);
-  for (const [font, file] of Object.entries(FONTS)) {
-    doc.registerFont(font, require.resolve(`dejavu-fonts-ttf/ttf/${file}.ttf`));
-  }
+  for (const [name, font] of Object.entries(FONTS)) doc.registerFont(name, font);
   const money = (minor: number): string =>
     formatMoney(toDecimal(minor, bill.currency), bill.currency, locale);
   const sheet = { doc, operator, words, locale, money };
-  drawHead(sheet, bill, name);
-  drawPanel(sheet, sums, context.now());
-  await drawLines(sheet, bill, sums);
+  drawHead(sheet, bill, holder);
+  drawPanel(sheet, bill, sums, now);
+  drawLines(sheet, bill, sums);
   drawFooters(sheet, bill);
   doc.end();
   return buffer(doc);
