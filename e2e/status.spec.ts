@@ -1,6 +1,6 @@
 import { importRecords } from '../server/cli/import-client';
 import { addCustomer } from '../server/testing/test-customers';
-import type { StaffReport } from '../src/shared/contract/status';
+import type { StaffReport } from '../src/shared/contract/reports';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
 import { select, signIn } from './support/screens';
 

@@ -1,6 +1,6 @@
 import { AdminRefusal } from '../../server/cli/admin-client';
 import type { Order, OrderResult } from '../../src/shared/contract/orders';
-import type { ReportUpdate, StaffReport } from '../../src/shared/contract/status';
+import type { ReportUpdate, StaffReport } from '../../src/shared/contract/reports';
 import type { BackOffice } from './back-office';
 import type { StandIn, StandInOptions } from './stand-in';
 

@@ -8,6 +8,7 @@ import { ordersCommands } from './orders.commands';
 import { usageCommands } from './usage.commands';
 import { forumCommands } from './forum.commands';
 import { contestsCommands } from './contests.commands';
+import { reportsCommands } from './reports.commands';
 import { statusCommands } from './status.commands';
 import { demoClockCommands } from './demo-clock.commands';
 import { newsCommands } from './news.commands';
@@ -26,6 +27,7 @@ export const COMMANDS: readonly ((program: Command) => void)[] = [
   forumCommands,
   contestsCommands,
   statusCommands,
+  reportsCommands,
   newsCommands,
   staffCommands,
   operationsCommands,

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { DEMO_MAILBOX } from '../../sandbox/stand-ins/mailbox';
 import { AdminScope } from '../../src/shared/contract/admin';
@@ -5,8 +6,6 @@ import { StaffRole } from '../../src/shared/contract/staff';
 import { importRecords } from '../cli/import-client';
 import { openSession } from '../services/sign-in/open-session';
 import { KINDS } from '../services/imports/kinds';
-import { notify } from '../services/notifications/notify';
-import { reportAnswered } from '../services/status/reports.notifications';
 import { insertMembership } from '../storage/accounts/memberships.queries';
 import {
   KEPT_FROM_MANAGERS,
@@ -61,11 +60,19 @@ beforeAll(async () => {
   const question = { category: 'general', title: 'A question', body: 'Is anyone here?' };
   const discussion = await succeed('POST /v1/discussions', token, question);
   await openSession(server.context, server.context.db, owner.id);
-  await notify(server.context, server.context.db, reportAnswered, {
-    to: { personId: owner.id },
-    key: 1,
-    data: { reportId: 1 },
+  const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+  const attachments = [{ name: 'router.png', data: photo.toString('base64') }];
+  const report = await succeed('POST /v1/reports', token, {
+    kind: 'other',
+    topic: 'Router',
+    description: FAULT,
+    attachments,
   });
+  await server.admin.post(`/reports/${report.id}/updates`, { reply: 'Mended', state: 'resolved' });
+  // The table fills every parameter of a path with one id.
+  expect(report.messages[0].attachments[0].id).toBe(report.id);
   await server.deliver();
   const join = (role, line?) => addToHousehold(server.context, owner, role, line);
   household = { manager: await join('manager'), member: await join('member', connections[1]) };
@@ -82,6 +89,7 @@ beforeAll(async () => {
     '/v1/household/people/': spare.id,
     '/v1/household/invitations/': invitations[0].id,
     '/v1/services/{id}/wish': (await succeed('GET /v1/services', household.member.token)).items[0].id,
+    '/v1/reports/': report.id,
     '/v1/notifications/': (await succeed('GET /v1/notifications', token)).items[0].id,
     '/v1/bills/': billId,
     '/v1/payments/': (await succeed(`POST /v1/bills/${billId}/payments`, token)).id,
@@ -93,6 +101,9 @@ beforeAll(async () => {
     '/admin/v1/imports/': undoable.id,
   };
   bodies = {
+    'POST /v1/reports/{id}/messages': { body: 'It blinks again' },
+    'POST /v1/reports/{id}/read': { upTo: '0' },
+    'PUT /v1/reports/{id}/rating': { helped: true },
     'POST /v1/payments': { amount: '1.00' },
     'PUT /v1/household/people/{id}': proof,
     'POST /v1/sessions/{id}/removal': { password: owner.password },

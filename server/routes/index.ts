@@ -17,6 +17,7 @@ import { tvRoutes } from './tv.routes';
 import { faqsRoutes } from './faqs.routes';
 import { forumRoutes } from './forum.routes';
 import { contestsRoutes } from './contests.routes';
+import { reportsRoutes } from './reports.routes';
 import { statusRoutes } from './status.routes';
 import { newsRoutes } from './news.routes';
 import { notificationsRoutes } from './notifications.routes';
@@ -57,6 +58,7 @@ export const ROUTES: readonly Routes[] = [
   forumRoutes,
   contestsRoutes,
   statusRoutes,
+  reportsRoutes,
   newsRoutes,
   notificationsRoutes,
   pushRoutes,

@@ -1,33 +1,36 @@
-import { IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
+import { listOf, NoContent } from '../../src/shared/contract/common';
+import { ReportBunch, ReportLinks } from '../../src/shared/contract/reports';
 import {
+  MyStatus,
   NewNotice,
-  NewReport,
   Notice,
+  NoticeChange,
   NoticeParams,
-  Report,
-  ReportQuery,
-  ReportUpdate,
-  StaffReport,
+  NoticeReach,
+  NoticeScope,
+  PublishedNotice,
+  Resolution,
 } from '../../src/shared/contract/status';
 import type { Context } from '../services/plumbing/context';
+import { listBunches } from '../services/reports/bunches';
 import {
+  changeNotice,
+  linkToNotice,
   listNotices,
+  listPublicNotices,
   publishNotice,
+  readNotice,
   resolveNotice,
   STATUS_CONTENT,
   withdrawNotice,
 } from '../services/status/notices';
-import { answerReport, fileReport, getReport, listReports } from '../services/status/reports';
-import { HOUR } from '../utils/durations';
-import { rowId } from '../utils/ids';
+import { followNotice, previewReach, readMyStatus, unfollowNotice } from '../services/status/reach';
+import { MINUTE } from '../utils/durations';
 import { callerOf, type Access } from './http/access';
 import type { Api, Routes } from './http/api';
 import { sendPublic } from './http/send-encoded';
-import { writeIdOf } from './http/writes';
 
-function noticeRoutes(api: Api, context: Context): void {
-  const access: Access = { admin: ['network', 'support'] };
-
+function customerRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/status',
     {
@@ -35,12 +38,49 @@ function noticeRoutes(api: Api, context: Context): void {
       schema: { summary: 'List outages and planned work', response: { 200: listOf(Notice) } },
     },
     (_request, reply) => {
-      const hour = String(Math.floor(context.now().getTime() / HOUR));
-      return sendPublic(context, reply, { content: STATUS_CONTENT, variant: hour }, () =>
-        listNotices(context),
+      const minute = String(Math.floor(context.now().getTime() / MINUTE));
+      return sendPublic(context, reply, { content: STATUS_CONTENT, variant: minute }, () =>
+        listPublicNotices(context),
       );
     },
   );
+
+  api.get(
+    '/v1/status/mine',
+    {
+      config: { access: 'customer' },
+      schema: { summary: 'List the notices that touch my connections', response: { 200: MyStatus } },
+    },
+    (request) => readMyStatus(context, callerOf(request)),
+  );
+
+  api.put(
+    '/v1/status/:id/following',
+    {
+      config: { access: 'customer', replay: false },
+      schema: { summary: 'Tell me when this is over', params: NoticeParams, response: { 204: NoContent } },
+    },
+    async (request, reply) => {
+      await followNotice(context, callerOf(request), request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  api.delete(
+    '/v1/status/:id/following',
+    {
+      config: { access: 'customer', replay: false },
+      schema: { summary: 'Stop following a notice', params: NoticeParams, response: { 204: NoContent } },
+    },
+    async (request, reply) => {
+      await unfollowNotice(context, callerOf(request), request.params.id);
+      return reply.code(204).send();
+    },
+  );
+}
+
+function staffRoutes(api: Api, context: Context): void {
+  const access: Access = { admin: ['network', 'support'] };
 
   api.get(
     '/admin/v1/notices',
@@ -51,27 +91,68 @@ function noticeRoutes(api: Api, context: Context): void {
     () => listNotices(context),
   );
 
+  api.get(
+    '/admin/v1/notices/:id',
+    {
+      config: { access },
+      schema: { summary: 'Show a notice', params: NoticeParams, response: { 200: Notice } },
+    },
+    (request) => readNotice(context, request.params.id),
+  );
+
+  api.post(
+    '/admin/v1/notice-previews',
+    {
+      config: { access, replay: false },
+      schema: {
+        summary: 'Count whom a notice would touch, and publish nothing',
+        body: NoticeScope,
+        response: { 200: NoticeReach },
+      },
+    },
+    (request) => previewReach(context, request.body),
+  );
+
   api.put(
     '/admin/v1/notices/:id',
     {
       config: { access },
       schema: {
-        summary: 'Publish or update an outage or planned work, under an id of your own',
+        summary: 'Publish or replace an outage or planned work, under an id of your own',
         params: NoticeParams,
         body: NewNotice,
-        response: { 200: Notice },
+        response: { 200: PublishedNotice },
       },
     },
     (request) => publishNotice(context, request.params.id, request.body),
+  );
+
+  api.patch(
+    '/admin/v1/notices/:id',
+    {
+      config: { access },
+      schema: {
+        summary: 'Change some fields of a notice',
+        params: NoticeParams,
+        body: NoticeChange,
+        response: { 200: PublishedNotice },
+      },
+    },
+    (request) => changeNotice(context, request.params.id, request.body),
   );
 
   api.post(
     '/admin/v1/notices/:id/resolution',
     {
       config: { access },
-      schema: { summary: 'Mark a notice as resolved', params: NoticeParams, response: { 200: Notice } },
+      schema: {
+        summary: 'Mark a notice as resolved, and answer the reports that are linked to it',
+        params: NoticeParams,
+        body: Resolution.nullish(),
+        response: { 200: PublishedNotice },
+      },
     },
-    (request) => resolveNotice(context, request.params.id),
+    (request) => resolveNotice(context, request.params.id, request.body ?? {}),
   );
 
   api.delete(
@@ -85,76 +166,38 @@ function noticeRoutes(api: Api, context: Context): void {
       return reply.code(204).send();
     },
   );
-}
-
-function reportRoutes(api: Api, context: Context): void {
-  const access: Access = { admin: ['support'] };
 
   api.post(
-    '/v1/reports',
-    {
-      config: { access: 'customer', replay: false },
-      schema: {
-        summary: 'Report a fault, or question a bill line',
-        body: NewReport,
-        response: { 201: Report },
-      },
-    },
-    async (request, reply) =>
-      reply.code(201).send(await fileReport(context, callerOf(request), writeIdOf(request), request.body)),
-  );
-
-  api.get(
-    '/v1/reports',
-    {
-      config: { access: 'customer' },
-      schema: {
-        summary: 'List my reports, newest first',
-        querystring: PageQuery,
-        response: { 200: listOf(Report) },
-      },
-    },
-    (request) => listReports(context, request.query, callerOf(request)),
-  );
-
-  api.get(
-    '/admin/v1/reports',
+    '/admin/v1/notices/:id/reports',
     {
       config: { access },
       schema: {
-        summary: 'List reports, newest first',
-        querystring: ReportQuery,
-        response: { 200: listOf(StaffReport) },
+        summary: 'Link reports to a notice',
+        params: NoticeParams,
+        body: ReportLinks,
+        response: { 204: NoContent },
       },
     },
-    (request) => listReports(context, request.query),
+    async (request, reply) => {
+      await linkToNotice(context, request.params.id, request.body.reportIds);
+      return reply.code(204).send();
+    },
   );
 
   api.get(
-    '/admin/v1/reports/:id',
-    {
-      config: { access },
-      schema: { summary: 'Show a report', params: IdParams, response: { 200: StaffReport } },
-    },
-    (request) => getReport(context, rowId(request.params.id)),
-  );
-
-  api.post(
-    '/admin/v1/reports/:id/updates',
+    '/admin/v1/report-bunches',
     {
       config: { access },
       schema: {
-        summary: 'Reply to a report, or change its state',
-        params: IdParams,
-        body: ReportUpdate,
-        response: { 200: StaffReport },
+        summary: 'List bunches of fault reports that suggest an outage',
+        response: { 200: listOf(ReportBunch) },
       },
     },
-    (request) => answerReport(context, rowId(request.params.id), request.body),
+    () => listBunches(context),
   );
 }
 
 export const statusRoutes: Routes = (api, context) => {
-  noticeRoutes(api, context);
-  reportRoutes(api, context);
+  customerRoutes(api, context);
+  staffRoutes(api, context);
 };

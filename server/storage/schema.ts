@@ -13,6 +13,7 @@ import type { TvTables } from './tv/tv.tables';
 import type { FaqsTables } from './faqs/faqs.tables';
 import type { ForumTables } from './forum/forum.tables';
 import type { ContestsTables } from './contests/contests.tables';
+import type { ReportsTables } from './reports/reports.tables';
 import type { StatusTables } from './status/status.tables';
 import type { NewsTables } from './news/news.tables';
 import type { NotificationsTables } from './notifications/notifications.tables';
@@ -36,6 +37,7 @@ export type Schema = CoreTables &
   FaqsTables &
   ForumTables &
   ContestsTables &
+  ReportsTables &
   StatusTables &
   NewsTables &
   NotificationsTables &

@@ -6,7 +6,7 @@ const RULES: Record<string, string> = {
     POST /v1/session; POST /v1/password-resets; POST /v1/password-resets/confirmation
     POST /admin/v1/sign-in; POST /admin/v1/sign-in/setup; POST /admin/v1/sign-in/acceptance
     POST /v1/invitations/lookup; POST /v1/invitations/sign-up
-    GET /v1/shops; GET /v1/hotspots; GET /v1/usage; GET /v1/status; POST /v1/webhooks/mollie
+    GET /v1/shops; GET /v1/hotspots; GET /v1/usage; GET /v1/status; GET /v1/support; POST /v1/webhooks/mollie
     GET /v1/channels; GET /v1/channels/{id}/programmes; GET /v1/guide/{day}; GET /v1/sports; GET /v1/movies
     GET /v1/programmes; GET /v1/programmes/search; GET /v1/programmes/{id}
     GET /v1/faqs; GET /v1/forum/terms; GET /v1/contests/{id}/draw
@@ -25,6 +25,7 @@ const RULES: Record<string, string> = {
     GET /v1/household; POST /v1/household/invitations; POST /v1/invitations/acceptance
     GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
     POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
+    GET /v1/status/mine; PUT /v1/status/{id}/following; DELETE /v1/status/{id}/following
     GET /v1/notifications; POST /v1/notifications/read
     GET /v1/notification-choices; PATCH /v1/notification-choices/{subject}
     PUT /v1/session/push-token; PUT /v1/session/web-push; DELETE /v1/session/web-push
@@ -38,7 +39,9 @@ const RULES: Record<string, string> = {
     GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
     POST /v1/payments/{id}/checkout
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
-    PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports`,
+    PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports
+    GET /v1/reports/{id}; PUT /v1/reports/{id}/rating; POST /v1/reports/{id}/messages; POST /v1/reports/{id}/read
+    GET /v1/reports/{id}/attachments/{attachmentId}`,
   'manager member': 'DELETE /v1/membership',
   member: 'POST /v1/services/{id}/wish',
   mailbox: `
@@ -80,9 +83,12 @@ const RULES: Record<string, string> = {
   network: 'POST /admin/v1/mobile-sessions; POST /admin/v1/mobile-sessions/batch',
   'network support': `
     GET /admin/v1/notices; PUT /admin/v1/notices/{id}; DELETE /admin/v1/notices/{id}
-    POST /admin/v1/notices/{id}/resolution`,
-  support:
-    'GET /admin/v1/colleagues; GET /admin/v1/reports; GET /admin/v1/reports/{id}; POST /admin/v1/reports/{id}/updates',
+    POST /admin/v1/notices/{id}/resolution; PATCH /admin/v1/notices/{id}; GET /admin/v1/notices/{id}
+    POST /admin/v1/notice-previews; POST /admin/v1/notices/{id}/reports; GET /admin/v1/report-bunches`,
+  support: `
+    GET /admin/v1/colleagues; GET /admin/v1/reports; GET /admin/v1/reports/{id}; POST /admin/v1/reports/{id}/updates
+    POST /admin/v1/reports/{id}/notes; POST /admin/v1/reports/{id}/read
+    GET /admin/v1/reports/{id}/attachments/{attachmentId}`,
   moderation: `
     GET /admin/v1/forum/reports; GET /admin/v1/forum/posts
     PUT /admin/v1/forum/posts/{id}/hidden; DELETE /admin/v1/forum/posts/{id}/hidden

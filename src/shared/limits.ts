@@ -25,6 +25,8 @@ export const LIMITS = {
   replyBody: { min: 2, max: 5000 },
   abuseReport: { min: 0, max: 500 },
   faultReport: { min: 10, max: 2000 },
+  reportTopic: { min: 3, max: 100 },
+  message: { min: 1, max: 5000 },
   area: { min: 1, max: 80 },
   newsTitle: { min: 1, max: 200 },
   newsBody: { min: 1, max: 20_000 },
@@ -45,6 +47,9 @@ export const MAX_MAIL_RECIPIENTS = 50;
 export const MAX_MAIL_ATTACHMENTS = 20;
 export const MAX_MAIL_ATTACHMENT_BYTES = 10 * MEGABYTE;
 export const MAX_MAIL_MESSAGE_BYTES = 30 * MEGABYTE;
+export const MAX_MESSAGE_FILES = 5;
+/** Of all the files of one message together. */
+export const MAX_MESSAGE_FILE_BYTES = 10 * MEGABYTE;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_PROGRAMME_LOOKUP = 200;
 

@@ -1,6 +1,6 @@
 import type { ConnectionKind } from '../shared/contract/common';
 import type { Notice } from '../shared/contract/status';
-import { wordsOf } from './words';
+import { areaPlace, areasReach, type Place, type Reach } from './notice-areas';
 
 export type NoticePhase = 'ongoing' | 'upcoming' | 'over';
 
@@ -8,36 +8,28 @@ export type NoticePhase = 'ongoing' | 'upcoming' | 'over';
 export function phaseOf(notice: Notice, now: number): NoticePhase {
   const ended = notice.kind === 'planned' && notice.endsAt !== undefined && Date.parse(notice.endsAt) <= now;
   if (notice.resolvedAt !== undefined || ended) return 'over';
-  return notice.kind === 'planned' && Date.parse(notice.startsAt) > now ? 'upcoming' : 'ongoing';
+  return Date.parse(notice.startsAt) > now ? 'upcoming' : 'ongoing';
 }
 
-/** "Berlin" meets "Berlin-Mitte" either way round, and the postcode area "101" holds "10115". */
-function placesMeet(area: string[], place: string[]): boolean {
-  const same = (a: string, b: string): boolean =>
-    a === b || (/^\d/.test(a) && (a.startsWith(b) || b.startsWith(a)));
-  const within = (some: string[], all: string[]): boolean =>
-    some.length > 0 && some.every((word) => all.some((other) => same(word, other)));
-  const name = place.filter((word) => !/^\d/.test(word));
-  return within(area, place) || within(place, area) || within(name, area);
+/** Which lines a notice touches. Without a kind, the question is about any service in that place. */
+export function reachOf({
+  services,
+  areas,
+}: Pick<Notice, 'services' | 'areas'>): (kind: ConnectionKind | undefined, place: Place) => Reach {
+  const places = areas.map(areaPlace);
+  return (kind, place) => (kind === undefined || services.includes(kind) ? areasReach(places, place) : 'no');
 }
 
-/** Without a place, every notice may apply. */
-export function coversPlace(notice: Notice, place: string): boolean {
-  const words = wordsOf(place);
-  if (words.length === 0 || notice.areas.length === 0) return true;
-  return notice.areas.some((area) => placesMeet(wordsOf(area), words));
-}
-
-/** What could explain a fault on this kind of connection, here and now. */
+/** What could explain a fault on this kind of connection, here and now. The certain ones come first. */
 export function matchingNotices(
   notices: readonly Notice[],
   kind: ConnectionKind,
-  place: string,
+  place: Place,
   now: number,
 ): Notice[] {
-  return notices.filter(
-    (notice) =>
-      notice.services.includes(kind) && phaseOf(notice, now) === 'ongoing' && coversPlace(notice, place),
+  const ongoing = notices.filter((notice) => phaseOf(notice, now) === 'ongoing');
+  return (['yes', 'perhaps'] as const).flatMap((reach) =>
+    ongoing.filter((notice) => reachOf(notice)(kind, place) === reach),
   );
 }
 

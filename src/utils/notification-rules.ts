@@ -3,7 +3,7 @@ import type { NotificationChannel, NotificationSubject } from '../shared/contrac
 import { addDays, dayOf, instantAt, MINUTE_MS } from './dates';
 import { may, type Permission } from './permissions';
 
-export type AccountAudience = 'owner' | 'billing' | 'line' | 'account';
+export type AccountAudience = 'owner' | 'billing' | 'line' | 'account' | 'participant';
 /** Who hears of something: one person, or those in an account whose role lets them see it. */
 export type Audience = 'person' | AccountAudience;
 
@@ -11,12 +11,13 @@ const ROLES: readonly Role[] = ['owner', 'manager', 'member'];
 const rolesThatMay = (permission: Permission): Role[] =>
   ROLES.filter((role) => may(permission, { role, state: 'active' }));
 
-/** Under `line`, a member also hears of the line that is theirs. */
+/** Under `line`, a member also hears of the line that is theirs. A `participant` is one person, while in that account. */
 export const ROLES_TOLD: Record<AccountAudience, readonly Role[]> = {
   owner: rolesThatMay('manage-account'),
   billing: rolesThatMay('read-bills'),
   line: ROLES.filter((role) => role !== 'member'),
   account: ROLES,
+  participant: ROLES,
 };
 
 /** What an import causes waits this long, so that an undo stops it. */

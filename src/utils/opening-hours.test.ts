@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { comingDays, isOpen, openState, shopClock } from './opening-hours';
+import { afterOpenMinutes, comingDays, isOpen, openState, shopClock } from './opening-hours';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const shop = (weekdays, spans, exceptions = []) => ({
@@ -96,4 +96,15 @@ test('the state holds until the change that it announces, and flips then', () =>
     }),
     { seed: 3, numRuns: 300 },
   );
+});
+
+test('opening time is counted across closed hours and days', () => {
+  const desk = {
+    hours: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, open: '08:00', close: '18:00' })),
+    exceptions: [],
+  };
+  const fourHoursFrom = (now: string) => afterOpenMinutes(desk, shopClock(Date.parse(now), 'UTC'), 240);
+  expect(fourHoursFrom('2027-01-05T09:00Z')).toMatchObject({ date: '2027-01-05', time: '13:00' });
+  expect(fourHoursFrom('2027-01-08T17:00Z')).toMatchObject({ date: '2027-01-11', time: '11:00' });
+  expect(afterOpenMinutes({ hours: [], exceptions: [] }, shopClock(0, 'UTC'), 240)).toBeUndefined();
 });

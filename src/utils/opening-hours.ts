@@ -103,3 +103,16 @@ export function comingDays(shop: Hours, { days }: ShopClock): DayHours[] {
   const later = shop.exceptions.filter(({ date }) => date > (week.at(-1)?.date ?? ''));
   return [...week, ...later.map(({ date, hours }) => ({ date, spans: hours, special: true }))];
 }
+
+/** When so many minutes of opening time will have passed. Undefined if that takes over a week. */
+export function afterOpenMinutes(shop: Hours, clock: ShopClock, minutes: number): Change | undefined {
+  let reached = clock.minute;
+  let left = minutes;
+  for (const [from, to] of intervals(shop, clock.days)) {
+    const start = Math.max(from, reached);
+    if (to - start >= left) return changeAt(start + left, clock);
+    left -= Math.max(0, to - start);
+    reached = Math.max(reached, to);
+  }
+  return undefined;
+}

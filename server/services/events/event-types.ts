@@ -3,7 +3,7 @@ import type { ForumEvents } from '../forum/forum.events';
 import type { ImportsEvents } from '../imports/imports.events';
 import type { OrdersEvents } from '../orders/orders.events';
 import type { PaymentsEvents } from '../payments/payments.events';
-import type { StatusEvents } from '../status/status.events';
+import type { ReportsEvents } from '../reports/reports.events';
 
 /** The `data` of each type of event that the operator's systems hear of. */
 export type EventData = ContestsEvents &
@@ -11,4 +11,4 @@ export type EventData = ContestsEvents &
   ImportsEvents &
   OrdersEvents &
   PaymentsEvents &
-  StatusEvents;
+  ReportsEvents;

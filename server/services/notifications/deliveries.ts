@@ -52,6 +52,7 @@ function openLane(lane: Lane): OpenLane {
 
   const job: Job = {
     name: `send-${lane.route}${lane.bulk ? '-bulk' : ''}`,
+    ...(!lane.bulk && { isUrgent: true }),
     retry: { limit: 3, delaySeconds: 2, maxDelaySeconds: 10 },
     async run(context) {
       const state = stateOf(context);

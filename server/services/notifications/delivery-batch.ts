@@ -51,6 +51,7 @@ function isWanted(
   if (after(delivery.createdAt, GIVE_UP_AFTER_MS) < context.now()) return false;
   if (!isOptional(kind.subject) || (channel === 'email' && kind.alwaysMailed)) return true;
   if (channel === 'push' && delivery.isRead) return false;
+  if (channel === 'push' && kind.wasAskedFor?.(delivery.data)) return true;
   return (
     isOffered(kind.subject, channel, context.operator.notifications) &&
     !delivery.mutedSubjects.includes(kind.subject)

@@ -19,6 +19,8 @@ export interface NotificationKind<Data extends object = object> {
   path(data: Data): string;
   /** Asked when an import's hold ends, and before each push and e-mail. */
   stillTrue?(now: Date, operator: Operator): Recheck;
+  /** The person asked for this very one, so it is pushed even if they have turned its subject off. */
+  wasAskedFor?(data: Data): boolean;
   /** The law or a contract asks for this e-mail, so nobody can turn it off. */
   readonly alwaysMailed?: boolean;
 }

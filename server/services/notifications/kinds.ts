@@ -1,8 +1,9 @@
 import { householdNotifications } from '../accounts/household.notifications';
 import { securityNotifications } from '../sign-in/security.notifications';
-import { reportsNotifications } from '../status/reports.notifications';
+import { reportsNotifications } from '../reports/reports.notifications';
 import { ordersNotifications } from '../orders/orders.notifications';
 import { usageNotifications } from '../usage/usage.notifications';
+import { statusNotifications } from '../status/status.notifications';
 import type { NotificationKind } from './kind';
 
 /** Every kind, from the `x.notifications.ts` of its feature. A kind's name and data are stored, so they stay. */
@@ -13,6 +14,7 @@ export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   ...reportsNotifications,
   ...securityNotifications,
   ...householdNotifications,
+  ...statusNotifications,
 ];
 
 export function kindNamed(name: string): NotificationKind {

@@ -25,8 +25,12 @@ export interface Tidings {
 }
 
 function toTelling(context: Context, { kind, causes }: Tidings): Telling {
-  const { name, audience } = kindNamed(kind.name);
-  return { kind: name, audience, causes, since: after(context.now(), -NEWS_FOR_MS) };
+  return {
+    kind: kindNamed(kind.name).name,
+    audience: kind.audience,
+    causes,
+    since: after(context.now(), -NEWS_FOR_MS),
+  };
 }
 
 async function write(

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { Operator } from '../../../src/shared/contract/operator';
 import { packagePath } from '../../utils/package';
 import { SetupError } from '../../utils/setup-error';
+import { scheduleOf } from '../places/shop-hours';
 
 export const EXAMPLE_OPERATOR_FILE: string = packagePath('operator.json');
 
@@ -21,6 +22,12 @@ export async function loadOperator(file: string): Promise<Operator> {
     const { logo, app } = operator;
     const svg = logo.includes('<svg') ? logo : await readFile(resolve(dirname(file), logo), 'utf8');
     if (!svg.includes('<svg')) throw new Error(`The logo ${logo} is not an SVG file.`);
+    const { hours } = operator.support;
+    if (hours !== undefined && !scheduleOf(hours, { country: operator.country, region: null }, new Date())) {
+      throw new Error(
+        'support.hours cannot be read. Write them as "Mo-Fr 08:00-20:00; Sa 09:00-16:00; PH off".',
+      );
+    }
     const firebase = { android: fromFile(app.firebase.android), ios: fromFile(app.firebase.ios) };
     return { ...operator, logo: svg, app: { ...app, firebase } };
   } catch (cause) {

@@ -18,6 +18,8 @@ import invoices from './017-invoices';
 import instants from './018-instants';
 import servicesAndUsage from './023-services-and-usage';
 import notifications from './020-notifications';
+import conversations from './021-conversations';
+import outages from './022-outages';
 import staff from './024-staff';
 import households from './026-households';
 
@@ -43,6 +45,8 @@ export const MIGRATIONS: Record<string, string> = {
   '018-instants': instants,
   '023-services-and-usage': servicesAndUsage,
   '020-notifications': notifications,
+  '021-conversations': conversations,
+  '022-outages': outages,
   '024-staff': staff,
   '026-households': households,
 };

@@ -6,7 +6,7 @@ import type { DeliveryRoute } from './notifications.tables';
 
 /**
  * A `select` with a row for each thing that happened, in these columns:
- * - `person_id` for the audience `person`, else `account_id`, and for `line` also `connection_id`;
+ * - `person_id` for the audience `person`, else `account_id`, and for `line` also `connection_id`, or for `participant` `person_id`;
  * - `key` (text) and `data` (jsonb);
  * - `at`, the instant at which it happened.
  */
@@ -16,7 +16,7 @@ export type Causes = RawBuilder<unknown>;
 export type Recheck = RawBuilder<unknown>;
 
 export interface Cause<Data> {
-  to: { personId: number } | { accountId: number; connectionId?: number };
+  to: { personId: number } | { accountId: number; connectionId?: number; personId?: number };
   /** Names this cause among all of its kind, such as a payment's id. Nobody is told of one key twice. */
   key: string | number;
   data: Data;
@@ -53,7 +53,8 @@ function addressed({ kind, audience, causes, since }: Telling): RawBuilder<unkno
       ? sql`c.person_id, null::bigint as account_id, null::bigint as connection_id from (${causes}) c
           where c.person_id is not null`
       : sql`m.person_id, c.account_id, ${audience === 'line' ? sql`c.connection_id` : sql`null::bigint`} as connection_id
-          from (${causes}) c join memberships m on m.account_id = c.account_id where ${mayHear(audience, 'c')}`;
+          from (${causes}) c join memberships m on m.account_id = c.account_id where ${mayHear(audience, 'c')}
+          and ${audience === 'participant' ? sql`m.person_id = c.person_id` : sql`true`}`;
   return sql`
     select ${kind}::text as kind, c.key::text as key, ${audience}::text as audience, c.data, ${recipients}
       and c.at >= (select greatest(silent_before, ${since}::timestamptz) from notification_setup)`;

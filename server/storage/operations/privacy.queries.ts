@@ -26,6 +26,7 @@ const numbersOf = (id: number): RawBuilder<unknown> =>
 export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
   const held = sql`account_id = ${id}`;
   const own = sql`person_id = ${id}`;
+  const inOwnReport = sql`report_id in (select id from reports where ${own} or ${held})`;
   const authored = sql`author_id in (select id from forum_members where ${own})`;
   return {
     accounts: sql`id = ${id}`,
@@ -50,6 +51,11 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     notifications: sql`${own} or ${held}`,
     notification_mutes: own,
     reports: sql`${own} or ${held}`,
+    report_messages: sql`${own} or ${inOwnReport}`,
+    report_notes: inOwnReport,
+    report_reads: own,
+    attachments: inOwnReport,
+    notice_followers: own,
     forum_members: own,
     discussions: authored,
     posts: authored,

@@ -45,6 +45,13 @@ const LINKS = [
   ['posts', 'author_id', 'forum_members'],
   ['forum_blocks', 'member_id', 'forum_members'],
   ['forum_reports', 'post_id', 'posts'],
+  ['report_messages', 'report_id', 'reports'],
+  ['report_notes', 'report_id', 'reports'],
+  ['report_reads', 'report_id', 'reports'],
+  ['attachments', 'report_id', 'reports'],
+  ['attachment_parts', 'attachment_id', 'attachments'],
+  ['web_push_subscriptions', 'session_id', 'sessions'],
+  ['push_tokens', 'session_id', 'sessions'],
 ] as const;
 
 interface Row {
@@ -99,7 +106,8 @@ async function eraseFromEvents(
   discussions: number[],
 ): Promise<void> {
   await sql`
-    delete from events where (type in ('report.created', 'record.corrected') and data->>'username' = ${username})
+    delete from events where (type = 'record.corrected' and data->>'username' = ${username})
+      or (starts_with(type, 'report.') and ${username} in (data->>'username', data->>'writtenBy'))
       or (type = 'discussion.started' and (data->>'discussionId')::bigint = any (${discussions}::bigint[]))
   `.execute(trx);
   const member = (name: string): RawBuilder<string> => sql`'"username": ' || to_jsonb(${name}::text)::text`;

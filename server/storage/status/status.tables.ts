@@ -1,5 +1,4 @@
-import type { Generated } from 'kysely';
-import type { Notice, Report, ReportState, ReportSubject } from '../../../src/shared/contract/status';
+import type { Notice } from '../../../src/shared/contract/status';
 
 export interface StatusTables {
   notices: Pick<Notice, 'id' | 'kind' | 'title' | 'services' | 'areas'> & {
@@ -8,18 +7,12 @@ export interface StatusTables {
     endsAt: Date | null;
     updatedAt: Date;
     resolvedAt: Date | null;
+    /** New each time that the id is published afresh, so that customers are told again. */
+    episode: string;
+    /** What its customers were last told, which spares the job from working out again whom it touches. */
+    told: 'announced' | 'over' | null;
+    /** Staff's own answer to the linked reports. */
+    reply: Notice['title'] | null;
   };
-  reports: {
-    id: Generated<number>;
-    writeId: string;
-    accountId: number;
-    /** Who wrote it. */
-    personId: number;
-    subject: ReportSubject;
-    description: string;
-    state: Generated<ReportState>;
-    replies: Generated<Report['replies']>;
-    createdAt: Date;
-    updatedAt: Date;
-  };
+  noticeFollowers: { noticeId: string; personId: number };
 }

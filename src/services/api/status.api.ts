@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import type { List } from '../../shared/contract/common';
-import type { NewReport, Notice, Report } from '../../shared/contract/status';
+import type { NewReport, Report } from '../../shared/contract/reports';
+import type { Notice } from '../../shared/contract/status';
 import { ApiClient } from './api-client';
 
 @Injectable({ providedIn: 'root' })

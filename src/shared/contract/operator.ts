@@ -85,6 +85,18 @@ export const Operator = z.strictObject({
         .default({ from: '21:00', until: '08:00' }),
     })
     .prefault({}),
+  support: z
+    .strictObject({
+      /** When messages are answered, such as "Mo-Fr 08:00-20:00; PH off". Without it the app promises no time. */
+      hours: z.string().max(500).optional(),
+      /** Counted within those hours. */
+      answerWithinHours: z.number().positive().max(40).default(4),
+      /** So many customers of one area who report a fault within so many minutes suggest an outage. */
+      bunch: z
+        .strictObject({ customers: z.int().min(2).default(5), minutes: z.int().min(1).max(1440).default(60) })
+        .prefault({}),
+    })
+    .prefault({}),
   tv: z
     .strictObject({
       /** Which of a programme's titles to take. Defaults to `languages`. */

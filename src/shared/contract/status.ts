@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { ConnectionKind, Currency, Decimal, Id, Instant, Language, PageQuery, text } from './common';
+import { ConnectionKind, Id, Instant, Language, text } from './common';
 
 function inLanguages(max: number): z.ZodType<string | Partial<Record<Language, string>>> {
   const words = text({ min: 1, max });
@@ -10,23 +10,38 @@ function inLanguages(max: number): z.ZodType<string | Partial<Record<Language, s
   ]);
 }
 
-const NoticeFields = z.object({
-  kind: z.enum(['outage', 'planned']).default('outage'),
-  title: inLanguages(120).describe('A text, or one for each language'),
-  body: inLanguages(2000).optional(),
-  services: z.array(ConnectionKind).min(1).max(ConnectionKind.options.length),
-  areas: z
-    .array(text(LIMITS.area))
-    .max(500)
-    .default([])
-    .describe('Towns or postcodes; none means everywhere'),
-  startsAt: Instant.optional().describe('Defaults to the time of first publication'),
-  endsAt: Instant.optional().describe('When planned work ends, or when an outage is expected to'),
-});
+const NoticeKind = z.enum(['outage', 'planned']);
+const Title = inLanguages(120).describe('A text, or one for each language');
+const Body = inLanguages(2000);
+const Services = z.array(ConnectionKind).min(1).max(ConnectionKind.options.length);
+const Areas = z.array(text(LIMITS.area)).max(500).describe('Towns or postcodes; none means everywhere');
+const Time = z
+  .string()
+  .max(40)
+  .describe("Such as `2027-01-05 16:00`, in the operator's time zone unless it names one");
 
-export const NewNotice = NoticeFields.refine(({ kind, startsAt }) => kind !== 'planned' || startsAt, {
-  path: ['startsAt'],
-  error: 'Planned work needs a start.',
+/** What is left out stays as it is, and null clears. */
+export const NoticeChange = z.strictObject({
+  kind: NoticeKind.optional(),
+  title: Title.optional(),
+  body: Body.nullish(),
+  services: Services.optional(),
+  areas: Areas.optional(),
+  startsAt: Time.optional(),
+  endsAt: Time.nullish(),
+});
+export type NoticeChange = z.infer<typeof NoticeChange>;
+
+export const NewNotice = z.object({
+  kind: NoticeKind.optional().describe('An outage, unless the notice exists'),
+  title: Title,
+  body: Body.optional(),
+  services: Services,
+  areas: Areas.optional().describe(
+    'Towns or postcodes; none means everywhere. Left out, a notice keeps its own',
+  ),
+  startsAt: Time.optional().describe('Defaults to the time of first publication'),
+  endsAt: Time.optional().describe('When planned work ends, or when an outage is expected to'),
 });
 export type NewNotice = z.infer<typeof NewNotice>;
 
@@ -35,78 +50,57 @@ export const NoticeParams = z.object({
 });
 
 /** An outage, or planned work. */
-export const Notice = NoticeFields.extend({
+export const Notice = z.object({
   id: Id,
+  kind: NoticeKind,
+  title: Title,
+  body: Body.optional(),
+  services: Services,
+  areas: Areas,
   startsAt: Instant,
+  endsAt: Instant.optional(),
   updatedAt: Instant,
   resolvedAt: Instant.optional(),
 });
 export type Notice = z.infer<typeof Notice>;
 
-const ReportBasics = z.object({
-  description: text(LIMITS.faultReport),
-  author: Id.optional().describe("The writer's userId. The report is refused under any other account"),
+export const NoticeScope = z.object({ services: Services, areas: Areas.default([]) });
+export type NoticeScope = z.infer<typeof NoticeScope>;
+
+/** Whom a notice touches. Closed accounts are not counted. */
+export const NoticeReach = z.object({
+  customers: z.int(),
+  connections: z.int(),
+  uncertain: z.int().describe('Connections whose address is missing or too vague to tell. They are not told'),
+  unmatchedAreas: z
+    .array(z.string())
+    .describe('Areas in which there is no such connection, perhaps misspelt'),
 });
+export type NoticeReach = z.infer<typeof NoticeReach>;
 
-export const NewReport = z.discriminatedUnion('kind', [
-  ReportBasics.extend({
-    kind: z.literal('fault'),
-    connectionId: Id,
-    area: text({ ...LIMITS.area, min: 0 }).optional(),
-  }),
-  ReportBasics.extend({
-    kind: z.literal('bill'),
-    billId: Id,
-    line: z.int().min(0).max(1e6).describe("The line's index in the bill"),
-    seen: z
-      .object({ description: z.string().max(5000), amount: Decimal })
-      .optional()
-      .describe('The line as the customer saw it, which finds it again if the bill has been reissued'),
-  }),
-]);
-export type NewReport = z.infer<typeof NewReport>;
+export const PublishedNotice = Notice.extend({ reach: NoticeReach });
+export type PublishedNotice = z.infer<typeof PublishedNotice>;
 
-/** What a report is about, as it stood when the report was made. */
-export const ReportSubject = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('fault'),
-    number: z.string(),
-    connectionKind: ConnectionKind,
-    area: z.string().optional(),
-  }),
-  z.object({
-    kind: z.literal('bill'),
-    bill: z.string(),
-    period: z.string(),
-    line: z.int(),
-    description: z.string(),
-    amount: Decimal,
-    currency: Currency,
-  }),
-]);
-export type ReportSubject = z.infer<typeof ReportSubject>;
+export const Resolution = z.object({
+  reply: inLanguages(LIMITS.message.max)
+    .optional()
+    .describe('The answer to the linked reports, in place of the usual one'),
+});
+export type Resolution = z.infer<typeof Resolution>;
 
-export const ReportState = z.enum(['received', 'in-progress', 'resolved', 'closed']);
-export type ReportState = z.infer<typeof ReportState>;
-
-export const Report = z.object({
+export const LocatedConnection = z.object({
   id: Id,
-  subject: ReportSubject,
-  description: z.string(),
-  state: ReportState,
-  replies: z.array(z.object({ body: z.string(), at: Instant })),
-  createdAt: Instant,
-  updatedAt: Instant,
+  kind: ConnectionKind,
+  postcode: z.string().optional(),
+  city: z.string().optional(),
 });
-export type Report = z.infer<typeof Report>;
+export type LocatedConnection = z.infer<typeof LocatedConnection>;
 
-export const StaffReport = Report.extend({ username: z.string() });
-export type StaffReport = z.infer<typeof StaffReport>;
-
-export const ReportQuery = PageQuery.extend({ state: ReportState.optional() });
-export type ReportQuery = z.infer<typeof ReportQuery>;
-
-export const ReportUpdate = z
-  .object({ state: ReportState.optional(), reply: text({ min: 1, max: 5000 }).optional() })
-  .refine(({ state, reply }) => state ?? reply, 'Give a state, a reply or both.');
-export type ReportUpdate = z.infer<typeof ReportUpdate>;
+export const MyStatus = z.object({
+  items: z
+    .array(Notice.extend({ connectionIds: z.array(Id) }))
+    .describe('Those that touch a connection and are not over'),
+  connections: z.array(LocatedConnection),
+  following: z.array(Id).describe('The notices of whose end I have asked to be told'),
+});
+export type MyStatus = z.infer<typeof MyStatus>;

@@ -1,5 +1,6 @@
 import type { List } from '../../shared/contract/common';
-import type { NewReport, Notice, Report, ReportSubject } from '../../shared/contract/status';
+import type { NewReport, Report, ReportSubject } from '../../shared/contract/reports';
+import type { Notice } from '../../shared/contract/status';
 import { cacheKey, personalKey, privateKey } from '../storage-key';
 
 export interface WaitingReport {

@@ -1,7 +1,7 @@
 import { effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { newIdempotencyKey } from '../../services/api/idempotency-key';
 import { StatusApi } from '../../services/api/status.api';
-import type { NewReport, Report, ReportSubject } from '../../shared/contract/status';
+import type { NewReport, Report, ReportSubject } from '../../shared/contract/reports';
 import { toFailure } from '../../shared/failure';
 import { Toasts } from '../../shared/ui/toasts';
 import { REPORT_DRAFT, REPORTS, WAITING_REPORTS, type WaitingReport } from '../../storage/keys/status.keys';

@@ -4,7 +4,8 @@ import type { Notice } from '../../shared/contract/status';
 import { Clock } from '../../shared/clock';
 import type { Tone } from '../../shared/ui/tone';
 import { NOTICES, STATUS_PLACE } from '../../storage/keys/status.keys';
-import { coversPlace, phaseOf, type NoticePhase } from '../../utils/notices';
+import { typedPlace } from '../../utils/notice-areas';
+import { phaseOf, reachOf, type NoticePhase } from '../../utils/notices';
 import { Cache } from '../cache/cache';
 import { Persistence } from '../cache/persistence';
 
@@ -29,7 +30,9 @@ export class StatusStore {
 
   /** Those that may concern the customer's place, the pressing ones first. */
   readonly nearby = computed(() => {
-    const covering = this.all().filter((notice) => coversPlace(notice, this.place.value()));
+    const covering = this.all().filter(
+      (notice) => reachOf(notice)(undefined, typedPlace(this.place.value())) !== 'no',
+    );
     return PHASES.flatMap((phase) => this.inPhase(covering, phase));
   });
 

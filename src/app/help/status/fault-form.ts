@@ -14,6 +14,7 @@ import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { StatusStore } from '../../../store/help/status.store';
+import { typedPlace } from '../../../utils/notice-areas';
 import { matchingNotices } from '../../../utils/notices';
 import { NoticeView } from './notice-view';
 import { reportForm } from './report-form';
@@ -109,7 +110,9 @@ export class FaultForm implements OnInit {
 
   protected readonly matches = computed(() => {
     const line = this.line();
-    return line ? matchingNotices(this.status.all(), line.kind, this.entered()?.area ?? '', this.now()) : [];
+    return line
+      ? matchingNotices(this.status.all(), line.kind, typedPlace(this.entered()?.area ?? ''), this.now())
+      : [];
   });
 
   protected readonly send = submission(this.form, async ({ description, ...value }) => {

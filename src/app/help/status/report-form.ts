@@ -2,7 +2,7 @@ import { effect, inject } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { FormControl } from '@angular/forms';
 import { Router } from '@angular/router';
-import type { NewReport, ReportSubject } from '../../../shared/contract/status';
+import type { NewReport, ReportSubject } from '../../../shared/contract/reports';
 import { LIMITS } from '../../../shared/limits';
 import { lengthWithin } from '../../../shared/forms';
 import { ReportsStore } from '../../../store/help/reports.store';

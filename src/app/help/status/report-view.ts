@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { ReportState, ReportSubject } from '../../../shared/contract/status';
+import type { ReportState, ReportSubject } from '../../../shared/contract/reports';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import type { Tone } from '../../../shared/ui/tone';
 import { LineNumberPipe } from '../../line-number.pipe';
@@ -28,7 +28,7 @@ const TONES: Record<ShownState, Tone> = {
           <h3 class="row-title">
             @if (about.kind === 'fault') {
               {{ 'services.kind.' + about.connectionKind | t }} · {{ about.number | lineNumber }}
-            } @else {
+            } @else if (about.kind === 'bill') {
               {{ about.description }} · {{ about.amount | money: about.currency }}
             }
           </h3>
@@ -41,7 +41,7 @@ const TONES: Record<ShownState, Tone> = {
           {{ at() | instant: 'dayTime' }}
           @if (about.kind === 'bill') {
             · {{ 'status.billOf' | t: { month: about.period | day: 'month' } }}
-          } @else if (about.area) {
+          } @else if (about.kind === 'fault' && about.area) {
             · {{ about.area }}
           }
         </p>

@@ -1,5 +1,0 @@
-import type { StaffReport } from '../../../src/shared/contract/status';
-
-export interface StatusEvents {
-  'report.created': StaffReport;
-}
