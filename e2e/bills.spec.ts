@@ -14,7 +14,7 @@ test('the account shows what is due, the bill says why, and the chart has its fi
 }) => {
   await device.launch('/account', { as: demoCustomer('demo') });
   await expect(page.getByRole('button', { name: 'Pay €111.47' })).toBeVisible();
-  await expect(page.getByRole('link', { name: 'Payment history' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Statement' })).toBeVisible();
   await expect(page.getByRole('link', { name: /Fibre 300/ })).toBeVisible();
   await shot('overview');
 
@@ -24,7 +24,7 @@ test('the account shows what is due, the bill says why, and the chart has its fi
   await expect(months.last()).toContainText('€111.47');
   await shot('bills');
 
-  await page.getByRole('list', { name: 'All bills' }).getByRole('link').first().click();
+  await months.last().getByRole('link').click();
   await expect(page.getByText('€24.26 more than in')).toBeVisible();
   await expect(page.locator('app-bill-changes li')).toHaveText([
     /“Welcome discount” has ended.*\+€10.00/,
@@ -78,6 +78,8 @@ test('the last-seen account stays readable offline, from secure storage only', a
   await page.getByRole('button', { name: 'Pay €16.10' }).click();
   await expect(page.getByText(bill.number)).toBeVisible();
   await expect(page.locator('app-bill-console').getByRole('alert')).toHaveText('No connection');
+  await phone.setNetwork('online');
+  await expect(page.locator('app-bill-page').getByText('No connection')).toHaveCount(0);
   expect(JSON.stringify([[...phone.preferences.values], [...phone.filesystem.files]])).not.toContain(
     bill.number,
   );
@@ -152,9 +154,11 @@ test('the Account tab needs one round of parallel requests', async ({ device, pa
   const waiting = new Set<string>();
   // None is answered, so none can have waited for another.
   await page.route(
-    /\/v1\/(bills|connections|services)/,
+    /\/v1\/(balance|bills|connections|services)/,
     (route) => void waiting.add(new URL(route.request().url()).pathname),
   );
   await device.launch('/account', { as: customer });
-  await expect.poll(() => [...waiting].sort()).toEqual(['/v1/bills', '/v1/connections', '/v1/services']);
+  await expect
+    .poll(() => [...waiting].sort())
+    .toEqual(['/v1/balance', '/v1/bills', '/v1/connections', '/v1/services']);
 });

@@ -60,8 +60,8 @@ test(
     await page.getByRole('button', { name: 'Pay', exact: true }).click();
     await expect(lamp(page)).toHaveText('Paid', POLLS);
     await page.goto(`${demo.url}/account/payments`);
-    await expect(page.getByRole('link', { name: /Bill for October 2026.*€16.10.*Received/ })).toBeVisible();
-    await shot('payment-history');
+    await expect(page.getByRole('link', { name: /Payment.*−€16.10.*Balance €0.00/ })).toBeVisible();
+    await shot('statement');
   },
 );
 
@@ -81,10 +81,14 @@ test(
       await expect.poll(polls).toBeGreaterThan(before);
     };
     await closeAndPoll();
+    await expect(panel(page)).toContainText('Your payment of €16.10 is not finished');
 
     await page.getByRole('button', { name: 'Continue payment' }).click();
     await expect.poll(() => phone.browser.url).toBe(url);
+    await demo.sandbox.mollie.setStatus(demo.sandbox.mollie.payments().at(-1)!.id, 'pending');
+    demo.clock.advance(60_000);
     await closeAndPoll();
+    await expect(panel(page)).toContainText('Waiting for your payment to be confirmed', POLLS);
     await expect(async () => {
       await phone.advanceClock(61_000);
       await expect(page.getByText("We'll update this shortly")).toBeVisible({ timeout: 1000 });
@@ -135,6 +139,9 @@ test('when Mollie is unreachable there is an error, and Pay stays enabled', asyn
   await expect(page.getByRole('alert').filter({ hasText: 'Nothing was charged' })).toBeVisible();
   await expect(lamp(page)).toHaveText('Unpaid');
   await shot('bill-unreachable');
+  await phone.background();
+  await phone.foreground();
+  await expect(page.getByText('Nothing was charged')).toBeHidden();
   await pay(page).click();
   await expect.poll(() => phone.browser.isOpen).toBe(true);
 });

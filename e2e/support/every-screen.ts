@@ -29,7 +29,7 @@ export const SCREENS: Screen[] = [
   { name: 'account', page: 'overview', path: '/account' },
   { name: 'bills', page: 'bills', path: '/account/bills' },
   { name: 'bill', page: 'bill', path: '/account/bills/:bill' },
-  { name: 'payments', page: 'payments', path: '/account/payments' },
+  { name: 'statement', page: 'statement', path: '/account/statement' },
   { name: 'receipt', page: 'receipt', path: '/account/payments/:payment' },
   { name: 'connections', page: 'connections', path: '/account/connections' },
   { name: 'connection', page: 'connection', path: '/account/connections/:connection' },

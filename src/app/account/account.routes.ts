@@ -1,12 +1,13 @@
 import { inject } from '@angular/core';
 import type { CanActivateFn, Routes } from '@angular/router';
+import { BalanceStore } from '../../store/account/balance.store';
 import { BillsStore } from '../../store/account/bills.store';
 import { signedIn } from '../guards';
 import { OverviewPage } from './overview.page';
 
 /** Reading them first saves drawing a skeleton that would last one frame. */
 const savedBills: CanActivateFn = async () => {
-  await inject(BillsStore).list.restore();
+  await Promise.all([inject(BalanceStore).balance.restore(), inject(BillsStore).list.restore()]);
   return true;
 };
 

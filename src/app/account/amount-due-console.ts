@@ -1,13 +1,16 @@
-import { ChangeDetectionStrategy, Component, computed, inject, Injector, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, Injector, input, signal } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { BRAND } from '../../shared/brand';
-import type { Bill } from '../../shared/contract/bills';
+import type { Balance } from '../../shared/contract/balance';
 import { Clock } from '../../shared/clock';
+import { ConsoleAmount } from '../../shared/ui/console-amount';
+import { FailureBanner } from '../../shared/ui/failure-banner';
 import { DayPipe, MoneyPipe, TextPipe } from '../../shared/ui/pipes';
 import { Ring } from '../../shared/ui/ring';
-import { amountDue } from '../../utils/amount-due';
+import type { PaymentsStore } from '../../store/account/payments.store';
+import { payableOf } from '../../utils/checkouts';
 import { dayOf, daysBetween } from '../../utils/dates';
 
 /** The ring is full while at least this many days are left. */
@@ -15,7 +18,17 @@ const RING_DAYS = 14;
 
 @Component({
   selector: 'app-amount-due',
-  imports: [DayPipe, IonButton, IonRouterLink, MoneyPipe, Ring, RouterLink, TextPipe],
+  imports: [
+    ConsoleAmount,
+    DayPipe,
+    FailureBanner,
+    IonButton,
+    IonRouterLink,
+    MoneyPipe,
+    Ring,
+    RouterLink,
+    TextPipe,
+  ],
   templateUrl: './amount-due-console.html',
   styles: `
     .stack {
@@ -36,24 +49,51 @@ const RING_DAYS = 14;
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class AmountDueConsole {
-  readonly bills = input.required<readonly Bill[]>();
+  readonly balance = input.required<Balance>();
+  readonly hasBills = input.required<boolean>();
 
   private readonly clock = inject(Clock);
   private readonly injector = inject(Injector);
   private readonly router = inject(Router);
-  protected readonly brand = inject(BRAND);
+  private readonly timeZone = inject(BRAND).timeZone;
+  /** Loaded at the first tap, since it is no part of the first screen. */
+  private readonly payments = signal<PaymentsStore | undefined>(undefined);
 
   protected readonly ringDays = RING_DAYS;
-  protected readonly due = computed(() => amountDue(this.bills()));
+  protected readonly payable = computed(() => payableOf(this.balance()));
+  protected readonly progress = computed(() => this.payments()?.progressOfAll());
+  /** Until the oldest open bill is due. */
+  protected readonly days = computed(() => {
+    const [first] = this.balance().bills;
+    return first ? daysBetween(dayOf(this.clock.now(), this.timeZone), first.dueDate) : 0;
+  });
 
-  protected daysLeft({ dueDate }: Bill): number {
-    return daysBetween(dayOf(this.clock.now(), this.brand.timeZone), dueDate);
+  protected isSome(amount: string): boolean {
+    return Number(amount) > 0;
   }
 
-  /** The bill's screen shows how paying goes, and is where the checkout returns. */
-  protected async pay(bill: Bill): Promise<void> {
-    if (!(await this.router.navigate(['/account/bills', bill.id]))) return;
-    const { PaymentsStore } = await import('../../store/account/payments.store');
-    await this.injector.get(PaymentsStore).pay(bill);
+  protected async payAll(): Promise<void> {
+    const shown = this.balance();
+    await (await this.loadPayments()).payAll(shown);
+  }
+
+  protected async pay(bill: Balance['bills'][number]): Promise<void> {
+    if (await this.showBill(bill.id)) await (await this.loadPayments()).pay(bill);
+  }
+
+  protected async continue({ billIds: [billId], paymentId }: Balance['checkouts'][number]): Promise<void> {
+    if (billId && (await this.showBill(billId)))
+      await (await this.loadPayments()).continue(billId, paymentId);
+  }
+
+  /** The bill's screen shows how paying goes, and explains a checkout that no longer fits. */
+  private showBill(id: string): Promise<boolean> {
+    return this.router.navigate(['/account/bills', id]);
+  }
+
+  private async loadPayments(): Promise<PaymentsStore> {
+    const payments = this.injector.get((await import('../../store/account/payments.store')).PaymentsStore);
+    this.payments.set(payments);
+    return payments;
   }
 }

@@ -8,10 +8,11 @@ const canActivate = [withTexts('account', 'bills', 'services')];
 export const innerRoutes: Routes = [
   { path: 'bills', canActivate, loadComponent: async () => (await import('./bills/bills.page')).BillsPage },
   { path: 'bills/:id', canActivate, loadComponent: async () => (await import('./bills/bill.page')).BillPage },
+  { path: 'payments', pathMatch: 'full', redirectTo: 'statement' },
   {
-    path: 'payments',
+    path: 'statement',
     canActivate,
-    loadComponent: async () => (await import('./payments/payments.page')).PaymentsPage,
+    loadComponent: async () => (await import('./statement/statement.page')).StatementPage,
   },
   {
     path: 'payments/:id',

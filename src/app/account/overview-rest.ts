@@ -5,6 +5,7 @@ import receipt from 'lucide-static/icons/receipt-text.svg';
 import { Icon } from '../../shared/ui/icon';
 import { MoneyPipe, TextPipe } from '../../shared/ui/pipes';
 import { BillsStore } from '../../store/account/bills.store';
+import { SessionStore } from '../../store/shell/session.store';
 import { spendingOf } from '../../utils/spending';
 import { AccountServices } from './services/account-services';
 
@@ -24,20 +25,21 @@ import { AccountServices } from './services/account-services';
             }}</span>
           </span>
         </a>
-        <a class="row" routerLink="/account/payments">
+        <a class="row" routerLink="/account/statement">
           <app-icon [svg]="icons.receipt" />
-          <span class="row-main row-title">{{ 'account.history' | t }}</span>
+          <span class="row-main row-title">{{ 'account.statement' | t }}</span>
         </a>
       </div>
     }
     <!-- Without the bills, the overview already says why there is nothing to show. -->
-    @if (bills.state().snapshot) {
+    @if (bills.state().snapshot || !session.may('read-bills')) {
       <app-account-services />
     }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class OverviewRest {
+  protected readonly session = inject(SessionStore);
   protected readonly bills = inject(BillsStore).list;
 
   protected readonly icons = { chartColumn, receipt };

@@ -3,6 +3,7 @@ import { Translator } from '../../shared/i18n/translator';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
+import { BalanceStore } from '../../store/account/balance.store';
 import { BillsStore } from '../../store/account/bills.store';
 import { ServicesStore } from '../../store/account/services.store';
 import { SessionStore } from '../../store/shell/session.store';
@@ -17,24 +18,44 @@ const MOST_SHOWN = 8;
 
 @Component({
   selector: 'app-overview-page',
-  imports: [AmountDueConsole, BillRow, DataLeft, OverviewRest, Page, ResourceView, SignInInvitation, TextPipe],
+  imports: [
+    AmountDueConsole,
+    BillRow,
+    DataLeft,
+    OverviewRest,
+    Page,
+    ResourceView,
+    SignInInvitation,
+    TextPipe,
+  ],
   template: `
     <app-page [heading]="'shell.tabs.account' | t" [sources]="sources()">
       @if (session.signedIn()) {
-        <app-resource skeleton="console" [of]="bills">
-          <app-amount-due [bills]="bills.items()" />
-          @defer (when hasTexts()) {
- <app-data-left />
- } @error {}
-          @if (shown().length > 0) {
-            <h2 class="section-label">{{ 'account.bills' | t }}</h2>
-            <div class="rows">
-              @for (bill of shown(); track bill.id) {
-                <app-bill-row [bill]="bill" />
-              }
-            </div>
-          }
-        </app-resource>
+        @if (session.may('read-bills')) {
+          <app-resource skeleton="console" [of]="shownSources()">
+            @for (item of balance.value()?.items; track item.currency) {
+              <app-amount-due [balance]="item" [hasBills]="bills.items().length > 0" />
+            } @empty {
+              <section class="console">
+                <h2 class="console-label">{{ 'account.due' | t: { count: 1 } }}</h2>
+                <p class="quiet">
+                  {{ (balance.state().failure ? 'account.dueUnknown' : 'shell.loading') | t }}
+                </p>
+              </section>
+            }
+            @defer (when hasTexts()) {
+              <app-data-left />
+            } @error {}
+            @if (shown().length > 0) {
+              <h2 class="section-label">{{ 'account.bills' | t }}</h2>
+              <div class="rows">
+                @for (bill of shown(); track bill.id) {
+                  <app-bill-row [bill]="bill" />
+                }
+              </div>
+            }
+          </app-resource>
+        }
         <!-- What stands below the bills stays out of the first download. -->
         @defer (when hasTexts(); prefetch on immediate) {
           <app-overview-rest />
@@ -50,13 +71,19 @@ const MOST_SHOWN = 8;
 })
 export class OverviewPage {
   protected readonly session = inject(SessionStore);
+  protected readonly balance = inject(BalanceStore).balance;
   protected readonly bills = inject(BillsStore).list;
 
   protected readonly hasTexts = signal(false);
   private readonly services = inject(ServicesStore);
 
-  protected readonly sources = computed(() =>
-    this.session.signedIn() ? [this.bills, ...this.services.sources] : [],
+  protected readonly sources = computed(() => [
+    ...(this.session.may('read-bills') ? [this.balance, this.bills] : []),
+    ...(this.session.signedIn() ? this.services.sources : []),
+  ]);
+  /** Saved bills are shown even without a saved balance, as on the first start after 1.0.0. */
+  protected readonly shownSources = computed(() =>
+    this.balance.value() ? [this.balance, this.bills] : [this.bills],
   );
   protected readonly shown = computed(() =>
     this.bills

@@ -1,35 +1,49 @@
 import { inject, Injectable, linkedSignal, untracked } from '@angular/core';
 import { BillsApi } from '../../services/api/bills.api';
+import { PaymentsApi } from '../../services/api/payments.api';
 import { Lifecycle } from '../../services/device/lifecycle';
 import { Links } from '../../services/device/links';
+import type { Balance } from '../../shared/contract/balance';
 import type { Bill, BillDetail } from '../../shared/contract/bills';
 import type { Payment } from '../../shared/contract/payments';
 import { toFailure, type Failure } from '../../shared/failure';
 import { Translator } from '../../shared/i18n/translator';
 import { Toasts } from '../../shared/ui/toasts';
-import { AWAITED_BILLS, PAYMENTS, RECEIPT } from '../../storage/keys/bills.keys';
-import { openPaymentOf } from '../../utils/amount-due';
-import { BillsStore } from './bills.store';
+import { AWAITED_BILLS, RECEIPT } from '../../storage/keys/bills.keys';
+import { openPaymentOf } from '../../utils/checkouts';
 import { Cache } from '../cache/cache';
-import { PagedList } from '../cache/paged-list';
 import { Persistence } from '../cache/persistence';
 import { Poller } from '../cache/poller';
-import { SessionStore } from '../shell/session.store';
 import { WAKE_UPS } from '../cache/wake-ups';
+import { SessionStore } from '../shell/session.store';
+import { BalanceStore } from './balance.store';
+import { BillsStore } from './bills.store';
 
-/** Where paying one bill has got to on this device. Whether it is paid, only the server says. */
+/** Where a payment has got to on this device. Whether it is paid, only the server says. */
 export interface Progress {
   phase?: 'starting' | 'at-checkout' | 'confirming' | 'slow';
   failure?: Failure;
 }
 
-const BILL_PATH = /^\/account\/bills\/(\d+)/;
+/** Stands for everything that is due, where a bill's id stands for one bill. */
+const ALL_DUE = 'all';
+
+const RETURN_PATH = /^\/account(\/bills\/\d+)?\/?(\?|$)/;
+/** A screen's own first load may end just after the failure, and says nothing of its cause. */
+const FAILURE_STANDS_MS = 2000;
+
+/** A receipt saved by 1.0.0 names only its one bill. */
+function withBills(saved: Omit<Payment, 'bills'>): Payment {
+  const { billId: id, billNumber: number, period, amount } = saved;
+  return { bills: [{ id, number, period, amount }], ...saved };
+}
 
 @Injectable({ providedIn: 'root' })
 export class PaymentsStore {
-  private readonly api = inject(BillsApi);
+  private readonly api = inject(PaymentsApi);
+  private readonly billsApi = inject(BillsApi);
   private readonly bills = inject(BillsStore);
-  private readonly cache = inject(Cache);
+  private readonly balance = inject(BalanceStore).balance;
   private readonly links = inject(Links);
   private readonly lifecycle = inject(Lifecycle);
   private readonly wakeUps = inject(WAKE_UPS);
@@ -38,40 +52,42 @@ export class PaymentsStore {
   private readonly translator = inject(Translator);
   private readonly epoch = inject(SessionStore).epoch;
   private readonly awaited = inject(Persistence).value(AWAITED_BILLS, []);
-  private readonly progress = linkedSignal<number, Partial<Record<string, Progress>>>({
+  private readonly progress = linkedSignal<number, Partial<Record<string, Progress & { at: number }>>>({
     source: this.epoch,
     computation: () => ({}),
   });
 
-  readonly history = new PagedList<Payment>(this.cache, PAYMENTS, (cursor) => this.api.payments(cursor));
-  readonly receipt = this.cache.family(RECEIPT, (id) => this.api.payment(id));
+  readonly receipt = inject(Cache).family(RECEIPT, (id) => this.api.payment(id), {
+    fromSaved: withBills,
+  });
 
-  /** Reads a signal. */
-  progressOf(billId: string): Progress {
-    return this.progress()[billId] ?? {};
+  /** Reads signals. A failure lasts until what it was about has been loaded anew. */
+  progressOf(subject: string): Progress {
+    const progress = this.progress()[subject];
+    if (!progress?.failure) return progress ?? {};
+    const { snapshot } = (subject === ALL_DUE ? this.balance : this.bills.bill(subject)).state();
+    return snapshot && snapshot.fetchedAt > progress.at + FAILURE_STANDS_MS ? {} : progress;
   }
 
-  /** Opens the bill's checkout, new or continued, if `owed` is still what the server says. */
-  async pay({ id, owed }: Bill): Promise<void> {
-    if (this.progressOf(id).phase === 'starting') return;
-    const epoch = this.epoch();
-    this.poller.stop(`bill ${id}`);
-    this.advance(id, { phase: 'starting' });
-    try {
-      const payment = await this.api.pay(id, { amount: owed, returnTo: this.links.returnsTo });
-      // All is saved first: a phone may end the app behind its browser, and a browser leaves the page.
-      await Promise.all([this.markAwaited(id), this.showOpen(payment)]);
-      if (epoch !== this.epoch()) return;
-      if (!payment.checkoutUrl) return void this.follow(id);
-      await this.links.visit(payment.checkoutUrl);
-      if (this.progressOf(id).phase === 'starting') this.advance(id, { phase: 'at-checkout' });
-    } catch (error) {
-      const failure = toFailure(error);
-      // The new amount must be on screen before Pay can be tapped again.
-      if (failure.kind === 'refused') await this.reloadBill(id);
-      if (epoch === this.epoch())
-        this.advance(id, failure.problem?.code === 'nothing-owed' ? {} : { failure });
-    }
+  progressOfAll(): Progress {
+    return this.progressOf(ALL_DUE);
+  }
+
+  /** Opens a checkout for one bill, if `owed` is still what the server says. */
+  pay({ id, owed }: Pick<Bill, 'id' | 'owed'>): Promise<void> {
+    return this.checkOut(id, () => this.api.payBill(id, { amount: owed, returnTo: this.links.returnsTo }));
+  }
+
+  /** Opens one checkout for all that is due, if `due` is still what the server says. */
+  payAll({ due, currency }: Balance): Promise<void> {
+    return this.checkOut(ALL_DUE, () =>
+      this.api.payAll({ amount: due, currency, returnTo: this.links.returnsTo }),
+    );
+  }
+
+  /** Reopens a checkout from the screen of one of its bills. */
+  continue(billId: string, paymentId: string): Promise<void> {
+    return this.checkOut(billId, () => this.api.continue(paymentId, { returnTo: this.links.returnsTo }));
   }
 
   /** Asks about the bill until its payment has ended, or for a minute. */
@@ -80,18 +96,18 @@ export class PaymentsStore {
     const saved = this.markAwaited(id);
     const outcome = await this.poller.run(`bill ${id}`, async () => {
       const bill = await this.reloadBill(id);
-      return bill ? !openPaymentOf(bill) : this.bills.bill(id).state().failure?.problem?.status === 404;
+      return bill ? !openPaymentOf(bill) : this.bills.bill(id).state().failure?.kind === 'refused';
     });
     if (outcome === 'stopped') return;
     this.advance(id, outcome === 'timed-out' ? { phase: 'slow' } : {});
     if (outcome === 'timed-out') return;
     await saved;
     await this.awaited.update((ids) => ids.filter((each) => each !== id));
-    if (this.history.isWatched) void this.history.reload();
     const { isWatched, value } = this.bills.bill(id);
-    if (isWatched || value()?.payments[0]?.status !== 'paid') return;
+    const status = value()?.payments[0]?.status;
+    if (isWatched || !status) return;
     await this.translator.load('bills');
-    this.toasts.show('bills.received');
+    this.toasts.show(status === 'paid' ? 'bills.received' : `bills.notice.${status}`);
   }
 
   /** No return from a checkout says how it went, and some never come: so ask at every chance. */
@@ -102,7 +118,7 @@ export class PaymentsStore {
     this.wakeUps.subscribe(() => void followAll());
     this.links.closed.subscribe(() => void followAll());
     this.lifecycle.linkOpened.subscribe((path) => {
-      if (!BILL_PATH.test(path)) return;
+      if (!RETURN_PATH.test(path)) return;
       void this.links.close();
       void followAll();
     });
@@ -111,11 +127,35 @@ export class PaymentsStore {
 
   /** A link lasts only minutes, so the one in a saved copy is of no use. */
   async openPdf(id: string): Promise<void> {
-    await this.links.open((await this.api.detail(id)).pdfUrl);
+    await this.links.open((await this.billsApi.detail(id)).pdfUrl);
   }
 
-  private advance(id: string, progress: Progress): void {
-    this.progress.update((all) => ({ ...all, [id]: progress }));
+  private async checkOut(subject: string, start: () => Promise<Payment>): Promise<void> {
+    if (this.progressOf(subject).phase === 'starting') return;
+    const epoch = this.epoch();
+    this.poller.stop(`bill ${subject}`);
+    this.advance(subject, { phase: 'starting' });
+    try {
+      const payment = await start();
+      const billId = subject === ALL_DUE ? payment.billId : subject;
+      // All is saved first: a phone may end the app behind its browser, and a browser leaves the page.
+      await Promise.all([this.markAwaited(billId), this.showOpen(payment)]);
+      if (epoch !== this.epoch()) return;
+      if (payment.checkoutUrl) await this.links.visit(payment.checkoutUrl);
+      if (this.progressOf(subject).phase === 'starting') this.advance(subject, { phase: 'at-checkout' });
+      if (!payment.checkoutUrl) void this.follow(billId);
+    } catch (error) {
+      const failure = toFailure(error);
+      // The new amount must be on screen before Pay can be tapped again.
+      if (failure.kind === 'refused')
+        await (subject === ALL_DUE ? this.reloadAccount() : this.reloadBill(subject));
+      if (epoch === this.epoch())
+        this.advance(subject, failure.problem?.code === 'nothing-owed' ? {} : { failure });
+    }
+  }
+
+  private advance(subject: string, progress: Progress): void {
+    this.progress.update((all) => ({ ...all, [subject]: { ...progress, at: Date.now() } }));
   }
 
   private async markAwaited(id: string): Promise<void> {
@@ -123,35 +163,48 @@ export class PaymentsStore {
   }
 
   private async showOpen(payment: Payment): Promise<void> {
-    if (payment.status !== 'open') return;
-    const detail = this.bills.bill(payment.billId);
+    const { id: paymentId, status, amount, currency, checkout: state = 'unfinished' } = payment;
+    if (status !== 'open') return;
+    const billIds = payment.bills.map(({ id }) => id);
+    const underWay = { status: 'processing', checkout: state } as const;
+    const withCheckout = ({ checkouts, ...balance }: Balance): Balance => ({
+      ...balance,
+      checkouts: [
+        { paymentId, state, amount, billIds },
+        ...checkouts.filter((each) => each.paymentId !== paymentId),
+      ],
+    });
     await Promise.all([
-      detail.update((bill) => ({
-        ...bill,
-        status: 'processing',
-        payments: [payment, ...bill.payments.filter(({ id }) => id !== payment.id)],
+      ...billIds.map((id) =>
+        this.bills.bill(id).update((bill) => ({
+          ...bill,
+          ...underWay,
+          payments: [payment, ...bill.payments.filter((each) => each.id !== paymentId)],
+        })),
+      ),
+      this.bills.list.update((bills) =>
+        bills.map((bill) => (billIds.includes(bill.id) ? { ...bill, ...underWay } : bill)),
+      ),
+      this.balance.update(({ items }) => ({
+        items: items.map((item) => (item.currency === currency ? withCheckout(item) : item)),
       })),
-      this.updateListed(payment.billId, { status: 'processing' }),
     ]);
   }
 
-  /** Undefined unless the server answered. */
+  /** Undefined unless the server answered. A change to one bill may move credit between others. */
   private async reloadBill(id: string): Promise<BillDetail | undefined> {
     const detail = this.bills.bill(id);
     await detail.reload();
     const { snapshot, failure } = detail.state();
     if (!snapshot || failure) return undefined;
-    const { status, amount, owed } = snapshot.value;
-    await this.updateListed(id, { status, amount, owed });
-    return snapshot.value;
+    const bill = snapshot.value;
+    const listed = untracked(this.bills.list.items).find((each) => each.id === id);
+    const differs = (['status', 'owed', 'checkout'] as const).some((name) => listed?.[name] !== bill[name]);
+    if (differs && (listed || !bill.checkout)) await this.reloadAccount();
+    return bill;
   }
 
-  private async updateListed(id: string, changes: Partial<Bill>): Promise<void> {
-    const listed = untracked(this.bills.list.items).find((bill) => bill.id === id);
-    if (!listed || Object.entries(changes).every(([name, value]) => listed[name as keyof Bill] === value))
-      return;
-    await this.bills.list.update((bills) =>
-      bills.map((bill) => (bill.id === id ? { ...bill, ...changes } : bill)),
-    );
+  private async reloadAccount(): Promise<void> {
+    await Promise.all([this.balance.reload(), this.bills.list.reload()]);
   }
 }

@@ -7,6 +7,8 @@ export interface ResourceOptions<T> {
   isFresh?: (snapshot: Snapshot<T>) => boolean;
   /** While this holds and a screen shows the value, it is fetched again every 15 seconds. */
   isChanging?: (value: T) => boolean;
+  /** Fills in what a copy saved by an earlier release lacks. */
+  fromSaved?: (saved: T) => T;
   /** The part of the value that is kept on the device, if not all of it. */
   toSaved?: (value: T) => T;
 }
@@ -63,7 +65,8 @@ export class Resource<T> implements Source<T> {
   async restore(): Promise<void> {
     const epoch = untracked(this.setup.epoch);
     if (this.current().snapshot) return;
-    const snapshot = await this.setup.read();
+    const saved = await this.setup.read();
+    const snapshot = saved && { ...saved, value: this.setup.fromSaved?.(saved.value) ?? saved.value };
     if (snapshot && epoch === this.setup.epoch() && !this.current().snapshot) {
       this.publish({ ...this.current(), snapshot, loading: this.pending !== undefined });
     }

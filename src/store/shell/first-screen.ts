@@ -1,12 +1,12 @@
 import { inject } from '@angular/core';
 import { DeviceStorage } from '../../storage/device-storage';
-import { BILLS } from '../../storage/keys/bills.keys';
+import { BALANCE, BILLS } from '../../storage/keys/bills.keys';
 import { CUSTOMER, INSTALLED, OWNER, SESSION, SETTINGS, WELCOMED } from '../../storage/keys/shell.keys';
 import { SessionStore } from './session.store';
 import { SettingsStore } from '../more/settings.store';
 
 /** Reads what the first screen needs from the device, in one round. */
 export async function restoreFirstScreen(): Promise<void> {
-  inject(DeviceStorage).readAhead([SETTINGS, WELCOMED, INSTALLED, SESSION, OWNER, CUSTOMER, BILLS]);
+  inject(DeviceStorage).readAhead([SETTINGS, WELCOMED, INSTALLED, SESSION, OWNER, CUSTOMER, BALANCE, BILLS]);
   await Promise.all([inject(SettingsStore).restore(), inject(SessionStore).restore()]);
 }

@@ -6,20 +6,21 @@ import circleCheck from 'lucide-static/icons/circle-check.svg';
 import type { BillDetail } from '../../../shared/contract/bills';
 import { Banner } from '../../../shared/ui/banner';
 import { Clock } from '../../../shared/clock';
+import { ConsoleAmount } from '../../../shared/ui/console-amount';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { Ring } from '../../../shared/ui/ring';
-import type { Tone } from '../../../shared/ui/tone';
 import { PaymentsStore } from '../../../store/account/payments.store';
-import { openPaymentOf } from '../../../utils/amount-due';
-import { DAY_MS } from '../../../utils/dates';
+import { openPaymentOf } from '../../../utils/checkouts';
 import { billLamp } from './bill-lamp';
+import { billNotice } from './bill-notice';
 
 /** What is owed on a bill, the way to pay it, and how paying is going. */
 @Component({
   selector: 'app-bill-console',
   imports: [
     Banner,
+    ConsoleAmount,
     DayPipe,
     FailureBanner,
     InstantPipe,
@@ -58,26 +59,13 @@ export class BillConsole {
   protected readonly lamp = computed(() => billLamp(this.bill()));
   protected readonly open = computed(() => openPaymentOf(this.bill()));
   protected readonly progress = computed(() => this.payments.progressOf(this.bill().id));
-  protected readonly receipt = computed(() => this.bill().payments.find(({ status }) => status === 'paid'));
-
-  /** What the customer must know of the latest payment. `text` is a key. */
-  protected readonly notice = computed((): { tone: Tone; text: string } | undefined => {
-    const { status, overpaid, payments } = this.bill();
-    const [latest] = payments;
-    if (!latest) return undefined;
-    if (latest.status === 'open') {
-      if (status === 'paid') return { tone: 'waiting', text: 'bills.notice.paidMeanwhile' };
-      const outdated = latest.amount !== this.bill().owed;
-      return outdated ? { tone: 'waiting', text: 'bills.notice.outdated' } : undefined;
-    }
-    if (latest.underReview) return { tone: 'bad', text: 'bills.notice.underReview' };
-    if (overpaid) return { tone: 'waiting', text: 'bills.notice.overpaid' };
-    if (status !== 'paid' && (latest.refunded ?? latest.chargedBack)) {
-      return { tone: 'waiting', text: 'bills.notice.returned' };
-    }
-    if (this.clock.now() - Date.parse(latest.createdAt) > DAY_MS || this.progress().failure) return undefined;
-    if (latest.status === 'paid')
-      return status === 'paid' ? { tone: 'good', text: 'bills.received' } : undefined;
-    return status === 'paid' ? undefined : { tone: 'neutral', text: `bills.notice.${latest.status}` };
+  protected readonly isOwed = computed(() => Number(this.bill().owed) > 0);
+  protected readonly receipts = computed(() =>
+    this.bill().payments.filter(({ status }) => status === 'paid'),
+  );
+  protected readonly notice = computed(() => {
+    const notice = billNotice(this.bill(), this.clock.now());
+    // A new attempt's failure replaces the word on the last one.
+    return notice?.isPassing && this.progress().failure ? undefined : notice;
   });
 }

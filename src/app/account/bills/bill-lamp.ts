@@ -9,9 +9,10 @@ const TONES: Record<BillStatus, Tone> = {
 };
 
 /** `text` is a key. */
-export function billLamp({ status, amount }: Bill): { tone: Tone; text: string } {
-  return {
-    tone: TONES[status],
-    text: amount.startsWith('-') ? 'account.credit' : `account.status.${status}`,
-  };
+export function billLamp(bill: Bill): { tone: Tone; text: string } {
+  if (bill.void) return { tone: 'neutral', text: 'account.void' };
+  if (bill.amount.startsWith('-')) return { tone: 'good', text: 'account.credit' };
+  if (bill.collecting) return { tone: 'neutral', text: 'account.byDebit' };
+  const status = bill.overdue ? 'overdue' : bill.status;
+  return { tone: TONES[status], text: `account.status.${status}` };
 }

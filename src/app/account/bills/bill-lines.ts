@@ -13,6 +13,9 @@ import { ConnectionName } from './connection-name';
 /** Up to this many, every row is drawn, so that find-in-page and a screen reader reach them all. */
 const PLAIN_ROWS = 40;
 
+/** What stands between a bill's total and what is still to pay. */
+const DEDUCTIONS = ['onEarlierBills', 'paidElsewhere', 'paidInApp', 'covered', 'collecting'] as const;
+
 type Entry =
   | { index: number; description: string; amount: string }
   | { connection: string | undefined; amount: string; share: number };
@@ -81,11 +84,13 @@ export class BillLines {
   });
 
   protected readonly sums = computed(() => {
-    const { amount, paidElsewhere, paidInApp, owed } = this.bill();
-    const paid = [
-      { text: 'bills.paidElsewhere', amount: `-${paidElsewhere}`, strong: false },
-      { text: 'bills.paidInApp', amount: `-${paidInApp}`, strong: false },
-    ].filter((row) => Number(row.amount) !== 0);
+    const bill = this.bill();
+    const { amount, owed } = bill;
+    const paid = (bill.void ? [] : DEDUCTIONS).flatMap((name) =>
+      Number(bill[name] ?? 0) > 0
+        ? { text: `bills.${name}`, amount: `-${bill[name] ?? ''}`, strong: false }
+        : [],
+    );
     const left = paid.length > 0 ? [{ text: 'bills.owed', amount: owed, strong: true }] : [];
     return [{ text: 'bills.total', amount, strong: true }, ...paid, ...left];
   });

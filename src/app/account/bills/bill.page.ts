@@ -17,11 +17,14 @@ import { ResourceView } from '../../../shared/ui/resource-view';
 import { BillsStore } from '../../../store/account/bills.store';
 import { PaymentsStore } from '../../../store/account/payments.store';
 import { ServicesStore } from '../../../store/account/services.store';
-import { openPaymentOf } from '../../../utils/amount-due';
+import { openPaymentOf } from '../../../utils/checkouts';
 import { PaymentRow } from '../payments/payment-row';
+import { MovementRow } from '../statement/movement-row';
 import { BillChanges } from './bill-changes';
 import { BillConsole } from './bill-console';
 import { BillLines } from './bill-lines';
+
+const CHARGES = ['bill', 'credit-note', 'opening-balance'];
 
 @Component({
   selector: 'app-bill-page',
@@ -32,6 +35,7 @@ import { BillLines } from './bill-lines';
     DayPipe,
     FailureBanner,
     Icon,
+    MovementRow,
     Page,
     PaymentRow,
     ResourceView,
@@ -61,11 +65,14 @@ import { BillLines } from './bill-lines';
           <app-failure class="pad" [of]="pdf.failure()" />
           <app-bill-changes [bill]="bill" />
           <app-bill-lines [bill]="bill" />
-          @if (bill.payments.length > 0) {
+          @if (bill.payments.length + otherMovements().length > 0) {
             <h2 class="section-label">{{ 'bills.payments' | t }}</h2>
             <div class="rows">
               @for (payment of bill.payments; track payment.id) {
                 <app-payment-row [payment]="payment" />
+              }
+              @for (movement of otherMovements(); track movement.id) {
+                <app-movement-row [movement]="movement" />
               }
             </div>
           }
@@ -84,6 +91,12 @@ export class BillPage {
 
   protected readonly icons = { fileText };
   protected readonly source = computed(() => this.bills.bill(this.id()));
+  /** Money that moved other than by a payment in the app, which has a row of its own. */
+  protected readonly otherMovements = computed(() =>
+    (this.source().value()?.movements ?? []).filter(({ kind, paymentId }) =>
+      paymentId ? kind !== 'payment' : !CHARGES.includes(kind),
+    ),
+  );
   protected readonly pdf = action(() => this.payments.openPdf(this.id()));
 
   constructor() {

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import fileText from 'lucide-static/icons/file-text.svg';
 import { Translator } from '../../../shared/i18n/translator';
 import { BarChart, type Bar } from '../../../shared/ui/bar-chart';
+import { ConsoleAmount } from '../../../shared/ui/console-amount';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { LoadMore } from '../../../shared/ui/load-more';
 import { Page } from '../../../shared/ui/page';
@@ -19,6 +20,7 @@ import { BillRow } from './bill-row';
   imports: [
     BarChart,
     BillRow,
+    ConsoleAmount,
     EmptyState,
     LoadMore,
     MoneyPipe,
@@ -35,7 +37,7 @@ import { BillRow } from './bill-row';
         @if (spending(); as spending) {
           <section class="console">
             <h2 class="console-label">{{ 'bills.spending.average' | t }}</h2>
-            <p class="console-figure">{{ spending.average | money: spending.currency }}</p>
+            <app-console-amount [amount]="spending.average" [currency]="spending.currency" />
             <p class="quiet">
               {{ 'bills.spending.total' | t: { amount: spending.total | money: spending.currency } }}
             </p>
@@ -50,7 +52,7 @@ import { BillRow } from './bill-row';
       </app-resource>
     </app-page>
   `,
-  styles: 'app-bar-chart { margin: 12px -6px 0; }',
+  styles: 'app-bar-chart { margin: 4px -12px -8px; }',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class BillsPage {
@@ -62,10 +64,16 @@ export class BillsPage {
   protected readonly bars = computed((): Bar[] => {
     const { months = [], currency = '' } = this.spending() ?? {};
     const locale = this.translator.locale();
-    return months.map(({ period, amount }) => {
+    return months.map(({ period, amount, billId }) => {
       const month = formatDay(period, locale, 'month');
       const sum = amount ? formatMoney(amount, currency, locale) : this.translator.t('bills.spending.noBill');
-      return { value: Number(amount ?? 0), tick: month.charAt(0), text: `${month}: ${sum}` };
+      return {
+        value: Number(amount ?? 0),
+        figure: amount ? Math.round(Number(amount)).toLocaleString(locale) : '',
+        tick: formatDay(period, locale, 'monthShort'),
+        text: `${month}: ${sum}`,
+        link: billId ? ['/account/bills', billId] : undefined,
+      };
     });
   });
 }

@@ -1,18 +1,24 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Payment } from '../../../shared/contract/payments';
-import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
+import { InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { paymentLamp } from './payment-lamp';
+import { PaymentMethodPipe } from './payment-method.pipe';
 
 @Component({
   selector: 'app-payment-row',
-  imports: [DayPipe, InstantPipe, MoneyPipe, RouterLink, TextPipe],
+  imports: [InstantPipe, MoneyPipe, PaymentMethodPipe, RouterLink, TextPipe],
   template: `
     @let it = payment();
     <a class="row" [routerLink]="['/account/payments', it.id]">
       <span class="row-main">
         <span class="row-title">{{ it.paidAt ?? it.createdAt | instant }}</span>
-        <span class="row-sub">{{ 'bills.billFor' | t: { month: it.period | day: 'month' } }}</span>
+        <span class="row-sub"
+          >{{ (it.paidAt ? 'bills.receipt.title' : 'bills.receipt.attempt') | t }}
+          @if (it.method) {
+            · {{ it.method | paymentMethod }}
+          }
+        </span>
       </span>
       <span class="row-end">
         <span class="figure">{{ it.amount | money: it.currency }}</span>

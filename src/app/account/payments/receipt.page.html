@@ -1,6 +1,6 @@
 @let payment = source().value();
 <app-page
-  back="/account/payments"
+  back="/account/statement"
   [heading]="(payment && !payment.paidAt ? 'bills.receipt.attempt' : 'bills.receipt.title') | t"
   [sources]="[source()]"
 >
@@ -9,7 +9,7 @@
       @let lamp = lampOf(payment);
       <section class="console">
         <h2 class="console-label">{{ 'bills.receipt.to' | t }}</h2>
-        <p class="console-figure">{{ payment.amount | money: payment.currency }}</p>
+        <app-console-amount [amount]="payment.amount" [currency]="payment.currency" />
         <p class="cluster">
           <span class="lamp" [attr.data-tone]="lamp.tone">{{ lamp.text | t }}</span>
           <span class="quiet">{{ payment.paidAt ?? payment.createdAt | instant }}</span>
@@ -24,13 +24,7 @@
         @if (payment.method; as method) {
           <div class="row">
             <dt>{{ 'bills.receipt.method' | t }}</dt>
-            <dd>
-              {{
-                namedMethods.includes(method)
-                  ? ('bills.method.' + method | t)
-                  : (methodBrands[method] ?? method)
-              }}
-            </dd>
+            <dd>{{ method | paymentMethod }}</dd>
           </div>
         }
         @if (payment.refunded) {
@@ -51,12 +45,15 @@
         </div>
       </dl>
       <div class="rows continued">
-        <a class="row" [routerLink]="['/account/bills', payment.billId]">
-          <span class="row-main">
-            <span class="row-title">{{ 'bills.billFor' | t: { month: payment.period | day: 'month' } }}</span>
-            <span class="row-sub figure">{{ payment.billNumber }}</span>
-          </span>
-        </a>
+        @for (bill of payment.bills; track bill.id) {
+          <a class="row" [routerLink]="['/account/bills', bill.id]">
+            <span class="row-main">
+              <span class="row-title">{{ 'bills.billFor' | t: { month: bill.period | day: 'month' } }}</span>
+              <span class="row-sub figure">{{ bill.number }}</span>
+            </span>
+            <span class="row-end figure">{{ bill.amount | money: payment.currency }}</span>
+          </a>
+        }
       </div>
       <p class="footnote">{{ 'bills.receipt.hint' | t }}</p>
     }

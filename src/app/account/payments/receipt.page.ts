@@ -1,27 +1,26 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { ConsoleAmount } from '../../../shared/ui/console-amount';
 import { Page } from '../../../shared/ui/page';
 import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { PaymentsStore } from '../../../store/account/payments.store';
 import { paymentLamp } from './payment-lamp';
-
-/** By Mollie's id: those that the texts name, and those that are brands. Any other shows its id. */
-const NAMED_METHODS = ['creditcard', 'banktransfer', 'directdebit'];
-const METHOD_BRANDS: Partial<Record<string, string>> = {
-  applepay: 'Apple Pay',
-  bancontact: 'Bancontact',
-  eps: 'EPS',
-  ideal: 'iDEAL',
-  klarna: 'Klarna',
-  paypal: 'PayPal',
-  przelewy24: 'Przelewy24',
-  twint: 'TWINT',
-};
+import { PaymentMethodPipe } from './payment-method.pipe';
 
 @Component({
   selector: 'app-receipt-page',
-  imports: [DayPipe, InstantPipe, MoneyPipe, Page, ResourceView, RouterLink, TextPipe],
+  imports: [
+    ConsoleAmount,
+    PaymentMethodPipe,
+    DayPipe,
+    InstantPipe,
+    MoneyPipe,
+    Page,
+    ResourceView,
+    RouterLink,
+    TextPipe,
+  ],
   templateUrl: './receipt.page.html',
   styles: `
     dl {
@@ -51,8 +50,6 @@ export class ReceiptPage {
 
   private readonly payments = inject(PaymentsStore);
 
-  protected readonly namedMethods = NAMED_METHODS;
-  protected readonly methodBrands = METHOD_BRANDS;
   protected readonly lampOf = paymentLamp;
   protected readonly source = computed(() => this.payments.receipt(this.id()));
 }
