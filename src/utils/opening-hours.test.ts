@@ -78,6 +78,22 @@ test('a holiday replaces its day, and unknown hours are not closed', () => {
   expect(at({ exceptions: [] }, '2027-01-06T10:00Z')).toBeUndefined();
 });
 
+test('a long closure is one row, and gives the day of reopening', () => {
+  const mondays = ['01-04', '01-11', '01-18', '01-25', '02-01'].map((day) => ({
+    date: `2027-${day}`,
+    hours: [],
+  }));
+  const shut = shop([1], ['09:00-18:00'], mondays);
+  expect(at(shut, '2027-01-04T10:00Z')).toMatchObject({
+    open: false,
+    change: { date: '2027-02-08', time: '09:00' },
+  });
+  expect(comingDays(shut, shopClock(Date.parse('2027-01-04T10:00Z'), 'UTC')).slice(7)).toEqual([
+    { date: '2027-01-11', until: '2027-02-01', spans: [], special: true },
+  ]);
+  expect(at(shop([], []), '2027-01-04T10:00Z')).toEqual({ open: false });
+});
+
 test('the state holds until the change that it announces, and flips then', () => {
   const time = fc.nat(47).map((half) => `${String(half >> 1).padStart(2, '0')}:${half % 2 ? '30' : '00'}`);
   const hours = fc.array(fc.record({ weekday: fc.nat(6), open: time, close: time }), {

@@ -1,5 +1,5 @@
 import type { OpenSpan, Shop } from '../shared/contract/places';
-import { addDays, dayOf, formatInstant } from './dates';
+import { addDays, dayOf, daysBetween, formatInstant } from './dates';
 
 // All reckoning is on the shop's wall clock, so hours hold on clock-change days as on any other.
 
@@ -28,20 +28,21 @@ export interface Change {
   readonly today: boolean;
 }
 
-/** Without `change`, nothing changes within a week. */
+/** Without `change`, an open shop stays open for a week at least, and a closed one has no date to reopen. */
 export interface OpenState {
   readonly open: boolean;
   readonly change?: Change;
 }
 
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const calendarDay = (date: string): CalendarDay => ({ date, weekday: new Date(date).getUTCDay() });
 const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, '0');
 
 export function shopClock(now: number, timeZone: string): ShopClock {
   const today = dayOf(now, timeZone);
   const days = Array.from({ length: DAYS_AHEAD + 2 }, (_, index) => addDays(today, index - 1));
   return {
-    days: days.map((date) => ({ date, weekday: new Date(date).getUTCDay() })),
+    days: days.map(calendarDay),
     minute: minutesOf(formatInstant(now, 'en-GB', 'time', timeZone)),
   };
 }
@@ -76,6 +77,26 @@ function changeAt(at: number | undefined, { days, minute }: ShopClock): Change |
   return { date: days[day + 1]?.date ?? '', time, inMinutes: at - minute, today: day === 0 };
 }
 
+/** A shop that is shut for over a week opens in the week after its last exception at the latest. */
+function reopening(shop: Hours, { days, minute }: ShopClock): Change | undefined {
+  const today = days[1]?.date ?? '';
+  const last = daysBetween(today, shop.exceptions.at(-1)?.date ?? today) + DAYS_AHEAD;
+  for (let ahead = DAYS_AHEAD; ahead <= last; ahead++) {
+    const day = calendarDay(addDays(today, ahead));
+    const [time] = spansOn(shop, day)
+      .map(({ open }) => open)
+      .sort();
+    if (time)
+      return {
+        date: day.date,
+        time,
+        inMinutes: ahead * DAY_MINUTES + minutesOf(time) - minute,
+        today: false,
+      };
+  }
+  return undefined;
+}
+
 /** Undefined when the hours are unknown, which is not the same as closed. */
 export function openState(shop: Hours, clock: ShopClock): OpenState | undefined {
   if (!shop.hours) return undefined;
@@ -83,14 +104,23 @@ export function openState(shop: Hours, clock: ShopClock): OpenState | undefined 
   let openUntil = clock.minute;
   for (const [from, to] of coming) if (from <= openUntil) openUntil = Math.max(openUntil, to);
   const open = openUntil > clock.minute;
-  return { open, change: changeAt(open ? openUntil : coming[0]?.[0], clock) };
+  if (open) return { open, change: changeAt(openUntil, clock) };
+  return { open, change: changeAt(coming[0]?.[0], clock) ?? reopening(shop, clock) };
 }
 
 export interface DayHours {
   readonly date: string;
+  /** The last day of a closure that is longer than one. */
+  until?: string;
   readonly spans: readonly OpenSpan[];
   /** The day departs from the usual week, as a holiday does. */
   readonly special: boolean;
+}
+
+function isShutBetween(shop: Hours, from: string, to: string): boolean {
+  for (let date = from; date < to; date = addDays(date, 1))
+    if (spansOn(shop, calendarDay(date)).length > 0) return false;
+  return true;
 }
 
 /** The seven days from today, and after them any later exceptions. */
@@ -100,8 +130,14 @@ export function comingDays(shop: Hours, { days }: ShopClock): DayHours[] {
     spans: spansOn(shop, day),
     special: shop.exceptions.some(({ date }) => date === day.date),
   }));
-  const later = shop.exceptions.filter(({ date }) => date > (week.at(-1)?.date ?? ''));
-  return [...week, ...later.map(({ date, hours }) => ({ date, spans: hours, special: true }))];
+  const later: DayHours[] = [];
+  for (const { date, hours } of shop.exceptions.filter((each) => each.date > (week.at(-1)?.date ?? ''))) {
+    const last = later.at(-1);
+    if (last?.spans.length === 0 && hours.length === 0 && isShutBetween(shop, last.until ?? last.date, date))
+      last.until = date;
+    else later.push({ date, spans: hours, special: true });
+  }
+  return [...week, ...later];
 }
 
 /** When so many minutes of opening time will have passed. Undefined if that takes over a week. */

@@ -2,8 +2,9 @@ import { getCountries } from 'libphonenumber-js/max';
 import { refined, text, timeZone, url } from '../imports/cells';
 import type { Field } from '../imports/fields';
 import type { ImportKind } from '../imports/kind';
+import { hasOwnHolidays, knowsHolidays } from './holiday-areas';
 import { placeKind } from './place-kind';
-import { knowsHolidays, scheduler } from './shop-hours';
+import { scheduler } from './shop-hours';
 import { firstPhoneNumber } from './shop-phone';
 
 const rules = text(1000, { multiline: true });
@@ -115,7 +116,9 @@ const shops = placeKind({
       let { exceptions } = row;
       if (hours !== null && !schedule([hours], area)) {
         const day =
-          row.hours === null ? days.find((name) => !schedule([dayRule(name, row[name])], area)) : undefined;
+          row.hours === null
+            ? days.find((name) => !schedule(['24/7', dayRule(name, row[name])], area))
+            : undefined;
         warn(
           day ?? 'hours',
           `cannot be read, so the hours are shown as unknown. Write them as ${day ? '' : 'Mo-Fr '}09:00-18:00`,
@@ -126,12 +129,17 @@ const shops = placeKind({
         warn('exceptions', 'cannot be read, so it is left out. Write it as Dec 24 09:00-13:00; PH off');
         exceptions = null;
       }
-      if (/\bPH\b/.test(`${hours ?? ''} ${exceptions ?? ''}`) && !knowsHolidays(area)) {
-        warn(
-          hours?.includes('PH') ? 'hours' : 'exceptions',
-          `has a rule for public holidays, which are not known for ${area.country}. Add a region, or list the dates under exceptions`,
-          'remark',
-        );
+      if (/\bPH\b/.test(`${hours ?? ''} ${exceptions ?? ''}`)) {
+        if (!knowsHolidays(area)) {
+          warn(
+            hours?.includes('PH') ? 'hours' : 'exceptions',
+            `has a rule for public holidays, which are not known for ${area.country}. Add a region, or list the dates under exceptions`,
+            'remark',
+          );
+        } else if (area.region !== null && !hasOwnHolidays(area)) {
+          const remark = `has no known holidays of its own, so those of all ${area.country} apply. If it has some, give its ISO 3166-2 code`;
+          warn('region', remark, 'remark');
+        }
       }
       return {
         phone,

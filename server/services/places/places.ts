@@ -6,6 +6,7 @@ import { selectHotspots, selectShops } from '../../storage/places/places.queries
 import type { PlaceRow } from '../../storage/places/places.tables';
 import type { Context } from '../plumbing/context';
 import { scheduler } from './shop-hours';
+import { firstPhoneNumber } from './shop-phone';
 
 const SHOPS_PER_TURN = 20;
 
@@ -41,7 +42,8 @@ export async function listShops({ db, operator, now }: Context): Promise<List<Sh
     const hours = row.hours === null ? undefined : schedule([row.hours, row.exceptions], area);
     items.push({
       ...show(row),
-      phone: row.phone ?? '',
+      // Read again, since earlier versions stored some numbers in a form that dials wrongly.
+      phone: firstPhoneNumber(row.phone ?? '') ?? '',
       timeZone: row.timeZone ?? operator.timeZone,
       exceptions: [],
       ...hours,

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { hasOwnHolidays } from './holiday-areas';
 import { scheduleOf } from './shop-hours';
 
 const now = new Date('2026-12-15T12:00:00Z');
@@ -20,6 +21,11 @@ test.each([
   ['Mo 0900-1700', '1 09:00-17:00'],
   ['24/7', [0, 1, 2, 3, 4, 5, 6].map((weekday) => `${weekday} 00:00-24:00`).join(', ')],
   ['closed', ''],
+  ['Mo-Sa off; Su off; PH off', ''],
+  ['Mo 09:00-18:00; 2026-2030 off', ''],
+  ['Mo 09:00-18:00; Dec-Jan Mo 10:00-12:00', '1 09:00-18:00'],
+  ['Apr-Sep Mo 09:00-20:00; Oct-Mar Mo 09:00-17:00; Tu 10:00-14:00', '1 09:00-17:00, 2 10:00-14:00'],
+  ['Mo-Tu 09:00-18:00; Tu,PH off', '1 09:00-18:00'],
   ['Mo 09:00-13:00\n15:00-19:00', '1 09:00-13:00, 1 15:00-19:00'],
   ['Mo 09:00-13:00 / 15:00-19:00', '1 09:00-13:00, 1 15:00-19:00'],
   ['Mo 09:00-13:00; Mo 15:00-19:00', '1 09:00-13:00, 1 15:00-19:00'],
@@ -45,6 +51,9 @@ test.each([
   'Su 1:00-5:00',
   'Mo 7-11pm',
   'M-S 10:00-18:00',
+  'Jul-Aug off',
+  'Su off',
+  'PH off',
   'Mo 10:00+',
   'Mo sunrise-sunset',
   'Sa "by appointment"',
@@ -69,3 +78,30 @@ test.each([
 ])('%j keeps its week where holidays are not known', (rules) =>
   expect(week(rules, { country: 'AQ', region: null })).toBe('1 09:00-18:00'),
 );
+
+test('a long closure is not the usual week, and is listed up to the reopening', () => {
+  const rules = 'Mo 09:00-18:00; 2026 Dec 20-2027 Apr 10 off';
+  expect(week(rules)).toBe('1 09:00-18:00');
+  const { exceptions } = scheduleOf(rules, germany, now);
+  expect([exceptions.length, exceptions[0], exceptions.at(-1)]).toEqual([
+    16,
+    { date: '2026-12-21', hours: [] },
+    { date: '2027-04-05', hours: [] },
+  ]);
+  expect(scheduleOf('May-Sep Sa 10:00-18:00', germany, now).exceptions[0].date).toBe('2027-05-01');
+});
+
+test.each(['Bayern', 'bayern', 'Bavaria', 'BY', 'DE-BY', 'Baden-Wuerttemberg'])(
+  '%s keeps Epiphany',
+  (region) => {
+    const area = { country: 'DE', region };
+    expect(scheduleOf('We 09:00-18:00; PH off', area, now).exceptions).toEqual([
+      { date: '2027-01-06', hours: [] },
+    ]);
+    expect(hasOwnHolidays(area)).toBe(true);
+  },
+);
+
+test('a misspelt region is noticed', () => {
+  expect(hasOwnHolidays({ country: 'DE', region: 'Bavarai' })).toBe(false);
+});

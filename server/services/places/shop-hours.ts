@@ -1,38 +1,25 @@
-import OpeningHours, { type nominatim_object } from 'opening_hours';
+import type OpeningHours from 'opening_hours';
 import type { OpenSpan, Shop } from '../../../src/shared/contract/places';
+import { knowsHolidays, parseRules, type HolidayArea } from './holiday-areas';
 import { isUncertain, respell } from './hours-spelling';
 
 /** Exceptions reach this far, so that a phone that stays offline for weeks is still right. */
 const WEEKS_AHEAD = 8;
 const SPAN = /(\d\d:\d\d)-(\d\d):(\d\d)/g;
-
-/** Whose public holidays `PH` means. */
-export interface HolidayArea {
-  country: string;
-  region: string | null;
-}
+/** A closure that outlasts those weeks is followed for up to this many, to find when the shop reopens. */
+const MAX_WEEKS = 60;
+const DATED = /Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|week|easter|SH|\d{4}|\[/;
+const TIMED = /\d\d:\d\d|24\/7/;
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export type Schedule = Pick<Shop, 'hours' | 'exceptions'>;
 
-function parse(rules: string, { country, region }: HolidayArea): OpeningHours {
-  const place = { address: { country_code: country.toLowerCase(), state: region ?? undefined } };
-  return new OpeningHours(rules, place as nominatim_object);
-}
+const CLOSED: Schedule = { hours: [], exceptions: [] };
 
-const knownAreas = new Map<string, boolean>();
-
-export function knowsHolidays(area: HolidayArea): boolean {
-  const key = `${area.country} ${area.region ?? ''}`;
-  let isKnown = knownAreas.get(key);
-  if (isKnown === undefined) {
-    try {
-      isKnown = parse('PH 10:00-11:00', area).getNextChange() !== undefined;
-    } catch {
-      isKnown = false;
-    }
-    knownAreas.set(key, isKnown);
-  }
-  return isKnown;
+interface ReadDay {
+  date: string;
+  weekday: number;
+  hours: OpenSpan[];
 }
 
 function withoutHolidays(rules: string): string {
@@ -78,8 +65,8 @@ function dayReader(rules: string, area: HolidayArea): (day: Date) => OpenSpan[] 
     const close = pastMidnight(open, hour, minute);
     return close && close !== '00:00' ? `00:00-${close}` : '23:58-23:59';
   });
-  const untilMidnight = parse(evenings, area);
-  const afterMidnight = evenings === rules ? undefined : parse(nights, area);
+  const untilMidnight = parseRules(evenings, area);
+  const afterMidnight = evenings === rules ? undefined : parseRules(nights, area);
   return (day) => {
     const spans = spansOn(untilMidnight, day);
     const last = spans.at(-1);
@@ -96,6 +83,53 @@ function commonest(weeks: OpenSpan[][]): OpenSpan[] {
   return weeks[counts.indexOf(Math.max(...counts))] ?? [];
 }
 
+/** Reads these weeks, counted from two days back: that reaches yesterday in every zone, whose hours may run past midnight. */
+function weekReader(rules: string, area: HolidayArea, now: Date): (from: number, count: number) => ReadDay[] {
+  const read = rules === '' ? () => [] : dayReader(rules, area);
+  return (from, count) =>
+    Array.from({ length: 7 * count }, (_, index) => {
+      const date = now.getUTCDate() - 2 + 7 * from + index;
+      const day = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), date));
+      return { date: day.toISOString().slice(0, 10), weekday: day.getUTCDay(), hours: read(day) };
+    });
+}
+
+const isShut = (days: readonly ReadDay[]): boolean => days.every(({ hours }) => hours.length === 0);
+
+/** The rules that pass, without those for public holidays. */
+function only(rules: string, passes: (rule: string) => boolean): string {
+  const each = withoutHolidays(rules).split(/(?=;|, )/);
+  return each
+    .filter((rule) => rule.trim() !== '' && passes(rule))
+    .join('')
+    .replace(/^[;, ]+/, '');
+}
+
+/** Each weekday as the undated rules have it, or else as the season mostly does. A closure is never usual. */
+function usualWeek(rules: string, area: HolidayArea, now: Date): OpenSpan[][] {
+  const read = (passes: (rule: string) => boolean, weeks: number): ReadDay[] =>
+    weekReader(only(rules, passes), area, now)(0, weeks);
+  const undated = read((rule) => !DATED.test(rule), 1);
+  const seasons = only(rules, (rule) => DATED.test(rule) && TIMED.test(rule));
+  const seasonal = seasons === '' ? [] : read((rule) => !DATED.test(rule) || TIMED.test(rule), WEEKS_AHEAD);
+  return WEEKDAYS.map((weekday) => {
+    const hoursIn = (days: ReadDay[]): OpenSpan[][] =>
+      days.filter((day) => day.weekday === weekday).map(({ hours }) => hours);
+    return hoursIn(undated).find((spans) => spans.length > 0) ?? commonest(hoursIn(seasonal));
+  });
+}
+
+/** The coming weeks. While they end in a closure, they go on to the first whole week after it. */
+function comingDays(rules: string, area: HolidayArea, now: Date): ReadDay[] | 'closed for good' {
+  const read = weekReader(rules, area, now);
+  const days = read(0, WEEKS_AHEAD);
+  for (let week = WEEKS_AHEAD; isShut(days.slice(-7)) || isShut(days.slice(-14, -7)); week++) {
+    if (week === MAX_WEEKS) return isShut(days) ? 'closed for good' : days;
+    days.push(...read(week, 1));
+  }
+  return days;
+}
+
 /**
  * The usual week, and the days from yesterday on that depart from it. Undefined when the rules cannot
  * be read for certain.
@@ -104,7 +138,7 @@ export function scheduleOf(written: string, area: HolidayArea, now: Date): Sched
   const respelt = respell(written);
   if (isUncertain(respelt)) return undefined;
   try {
-    const parsed = parse(
+    const parsed = parseRules(
       /\bPH\b/.test(respelt) && !knowsHolidays(area) ? withoutHolidays(respelt) : respelt,
       area,
     );
@@ -112,15 +146,15 @@ export function scheduleOf(written: string, area: HolidayArea, now: Date): Sched
     // Days without times would read as open around the clock.
     if (!rules.split(';').every((rule) => /\d\d:\d\d|24\/7|off|closed/.test(rule))) return undefined;
 
-    const read = dayReader(rules, area);
-    const days = Array.from({ length: 7 * (parsed.isWeekStable() ? 1 : WEEKS_AHEAD) }, (_, index) => {
-      // Two days back reaches yesterday in every zone, whose hours may run past midnight.
-      const day = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth(), now.getUTCDate() - 2 + index));
-      return { date: day.toISOString().slice(0, 10), weekday: day.getUTCDay(), hours: read(day) };
-    });
-    const usual = [0, 1, 2, 3, 4, 5, 6].map((weekday) =>
-      commonest(days.filter((day) => day.weekday === weekday).map(({ hours }) => hours)),
-    );
+    // "Jul-Aug off" says when the shop is closed, but not when it is open.
+    if (!TIMED.test(rules)) {
+      const closures = only(rules, (rule) => !DATED.test(rule));
+      return closures !== '' && isShut(weekReader(`24/7; ${closures}`, area, now)(0, 1)) ? CLOSED : undefined;
+    }
+
+    const days = parsed.isWeekStable() ? [] : comingDays(rules, area, now);
+    if (days === 'closed for good') return CLOSED;
+    const usual = usualWeek(rules, area, now);
     return {
       hours: usual.flatMap((spans, weekday) => spans.map((span) => ({ weekday, ...span }))),
       exceptions: days
