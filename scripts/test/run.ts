@@ -16,6 +16,8 @@ const missing = [
   !findProgram('nginx') && 'the tests of deploy/nginx.conf, for want of nginx',
   !findProgram('pgbouncer') && 'the test through PgBouncer, for want of pgbouncer',
   !canMountDisk() && 'the test of a full disk, for want of unshare and user namespaces',
+  !(findProgram('postfix') && process.getuid?.() === 0) &&
+    'the mail tests on Postfix, for want of postfix or of root',
   !findNewNode() && 'the tests of the native projects, for want of Node 22 or newer (TEST_NEW_NODE)',
 ].filter((suite) => suite !== false);
 

@@ -92,10 +92,17 @@ describe.skipIf(!DOVECOT && process.env.CI !== 'true')('mail on Dovecot', () => 
   });
 
   test('search needs every word, in any script, and takes its input as text', async () => {
-    const { list } = await mailboxWith('search', ['Λογαριασμός May', 'Bill May', 'Bill June']);
+    const { list } = await mailboxWith('search', [
+      'Λογαριασμός May',
+      'Bill May',
+      'Bill June',
+      'Köln',
+      'Koeln',
+    ]);
     const search = (words, more = '') => list(`search=${encodeURIComponent(words)}${more}`);
     expect(subjectsOf(await search('λογαριασμός'))).toEqual(['Λογαριασμός May']);
     expect(subjectsOf(await search('may ANN bill'))).toEqual(['Bill May']);
+    for (const town of ['koeln', 'KÖLN']) expect(subjectsOf(await search(town))).toEqual(['Koeln', 'Köln']);
     expect(await search('") ALL\r\nx LOGOUT {5}')).toEqual({ items: [] });
     const { next } = await search('bill', '&limit=1');
     expect(subjectsOf(await search('bill', `&cursor=${next}`))).toEqual(['Bill May']);

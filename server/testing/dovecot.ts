@@ -22,6 +22,8 @@ export interface DovecotLogin {
 
 export interface Dovecot {
   readonly url: string;
+  /** Holds a `Maildir` in a folder for each user. */
+  readonly mailFolder: string;
   /** Every name is a user. Its mailbox comes to exist at its first sign-in. */
   user(name: string): DovecotLogin;
   /** Writes messages straight into a new user's Inbox, which is quick enough for tens of thousands. */
@@ -39,7 +41,7 @@ const id = (flag: string, user: string): string =>
   execFileSync('id', [flag, user], { encoding: 'utf8' }).trim();
 
 // Dovecot refuses to run its workers as root, and without root it can neither chroot nor change user.
-function configuration(folder: string, port: number, owner: string, extra: string): string {
+function configuration(folder: string, port: number, owner: string, extra: string, first: string): string {
   return `
 base_dir = ${folder}/run
 state_dir = ${folder}/state
@@ -57,6 +59,7 @@ first_valid_uid = 1
 first_valid_gid = 0
 mail_location = maildir:~/Maildir
 mail_fsync = never
+${first}
 passdb {
   driver = static
   args = password=%n-password
@@ -81,7 +84,7 @@ ${extra}
 `;
 }
 
-async function greets(port: number): Promise<boolean> {
+export async function greets(port: number): Promise<boolean> {
   const socket = connect(port, '127.0.0.1');
   try {
     await once(socket, 'data', { signal: AbortSignal.timeout(5000) });
@@ -93,8 +96,8 @@ async function greets(port: number): Promise<boolean> {
   }
 }
 
-/** A Dovecot 2.3 of its own on a free loopback port, with no folder but Inbox. `extra` adds to its configuration. */
-export async function startDovecot(extra = ''): Promise<Dovecot> {
+/** A Dovecot 2.3 of its own on a free loopback port, with no folder but Inbox. `extra` adds to its configuration, and `first` goes before its password check. */
+export async function startDovecot(extra = '', first = ''): Promise<Dovecot> {
   if (!DOVECOT) throw new Error('Dovecot is not installed. On Debian: apt-get install dovecot-imapd');
   const folder = await mkdtemp(join(tmpdir(), 'dovecot-'));
   const owner = isRoot ? 'nobody' : userInfo().username;
@@ -103,7 +106,7 @@ export async function startDovecot(extra = ''): Promise<Dovecot> {
   await chmod(folder, 0o755);
   await mkdir(join(folder, 'mail'));
   handOver(join(folder, 'mail'));
-  await writeFile(join(folder, 'dovecot.conf'), configuration(folder, port, owner, extra));
+  await writeFile(join(folder, 'dovecot.conf'), configuration(folder, port, owner, extra, first));
 
   const child = spawn(DOVECOT, ['-F', '-c', join(folder, 'dovecot.conf')], {
     stdio: ['ignore', 'ignore', 'pipe'],
@@ -133,6 +136,7 @@ export async function startDovecot(extra = ''): Promise<Dovecot> {
 
   return {
     url: `imap://127.0.0.1:${port}`,
+    mailFolder: join(folder, 'mail'),
     user: (name) => ({ username: `${name}@example.test`, password: dovecotPassword(name) }),
     async fill({ username }, messages) {
       const home = join(folder, 'mail', username);

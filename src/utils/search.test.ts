@@ -23,7 +23,8 @@ const SYNONYMS = [
 
 test.each([
   ['Muenchen', [0]],
-  ['munchen', [0]],
+  ['MUNCHEN', [0]],
+  ['strasse munch', [0]],
   ['beispielstr.', [0]],
   ['2 Beispiel Strasse', [0]],
   ['koeln', [1]],

@@ -1,3 +1,4 @@
+import { fold } from './fold';
 import { couldMean } from './typos';
 import { queryWordsOf, wordsOf } from './words';
 
@@ -8,6 +9,9 @@ export type Synonyms = readonly (readonly string[])[];
 export type Term = readonly (readonly string[])[];
 
 const MAX_QUERY_WORDS = 12;
+/** Any shorter and "pot" finds "poet". */
+const SHORTEST_RESPELT = 4;
+const MAX_RESPELLINGS = 4;
 
 /**
  * Folded text with the umlauts that were typed as two letters read as one, so that "Köln", "Koeln" and
@@ -20,6 +24,28 @@ export function searchForm(folded: string): string {
 /** A text's words as every search compares them: without case, accents, umlaut spellings or punctuation. */
 export function searchWordsOf(text: string): string[] {
   return wordsOf(text).map(searchForm);
+}
+
+/** For an index that is not in `searchForm`: a folded word as it may stand there, with an umlaut spelt out or not. */
+export function spellingsOf(word: string): string[] {
+  if (word.length < SHORTEST_RESPELT) return [word];
+  const plain = searchForm(word);
+  const speltOut = [...plain.matchAll(/[aou]/g)].map(
+    ({ index }) => `${plain.slice(0, index + 1)}e${plain.slice(index + 1)}`,
+  );
+  return [...new Set([word, plain, ...speltOut.slice(0, MAX_RESPELLINGS)])];
+}
+
+/** For a search that compares text as it is written, as a mail server's does: "Köln", "koeln" and "koln". */
+export function writtenFormsOf(typed: string): string[] {
+  const word = typed.normalize('NFC').toLowerCase();
+  const joined = word.replace(/([aou])e/g, '$1\u0308').normalize('NFC');
+  const speltOut = word
+    .normalize('NFD')
+    .replace(/\u0308/g, 'e')
+    .normalize('NFC')
+    .replace(/ß/g, 'ss');
+  return [...new Set([word, joined, speltOut, fold(word)])].filter((form) => form !== '');
 }
 
 /** What `Search` looks through. "Hauptstr." is spelt out, since a query may hold any part of "Hauptstraße". */

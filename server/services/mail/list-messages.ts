@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { List } from '../../../src/shared/contract/common';
 import type { MailQuery, MailSummary } from '../../../src/shared/contract/mail';
+import { writtenFormsOf } from '../../../src/utils/search';
 import { readCursor, toPage } from '../../utils/paging';
 import { Refusal } from '../../utils/refusal';
 import { MAIL_TEXTS } from '../../utils/texts/mail.texts';
@@ -42,7 +43,15 @@ async function fetchMatches(
   count: number,
 ): Promise<FetchMessageObject[]> {
   const lacks = (word: string): SearchObject => ({
-    not: { or: [{ from: word }, { to: word }, { cc: word }, { subject: word }, { body: word }] },
+    not: {
+      or: writtenFormsOf(word).flatMap((form) => [
+        { from: form },
+        { to: form },
+        { cc: form },
+        { subject: form },
+        { body: form },
+      ]),
+    },
   });
   // imapflow cannot repeat a key, so "has every word" is put as "lacks none".
   const query = { not: { or: words.map(lacks) }, deleted: false, ...(below && { uid: `1:${below - 1}` }) };

@@ -4,14 +4,13 @@ import type { Credentials } from '../../../src/shared/contract/session';
 import { isLocalPart, isMailAddress } from '../../../src/utils/mail-address';
 import { deleteMailSession, findLiveMailSession, insertMailSession } from '../../storage/mail/mail.queries';
 import { after, DAY, HOUR, MINUTE } from '../../utils/durations';
-import { Refusal } from '../../utils/refusal';
 import { newToken, sha256 } from '../../utils/tokens';
 import type { Caller } from '../accounts/caller';
 import type { Context } from '../plumbing/context';
 import { forgive, spend, type Throttle } from '../plumbing/throttle';
 import type { MailLogin } from './imap-client';
 import { imapPool, type UseOptions } from './imap-pool';
-import { mailSessionEnded, WRONG_LOGIN, wrongLogin } from './refusals';
+import { isWrongLogin, mailSessionEnded, wrongLogin } from './refusals';
 import { sealLogin, unsealLogin } from './sealed-login';
 
 const LIFE_MS = 14 * DAY;
@@ -46,9 +45,6 @@ function couldBeLogin({ settings }: Context, { username, password }: Credentials
   return isMailAddress(username) && (settings.MAILBOX_DOMAIN?.includes(domain) ?? true);
 }
 
-const isWrongLoginRefusal = (error: unknown): boolean =>
-  error instanceof Refusal && error.code === WRONG_LOGIN;
-
 async function proveLogin(context: Context, caller: Caller, login: MailLogin): Promise<void> {
   const pool = imapPool(context);
   const mailbox = addressOf(context, login.username).toLowerCase();
@@ -61,7 +57,7 @@ async function proveLogin(context: Context, caller: Caller, login: MailLogin): P
     await pool.use(login, () => Promise.resolve(), { fresh: true });
   } catch (error) {
     // Trying again during an outage is not guessing.
-    if (!isWrongLoginRefusal(error)) await forgive(context, [PER_CUSTOMER_AND_MAILBOX, attempt]);
+    if (!isWrongLogin(error)) await forgive(context, [PER_CUSTOMER_AND_MAILBOX, attempt]);
     throw error;
   }
   await forgive(context, [PER_CUSTOMER_AND_MAILBOX, attempt], [PER_MAILBOX, mailbox]);
@@ -114,7 +110,7 @@ export async function withMailbox<T>(
   try {
     return await imapPool(context).use(mailbox, task, options);
   } catch (error) {
-    if (!isWrongLoginRefusal(error)) throw error;
+    if (!isWrongLogin(error)) throw error;
     await endMailSession(context, mailbox);
     throw mailSessionEnded();
   }

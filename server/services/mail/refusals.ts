@@ -2,7 +2,7 @@ import { Refusal } from '../../utils/refusal';
 import { SIGN_IN_TEXTS } from '../../utils/texts/sign-in.texts';
 import { MAIL_TEXTS } from '../../utils/texts/mail.texts';
 
-export const WRONG_LOGIN = 'wrong-mail-credentials';
+const WRONG_LOGIN = 'wrong-mail-credentials';
 
 export function wrongLogin(): Refusal {
   return new Refusal('unauthenticated', WRONG_LOGIN, SIGN_IN_TEXTS.wrongCredentials);
@@ -25,4 +25,8 @@ export function mailUnavailable(error: unknown): Refusal {
 
 export function messageGone(): Refusal {
   return new Refusal('not-found', 'not-found', MAIL_TEXTS.messageGone);
+}
+
+export function isWrongLogin(error: unknown): boolean {
+  return error instanceof Refusal && error.code === WRONG_LOGIN;
 }

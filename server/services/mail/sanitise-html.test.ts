@@ -46,6 +46,13 @@ test('keeps layout, links and inline images, and parks remote ones', () => {
   });
 });
 
+test('keeps the background of the page, and a colour that stands beside a picture', () => {
+  const { html } = clean(
+    '<body bgcolor="#111" onload="x()"><p style="color:#fff;background:#06c url(https://x.example/b.png) no-repeat">hi</p></body>',
+  );
+  expect(html).toMatch(/<td bgcolor="#111"><p style="color:#fff; background:#06c +no-repeat;">hi<\/p><\/td>/);
+});
+
 test('no jumble of markup leaves a handler, a source or a forbidden tag', () => {
   const piece = fc.constantFrom(
     '<',

@@ -43,6 +43,21 @@ function attribute(name: string, value: string): string {
   return `${name}="${escapeAttrValue(value.replace(/&(amp;)?/g, '&amp;'))}"`;
 }
 
+/** A background loses its picture and keeps its colour, for which the sender chose the text's. */
+function safeDeclaration(name: string, written: string): string | undefined {
+  const value = name === 'background' ? written.replace(/url\([^()]*\)/gi, '').trim() : written;
+  const isSafe = CSS_PROPERTY.test(name) && !UNSAFE_CSS_VALUE.test(value) && !VIEWPORT_UNIT.test(value);
+  return isSafe && value !== '' ? `${name}:${value}` : undefined;
+}
+
+/** The page's own colours go on a table around it, since the app supplies the `<body>`. */
+function withPageAsTable(source: string): string {
+  const page = /<body(\s[^<>]{0,2000})>/i.exec(source);
+  if (!page?.[1] || !/bgcolor|background/i.test(page[1])) return source;
+  const opening = `<table width="100%" cellpadding="8" role="presentation"><tr><td${page[1]}>`;
+  return `${source.replace(page[0], () => opening)}</td></tr></table>`;
+}
+
 /** In place of the library's `stripIgnoreTagBody`, which prints "[removed]" for a nested or empty element. */
 function unreadParts(): { note: Xss.OnTagHandler; cutFrom(html: string): string } {
   // Where each stretch that is kept begins and ends, in the filtered HTML.
@@ -92,10 +107,7 @@ export function sanitiseHtml(
     onIgnoreTag: unread.note,
     css: {
       whiteList: {},
-      onIgnoreAttr: (name: string, value: string) =>
-        CSS_PROPERTY.test(name) && !UNSAFE_CSS_VALUE.test(value) && !VIEWPORT_UNIT.test(value)
-          ? `${name}:${value}`
-          : undefined,
+      onIgnoreAttr: safeDeclaration,
     },
     onTagAttr(_tag, name, value, isAllowed) {
       if (isAllowed && name === 'src') return imageSource(friendlyAttrValue(value));
@@ -107,7 +119,7 @@ export function sanitiseHtml(
       safeAttrValue(tag, name, name === 'style' ? value.replace(/&(?!quot;|#)/g, '') : value, cssFilter),
   };
   // The library would take the `<` of "a < b" for a tag, and drop the text up to the next `>`.
-  const filtered = new FilterXSS(options).process(source.replace(/<(?![a-z/!?])/gi, '&lt;'));
+  const filtered = new FilterXSS(options).process(withPageAsTable(source).replace(/<(?![a-z/!?])/gi, '&lt;'));
   const html = unread.cutFrom(filtered).trim();
   return { html, hasRemoteImages };
 }

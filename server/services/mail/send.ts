@@ -2,7 +2,7 @@ import { Semaphore, withTimeout } from 'async-mutex';
 import type { OutgoingMail, SendResult } from '../../../src/shared/contract/mail';
 import { deleteHandover, insertHandover } from '../../storage/mail/mail.queries';
 import { HOUR, SECOND } from '../../utils/durations';
-import { busy, notConfigured, Refusal } from '../../utils/refusal';
+import { busy, Refusal } from '../../utils/refusal';
 import { sha256 } from '../../utils/tokens';
 import { perServer, type Context } from '../plumbing/context';
 import { beginWrite, finishWrite } from '../plumbing/idempotency';
@@ -11,6 +11,7 @@ import { addresseesOf, composeMessage, type Addressees } from './compose';
 import { ensureFolder } from './folders';
 import { withMailbox, type Mailbox } from './mail-sessions';
 import { setFlag } from './messages';
+import { requireOwnDomain } from './sender';
 import { sendUnconfirmed, submitMessage, UNCONFIRMED } from './submit';
 
 const SENDS: Throttle = { name: 'mail-send', limit: 200, windowMs: HOUR };
@@ -81,7 +82,7 @@ export async function sendMail(
   mail: OutgoingMail,
   writeId: string,
 ): Promise<SendResult> {
-  if (!mailbox.address.includes('@')) throw notConfigured('MAILBOX_DOMAIN');
+  await requireOwnDomain(context, mailbox);
   const addressees = addresseesOf(mail);
   const earlier = await beginWrite(
     context,
