@@ -185,7 +185,27 @@ test('a long list is whole offline, and is not written again while it has not ch
   await expect(rows(page)).toHaveText([/Mast 299/]);
   phone.filesystem.corrupt(/cache\/places/);
   await phone.restart('/find');
-  await expect(page.getByText('Only the first 40 places are saved')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+});
+
+test('a long closure gives the day of reopening, and Open now says that all are closed', async ({
+  phone,
+  page,
+  demo,
+  shot,
+}) => {
+  const year = new Date().getFullYear();
+  const closure = { ...zone, hours: `Mo-Su 09:00-18:00; ${year - 1} Jan 01-${year + 1} Jan 31 off` };
+  await importRecords(demo.admin, 'shops', [site('Refit shop', 'Zwölfaxing', -1, closure)]);
+  await phone.launch('/find');
+  await page.getByRole('searchbox').fill('zwoelfaxing');
+  await page.getByRole('button', { name: 'Open now' }).click();
+  await expect(page.getByText('No shop is open right now')).toBeVisible();
+  await page.getByRole('button', { name: 'Show closed shops too' }).click();
+  await expect(rows(page)).toHaveText([/Closed\s*Opens \w+ 1 Feb 09:00/]);
+  await rows(page).click();
+  await expect(page.getByRole('row')).toHaveCount(8);
+  await shot('find-shop-closure');
 });
 
 test('the map clusters places, shows the customer, and works offline by keyboard', async ({
@@ -201,13 +221,58 @@ test('the map clusters places, shows the customer, and works offline by keyboard
   await page.getByRole('button', { name: 'Map' }).click();
   const map = page.getByRole('group', { name: 'Map' });
   await expect(map.getByText('Aalen Nord')).toBeVisible();
-  await expect(map.locator('canvas')).toBeVisible();
-  await expect(page.getByText('Natural Earth')).toBeVisible();
+  await expect(map.locator('canvas')).toBeAttached();
   await shot('find-map');
   await page.getByRole('button', { name: 'Zoom out' }).press('Enter');
   await map.getByRole('button', { name: '2 places' }).press('Enter');
   await map.getByRole('button', { name: 'Corner (24) shop' }).press('Enter');
   await expect(map.getByRole('img', { name: 'You are here' })).toBeVisible();
+  await expect(map.getByRole('button', { name: 'Corner (24) shop' })).toHaveAttribute('aria-pressed', 'true');
+  await expect(page.getByText('No street map')).toBeVisible();
+  await expect(map.locator('canvas')).toBeHidden();
+  await shot('find-map-close');
   await page.getByRole('link', { name: /Corner/ }).click();
   await expect(page.getByRole('heading', { name: 'Corner (24) shop' })).toBeVisible();
+});
+
+test('the map follows the theme and the filters, and keeps its pins clear of the controls', async ({
+  phone,
+  page,
+  shot,
+}) => {
+  await phone.launch('/find', { now, theme: 'light' });
+  await page.getByRole('button', { name: 'Map' }).click();
+  const map = page.getByRole('group', { name: 'Map' });
+  await expect(page.getByText('Natural Earth')).toBeVisible();
+  const brightestLand = () =>
+    map.locator('canvas').evaluate((canvas: HTMLCanvasElement) => {
+      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      return data.reduce(
+        (most, red, at) => (at % 4 === 0 && data[at + 3] === 255 ? Math.max(most, red) : most),
+        0,
+      );
+    });
+  await expect.poll(brightestLand).toBe(255);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(brightestLand).toBeLessThan(200);
+
+  await page.getByRole('searchbox').fill('berlin');
+  await expect(page.getByText('No street map')).toBeVisible();
+  const controls = await page.getByRole('button', { name: 'Zoom in' }).boundingBox();
+  const rightmostPin = () =>
+    map
+      .getByRole('button')
+      .evaluateAll((pins) => Math.max(...pins.map((pin) => pin.getBoundingClientRect().right)));
+  await expect.poll(rightmostPin).toBeLessThan(controls.x);
+  await shot('find-map-city');
+
+  await page.getByRole('searchbox').fill('market aalen');
+  await map.getByRole('button', { name: 'Market shop' }).click();
+  await expect(page.getByRole('link', { name: /Market shop/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Open now' }).click();
+  await expect(page.getByText('No shop is open right now')).toBeVisible();
+  await page.getByRole('button', { name: 'Open now' }).click();
+  await expect(map.getByRole('button', { name: 'Market shop' })).toHaveAttribute('aria-pressed', 'false');
+  await page.getByRole('searchbox').fill('nowhere at all');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
 });

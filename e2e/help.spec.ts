@@ -59,6 +59,90 @@ test('FAQs open by category, and search forgives a typo with no network', async 
   await expect(page.getByText('No answer found')).toBeVisible();
 });
 
+test('an answer leads to its screen, and staff learn what did not help or was not found', async ({
+  phone,
+  page,
+  demo,
+  customer,
+  shot,
+}) => {
+  await phone.launch('/help', { as: customer });
+  await expect(page.getByRole('link', { name: /^Billing \d+ questions/ })).toBeVisible();
+  const word = `q${randomUUID().replace(/[\d-]/g, 'x')}`;
+  await page.getByRole('searchbox').fill(word);
+  await expect
+    .poll(() => demo.admin.all('/empty-searches'))
+    .toContainEqual({ area: 'faqs', query: word, count: 1 });
+
+  await page.getByRole('searchbox').fill('direct debit');
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+  await button(page, /^Can I pay by direct debit/).click();
+  await review(page, shot, 'faq-vote');
+  await button(page, 'No').click();
+  await expect(page.getByText('Sorry about that')).toBeVisible();
+  await expect.poll(() => demo.admin.all('/faq-scores')).toMatchObject([{ id: 'billing-2', notHelped: 1 }]);
+  await button(page, 'Open my account').click();
+  await expect(page).toHaveURL(/\/account$/);
+});
+
+test('a question reworded after a lost reply is posted once, in its new words', async ({
+  phone,
+  page,
+  demo,
+  customer,
+  pageErrors,
+}) => {
+  pageErrors.allow(/Failed to load resource/);
+  await join(demo, customer);
+  const word = unique();
+  await phone.launch('/help/forum/new', { as: customer });
+  await field(page, 'Title').fill(`Tpyo ${word}`);
+  await field(page, 'Message').fill('The first wording.');
+  await page.route('**/v1/discussions', async (route) => {
+    const request = route.request();
+    if (request.method() !== 'POST') return route.fallback();
+    const { authorization, 'idempotency-key': key } = request.headers();
+    const headers = { authorization, 'idempotency-key': key };
+    await callAt(demo.url, 'POST', '/v1/discussions', { headers, body: request.postDataJSON() });
+    await route.abort();
+  });
+  await button(page, 'Post').click();
+  await expect(page.getByText('No connection')).toBeVisible();
+  await page.unroute('**/v1/discussions');
+
+  await field(page, 'Title').fill(`Typo ${word}`);
+  await field(page, 'Message').fill('The second wording.');
+  await button(page, 'Post').click();
+  await expect(post(page, 'The second wording.')).toBeVisible();
+  const { items } = (await callAt(demo.url, 'GET', `/v1/forum/search?q=${word}`)).body;
+  expect(items).toMatchObject([{ excerpt: 'The second wording.', discussion: { title: `Typo ${word}` } }]);
+});
+
+test('a found post goes when it is hidden, and a note to the moderators outlasts a restart', async ({
+  phone,
+  page,
+  demo,
+  customer,
+}) => {
+  const member = await join(demo);
+  const id = await member.ask();
+  for (const body of ['First', 'Second']) await member.reply(id, body);
+  const found = await member.reply(id, 'Soon hidden');
+  await phone.launch(`/help/forum/${id}?post=${found.id}`, { as: customer });
+  await expect(page.getByText('Found by your search')).toBeVisible();
+  await demo.admin.put(`/forum/posts/${found.id}/hidden`);
+  await phone.background();
+  await phone.foreground();
+  await expect(page.getByText(/Soon hidden|Found by your search/)).toHaveCount(0);
+
+  await choose(page, 'First', 'Report');
+  await field(page, 'Details (optional)').fill('It names my street.');
+  await expect.poll(() => JSON.stringify([...phone.secureStorage.values])).toContain('my street');
+  await phone.restart(`/help/forum/${id}`);
+  await choose(page, 'First', 'Report');
+  await expect(field(page, 'Details (optional)')).toHaveValue('It names my street.');
+});
+
 test('FAQs follow the language, and their markup stays text', async ({ phone, page, demo }) => {
   const word = unique();
   const answer = `${HOSTILE} [Preise](https://example.test/preise)`;
@@ -286,6 +370,9 @@ test('a guest taps Enter, signs in, enters and later sees the win', async ({
   await button(page, 'Refresh').click();
   await expect(page.getByText('Congratulations')).toBeVisible();
   await review(page, shot, 'contest-won');
+  await button(page, 'Record of the draw').click();
+  await expect(dialog(page)).toContainText('from 1 ticket.');
+  await review(page, shot, 'contest-record');
 });
 
 test("the server's clock closes a contest that the phone still shows as open", async ({

@@ -295,3 +295,55 @@ test('pages on, searches, and deletes only after confirmation', async ({
   await page.getByRole('searchbox').fill('nowhere');
   await expect(page.getByText('No messages found')).toBeVisible();
 });
+
+test('dark mail stays readable, has a plain text, and its photo can be saved', async ({
+  device,
+  page,
+  customer,
+  demo,
+  shot,
+}) => {
+  const dot =
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+  const html = `<style>.card { background: #111 } .cta { background: #06c }</style>
+    <div class="card" style="color:#fff">In a class <a class="cta" style="color:#fff" href="https://shop.example">Buy</a></div>
+    <p style="color:#fff;background:#013 url(https://shop.example/sky.png)">Beside a picture</p>
+    <table><tr><td bgcolor="#000">Coloured by a sheet</td></tr></table><img src="cid:photo" alt="Photo">`;
+  const parts = `--b\r\nContent-Type: text/html\r\n\r\n${html}\r\n--b\r\nContent-Type: image/png; name="photo.png"\r\nContent-ID: <photo>\r\nContent-Transfer-Encoding: base64\r\n\r\n${dot}\r\n--b--\r\n`;
+  const raw = Buffer.from(
+    `From: shop@shop.example\r\nSubject: Night sale\r\nContent-Type: multipart/related; boundary=b\r\n\r\n${parts}`,
+  );
+  demo.sandbox.mailbox.refill([{ raw }]);
+  await openMailbox({ device, page, customer });
+  await row(page, /Night sale/).click();
+  const frame = page.frameLocator('app-html-frame iframe');
+  const [dark, white] = ['rgb(17, 22, 28)', 'rgb(255, 255, 255)'];
+  for (const [text, colour] of [
+    ['In a class', dark],
+    ['Buy', dark],
+    ['Beside a picture', white],
+    ['Coloured by a sheet', white],
+  ])
+    await expect(frame.getByText(text)).toHaveCSS('color', colour);
+  await shot('mail-dark');
+  await button(page, /^photo\.png/).click();
+  await expect.poll(() => device.share.sheets).toHaveLength(1);
+  await button(page, 'Show as plain text').click();
+  await expect(page.getByText('Beside a picture')).toBeVisible();
+});
+
+test('a draft is still there when the address is typed in another case', async ({
+  device,
+  page,
+  customer,
+}) => {
+  await openMailbox({ device, page, customer });
+  await write(page, 'friend@example.org', 'Half written');
+  await expect.poll(() => JSON.stringify([...device.secureStorage.values])).toContain('See you there.');
+  await device.kill();
+  for (const [key, value] of device.secureStorage.values)
+    if (key.includes('mail.session'))
+      device.secureStorage.values.set(key, value.replaceAll('demo@', 'Demo@'));
+  await device.restart('/more/mail');
+  await expect(row(page, /Half written/)).toBeVisible();
+});

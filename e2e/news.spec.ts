@@ -124,3 +124,27 @@ test('a token that FCM renews is subscribed in turn', async ({ phone, demo }) =>
   await phone.push.renewToken();
   await expect.poll(() => topicsOf(demo, phone)).toEqual(['news']);
 });
+
+test('Mark all as read covers pages that are not loaded, and addresses in the text are links', async ({
+  phone,
+  page,
+  demo,
+}) => {
+  for (let index = 0; index <= 50; index++)
+    await demo.admin.post('/news', {
+      topic: 'news',
+      title: `Bulk ${index}.`,
+      body: 'See https://news.example/more.',
+    });
+  await phone.launch('/more/news');
+  const markAll = page.getByRole('button', { name: 'Mark all as read' });
+  await markAll.click();
+  const oldest = page.getByRole('link', { name: /Bulk 0\./ });
+  await expect(async () => {
+    await page.getByRole('listitem').last().scrollIntoViewIfNeeded();
+    await expect(oldest).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await expect(oldest).not.toHaveClass(/unread/);
+  await oldest.click();
+  await expect(page.getByRole('link', { name: 'https://news.example/more', exact: true })).toBeVisible();
+});

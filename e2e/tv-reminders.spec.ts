@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toXmltv } from '../sandbox/demo/tv/listings';
-import { importFile } from '../server/cli/import-client';
+import { importFile, undoImport } from '../server/cli/import-client';
 import { MINUTE } from '../server/utils/durations';
 import { expect, expectAccessible, expectNothingCutOff, test as base } from './support/fixtures';
 
@@ -75,6 +75,8 @@ test('Acceptance check 4: Reminder set', { tag: '@phones' }, async ({ phone, pag
   expect(phone.notifications.shown).toMatchObject([{ title: 'Film' }]);
   await phone.tapNotification();
   await expect(page.getByRole('heading', { name: 'Film' })).toBeVisible();
+  await expect(page.getByText('Starts in 15 min')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remind me', exact: true })).toBeHidden();
 });
 
 test('Acceptance check 5: Reminder refused', { tag: '@phones' }, async ({ phone, page, station }) => {
@@ -149,6 +151,33 @@ test(
   },
 );
 
+test('a reminder comes back with an undone import, and rings at once when its programme is brought forward', async ({
+  phone,
+  page,
+  station,
+  demo,
+}) => {
+  await station.publish(['Film', at('21:00')]);
+  await phone.launch(station.path, { now: at('20:00') });
+  await remind(page, 'Film');
+  const { id } = await station.publish(['Special', at('21:00')]);
+  await resume(phone);
+  await expect.poll(() => alarmsOf(phone)).toEqual([]);
+
+  await undoImport(demo.admin, id);
+  await resume(phone);
+  await expect(page.getByText(/Film .* is back in the schedule/)).toBeVisible();
+  await expect.poll(() => alarmsOf(phone)).toEqual([at('20:45')]);
+
+  await station.publish(['New: Film', at('20:10')], ['Special', at('21:10')]);
+  await resume(phone);
+  await expect(page.getByText(/Film has moved to .*20:10/)).toBeVisible();
+  await phone.advanceClock(MINUTE);
+  expect(phone.notifications.shown).toMatchObject([
+    { title: 'New: Film', body: 'Starts at 20:10 on Test TV' },
+  ]);
+});
+
 test('exact alarms are explained before they are asked for, and lost alarms come back', async ({
   phone,
   page,
@@ -212,6 +241,7 @@ test('times hold across midnight, a clock change and a journey', async ({ phone,
 
   await page.getByRole('button', { name: 'Tomorrow' }).click();
   await expect(bellOf(page, 'Spring')).toHaveAccessibleName(/03:05/);
+  await expect(page.getByRole('link', { name: '23:30 Across Starts the day before' })).toBeVisible();
   await expect(bellOf(page, 'Across')).toBeVisible();
   await remind(page, 'Spring');
   expect(alarmsOf(phone)).toEqual([at('01:50', '2031-03-30')]);

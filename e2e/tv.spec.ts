@@ -83,7 +83,8 @@ test('favourites can be swiped away, brought back, and arranged by keyboard', as
   await shot('tv-favourites-edit');
   await expectAccessible(page);
   await expectNothingCutOff(page);
-  await page.getByRole('button', { name: 'Remove Meridian Two' }).click();
+  await page.getByRole('button', { name: 'Remove Meridian Two' }).dblclick({ delay: 100 });
+  await page.getByRole('button', { name: 'Done' }).click();
   await expect(favouritesOf(page)).toHaveCount(2);
 });
 
@@ -193,4 +194,36 @@ test('stepping to the next channel keeps the day, also after a look at a program
   await expect(page.getByRole('button', { name: 'Tomorrow' })).toHaveAttribute('aria-pressed', 'true');
   await phone.pressBack();
   await expect(page.getByRole('list', { name: 'Channels' })).toBeVisible();
+});
+
+test('listings that fail to load are not "No listings", and come with a retry', async ({
+  phone,
+  page,
+  pageErrors,
+  shot,
+}) => {
+  pageErrors.allow(/Failed to load resource/);
+  await page.route('**/v1/guide/*', (route) => route.abort());
+  await phone.launch('/tv');
+  await expect(page.getByRole('link', { name: /Meridian One Listings not loaded/ })).toBeVisible();
+  await expect(page.getByText('No listings')).toBeHidden();
+  await shot('tv-listings-failed');
+  await page.unroute('**/v1/guide/*');
+  await page.getByRole('alert').getByRole('button').click();
+  await expect(page.getByText('Listings not loaded')).toHaveCount(0);
+});
+
+test('search finds a channel and a misspelt film, which has a price and a way to watch it', async ({
+  phone,
+  page,
+  shot,
+}) => {
+  await phone.launch('/tv/search');
+  await page.getByRole('searchbox').fill('kanal nord');
+  await expect(page.getByRole('link', { name: /^\d+ Kanal Nord/ })).toBeVisible();
+  await shot('tv-search-channel');
+  await page.getByRole('searchbox').fill('wolf witner');
+  await page.getByRole('link', { name: /^Wolf Winter.*€3\.99/ }).click();
+  await expect(page.getByRole('link', { name: 'Watch' })).toHaveAttribute('href', /^https:\/\/tv\.auroria/);
+  await shot('tv-movie-price');
 });

@@ -1,7 +1,8 @@
 import type { Language } from '../../src/shared/contract/common';
-import type { FaqCategory } from '../../src/shared/contract/faqs';
 
-type Faq = Record<Language, [question: string, answer: string]>;
+export type Faq = Record<Language, [question: string, answer: string, linkLabel?: string]> & {
+  link?: string;
+};
 
 const internet: Faq[] = [
   {
@@ -436,4 +437,4 @@ const telephony: Faq[] = [
 ];
 
 /** Made up for a made-up operator and its made-up devices. The German is model-translated. */
-export const FAQ_TEXTS: Record<FaqCategory, Faq[]> = { internet, tv, mobile, telephony };
+export const SERVICE_FAQS: Record<string, Faq[]> = { internet, tv, mobile, telephony };

@@ -1,16 +1,19 @@
 import { importRecords } from '../../server/cli/import-client';
-import { FAQ_TEXTS } from './faq-texts';
+import { ACCOUNT_FAQS } from './account-faq-texts';
+import { SERVICE_FAQS } from './faq-texts';
 import type { Seed } from './seed';
 
 export const seedFaqs: Seed = async ({ admin }) => {
-  const records = Object.entries(FAQ_TEXTS).flatMap(([category, faqs]) =>
-    faqs.flatMap((faq, index) =>
-      Object.entries(faq).map(([language, [question, answer]]) => ({
+  const records = Object.entries({ ...SERVICE_FAQS, ...ACCOUNT_FAQS }).flatMap(([category, faqs]) =>
+    faqs.flatMap(({ link, ...texts }, index) =>
+      Object.entries(texts).map(([language, [question, answer, linkLabel]]) => ({
         id: `${category}-${index + 1}`,
         language,
         category,
         question,
         answer,
+        link,
+        linkLabel,
       })),
     ),
   );

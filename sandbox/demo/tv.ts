@@ -20,6 +20,8 @@ export const seedTv: Seed = async ({ admin, operator, now }) => {
     posterUrl: drawPoster(lines, scene, palette),
     synopsis,
     availableFrom: addDays(today, daysFromToday),
+    price: daysFromToday > -20 ? '5.99' : '3.99',
+    watchUrl: `https://tv.auroria.example/films/ppv-${index + 1}`,
   }));
   await importRecords(admin, 'channels', channels);
   await importFile(admin, 'listings', demoListings(now, operator.timeZone));

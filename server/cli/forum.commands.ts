@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import type { Command } from 'commander';
 import type { List } from '../../src/shared/contract/common';
 import type { Post } from '../../src/shared/contract/forum';
-import type { ModeratedPost, OpenReport } from '../../src/shared/contract/forum-moderation';
+import type { ModeratedPost, OpenComplaint } from '../../src/shared/contract/forum-moderation';
 import { excerpt } from '../../src/utils/highlight';
 import { AdminClient } from './admin-client';
 import { printJson, printList } from './output';
@@ -43,13 +43,13 @@ function listCommands(forum: Command): void {
     .description('list open reports, oldest first')
     .option('--json', 'print JSON, with the full texts')
     .action(async ({ json }: { json?: boolean }) => {
-      const reports = await AdminClient.fromEnvironment().all<OpenReport>('/forum/reports');
-      if (json) return printJson(reports);
-      const rows = reports.map(({ post, reason, note, reportedBody }) => ({
+      const complaints = await AdminClient.fromEnvironment().all<OpenComplaint>('/forum/reports');
+      if (json) return printJson(complaints);
+      const rows = complaints.map(({ post, reason, note, reportedBody }) => ({
         ...columnsOf(post),
         reason,
         note: brief(note),
-        text: brief(reportedBody),
+        text: brief(post.deleted ? `(deleted) ${reportedBody}` : reportedBody),
       }));
       printList(rows, ['post', 'discussion', 'member', 'author', 'reason', 'note', 'text'], {});
     });
@@ -84,6 +84,13 @@ export function forumCommands(program: Command): void {
         console.log(done);
       });
   }
+  forum
+    .command('redact <post> <text>')
+    .description("remove a detail from a post and its discussion's title, and close its reports")
+    .action(async (id: string, detail: string) => {
+      await AdminClient.fromEnvironment().post(pathTo('posts/:id/redactions', id), { text: detail });
+      console.log('The detail is removed.');
+    });
   forum
     .command('ban <member>')
     .description('bar a member from posting')

@@ -13,8 +13,12 @@ interface PublishFlags {
   json?: boolean;
 }
 
+async function bodyFrom(flag: string | undefined): Promise<string | undefined> {
+  return flag === '-' ? text(process.stdin) : flag;
+}
+
 export function newsCommands(program: Command): void {
-  const news = program.command('news').description('publish, list and withdraw news and offers');
+  const news = program.command('news').description('publish, correct, list and withdraw news and offers');
 
   news
     .command('publish')
@@ -28,11 +32,24 @@ export function newsCommands(program: Command): void {
     .option('--json', 'print JSON')
     .action(async ({ at, json, body, ...fields }: PublishFlags) => {
       const admin = AdminClient.fromEnvironment();
-      const wanted = { ...fields, body: body === '-' ? await text(process.stdin) : body, publishAt: at };
+      const wanted = { ...fields, body: await bodyFrom(body), publishAt: at };
       const item = await admin.post<StaffNews>('/news', wanted);
       if (json) printJson(item);
       else if (item.state === 'published') console.log(`Published item ${item.id}.`);
       else console.log(`Item ${item.id} will be published at ${item.publishAt}.`);
+    });
+
+  news
+    .command('correct <id>')
+    .description('change an item, without pushing it again')
+    .option('--title <text>')
+    .option('--body <text>', 'the text, or - to read it from standard input')
+    .option('--url <address>', 'a page with more; "" removes it')
+    .option('--at <instant>', 'a new time for an item that is still scheduled')
+    .action(async (id: string, { at, title, body, url }: Partial<PublishFlags>) => {
+      const change = { title, body: await bodyFrom(body), url: url === '' ? null : url, publishAt: at };
+      await AdminClient.fromEnvironment().send('PATCH', `/news/${encodeURIComponent(id)}`, change);
+      console.log(`Corrected item ${id}.`);
     });
 
   news

@@ -113,6 +113,38 @@ describe('contests', () => {
     );
   });
 
+  test('only the winner is told, once', async () => {
+    await publish('told');
+    const entrants = [await server.addCustomer([]), await server.addCustomer([])];
+    for (const entrant of entrants) await enter('told', entrant);
+    server.clock.advance(DAY + 1000);
+    await server.admin.post('/draws/told');
+    const [winner] = (await server.admin.post('/draws/told')).items;
+    for (const { username, token } of entrants) {
+      const { items } = (await server.call('GET', '/v1/notifications', { token })).body;
+      const won = items.filter(({ kind }) => kind === 'contest-won');
+      expect(won).toMatchObject(username === winner.username ? [{ path: '/help/contests/told' }] : []);
+    }
+  });
+
+  test('a row without an id never takes over the entrants of another contest of its title', async () => {
+    const send = (endsAt) => publish(undefined, { title: 'Monthly', endsAt });
+    const monthly = async () => (await server.admin.all('/draws')).filter(({ title }) => title === 'Monthly');
+    await send('2041-01-30');
+    await send('2041-01-31');
+    const [{ id }, ...others] = await monthly();
+    expect(others).toEqual([]);
+    await enter(id, await server.addCustomer([]));
+    await expect(send('2041-02-28')).rejects.toThrow(`give the id "${id}"`);
+
+    server.clock.set(new Date('2041-02-01T12:00:00Z'));
+    for (const endsAt of ['2041-02-28', '2041-01-31', '2041-02-28']) await send(endsAt);
+    expect((await monthly()).map(({ state, entries }) => `${state} ${entries}`).sort()).toEqual([
+      'closed 1',
+      'open 0',
+    ]);
+  });
+
   test("a day without a time runs to its end in the operator's time zone", async () => {
     await publish('day', { endsAt: '2040-06-30' });
     expect(Date.parse('2040-06-30T22:00:00Z') - Date.parse((await read('day')).endsAt)).toBeOneOf([
@@ -142,5 +174,54 @@ describe('FAQs', () => {
       },
       { id: expect.any(String), category: 'tv', question: 'Another <b>one</b>?', answer: 'New' },
     ]);
+  });
+
+  test('about billing stand apart from those that the 1.0.0 app reads, and link only to screens', async () => {
+    const faq = {
+      id: 'debit',
+      category: 'Rechnung',
+      question: 'Debit?',
+      answer: 'Yes.',
+      link: '/account/bills',
+    };
+    await importRecords(server.admin, 'faqs', [faq]);
+    const { items, accountItems } = (await server.call('GET', '/v1/faqs')).body;
+    expect(items.map(({ id }) => id)).not.toContain('debit');
+    expect(accountItems).toEqual([{ ...faq, category: 'billing' }]);
+    const elsewhere = { ...faq, link: 'https://x.example' };
+    await expect(importRecords(server.admin, 'faqs', [elsewhere])).rejects.toThrow(/not a screen/);
+  });
+
+  test('and searches that failed are counted by day, without what could name someone', async () => {
+    await importRecords(server.admin, 'faqs', [
+      { id: 'vote', category: 'tv', question: 'Why?', answer: 'So.' },
+    ]);
+    const post = async (path, body) => (await server.call('POST', `/v1${path}`, { body })).status;
+    for (const helped of [false, false, true]) await post('/faqs/vote/votes', { helped });
+    expect(await post('/faqs/none/votes', { helped: true })).toBe(404);
+    for (const query of [
+      'eSIM',
+      ' esim ',
+      '5G',
+      '5g router',
+      'ann@example.org',
+      '0171 3920011',
+      'Beispielweg 1',
+    ])
+      expect(await post('/empty-searches', { area: 'faqs', query })).toBe(204);
+
+    const counts = async (days) => [
+      (await server.admin.get(`/faq-scores?days=${days}`)).items,
+      (await server.admin.get(`/empty-searches?days=${days}`)).items,
+    ];
+    server.clock.advance(3 * DAY);
+    expect(await counts(7)).toEqual([
+      [{ id: 'vote', category: 'tv', question: 'Why?', helped: 1, notHelped: 2 }],
+      [
+        { area: 'faqs', query: 'esim', count: 2 },
+        { area: 'faqs', query: '5g router', count: 1 },
+      ],
+    ]);
+    expect(await counts(2)).toEqual([[], []]);
   });
 });

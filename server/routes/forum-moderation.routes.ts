@@ -4,16 +4,18 @@ import {
   ModeratedPost,
   ModeratedPostQuery,
   NewBan,
-  OpenReport,
+  OpenComplaint,
+  Redaction,
 } from '../../src/shared/contract/forum-moderation';
 import type { Context } from '../services/plumbing/context';
+import { listOpenComplaints } from '../services/forum/complaints';
 import {
   banMember,
   judgePost,
   liftBan,
   listAnyPosts,
-  listOpenReports,
   lockDiscussion,
+  redactPost,
   replyAsStaff,
 } from '../services/forum/moderation';
 import { rowId } from '../utils/ids';
@@ -31,10 +33,10 @@ export function moderationRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'The moderation queue: open reports, oldest first',
         querystring: PageQuery,
-        response: { 200: listOf(OpenReport) },
+        response: { 200: listOf(OpenComplaint) },
       },
     },
-    (request) => listOpenReports(context, request.query),
+    (request) => listOpenComplaints(context, request.query),
   );
 
   api.get(
@@ -80,6 +82,20 @@ export function moderationRoutes(api: Api, context: Context): void {
       await judgePost(context, rowId(request.params.id), false);
       return reply.code(204).send();
     },
+  );
+
+  api.post(
+    '/admin/v1/forum/posts/:id/redactions',
+    {
+      config: { access },
+      schema: {
+        summary: "Remove a detail from a post and its discussion's title, and close its reports",
+        params: IdParams,
+        body: Redaction,
+        response: { 200: ModeratedPost },
+      },
+    },
+    (request) => redactPost(context, rowId(request.params.id), request.body.text),
   );
 
   api.put(

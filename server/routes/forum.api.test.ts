@@ -153,7 +153,13 @@ describe('writing', () => {
     expect([ids(await search(before)), ids(await search(after))]).toEqual([[], [opening]]);
 
     await asker.send('DELETE', `/posts/${opening}`);
-    expect(await get(`/discussions/${id}`)).toMatchObject({ authorName: '', replyCount: 1, solved: true });
+    expect(await get(`/discussions/${id}`)).toMatchObject({
+      authorName: '',
+      title: 'Deleted question',
+      withdrawn: true,
+      replyCount: 1,
+      solved: true,
+    });
     await helper.send('DELETE', `/posts/${answer}`);
     expect((await get(`/discussions/${id}`)).code).toBe('not-found');
   });
@@ -173,7 +179,11 @@ describe('writing', () => {
     const before = await threads();
     await server.admin.delete(`/records/customers/${leaver.username}`);
     expect((await get(`/discussions/${alone}`)).code).toBe('not-found');
-    expect(await get(`/discussions/${answered}`)).toMatchObject({ authorName: '', replyCount: 1 });
+    expect(await get(`/discussions/${answered}`)).toMatchObject({
+      authorName: '',
+      title: 'Deleted question',
+      replyCount: 1,
+    });
     expect(await get(`/discussions/${others}`)).toMatchObject({ authorName: stayer.nickname, replyCount: 0 });
 
     await undoImport(server.admin, (await server.admin.get('/imports?limit=1')).items[0].id);
@@ -226,7 +236,7 @@ describe('search', () => {
       title: 'Wi-Fi repeaters',
       body: 'Ständige Störungen bei 5G im Café.',
     });
-    for (const q of ['wifi REPEATER', 'wi-fi', 'storung cafe', 'the repeater', '5g']) {
+    for (const q of ['wifi REPEATER', 'wi-fi', 'storung cafe', 'the repeater', '5g', 'Stoerung', 'wlan']) {
       expect((await search(q)).items, q).toMatchObject([
         { discussion: { id }, excerpt: 'Ständige Störungen bei 5G im Café.' },
       ]);
@@ -279,8 +289,76 @@ describe('moderation', () => {
     expect(await server.admin.all('/forum/posts?hidden=true')).toMatchObject([{ id: spam }]);
 
     await server.admin.delete(`/forum/posts/${spam}/hidden`);
-    expect((await get(`/discussions/${id}`)).replyCount).toBe(1);
+    expect(await get(`/discussions/${id}`)).toMatchObject({
+      replyCount: 1,
+      solved: true,
+      solution: { id: spam },
+    });
     expect(ids(await search(word))).toEqual([spam]);
+  });
+
+  test('a report outlives the post that its author deletes, until a moderator has seen it', async () => {
+    const [author, reader] = [await addMember(), await addMember()];
+    const id = await author.start({ title: 'A threat', body: 'I know where you live.' });
+    const [post] = (await get(`/discussions/${id}/posts`)).items;
+    await reader.send('POST', `/posts/${post.id}/reports`, { reason: 'abuse' });
+    await author.send('DELETE', `/posts/${post.id}`);
+    expect(await server.admin.all('/forum/reports')).toMatchObject([
+      {
+        post: {
+          deleted: true,
+          title: 'A threat',
+          body: post.body,
+          authorId: post.authorId,
+          authorName: author.nickname,
+        },
+      },
+    ]);
+    await server.admin.put(`/forum/posts/${post.id}/hidden`);
+    const kept = server.context.db
+      .selectFrom('forumComplaints')
+      .selectAll()
+      .where('postId', '=', Number(post.id));
+    expect(await kept.execute()).toEqual([]);
+  });
+
+  test("the asker hears of others' replies, and an author that their posts were hidden", async () => {
+    const [asker, helper, pest] = [await addMember(), await addMember(), await addMember()];
+    const id = await asker.start({ title: 'Who knows?' });
+    const pests = [(await pest.reply(await pest.start())).body];
+    await asker.send('PUT', `/forum/blocks/${pests[0].authorId}`);
+    await Promise.all([asker.reply(id), pest.reply(id)]);
+    const answer = (await helper.reply(id, 'Nobody does.')).body.id;
+    await server.admin.post(`/forum/discussions/${id}/posts`, { body: 'We do.' });
+    const told = async (member) =>
+      (await member.send('GET', '/notifications')).body.items.filter(({ path }) => path.startsWith('/help'));
+    expect(await told(asker)).toMatchObject([
+      { kind: 'forum-reply' },
+      { body: 'Someone replied to your discussion “Who knows?”.', path: `/help/forum/${id}?reply=${answer}` },
+    ]);
+
+    for (let time = 0; time < 2; time++) await server.admin.put(`/forum/posts/${answer}/hidden`);
+    expect(await told(helper)).toMatchObject([
+      { kind: 'post-hidden', body: expect.stringContaining('“Nobody does.”') },
+    ]);
+    await server.admin.put(`/forum/members/${pests[0].authorId}/ban`, { reason: 'Spam', hidePosts: true });
+    expect(await told(pest)).toMatchObject([{ body: expect.stringContaining('3 of your posts') }]);
+  });
+
+  test('a detail is removed from a post, its title and the search', async () => {
+    const [asker, helper] = [await addMember(), await addMember()];
+    const secret = unique();
+    const id = await asker.start({ title: `Call ${secret}` });
+    const reply = (await helper.reply(id, `Is ${secret} yours? ${secret}?`)).body.id;
+    await asker.send('POST', `/posts/${reply}/reports`, { reason: 'personal-data', note: secret });
+    expect((await server.telecare(['forum', 'redact', reply, 'Elsewhere'])).stderr).toMatch(
+      /Copy it exactly/,
+    );
+    expect(await server.admin.post(`/forum/posts/${reply}/redactions`, { text: secret })).toMatchObject({
+      title: 'Call [removed]',
+      body: 'Is [removed] yours? [removed]?',
+    });
+    expect([(await search(secret)).items, await server.admin.all('/forum/reports')]).toEqual([[], []]);
   });
 
   test('hiding an opening post hides its discussion and the replies', async () => {

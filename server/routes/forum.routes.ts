@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
 import {
-  AbuseReport,
+  Complaint,
   BlockedMember,
   Discussion,
   DiscussionDetail,
@@ -26,7 +26,7 @@ import {
   saveForumProfile,
   unblockMember,
 } from '../services/forum/members';
-import { reportPost } from '../services/forum/moderation';
+import { fileComplaint } from '../services/forum/complaints';
 import { listDiscussions, listPosts, readDiscussion, readPost } from '../services/forum/reading';
 import { findSimilar, searchForum } from '../services/forum/search';
 import { forumTerms } from '../services/forum/terms';
@@ -200,12 +200,12 @@ function writingRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Report a post to the moderators',
         params: IdParams,
-        body: AbuseReport,
+        body: Complaint,
         response: { 204: NoContent },
       },
     },
     async (request, reply) => {
-      await reportPost(context, callerOf(request).personId, rowId(request.params.id), request.body);
+      await fileComplaint(context, callerOf(request).personId, rowId(request.params.id), request.body);
       return reply.code(204).send();
     },
   );

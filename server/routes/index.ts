@@ -15,6 +15,7 @@ import { ordersRoutes } from './orders.routes';
 import { usageRoutes } from './usage.routes';
 import { tvRoutes } from './tv.routes';
 import { faqsRoutes } from './faqs.routes';
+import { searchesRoutes } from './searches.routes';
 import { forumRoutes } from './forum.routes';
 import { contestsRoutes } from './contests.routes';
 import { reportsRoutes } from './reports.routes';
@@ -55,6 +56,7 @@ export const ROUTES: readonly Routes[] = [
   usageRoutes,
   tvRoutes,
   faqsRoutes,
+  searchesRoutes,
   forumRoutes,
   contestsRoutes,
   statusRoutes,

@@ -65,6 +65,25 @@ test('a scheduled item stays out of the archive until its time, and a withdrawn 
   expect((await server.call('GET', `/v1/news/${soon.id}`)).status).toBe(404);
 });
 
+test('a correction shows in the archive and is not pushed, and a scheduled item can be put off', async () => {
+  const { id } = await publish({ title: 'Tpyo', url: 'https://a.example' });
+  await expect.poll(() => pushesOf(id)).toHaveLength(1);
+  expect((await server.telecare(['news', 'correct', id, '--title', 'Typo', '--url', ''])).code).toBe(0);
+  const [item] = (await archive()).items;
+  expect([item.title, item.body, item.url]).toEqual(['Typo', 'Body', undefined]);
+  const patch = (newsId, change) => server.admin.send('PATCH', `/news/${newsId}`, change);
+  await expect(patch(id, { topic: 'offers' })).rejects.toThrow(/is published/);
+  await expect(patch(id, { titel: 'Typo' })).rejects.toThrow();
+
+  const later = await publish({ publishAt: after(new Date(), HOUR).toISOString() });
+  await patch(later.id, { publishAt: after(new Date(), DAY).toISOString() });
+  await releaseNews.run(server.context, { id: Number(later.id), at: later.publishAt });
+  expect((await server.admin.get(`/news/${later.id}`)).state).toBe('scheduled');
+  await patch(later.id, { publishAt: new Date().toISOString() });
+  await expect.poll(() => pushesOf(later.id)).toHaveLength(1);
+  expect(pushesOf(id)).toHaveLength(1);
+});
+
 test("a push follows FCM's retry rules", async () => {
   async function pushWith(fault) {
     server.sandbox.fcm.faults.push(fault);

@@ -1,10 +1,12 @@
 import { IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
-import { NewNews, NewsItem, StaffNews } from '../../src/shared/contract/news';
+import { NewNews, NewsChange, NewsItem, StaffNews } from '../../src/shared/contract/news';
 import {
+  correctNews,
   listArchive,
   listNewsForStaff,
   NEWS_CONTENT,
   publishNews,
+  readNewsForStaff,
   readNewsItem,
   withdrawNews,
 } from '../services/news/archive';
@@ -73,6 +75,29 @@ export const newsRoutes: Routes = (api, context) => {
       },
     },
     (request) => listNewsForStaff(context, request.query),
+  );
+
+  api.get(
+    '/admin/v1/news/:id',
+    {
+      config: { access: editors },
+      schema: { summary: 'Read an item in any state', params: IdParams, response: { 200: StaffNews } },
+    },
+    (request) => readNewsForStaff(context, rowId(request.params.id)),
+  );
+
+  api.patch(
+    '/admin/v1/news/:id',
+    {
+      config: { access: editors },
+      schema: {
+        summary: 'Correct an item, without pushing it again',
+        params: IdParams,
+        body: NewsChange,
+        response: { 200: StaffNews },
+      },
+    },
+    (request) => correctNews(context, rowId(request.params.id), request.body),
   );
 
   api.delete(

@@ -114,7 +114,7 @@ test('a backup restores whole into the other database, and only a whole backup i
   });
   expect(await readUnfinishedJobs(db)).toContainEqual({
     name: 'release-news',
-    data: { id: Number(scheduled.id) },
+    data: { id: Number(scheduled.id), at: scheduled.publishAt },
     startAfter: new Date(later.publishAt),
   });
   await db.insertInto('accounts').values({ username: 'after-restore', name: 'New' }).execute();

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { gzipSync } from 'node:zlib';
+import { sql } from 'kysely';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import { toXmltv } from '../../sandbox/demo/tv/listings';
 import { importFile, importRecords, undoImport } from '../cli/import-client';
@@ -9,10 +10,16 @@ import { fetchListings, pruneListings } from '../services/tv/tv.jobs';
 import { useTestServer } from '../testing/test-server';
 import { packagePath } from '../utils/package';
 
-const feed = { status: 200, body: Buffer.alloc(0), requests: [] as { url?: string; login?: string }[] };
+const feed = {
+  status: 200,
+  movedTo: '',
+  body: Buffer.alloc(0),
+  requests: [] as { url?: string; login?: string }[],
+};
 const provider = createServer(({ url, headers }, response) => {
   feed.requests.push({ url, login: headers.authorization });
-  response.writeHead(feed.status).end(feed.body);
+  if (feed.movedTo && url === '/epg.gz') response.writeHead(302, { location: feed.movedTo }).end();
+  else response.writeHead(feed.status).end(feed.body);
 });
 await new Promise<void>((resolve) => provider.listen(0, '127.0.0.1', resolve));
 const providerHost = `127.0.0.1:${(provider.address() as AddressInfo).port}`;
@@ -144,6 +151,49 @@ describe('importing listings', () => {
     expect((await server.call('GET', `/v1/programmes/${cancelled.id}`)).status).toBe(404);
   });
 
+  it('keeps the id through a label and a move to a sister channel, and not for another match', async () => {
+    const match = (channel: string, subtitle: string) => ({
+      ...show(channel, 'Cup', '20:00', '22:00'),
+      subtitle,
+    });
+    await load([
+      show('main', 'Panel', '19:00', '20:00'),
+      match('main', 'A v B'),
+      show('sister', 'Filler', '20:00', '22:00'),
+    ]);
+    const [panel, cup] = await guideOf('main');
+    await load([
+      show('main', 'New: Panel', '19:00', '20:00'),
+      match('main', 'C v D'),
+      match('sister', 'A v B'),
+    ]);
+    expect((await get(`/programmes?ids=${panel.id},${cup.id}`)).items).toMatchObject([
+      { title: 'New: Panel' },
+      { channelId: 'sister', subtitle: 'A v B' },
+    ]);
+    await load([match('sister', 'E v F')]);
+    expect((await get(`/programmes?ids=${cup.id}`)).items).toEqual([]);
+  });
+
+  it("drops what is missing from either end of a day's file, and leaves the days around it", async () => {
+    const day = (date: number) => [
+      show('ends', 'First', '06:00', '07:00', date),
+      show('ends', 'Daytime', '07:00', '22:00', date),
+      show('ends', 'Last', '22:00', '23:00', date),
+    ];
+    for (const date of [10, 11, 12]) await load(day(date));
+    const whole = await guideOf('ends');
+    const report = await load(day(11).slice(1, 2));
+    expect(report).toMatchObject({ removed: 2, unchanged: 1 });
+    expect(await guideOf('ends')).toEqual(whole.filter((_, index) => index !== 3 && index !== 5));
+    await undoImport(server.admin, report.id);
+    expect(await guideOf('ends')).toEqual(whole);
+
+    // A rolling feed begins with what is on now.
+    server.clock.set(new Date(at('08:00', 12)));
+    expect(await load(day(12).slice(1))).toMatchObject({ removed: 0 });
+  });
+
   it('replaces only the channels and the time that the file covers', async () => {
     await load([
       show('part', 'Early', '18:00', '20:30'),
@@ -251,6 +301,16 @@ describe('channels and films', () => {
     expect(numbers).toEqual(numbers.toSorted((a, b) => a - b));
   });
 
+  it('keeps the number that it gave a channel, until staff give it to another', async () => {
+    await load([show('spare', 'News', '20:00', '21:00')]);
+    const { number } = await channelOf('spare');
+    await importRecords(server.admin, 'channels', [{ id: 'high', number: 900, name: 'High' }]);
+    expect(await channelOf('spare')).toMatchObject({ number });
+    await importRecords(server.admin, 'channels', [{ id: 'high', number, name: 'High' }]);
+    const numbers = (await get('/channels')).items.map((channel) => channel.number);
+    expect(numbers.filter((each) => each === number)).toHaveLength(1);
+  });
+
   it('takes the templates, and lists the latest film first', async () => {
     for (const kind of ['channels', 'movies']) {
       await importFile(server.admin, kind, await readFile(packagePath(`docs/templates/${kind}.csv`)));
@@ -259,7 +319,13 @@ describe('channels and films', () => {
     expect(await channelOf('kueche.example')).toMatchObject({ number: 50, name: 'Küche & Co' });
     expect((await get('/movies')).items).toMatchObject([
       { id: 'ppv-1002', posterUrl: '', availableFrom: '2027-02-03' },
-      { id: 'ppv-1001', title: 'Neon Harbour' },
+      {
+        id: 'ppv-1001',
+        title: 'Neon Harbour',
+        price: '4.99',
+        currency: 'EUR',
+        watchUrl: expect.stringMatching(/^https:/),
+      },
       { id: 'No Id', synopsis: '' },
     ]);
   });
@@ -309,6 +375,20 @@ describe('reading the guide', () => {
     ]);
     expect(await search('SOC cafe')).toMatchObject([{ start: '2030-03-15T20:00:00.000Z' }]);
     expect(await search('%')).toEqual([]);
+
+    await send(`<tv><channel id="find"><display-name>Köln TV</display-name></channel>
+      <programme channel="find" start="203003152100"><title>Spider-Man</title></programme>
+      <programme channel="find" start="203003152200"><title>Derby</title><category>Sports</category><category>Soccer</category></programme></tv>`);
+    const titles = async (q: string) => (await search(q)).map(({ title }) => title);
+    expect(
+      await Promise.all(['spiderman', 'spidreman', 'football', 'koeln derby', 'koeln'].map(titles)),
+    ).toEqual([
+      ['Spider-Man'],
+      ['Spider-Man'],
+      ['Derby'],
+      ['Derby'],
+      ['Café Society', 'Spider-Man', 'Derby'],
+    ]);
   });
 
   it.each([
@@ -338,6 +418,28 @@ describe('jobs', () => {
     Object.assign(feed, { status: 200, body: Buffer.from('<tv></tv>') });
     await expect(fetchListings.run(server.context, {})).rejects.toThrow('no programmes');
     expect(await slotsOf('feed')).toEqual(['20:00-21:00 Fetched']);
+  });
+
+  it("follows the provider's redirect, but not to another host without TLS", async () => {
+    Object.assign(feed, {
+      movedTo: '/today.xml',
+      body: Buffer.from(toXmltv([], [show('moved', 'There', '20:00', '21:00')])),
+    });
+    await fetchListings.run(server.context, {});
+    expect(await slotsOf('moved')).toEqual(['20:00-21:00 There']);
+    feed.movedTo = `http://${providerHost.replace('127.0.0.1', 'localhost')}/today.xml`;
+    await expect(fetchListings.run(server.context, {})).rejects.toThrow('redirects to http');
+    feed.movedTo = '';
+  });
+
+  it('is on the schedule, and runs from the queue', async () => {
+    feed.body = Buffer.from(toXmltv([], [show('queued', 'Queued', '20:00', '21:00')]));
+    const { rows } = await sql`select cron from pgboss.schedule where name = ${fetchListings.name}`.execute(
+      server.context.db,
+    );
+    expect(rows).toEqual([{ cron: '23 */3 * * *' }]);
+    await server.context.jobs.enqueue(server.context.db, fetchListings, {});
+    await expect.poll(() => channelOf('queued')).toBeDefined();
   });
 
   it('drops programmes over two weeks old, and channels that are left with none', async () => {

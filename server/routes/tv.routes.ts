@@ -109,7 +109,11 @@ export const tvRoutes: Routes = (api, context) => {
     '/v1/programmes/search',
     {
       config,
-      schema: { summary: 'Search the next 14 days by title', querystring: ProgrammeSearch, response },
+      schema: {
+        summary: 'Search the next 14 days by title, category or channel',
+        querystring: ProgrammeSearch,
+        response,
+      },
     },
     async ({ query }) => ({ items: await searchProgrammes(context, query.q) }),
   );

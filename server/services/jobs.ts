@@ -6,6 +6,7 @@ import { paymentsJobs } from './payments/payments.jobs';
 import { ordersJobs } from './orders/orders.jobs';
 import { usageJobs } from './usage/usage.jobs';
 import { tvJobs } from './tv/tv.jobs';
+import { pruneTallies } from './searches/tallies';
 import { statusJobs } from './status/status.jobs';
 import { newsJobs } from './news/news.jobs';
 import { notificationsJobs } from './notifications/notifications.jobs';
@@ -24,6 +25,7 @@ export const JOBS: readonly Job[] = [
   ...ordersJobs,
   ...usageJobs,
   ...tvJobs,
+  pruneTallies,
   ...statusJobs,
   ...newsJobs,
   ...notificationsJobs,

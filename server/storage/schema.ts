@@ -11,6 +11,7 @@ import type { ServicesTables } from './services/services.tables';
 import type { UsageTables } from './usage/usage.tables';
 import type { TvTables } from './tv/tv.tables';
 import type { FaqsTables } from './faqs/faqs.tables';
+import type { SearchesTables } from './searches/searches.tables';
 import type { ForumTables } from './forum/forum.tables';
 import type { ContestsTables } from './contests/contests.tables';
 import type { ReportsTables } from './reports/reports.tables';
@@ -35,6 +36,7 @@ export type Schema = CoreTables &
   UsageTables &
   TvTables &
   FaqsTables &
+  SearchesTables &
   ForumTables &
   ContestsTables &
   ReportsTables &

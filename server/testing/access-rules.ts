@@ -9,7 +9,8 @@ const RULES: Record<string, string> = {
     GET /v1/shops; GET /v1/hotspots; GET /v1/usage; GET /v1/status; GET /v1/support; POST /v1/webhooks/mollie
     GET /v1/channels; GET /v1/channels/{id}/programmes; GET /v1/guide/{day}; GET /v1/sports; GET /v1/movies
     GET /v1/programmes; GET /v1/programmes/search; GET /v1/programmes/{id}
-    GET /v1/faqs; GET /v1/forum/terms; GET /v1/contests/{id}/draw
+    GET /v1/faqs; POST /v1/faqs/{id}/votes; POST /v1/empty-searches
+    GET /v1/forum/terms; GET /v1/contests/{id}/draw
     GET /v1/news; GET /v1/news/{id}; PUT /v1/devices; GET /v1/web-push-key
     GET /v1/unsubscribe; POST /v1/unsubscribe`,
   'guest customer': `
@@ -93,10 +94,11 @@ const RULES: Record<string, string> = {
     GET /admin/v1/forum/reports; GET /admin/v1/forum/posts
     PUT /admin/v1/forum/posts/{id}/hidden; DELETE /admin/v1/forum/posts/{id}/hidden
     PUT /admin/v1/forum/discussions/{id}/lock; DELETE /admin/v1/forum/discussions/{id}/lock
-    POST /admin/v1/forum/discussions/{id}/posts
+    POST /admin/v1/forum/discussions/{id}/posts; POST /admin/v1/forum/posts/{id}/redactions
     PUT /admin/v1/forum/members/{id}/ban; DELETE /admin/v1/forum/members/{id}/ban`,
   content: `
     GET /admin/v1/draws; GET /admin/v1/draws/{id}; POST /admin/v1/draws/{id}; GET /admin/v1/draws/{id}/entries
+    GET /admin/v1/faq-scores; GET /admin/v1/empty-searches; GET /admin/v1/news/{id}; PATCH /admin/v1/news/{id}
     GET /admin/v1/news; POST /admin/v1/news; DELETE /admin/v1/news/{id}`,
 };
 

@@ -5,6 +5,8 @@ import { pairMoves } from './programme-moves';
 
 const slot = (hour: number, subtitle: string | null = null, title = 'News') => ({
   id: hour,
+  channelId: 'one',
+  recurs: false,
   start: hour * HOUR,
   title,
   subtitle,
@@ -31,6 +33,21 @@ it('follows an episode before its slot, and a slot whose subtitle was filled in'
   ]);
   expect(moves([slot(20)], [slot(20, 'Final')])).toEqual([[20, 20]]);
   expect(moves([slot(12, 'A')], [slot(20, 'B')])).toEqual([]);
+});
+
+it('takes another subtitle for another match, however it is punctuated', () => {
+  expect(moves([slot(20, 'A v B')], [slot(20, 'C v D')])).toEqual([]);
+  expect(moves([slot(20, 'A v B')], [slot(21, 'A vs. B')])).toEqual([[20, 21]]);
+  expect(moves([slot(20, 'TBC')], [slot(20, 'C v D')])).toEqual([[20, 20]]);
+});
+
+it("follows a label in the title, and a move to a sister channel, but not to that channel's own series", () => {
+  expect(moves([slot(20, null, 'Quiz')], [slot(20, null, 'New: Quiz')])).toEqual([[20, 20]]);
+  const sister = (each, recurs = false) => ({ ...each, channelId: 'two', recurs });
+  expect(moves([slot(20, 'A v B')], [slot(20, 'C v D'), sister(slot(20.5, 'A v B'), true)])).toEqual([
+    [20, 20.5],
+  ]);
+  expect(moves([slot(20)], [sister(slot(20), true)])).toEqual([]);
 });
 
 it('pairs a showing at most once, under its own title and within its reach', () => {

@@ -1,20 +1,25 @@
 import { groupBy } from '../../src/utils/group-by';
+import { subtitleKey, titleKey } from '../../src/utils/programme-identity';
 import { HOUR } from './durations';
 
-/** A change of subtitle and of time at once is believed only over a short distance. */
-const RETITLED_REACH_MS = 3 * HOUR;
+/** A change of channel, or a subtitle that came or went, is believed only over a short distance. */
+const CHANGED_REACH_MS = 3 * HOUR;
 
 export interface Slot {
   id: number;
+  channelId: string;
   /** Epoch milliseconds. */
   start: number;
   title: string;
   subtitle: string | null;
+  /** Its channel shows the title in other slots too. */
+  recurs: boolean;
   /** For a programme of the guide: a move of this many milliseconds or more makes it another programme. */
   reach: number;
 }
 
 type Pair = [before: Slot, after: Slot];
+type SlotTest = (slot: Slot) => boolean;
 
 function groupInOrder(slots: readonly Slot[], keyOf: (slot: Slot) => string): Map<string, Slot[]> {
   const inOrder = slots.toSorted((a, b) => a.start - b.start || a.id - b.id);
@@ -46,22 +51,33 @@ function align(before: readonly Slot[], after: readonly Slot[], maxReach: number
   }
 }
 
-function pairBy(
-  before: readonly Slot[],
-  after: readonly Slot[],
-  keyOf: (slot: Slot) => string,
-  maxReach: number,
-): Pair[] {
-  const arrivals = groupInOrder(after, keyOf);
-  return [...groupInOrder(before, keyOf)].flatMap(([key, slots]) =>
-    align(slots, arrivals.get(key) ?? [], maxReach),
-  );
-}
-
-/** Among one channel's programmes that left their slot and those that are new, finds the ones that moved. */
+/** Among programmes that left their slot and those that are new, finds the ones that moved. */
 export function pairMoves(before: readonly Slot[], after: readonly Slot[]): Pair[] {
-  const episodes = pairBy(before, after, ({ title, subtitle }) => `${title}\n${subtitle ?? ''}`, Infinity);
-  const paired = new Set(episodes.flat());
-  const rest = (slots: readonly Slot[]): Slot[] => slots.filter((slot) => !paired.has(slot));
-  return [...episodes, ...pairBy(rest(before), rest(after), ({ title }) => title, RETITLED_REACH_MS)];
+  const pairs: Pair[] = [];
+  const paired = new Set<Slot>();
+  const pairBy = (keyOf: (slot: Slot) => string, maxReach: number, ...tests: [SlotTest, SlotTest]): void => {
+    const open = (slots: readonly Slot[], test: SlotTest): Map<string, Slot[]> =>
+      groupInOrder(
+        slots.filter((slot) => !paired.has(slot) && test(slot)),
+        keyOf,
+      );
+    const arrivals = open(after, tests[1]);
+    for (const [key, slots] of open(before, tests[0])) {
+      for (const pair of align(slots, arrivals.get(key) ?? [], maxReach)) {
+        pairs.push(pair);
+        paired.add(pair[0]).add(pair[1]);
+      }
+    }
+  };
+  const series = (slot: Slot): string => `${slot.channelId}\n${titleKey(slot)}`;
+  const any: SlotTest = () => true;
+  const isUnnamed: SlotTest = (slot) => subtitleKey(slot) === '';
+  // One channel's "News" is not another's.
+  const isOneOff: SlotTest = (slot) => !slot.recurs || !isUnnamed(slot);
+
+  pairBy((slot) => `${series(slot)}\n${subtitleKey(slot)}`, Infinity, any, any);
+  pairBy((slot) => `${titleKey(slot)}\n${subtitleKey(slot)}`, CHANGED_REACH_MS, isOneOff, isOneOff);
+  pairBy(series, CHANGED_REACH_MS, isUnnamed, any);
+  pairBy(series, CHANGED_REACH_MS, any, isUnnamed);
+  return pairs;
 }

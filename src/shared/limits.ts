@@ -23,7 +23,7 @@ export const LIMITS = {
   discussionTitle: { min: 5, max: 120 },
   discussionBody: { min: 10, max: 5000 },
   replyBody: { min: 2, max: 5000 },
-  abuseReport: { min: 0, max: 500 },
+  complaintNote: { min: 0, max: 500 },
   faultReport: { min: 10, max: 2000 },
   reportTopic: { min: 3, max: 100 },
   message: { min: 1, max: 5000 },
@@ -55,3 +55,5 @@ export const MAX_PROGRAMME_LOOKUP = 200;
 
 /** Names the account that a request is about, for a person who belongs to several. */
 export const ACCOUNT_HEADER = 'telecare-account';
+/** How long the counts of FAQ votes and empty searches are kept. */
+export const TALLY_DAYS = 400;

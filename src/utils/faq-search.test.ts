@@ -12,8 +12,9 @@ const faqs = [
   faq('reset', 'How do I reset the router?', 'Hold the button.'),
   faq('wifi', 'How do I change my Wi-Fi password?', 'Use 12 characters.'),
   faq('fault', 'Wie melde ich eine Störung?', 'Größere Ausfälle stehen oben.'),
+  faq('dect', 'My cordless phone is silent', 'Register the DECT handset again.'),
 ];
-const index = new FaqIndex();
+const index = new FaqIndex([['WLAN', 'Wi-Fi']]);
 for (const item of faqs) index.add(item);
 const found = (query) => index.search(query).map((hit) => hit.item.id);
 
@@ -25,11 +26,15 @@ describe('FAQ search', () => {
     ['pasword', ['wifi']],
     ['ruoter', ['reset', 'lights']],
     ['passw', ['wifi']],
-    ['p', ['wifi']],
+    ['pa', ['wifi']],
     ['wifi', ['wifi']],
     ['wi-fi', ['wifi']],
     ['how can I reset my router', ['reset']],
     ['reset penguin', ['reset']],
+    ['Stoerung', ['fault']],
+    ['wfii', ['wifi']],
+    ['wlan passwort', ['wifi']],
+    ['direct debit', []],
     ['13', []],
     ['handbook', []],
     [' ?! ', []],

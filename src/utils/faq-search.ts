@@ -1,17 +1,19 @@
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 import type { Language } from '../shared/contract/common';
 import type { FaqItem } from '../shared/contract/faqs';
+import { groupBy } from './group-by';
 import { plainText } from './rich-text';
-import { indexWordsOf, queryWordsOf } from './words';
+import { searchForm, termsOf, type Synonyms, type Term } from './search';
+import { couldMean } from './typos';
+import { indexWordsOf } from './words';
 
 export interface FaqHit {
   readonly item: FaqItem;
-  /** The folded words of the item that matched, which may differ from what was typed. */
+  /** The words of the item that matched, in `searchForm`, which may differ from what was typed. */
   readonly words: readonly string[];
 }
 
 const MAX_HITS = 100;
-const MAX_QUERY_WORDS = 12;
 /** A letter or two begin a word in nearly every answer. */
 const TOO_SHORT_FOR_ANSWERS = /^[a-z]{1,2}$/;
 const FILLER = new Set(
@@ -20,15 +22,6 @@ const FILLER = new Set(
     /\s+/,
   ),
 );
-
-const OPTIONS: SearchOptions = {
-  boost: { question: 4 },
-  prefix: true,
-  // Two swapped letters are two edits. A figure is never guessed at.
-  fuzzy: (word) => (word.length < 4 || /\d/.test(word) ? 0 : word.length < 6 ? 1 : 2),
-  tokenize: (word) => [word],
-  processTerm: (word) => word,
-};
 
 /** A category that has nothing in the language is shown in the operator's first one. */
 export function faqsIn(items: readonly FaqItem[], language: Language, fallback: Language): FaqItem[] {
@@ -39,34 +32,64 @@ export function faqsIn(items: readonly FaqItem[], language: Language, fallback: 
 }
 
 export class FaqIndex {
+  private readonly vocabulary = new Set<string>();
+  private readonly items: FaqItem[] = [];
   private readonly index = new MiniSearch<{ id: number; question: string; answer: string }>({
     fields: ['question', 'answer'],
     tokenize: indexWordsOf,
-    processTerm: (word, field) => (field === 'answer' && FILLER.has(word) ? null : word),
-    searchOptions: OPTIONS,
+    processTerm: (folded, field) => {
+      if (field === 'answer' && FILLER.has(folded)) return null;
+      const word = searchForm(folded);
+      this.vocabulary.add(word);
+      return word;
+    },
+    searchOptions: {
+      boost: { question: 4 },
+      prefix: true,
+      tokenize: (word) => [word],
+      processTerm: searchForm,
+    },
   });
 
-  private readonly items: FaqItem[] = [];
+  constructor(private readonly synonyms?: Synonyms) {}
 
   add(item: FaqItem): void {
     this.index.add({ id: this.items.length, question: item.question, answer: plainText(item.answer) });
     this.items.push(item);
   }
 
-  /** Best first: the items that hold every word or, if there are none, those that hold any. */
-  search(query: string): FaqHit[] {
-    const typed = queryWordsOf(query).slice(0, MAX_QUERY_WORDS);
-    const telling = typed.filter((word) => !FILLER.has(word));
-    const words = telling.length > 0 ? telling : typed;
-    if (words.length === 0) return [];
-    const queries = words.map((word) =>
-      TOO_SHORT_FOR_ANSWERS.test(word) ? { queries: [word], fields: ['question'] } : word,
-    );
-    const any = this.index.search({ queries });
-    const every = any.filter(({ queryTerms }) => queryTerms.length === words.length);
-    return (every.length > 0 ? every : any).slice(0, MAX_HITS).flatMap(({ id, terms }) => {
-      const item = this.items[id as number];
-      return item ? [{ item, words: terms }] : [];
-    });
+  /** Best first: the items that hold every term or, if there are none, those that hold at least this share. */
+  search(query: string, share = 0.5): FaqHit[] {
+    const typed = termsOf(query, this.synonyms);
+    const telling = typed.filter((term) => term.flat().some((word) => !FILLER.has(word)));
+    const terms = telling.length > 0 ? telling : typed;
+    const results = terms.flatMap((term) => this.index.search(this.queryFor(term)));
+    const hits = [...groupBy(results, ({ id }) => id as number)].map(([id, matches]) => ({
+      item: this.items[id] as FaqItem,
+      words: matches.flatMap((match) => match.terms),
+      held: matches.length,
+      score: matches.reduce((sum, { score }) => sum + score, 0),
+    }));
+    const needed = hits.some(({ held }) => held === terms.length) ? terms.length : terms.length * share;
+    return hits
+      .filter(({ held }) => held >= needed)
+      .sort((a, b) => b.held - a.held || b.score - a.score)
+      .slice(0, MAX_HITS);
+  }
+
+  private queryFor(term: Term): Query {
+    const phrases = term.map((phrase): Query => ({
+      combineWith: 'AND',
+      queries: phrase.map((word) => this.readingsOf(word)),
+    }));
+    return { combineWith: 'OR', queries: phrases };
+  }
+
+  /** A word is taken for a slip only when no word of the FAQs begins with it. */
+  private readingsOf(folded: string): Query {
+    if (TOO_SHORT_FOR_ANSWERS.test(folded)) return { queries: [folded], fields: ['question'] };
+    const [word, known] = [searchForm(folded), [...this.vocabulary]];
+    if (known.some((each) => each.startsWith(word))) return word;
+    return { combineWith: 'OR', prefix: false, queries: known.filter((each) => couldMean(word, each)) };
   }
 }

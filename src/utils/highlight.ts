@@ -1,3 +1,4 @@
+import { searchForm } from './search';
 import { indexWordsOf, nextWord } from './words';
 
 export interface Span {
@@ -48,7 +49,11 @@ export function excerpt(text: string, test: WordTest, length: number): string {
 
 /** Finds the words and their near forms, such as "routers" for "router", where the stemmer is out of reach. */
 export function resembling(words: readonly string[]): WordTest {
-  const stems = words.map((word) => word.slice(0, Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING)));
-  return (word) =>
-    stems.some((stem) => (stem.length < SHORTEST_STEM ? word === stem : word.startsWith(stem)));
+  const stems = words
+    .map(searchForm)
+    .map((word) => word.slice(0, Math.max(SHORTEST_STEM, word.length - LONGEST_ENDING)));
+  return (folded) => {
+    const word = searchForm(folded);
+    return stems.some((stem) => (stem.length < SHORTEST_STEM ? word === stem : word.startsWith(stem)));
+  };
 }

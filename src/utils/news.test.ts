@@ -8,9 +8,9 @@ test('each item is in the inbox once, and the archive has the last word', () => 
   expect(mergeInbox([item('both', 100)], pushes, 200)).toEqual([item('new', 300), item('both', 100)]);
 });
 
-test('the shared text is the title and the URL', () => {
+test('the shared text is the title and the URL, or else the text', () => {
   expect(shareText({ title: 'Offer', url: 'https://a.example' })).toBe('Offer\nhttps://a.example');
-  expect(shareText({ title: 'Offer' })).toBe('Offer');
+  expect(shareText({ title: 'Offer', body: 'Twice the data' })).toBe('Offer\n\nTwice the data');
 });
 
 test('a push gives only web links, and a foreign one gives nothing', () => {

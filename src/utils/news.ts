@@ -20,8 +20,8 @@ export function mergeInbox(
   return [...waiting, ...archive];
 }
 
-export function shareText({ title, url }: Pick<NewsItem, 'title' | 'url'>): string {
-  return url ? `${title}\n${url}` : title;
+export function shareText({ title, body, url }: Pick<NewsItem, 'title' | 'body' | 'url'>): string {
+  return url ? `${title}\n${url}` : `${title}\n\n${body}`;
 }
 
 /** Undefined for a message that is not one of ours. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { followSchedule, nextNotificationId, planReminder, withoutEnded } from './reminders';
+import { followSchedule, isPending, nextNotificationId, planReminder, withoutEnded } from './reminders';
 
 const at = (time: string) => Date.parse(`2030-03-10T${time}Z`);
 const film = (start: string, title = 'Film') => ({
@@ -33,33 +33,54 @@ describe('planReminder', () => {
 });
 
 describe('followSchedule', () => {
+  const follow = (held, found, time = '12:00', asked = ['1']) =>
+    followSchedule([held], { asked, found, channelNames: new Map([['two', 'Two']]) }, at(time));
+  const changed = (kind, to) => ({ reminders: [to], changes: [{ kind, reminder: to }] });
+  const dropped = { ...reminder, dropped: true };
+
   it('moves a reminder with its programme, under the same notification id', () => {
     const moved = { ...reminder, fireAt: at('21:15'), programme: film('21:30') };
-    expect(followSchedule([reminder], ['1'], [film('21:30')], at('12:00'))).toEqual({
-      reminders: [moved],
-      changes: [{ kind: 'moved', reminder: moved }],
-    });
+    expect(follow(reminder, [film('21:30')])).toEqual(changed('moved', moved));
   });
 
   it('rings again when the programme is put back after the reminder rang', () => {
-    expect(followSchedule([reminder], ['1'], [film('21:30')], at('21:05')).reminders).toMatchObject([
-      { fireAt: at('21:15') },
-    ]);
+    expect(follow(reminder, [film('21:30')], '21:05').reminders).toMatchObject([{ fireAt: at('21:15') }]);
+  });
+
+  it('rings at once, and once only, for a programme moved to within 15 minutes', () => {
+    const [soon] = follow(reminder, [film('20:10')], '20:00').reminders;
+    expect(soon.fireAt).toBe(at('20:00:05'));
+    for (const time of ['20:00:01', '20:05'])
+      expect(follow(soon, [film('20:10')], time)).toEqual({ reminders: [soon], changes: [] });
+  });
+
+  it('follows a programme to a sister channel, and says nothing of a label in its title', () => {
+    const programme = { ...film('21:00'), channelId: 'two' };
+    expect(follow(reminder, [programme])).toEqual(
+      changed('moved-channel', { ...reminder, programme, channelName: 'Two' }),
+    );
+    expect(follow(reminder, [film('21:00', 'New: Film')]).changes).toEqual([]);
   });
 
   it('reports a dropped programme, also when its id now names another', () => {
-    for (const found of [[], [film('21:00', 'Other')]]) {
-      expect(followSchedule([reminder], ['1'], found, at('12:00'))).toEqual({
-        reminders: [],
-        changes: [{ kind: 'dropped', reminder }],
-      });
-    }
+    for (const found of [[], [film('21:00', 'Other')]])
+      expect(follow(reminder, found)).toEqual(changed('dropped', dropped));
+    const match = (subtitle) => ({ ...film('21:00'), subtitle });
+    expect(follow({ ...reminder, programme: match('A v B') }, [match('C v D')]).changes).toMatchObject([
+      { kind: 'dropped' },
+    ]);
+    expect(isPending(dropped, at('12:00'))).toBe(false);
+  });
+
+  it('reports a drop once, and brings the reminder back with its programme', () => {
+    expect(follow(dropped, []).changes).toEqual([]);
+    expect(follow(dropped, [film('21:00')])).toEqual(changed('back', reminder));
   });
 
   it('says nothing of a programme that stayed, or was not asked about', () => {
     const same = { reminders: [reminder], changes: [] };
-    expect(followSchedule([reminder], ['1'], [film('21:00')], at('12:00'))).toEqual(same);
-    expect(followSchedule([reminder], [], [], at('12:00'))).toEqual(same);
+    expect(follow(reminder, [film('21:00')])).toEqual(same);
+    expect(follow(reminder, [], '12:00', [])).toEqual(same);
   });
 });
 

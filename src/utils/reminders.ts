@@ -1,9 +1,12 @@
 import type { Programme } from '../shared/contract/tv';
 import { MINUTE_MS } from './dates';
+import { mayBeSameProgramme } from './programme-identity';
 
 export const REMINDER_LEAD_MS = 15 * MINUTE_MS;
 /** iOS silently keeps only 64 pending notifications. */
 export const MAX_REMINDERS = 60;
+/** An alarm in the past is dropped by iOS, so one that is overdue is set this far ahead. */
+const OVERDUE_DELAY_MS = 5000;
 const MAX_NOTIFICATION_ID = 2 ** 31 - 1;
 
 export interface Reminder {
@@ -14,17 +17,19 @@ export interface Reminder {
   /** As last seen, so that the reminder can be listed, rung and opened offline. */
   programme: Programme;
   channelName: string;
+  /** It will not ring, but is watched until its end, since a later import may put the programme back. */
+  dropped?: true;
 }
 
 export interface ScheduleChange {
-  kind: 'moved' | 'dropped';
+  kind: 'moved' | 'moved-channel' | 'dropped' | 'back';
   reminder: Reminder;
 }
 
 type ReminderPlan = { fireAt: number } | { refused: 'too-late' | 'too-many' };
 
-export function isPending({ fireAt }: Reminder, now: number): boolean {
-  return fireAt > now;
+export function isPending({ fireAt, dropped }: Reminder, now: number): boolean {
+  return fireAt > now && !dropped;
 }
 
 export function planReminder(start: number, now: number, reminders: readonly Reminder[]): ReminderPlan {
@@ -45,32 +50,57 @@ export function withoutEnded(reminders: readonly Reminder[], now: number): Remin
   return reminders.filter(({ programme }) => Date.parse(programme.end) > now);
 }
 
-/**
- * Brings reminders in line with the server's answer for the ids in `asked`. One that was set while the
- * question was under way is left alone.
- */
+export interface Schedule {
+  /** The ids that the server was asked about, and those of them that it still has. */
+  asked: readonly string[];
+  found: readonly Programme[];
+  channelNames: ReadonlyMap<string, string>;
+}
+
+function fireAtFor(reminder: Reminder, { start, end }: Programme, now: number): number {
+  const due = Date.parse(start) - REMINDER_LEAD_MS;
+  if (start === reminder.programme.start && !reminder.dropped) return reminder.fireAt;
+  const isOwed = (reminder.fireAt > now || reminder.dropped) && Date.parse(end) > now;
+  return due <= now && isOwed ? now + OVERDUE_DELAY_MS : due;
+}
+
+function changeBetween(before: Reminder, after: Reminder): ScheduleChange['kind'] | undefined {
+  if (before.dropped) return after.dropped ? undefined : 'back';
+  if (after.dropped) return 'dropped';
+  if (before.programme.channelId !== after.programme.channelId) return 'moved-channel';
+  return before.programme.start === after.programme.start ? undefined : 'moved';
+}
+
+function followed(reminder: Reminder, { found, channelNames }: Schedule, now: number): Reminder {
+  const programme = found.find(({ id }) => id === reminder.programmeId);
+  // A server restored from a backup may have given the id to another programme.
+  if (!programme || !mayBeSameProgramme(programme, reminder.programme)) return { ...reminder, dropped: true };
+  const { channelId } = programme;
+  const lastName = channelId === reminder.programme.channelId ? reminder.channelName : channelId;
+  return {
+    programmeId: programme.id,
+    localNotificationId: reminder.localNotificationId,
+    fireAt: fireAtFor(reminder, programme, now),
+    programme,
+    channelName: channelNames.get(channelId) ?? lastName,
+  };
+}
+
+/** Brings reminders in line with the schedule. One that was set while the server was asked is left alone. */
 export function followSchedule(
   reminders: readonly Reminder[],
-  asked: readonly string[],
-  found: readonly Programme[],
+  schedule: Schedule,
   now: number,
 ): { reminders: Reminder[]; changes: ScheduleChange[] } {
-  const current = new Map(found.map((programme) => [programme.id, programme]));
   const changes: ScheduleChange[] = [];
-  const kept = reminders.flatMap((reminder) => {
-    if (!asked.includes(reminder.programmeId)) return [reminder];
-    const { channelId, title, start } = reminder.programme;
-    const programme = current.get(reminder.programmeId);
-    const wasAhead = Date.parse(start) > now;
-    // A server restored from a backup may have given the id to another programme.
-    if (programme?.channelId !== channelId || programme.title !== title) {
-      if (wasAhead) changes.push({ kind: 'dropped', reminder });
-      return [];
-    }
-    const followed = { ...reminder, programme, fireAt: Date.parse(programme.start) - REMINDER_LEAD_MS };
-    const matters = wasAhead || Date.parse(programme.start) > now;
-    if (followed.fireAt !== reminder.fireAt && matters) changes.push({ kind: 'moved', reminder: followed });
-    return [followed];
+  const isAhead = ({ programme }: Reminder): boolean => Date.parse(programme.start) > now;
+  const all = reminders.map((before) => {
+    if (!schedule.asked.includes(before.programmeId)) return before;
+    const after = followed(before, schedule, now);
+    const kind = changeBetween(before, after);
+    if (kind && (isAhead(before) || isAhead(after) || isPending(after, now)))
+      changes.push({ kind, reminder: after });
+    return after;
   });
-  return { reminders: kept, changes };
+  return { reminders: all, changes };
 }

@@ -35,9 +35,25 @@ it("needs one more of the operator's days abroad", () => {
 
 it('finds what is on and what follows, also in a gap', () => {
   const [bulletin, main, late] = [show('bulletin', 20, 21), show('main', 20, 21), show('late', 22, 23)];
-  expect(nowAndNext([bulletin, main, late], hour(20))).toEqual({ current: main, next: late });
-  expect(nowAndNext([bulletin, main, late], hour(21))).toEqual({ next: late });
+  expect(nowAndNext([bulletin, main, late], hour(20))).toEqual({
+    current: main,
+    next: late,
+    nextAt: late.start,
+  });
+  expect(nowAndNext([bulletin, main, late], hour(21))).toEqual({ next: late, nextAt: late.start });
   expect([19, 20.25, 21].map((time) => progressOf(main, hour(time)))).toEqual([undefined, 0.25, undefined]);
+});
+
+it('does not let a bulletin hide the programme that it is in', () => {
+  const [film, headlines, flash] = [
+    show('film', 20, 22),
+    show('headlines', 20, 20.1),
+    show('flash', 21, 21.1),
+  ];
+  const shows = [headlines, film, flash, show('late', 22, 23)];
+  const next = (time: number) => nowAndNext(shows, hour(time)).next?.id;
+  expect([19, 20.5, 21, 21.5].map(next)).toEqual(['film', 'late', 'film', 'late']);
+  expect(nowAndNext(shows, hour(21))).toMatchObject({ current: flash, nextAt: flash.end });
 });
 
 it('lets the newer copy rule the time that it covers, and keeps descriptions', () => {

@@ -47,17 +47,23 @@ export function progressOf({ start, end }: Programme, now: number): number | und
   return from <= now && now < to ? (now - from) / (to - from) : undefined;
 }
 
-/** Takes a channel's programmes in order. Of two that share a slot, the later entry is the main one. */
+/**
+ * Takes a channel's programmes in order. Of two that share a slot, the later entry is the main one.
+ * A bulletin inside a programme is never next: the programme is, also when it goes on after the bulletin.
+ */
 export function nowAndNext(
   programmes: readonly Programme[],
   now: number,
-): { current?: Programme; next?: Programme } {
-  let current: Programme | undefined;
-  for (const programme of programmes) {
-    if (Date.parse(programme.start) > now) return { current, next: programme };
-    if (Date.parse(programme.end) > now) current = programme;
-  }
-  return { current };
+): { current?: Programme; next?: Programme; nextAt?: string } {
+  const endOf = ({ end }: Programme): number => Date.parse(end);
+  const current = programmes.findLast((each) => progressOf(each, now) !== undefined);
+  const later = programmes.filter((each) => endOf(each) > (current ? endOf(current) : now));
+  const next = later
+    .filter(({ start }) => start === later[0]?.start)
+    .sort((a, b) => endOf(a) - endOf(b))
+    .at(-1);
+  const resumes = current && next && Date.parse(next.start) <= now;
+  return { current, next, nextAt: resumes ? current.end : next?.start };
 }
 
 export interface Listings {

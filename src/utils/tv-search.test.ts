@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { Search } from './search';
 import { EarliestMatches, MAX_SEARCH_RESULTS } from './tv-search';
 
 const HOUR = 3_600_000;
@@ -15,7 +16,7 @@ it('finds the earliest matches that have not ended, in whichever lists they stan
       start: at(hour),
       end: at(hour + 1),
     }));
-    const matches = new EarliestMatches('fussb', 50 * HOUR);
+    const matches = new EarliestMatches(new Search('fussb').matches, new Map(), 50 * HOUR);
     for (let list = 0; list < lists; list++)
       matches.add(programmes.filter((_, index) => index % lists === list));
     // Sport stands in the day's guide too.

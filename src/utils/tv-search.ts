@@ -1,27 +1,30 @@
 import type { Programme } from '../shared/contract/tv';
-import { fold } from './fold';
+import { searchText, type Search } from './search';
 import { byStart } from './tv-guide';
-import { wordsOf } from './words';
 
 export const MAX_SEARCH_RESULTS = 100;
 
-/** Tests folded text for every word of a query, in any order. A query without words matches nothing. */
-export function matcherOf(query: string): (folded: string) => boolean {
-  const words = [...new Set(wordsOf(query))];
-  return (folded) => words.length > 0 && words.every((word) => folded.includes(word));
+/** Takes the `searchText` of a programme and that of its channel's name. */
+export type ProgrammeTest = (text: string, channelText: string) => boolean;
+
+/** The first way that finds anything counts, so "news" does not bring all that a news channel shows. */
+export function waysToMatch({ matches, nearlyMatches }: Search): ProgrammeTest[] {
+  return [
+    (text) => matches(text),
+    (text, channelText) => matches(`${text} ${channelText}`),
+    (text, channelText) => nearlyMatches(`${text} ${channelText}`),
+  ];
 }
 
-/** Collects the earliest programmes that match a query and have not ended. */
+/** Collects the earliest programmes that match and have not ended. */
 export class EarliestMatches {
   found: Programme[] = [];
-  private readonly matches: (folded: string) => boolean;
 
   constructor(
-    query: string,
+    private readonly matches: ProgrammeTest,
+    private readonly channelTexts: ReadonlyMap<string, string>,
     private readonly now: number,
-  ) {
-    this.matches = matcherOf(query);
-  }
+  ) {}
 
   /** Of two copies of a programme, the one added later is kept. */
   add(programmes: readonly Programme[]): void {
@@ -30,7 +33,10 @@ export class EarliestMatches {
       (programme) =>
         Date.parse(programme.end) > this.now &&
         (!last || byStart(programme, last) <= 0) &&
-        this.matches(fold(`${programme.title} ${programme.subtitle ?? ''}`)),
+        this.matches(
+          searchText(programme.title, programme.subtitle, programme.category),
+          this.channelTexts.get(programme.channelId) ?? '',
+        ),
     );
     if (more.length === 0) return;
     const byId = new Map([...this.found, ...more].map((programme) => [programme.id, programme]));

@@ -1,4 +1,4 @@
-import { contestRules } from '../../storage/contests/contests-import';
+import { contestRules, matchContests } from '../../storage/contests/contests-import';
 import { fold } from '../../../src/utils/fold';
 import { sha256 } from '../../utils/tokens';
 import { identifier, instant, integer, text } from '../imports/cells';
@@ -30,9 +30,10 @@ const contests = tableKind({
   },
   refine(row) {
     // The letter keeps an id from beginning with a dash, which a command would take for a flag.
-    row.id ??= `c${sha256(fold(row.title)).slice(0, 11)}`;
+    row.id ??= `c${sha256(fold(row.title)).slice(0, 11)}-${sha256(row.endsAt).slice(0, 6)}`;
     return undefined;
   },
+  match: (trx, { staging, context }) => matchContests(trx, staging, context.now()),
 });
 
 export const contestsImports: ImportKind[] = [contests];

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Language, List } from '../../../src/shared/contract/common';
 import type { Contest } from '../../../src/shared/contract/contests';
 import {
+  findDraw,
   insertEntry,
   lockContest,
   selectContests,
@@ -11,18 +12,12 @@ import type { Db } from '../../storage/database';
 import { commitmentTo } from '../../utils/draw';
 import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
+import { CONTEST_TEXTS } from '../../utils/texts/contest.texts';
 import type { Context } from '../plumbing/context';
 
 const LISTED_AFTER_END_MS = 90 * DAY;
 /** Without the characters that are easily misread: 0, O, 1 and I. */
 const TICKET_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-
-const DISCLAIMER: Record<Language, (operator: string) => string> = {
-  en: (operator) =>
-    `${operator} alone sponsors and runs this contest. Apple and Google are not sponsors of it and are not involved in it in any way.`,
-  de: (operator) =>
-    `Veranstalter und Sponsor dieses Gewinnspiels ist allein ${operator}. Apple und Google sind keine Sponsoren und in keiner Weise daran beteiligt.`,
-};
 
 /** Who asks: a customer or a guest, in a language. */
 export interface Viewer {
@@ -51,7 +46,7 @@ function toContest(context: Context, language: Language, row: ContestRow): Conte
     prize,
     winnerCount,
     winningTickets,
-    disclaimer: DISCLAIMER[language](context.operator.name),
+    disclaimer: CONTEST_TEXTS.disclaimer(context.operator.name)[language],
     endsAt: row.endsAt.toISOString(),
     state: stateOf(row, context.now()),
     commitment: commitmentTo(row.seed),
@@ -79,7 +74,12 @@ export async function readContest(
   { personId, language }: Viewer,
   id: string,
 ): Promise<Contest> {
-  return toContest(context, language, await findContest(context.db, id, personId));
+  const row = await findContest(context.db, id, personId);
+  const draw = row.winningTickets ? await findDraw(context.db, id) : undefined;
+  return {
+    ...toContest(context, language, row),
+    draw: draw && { ...draw, drawnAt: draw.drawnAt.toISOString(), seed: row.seed },
+  };
 }
 
 /** Entering again changes nothing and gives the same ticket. */
@@ -93,10 +93,7 @@ export async function enterContest(
     await lockContest(trx, id, 'entry');
     const enteredAt = context.now();
     if (stateOf(await findContest(trx, id), enteredAt) !== 'open') {
-      throw new Refusal('conflict', 'contest-closed', {
-        en: 'This contest has ended.',
-        de: 'Dieses Gewinnspiel ist beendet.',
-      });
+      throw new Refusal('conflict', 'contest-closed', CONTEST_TEXTS.ended);
     }
     await insertEntry(trx, { contestId: id, personId, ticket: newTicket(), enteredAt });
   });

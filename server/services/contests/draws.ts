@@ -9,6 +9,7 @@ import {
   selectContests,
   selectEntries,
   selectTickets,
+  winnersAsCauses,
 } from '../../storage/contests/contests.queries';
 import { touchContent } from '../../storage/content-versions.queries';
 import type { Db } from '../../storage/database';
@@ -16,7 +17,9 @@ import { commitmentTo, drawTickets } from '../../utils/draw';
 import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
+import { notifyAll } from '../notifications/notify';
 import { findContest, stateOf } from './contests';
+import { contestWon } from './contests.notifications';
 
 const EXPORT_BATCH = 5000;
 const EXPORT_COLUMNS = ['ticket', 'username', 'name', 'email', 'enteredAt', 'place'];
@@ -63,12 +66,15 @@ export function drawContest(context: Context, id: string): Promise<List<Winner>>
         `The contest is open until ${contest.endsAt.toISOString()}.`,
       );
     }
-    const outcome = await drawTickets(contest.seed, await selectTickets(trx, id), contest.winnerCount);
-    await insertDraw(trx, { contestId: id, drawnAt, ...outcome });
+    const tickets = await selectTickets(trx, id);
+    const outcome = await drawTickets(contest.seed, tickets, contest.winnerCount);
+    await insertDraw(trx, { contestId: id, drawnAt, ticketCount: tickets.length, ...outcome });
     await touchContent(trx, 'contests');
     const items = await winnersOf(trx, id, outcome.winningTickets);
     const winners = items.map(({ place, ticket, username }) => ({ place, ticket, username }));
     await emitEvent(context, trx, 'contest.drawn', { contestId: id, winners });
+    const data = { contestId: id, title: contest.title, prize: contest.prize };
+    await notifyAll(context, trx, contestWon, winnersAsCauses(id, data));
     return { items };
   });
 }

@@ -1,81 +1,43 @@
 import { z } from 'zod';
-import type { List, PageQuery } from '../../../src/shared/contract/common';
-import type { AbuseReport, Post } from '../../../src/shared/contract/forum';
+import type { List } from '../../../src/shared/contract/common';
+import type { Post } from '../../../src/shared/contract/forum';
 import type {
   ModeratedPost,
   ModeratedPostQuery,
   NewBan,
-  OpenReport,
 } from '../../../src/shared/contract/forum-moderation';
+import { excerpt } from '../../../src/utils/highlight';
+import type { Db } from '../../storage/database';
+import { closeComplaints, redactComplaints } from '../../storage/forum/complaints.queries';
 import { findDiscussion, updateDiscussion } from '../../storage/forum/discussions.queries';
 import { setBan } from '../../storage/forum/members.queries';
 import {
   changeForum,
-  findPost,
-  insertPost,
+  findOpeningId,
   selectAnyPosts,
   setHidden,
+  updatePostText,
   type TitledPostRow,
 } from '../../storage/forum/posts.queries';
-import { closeReports, insertReport, selectOpenReports } from '../../storage/forum/reports.queries';
-import { after, DAY, HOUR } from '../../utils/durations';
+import { after, DAY } from '../../utils/durations';
 import { rowId } from '../../utils/ids';
 import { readCursor, toPage } from '../../utils/paging';
-import { found, notFound } from '../../utils/refusal';
+import { found, notFound, Refusal } from '../../utils/refusal';
+import { FORUM_TEXTS } from '../../utils/texts/forum.texts';
 import type { Context } from '../plumbing/context';
-import { emitEvent } from '../events/events';
-import { spend, type Throttle } from '../plumbing/throttle';
+import { notify } from '../notifications/notify';
+import { postHidden } from './forum.notifications';
 import { toPost } from './reading';
-import { postOnce } from './writing';
+import { insertReply, postOnce } from './writing';
 
-const REPORTS: Throttle = { name: 'forum-report', limit: 30, windowMs: HOUR };
-
-export async function reportPost(
-  context: Context,
-  personId: number,
-  postId: number,
-  report: AbuseReport,
-): Promise<void> {
-  await spend(context, REPORTS, personId);
-  await changeForum(context.db, async (trx) => {
-    // Read as a guest, so that a post can still be reported after its author was blocked.
-    const { body: reportedBody, discussionId } = found(await findPost(trx, undefined, postId));
-    const id = await insertReport(trx, {
-      ...report,
-      postId,
-      personId,
-      reportedBody,
-      createdAt: context.now(),
-    });
-    if (id === undefined) return;
-    const ids = { reportId: String(id), postId: String(postId), discussionId: String(discussionId) };
-    await emitEvent(context, trx, 'post.reported', { ...ids, reason: report.reason });
-  });
-}
+const QUOTED_LENGTH = 60;
 
 function toModeratedPost(context: Context, row: TitledPostRow): ModeratedPost {
-  return { ...toPost(context, row), title: row.title, hidden: row.hidden };
+  return { ...toPost(context, row), title: row.title, hidden: row.hidden, deleted: false };
 }
 
-export async function listOpenReports(
-  context: Context,
-  { cursor, limit }: PageQuery,
-): Promise<List<OpenReport>> {
-  const reports = await selectOpenReports(context.db, readCursor(cursor, z.int()) ?? 0, limit + 1);
-  const rows = await selectAnyPosts(context.db, { ids: reports.map((report) => report.postId) }, limit + 1);
-  const posts = new Map(rows.map((row) => [row.id, toModeratedPost(context, row)]));
-  const page = toPage(
-    reports,
-    limit,
-    (report) => report.id,
-    ({ id, postId, reason, note, reportedBody, createdAt }) => {
-      const post = posts.get(postId);
-      return post
-        ? [{ id: String(id), reason, note, reportedBody, reportedAt: createdAt.toISOString(), post }]
-        : [];
-    },
-  );
-  return { ...page, items: page.items.flat() };
+export async function findModeratedPosts(context: Context, ids: number[]): Promise<ModeratedPost[]> {
+  return (await selectAnyPosts(context.db, { ids }, ids.length)).map((row) => toModeratedPost(context, row));
 }
 
 export async function listAnyPosts(
@@ -95,12 +57,55 @@ export async function listAnyPosts(
   );
 }
 
-/** Either verdict closes the post's reports. Hiding an opening post hides its discussion. */
+/** The author is told once, however many posts it is. */
+async function hide(context: Context, trx: Db, by: 'id' | 'authorId', id: number): Promise<void> {
+  const posts = await setHidden(trx, by, id, true);
+  const [first] = posts;
+  if (!first?.personId) return;
+  await notify(context, trx, postHidden, {
+    to: { personId: first.personId },
+    key: `${first.id} ${context.now().toISOString()}`,
+    data: { postId: first.id, excerpt: excerpt(first.body, () => false, QUOTED_LENGTH), count: posts.length },
+  });
+}
+
+/** Either verdict closes the complaints, also those about a deleted post. An opening post hides its discussion. */
 export function judgePost(context: Context, postId: number, hidden: boolean): Promise<void> {
   return changeForum(context.db, async (trx) => {
-    const ids = await setHidden(trx, 'id', postId, hidden);
-    if (ids.length === 0) throw notFound();
-    await closeReports(trx, ids, context.now());
+    await (hidden ? hide(context, trx, 'id', postId) : setHidden(trx, 'id', postId, false));
+    const closed = await closeComplaints(trx, 'postId', postId, context.now());
+    if (closed === 0) found((await selectAnyPosts(trx, { ids: [postId] }, 1))[0]);
+  });
+}
+
+async function redactText(context: Context, trx: Db, post: TitledPostRow, text: string): Promise<boolean> {
+  const mark = FORUM_TEXTS.redacted[context.operator.languages[0]];
+  const body = post.body.split(text).join(mark);
+  const title = post.opening ? post.title.split(text).join(mark) : undefined;
+  if (body === post.body && (title ?? post.title) === post.title) return false;
+  if (title !== undefined) await updateDiscussion(trx, post.discussionId, { title });
+  await updatePostText(trx, post.id, { title, body }, context.now());
+  await redactComplaints(trx, post.discussionId, text, mark);
+  return true;
+}
+
+/** Takes a detail, such as a phone number, out of a post and its title, and closes the post's complaints. */
+export function redactPost(context: Context, postId: number, text: string): Promise<ModeratedPost> {
+  return changeForum(context.db, async (trx) => {
+    const read = async (id: number): Promise<TitledPostRow> =>
+      found((await selectAnyPosts(trx, { ids: [id] }, 1))[0]);
+    const post = await read(postId);
+    let changed = await redactText(context, trx, post, text);
+    if (!post.opening && post.title.includes(text)) {
+      const opening = await read(found(await findOpeningId(trx, post.discussionId)));
+      changed = await redactText(context, trx, opening, text);
+    }
+    if (!changed) {
+      const message = 'Neither the post nor its title holds this text. Copy it exactly.';
+      throw new Refusal('invalid', 'text-not-found', message, { field: 'text' });
+    }
+    await closeComplaints(trx, 'postId', postId, context.now());
+    return toModeratedPost(context, await read(postId));
   });
 }
 
@@ -119,7 +124,9 @@ export function banMember(
     const now = context.now();
     const bannedUntil = days === undefined ? null : after(now, days * DAY);
     found(await setBan(trx, memberId, { banReason: reason, bannedUntil }));
-    if (hidePosts) await closeReports(trx, await setHidden(trx, 'authorId', memberId, true), now);
+    if (!hidePosts) return;
+    await hide(context, trx, 'authorId', memberId);
+    await closeComplaints(trx, 'authorId', memberId, now);
   });
 }
 
@@ -136,7 +143,7 @@ export async function replyAsStaff(
 ): Promise<Post> {
   const post = await postOnce(context, undefined, writeId, async (trx) => {
     found(await findDiscussion(trx, undefined, discussionId));
-    await insertPost(trx, { discussionId, authorId: null, body, writeId, createdAt: context.now() });
+    await insertReply(context, trx, { discussionId, authorId: null, body, writeId });
   });
   return toPost(context, post);
 }

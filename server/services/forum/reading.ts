@@ -10,19 +10,22 @@ import { findPost, selectThread, type PostRow } from '../../storage/forum/posts.
 import type { Reader } from '../../storage/forum/reader';
 import { readCursor, toPage } from '../../utils/paging';
 import { found } from '../../utils/refusal';
+import { FORUM_TEXTS } from '../../utils/texts/forum.texts';
 import type { Context } from '../plumbing/context';
 
 const ListPosition = z.object({ asOf: z.int(), before: z.int() });
 
-export function toDiscussion(row: DiscussionRow): Discussion {
+export function toDiscussion({ operator }: Context, row: DiscussionRow): Discussion {
+  const withdrawn = row.authorId === null;
   return {
     id: String(row.id),
     category: row.category,
-    title: row.title,
+    title: withdrawn ? FORUM_TEXTS.withdrawnTitle[operator.languages[0]] : row.title,
+    withdrawn,
     authorName: row.nickname ?? '',
     replyCount: row.replyCount,
     lastActivity: row.lastActivity.toISOString(),
-    solved: row.solutionId !== null,
+    solved: row.solved ?? false,
     locked: row.locked,
     mine: row.mine ?? false,
   };
@@ -51,7 +54,12 @@ export async function listDiscussions(
   const position = readCursor(cursor, ListPosition);
   const rows = await selectDiscussions(context.db, { reader, ...filter }, position, limit + 1);
   const asOf = position?.asOf ?? rows[0]?.place;
-  return toPage(rows, limit, (row) => ({ asOf, before: row.place }), toDiscussion);
+  return toPage(
+    rows,
+    limit,
+    (row) => ({ asOf, before: row.place }),
+    (row) => toDiscussion(context, row),
+  );
 }
 
 export async function readDiscussion(
@@ -61,7 +69,7 @@ export async function readDiscussion(
 ): Promise<DiscussionDetail> {
   const row = found(await findDiscussion(context.db, reader, id));
   const solution = row.solutionId === null ? undefined : await findPost(context.db, reader, row.solutionId);
-  return { ...toDiscussion(row), solution: solution && toPost(context, solution) };
+  return { ...toDiscussion(context, row), solution: solution && toPost(context, solution) };
 }
 
 export async function listPosts(

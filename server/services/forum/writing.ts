@@ -2,7 +2,9 @@ import { LIMITS } from '../../../src/shared/limits';
 import type { DiscussionDetail, NewDiscussion, Post, PostEdit } from '../../../src/shared/contract/forum';
 import { textLength } from '../../../src/utils/text-length';
 import type { Db } from '../../storage/database';
+import { dropSettledComplaints } from '../../storage/forum/complaints.queries';
 import { findDiscussion, insertDiscussion, updateDiscussion } from '../../storage/forum/discussions.queries';
+import { findAskerToTell } from '../../storage/forum/forum-notifications';
 import {
   changeForum,
   deletePostRow,
@@ -10,6 +12,7 @@ import {
   findPostByWrite,
   insertPost,
   updatePostText,
+  type NewPost,
   type PostRow,
 } from '../../storage/forum/posts.queries';
 import type { Reader } from '../../storage/forum/reader';
@@ -20,6 +23,8 @@ import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
 import { countUse, type Throttle } from '../plumbing/throttle';
+import { notify } from '../notifications/notify';
+import { forumReply } from './forum.notifications';
 import { requireMember } from './members';
 import { readDiscussion, toPost } from './reading';
 import { discussionLocked, notTheAuthor, requireCleanWords } from './refusals';
@@ -64,6 +69,19 @@ export function postOnce(
   });
 }
 
+export async function insertReply(
+  context: Context,
+  trx: Db,
+  reply: Omit<NewPost, 'title' | 'createdAt'>,
+): Promise<void> {
+  const { discussionId, authorId } = reply;
+  const postId = await insertPost(trx, { ...reply, createdAt: context.now() });
+  const asker = await findAskerToTell(trx, discussionId, authorId);
+  if (!asker) return;
+  const data = { discussionId, postId, title: asker.title };
+  await notify(context, trx, forumReply, { to: { personId: asker.personId }, key: String(postId), data });
+}
+
 export async function startDiscussion(
   context: Context,
   { personId, writeId }: Write,
@@ -98,7 +116,7 @@ export async function addReply(
   const authorId = await admit(context, personId, REPLIES, { body });
   const post = await postOnce(context, personId, writeId, async (trx) => {
     if (found(await findDiscussion(trx, personId, discussionId)).locked) throw discussionLocked();
-    await insertPost(trx, { discussionId, authorId, body, writeId, createdAt: context.now() });
+    await insertReply(context, trx, { discussionId, authorId, body, writeId });
   });
   return toPost(context, post);
 }
@@ -109,13 +127,15 @@ async function ownPost(trx: Db, personId: number, id: number): Promise<PostRow> 
   return post;
 }
 
-function checkEdit(post: PostRow, { title, body }: PostEdit): void {
+function checkEdit(post: PostRow, { title, category, body }: PostEdit): void {
   const { min } = LIMITS.discussionBody;
   if (post.opening && textLength(body) < min) {
     throw new Refusal('invalid', 'too_small', REQUEST_TEXTS.tooShort(min), { field: 'body' });
   }
-  if (!post.opening && title !== undefined) {
-    throw new Refusal('invalid', 'no-title', 'Only an opening post has a title.', { field: 'title' });
+  if (!post.opening && (title ?? category) !== undefined) {
+    throw new Refusal('invalid', 'no-title', 'Only an opening post has a title and a category.', {
+      field: 'title',
+    });
   }
 }
 
@@ -132,7 +152,7 @@ export async function editPost(
     const discussion = found(await findDiscussion(trx, personId, post.discussionId));
     if (discussion.locked) throw discussionLocked();
     const title = post.opening ? (edit.title ?? discussion.title) : undefined;
-    if (title !== undefined) await updateDiscussion(trx, discussion.id, { title });
+    if (title !== undefined) await updateDiscussion(trx, discussion.id, { title, category: edit.category });
     const editedAt = context.now();
     await updatePostText(trx, id, { title, body: edit.body }, editedAt);
     return toPost(context, { ...post, body: edit.body, editedAt });
@@ -142,8 +162,10 @@ export async function editPost(
 /** Allowed even to a banned member and in a closed discussion: the words stay their author's. */
 export function deletePost(context: Context, personId: number, id: number): Promise<void> {
   return changeForum(context.db, async (trx) => {
-    await ownPost(trx, personId, id);
+    const { opening, discussionId } = await ownPost(trx, personId, id);
+    if (opening) await updateDiscussion(trx, discussionId, { title: '' });
     await deletePostRow(trx, id);
+    await dropSettledComplaints(trx, 'postId', id);
   });
 }
 

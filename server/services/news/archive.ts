@@ -1,11 +1,18 @@
 import { z } from 'zod';
 import type { List, PageQuery } from '../../../src/shared/contract/common';
-import type { NewNews, NewsItem, StaffNews } from '../../../src/shared/contract/news';
+import type { NewNews, NewsChange, NewsItem, StaffNews } from '../../../src/shared/contract/news';
 import { touchContent } from '../../storage/content-versions.queries';
 import type { Db } from '../../storage/database';
-import { findNews, insertNews, selectNews, updateNews, type NewsRow } from '../../storage/news/news.queries';
+import {
+  findNews,
+  insertNews,
+  lockNews,
+  selectNews,
+  updateNews,
+  type NewsRow,
+} from '../../storage/news/news.queries';
 import { CursorTime, readCursor, toPage } from '../../utils/paging';
-import { found } from '../../utils/refusal';
+import { found, Refusal } from '../../utils/refusal';
 import type { Context, Job } from '../plumbing/context';
 import { pushNews } from './push';
 
@@ -36,23 +43,55 @@ async function release(context: Context, trx: Db, id: number): Promise<NewsRow |
   return row;
 }
 
-export const releaseNews: Job<{ id: number }> = {
+export const releaseNews: Job<{ id: number; at?: string }> = {
   name: 'release-news',
   retry: { limit: 50, delaySeconds: 5, maxDelaySeconds: 600 },
-  async run(context, { id }) {
-    await context.db.transaction().execute((trx) => release(context, trx, id));
+  async run(context, { id, at }) {
+    await context.db.transaction().execute(async (trx) => {
+      const row = await lockNews(trx, id);
+      // An item that was put off has a later job of its own.
+      if (row && row.publishAt <= new Date(at ?? context.now())) await release(context, trx, id);
+    });
   },
 };
+
+async function releaseWhenDue(context: Context, trx: Db, row: NewsRow): Promise<StaffNews> {
+  if (row.publishAt <= context.now()) return toStaffNews(found(await release(context, trx, row.id)));
+  await context.jobs.enqueue(
+    trx,
+    releaseNews,
+    { id: row.id, at: row.publishAt.toISOString() },
+    row.publishAt,
+  );
+  return toStaffNews(row);
+}
 
 export function publishNews(context: Context, news: NewNews, writeId: string): Promise<StaffNews> {
   const publishAt = news.publishAt ? new Date(news.publishAt) : context.now();
   return context.db.transaction().execute(async (trx) => {
     const row = await insertNews(trx, { ...news, writeId, publishAt, state: 'scheduled' });
-    if (!row) return toStaffNews(found(await findNews(trx, { writeId })));
-    if (publishAt <= context.now()) return toStaffNews(found(await release(context, trx, row.id)));
-    await context.jobs.enqueue(trx, releaseNews, { id: row.id }, publishAt);
-    return toStaffNews(row);
+    return row ? releaseWhenDue(context, trx, row) : toStaffNews(found(await findNews(trx, { writeId })));
   });
+}
+
+/** A correction is never pushed again. A push that has yet to go carries it. */
+export function correctNews(context: Context, id: number, change: NewsChange): Promise<StaffNews> {
+  return context.db.transaction().execute(async (trx) => {
+    const before = found(await lockNews(trx, id));
+    const publishAt = change.publishAt ? new Date(change.publishAt) : before.publishAt;
+    const isMoved = publishAt.getTime() !== before.publishAt.getTime();
+    if (before.state !== 'scheduled' && (isMoved || (change.topic ?? before.topic) !== before.topic)) {
+      const message = `The item is ${before.state}, so only its title, text and address can change.`;
+      throw new Refusal('conflict', 'not-scheduled', message);
+    }
+    const row = found(await updateNews(trx, { id }, { ...change, publishAt }));
+    await touchContent(trx, NEWS_CONTENT);
+    return isMoved ? releaseWhenDue(context, trx, row) : toStaffNews(row);
+  });
+}
+
+export async function readNewsForStaff(context: Context, id: number): Promise<StaffNews> {
+  return toStaffNews(found(await findNews(context.db, { id })));
 }
 
 export function withdrawNews(context: Context, id: number): Promise<void> {

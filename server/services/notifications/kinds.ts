@@ -1,6 +1,8 @@
 import { householdNotifications } from '../accounts/household.notifications';
 import { securityNotifications } from '../sign-in/security.notifications';
 import { reportsNotifications } from '../reports/reports.notifications';
+import { contestsNotifications } from '../contests/contests.notifications';
+import { forumNotifications } from '../forum/forum.notifications';
 import { ordersNotifications } from '../orders/orders.notifications';
 import { usageNotifications } from '../usage/usage.notifications';
 import { statusNotifications } from '../status/status.notifications';
@@ -15,6 +17,8 @@ export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   ...securityNotifications,
   ...householdNotifications,
   ...statusNotifications,
+  ...forumNotifications,
+  ...contestsNotifications,
 ];
 
 export function kindNamed(name: string): NotificationKind {

@@ -1,10 +1,10 @@
 import { WebUrl } from '../../../src/shared/contract/common';
 import { feedChannelRules, findOrphanedChannel, isCovered, keepIds } from '../../storage/tv/listings-import';
-import { day, identifier, integer, refined, text } from '../imports/cells';
+import { day, identifier, integer, money, refined, text, url } from '../imports/cells';
 import type { ImportKind } from '../imports/kind';
 import { ImportRefused, Invalid, quote } from '../imports/problems';
 import { tableKind } from '../imports/table-kind';
-import { GUIDE_CONTENT, MOVIES_CONTENT } from './catalogue';
+import { GUIDE_CONTENT, keepSpareNumbers, MOVIES_CONTENT } from './catalogue';
 import { PROGRAMME_COLUMNS, stageListings } from './xmltv/stage';
 
 const EMBEDDED_PICTURE = /^data:image\/(png|jpeg|webp|svg\+xml);base64,[A-Za-z0-9+/]+=*$/;
@@ -38,6 +38,7 @@ const channels = tableKind({
     { what: 'number', columns: ['number'] },
     { what: 'name or logo', columns: ['name', 'logo_url'] },
   ],
+  afterChange: (trx, _keys, { operator }) => keepSpareNumbers(trx, operator),
 });
 
 const movies = tableKind({
@@ -60,6 +61,8 @@ const movies = tableKind({
       type: day,
       aliases: ['available', 'from', 'release date', 'start date', 'verfügbar ab'],
     },
+    price: { type: money({ negative: false }), optional: true, aliases: ['rental price', 'cost', 'preis'] },
+    watchUrl: { type: url, optional: true, aliases: ['watch link', 'order url', 'stream url'] },
   },
   refine(row) {
     row.id ??= row.title;
@@ -82,6 +85,15 @@ export const listings: ImportKind = {
       expires: true,
     },
     {
+      table: 'listing_spans',
+      noun: ['span', 'spans'],
+      key: ['channel_id', 'covered_from'],
+      columns: ['covered_to'],
+      shared: ['covered_to'],
+      isSupporting: true,
+      expires: true,
+    },
+    {
       table: 'programmes',
       noun: ['programme', 'programmes'],
       key: ['id'],
@@ -93,10 +105,10 @@ export const listings: ImportKind = {
   ],
   undoDepth: 10,
   stage: stageListings,
-  match: (trx, { staging }) => keepIds(trx, staging),
-  async afterChange(trx) {
+  match: (trx, { staging, context }) => keepIds(trx, staging, context.now()),
+  async afterChange(trx, _keys, { operator }) {
     const orphan = await findOrphanedChannel(trx);
-    if (orphan === undefined) return;
+    if (orphan === undefined) return keepSpareNumbers(trx, operator);
     throw new ImportRefused(
       `A later import has programmes on the channel ${quote(orphan)}. Undo that import first.`,
       'conflict',

@@ -1,8 +1,10 @@
 import { touchContent } from '../../storage/content-versions.queries';
 import { selectFeedChannels } from '../../storage/tv/catalogue.queries';
 import { deleteEmptyFeedChannels, deleteProgrammesBefore } from '../../storage/tv/programmes.queries';
+import { deleteListingSpansBefore } from '../../storage/tv/listing-spans';
 import { withTargetsLocked } from '../../storage/imports/publish';
 import { after, DAY, HOUR, MINUTE, SECOND } from '../../utils/durations';
+import { isLoopback } from '../../utils/loopback';
 import type { Job } from '../plumbing/context';
 import { runImport } from '../imports/run-import';
 import { recheckPublicContent } from '../plumbing/public-content';
@@ -10,6 +12,7 @@ import { GUIDE_CONTENT } from './catalogue';
 import { listings } from './tv.imports';
 
 const KEPT_MS = 14 * DAY;
+const MAX_REDIRECTS = 5;
 const DOWNLOAD_TIMEOUT_MS = 20 * MINUTE;
 
 export const pruneListings: Job = {
@@ -21,6 +24,7 @@ export const pruneListings: Job = {
     for (const { id } of await selectFeedChannels(db)) await deleteProgrammesBefore(db, id, before);
     await withTargetsLocked(db, listings.targets, async (trx) => {
       await deleteEmptyFeedChannels(trx);
+      await deleteListingSpansBefore(trx, before);
       await touchContent(trx, GUIDE_CONTENT);
     });
     recheckPublicContent(context);
@@ -28,19 +32,29 @@ export const pruneListings: Job = {
 };
 
 /** The address often holds a key, so no message repeats it. */
-async function download(address: string): Promise<AsyncIterable<Uint8Array>> {
+async function download(address: string, allowsHttp: boolean): Promise<AsyncIterable<Uint8Array>> {
   const url = new URL(address);
   // fetch refuses an address with a user and password in it.
   const login =
     url.username && Buffer.from(decodeURIComponent(`${url.username}:${url.password}`)).toString('base64');
   url.username = url.password = '';
-  const response = await fetch(url, {
-    headers: login ? { authorization: `Basic ${login}` } : {},
-    signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
-  });
-  if (response.ok && response.body) return response.body;
-  await response.body?.cancel();
-  throw new Error(`TELECARE_LISTINGS_URL answered ${response.status} ${response.statusText}`);
+  const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
+  for (let [target, redirects] = [url, 0]; ; redirects++) {
+    const headers = login && target.origin === url.origin ? { authorization: `Basic ${login}` } : undefined;
+    const response = await fetch(target, { headers, signal, redirect: 'manual' });
+    if (response.ok && response.body) return response.body;
+    await response.body?.cancel();
+    const location = response.headers.get('location');
+    if (!location || redirects === MAX_REDIRECTS)
+      throw new Error(`TELECARE_LISTINGS_URL answered ${response.status} ${response.statusText}`);
+    target = new URL(location, target);
+    if (
+      target.protocol !== 'https:' &&
+      !allowsHttp &&
+      !(isLoopback(url.href) && target.origin === url.origin)
+    )
+      throw new Error('TELECARE_LISTINGS_URL redirects to http, which needs TELECARE_LISTINGS_ALLOW_HTTP');
+  }
 }
 
 export const fetchListings: Job = {
@@ -57,10 +71,15 @@ export const fetchListings: Job = {
       timeZone: context.operator.tv.feedTimeZone,
       fileName: new URL(address).host,
     };
-    const report = await runImport(context, listings, await download(address), {
-      actor: 'listings feed',
-      options,
-    });
+    const report = await runImport(
+      context,
+      listings,
+      await download(address, context.settings.TELECARE_LISTINGS_ALLOW_HTTP),
+      {
+        actor: 'listings feed',
+        options,
+      },
+    );
     const { id, added, changed, removed, rejectedCount, rejected } = report;
     const summary = { id, added, changed, removed, rejectedCount, firstRejected: rejected[0] };
     context.log[rejectedCount > 0 ? 'warn' : 'info'](summary, 'listings imported');

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { jsonb, type Db } from '../database';
 import type { Schema } from '../schema';
 
@@ -94,4 +94,13 @@ export async function insertDraw(db: Db, draw: DrawRow): Promise<void> {
     .insertInto('contestDraws')
     .values({ ...draw, winningTickets: jsonb(draw.winningTickets) })
     .execute();
+}
+
+/** Those who hold a drawn contest's winning tickets, as `notifyAll` takes them. */
+export function winnersAsCauses(contestId: string, data: object): RawBuilder<unknown> {
+  return sql`
+    select e.person_id, d.contest_id as key, ${JSON.stringify(data)}::jsonb as data, d.drawn_at as at
+    from contest_draws d cross join jsonb_array_elements_text(d.winning_tickets) winning (ticket)
+    join contest_entries e using (contest_id, ticket)
+    where d.contest_id = ${contestId} and e.person_id is not null`;
 }

@@ -10,5 +10,11 @@ export interface ContestsTables {
     seed: string;
   };
   contestEntries: { contestId: string; ticket: string; personId: number | null; enteredAt: Date };
-  contestDraws: { contestId: string; drawnAt: Date; ticketsHash: string; winningTickets: string[] };
+  contestDraws: {
+    contestId: string;
+    drawnAt: Date;
+    ticketCount: number;
+    ticketsHash: string;
+    winningTickets: string[];
+  };
 }

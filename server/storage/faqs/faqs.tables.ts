@@ -8,8 +8,11 @@ export interface FaqsTables {
     category: FaqCategory;
     question: string;
     answer: string;
+    link: string | null;
+    linkLabel: string | null;
     /** The order that staff gave. Items without one follow, in the order of their `arrival`. */
     position: number | null;
     arrival: number;
   };
+  faqVotes: { day: string; faqId: string; language: Language | 'all'; helped: number; notHelped: number };
 }

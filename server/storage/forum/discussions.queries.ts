@@ -18,6 +18,8 @@ const MAX_BUMPED = 1000;
 export type DiscussionRow = Selectable<Schema['discussions']> & {
   nickname: string | null;
   mine: boolean | null;
+  /** Null without a solution, and false while that is hidden. */
+  solved: boolean | null;
 };
 
 export interface DiscussionFilter {
@@ -37,6 +39,7 @@ function shown(db: Db, reader: Reader): Discussions<DiscussionRow> {
         'nickname',
       ),
       sql<boolean | null>`discussions.author_id = ${memberIdOf(reader)}`.as('mine'),
+      sql<boolean | null>`(select not hidden from posts where id = discussions.solution_id)`.as('solved'),
     ])
     .where(sql<SqlBool>`not discussions.hidden`);
 }
@@ -102,7 +105,7 @@ export async function insertDiscussion(db: Db, values: Insertable<Schema['discus
 export async function updateDiscussion(
   db: Db,
   id: number,
-  change: { title: string } | { solutionId: number | null } | { locked: boolean },
+  change: { title: string; category?: ForumCategory } | { solutionId: number | null } | { locked: boolean },
 ): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('discussions')

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { AbuseReason, ForumCategory } from '../../../src/shared/contract/forum';
+import type { ComplaintReason, ForumCategory } from '../../../src/shared/contract/forum';
 
 export interface ForumTables {
   forumMembers: {
@@ -16,6 +16,7 @@ export interface ForumTables {
     id: Generated<number>;
     authorId: number | null;
     category: ForumCategory;
+    /** Never shown once `authorId` is null. */
     title: string;
     replyCount: Generated<number>;
     /** The sort key: post ids rise in the order of their commits. */
@@ -39,13 +40,21 @@ export interface ForumTables {
     hidden: Generated<boolean>;
   };
   forumBlocks: { personId: number; memberId: number };
-  forumReports: {
+  /** What customers report to the moderators. */
+  forumComplaints: {
     id: Generated<number>;
+    /** The post may have been deleted since. */
     postId: number;
     personId: number;
-    reason: AbuseReason;
+    reason: ComplaintReason;
     note: string;
     reportedBody: string;
+    /** The rest of the post as it was. Null on a complaint from version 1.0.0 that an undo put back. */
+    authorId: number | null;
+    discussionId: number | null;
+    title: string | null;
+    opening: boolean | null;
+    postedAt: Date | null;
     createdAt: Date;
     closedAt: Date | null;
   };

@@ -36,7 +36,7 @@ function posts(db: Db, reader: Reader): SelectQueryBuilder<Schema, 'posts', Post
 }
 
 function titledPosts(db: Db): SelectQueryBuilder<Schema, 'posts', TitledPostRow> {
-  const title = sql<string>`(select title from discussions where id = posts.discussion_id)`;
+  const title = sql<string>`(select case when author_id is null then '' else title end from discussions where id = posts.discussion_id)`;
   return posts(db, undefined).select(title.as('title'));
 }
 
@@ -50,6 +50,15 @@ export function findPost(db: Db, reader: Reader, id: number): Promise<PostRow | 
 
 export function findPostByWrite(db: Db, reader: Reader, writeId: string): Promise<PostRow | undefined> {
   return posts(db, reader).where('writeId', '=', writeId).executeTakeFirst();
+}
+
+export async function findOpeningId(db: Db, discussionId: number): Promise<number | undefined> {
+  const opening = db
+    .selectFrom('posts')
+    .select('id')
+    .where('discussionId', '=', discussionId)
+    .where('opening', '=', true);
+  return (await opening.executeTakeFirst())?.id;
 }
 
 /** Oldest first. */
@@ -138,13 +147,22 @@ export async function deletePostRow(db: Db, id: number): Promise<void> {
   await db.deleteFrom('posts').where('id', '=', id).execute();
 }
 
-/** Gives the ids of the posts that it matched. */
-export async function setHidden(
+/** Gives the posts that it changed, each with the person who wrote it. */
+export function setHidden(
   db: Db,
   by: 'id' | 'authorId',
   id: number,
   hidden: boolean,
-): Promise<number[]> {
-  const rows = await db.updateTable('posts').set({ hidden }).where(by, '=', id).returning('id').execute();
-  return rows.map((row) => row.id);
+): Promise<{ id: number; body: string; personId: number | null }[]> {
+  return db
+    .updateTable('posts')
+    .set({ hidden })
+    .where(by, '=', id)
+    .where('hidden', '=', !hidden)
+    .returning([
+      'id',
+      'body',
+      sql<number | null>`(select person_id from forum_members m where m.id = author_id)`.as('personId'),
+    ])
+    .execute();
 }

@@ -15,24 +15,28 @@ export interface HitRow {
   body: string;
 }
 
-/**
- * Each word as a `tsquery` that matches its English or its German stem. Filler words of either
- * language are left out, unless there is nothing else.
- */
-export async function stemWords(db: Db, words: string[]): Promise<string[]> {
+export interface Stems {
+  /** The word itself too, since the parser leaves one with a digit in it unstemmed. */
+  forms: string[];
+  /** A word such as "the" or "und", which the index leaves out. */
+  isFiller: boolean;
+}
+
+/** The English and German stems of each word. */
+export async function stemWords(db: Db, words: string[]): Promise<Map<string, Stems>> {
   const { rows } = await sql<{ word: string; english: string[] | null; german: string[] | null }>`
     select word, ts_lexize('english_stem', word) as english, ts_lexize('german_stem', word) as german
     from unnest(${words}::text[]) word`.execute(db);
-  const telling = rows.filter(({ english, german }) => english?.length && german?.length);
-  return (telling.length > 0 ? telling : rows).map(({ word, english, german }) => {
-    // The word itself too, since the parser leaves one with a digit in it unstemmed.
-    const forms = new Set([word, ...(english ?? []), ...(german ?? [])]);
-    return `(${[...forms].map((form) => `'${form}'`).join(' | ')})`;
-  });
+  return new Map(
+    rows.map(({ word, english, german }) => [
+      word,
+      { forms: [word, ...(english ?? []), ...(german ?? [])], isFiller: !english?.length || !german?.length },
+    ]),
+  );
 }
 
 export interface Search extends DiscussionFilter {
-  /** A `tsquery` made of `stemWords`. */
+  /** A `tsquery` made of the forms from `stemWords`. */
   query: string;
   openingOnly?: boolean;
   beforeId?: number | undefined;

@@ -16,6 +16,7 @@ import accounts from './015-accounts';
 import ledger from './016-ledger';
 import invoices from './017-invoices';
 import instants from './018-instants';
+import content from './019-content';
 import servicesAndUsage from './023-services-and-usage';
 import notifications from './020-notifications';
 import conversations from './021-conversations';
@@ -43,6 +44,7 @@ export const MIGRATIONS: Record<string, string> = {
   '016-ledger': ledger,
   '017-invoices': invoices,
   '018-instants': instants,
+  '019-content': content,
   '023-services-and-usage': servicesAndUsage,
   '020-notifications': notifications,
   '021-conversations': conversations,

@@ -22,6 +22,10 @@ export function findNews(db: Db, by: { id: number } | { writeId: string }): Prom
     .executeTakeFirst();
 }
 
+export function lockNews(trx: Db, id: number): Promise<NewsRow | undefined> {
+  return trx.selectFrom('news').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
 export function updateNews(
   db: Db,
   where: Pick<NewsRow, 'id'> & Partial<Pick<NewsRow, 'state'>>,

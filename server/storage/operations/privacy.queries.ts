@@ -60,7 +60,7 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     discussions: authored,
     posts: authored,
     forum_blocks: own,
-    forum_reports: own,
+    forum_complaints: own,
     contest_entries: own,
   };
 }

@@ -44,7 +44,6 @@ const LINKS = [
   ['discussions', 'author_id', 'forum_members'],
   ['posts', 'author_id', 'forum_members'],
   ['forum_blocks', 'member_id', 'forum_members'],
-  ['forum_reports', 'post_id', 'posts'],
   ['report_messages', 'report_id', 'reports'],
   ['report_notes', 'report_id', 'reports'],
   ['report_reads', 'report_id', 'reports'],
@@ -52,6 +51,8 @@ const LINKS = [
   ['attachment_parts', 'attachment_id', 'attachments'],
   ['web_push_subscriptions', 'session_id', 'sessions'],
   ['push_tokens', 'session_id', 'sessions'],
+  ['forum_complaints', 'post_id', 'posts'],
+  ['forum_complaints', 'author_id', 'forum_members'],
 ] as const;
 
 interface Row {

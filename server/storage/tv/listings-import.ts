@@ -1,19 +1,19 @@
 import { sql } from 'kysely';
+import { TITLE_LABEL } from '../../../src/utils/programme-identity';
 import { DAY, HOUR } from '../../utils/durations';
 import { pairMoves, type Slot } from '../../utils/programme-moves';
 import type { Db } from '../database';
 import { countOf, inBulk, type Sql } from '../imports/sql';
 import type { TableRules } from '../imports/table-shape';
 import type { Staging } from '../imports/staging';
+import { CORRECTION_SPAN, coverRepeatedSpans } from './listing-spans';
 
 /** Tomorrow's edition of a daily show is not today's, moved. A one-off can be put off by days. */
 const SERIES_REACH_MS = 12 * HOUR;
 const ONE_OFF_REACH_MS = 7 * DAY;
 /** How far a programme may move across the edge of the time that a file covers. */
 const EDGE_REACH = sql`interval '3 hours'`;
-/** A file that covers less than this on a channel is a correction, and not the next instalment. */
-const CORRECTION_SPAN = sql`interval '6 hours'`;
-const CHANNELS_PER_QUERY = 10;
+const CANDIDATES_PER_QUERY = 5000;
 
 /** The programmes `t` that the file replaces: those that start in the time it covers on their channel. */
 export function isCovered(staging: Staging): Sql {
@@ -41,43 +41,46 @@ function stageOverlap(trx: Db, staging: Staging): Promise<void> {
 
 /** Stages what has no twin, on either side, under the titles that could have moved. */
 async function stageCandidates(trx: Db, staging: Staging): Promise<void> {
-  const overlap = staging.table('overlap');
+  const [overlap, staged] = [staging.table('overlap'), staging.table('programmes')];
+  const name = sql`lower(regexp_replace(title, ${sql.lit(TITLE_LABEL)}, '', 'gi'))`;
   await staging.derive(
     'candidates',
     sql`
-      with titles as materialized (
-        select channel_id, title, bool_or(twin is not null) as recurs from ${overlap}
-        where (channel_id, title) in (select channel_id, title from ${overlap} where twin is null) group by 1, 2)
-      select o.channel_id, false as is_new, o.id, o.starts_at, o.title, o.subtitle,
-        case when o.straddles then date_part('epoch', o.ends_at - o.starts_at) * 1000
-          when recurs and o.subtitle is null then ${sql.lit(SERIES_REACH_MS)}
+      with gone as materialized (select *, ${name} as name from ${overlap} where twin is null),
+      arrived as materialized (
+        select id, channel_id, starts_at, title, subtitle, ${name} as name from ${staged} s
+        where exists (select from gone) and not exists (select from ${overlap} o where o.twin = s.id)),
+      stayed as materialized (select distinct channel_id, title, true as recurs from ${overlap} where twin is not null)
+      select name, channel_id, false as is_new, id, starts_at, title, subtitle, recurs is not null as recurs,
+        case when straddles then date_part('epoch', ends_at - starts_at) * 1000
+          when recurs and subtitle is null then ${sql.lit(SERIES_REACH_MS)}
           else ${sql.lit(ONE_OFF_REACH_MS)} end as reach
-      from ${overlap} o join titles using (channel_id, title) where o.twin is null
+      from gone left join stayed using (channel_id, title)
       union all
-      select s.channel_id, true, s.id, s.starts_at, s.title, s.subtitle, 0
-      from ${staging.table('programmes')} s join titles using (channel_id, title)
-      where not exists (select from ${overlap} o where o.twin = s.id)`,
+      select name, channel_id, true, id, starts_at, title, subtitle, recurs is not null, 0
+      from arrived left join stayed using (channel_id, title) where name in (select name from gone)`,
     trx,
   );
-  await sql`create index on ${staging.table('candidates')} (channel_id)`.execute(trx);
+  await sql`create index on ${staging.table('candidates')} (name)`.execute(trx);
 }
 
-/** A few channels at a time, so that a feed in which everything moved costs no more memory. */
+/** A few titles at a time, so that a feed in which everything moved costs no more memory. */
 async function stageMoves(trx: Db, staging: Staging): Promise<void> {
   const candidates = staging.table('candidates');
   await staging.derive('moves', sql`select id, twin from ${staging.table('overlap')} limit 0`, trx);
-  const channels = await sql<{
-    id: string;
-  }>`select distinct channel_id as id from ${candidates} where is_new`.execute(trx);
+  const batches = await sql<{ names: string[] }>`
+    select json_agg(name) as names from (
+      select name, sum(count(*)) over (order by name) as so_far from ${candidates} group by name having bool_or(is_new)
+    ) titles group by div(so_far, ${sql.lit(CANDIDATES_PER_QUERY)})`.execute(trx);
 
-  while (channels.rows.length > 0) {
-    const ids = channels.rows.splice(0, CHANNELS_PER_QUERY).map(({ id }) => id);
-    const { rows } = await sql<Slot & { channelId: string; isNew: boolean }>`
-      select channel_id, is_new, id, date_part('epoch', starts_at) * 1000 as start, title, subtitle, reach
-      from ${candidates} where channel_id = any(${ids}::text[])`.execute(trx);
-    const side = (id: string, isNew: boolean): Slot[] =>
-      rows.filter((row) => row.channelId === id && row.isNew === isNew);
-    const pairs = ids.flatMap((id) => pairMoves(side(id, false), side(id, true)));
+  for (const { names } of batches.rows) {
+    const { rows } = await sql<Slot & { isNew: boolean }>`
+      select channel_id, is_new, id, date_part('epoch', starts_at) * 1000 as start, title, subtitle, recurs, reach
+      from ${candidates} where name = any(${names}::text[])`.execute(trx);
+    const pairs = pairMoves(
+      rows.filter(({ isNew }) => !isNew),
+      rows.filter(({ isNew }) => isNew),
+    );
     await sql`
       insert into ${staging.table('moves')}
       select * from unnest(${pairs.map(([old]) => old.id)}::bigint[], ${pairs.map(([, next]) => next.id)}::bigint[])`.execute(
@@ -123,8 +126,9 @@ async function stageMovesAcrossEdges(trx: Db, staging: Staging): Promise<void> {
 }
 
 /** XMLTV has no ids, so this gives each staged programme the id that it has in the guide, moved or not. */
-export async function keepIds(trx: Db, staging: Staging): Promise<void> {
+export async function keepIds(trx: Db, staging: Staging, now: Date): Promise<void> {
   const table = (name: string): Sql => staging.table(name);
+  await coverRepeatedSpans(trx, staging, now);
   await stageOverlap(trx, staging);
   await staging.derive(
     'neighbours',
@@ -144,8 +148,8 @@ export async function keepIds(trx: Db, staging: Staging): Promise<void> {
     where s.id = known.twin`.execute(trx);
   // A programme that began before the file's first one, and did not move, now ends where that starts.
   await sql`
-    insert into ${table('programmes')} (row, id, channel_id, starts_at, ends_at, title, subtitle, category, description, is_sport)
-    select c.row, t.id, t.channel_id, t.starts_at, c.covered_from, t.title, t.subtitle, t.category, t.description, t.is_sport
+    insert into ${table('programmes')} (row, id, channel_id, starts_at, ends_at, title, subtitle, category, other_categories, description, is_sport)
+    select c.row, t.id, t.channel_id, t.starts_at, c.covered_from, t.title, t.subtitle, t.category, t.other_categories, t.description, t.is_sport
     from ${table('overlap')} o join programmes t using (id) join ${table('feed_channels')} c on c.id = o.channel_id
     where o.straddles and not exists (select from ${table('moves')} m where m.id = o.id)`.execute(trx);
   await staging.analyse('programmes', trx);

@@ -85,6 +85,7 @@ export function selectProgrammes(db: Db, ids: readonly number[]): Promise<Progra
 }
 
 export interface Showings {
+  channelId: string;
   text: string;
   /** The id, start and end of each showing, with times in epoch milliseconds. */
   showings: [id: number, start: number, end: number][];
@@ -97,9 +98,9 @@ export function selectShowingsByTitle(
 ): Promise<Showings[]> {
   return rowsOf(
     db,
-    sql`select concat_ws(' ', p.title, p.subtitle) as text, json_agg(json_build_array(
+    sql`select p.channel_id, concat_ws(' ', p.title, p.subtitle, p.category, p.other_categories) as text, json_agg(json_build_array(
           p.id, date_part('epoch', p.starts_at) * 1000, date_part('epoch', ${END}) * 1000)) as showings
-      from programmes p where p.channel_id = any(${channelIds}::text[]) and ${overlapping(span)} group by 1`,
+      from programmes p where p.channel_id = any(${channelIds}::text[]) and ${overlapping(span)} group by 1, 2`,
   );
 }
 

@@ -10,6 +10,10 @@ export interface TvTables {
   /** What staff say about a channel. It wins over the feed, which therefore cannot overwrite it. */
   channels: ChannelRow;
   feedChannels: ChannelRow & { position: number };
+  /** Numbers that the server gave to channels without one. They outlast the channel, which may come back. */
+  spareChannelNumbers: { id: string; number: number };
+  /** The time that each file of listings covered on each channel. */
+  listingSpans: { channelId: string; coveredFrom: Date; coveredTo: Date };
   programmes: {
     id: number;
     channelId: string;
@@ -19,6 +23,7 @@ export interface TvTables {
     title: string;
     subtitle: string | null;
     category: string | null;
+    otherCategories: string | null;
     description: string | null;
     isSport: boolean;
   };
@@ -28,5 +33,8 @@ export interface TvTables {
     posterUrl: string | null;
     synopsis: string | null;
     availableFrom: string;
+    /** In the minor units of the operator's currency. */
+    price: number | null;
+    watchUrl: string | null;
   };
 }

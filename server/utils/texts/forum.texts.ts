@@ -46,6 +46,22 @@ export const FORUM_TEXTS = {
     en: 'Only the author can do this.',
     de: 'Das kann nur tun, wer den Beitrag verfasst hat.',
   },
+  withdrawnTitle: { en: 'Deleted question', de: 'Gelöschte Frage' },
+  redacted: { en: '[removed]', de: '[entfernt]' },
+  repliedTitle: { en: 'A new reply in the forum', de: 'Eine neue Antwort im Forum' },
+  repliedBody: (title: string): Text => ({
+    en: `Someone replied to your discussion “${title}”.`,
+    de: `Auf Ihre Diskussion „${title}“ hat jemand geantwortet.`,
+  }),
+  hiddenTitle: { en: 'About what you wrote in the forum', de: 'Zu Ihrem Beitrag im Forum' },
+  hiddenBody: (excerpt: string): Text => ({
+    en: `A moderator has hidden your post “${excerpt}”, because it goes against the forum terms.`,
+    de: `Die Moderation hat Ihren Beitrag „${excerpt}“ ausgeblendet, weil er gegen die Forenregeln verstößt.`,
+  }),
+  manyHiddenBody: (count: number): Text => ({
+    en: `A moderator has hidden ${count} of your posts, because they go against the forum terms.`,
+    de: `Die Moderation hat ${count} Ihrer Beiträge ausgeblendet, weil sie gegen die Forenregeln verstoßen.`,
+  }),
   terms: {
     en: `Everyone can read the forum. Your posts appear under your nickname.
 

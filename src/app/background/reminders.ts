@@ -24,7 +24,9 @@ function ringInPage(): void {
   effect(() => {
     const [from, now] = [checkedUntil, clock.now()];
     checkedUntil = now;
-    const due = untracked(reminders.all).filter(({ fireAt }) => from < fireAt && fireAt <= now);
+    const due = untracked(reminders.all).filter(
+      ({ fireAt, dropped }) => !dropped && from < fireAt && fireAt <= now,
+    );
     const programme = due[0]?.programme;
     if (!programme) return;
     const title = due.map((reminder) => reminder.programme.title).join(', ');

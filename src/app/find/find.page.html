@@ -69,22 +69,25 @@
     <app-banner [icon]="icons.mapPin">{{ 'find.location.approximate' | t }}</app-banner>
   }
 
-  <app-resource [of]="places.source" [empty]="store.shown().length === 0 && !onMap()">
+  <app-resource [of]="places.source" [empty]="store.shown().length === 0">
     @if (places.items().length === 0) {
       <app-empty
         [icon]="icons.mapPin"
         [heading]="'find.none.' + store.kind() | t"
         [text]="'find.none.hint' | t"
       />
+    } @else if (store.found().length > 0) {
+      <app-empty [icon]="icons.clock" [heading]="'find.noneOpen' | t" [text]="'find.noneOpenHint' | t">
+        <ion-button fill="outline" (click)="store.openOnly.set(false)">{{
+          'find.showClosed' | t
+        }}</ion-button>
+      </app-empty>
     } @else {
       <app-empty [icon]="icons.searchX" [heading]="'find.noMatch' | t" [text]="'find.noMatchHint' | t">
         <ion-button fill="outline" (click)="store.query.set(''); store.openOnly.set(false)">
           {{ 'find.showAll' | t }}
         </ion-button>
       </app-empty>
-    }
-    @if (!places.complete() && places.source.state().failure) {
-      <app-banner tone="waiting">{{ 'find.partial' | t: { count: places.items().length } }}</app-banner>
     }
     @if (onMap()) {
       @defer (on immediate) {

@@ -30,6 +30,7 @@ import { Segmented, type Segment } from '../../shared/ui/segmented';
 import { Toasts } from '../../shared/ui/toasts';
 import { Row, VirtualList } from '../../shared/ui/virtual-list';
 import { PlacesStore, type PlaceSort } from '../../store/find/places.store';
+import { EmptySearches } from '../../store/help/empty-searches';
 import { MapView } from './map-view';
 import { PlaceRow } from './place-row';
 
@@ -118,6 +119,10 @@ export class FindPage {
 
   constructor() {
     void this.store.locateQuietly();
+    inject(EmptySearches).watch(
+      'places',
+      () => this.store.list().items().length > 0 && this.store.found().length === 0 && this.store.query(),
+    );
     for (const { source } of Object.values(this.store.lists)) void source.restore();
     effect(() => {
       this.store.kind();

@@ -14,6 +14,9 @@ const WEEK = 7;
           <tr class="row" [attr.aria-current]="$first ? 'date' : null">
             <th scope="row" class="row-main">
               {{ day.date | day: ($index < week ? 'weekday' : 'weekdayDay') }}
+              @if (day.until) {
+                – {{ day.until | day: 'weekdayDay' }}
+              }
               @if ($first) {
                 <span class="lamp" data-tone="accent">{{ 'find.today' | t }}</span>
               }

@@ -40,9 +40,10 @@ import { PlaceRow } from './place-row';
 })
 export class MapView {
   protected readonly store = inject(PlacesStore);
-  protected readonly chosen = linkedSignal<string, readonly AnyPlace[]>({
-    source: () => `${this.store.kind()} ${this.store.query()}`,
-    computation: () => [],
+  /** A place stays chosen for as long as it is on the map. */
+  protected readonly chosen = linkedSignal<readonly AnyPlace[], readonly AnyPlace[]>({
+    source: this.store.shown,
+    computation: (shown, before) => before?.value.filter((place) => shown.includes(place)) ?? [],
   });
   private readonly map = viewChild(PlaceMap);
 

@@ -45,7 +45,9 @@ export class OpenStatus {
   protected readonly next = computed(() => {
     const { open, change } = this.state() ?? {};
     if (!change) return open ? this.translator.t('find.alwaysOpen') : '';
-    const when = { time: change.time, day: formatDay(change.date, this.translator.locale(), 'weekdayShort') };
+    // From a week on, a weekday alone could be this week's.
+    const style = change.inMinutes < 6 * DAY_MINUTES ? 'weekdayShort' : 'weekdayDay';
+    const when = { time: change.time, day: formatDay(change.date, this.translator.locale(), style) };
     if (open)
       return this.translator.t(change.inMinutes < DAY_MINUTES ? 'find.closesAt' : 'find.closesOn', when);
     return this.translator.t(change.today ? 'find.opensAt' : 'find.opensOn', when);

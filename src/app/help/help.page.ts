@@ -7,7 +7,7 @@ import { ResourceView } from '../../shared/ui/resource-view';
 import { SearchField } from '../../shared/ui/search-field';
 import { FaqsStore } from '../../store/help/faqs.store';
 import { StatusStore } from '../../store/help/status.store';
-import { CATEGORY_ICONS, FAQ_CATEGORIES } from './categories';
+import { ACCOUNT_CATEGORIES, CATEGORY_ICONS, FAQ_CATEGORIES } from './categories';
 import { FaqResults } from './faqs/faq-results';
 import { MoreHelp } from './more-help';
 import { StatusSummary } from './status/status-summary';
@@ -73,6 +73,6 @@ export class HelpPage {
       name,
       icon: CATEGORY_ICONS[name],
       count: this.store.items().filter((item) => item.category === name).length,
-    })),
+    })).filter(({ name, count }) => count > 0 || !ACCOUNT_CATEGORIES.includes(name)),
   );
 }

@@ -29,13 +29,15 @@ import { scheduleLink } from './tv-links';
         } @else if (loading()) {
           <span class="skeleton"></span>
         } @else {
-          <span class="quiet">{{ (shown.next ? 'tv.nothingNow' : 'tv.noListings') | t }}</span>
+          <span class="quiet">{{
+            (guide.nearFailure() ? 'tv.notLoaded' : shown.next ? 'tv.nothingNow' : 'tv.noListings') | t
+          }}</span>
         }
         <span class="progress" data-tone="accent" [style.--value]="shown.progress"></span>
         <span class="row-sub next" data-truncates>
           @if (shown.next; as next) {
             <span class="sr-only">{{ 'tv.next' | t }}:</span>
-            <span class="figure">{{ next.start | instant: 'time' }}</span>
+            <span class="figure">{{ shown.nextAt ?? next.start | instant: 'time' }}</span>
             {{ next.title }}
           }
         </span>
@@ -75,7 +77,7 @@ import { scheduleLink } from './tv-links';
 export class ChannelRow {
   readonly channel = input.required<Channel>();
 
-  private readonly guide = inject(GuideStore);
+  protected readonly guide = inject(GuideStore);
   private readonly clock = inject(Clock);
   private readonly listings = computed(() => this.guide.nearListings(this.channel().id));
 
@@ -85,7 +87,7 @@ export class ChannelRow {
   );
   protected readonly onAir = computed(() => {
     const now = this.clock.now();
-    const { current, next } = nowAndNext(this.listings(), now);
-    return { current, next, progress: (current && progressOf(current, now)) ?? 0 };
+    const { current, next, nextAt } = nowAndNext(this.listings(), now);
+    return { current, next, nextAt, progress: (current && progressOf(current, now)) ?? 0 };
   });
 }

@@ -44,7 +44,7 @@
                 type="button"
                 class="icon-btn remove"
                 [attr.aria-label]="'tv.favourites.removeNamed' | t: named"
-                (click)="remove(favourite)"
+                (click)="removeOnce(favourite, $event)"
               >
                 <app-icon [svg]="icons.trash" />
               </button>

@@ -33,6 +33,8 @@ import { ChannelRow } from './channel-row';
 import { Picture } from './picture';
 import { movieLink, scheduleLink } from './tv-links';
 
+const DOUBLE_TAP = { ms: 600, px: 24 };
+
 interface Drop {
   from: number;
   to: number;
@@ -69,6 +71,7 @@ export class FavouriteList {
   private readonly editButton = viewChild.required<unknown, ElementRef<HTMLElement>>('editButton', {
     read: ElementRef,
   });
+  private lastRemoval: MouseEvent | undefined;
 
   protected readonly icons = { arrowDown, arrowUp, grip, trash };
   protected readonly editing = signal(false);
@@ -102,6 +105,15 @@ export class FavouriteList {
     await this.move(favourite, position);
     // A row that is moved in the page loses the focus.
     afterNextRender(() => button.focus(), { injector: this.injector });
+  }
+
+  /** The next row's bin moves under the finger, where the second half of a double tap would land. */
+  protected async removeOnce(favourite: Favourite, tap: MouseEvent): Promise<void> {
+    const last = this.lastRemoval;
+    const isSoon = last && tap.timeStamp - last.timeStamp < DOUBLE_TAP.ms;
+    if (isSoon && tap.detail > 0 && Math.abs(tap.clientY - last.clientY) < DOUBLE_TAP.px) return;
+    this.lastRemoval = tap;
+    await this.remove(favourite);
   }
 
   protected async remove(favourite: Favourite): Promise<void> {

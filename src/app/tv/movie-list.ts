@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Movie } from '../../shared/contract/tv';
-import { TextPipe } from '../../shared/ui/pipes';
+import { MoneyPipe, TextPipe } from '../../shared/ui/pipes';
 import { Row, VirtualList } from '../../shared/ui/virtual-list';
 import { Availability } from './availability';
 import { FavouriteStar } from './favourite-star';
@@ -10,7 +10,7 @@ import { movieLink } from './tv-links';
 
 @Component({
   selector: 'app-movie-list',
-  imports: [Availability, FavouriteStar, Picture, RouterLink, Row, TextPipe, VirtualList],
+  imports: [Availability, FavouriteStar, MoneyPipe, Picture, RouterLink, Row, TextPipe, VirtualList],
   template: `
     <app-virtual-list [rowHeight]="140" [label]="'tv.views.movies' | t">
       <div *appRow="let movie of movies()" class="row">
@@ -18,7 +18,12 @@ import { movieLink } from './tv-links';
         <a class="row-main" [routerLink]="link(movie.id)">
           <span class="row-title">{{ movie.title }}</span>
           <span class="row-sub" data-truncates>{{ movie.synopsis }}</span>
-          <app-availability [from]="movie.availableFrom" />
+          <span class="cluster">
+            <app-availability [from]="movie.availableFrom" />
+            @if (movie.price && movie.currency) {
+              <span class="figure small">{{ movie.price | money: movie.currency }}</span>
+            }
+          </span>
         </a>
         <app-favourite-star [item]="{ kind: 'movie', id: movie.id, name: movie.title }" />
       </div>

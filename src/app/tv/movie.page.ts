@@ -3,9 +3,11 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import clapperboard from 'lucide-static/icons/clapperboard.svg';
+import play from 'lucide-static/icons/play.svg';
 import { EmptyState } from '../../shared/ui/empty-state';
+import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
-import { TextPipe } from '../../shared/ui/pipes';
+import { MoneyPipe, TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
 import { GuideStore } from '../../store/tv/guide.store';
 import { Availability } from './availability';
@@ -18,7 +20,9 @@ import { Picture } from './picture';
     Availability,
     EmptyState,
     FavouriteStar,
+    Icon,
     IonButton,
+    MoneyPipe,
     IonRouterLink,
     Page,
     Picture,
@@ -40,6 +44,14 @@ import { Picture } from './picture';
             <app-picture class="poster" [src]="movie.posterUrl" [name]="movie.title" />
             <h2 class="console-title">{{ movie.title }}</h2>
             <app-availability [from]="movie.availableFrom" />
+            @if (movie.price && movie.currency) {
+              <p class="figure price">{{ movie.price | money: movie.currency }}</p>
+            }
+            @if (movie.watchUrl && movie.availableFrom <= today()) {
+              <ion-button target="_blank" rel="noopener" [href]="movie.watchUrl">
+                <app-icon [svg]="play" />{{ 'tv.movies.watch' | t }}
+              </ion-button>
+            }
           </section>
           <p class="pad prose">{{ movie.synopsis }}</p>
         }
@@ -50,6 +62,12 @@ import { Picture } from './picture';
     .console {
       align-items: center;
       text-align: center;
+    }
+    .price {
+      font-size: 1.375rem;
+    }
+    ion-button {
+      align-self: stretch;
     }
     app-picture {
       margin-block: 4px 12px;
@@ -65,6 +83,8 @@ export class MoviePage {
   private readonly movies = inject(GuideStore).movies;
 
   protected readonly clapperboard = clapperboard;
+  protected readonly play = play;
+  protected readonly today = inject(GuideStore).today;
   protected readonly sources = [this.movies];
   protected readonly movie = computed(() => this.movies.value()?.find(({ id }) => id === this.id()));
 }

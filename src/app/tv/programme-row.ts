@@ -26,6 +26,9 @@ import { programmeLink } from './tv-links';
           @if (shown.subtitle ?? shown.category; as detail) {
             <span class="row-sub">{{ detail }}</span>
           }
+          @if (beganEarlier()) {
+            <span class="lamp earlier">{{ 'tv.dayBefore' | t }}</span>
+          }
           @if (channel(); as on) {
             <span class="row-sub channel"
               ><app-picture [src]="on.logoUrl" [name]="on.name" />{{ on.name }}</span
@@ -71,6 +74,10 @@ import { programmeLink } from './tv-links';
       flex: 1 1 8rem;
       min-width: 0;
     }
+    .earlier {
+      justify-self: start;
+      margin-top: 4px;
+    }
     .channel,
     .live {
       display: flex;
@@ -91,12 +98,15 @@ import { programmeLink } from './tv-links';
 export class ProgrammeRow {
   readonly programme = input.required<Programme>();
   readonly namesChannel = input(false);
+  /** When the day that the list shows begins, in epoch milliseconds. */
+  readonly dayStart = input(0);
 
   private readonly guide = inject(GuideStore);
 
   protected readonly bell = inject(ReminderSwitch);
   protected readonly clock = inject(Clock);
   protected readonly progressOf = progressOf;
+  protected readonly beganEarlier = computed(() => Date.parse(this.programme().start) < this.dayStart());
   protected readonly link = computed(() => programmeLink(this.programme().channelId, this.programme().id));
   protected readonly channel = computed(() =>
     this.namesChannel() ? this.guide.channel(this.programme().channelId) : undefined,

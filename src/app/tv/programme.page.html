@@ -27,7 +27,9 @@
         <p class="quiet">{{ programme.subtitle }}</p>
       }
       <app-airing [programme]="programme" />
-      @if (shown.phase === 'ahead') {
+      @if (shown.phase === 'ahead' && state === 'late') {
+        <p class="lamp" data-tone="accent">{{ 'tv.programme.startsIn' | t: { count: shown.minutesToGo } }}</p>
+      } @else if (shown.phase === 'ahead') {
         @let isSet = state === 'on' || state === 'muted';
         <ion-button [fill]="state === 'off' ? 'solid' : 'outline'" (click)="bell.toggle(programme)">
           <app-icon [svg]="isSet ? icons.bellOff : icons.bell" />

@@ -14,7 +14,7 @@ import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
 import { GuideStore } from '../../store/tv/guide.store';
 import { RemindersStore } from '../../store/tv/reminders.store';
-import { dayOf } from '../../utils/dates';
+import { dayOf, MINUTE_MS } from '../../utils/dates';
 import { REMINDER_LEAD_MS } from '../../utils/reminders';
 import { Airing } from './airing';
 import { DayNamePipe } from './day-name';
@@ -67,7 +67,9 @@ export class ProgrammePage implements OnInit {
     const isThis = ({ id }: Programme): boolean => id === this.id();
     const listed =
       this.guide.listings(this.channelId()).find(isThis) ?? this.guide.sports.value()?.find(isThis);
-    const reminded = this.reminders.all().find(({ programme }) => isThis(programme))?.programme;
+    const reminded = this.reminders
+      .all()
+      .find(({ programme, dropped }) => !dropped && isThis(programme))?.programme;
     return reminded ? { ...listed, ...reminded } : listed;
   });
 
@@ -89,7 +91,8 @@ export class ProgrammePage implements OnInit {
     if (!programme) return undefined;
     const [start, now] = [Date.parse(programme.start), this.clock.now()];
     const phase = now < start ? 'ahead' : now < Date.parse(programme.end) ? 'on' : 'ended';
-    return { programme, phase, day: dayOf(start), fireAt: start - REMINDER_LEAD_MS };
+    const minutesToGo = Math.ceil((start - now) / MINUTE_MS);
+    return { programme, phase, minutesToGo, day: dayOf(start), fireAt: start - REMINDER_LEAD_MS };
   });
   protected readonly isDropped = computed(() => this.live().value() === null);
 

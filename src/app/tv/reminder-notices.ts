@@ -5,6 +5,7 @@ import calendarClock from 'lucide-static/icons/calendar-clock.svg';
 import { Banner } from '../../shared/ui/banner';
 import { InstantPipe, TextPipe } from '../../shared/ui/pipes';
 import { RemindersStore } from '../../store/tv/reminders.store';
+import { fullTitle } from '../../utils/programme-identity';
 
 /** What the schedule did to reminders, and why those that are set may not ring. */
 @Component({
@@ -16,7 +17,12 @@ import { RemindersStore } from '../../store/tv/reminders.store';
         @for (change of reminders.changes(); track change.reminder.programmeId) {
           @let programme = change.reminder.programme;
           @let time = programme.start | instant: 'weekdayTime';
-          <p>{{ 'tv.reminders.' + change.kind | t: { title: programme.title, time } }}</p>
+          <p>
+            {{
+              'tv.reminders.' + change.kind
+                | t: { title: fullTitle(programme), time, channel: change.reminder.channelName }
+            }}
+          </p>
         }
         <ion-button fill="clear" size="small" (click)="reminders.dismissChanges()">
           {{ 'tv.dismiss' | t }}
@@ -55,6 +61,7 @@ export class ReminderNotices {
   readonly everyLimit = input(false);
 
   protected readonly reminders = inject(RemindersStore);
+  protected readonly fullTitle = fullTitle;
   protected readonly icons = { bellOff, calendarClock };
   protected readonly limit = computed(() => {
     const ringing = this.reminders.ringing();

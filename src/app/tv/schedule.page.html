@@ -47,7 +47,11 @@
       </div>
     }
     <app-virtual-list [label]="day() | dayName">
-      <app-programme-row *appRow="let programme of programmes()" [programme]="programme" />
+      <app-programme-row
+        *appRow="let programme of programmes()"
+        [programme]="programme"
+        [dayStart]="span().from"
+      />
     </app-virtual-list>
   </app-resource>
   @if (canStep() && channel(); as channel) {

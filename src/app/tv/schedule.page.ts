@@ -65,7 +65,7 @@ export class SchedulePage {
   private readonly shownId = computed(() => this.on() ?? this.channelId());
   private readonly week = computed(() => this.guide.week(this.shownId()));
   private readonly listings = computed(() => this.guide.listings(this.shownId()));
-  private readonly span = computed(
+  protected readonly span = computed(
     () => {
       // The day's bounds move when the phone changes time zone, and the clock ticks on resume.
       this.clock.now();

@@ -19,6 +19,13 @@
   />
 
   <app-reminder-notices />
+  @if (listingsFailure(); as failure) {
+    <app-banner tone="bad" role="alert">
+      <strong>{{ 'tv.notLoaded' | t }}</strong>
+      <div>{{ failure | failure }}</div>
+      <ion-button fill="clear" size="small" (click)="retryListings()">{{ 'shell.retry' | t }}</ion-button>
+    </app-banner>
+  }
   @switch (view()) {
     @case ('channels') {
       @let channels = guide.channels.value() ?? [];

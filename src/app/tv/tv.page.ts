@@ -10,10 +10,11 @@ import trophy from 'lucide-static/icons/trophy.svg';
 import tv from 'lucide-static/icons/tv.svg';
 import type { Source } from '../../shared/source';
 import { Clock } from '../../shared/clock';
+import { Banner } from '../../shared/ui/banner';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
-import { TextPipe } from '../../shared/ui/pipes';
+import { FailurePipe, TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
 import { Segmented } from '../../shared/ui/segmented';
 import { Row, VirtualList } from '../../shared/ui/virtual-list';
@@ -34,8 +35,10 @@ type View = (typeof VIEWS)[number];
 @Component({
   selector: 'app-tv-page',
   imports: [
+    Banner,
     ChannelRow,
     EmptyState,
+    FailurePipe,
     FavouriteList,
     FavouriteStar,
     Icon,
@@ -54,6 +57,9 @@ type View = (typeof VIEWS)[number];
   ],
   templateUrl: './tv.page.html',
   styles: `
+    app-banner {
+      margin: 4px var(--margin) 8px;
+    }
     .icon-btn {
       --icon-size: 22px;
     }
@@ -91,6 +97,12 @@ export class TvPage {
     this.guide.channels,
     ...this.guide.nearDays().filter((day) => day.value()),
   ]);
+  /** When the channels failed too, their own banner says so. */
+  protected readonly listingsFailure = computed(() => {
+    const { snapshot, failure } = this.guide.channels.state();
+    const showsListings = this.view() === 'channels' || this.view() === 'favourites';
+    return showsListings && snapshot && !failure ? this.guide.nearFailure() : undefined;
+  });
   protected readonly sports = computed(() => {
     const now = this.clock.now();
     return this.guide.sports.value()?.filter(({ end }) => Date.parse(end) > now) ?? [];
@@ -98,5 +110,9 @@ export class TvPage {
 
   constructor() {
     void inject(OfflineGuide).fill();
+  }
+
+  protected retryListings(): void {
+    for (const day of this.guide.nearDays()) void day.refresh();
   }
 }

@@ -1,11 +1,12 @@
 import { inject, Injectable } from '@angular/core';
-import type { List } from '../../shared/contract/common';
-import type { FaqItem } from '../../shared/contract/faqs';
+import type { FaqList, FaqVote } from '../../shared/contract/faqs';
 import { ApiClient } from './api-client';
 
 @Injectable({ providedIn: 'root' })
 export class FaqsApi {
   private readonly api = inject(ApiClient);
 
-  list = (): Promise<List<FaqItem>> => this.api.get('/faqs', { auth: 'none' });
+  list = (): Promise<FaqList> => this.api.get('/faqs', { auth: 'none' });
+  vote = (id: string, vote: FaqVote): Promise<void> =>
+    this.api.post(`/faqs/${encodeURIComponent(id)}/votes`, vote, { auth: 'none' });
 }

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import type { List } from '../../shared/contract/common';
 import type {
-  AbuseReport,
+  Complaint,
   BlockedMember,
   Discussion,
   DiscussionDetail,
@@ -47,8 +47,8 @@ export class ForumApi {
     this.api.put(`${discussionPath(id)}/solution`, { postId });
   edit = (id: string, edit: PostEdit): Promise<Post> => this.api.put(postPath(id), edit);
   remove = (id: string): Promise<void> => this.api.delete(postPath(id));
-  report = (id: string, report: AbuseReport): Promise<void> =>
-    this.api.post(`${postPath(id)}/reports`, report);
+  complain = (id: string, complaint: Complaint): Promise<void> =>
+    this.api.post(`${postPath(id)}/reports`, complaint);
 
   terms = (): Promise<ForumTerms> => this.api.get('/forum/terms', { auth: 'none' });
   profile = (): Promise<ForumProfile> => this.api.get('/forum/profile');

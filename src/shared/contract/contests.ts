@@ -15,6 +15,10 @@ export const Contest = z.object({
   ticket: z.string().optional(),
   won: z.boolean(),
   winningTickets: z.array(z.string()),
+  draw: z
+    .object({ drawnAt: Instant, ticketCount: z.int(), seed: z.string(), ticketsHash: z.string() })
+    .optional()
+    .describe('The record of the draw, without its tickets'),
 });
 export type Contest = z.infer<typeof Contest>;
 

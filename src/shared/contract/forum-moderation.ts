@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { Id, Instant, PageQuery, text } from './common';
-import { AbuseReport, Post } from './forum';
+import { Complaint, Post } from './forum';
 
-export const ModeratedPost = Post.omit({ mine: true }).extend({ title: z.string(), hidden: z.boolean() });
+export const ModeratedPost = Post.omit({ mine: true }).extend({
+  title: z.string(),
+  hidden: z.boolean(),
+  deleted: z.boolean().describe('By its author, after it was reported. It is shown as it read then'),
+});
 export type ModeratedPost = z.infer<typeof ModeratedPost>;
 
 export const ModeratedPostQuery = PageQuery.extend({
@@ -12,16 +16,22 @@ export const ModeratedPostQuery = PageQuery.extend({
 });
 export type ModeratedPostQuery = z.infer<typeof ModeratedPostQuery>;
 
-export const OpenReport = AbuseReport.extend({
+export const OpenComplaint = Complaint.extend({
   id: Id,
   reportedAt: Instant,
   reportedBody: z.string().describe('The post as it read when it was reported'),
   post: ModeratedPost,
 });
-export type OpenReport = z.infer<typeof OpenReport>;
+export type OpenComplaint = z.infer<typeof OpenComplaint>;
+
+export const Redaction = z.object({
+  text: text(LIMITS.replyBody).describe(
+    "Replaced wherever it stands, exactly so, in the post and its discussion's title",
+  ),
+});
 
 export const NewBan = z.object({
-  reason: text({ ...LIMITS.abuseReport, min: 1 }).describe('Shown to the member'),
+  reason: text({ ...LIMITS.complaintNote, min: 1 }).describe('Shown to the member'),
   days: z.int().min(1).max(3650).optional().describe('Absent for a ban without end'),
   hidePosts: z.boolean().default(false),
 });

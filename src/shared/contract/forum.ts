@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { Id, Instant, PageQuery, text } from './common';
-import { FaqCategory } from './faqs';
+import { ServiceCategory } from './faqs';
 
-export const ForumCategory = z.enum([...FaqCategory.options, 'general']);
+export const ForumCategory = z.enum([...ServiceCategory.options, 'general']);
 export type ForumCategory = z.infer<typeof ForumCategory>;
 
 export const Discussion = z.object({
   id: Id,
   category: ForumCategory,
   title: z.string(),
+  withdrawn: z.boolean().describe('The author has deleted the question, and `title` only says so'),
   authorName: z.string().describe('A nickname. Empty once the author has deleted the opening post'),
   replyCount: z.int(),
   lastActivity: Instant,
@@ -63,6 +64,7 @@ export type NewDiscussion = z.infer<typeof NewDiscussion>;
 export const NewReply = z.object({ body: text(LIMITS.replyBody) });
 export const PostEdit = NewReply.extend({
   title: text(LIMITS.discussionTitle).optional().describe('Only with an opening post'),
+  category: ForumCategory.optional().describe('Only with an opening post'),
 });
 export type PostEdit = z.infer<typeof PostEdit>;
 
@@ -83,8 +85,9 @@ export type ForumTerms = z.infer<typeof ForumTerms>;
 export const BlockedMember = z.object({ id: Id, nickname: z.string() });
 export type BlockedMember = z.infer<typeof BlockedMember>;
 
-export const AbuseReason = z.enum(['spam', 'abuse', 'personal-data', 'other']);
-export type AbuseReason = z.infer<typeof AbuseReason>;
+export const ComplaintReason = z.enum(['spam', 'abuse', 'personal-data', 'other']);
+export type ComplaintReason = z.infer<typeof ComplaintReason>;
 
-export const AbuseReport = z.object({ reason: AbuseReason, note: text(LIMITS.abuseReport).default('') });
-export type AbuseReport = z.infer<typeof AbuseReport>;
+/** What a customer tells the moderators about a post. Routes, events and screens call it a report. */
+export const Complaint = z.object({ reason: ComplaintReason, note: text(LIMITS.complaintNote).default('') });
+export type Complaint = z.infer<typeof Complaint>;

@@ -25,6 +25,12 @@ export const NewNews = z.object({
 });
 export type NewNews = z.infer<typeof NewNews>;
 
+export const NewsChange = z
+  .strictObject({ ...NewNews.shape, url: WebUrl.nullable().describe('Null removes it') })
+  .partial()
+  .describe('`topic` and `publishAt` can change only while the item is scheduled');
+export type NewsChange = z.infer<typeof NewsChange>;
+
 export const StaffNews = NewsItem.omit({ receivedAt: true }).extend({
   state: z.enum(['scheduled', 'published', 'withdrawn']),
   publishAt: Instant,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS, MAX_PROGRAMME_LOOKUP } from '../limits';
-import { Day, Id, Instant, text } from './common';
+import { Currency, Day, Decimal, Id, Instant, text } from './common';
 
 const MAX_SPAN_MS = 31 * 24 * 60 * 60 * 1000;
 
@@ -28,6 +28,9 @@ export const Movie = z.object({
   posterUrl: Picture,
   synopsis: z.string(),
   availableFrom: Day,
+  price: Decimal.optional(),
+  currency: Currency.optional().describe('Present with `price`'),
+  watchUrl: z.string().optional().describe('Where the film is rented and watched'),
 });
 export type Movie = z.infer<typeof Movie>;
 

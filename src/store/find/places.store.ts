@@ -3,6 +3,7 @@ import { directionsLink } from '../../services/device/directions';
 import { Links } from '../../services/device/links';
 import { DeviceLocation, type DevicePosition, type LocationRefusal } from '../../services/device/location';
 import { Sharing } from '../../services/device/sharing';
+import { BRAND } from '../../shared/brand';
 import type { AnyPlace, Hotspot, PlaceKind, Shop } from '../../shared/contract/places';
 import { Translator } from '../../shared/i18n/translator';
 import { Clock } from '../../shared/clock';
@@ -10,7 +11,7 @@ import { PLACE_SORT, type Listed, type PlaceSort } from '../../storage/keys/plac
 import { distanceKm } from '../../utils/distance';
 import { isOpen, shopClock, type ShopClock } from '../../utils/opening-hours';
 import { byDistance } from '../../utils/place-order';
-import { searchPlaces } from '../../utils/place-search';
+import { Search } from '../../utils/search';
 import { Persistence } from '../cache/persistence';
 import { PlaceList } from './place-list';
 import { WAKE_UPS } from '../cache/wake-ups';
@@ -23,6 +24,7 @@ export class PlacesStore {
   private readonly links = inject(Links);
   private readonly sharing = inject(Sharing);
   private readonly locale = inject(Translator).locale;
+  private readonly synonyms = inject(BRAND).search.synonyms;
   private readonly now = inject(Clock).now;
   private readonly wantedSort = inject(Persistence).value(PLACE_SORT, 'city');
   private readonly fix = signal<DevicePosition | { refused: LocationRefusal } | undefined>(undefined);
@@ -55,8 +57,13 @@ export class PlacesStore {
     () => (this.sort() === 'distance' && this.nearestFirst()) || this.list().items(),
   );
 
+  /** What the search finds, open or not. */
+  readonly found = computed(() => {
+    const search = new Search(this.query(), this.synonyms);
+    return search.isEmpty ? this.ordered() : search.filter<Listed>(this.ordered(), ({ text }) => text);
+  });
   /** What the list and the map show. */
-  readonly shown = computed(() => this.filtered(searchPlaces<Listed>(this.ordered(), this.query())));
+  readonly shown = computed(() => this.filtered(this.found()));
   readonly inCityOrder = computed(() => this.ordered() === this.list().items());
 
   constructor() {
@@ -85,8 +92,8 @@ export class PlacesStore {
   /** The closest place to where the customer is now, whatever is being searched for. */
   async findNearest(): Promise<AnyPlace | undefined> {
     const list = this.list();
-    await Promise.all([this.locate(), list.complete() || list.source.refresh()]);
-    return list.complete() ? this.filtered(this.nearestFirst() ?? [])[0] : undefined;
+    await Promise.all([this.locate(), list.source.value() ?? list.source.refresh()]);
+    return this.filtered(this.nearestFirst() ?? [])[0];
   }
 
   distanceTo(place: AnyPlace): number | undefined {

@@ -12,6 +12,7 @@ import type {
 import { Cache, keyed } from '../cache/cache';
 import { PagedList } from '../cache/paged-list';
 import { SessionStore } from '../shell/session.store';
+import type { Posting } from './forum-drafts.store';
 
 @Injectable({ providedIn: 'root' })
 export class ForumStore {
@@ -35,7 +36,7 @@ export class ForumStore {
   );
   readonly post = this.cache.family('memory', this.api.post);
   readonly similar = this.cache.family('memory', this.api.similar);
-  readonly report = this.api.report;
+  readonly complain = this.api.complain;
 
   /** Follows the filter when called in a `computed`. */
   search(query: string): PagedList<SearchHit> {
@@ -43,18 +44,26 @@ export class ForumStore {
     return new PagedList(this.cache, 'memory', (cursor) => this.api.search(query, filter, cursor));
   }
 
-  async start(question: NewDiscussion, idempotencyKey: string): Promise<string> {
-    const discussion = await this.api.start(question, idempotencyKey);
+  async start(question: NewDiscussion, posting: Posting): Promise<string> {
+    const { posted: discussion, reworded } = await posting(this.api.start);
     await this.discussion(discussion.id).set(discussion);
+    const [opening] = reworded ? (await this.api.posts(discussion.id)).items : [];
+    const isCurrent =
+      discussion.category === question.category &&
+      discussion.title === question.title.trim() &&
+      opening?.body === question.body.trim();
+    if (opening?.opening && !isCurrent) await this.edit(opening, question);
     void this.discussions().reload();
     return discussion.id;
   }
 
-  async reply(id: string, body: string, idempotencyKey: string): Promise<Post> {
-    const post = await this.api.reply(id, body, idempotencyKey);
+  async reply(id: string, body: string, posting: Posting): Promise<Post> {
+    const { posted, reworded } = await posting((wording, key) => this.api.reply(id, wording.body, key));
+    const post = reworded && posted.body !== body.trim() ? await this.api.edit(posted.id, { body }) : posted;
     const posts = this.posts(id);
     await this.post(post.id).set(post);
-    if (!posts.more().available) await posts.update((items) => [...items, post]);
+    if (!posts.more().available)
+      await posts.update((items) => [...items.filter((each) => each.id !== post.id), post]);
     void this.reloadSummary(id);
     return post;
   }

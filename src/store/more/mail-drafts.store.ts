@@ -32,7 +32,9 @@ export class MailDraftsStore {
 
   /** Those of the open mailbox, the latest first. */
   readonly drafts = computed(() =>
-    this.saved.value().filter(({ mailbox }) => mailbox === this.session.address()),
+    this.saved
+      .value()
+      .filter(({ mailbox }) => mailbox.toLowerCase() === this.session.address().toLowerCase()),
   );
 
   async restore(): Promise<void> {

@@ -3,7 +3,7 @@ import { NewsApi } from '../../services/api/news.api';
 import { Sharing } from '../../services/device/sharing';
 import type { NewsItem } from '../../shared/contract/news';
 import { Toasts } from '../../shared/ui/toasts';
-import { NEWS_ARCHIVE, PUSHED_NEWS, READ_NEWS } from '../../storage/keys/news.keys';
+import { NEWS_ARCHIVE, NEWS_READ_UNTIL, PUSHED_NEWS, READ_NEWS } from '../../storage/keys/news.keys';
 import { mergeInbox, shareText, type InboxItem, type PushedItem } from '../../utils/news';
 import { Cache } from '../cache/cache';
 import { PagedList } from '../cache/paged-list';
@@ -22,6 +22,7 @@ export class NewsStore {
   private readonly settings = inject(SettingsStore);
   private readonly pushes = inject(Persistence).value(PUSHED_NEWS, []);
   private readonly readMarks = inject(Persistence).value(READ_NEWS, []);
+  private readonly readUntil = inject(Persistence).value(NEWS_READ_UNTIL, '');
 
   readonly archive = new PagedList<NewsItem>(this.cache, NEWS_ARCHIVE, (cursor) => this.api.list(cursor));
   /** For an item that the loaded part of the archive lacks. */
@@ -30,7 +31,10 @@ export class NewsStore {
   readonly inbox = computed(() =>
     mergeInbox(this.archive.items(), this.pushes.value(), this.archive.state().snapshot?.fetchedAt ?? 0),
   );
-  readonly read = computed(() => new Set(this.readMarks.value()));
+  readonly read = computed(() => {
+    const earlier = this.inbox().filter(({ receivedAt }) => receivedAt <= this.readUntil.value());
+    return new Set([...this.readMarks.value(), ...earlier.map(({ id }) => id)]);
+  });
   readonly unread = computed(() => this.inbox().filter(({ id }) => !this.read().has(id)));
   /** Offers call for attention only once the customer has agreed to them. */
   readonly badgeCount = computed(
@@ -44,6 +48,15 @@ export class NewsStore {
 
   async markRead(ids: readonly string[]): Promise<void> {
     await this.readMarks.update((marks) => [...new Set([...ids, ...marks])].slice(0, MAX_READ_MARKS));
+  }
+
+  /** By the newest item's time, since the device's own clock may be wrong. */
+  async markAllRead(): Promise<void> {
+    const [newest] = this.archive.items();
+    await Promise.all([
+      this.markRead(this.unread().map(({ id }) => id)),
+      newest && this.readUntil.set(newest.receivedAt),
+    ]);
   }
 
   async share(item: InboxItem): Promise<void> {

@@ -23,7 +23,8 @@ import {
   type Listings,
   type Span,
 } from '../../utils/tv-guide';
-import { EarliestMatches } from '../../utils/tv-search';
+import { searchText, type Search } from '../../utils/search';
+import { EarliestMatches, waysToMatch } from '../../utils/tv-search';
 import { Cache } from '../cache/cache';
 import { RemindersStore } from './reminders.store';
 import type { Resource } from '../cache/resource';
@@ -81,6 +82,14 @@ export class GuideStore {
   );
   readonly nearDays = computed(() => this.nearSpans().map(({ day }) => day));
 
+  /** Of a day that could not be fetched and that the device does not have either. */
+  readonly nearFailure = computed(
+    () =>
+      this.nearDays()
+        .map((day) => day.state())
+        .find(({ snapshot, failure }) => failure && !snapshot)?.failure,
+  );
+
   channel(id: string): Channel | undefined {
     return this.channelsById().get(id);
   }
@@ -104,16 +113,20 @@ export class GuideStore {
   }
 
   /** Stands in for the server's search, over today, tomorrow, sport and these channels' weeks. */
-  async searchKept(query: string, channelIds: readonly string[], signal: AbortSignal): Promise<Programme[]> {
+  async searchKept(search: Search, channelIds: readonly string[], signal: AbortSignal): Promise<Programme[]> {
     await this.restore(channelIds);
     const lists = [
       ...this.nearDays().flatMap((day) => day.value()?.map(([, programmes]) => programmes) ?? []),
       this.sports.value() ?? [],
       ...channelIds.map((id) => this.listings(id)),
     ];
-    const matches = new EarliestMatches(query, Date.now());
-    await inSlices(lists, (list) => matches.add(list), signal);
-    return matches.found;
+    const channelTexts = new Map(this.channels.value()?.map(({ id, name }) => [id, searchText(name)]));
+    for (const test of waysToMatch(search)) {
+      const matches = new EarliestMatches(test, channelTexts, Date.now());
+      await inSlices(lists, (list) => matches.add(list), signal);
+      if (matches.found.length > 0) return matches.found;
+    }
+    return [];
   }
 
   /** Reads what the device has kept, without asking the server. */

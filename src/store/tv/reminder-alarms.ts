@@ -3,6 +3,7 @@ import { Alarms, type Alarm } from '../../services/device/alarms';
 import { NotificationPermission } from '../../services/device/notification-permission';
 import { Translator } from '../../shared/i18n/translator';
 import { formatInstant, MINUTE_MS } from '../../utils/dates';
+import { fullTitle } from '../../utils/programme-identity';
 import { isPending, REMINDER_LEAD_MS, type Reminder } from '../../utils/reminders';
 
 /**
@@ -58,15 +59,16 @@ export class ReminderAlarms {
     return exact ? 'on-time' : 'late';
   }
 
-  /** "In 15 minutes" stays true when the phone changes time zone, but not when the alarm is late. */
+  /** "In 15 minutes" stays true when the phone changes time zone, but not when the alarm or the news of a move is late. */
   private toAlarm({ localNotificationId, fireAt, programme, channelName }: Reminder, exact: boolean): Alarm {
     const time = formatInstant(programme.start, this.translator.locale(), 'time');
     const params = { channel: channelName, time, minutes: REMINDER_LEAD_MS / MINUTE_MS };
+    const isOnTime = exact && fireAt === Date.parse(programme.start) - REMINDER_LEAD_MS;
     return {
       id: localNotificationId,
       at: fireAt,
-      title: [programme.title, programme.subtitle].filter(Boolean).join(': '),
-      body: this.translator.t(exact ? 'tv.reminders.startsSoon' : 'tv.reminders.startsAt', params),
+      title: fullTitle(programme),
+      body: this.translator.t(isOnTime ? 'tv.reminders.startsSoon' : 'tv.reminders.startsAt', params),
       target: { channelId: programme.channelId, programmeId: programme.id },
     };
   }

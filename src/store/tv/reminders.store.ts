@@ -11,6 +11,8 @@ import {
   nextNotificationId,
   planReminder,
   withoutEnded,
+  type Reminder,
+  type Schedule,
   type ScheduleChange,
 } from '../../utils/reminders';
 import { Persistence } from '../cache/persistence';
@@ -30,7 +32,7 @@ export class RemindersStore {
   private turn: Promise<unknown> = Promise.resolve();
   private following: Promise<void> | undefined;
 
-  /** With those that have rung and whose programme is still to end. */
+  /** With those that have rung or were dropped, and whose programme is still to end. */
   readonly all = this.saved.value;
   /** Soonest first. */
   readonly pending = computed(() =>
@@ -111,12 +113,20 @@ export class RemindersStore {
     });
   }
 
+  private async fetchSchedule(reminders: readonly Reminder[]): Promise<Schedule> {
+    const asked = reminders.map(({ programmeId }) => programmeId);
+    const found = await this.api.programmes(asked);
+    const known = new Set(reminders.map(({ programme }) => `${programme.id} ${programme.channelId}`));
+    const changedChannel = found.some(({ id, channelId }) => !known.has(`${id} ${channelId}`));
+    const channels = changedChannel ? await this.api.channels() : [];
+    return { asked, found, channelNames: new Map(channels.map(({ id, name }) => [id, name])) };
+  }
+
   private async askServer(): Promise<void> {
-    const asked = (await this.saved.load()).map(({ programmeId }) => programmeId);
-    const found = await this.api.programmes(asked).catch(() => undefined);
-    if (!found || asked.length === 0) return;
+    const schedule = await this.fetchSchedule(await this.saved.load()).catch(() => undefined);
+    if (!schedule || schedule.asked.length === 0) return;
     await this.inTurn(async () => {
-      const { reminders, changes } = followSchedule(await this.saved.load(), asked, found, Date.now());
+      const { reminders, changes } = followSchedule(await this.saved.load(), schedule, Date.now());
       const touched = changes.map(({ reminder }) => reminder);
       const isTouched = ({ reminder }: ScheduleChange): boolean =>
         touched.some(({ programmeId }) => programmeId === reminder.programmeId);

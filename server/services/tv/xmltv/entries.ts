@@ -24,6 +24,8 @@ export interface Entry {
   title: string;
   subtitle: string | null;
   category: string | null;
+  /** For search alone: "Football" often comes after "Sports". */
+  otherCategories: string | null;
   description: string | null;
   isSport: boolean;
 }
@@ -108,15 +110,19 @@ export class EntryReader {
       this.notes.warnings.add(line, 'The programme has no title, so its slot stays empty.');
       return undefined;
     }
+    const category = this.best(parts, 'category');
+    const categories = parts.filter(([name]) => name === 'category').map(([, , text]) => text);
+    const others = categories.filter((text) => text !== category);
     this.previous = {
       channelId,
       start,
       end: this.end(element, start),
       title,
       subtitle: subtitle === title ? null : subtitle,
-      category: this.best(parts, 'category'),
+      category,
+      otherCategories: tidy(others.join(' '), MAX_NAME_LENGTH) || null,
       description: this.best(parts, 'desc', MAX_DESCRIPTION_LENGTH),
-      isSport: parts.some(([name, , text]) => name === 'category' && this.namesSport(text)),
+      isSport: categories.some(this.namesSport),
     };
     return this.previous;
   }

@@ -19,6 +19,7 @@ export const PROGRAMME_COLUMNS = {
   title: 'text',
   subtitle: 'text',
   category: 'text',
+  other_categories: 'text',
   description: 'text',
   is_sport: 'boolean',
 };
@@ -76,7 +77,8 @@ async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel
       const entry = name === 'programme' ? reader.programme(element) : undefined;
       if (!entry) continue;
 
-      const { channelId, start, end, title, subtitle, category, description, isSport } = entry;
+      const { channelId, start, end, title, subtitle, category, otherCategories, description, isSport } =
+        entry;
       const channel = channelOf(channelId, line);
       channel.from = Math.min(channel.from, start);
       channel.to = Math.max(channel.to, end ?? start + 1);
@@ -84,7 +86,8 @@ async function stageProgrammes(run: ImportRun): Promise<Map<string, FoundChannel
       channel.lastStart = start;
       if (count++ % PROGRAMME_ID_BLOCK === 0) nextId = await reserveProgrammeIds(run.context.db);
       const times = [spelt.memo(start), end === null ? null : spelt.memo(end)];
-      rows.push([line, null, nextId++, channelId, ...times, title, subtitle, category, description, isSport]);
+      const texts = [title, subtitle, category, otherCategories, description];
+      rows.push([line, null, nextId++, channelId, ...times, ...texts, isSport]);
     }
     if (count > IMPORT_LIMITS.rows) throw tooMany(IMPORT_LIMITS.rows, 'programmes');
     await writer.write(rows);
@@ -116,6 +119,16 @@ async function stageChannels({ staging, notes }: ImportRun, found: Map<string, F
     }),
   );
   await writer.close();
+
+  // Filled in when the guide is locked, since a span depends on the files before it.
+  const spans = await staging.create('listing_spans', {
+    row: 'integer',
+    problem: 'text',
+    channel_id: 'text collate "C"',
+    covered_from: 'timestamptz',
+    covered_to: 'timestamptz',
+  });
+  await spans.close();
 
   const undeclared = [...found.values()].filter(({ declared }) => !declared).length;
   const remark = undeclared > 0 ? `, ${formatCount(undeclared)} of them not declared` : '';

@@ -61,13 +61,17 @@
             contest.commitment
           }}</span>
         </div>
-        @if (contest.state === 'drawn') {
-          <a class="row" target="_blank" rel="noopener" [href]="store.recordUrl(contest.id)"
-            ><span class="row-main row-title">{{ 'contests.record' | t }}</span
-            ><app-icon [svg]="icons.externalLink"
-          /></a>
+        @if (contest.draw) {
+          <button type="button" class="row" aria-haspopup="dialog" (click)="showsRecord.set(true)">
+            <app-icon [svg]="icons.scrollText" /><span class="row-main row-title">{{
+              'contests.record' | t
+            }}</span>
+          </button>
         }
       </div>
+      @if (showsRecord()) {
+        <app-draw-record [contest]="contest" (closed)="showsRecord.set(false)" />
+      }
     }
   </app-resource>
 </app-page>

@@ -1,7 +1,7 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import externalLink from 'lucide-static/icons/external-link.svg';
 import gift from 'lucide-static/icons/gift.svg';
+import scrollText from 'lucide-static/icons/scroll-text.svg';
 import ticket from 'lucide-static/icons/ticket.svg';
 import { action } from '../../../shared/action';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -13,10 +13,22 @@ import { ContestsStore } from '../../../store/help/contests.store';
 import { SignInGate } from '../../sign-in-gate';
 import { RichText } from '../rich-text';
 import { ContestLamp } from './contest-lamp';
+import { DrawRecord } from './draw-record';
 
 @Component({
   selector: 'app-contest-page',
-  imports: [ContestLamp, FailureBanner, Icon, InstantPipe, IonButton, Page, ResourceView, RichText, TextPipe],
+  imports: [
+    ContestLamp,
+    DrawRecord,
+    FailureBanner,
+    Icon,
+    InstantPipe,
+    IonButton,
+    Page,
+    ResourceView,
+    RichText,
+    TextPipe,
+  ],
   templateUrl: './contest.page.html',
   styles: `
     .text {
@@ -40,7 +52,8 @@ export class ContestPage {
 
   private readonly gate = inject(SignInGate);
   protected readonly store = inject(ContestsStore);
-  protected readonly icons = { externalLink, gift, ticket };
+  protected readonly icons = { gift, scrollText, ticket };
+  protected readonly showsRecord = signal(false);
   protected readonly source = computed(() => this.store.contest(this.id()));
   protected readonly enter = action(async () => {
     if (this.gate.pass()) await this.store.enter(this.id());

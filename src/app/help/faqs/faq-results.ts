@@ -3,6 +3,7 @@ import searchX from 'lucide-static/icons/search-x.svg';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
+import { EmptySearches } from '../../../store/help/empty-searches';
 import { FaqsStore } from '../../../store/help/faqs.store';
 import { FaqList } from './faq-list';
 
@@ -31,4 +32,11 @@ export class FaqResults {
   protected readonly store = inject(FaqsStore);
   protected readonly icons = { searchX };
   protected readonly hits = computed(() => this.store.search(this.query()));
+
+  constructor() {
+    inject(EmptySearches).watch(
+      'faqs',
+      () => this.store.items().length > 0 && this.hits()?.length === 0 && this.query(),
+    );
+  }
 }

@@ -5,14 +5,16 @@ import { Icon } from '../../../shared/ui/icon';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { excerpt } from '../../../utils/highlight';
 import { plainText } from '../../../utils/rich-text';
+import { searchForm } from '../../../utils/search';
 import { Marked } from '../marked';
 import { RichText } from '../rich-text';
+import { FaqFooter } from './faq-footer';
 
 const PREVIEW_LENGTH = 70;
 
 @Component({
   selector: 'app-faq-row',
-  imports: [Icon, Marked, RichText, TextPipe],
+  imports: [FaqFooter, Icon, Marked, RichText, TextPipe],
   template: `
     @let faq = item();
     <button type="button" class="row" [attr.aria-expanded]="open()" (click)="toggled.emit()">
@@ -29,12 +31,15 @@ const PREVIEW_LENGTH = 70;
     </button>
     @if (open()) {
       <div class="row answer">
-        <app-rich-text class="row-main" [text]="faq.answer" [found]="found()" [attr.lang]="faq.language" />
+        <div class="row-main">
+          <app-rich-text [text]="faq.answer" [found]="found()" [attr.lang]="faq.language" />
+          <app-faq-footer [item]="faq" />
+        </div>
       </div>
     }
   `,
   styles: `
-    button {
+    button.row {
       padding-block: 12px;
       --icon-size: 20px;
     }
@@ -53,6 +58,7 @@ const PREVIEW_LENGTH = 70;
       padding-block: 0 16px;
     }
     .answer .row-main {
+      align-items: stretch;
       gap: 8px;
     }
   `,
@@ -68,7 +74,7 @@ export class FaqRow {
   protected readonly icons = { chevronDown };
   protected readonly found = computed(() => {
     const words = this.words();
-    return words && ((word: string) => words.includes(word));
+    return words && ((word: string) => words.includes(searchForm(word)));
   });
   protected readonly preview = computed(() =>
     excerpt(plainText(this.item().answer), this.found() ?? (() => false), PREVIEW_LENGTH),

@@ -15,7 +15,11 @@ import { Marked } from '../marked';
     <a class="row plain" [routerLink]="['/help/forum', item.id]" [queryParams]="{ post: hit()?.id }">
       <app-icon [svg]="icons[item.category]" />
       <span class="row-main">
-        <app-marked class="row-title" [text]="item.title" [found]="found()" />
+        <app-marked
+          class="row-title"
+          [text]="item.withdrawn ? ('forum.withdrawn' | t) : item.title"
+          [found]="found()"
+        />
         @if (hit(); as hit) {
           <app-marked class="small" [text]="hit.excerpt" [found]="found()" />
         }

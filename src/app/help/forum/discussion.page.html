@@ -5,7 +5,7 @@
     @if (discussion) {
       <section class="console">
         <p class="console-label">{{ 'help.category.' + discussion.category | t }}</p>
-        <h2 class="console-title">{{ discussion.title }}</h2>
+        <h2 class="console-title">{{ discussion.withdrawn ? ('forum.withdrawn' | t) : discussion.title }}</h2>
         @if (discussion.solved || discussion.locked) {
           <p class="cluster">
             @if (discussion.solved) {

@@ -25,7 +25,7 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Toasts } from '../../../shared/ui/toasts';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { ForumDraftsStore } from '../../../store/help/forum-drafts.store';
+import { ForumDraftsStore, type Posting } from '../../../store/help/forum-drafts.store';
 import { ForumStore } from '../../../store/help/forum.store';
 import { SessionStore } from '../../../store/shell/session.store';
 import { SignInGate } from '../../sign-in-gate';
@@ -63,6 +63,8 @@ export class DiscussionPage {
   readonly id = input.required<string>();
   /** The post that a search led to. */
   readonly post = input<string>();
+  /** The reply that a notification led to. */
+  readonly reply = input<string>();
 
   private readonly store = inject(ForumStore);
   private readonly drafts = inject(ForumDraftsStore);
@@ -79,7 +81,7 @@ export class DiscussionPage {
 
   protected readonly icons = { eyeOff, reply };
   protected readonly chosen = signal<Post | undefined>(undefined);
-  protected readonly pinnedId = linkedSignal(this.post);
+  protected readonly pinnedId = linkedSignal(() => this.post() ?? this.reply());
   protected readonly summary = computed(() => this.store.discussion(this.id()));
   protected readonly posts = computed(() => this.store.posts(this.id()));
   private readonly pinned = computed(() => {
@@ -109,16 +111,14 @@ export class DiscussionPage {
       .map(({ id }) => id);
     return [
       solution && { post: solution, label: 'forum.solution' },
-      pinned?.id === solution?.id
-        ? undefined
-        : pinned && { post: pinned, label: pinned.id === this.post() ? 'forum.found' : 'forum.yourReply' },
+      pinned?.id === solution?.id ? undefined : pinned && { post: pinned, label: this.labelOf(pinned) },
     ].flatMap((pin) => (pin && !pin.post.opening && !inSight.includes(pin.post.id) ? [pin] : []));
   });
 
   protected readonly draftName = computed(() => `reply-${this.id()}`);
   protected readonly writing = computed(() => this.signedIn() && this.store.wantsToReplyTo() === this.id());
-  protected readonly send = async ({ body }: NewDiscussion, idempotencyKey: string): Promise<void> => {
-    const post = await this.store.reply(this.id(), body, idempotencyKey);
+  protected readonly send = async ({ body }: NewDiscussion, posting: Posting): Promise<void> => {
+    const post = await this.store.reply(this.id(), body, posting);
     this.toasts.announce('forum.sent');
     if (this.replies().some(({ id }) => id === post.id)) {
       this.afterRender(() => this.list()?.scrollToIndex(this.replies().length - 1));
@@ -143,6 +143,11 @@ export class DiscussionPage {
   protected stopReply(): void {
     this.store.wantsToReplyTo.set(undefined);
     this.afterRender(() => focusButton(this.replyButton()?.nativeElement));
+  }
+
+  private labelOf({ id }: Post): string {
+    if (id === this.post()) return 'forum.found';
+    return id === this.reply() ? 'forum.newReply' : 'forum.yourReply';
   }
 
   private afterRender(run: () => void): void {

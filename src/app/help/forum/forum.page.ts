@@ -6,6 +6,7 @@ import plus from 'lucide-static/icons/plus.svg';
 import searchX from 'lucide-static/icons/search-x.svg';
 import userRound from 'lucide-static/icons/user-round.svg';
 import { afterTyping } from '../../../shared/after-typing';
+import { BRAND } from '../../../shared/brand';
 import { EmptyState } from '../../../shared/ui/empty-state';
 import { Icon } from '../../../shared/ui/icon';
 import { LoadMore } from '../../../shared/ui/load-more';
@@ -15,9 +16,10 @@ import { ResourceView } from '../../../shared/ui/resource-view';
 import { SearchField } from '../../../shared/ui/search-field';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
 import { ContestsStore } from '../../../store/help/contests.store';
+import { EmptySearches } from '../../../store/help/empty-searches';
 import { ForumStore } from '../../../store/help/forum.store';
 import { resembling } from '../../../utils/highlight';
-import { queryWordsOf } from '../../../utils/words';
+import { termsOf } from '../../../utils/search';
 import { SignInGate } from '../../sign-in-gate';
 import { FORUM_CATEGORIES } from '../categories';
 import { ContestStrip } from '../contests/contest-strip';
@@ -53,6 +55,7 @@ import { DiscussionRow } from './discussion-row';
 export class ForumPage {
   private readonly gate = inject(SignInGate);
   private readonly router = inject(Router);
+  private readonly synonyms = inject(BRAND).search.synonyms;
   protected readonly store = inject(ForumStore);
   protected readonly contests = inject(ContestsStore).list;
   protected readonly categories = FORUM_CATEGORIES;
@@ -61,12 +64,19 @@ export class ForumPage {
   protected readonly typed = signal('');
   private readonly query = afterTyping(this.typed);
   protected readonly results = computed(() => (this.query() ? this.store.search(this.query()) : undefined));
-  protected readonly found = computed(() => resembling(queryWordsOf(this.query())));
+  protected readonly found = computed(() => resembling(termsOf(this.query(), this.synonyms).flat(2)));
   protected readonly filtered = computed(() => this.store.mine() || this.store.category() !== undefined);
   protected readonly sources = computed(() => {
     const results = this.results();
     return results ? [results] : [this.store.discussions(), this.contests];
   });
+
+  constructor() {
+    inject(EmptySearches).watch(
+      'forum',
+      () => !this.filtered() && this.results()?.state().snapshot?.value.items.length === 0 && this.query(),
+    );
+  }
 
   protected showAll(): void {
     this.store.category.set(undefined);

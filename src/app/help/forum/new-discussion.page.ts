@@ -3,6 +3,7 @@ import { Router } from '@angular/router';
 import type { NewDiscussion } from '../../../shared/contract/forum';
 import { Page } from '../../../shared/ui/page';
 import { TextPipe } from '../../../shared/ui/pipes';
+import type { Posting } from '../../../store/help/forum-drafts.store';
 import { ForumStore } from '../../../store/help/forum.store';
 import { PostForm } from './post-form';
 import { Suggestions } from './suggestions';
@@ -34,8 +35,8 @@ export class NewDiscussionPage {
   private readonly router = inject(Router);
   private startedId: string | undefined;
   protected readonly initial = { category: this.store.category() ?? 'general' };
-  protected readonly send = async (fields: NewDiscussion, idempotencyKey: string): Promise<void> => {
-    this.startedId = await this.store.start(fields, idempotencyKey);
+  protected readonly send = async (fields: NewDiscussion, posting: Posting): Promise<void> => {
+    this.startedId = await this.store.start(fields, posting);
   };
 
   protected async leave(page: Page): Promise<void> {

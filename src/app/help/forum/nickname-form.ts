@@ -3,12 +3,10 @@ import {
   Component,
   computed,
   DestroyRef,
-  effect,
   inject,
   input,
   output,
   signal,
-  untracked,
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import {
@@ -27,6 +25,7 @@ import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
+import { Drafts } from '../../../store/cache/drafts';
 import { ForumProfileStore } from '../../../store/help/forum-profile.store';
 import { RichText } from '../rich-text';
 import { Icon } from '../../../shared/ui/icon';
@@ -113,19 +112,21 @@ export class NicknameForm {
     nickname: ['', lengthWithin(LIMITS.nickname)],
     acceptsTerms: [false, (control: AbstractControl) => Validators.requiredTrue(control)],
   });
+  private readonly kept = inject(Drafts).keep(
+    this.form,
+    () => 'nickname',
+    () => ({ nickname: this.nickname() ?? '', acceptsTerms: this.joined() }),
+  );
   private readonly accepted = toSignal(this.form.controls.acceptsTerms.valueChanges);
   protected readonly tried = signal(false);
   protected readonly unaccepted = computed(() => this.tried() && !this.accepted());
   protected readonly save = submission(this.form, async (change) => {
     await this.store.save(change);
+    await this.kept.discard();
     this.saved.emit();
   });
 
   constructor() {
     inject(DestroyRef).onDestroy(this.store.terms.watch());
-    effect(() => {
-      const value = { nickname: this.nickname() ?? '', acceptsTerms: this.joined() };
-      untracked(() => this.form.reset(value));
-    });
   }
 }

@@ -10,7 +10,7 @@ import {
   untracked,
   viewChild,
 } from '@angular/core';
-import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { FormControl, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
@@ -26,8 +26,8 @@ import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
-import { ForumDraftsStore } from '../../../store/help/forum-drafts.store';
-import { SessionStore } from '../../../store/shell/session.store';
+import { Drafts } from '../../../store/cache/drafts';
+import { ForumDraftsStore, type Posting } from '../../../store/help/forum-drafts.store';
 import { FORUM_CATEGORIES } from '../categories';
 import { NicknameForm } from './nickname-form';
 
@@ -115,7 +115,7 @@ export class PostForm {
   readonly draftName = input.required<string>();
   readonly initial = input<Partial<NewDiscussion>>();
   readonly submitLabel = input.required<string>();
-  readonly send = input.required<(fields: NewDiscussion, idempotencyKey: string) => Promise<void>>();
+  readonly send = input.required<(fields: NewDiscussion, posting: Posting) => Promise<void>>();
   /** Sent, or given up. */
   readonly closed = output();
 
@@ -135,10 +135,16 @@ export class PostForm {
   });
   readonly title = toSignal(this.form.controls.title.valueChanges, { initialValue: '' });
 
+  private readonly kept = inject(Drafts).keep(
+    this.form,
+    () => this.drafts.keeping(this.draftName()),
+    () => this.initial(),
+  );
+
   protected readonly submit = submission(this.form, async (fields) => {
     try {
-      await this.drafts.send(this.draftName(), fields, (key) => this.send()(fields, key));
-      this.finish();
+      await this.send()(fields, this.drafts.posting(this.draftName(), fields));
+      await this.finish();
     } catch (error) {
       if (problemCode(error) !== 'profile-required') throw error;
       this.joining.set(true);
@@ -146,15 +152,11 @@ export class PostForm {
   });
 
   constructor() {
-    const { epoch } = inject(SessionStore);
-    // Also when the session changes, so that one customer's words never show to the next.
     effect(() => {
-      epoch();
-      const name = this.draftName();
-      untracked(() => void this.restore(name));
-    });
-    this.form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => {
-      if (this.form.dirty) void this.drafts.save(this.draftName(), this.form.getRawValue());
+      const { title, body } = this.form.controls;
+      title.setValidators(this.kind() === 'reply' ? null : lengthWithin(LIMITS.discussionTitle));
+      body.setValidators(lengthWithin(this.bodyLimit()));
+      untracked(() => [title, body].forEach((control) => control.updateValueAndValidity()));
     });
   }
 
@@ -173,21 +175,11 @@ export class PostForm {
       danger: true,
     };
     if (written && !(await this.confirm.ask(question))) return;
-    await this.drafts.draft(this.draftName()).clear();
-    this.finish();
+    await this.finish();
   }
 
-  private async restore(name: string): Promise<void> {
-    const { title, body } = this.form.controls;
-    title.setValidators(this.kind() === 'reply' ? null : lengthWithin(LIMITS.discussionTitle));
-    body.setValidators(lengthWithin(this.bodyLimit()));
-    this.form.reset(this.initial());
-    const draft = await this.drafts.draft(name).load();
-    if (draft && this.form.pristine) this.form.reset(draft.fields);
-  }
-
-  private finish(): void {
-    this.form.reset(this.initial());
+  private async finish(): Promise<void> {
+    await this.kept.discard();
     this.closed.emit();
   }
 }

@@ -50,7 +50,7 @@
   }
   @case ('report') {
     <app-dialog [heading]="'forum.report' | t" (dismissed)="closed.emit()"
-      ><app-abuse-form [postId]="item.id" (closed)="closed.emit()"
+      ><app-complaint-form [postId]="item.id" (closed)="closed.emit()"
     /></app-dialog>
   }
 }

@@ -16,12 +16,12 @@ import { Toasts } from '../../../shared/ui/toasts';
 import { ForumStore } from '../../../store/help/forum.store';
 import { SignInGate } from '../../sign-in-gate';
 import { PostForm } from './post-form';
-import { AbuseForm } from './abuse-form';
+import { ComplaintForm } from './complaint-form';
 
 /** What a customer can do with one post. */
 @Component({
   selector: 'app-post-options',
-  imports: [AbuseForm, Dialog, FailureBanner, Icon, IonButton, PostForm, TextPipe],
+  imports: [ComplaintForm, Dialog, FailureBanner, Icon, IonButton, PostForm, TextPipe],
   templateUrl: './post-options.html',
   styles: `
     .rows {

@@ -58,7 +58,7 @@ export class Suggestions {
   });
   private readonly similar = computed(() => (this.query() ? this.forum.similar(this.query()) : undefined));
   protected readonly opened = signal<string | undefined>(undefined);
-  protected readonly faqs = computed(() => this.faqsStore.search(this.query())?.slice(0, FAQS_SHOWN) ?? []);
+  protected readonly faqs = computed(() => this.faqsStore.suggest(this.query()).slice(0, FAQS_SHOWN));
   protected readonly discussions = computed(() => this.similar()?.value()?.items ?? []);
 
   constructor() {

@@ -10,6 +10,7 @@ import {
 } from '@angular/core';
 import { DomSanitizer } from '@angular/platform-browser';
 import { TextPipe } from '../../../shared/ui/pipes';
+import { legibleColour, parseColour, type Rgba } from '../../../utils/legibility';
 
 /** Below this, a message laid out for a desktop scrolls sideways instead of shrinking further. */
 const MIN_ZOOM = 0.5;
@@ -41,11 +42,32 @@ function pageOf(html: string, remoteImages: boolean): string {
     <body dir="auto">${remoteImages ? withRemoteImages(html) : html}`;
 }
 
+const WHITE: Rgba = [255, 255, 255, 1];
+const recoloured = new WeakSet<Document>();
+
+/** The server drops style sheets and background pictures, so text may have lost the ground that it was coloured for. */
+function keepLegible(page: Document): void {
+  if (page.readyState === 'loading' || recoloured.has(page)) return;
+  recoloured.add(page);
+  const grounds = new Map<Element | null, Rgba>();
+  const changes = Array.from(page.querySelectorAll<HTMLElement>('body *'), (element) => {
+    const { color, backgroundColor, backgroundImage } = getComputedStyle(element);
+    const own = parseColour(backgroundImage) ?? parseColour(backgroundColor);
+    const ground = own && own[3] > 0.5 ? own : (grounds.get(element.parentElement) ?? WHITE);
+    grounds.set(element, ground);
+    const text = parseColour(color);
+    return [element, (text && legibleColour(text, ground)) ?? color] as const;
+  });
+  // Every element is given its colour, so that none inherits one that was chosen for another ground.
+  for (const [element, colour] of changes) element.style.setProperty('color', colour, 'important');
+}
+
 /** Makes the frame as tall as its content, so that the screen scrolls as one. */
 function fit(frame: HTMLIFrameElement): void {
   const body = frame.contentDocument?.querySelector<HTMLElement>('body[dir]');
   const root = body?.parentElement;
   if (!body || !root || frame.clientWidth === 0) return;
+  keepLegible(body.ownerDocument);
   root.style.fontSize = getComputedStyle(frame).fontSize;
   body.style.zoom = '';
   body.style.zoom = String(Math.max(MIN_ZOOM, Math.min(1, root.clientWidth / root.scrollWidth)));

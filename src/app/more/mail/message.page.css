@@ -35,7 +35,7 @@ dt {
   white-space: nowrap;
 }
 
-.reply-all {
+.under-header {
   margin: 0 -12px -12px;
 }
 

@@ -50,16 +50,22 @@
               }
             </dl>
             @if (hasOthers()) {
-              <ion-button fill="clear" size="small" class="reply-all" (click)="reply(mail, true)">
+              <ion-button fill="clear" size="small" class="under-header" (click)="reply(mail, true)">
                 <app-icon [svg]="icons.replyAll" />
                 {{ 'mail.message.replyAll' | t }}
+              </ion-button>
+            }
+            @if (mail.html) {
+              <ion-button fill="clear" size="small" class="under-header" (click)="asText.set(!asText())">
+                <app-icon [svg]="icons.letters" />
+                {{ (asText() ? 'mail.message.formatted' : 'mail.message.plain') | t }}
               </ion-button>
             }
           </div>
           @if (mail.partial) {
             <app-banner tone="waiting">{{ 'mail.message.partial' | t }}</app-banner>
           }
-          @if (mail.hasRemoteImages && !remoteImages()) {
+          @if (mail.hasRemoteImages && !remoteImages() && !asText()) {
             <app-banner tone="accent" [icon]="icons.imageOff">
               {{ 'mail.message.imagesHidden' | t }}
               <ion-button fill="clear" size="small" (click)="remoteImages.set(true)">
@@ -72,7 +78,7 @@
         </div>
 
         <div class="body">
-          @if (mail.html) {
+          @if (mail.html && !asText()) {
             <app-html-frame [html]="mail.html" [remoteImages]="remoteImages()" />
           } @else if (mail.body) {
             <p class="text" dir="auto">

@@ -14,6 +14,7 @@ import file from 'lucide-static/icons/file.svg';
 import imageOff from 'lucide-static/icons/image-off.svg';
 import unread from 'lucide-static/icons/mail.svg';
 import replyAll from 'lucide-static/icons/reply-all.svg';
+import letters from 'lucide-static/icons/type.svg';
 import trash from 'lucide-static/icons/trash-2.svg';
 import type { MailAttachment, MailMessage } from '../../../shared/contract/mail';
 import { toFailure } from '../../../shared/failure';
@@ -69,7 +70,7 @@ export class MessagePage {
   private readonly page = viewChild.required(Page);
   protected readonly session = inject(MailSessionStore);
 
-  protected readonly icons = { download, file, imageOff, replyAll, trash, unread };
+  protected readonly icons = { download, file, imageOff, replyAll, letters, trash, unread };
   protected readonly resource = computed(() => {
     this.session.address();
     return this.store.message(this.id());
@@ -81,9 +82,11 @@ export class MessagePage {
     this.session.signedIn() ? this.resource().value() : undefined,
   );
   protected readonly sender = computed(() => splitNameAndAddress(this.message()?.from ?? ''));
+  /** Pictures within the text come last. They are listed so that they can be saved. */
   protected readonly files = computed(
-    () => this.message()?.attachments.filter(({ inline }) => !inline) ?? [],
+    () => this.message()?.attachments.toSorted((a, b) => Number(a.inline) - Number(b.inline)) ?? [],
   );
+  protected readonly asText = signal(false);
   protected readonly text = computed((): Inline[] => {
     const text = this.message()?.body ?? '';
     if (text.length > MAX_LINKED_LENGTH) return [{ text }];

@@ -17,10 +17,11 @@ import { Page } from '../../../shared/ui/page';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { NewsStore } from '../../../store/more/news.store';
+import { RichText } from '../../help/rich-text';
 
 @Component({
   selector: 'app-news-item-page',
-  imports: [EmptyState, Icon, InstantPipe, IonButton, Page, ResourceView, TextPipe],
+  imports: [EmptyState, Icon, InstantPipe, IonButton, Page, ResourceView, RichText, TextPipe],
   template: `
     <app-page
       back="/more/news"
@@ -39,7 +40,7 @@ import { NewsStore } from '../../../store/more/news.store';
             <h2 class="console-title">{{ item.title }}</h2>
           </header>
           <div class="pad stack">
-            <p class="prose">{{ item.body }}</p>
+            <app-rich-text [text]="item.body" />
             <div class="actions">
               @if (item.url) {
                 <ion-button target="_blank" rel="noopener" [href]="item.url">

@@ -91,7 +91,7 @@ export class NewsPage {
   protected readonly sources = [this.store.archive];
 
   protected async markAllRead(): Promise<void> {
-    await this.store.markRead(this.store.unread().map(({ id }) => id));
+    await this.store.markAllRead();
     this.toasts.announce('news.allRead');
   }
 }

@@ -1,7 +1,9 @@
 import {
   canvas,
+  featureGroup,
   polygon,
   type LatLngTuple,
+  type PathOptions,
   tileLayer,
   type Map as LeafletMap,
 } from 'leaflet/dist/leaflet-src.esm.js';
@@ -28,14 +30,19 @@ export async function drawCountries(map: LeafletMap, closed: AbortSignal): Promi
   const world = atlas.default as unknown as Topology<{ countries: GeometryCollection }>;
   map.createPane('countries').style.zIndex = BELOW_TILES;
   const colour = (token: string): string => getComputedStyle(map.getContainer()).getPropertyValue(token);
+  const colours = (): PathOptions => ({ color: colour('--outline'), fillColor: colour('--surface') });
   const style = {
+    ...colours(),
     renderer: canvas({ pane: 'countries' }),
     interactive: false,
-    color: colour('--outline'),
     weight: 0.75,
-    fillColor: colour('--surface'),
     fillOpacity: 1,
   };
+  const land = featureGroup().addTo(map);
+  // A canvas does not follow the theme's tokens by itself.
+  const themeChanges = new MutationObserver(() => land.setStyle(Object.assign(style, colours())));
+  themeChanges.observe(document.documentElement, { attributeFilter: ['data-theme'] });
+  closed.addEventListener('abort', () => themeChanges.disconnect());
   const draw = (country: GeometryObject): void => {
     const { geometry } = feature(world, country) as GeoJSON.Feature;
     const parts =
@@ -44,7 +51,7 @@ export async function drawCountries(map: LeafletMap, closed: AbortSignal): Promi
         : geometry.type === 'MultiPolygon'
           ? geometry.coordinates
           : [];
-    for (const rings of parts) polygon(rings.map(unwrap), style).addTo(map);
+    for (const rings of parts) polygon(rings.map(unwrap), style).addTo(land);
   };
   await inSlices(world.objects.countries.geometries, draw, closed);
 }

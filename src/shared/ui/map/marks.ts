@@ -19,10 +19,25 @@ function mark(at: Point, className: string, element: HTMLElement, zIndexOffset =
   });
 }
 
-export function pinMark(at: Point, label: string, count: string, onClick: () => void): Marker {
+/** `placeId` is given for a pin that stands for one place. */
+export function pinMark(
+  at: Point,
+  label: string,
+  count: string,
+  onClick: () => void,
+  placeId?: string,
+): Marker {
   const button = Object.assign(document.createElement('button'), { type: 'button', textContent: count });
   button.setAttribute('aria-label', label);
+  if (placeId !== undefined) button.dataset['place'] = placeId;
   return mark(at, count ? 'map-cluster' : 'map-pin', button).on('click', onClick);
+}
+
+export function markChosen(pins: readonly Marker[], ids: readonly string[]): void {
+  for (const pin of pins) {
+    const button = pin.getElement()?.querySelector<HTMLElement>('[data-place]');
+    button?.setAttribute('aria-pressed', String(ids.includes(button.dataset['place'] ?? '')));
+  }
 }
 
 export function positionMark(at: Point, label: string): Marker {

@@ -21,6 +21,26 @@ app-place-map {
   outline-offset: -2px;
 }
 
+/* Graph paper, which claims nothing about the ground. */
+.close .map-canvas.leaflet-container {
+  background:
+    linear-gradient(var(--hairline) 1px, transparent 0) center / 48px 48px,
+    linear-gradient(90deg, var(--hairline) 1px, transparent 0) center / 48px 48px,
+    var(--ground);
+}
+
+.close .leaflet-countries-pane {
+  display: none;
+}
+
+.map-canvas .leaflet-control-scale-line {
+  border-color: var(--quiet);
+  background: var(--surface);
+  color: var(--quiet);
+  font: 500 11px var(--mono);
+  text-shadow: none;
+}
+
 :root:not([data-theme='light']) .leaflet-tile-pane {
   filter: invert(1) hue-rotate(180deg) saturate(0.4) brightness(0.9);
 }
@@ -58,6 +78,11 @@ app-place-map {
 
 .map-pin button:focus::before {
   scale: 1.4;
+}
+
+.map-pin [aria-pressed='true']::before {
+  scale: 1.5;
+  box-shadow: 0 0 0 8px color-mix(in srgb, var(--accent) 30%, transparent);
 }
 
 .map-position span {

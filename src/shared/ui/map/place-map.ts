@@ -16,6 +16,7 @@ import {
   type ElementRef,
 } from '@angular/core';
 import {
+  control,
   latLngBounds,
   layerGroup,
   map as createMap,
@@ -36,11 +37,14 @@ import { Translator } from '../../i18n/translator';
 import { Icon } from '../icon';
 import { TextPipe } from '../pipes';
 import { drawCountries, drawTiles } from './base-map';
-import { cityMarks, pinMark, positionMark } from './marks';
+import { cityMarks, markChosen, pinMark, positionMark } from './marks';
 
 const MAX_ZOOM = 17;
 const NEIGHBOURHOOD_ZOOM = 13;
-const PADDING = 36;
+/** Beyond this, the outline's coasts are visibly wrong: Manhattan lies in its sea. */
+const MAX_OUTLINE_ZOOM = 8;
+/** Keeps pins clear of the controls on the right, and of the credit below. */
+const CLEAR = { paddingTopLeft: point(36, 36), paddingBottomRight: point(92, 64) };
 /** How many of the places that share one spot are offered. */
 const MAX_AT_ONE_SPOT = 50;
 
@@ -68,8 +72,11 @@ const SHORT_COUNT = new Intl.NumberFormat('en', { notation: 'compact' });
         <app-icon [svg]="icons.locateFixed" />
       </button>
     </div>
-    <p class="map-credit">{{ tiled() ? tiles?.attribution : ('find.outlineCredit' | t) }}</p>
+    <p class="map-credit">
+      {{ tiled() ? tiles?.attribution : ((isClose() ? 'find.noStreets' : 'find.outlineCredit') | t) }}
+    </p>
   `,
+  host: { '[class.close]': 'isClose()' },
   styleUrl: './place-map.css',
   // Leaflet makes its own elements, which scoped styles would not reach.
   encapsulation: ViewEncapsulation.None,
@@ -108,6 +115,7 @@ export class PlaceMap {
   protected readonly tiles = inject(BRAND).map;
   protected readonly map = signal<LeafletMap | undefined>(undefined);
   protected readonly tiled = signal(false);
+  protected readonly isClose = computed(() => this.zoom() > MAX_OUTLINE_ZOOM);
 
   constructor() {
     afterNextRender(() => this.openOnceShown(this.canvas().nativeElement));
@@ -116,7 +124,7 @@ export class PlaceMap {
       const places = this.steadyPlaces();
       if (places.length === 0) return;
       this.map()?.fitBounds(boundsOf(places), {
-        padding: [PADDING, PADDING],
+        ...CLEAR,
         maxZoom: NEIGHBOURHOOD_ZOOM,
         animate: false,
       });
@@ -132,11 +140,9 @@ export class PlaceMap {
       const map = this.map();
       if (!map) return;
       const position = this.position();
-      const pins = this.pins(map);
-      const marks = layerGroup([
-        ...(position ? [positionMark(position, this.translator.t('find.youAreHere'))] : []),
-        ...pins,
-      ]).addTo(map);
+      const here = position ? [positionMark(position, this.translator.t('find.youAreHere'))] : [];
+      const pins = [...here, ...this.pins(map)];
+      const marks = layerGroup(pins).addTo(map);
       this.drawnPins.set(pins);
       onCleanup(() => {
         // A pin that has the keyboard's focus is about to go.
@@ -144,6 +150,12 @@ export class PlaceMap {
         marks.remove();
       });
     });
+    effect(() =>
+      markChosen(
+        this.drawnPins(),
+        this.chosen().map(({ id }) => id),
+      ),
+    );
     effect((onCleanup) => {
       const map = this.map();
       if (!map || !this.outlined() || this.tiled()) return;
@@ -166,8 +178,11 @@ export class PlaceMap {
     const resizing = new ResizeObserver(() => {
       if (element.clientHeight === 0) return;
       const map = this.map();
-      if (map) map.invalidateSize({ pan: false });
-      else this.map.set(this.open(element));
+      if (!map) return this.map.set(this.open(element));
+      map.invalidateSize({ pan: false });
+      // A chosen place's card takes room from the map, perhaps where its pin was.
+      const [chosen] = this.chosen();
+      if (chosen) map.panInside([chosen.lat, chosen.lng], { ...CLEAR, animate: false });
     });
     resizing.observe(element);
     this.destroyed.onDestroy(() => {
@@ -192,6 +207,7 @@ export class PlaceMap {
     })
       .setView([30, 0], 2)
       .on('moveend', () => this.moves.update((count) => count + 1));
+    control.scale({ imperial: false, position: 'topleft' }).addTo(map);
     if (this.tiles) this.retry = drawTiles(map, this.tiles, (showing) => this.tiled.set(showing));
     // Pins and tiles work without the outline, which a browser may not have stored yet.
     void drawCountries(map, this.closing.signal)
@@ -206,7 +222,7 @@ export class PlaceMap {
     return inView.map((pin) => {
       const { count, places } = pin;
       const [only] = count === 1 ? places() : [];
-      if (only) return pinMark(only, only.name, '', () => this.chosen.set([only]));
+      if (only) return pinMark(only, only.name, '', () => this.chosen.set([only]), only.id);
       const label = this.translator.t('find.results', { count });
       return pinMark(pin, label, SHORT_COUNT.format(count), () => this.zoomTo(map, places()));
     });
@@ -215,8 +231,9 @@ export class PlaceMap {
   /** Places that no zoom would part are offered as a list. */
   private zoomTo(map: LeafletMap, places: AnyPlace[]): void {
     const bounds = boundsOf(places);
-    const fitting = map.getBoundsZoom(bounds, false, point(2 * PADDING, 2 * PADDING));
-    map.setView(bounds.getCenter(), Math.max(fitting, map.getZoom() + 1));
+    const fitting = map.getBoundsZoom(bounds, false, CLEAR.paddingTopLeft.add(CLEAR.paddingBottomRight));
+    if (fitting > map.getZoom()) map.fitBounds(bounds, CLEAR);
+    else map.setView(bounds.getCenter(), map.getZoom() + 1);
     if (fitting >= MAX_ZOOM) this.chosen.set(places.slice(0, MAX_AT_ONE_SPOT));
   }
 }

@@ -4,17 +4,18 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { IonTextarea } from '@ionic/angular/ion-textarea';
-import type { AbuseReason } from '../../../shared/contract/forum';
+import type { ComplaintReason } from '../../../shared/contract/forum';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
+import { Drafts } from '../../../store/cache/drafts';
 import { ForumStore } from '../../../store/help/forum.store';
 
 @Component({
-  selector: 'app-abuse-form',
+  selector: 'app-complaint-form',
   imports: [
     FailureBanner,
     Field,
@@ -39,7 +40,7 @@ import { ForumStore } from '../../../store/help/forum.store';
       </app-field>
       <app-failure [of]="send.failure()" />
       <div class="actions">
-        <ion-button fill="outline" (click)="closed.emit()">{{ 'shell.cancel' | t }}</ion-button>
+        <ion-button fill="outline" (click)="close()">{{ 'shell.cancel' | t }}</ion-button>
         <ion-button type="submit" [attr.aria-busy]="send.busy()">
           {{ 'forum.sendReport' | t }}
         </ion-button>
@@ -48,21 +49,27 @@ import { ForumStore } from '../../../store/help/forum.store';
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class AbuseForm {
+export class ComplaintForm {
   readonly postId = input.required<string>();
   readonly closed = output();
 
   private readonly store = inject(ForumStore);
   private readonly toasts = inject(Toasts);
-  protected readonly reasons: AbuseReason[] = ['spam', 'abuse', 'personal-data', 'other'];
-  protected readonly limit = LIMITS.abuseReport;
+  protected readonly reasons: ComplaintReason[] = ['spam', 'abuse', 'personal-data', 'other'];
+  protected readonly limit = LIMITS.complaintNote;
   protected readonly form = inject(NonNullableFormBuilder).group({
-    reason: new FormControl<AbuseReason>('spam', { nonNullable: true }),
+    reason: new FormControl<ComplaintReason>('spam', { nonNullable: true }),
     note: ['', lengthWithin(this.limit)],
   });
-  protected readonly send = submission(this.form, async (report) => {
-    await this.store.report(this.postId(), report);
+  private readonly kept = inject(Drafts).keep(this.form, () => `complaint-${this.postId()}`);
+  protected readonly send = submission(this.form, async (complaint) => {
+    await this.store.complain(this.postId(), complaint);
     this.toasts.show('forum.reported');
-    this.closed.emit();
+    await this.close();
   });
+
+  protected async close(): Promise<void> {
+    await this.kept.discard();
+    this.closed.emit();
+  }
 }
