@@ -28,7 +28,7 @@ export default {
       name: 'no-cycles',
       severity: 'error',
       from: {},
-      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+      to: { circular: true },
     },
     never('tests-stay-apart', { path: '^(src|staff|server|sandbox)/' }, { path: TESTS }),
 

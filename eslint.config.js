@@ -5,6 +5,13 @@ import ts from 'typescript-eslint';
 
 const tests = ['**/*.test.ts', 'e2e/**', 'server/testing/**', '*.config.ts'];
 
+// `<ion-tabs>` imports a list of most of Ionic's Angular wrappers, so the bundler puts each one that any
+// screen uses into the first download. These are needed there anyway, tiny, or not on that list.
+const IONIC_WRAPPERS =
+  'app back-button button content header tab-bar tab-button tabs toolbar router-link router-outlet select-option checkbox datetime input input-otp modal popover radio-group range searchbar segment select textarea toggle'.split(
+    ' ',
+  );
+
 export default defineConfig(
   globalIgnores(['dist', 'android', 'ios', '.angular', '.cache', 'test-results', 'playwright-report']),
   {
@@ -70,6 +77,11 @@ export default defineConfig(
               allowTypeImports: true,
               message: 'Schemas stay off the phone: import type.',
             },
+            {
+              regex: `^@ionic/angular/ion-(?!(${IONIC_WRAPPERS.join('|')})$)`,
+              message:
+                'Through <ion-tabs> this would join the first download. Use the plain element, as shared/ui/segmented.ts does.',
+            },
           ],
         },
       ],
@@ -87,6 +99,21 @@ export default defineConfig(
             'Identifier[name=/^(innerHTML|outerHTML|insertAdjacentHTML|createContextualFragment|DomSanitizer)$/], TemplateElement[value.raw=/innerHTML/]',
           message: 'What customers wrote stays text: the staff app makes no markup from strings.',
         },
+      ],
+    },
+  },
+  {
+    // Frameworks are used through their public APIs.
+    files: ['{src,staff,e2e,bench}/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'Identifier[name=/^ɵ/]',
+          'MemberExpression[computed=false] > Identifier.property[name=/^_/]',
+          'CallExpression > MemberExpression.callee[property.name=/^ng(On|After|Do)/]',
+          ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^[^.].*\\b(dist|esm|fesm2022)\\b/]',
+        ].map((selector) => ({ selector, message: "This is a framework's own business. Use its public API." })),
       ],
     },
   },

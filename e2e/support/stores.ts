@@ -1,15 +1,17 @@
 import '@angular/compiler';
 import {
   createEnvironmentInjector,
+  DOCUMENT,
+  importProvidersFrom,
   Injector,
+  provideZonelessChangeDetection,
+  RendererFactory2,
   runInInjectionContext,
   signal,
-  ɵChangeDetectionScheduler,
-  ɵEffectScheduler,
-  ɵINJECTOR_SCOPE,
   type EnvironmentInjector,
   type Provider,
 } from '@angular/core';
+import { BrowserModule } from '@angular/platform-browser';
 import { Subject } from 'rxjs';
 import { vi } from 'vitest';
 import { BRAND } from '../../src/shared/brand';
@@ -38,11 +40,11 @@ export function startStores(disk = newDisk(), providers: Provider[] = []) {
   vi.stubGlobal('navigator', {});
   const injector = createEnvironmentInjector(
     [
-      { provide: ɵINJECTOR_SCOPE, useValue: 'root' },
-      {
-        provide: ɵChangeDetectionScheduler,
-        useValue: { notify: () => queueMicrotask(() => injector.get(ɵEffectScheduler).flush()) },
-      },
+      importProvidersFrom(BrowserModule),
+      provideZonelessChangeDetection(),
+      // Nothing is drawn.
+      { provide: DOCUMENT, useValue: {} },
+      { provide: RendererFactory2, useValue: null },
       { provide: BRAND, useValue: { apiUrl: 'http://127.0.0.1' } },
       { provide: Translator, useValue: { language: signal('de') } },
       { provide: WAKE_UPS, useValue: wakeUps },

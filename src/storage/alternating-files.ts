@@ -1,4 +1,4 @@
-import type { Backend } from './backends';
+import type { Backend } from './backend';
 
 // Phones read a path as a URL, so a name may hold neither a slash nor a percent sign.
 function toStem(name: string): string {

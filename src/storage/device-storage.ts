@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { CACHE_FILES, PREFERENCES, SECURE_STORAGE, type Backend } from './backends';
+import type { Backend } from './backend';
+import { CACHE_FILES, PREFERENCES, SECURE_STORAGE } from './backends';
 import { INSTALLED, OWNER } from './keys/shell.keys';
 import { KEPT_PREFIX, SHARED_PREFIX, WIPED_PREFIX, type StorageKey } from './storage-key';
 

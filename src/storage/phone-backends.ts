@@ -1,8 +1,6 @@
-import { KeychainAccess } from '@aparajita/capacitor-secure-storage/dist/esm/definitions.js';
-import { SecureStorageNative } from '@aparajita/capacitor-secure-storage/dist/esm/native.js';
-import { registerPlugin } from '@capacitor/core';
+import { KeychainAccess, SecureStorage } from '@aparajita/capacitor-secure-storage';
 import { Preferences } from '@capacitor/preferences';
-import type { Backend } from './backends';
+import type { Backend } from './backend';
 
 export const preferences: Backend = {
   get: async (key) => (await Preferences.get({ key })).value,
@@ -10,9 +8,6 @@ export const preferences: Backend = {
   remove: (key) => Preferences.remove({ key }),
   names: async () => (await Preferences.keys()).keys,
 };
-
-// The plugin's entry point would fetch this class at the first call, which the first screen waits for.
-const SecureStorage = new SecureStorageNative(registerPlugin('SecureStorage'));
 
 export const keychain: Backend = {
   get: (key) => SecureStorage.getItem(key),

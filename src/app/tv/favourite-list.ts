@@ -2,6 +2,7 @@ import {
   afterNextRender,
   ChangeDetectionStrategy,
   Component,
+  CUSTOM_ELEMENTS_SCHEMA,
   computed,
   inject,
   Injector,
@@ -11,12 +12,12 @@ import {
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { IonItem } from '@ionic/angular/ion-item';
-import { IonItemOption } from '@ionic/angular/ion-item-option';
-import { IonItemOptions } from '@ionic/angular/ion-item-options';
-import { IonItemSliding } from '@ionic/angular/ion-item-sliding';
-import { IonReorder } from '@ionic/angular/ion-reorder';
-import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
+import { defineCustomElement as defineItem } from '@ionic/core/components/ion-item.js';
+import { defineCustomElement as defineItemOption } from '@ionic/core/components/ion-item-option.js';
+import { defineCustomElement as defineItemOptions } from '@ionic/core/components/ion-item-options.js';
+import { defineCustomElement as defineItemSliding } from '@ionic/core/components/ion-item-sliding.js';
+import { defineCustomElement as defineReorder } from '@ionic/core/components/ion-reorder.js';
+import { defineCustomElement as defineReorderGroup } from '@ionic/core/components/ion-reorder-group.js';
 import arrowDown from 'lucide-static/icons/arrow-down.svg';
 import arrowUp from 'lucide-static/icons/arrow-up.svg';
 import grip from 'lucide-static/icons/grip-vertical.svg';
@@ -33,6 +34,13 @@ import { ChannelRow } from './channel-row';
 import { Picture } from './picture';
 import { movieLink, scheduleLink } from './tv-links';
 
+defineItem();
+defineItemOption();
+defineItemOptions();
+defineItemSliding();
+defineReorder();
+defineReorderGroup();
+
 const DOUBLE_TAP = { ms: 600, px: 24 };
 
 interface Drop {
@@ -44,21 +52,8 @@ interface Drop {
 /** Dragging needs every row in the page, so this list is not virtual. */
 @Component({
   selector: 'app-favourite-list',
-  imports: [
-    Availability,
-    ChannelRow,
-    Icon,
-    IonButton,
-    IonItem,
-    IonItemOption,
-    IonItemOptions,
-    IonItemSliding,
-    IonReorder,
-    IonReorderGroup,
-    Picture,
-    RouterLink,
-    TextPipe,
-  ],
+  imports: [Availability, ChannelRow, Icon, IonButton, Picture, RouterLink, TextPipe],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   templateUrl: './favourite-list.html',
   styleUrls: ['./rows.css', './favourite-list.css'],
   changeDetection: ChangeDetectionStrategy.OnPush,

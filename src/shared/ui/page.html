@@ -19,9 +19,7 @@
 <ion-content role="none" [scrollY]="false">
   @if (canPull()) {
     @defer (on idle) {
-      <ion-refresher slot="fixed" aria-hidden="true" (ionRefresh)="pulled($event.detail)">
-        <ion-refresher-content />
-      </ion-refresher>
+      <app-pull-to-refresh slot="fixed" [refresh]="refresh" />
     } @error {
       <!-- The header's button still refreshes. -->
     }

@@ -19,8 +19,6 @@ import { Router } from '@angular/router';
 import { IonBackButton } from '@ionic/angular/ion-back-button';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { IonRefresher } from '@ionic/angular/ion-refresher';
-import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
@@ -34,6 +32,7 @@ import { Crossings } from '../crossings';
 import type { Source } from '../source';
 import { Icon } from './icon';
 import { TextPipe } from './pipes';
+import { PullToRefresh } from './pull-to-refresh';
 import { Toasts } from './toasts';
 import { WatchedSources } from '../watched-sources';
 
@@ -43,17 +42,7 @@ import { WatchedSources } from '../watched-sources';
  */
 @Component({
   selector: 'app-page',
-  imports: [
-    Icon,
-    IonBackButton,
-    IonButton,
-    IonContent,
-    IonHeader,
-    IonRefresher,
-    IonRefresherContent,
-    IonToolbar,
-    TextPipe,
-  ],
+  imports: [Icon, IonBackButton, IonButton, IonContent, IonHeader, IonToolbar, PullToRefresh, TextPipe],
   templateUrl: './page.html',
   styleUrl: './page.css',
   host: { class: 'ion-page', role: 'main' },
@@ -182,17 +171,12 @@ export class Page implements OnInit {
     this.title().nativeElement.focus({ preventScroll: true });
   }
 
-  protected async refresh(): Promise<void> {
+  protected readonly refresh = async (): Promise<void> => {
     this.refreshing.set(true);
     await Promise.all(this.sources().map((source) => source.refresh()));
     this.refreshing.set(false);
     if (this.sources().every((source) => !source.state().failure)) this.toasts.announce('shell.refreshed');
-  }
-
-  protected async pulled(refresher: { complete(): void }): Promise<void> {
-    await this.refresh();
-    refresher.complete();
-  }
+  };
 
   private watchSources(): void {
     const sources = this.showing() ? this.sources() : [];

@@ -2,14 +2,17 @@ import {
   afterRenderEffect,
   ChangeDetectionStrategy,
   Component,
+  CUSTOM_ELEMENTS_SCHEMA,
   input,
   output,
   signal,
   viewChild,
 } from '@angular/core';
 import { IonSegment } from '@ionic/angular/ion-segment';
-import { IonSegmentButton } from '@ionic/angular/ion-segment-button';
+import { defineCustomElement as defineSegmentButton } from '@ionic/core/components/ion-segment-button.js';
 import { TextPipe } from './pipes';
+
+defineSegmentButton();
 
 export interface Segment<T> {
   value: T;
@@ -23,7 +26,8 @@ export interface Segment<T> {
  */
 @Component({
   selector: 'app-segmented',
-  imports: [IonSegment, IonSegmentButton, TextPipe],
+  imports: [IonSegment, TextPipe],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     <ion-segment
       mode="md"

@@ -1,9 +1,16 @@
-import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  CUSTOM_ELEMENTS_SCHEMA,
+  inject,
+  input,
+  output,
+} from '@angular/core';
 import { FormControl, NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
-import { IonRadio } from '@ionic/angular/ion-radio';
 import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
 import { IonTextarea } from '@ionic/angular/ion-textarea';
+import { defineCustomElement as defineRadio } from '@ionic/core/components/ion-radio.js';
 import type { ComplaintReason } from '../../../shared/contract/forum';
 import { LIMITS } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
@@ -14,18 +21,12 @@ import { Toasts } from '../../../shared/ui/toasts';
 import { Drafts } from '../../../store/cache/drafts';
 import { ForumStore } from '../../../store/help/forum.store';
 
+defineRadio();
+
 @Component({
   selector: 'app-complaint-form',
-  imports: [
-    FailureBanner,
-    Field,
-    IonButton,
-    IonRadio,
-    IonRadioGroup,
-    IonTextarea,
-    ReactiveFormsModule,
-    TextPipe,
-  ],
+  imports: [FailureBanner, Field, IonButton, IonRadioGroup, IonTextarea, ReactiveFormsModule, TextPipe],
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     <form class="stack" [formGroup]="form" (ngSubmit)="send.run()">
       <ion-radio-group formControlName="reason" [attr.aria-label]="'forum.reason' | t">
