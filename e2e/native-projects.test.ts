@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { runInNewContext } from 'node:vm';
 import { promisify } from 'node:util';
 import plist from 'plist';
 import sharp from 'sharp';
@@ -227,6 +228,32 @@ describe.skipIf(!findNewNode())('the generated projects', () => {
       CFBundleURLTypes: [{ CFBundleURLSchemes: ['mimosa'] }],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
     });
+  });
+
+  test('iOS explains the camera, the microphone and the photos, without which it would end the app', () => {
+    const { strings } = JSON.parse(read(`${IOS_APP}/InfoPlist.xcstrings`));
+    for (const use of ['Camera', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd']) {
+      const key = `NS${use}UsageDescription`;
+      expect(readPlist('Info.plist')[key]).toContain('e-mail');
+      expect(strings[key].localizations.de.stringUnit.value).toContain('E-Mail');
+    }
+  });
+
+  test('the app names itself to tile servers, and Android has graphite bars', () => {
+    const { appendUserAgent, appId, plugins } = JSON.parse(read(`${IOS_APP}/capacitor.config.json`));
+    expect(appendUserAgent).toMatch(new RegExp(`^${appId}/\\d+\\.\\d+\\.\\d+ \\(\\+https://`));
+    expect(plugins.PushNotifications.presentationOptions).toEqual([]);
+    expect(read('android/app/src/main/res/values-v24/styles.xml')).toContain('navigationBarColor">@color/ic_launcher_background');
+  });
+
+  test('only an old Android WebView is asked to update, and any other failure offers a new start', () => {
+    const [, script] = /<script>([^]*)<\/script>/.exec(read(`${IOS_APP}/public/old-webview.html`))!;
+    const shownTo = (userAgent) => {
+      const parts = { old: { hidden: true }, failed: { hidden: false } };
+      runInNewContext(script, { navigator: { userAgent }, document: { getElementById: (id) => parts[id] } });
+      return Object.keys(parts).filter((id) => !parts[id].hidden);
+    };
+    expect(['Chrome/99.0', 'Chrome/111.0', 'iPhone'].map(shownTo)).toEqual([['old'], ['failed'], ['failed']]);
   });
 
   test('iOS explains its use of location in both languages, and has a privacy manifest', () => {

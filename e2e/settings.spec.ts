@@ -30,6 +30,9 @@ test(
   async ({ phone, page, shot }) => {
     await phone.launch('/more/settings');
     await expect(page.getByRole('switch', { name: 'Offers' })).not.toBeChecked();
+    // Up to Android 14 the bars are graphite, whatever the theme.
+    await expect.poll(() => phone.systemBars.style.StatusBar).toBe(phone.platform === 'ios' ? 'LIGHT' : 'DARK');
+    await phone.extendUnderBars();
     await expect.poll(() => phone.systemBars.style).toEqual({ StatusBar: 'LIGHT', NavigationBar: 'DARK' });
     await page.getByRole('switch', { name: 'Offers' }).click();
     await page.getByLabel('Hotspot username').fill('anna@net');

@@ -48,26 +48,47 @@ test(
   },
 );
 
+/** Waits until the service worker holds the whole app, and leaves it the only one who does. */
+async function untilKept(page, url: string) {
+  const { assetGroups } = await (await fetch(`${url}/ngsw.json`)).json();
+  const notKept = () =>
+    page.evaluate(async (urls) => {
+      const kept = await Promise.all(urls.map((url) => caches.match(url, { ignoreVary: true })));
+      return urls.filter((_, index) => !kept[index]).length;
+    }, assetGroups[0].urls);
+  await expect.poll(notKept, { timeout: 90_000 }).toBe(0);
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+}
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
+
+  test('an offline start works after a first visit that lost its connection', { tag: '@web' }, async ({ device, page, demo, network }) => {
+    const scripts = () => network.requests.filter((request) => request.includes('/chunk-')).length;
+    await device.launch();
+    await expect.poll(() => network.requests).toContainEqual(expect.stringContaining('/ngsw.json'));
+    const before = scripts();
+    await expect.poll(scripts, { intervals: [5], timeout: 90_000 }).toBeGreaterThan(before + 30);
+    await device.setNetwork('offline');
+    const state = () => page.evaluate(async () => (await fetch('/ngsw/state')).text());
+    await expect.poll(state).not.toContain('Driver state: NORMAL');
+
+    await device.setNetwork('online');
+    await untilKept(page, demo.url);
+    await device.setNetwork('offline');
+    await device.restart('/more/contact');
+    await expect(heading(page, 'Contact')).toBeVisible();
+  });
 
   test(
     'the browser build opens offline, with screens it never showed',
     { tag: '@web' },
     async ({ device, page, demo }) => {
-      const { assetGroups } = await (await fetch(`${demo.url}/ngsw.json`)).json();
       await device.launch();
-      await page.keyboard.press('Shift');
-      const notKept = () =>
-        page.evaluate(async (urls) => {
-          const kept = await Promise.all(urls.map((url) => caches.match(url, { ignoreVary: true })));
-          return urls.filter((_, index) => !kept[index]);
-        }, assetGroups[0].urls);
-      await expect.poll(notKept, { timeout: 90_000 }).toEqual([]);
+      await untilKept(page, demo.url);
       const cdp = await page.context().newCDPSession(page);
       expect((await cdp.send('Page.getAppManifest')).errors).toEqual([]);
 
-      await cdp.send('Network.clearBrowserCache');
       await device.setNetwork('offline');
       await device.restart('/more/contact');
       await expect(heading(page, 'Contact')).toBeVisible();

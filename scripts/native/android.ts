@@ -139,6 +139,17 @@ async function writeResources({ operator }: AppBuild): Promise<void> {
     <item name="windowSplashScreenBackground">@color/ic_launcher_background</item>
   </style>
 </resources>`,
+    // This outranks the template's theme from Android 7. The app expects graphite where it is not under a bar.
+    'values-v24/styles.xml': `<resources>
+  <style name="AppTheme.NoActionBar" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="windowActionBar">false</item>
+    <item name="windowNoTitle">true</item>
+    <item name="android:background">@null</item>
+    <item name="android:windowBackground">@color/ic_launcher_background</item>
+    <item name="android:statusBarColor">@color/ic_launcher_background</item>
+    <item name="android:navigationBarColor">@color/ic_launcher_background</item>
+  </style>
+</resources>`,
     'drawable/splash.xml': `<layer-list ${NAMESPACE}>
   <item android:drawable="@color/ic_launcher_background"/>
   <item><bitmap android:gravity="center" android:src="@drawable/splash_logo"/></item>

@@ -6,10 +6,13 @@ import { join } from 'node:path';
 import { brandedFiles } from '../../server/services/branding/branded-files';
 import { GRAPHITE } from '../../server/services/branding/app-icon';
 import { put, type AppBuild } from './app-build';
+import { FOREGROUND_PRESENTATION } from './push-presentation';
 import { TEXTS } from './texts';
 
 const WEB_DIR = '.cache/native-app';
-const OLD_WEBVIEW_PAGE = 'old-webview.html';
+const ERROR_PAGE = 'old-webview.html';
+// Angular needs it.
+const MINIMUM_WEBVIEW = 111;
 
 export function cap(...args: string[]): void {
   const program = createRequire(import.meta.url).resolve('@capacitor/cli/bin/capacitor');
@@ -24,17 +27,25 @@ export async function writeWebApp(appDir: string, { operator }: AppBuild): Promi
   const branded = await brandedFiles(appDir, operator, { apiUrl: operator.app.apiUrl, native: true });
   for (const [file, contents] of branded) await put(join(WEB_DIR, file), contents);
 
-  const advice = operator.languages.map(
-    (language) => `<p lang="${language}">${TEXTS[language].oldWebView}</p>`,
-  );
-  await put(
-    join(WEB_DIR, OLD_WEBVIEW_PAGE),
-    `<!doctype html><meta charset="utf-8"><meta name="viewport" content="width=device-width">
-<body style="margin:64px 24px;font:18px/1.5 sans-serif;color:#fff;background:${GRAPHITE}">${advice.join('')}`,
-  );
+  await put(join(WEB_DIR, ERROR_PAGE), errorPage(operator.languages));
 }
 
-export async function writeCapacitorConfig({ operator }: AppBuild): Promise<void> {
+/** Capacitor shows this for a WebView that is too old, but also for any page that fails to load, on iOS too. */
+function errorPage(languages: (keyof typeof TEXTS)[]): string {
+  const inEach = (line: (texts: Record<keyof typeof TEXTS.en, string>) => string): string =>
+    languages.map((language) => `<p lang="${language}">${line(TEXTS[language])}</p>`).join('');
+  return `<!doctype html><meta charset="utf-8"><meta name="viewport" content="width=device-width">
+<body style="margin:64px 24px;font:18px/1.5 sans-serif;color:#fff;background:${GRAPHITE}">
+<div id="old" hidden>${inEach((texts) => texts.oldWebView)}</div>
+<div id="failed">${inEach((texts) => `${texts.unopened} <a href="/" style="color:inherit">${texts.startAgain}</a>`)}</div>
+<script>
+  var version = /Chrome\\/(\\d+)/.exec(navigator.userAgent), old = !!version && version[1] < ${MINIMUM_WEBVIEW};
+  document.getElementById('old').hidden = !old;
+  document.getElementById('failed').hidden = old;
+</script>`;
+}
+
+export async function writeCapacitorConfig({ operator, version }: AppBuild): Promise<void> {
   const config: CapacitorConfig = {
     appId: operator.app.id,
     appName: operator.name,
@@ -43,12 +54,13 @@ export async function writeCapacitorConfig({ operator }: AppBuild): Promise<void
     // Capacitor would otherwise log every plugin call of a debug build, tokens included.
     loggingBehavior: 'none',
     zoomEnabled: true,
-    // Angular needs WebView 111.
-    android: { minWebViewVersion: 111, allowMixedContent: false },
-    server: { errorPath: OLD_WEBVIEW_PAGE },
+    // iOS sends no Referer from capacitor://, and a tile server asks an app to name itself in some way.
+    appendUserAgent: `${operator.app.id}/${version} (+${operator.contacts.website})`,
+    android: { minWebViewVersion: MINIMUM_WEBVIEW, allowMixedContent: false },
+    server: { errorPath: ERROR_PAGE },
     plugins: {
       LocalNotifications: { smallIcon: 'ic_notification', iconColor: operator.colours.brand },
-      PushNotifications: { presentationOptions: ['banner', 'list', 'sound'] },
+      PushNotifications: { presentationOptions: FOREGROUND_PRESENTATION },
       SystemBars: { insetsHandling: 'css', initialViewportFitValueHint: 'cover' },
     },
   };

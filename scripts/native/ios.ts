@@ -9,8 +9,17 @@ import { XcodeObjects, type IosProject } from './xcode-objects';
 const APP = 'ios/App/App';
 // Angular needs it.
 const MINIMUM_IOS = '16.4';
-// The plugin's library can locate in the background, so Apple asks for both texts. Only the first is shown.
-const LOCATION_KEYS = ['NSLocationWhenInUseUsageDescription', 'NSLocationAlwaysAndWhenInUseUsageDescription'];
+/** iOS ends an app that asks for any of these without a text. */
+const USAGE_TEXTS = Object.entries({
+  // The plugin's library can locate in the background, so Apple asks for both. Only the first is shown.
+  NSLocationWhenInUseUsageDescription: 'locationUse',
+  NSLocationAlwaysAndWhenInUseUsageDescription: 'locationUse',
+  // The WebView's file picker offers these three, and the share sheet offers Save Image.
+  NSCameraUsageDescription: 'cameraUse',
+  NSMicrophoneUsageDescription: 'microphoneUse',
+  NSPhotoLibraryUsageDescription: 'photosUse',
+  NSPhotoLibraryAddUsageDescription: 'savePhotosUse',
+} as const);
 // For Preferences and Filesystem.
 const API_REASONS = { UserDefaults: 'CA92.1', FileTimestamp: 'C617.1' };
 const COLLECTED = [
@@ -40,7 +49,7 @@ export async function configureIos(project: IosProject, build: AppBuild): Promis
     ITSAppUsesNonExemptEncryption: false,
     // PushTokens.swift passes the token on itself.
     FirebaseAppDelegateProxyEnabled: false,
-    ...Object.fromEntries(LOCATION_KEYS.map((key) => [key, TEXTS.en.locationUse])),
+    ...Object.fromEntries(USAGE_TEXTS.map(([key, text]) => [key, TEXTS.en[text]])),
   });
   await translateUsageTexts(objects, operator.languages);
   await writePrivacyManifest(objects);
@@ -61,14 +70,14 @@ async function updatePlist(name: string, entries: plist.PlistObject): Promise<vo
 }
 
 async function translateUsageTexts(objects: XcodeObjects, languages: (keyof typeof TEXTS)[]): Promise<void> {
-  const localizations = Object.fromEntries(
+  const localizationsOf = (text: keyof typeof TEXTS.en): object => Object.fromEntries(
     languages.map((language) => [
       language,
-      { stringUnit: { state: 'translated', value: TEXTS[language].locationUse } },
+      { stringUnit: { state: 'translated', value: TEXTS[language][text] } },
     ]),
   );
   const strings = Object.fromEntries(
-    LOCATION_KEYS.map((key) => [key, { extractionState: 'manual', localizations }]),
+    USAGE_TEXTS.map(([key, text]) => [key, { extractionState: 'manual', localizations: localizationsOf(text) }]),
   );
   await put(
     `${APP}/InfoPlist.xcstrings`,

@@ -15,3 +15,12 @@ export function returnPath(requested: string | undefined): string {
 export function tabOf(path: string): string | undefined {
   return /^\/(account|find|tv|help|more)(?=[/?#]|$)/.exec(path)?.[1];
 }
+
+/** Capacitor takes a path whose last part has a dot, such as the id `DE.001`, for a file. This adds a part. */
+export function asPage(url: string): string {
+  return url.replace(/^[^?#]*\.[^/?#]*(?=[?#]|$)/, '$&/-');
+}
+
+export function fromPage(url: string): string {
+  return url.replace(/^([^?#]*\.[^/?#]*)\/-(?=[?#]|$)/, '$1');
+}

@@ -10,14 +10,14 @@ const TYPES = {
   '.svg': 'image/svg+xml',
 };
 
-/** Serves the app from the phone itself, as Capacitor does: with no network, and `index.html` for any route. */
+/** Serves the app from the phone itself, as Capacitor does: with no network, and `index.html` for a path that ends without a dot. */
 export async function serveAppFiles(
   cdp: CDPSession,
   read: (file: string) => Promise<string | Buffer | undefined>,
 ) {
   cdp.on('Fetch.requestPaused', async ({ requestId, request }) => {
     const { pathname } = new URL(request.url);
-    const file = extname(pathname) ? pathname.slice(1) : 'index.html';
+    const file = /\.[^/]*\/?$/.test(decodeURIComponent(pathname)) ? pathname.slice(1) : 'index.html';
     const body = await read(file);
     const answer = cdp.send('Fetch.fulfillRequest', {
       requestId,

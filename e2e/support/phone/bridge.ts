@@ -65,8 +65,9 @@ export class Bridge {
   private alive = false;
 
   constructor(
-    private readonly page: Page,
+    private readonly page: Pick<Page, 'addInitScript' | 'evaluate' | 'exposeFunction'>,
     readonly platform: PhonePlatform,
+    private readonly origin = APP_ORIGIN,
   ) {}
 
   async install(plugins: Plugin[]) {
@@ -81,7 +82,7 @@ export class Bridge {
     }));
     const source = readFileSync(createRequire(import.meta.url).resolve(NATIVE_BRIDGE[this.platform]), 'utf8');
     await this.page.exposeFunction('toPhone', (message: Message) => this.receive(message));
-    await this.page.addInitScript(`if (window === top && location.origin === '${APP_ORIGIN}') {
+    await this.page.addInitScript(`if (window === top && location.origin === '${this.origin}') {
       (${defineShell})('${this.platform}', ${JSON.stringify(headers)});
       ${source}
     }`);

@@ -4,7 +4,7 @@ import { brandedFiles } from '../../../server/services/branding/branded-files';
 import { packagePath, VERSION } from '../../../server/utils/package';
 import type { Operator } from '../../../src/shared/contract/operator';
 
-const APP_DIR = packagePath('dist/app');
+export const APP_DIR = packagePath('dist/app');
 
 /** The files that `npm run native` would put on a phone, pointed at the test's server. */
 export class PhoneBuild {

@@ -6,6 +6,8 @@ export interface ShownNotification {
   id: number | string;
   title?: string;
   body?: string;
+  /** A push on an iPhone is silent unless it names a sound. */
+  silent?: boolean;
   /** What the plugin's "action performed" event carries when this is tapped. */
   payload: object;
 }
@@ -15,6 +17,8 @@ export class NotificationCentre {
   readonly permission: Permission;
   readonly channels = new Map<string, object>([['default', { id: 'default', name: 'Default' }]]);
   shown: ShownNotification[] = [];
+  /** False makes it Android 7, whose plugins refuse every call about a channel. */
+  hasChannels = true;
 
   constructor(private readonly platform: PhonePlatform) {
     this.permission = new Permission(platform);
@@ -22,14 +26,19 @@ export class NotificationCentre {
 
   readonly channelMethods = {
     createChannel: (channel) => {
-      if (this.platform === 'ios') unimplemented();
+      this.requireChannels();
       if (!channel.id) throw new Rejection('Channel is missing an identifier.', 'OS-PLUG-LNOT-0015');
       if (!channel.name) throw new Rejection('Channel is missing a name.', 'OS-PLUG-LNOT-0016');
       this.channels.set(channel.id, channel);
     },
-    deleteChannel: ({ id }) => (this.platform === 'ios' ? unimplemented() : void this.channels.delete(id)),
-    listChannels: () =>
-      this.platform === 'ios' ? unimplemented() : { channels: [...this.channels.values()] },
+    deleteChannel: ({ id }) => {
+      this.requireChannels();
+      this.channels.delete(id);
+    },
+    listChannels: () => {
+      this.requireChannels();
+      return { channels: [...this.channels.values()] };
+    },
   };
 
   show(notification: ShownNotification) {
@@ -39,5 +48,10 @@ export class NotificationCentre {
 
   remove(matches: (notification: ShownNotification) => boolean) {
     this.shown = this.shown.filter((notification) => !matches(notification));
+  }
+
+  private requireChannels() {
+    if (this.platform === 'ios') unimplemented();
+    if (!this.hasChannels) throw new Rejection('not available', 'UNAVAILABLE');
   }
 }

@@ -144,6 +144,13 @@ export class Phone extends Device {
     await this.foreground();
   }
 
+  /** Lets the page reach under the system bars, as Capacitor does from Android 15, until the app restarts. */
+  async extendUnderBars() {
+    await this.page.evaluate(() => {
+      for (const side of ['top', 'bottom']) document.documentElement.style.setProperty(`--safe-area-inset-${side}`, '24px');
+    });
+  }
+
   async pressBack() {
     const { currentIndex } = await this.cdp.send('Page.getNavigationHistory');
     await this.app.pressBack(currentIndex > 0);

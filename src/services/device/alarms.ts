@@ -1,6 +1,7 @@
 import { Injectable } from '@angular/core';
 import { LocalNotifications } from '@capacitor/local-notifications';
 import { isPhone, platform } from '../../shared/platform';
+import { whereChannelsExist } from './android-channels';
 
 const CHANNEL_ID = 'reminders';
 const HIGH_IMPORTANCE = 4;
@@ -35,9 +36,9 @@ export class Alarms {
 
   /** Creates Android's channel, without which a notification is dropped. False when the customer turned it off. */
   async openChannel(name: string): Promise<boolean> {
-    if (!this.isAndroid) return true;
-    const { channels } = await LocalNotifications.listChannels();
-    const existing = channels.find(({ id }) => id === CHANNEL_ID);
+    const listed = this.isAndroid && (await whereChannelsExist(() => LocalNotifications.listChannels()));
+    if (!listed) return true;
+    const existing = listed.channels.find(({ id }) => id === CHANNEL_ID);
     if (existing?.name !== name) {
       await LocalNotifications.createChannel({
         id: CHANNEL_ID,

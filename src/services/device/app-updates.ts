@@ -2,6 +2,8 @@ import { inject, Injectable } from '@angular/core';
 import { BRAND } from '../../shared/brand';
 import { isPhone, platform } from '../../shared/platform';
 
+const WORKER = 'ngsw-worker.js';
+
 /** How a newer app arrives: from a store on phones, through the service worker in browsers. */
 @Injectable({ providedIn: 'root' })
 export class AppUpdates {
@@ -15,8 +17,15 @@ export class AppUpdates {
   /** Has the browser keep the whole app, so that it opens offline. A phone has it on disk. */
   async keepOffline(): Promise<void> {
     if (isPhone() || !('serviceWorker' in navigator)) return;
-    // Private windows refuse, and the app then works as any web page does.
-    await navigator.serviceWorker.register('ngsw-worker.js').catch(() => undefined);
+    try {
+      const { serviceWorker } = navigator;
+      const current = serviceWorker.controller?.scriptURL;
+      // Angular's worker gives up when its first download breaks off. Under a new address it starts afresh.
+      const gaveUp = current && !(await (await fetch('ngsw/state')).text()).includes('Driver state: NORMAL');
+      await serviceWorker.register(gaveUp ? `${WORKER}?attempt=${Date.now()}` : (current ?? WORKER));
+    } catch {
+      // Offline, the next wake-up tries again. A private window refuses, and the app works as any page does.
+    }
   }
 
   async reloadNewest(): Promise<void> {

@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { BRAND } from '../../shared/brand';
 import { platform } from '../../shared/platform';
+import { whereChannelsExist } from './android-channels';
 
 export interface PushListeners {
   token(token: string): void;
@@ -30,7 +31,7 @@ export class Push {
     const { PushNotifications: push } = await import('@capacitor/push-notifications');
     if (platform() === 'android') {
       for (const [id, name] of Object.entries(channels))
-        await push.createChannel({ id, name, importance: 3 });
+        await whereChannelsExist(() => push.createChannel({ id, name, importance: 3 }));
     }
     await push.register();
   }

@@ -136,8 +136,6 @@ export class Page implements OnInit {
     const screen = this.host.parentElement;
     screen?.addEventListener('ionViewWillEnter', () => this.showing.set(true));
     screen?.addEventListener('ionViewDidEnter', () => {
-      // A swipe would uncover the screen beneath, which is not where Back leads after a crossing.
-      if (this.outlet && this.platform.is('ios')) this.outlet.swipeGesture = !this.crossings.current();
       if (!this.host.contains(document.activeElement)) this.takeFocus();
     });
     screen?.addEventListener('ionViewWillLeave', () => this.showing.set(false));
@@ -155,10 +153,8 @@ export class Page implements OnInit {
     else if (crossing) {
       // This screen leaves its own tab first, which would otherwise open on it the next time.
       this.crossings.forget();
-      this.nav.setDirection('back', false);
-      if (!(await this.outlet.pop()))
-        await this.nav.navigateBack(`/${tabOf(crossing.to) ?? ''}`, { animated: false });
-      await this.nav.navigateBack(crossing.from, { animated: false, replaceUrl: true });
+      await this.nav.navigateBack(`/${tabOf(crossing.to) ?? ''}`, { animated: false });
+      await this.nav.navigateBack(crossing.from, { animated: false });
     } else if (!(await this.outlet.pop())) await this.nav.navigateBack(fallback);
   }
 

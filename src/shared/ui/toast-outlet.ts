@@ -25,11 +25,17 @@ export class ToastOutlet {
   });
 
   constructor() {
+    const words = computed(() => {
+      const message = this.toasts.shown();
+      return message && this.words(message);
+    });
     effect((onCleanup) => {
       const message = this.toasts.shown();
       if (!message) return;
-      const words = this.words(message);
-      const presented = untracked(() => this.present(words, message));
+      // Its text may belong to a file that is still loading.
+      const text = words();
+      if (!text) return;
+      const presented = untracked(() => this.present(text, message));
       onCleanup(() => void presented.then((toast) => toast.dismiss()));
     });
   }

@@ -37,10 +37,13 @@ export class ShellStore {
 
   constructor() {
     this.darkQuery.addEventListener('change', ({ matches }) => this.systemIsDark.set(matches));
-    effect(() => {
-      if (this.started()) void matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme());
+    effect((onCleanup) => {
+      if (this.started()) onCleanup(matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme()));
     });
-    inject(WAKE_UPS).subscribe(() => this.checkIn());
+    inject(WAKE_UPS).subscribe(() => {
+      this.checkIn();
+      void this.updates.keepOffline();
+    });
   }
 
   start(): void {

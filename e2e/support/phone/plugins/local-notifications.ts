@@ -71,7 +71,7 @@ export class LocalNotificationsPlugin {
       const { title, body, channelId = 'default' } = notification;
       const payload = JSON.parse(JSON.stringify(notification));
       // Android drops a notification whose channel was never created.
-      if (!this.android || this.centre.channels.has(channelId)) {
+      if (!this.android || !this.centre.hasChannels || this.centre.channels.has(channelId)) {
         this.centre.show({ kind: 'local', id, title, body, payload });
       }
       await this.bridge.emit(this.name, 'localNotificationReceived', payload);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { FOREGROUND_PRESENTATION } from '../../../../scripts/native/push-presentation';
 import type { Bridge } from '../bridge';
 import type { NotificationCentre } from '../notification-centre';
 
@@ -6,6 +7,7 @@ import type { NotificationCentre } from '../notification-centre';
 interface Message {
   notification?: { title?: string; body?: string };
   data?: Record<string, string>;
+  apns?: { payload?: { aps?: { sound?: string } } };
 }
 
 export class PushNotificationsPlugin {
@@ -43,16 +45,20 @@ export class PushNotificationsPlugin {
     await this.announceToken();
   }
 
-  /** In the foreground a message reaches the app's code. Otherwise it waits in the tray for a tap. */
-  async deliver({ notification, data = {} }: Message) {
+  /** In the foreground a message reaches the app's code. It waits in the tray otherwise, or if the build says so. */
+  async deliver({ notification, data = {}, apns }: Message) {
     const id = randomUUID();
     const whole = { id, ...notification, data };
-    if (this.bridge.running && this.inForeground()) {
+    const inForeground = this.bridge.running && this.inForeground();
+    if (inForeground) {
       if (!notification && !this.android) return;
       await this.bridge.emit(this.name, 'pushNotificationReceived', whole, { retain: this.android });
-    } else if (notification) {
+    }
+    const presented = FOREGROUND_PRESENTATION.some((option) => ['alert', 'banner', 'list'].includes(option));
+    if (notification && (!inForeground || presented)) {
+      const silent = !this.android && !apns?.payload?.aps?.sound;
       // A tap on Android hands over the data alone, without the notification's title and body.
-      this.centre.show({ kind: 'push', id, ...notification, payload: this.android ? { id, data } : whole });
+      this.centre.show({ kind: 'push', id, ...notification, silent, payload: this.android ? { id, data } : whole });
     }
   }
 

@@ -192,6 +192,10 @@ ion-select::part(placeholder),
   padding-inline-end: 8px;
 }
 
+ion-searchbar input::-webkit-search-cancel-button {
+  display: none;
+}
+
 #app ion-searchbar .searchbar-search-icon {
   inset: calc(50% - 10px) auto auto 12px;
   width: 20px;
