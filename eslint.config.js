@@ -113,7 +113,10 @@ export default defineConfig(
           'MemberExpression[computed=false] > Identifier.property[name=/^_/]',
           'CallExpression > MemberExpression.callee[property.name=/^ng(On|After|Do)/]',
           ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^[^.].*\\b(dist|esm|fesm2022)\\b/]',
-        ].map((selector) => ({ selector, message: "This is a framework's own business. Use its public API." })),
+        ].map((selector) => ({
+          selector,
+          message: "This is a framework's own business. Use its public API.",
+        })),
       ],
     },
   },

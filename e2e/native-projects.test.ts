@@ -243,7 +243,9 @@ describe.skipIf(!findNewNode())('the generated projects', () => {
     const { appendUserAgent, appId, plugins } = JSON.parse(read(`${IOS_APP}/capacitor.config.json`));
     expect(appendUserAgent).toMatch(new RegExp(`^${appId}/\\d+\\.\\d+\\.\\d+ \\(\\+https://`));
     expect(plugins.PushNotifications.presentationOptions).toEqual([]);
-    expect(read('android/app/src/main/res/values-v24/styles.xml')).toContain('navigationBarColor">@color/ic_launcher_background');
+    expect(read('android/app/src/main/res/values-v24/styles.xml')).toContain(
+      'navigationBarColor">@color/ic_launcher_background',
+    );
   });
 
   test('only an old Android WebView is asked to update, and any other failure offers a new start', () => {

@@ -31,7 +31,9 @@ test(
     await phone.launch('/more/settings');
     await expect(page.getByRole('switch', { name: 'Offers' })).not.toBeChecked();
     // Up to Android 14 the bars are graphite, whatever the theme.
-    await expect.poll(() => phone.systemBars.style.StatusBar).toBe(phone.platform === 'ios' ? 'LIGHT' : 'DARK');
+    await expect
+      .poll(() => phone.systemBars.style.StatusBar)
+      .toBe(phone.platform === 'ios' ? 'LIGHT' : 'DARK');
     await phone.extendUnderBars();
     await expect.poll(() => phone.systemBars.style).toEqual({ StatusBar: 'LIGHT', NavigationBar: 'DARK' });
     await page.getByRole('switch', { name: 'Offers' }).click();

@@ -132,7 +132,9 @@ test('an app that is too old asks to be updated', async ({ phone, page, demo, sh
     await expect.poll(() => phone.openedLinks).toHaveLength(1);
     const { phone: hotline, email } = demo.context.operator.contacts;
     for (const name of [hotline, email]) await page.getByRole('link', { name }).click();
-    await expect.poll(() => phone.openedLinks.slice(1)).toEqual([expect.stringMatching(/^tel:/), `mailto:${email}`]);
+    await expect
+      .poll(() => phone.openedLinks.slice(1))
+      .toEqual([expect.stringMatching(/^tel:/), `mailto:${email}`]);
   } finally {
     app.minimumVersion = minimumVersion;
   }

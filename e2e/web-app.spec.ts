@@ -63,22 +63,26 @@ async function untilKept(page, url: string) {
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('an offline start works after a first visit that lost its connection', { tag: '@web' }, async ({ device, page, demo, network }) => {
-    const scripts = () => network.requests.filter((request) => request.includes('/chunk-')).length;
-    await device.launch();
-    await expect.poll(() => network.requests).toContainEqual(expect.stringContaining('/ngsw.json'));
-    const before = scripts();
-    await expect.poll(scripts, { intervals: [5], timeout: 90_000 }).toBeGreaterThan(before + 30);
-    await device.setNetwork('offline');
-    const state = () => page.evaluate(async () => (await fetch('/ngsw/state')).text());
-    await expect.poll(state).not.toContain('Driver state: NORMAL');
+  test(
+    'an offline start works after a first visit that lost its connection',
+    { tag: '@web' },
+    async ({ device, page, demo, network }) => {
+      const scripts = () => network.requests.filter((request) => request.includes('/chunk-')).length;
+      await device.launch();
+      await expect.poll(() => network.requests).toContainEqual(expect.stringContaining('/ngsw.json'));
+      const before = scripts();
+      await expect.poll(scripts, { intervals: [5], timeout: 90_000 }).toBeGreaterThan(before + 30);
+      await device.setNetwork('offline');
+      const state = () => page.evaluate(async () => (await fetch('/ngsw/state')).text());
+      await expect.poll(state).not.toContain('Driver state: NORMAL');
 
-    await device.setNetwork('online');
-    await untilKept(page, demo.url);
-    await device.setNetwork('offline');
-    await device.restart('/more/contact');
-    await expect(heading(page, 'Contact')).toBeVisible();
-  });
+      await device.setNetwork('online');
+      await untilKept(page, demo.url);
+      await device.setNetwork('offline');
+      await device.restart('/more/contact');
+      await expect(heading(page, 'Contact')).toBeVisible();
+    },
+  );
 
   test(
     'the browser build opens offline, with screens it never showed',

@@ -28,14 +28,16 @@ async function launch(demo) {
   const build = new PhoneBuild(demo.context.operator, demo.url);
   const folder = await mkdtemp(join(tmpdir(), 'telecare-webkit-'));
   await cp(APP_DIR, folder, { recursive: true });
-  for (const file of ['index.html', 'logo.svg']) await writeFile(join(folder, file), (await build.read(file, false))!);
+  for (const file of ['index.html', 'logo.svg'])
+    await writeFile(join(folder, file), (await build.read(file, false))!);
   const view = new WebKitView(folder);
   onTestFinished(() => view.close().then(() => rm(folder, { recursive: true })));
 
   const bridge = new Bridge(view, 'ios', ORIGIN);
   const app = new AppPlugin(bridge, { info: build.info, background: async () => undefined });
   const preferences = new PreferencesPlugin();
-  for (const [key, value] of (await presetStorage(demo.url, { language: 'en' })).preferences) preferences.values.set(key, value);
+  for (const [key, value] of (await presetStorage(demo.url, { language: 'en' })).preferences)
+    preferences.values.set(key, value);
   await bridge.install([
     app,
     preferences,
@@ -57,38 +59,54 @@ function reach({ selector, text = '', tap, fill }) {
     (each) => each.getClientRects().length > 0 && each.textContent.includes(text),
   );
   if (tap) element?.click();
-  if (element && fill) Object.assign(element, { value: fill }).dispatchEvent(new Event('input', { bubbles: true }));
+  if (element && fill)
+    Object.assign(element, { value: fill }).dispatchEvent(new Event('input', { bubbles: true }));
   return Boolean(element);
 }
 
-test.skipIf(!findProgram('gjs') || !findProgram('xvfb-run'))('in WebKit, a customer signs in, pays and opens each tab', async () => {
-  const demo = await startDemo({ port: 0 });
-  onTestFinished(() => demo.close());
-  const customer = await addCustomer(demo.context);
-  await addBill(demo.context, customer);
-  const { view, bridge, app } = await launch(demo);
-  const until = (selector: string, options = {}) =>
-    expect
-.poll(async () => (await view.evaluate(reach, { selector, ...options })) || [...view.errors, await view.evaluate(() => document.body.innerText)], { message: selector })
-.toBe(true);
+test.skipIf(!findProgram('gjs') || !findProgram('xvfb-run'))(
+  'in WebKit, a customer signs in, pays and opens each tab',
+  async () => {
+    const demo = await startDemo({ port: 0 });
+    onTestFinished(() => demo.close());
+    const customer = await addCustomer(demo.context);
+    await addBill(demo.context, customer);
+    const { view, bridge, app } = await launch(demo);
+    const until = (selector: string, options = {}) =>
+      expect
+        .poll(
+          async () =>
+            (await view.evaluate(reach, { selector, ...options })) || [
+              ...view.errors,
+              await view.evaluate(() => document.body.innerText),
+            ],
+          { message: selector },
+        )
+        .toBe(true);
 
-  await until('input[autocomplete="username"]', { fill: customer.username });
-  await until('input[type="password"]', { fill: customer.password });
-  await until('ion-button', { text: 'Sign in', tap: true });
-  await until(`${SCREEN} ion-button`, { text: 'Pay €16.10', tap: true });
+    await until('input[autocomplete="username"]', { fill: customer.username });
+    await until('input[type="password"]', { fill: customer.password });
+    await until('ion-button', { text: 'Sign in', tap: true });
+    await until(`${SCREEN} ion-button`, { text: 'Pay €16.10', tap: true });
 
-  await expect.poll(() => bridge.calls('Browser.open')).toHaveLength(1);
-  const [{ url }] = bridge.calls('Browser.open');
-  await fetch(url, { method: 'POST', body: new URLSearchParams({ status: 'paid' }), redirect: 'manual' });
-  await app.setActive(false);
-  await app.setActive(true);
-  await until(`${SCREEN} app-bill-console .lamp`, { text: 'Paid' });
+    await expect.poll(() => bridge.calls('Browser.open')).toHaveLength(1);
+    const [{ url }] = bridge.calls('Browser.open');
+    await fetch(url, { method: 'POST', body: new URLSearchParams({ status: 'paid' }), redirect: 'manual' });
+    await app.setActive(false);
+    await app.setActive(true);
+    await until(`${SCREEN} app-bill-console .lamp`, { text: 'Paid' });
 
-  const tabs = { Find: 'app-place-row', TV: 'app-channel-row', Help: 'a[href^="/help/faqs"]', More: 'a[href="/more/settings"]' };
-  for (const [text, shows] of Object.entries(tabs)) {
-    await until('ion-tab-button', { text, tap: true });
-    await until(`${SCREEN} ${shows}`);
-  }
-  expect(await view.evaluate(() => [location.href, isSecureContext])).toEqual([`${ORIGIN}/more`, true]);
-  expect(view.errors).toEqual([]);
-});
+    const tabs = {
+      Find: 'app-place-row',
+      TV: 'app-channel-row',
+      Help: 'a[href^="/help/faqs"]',
+      More: 'a[href="/more/settings"]',
+    };
+    for (const [text, shows] of Object.entries(tabs)) {
+      await until('ion-tab-button', { text, tap: true });
+      await until(`${SCREEN} ${shows}`);
+    }
+    expect(await view.evaluate(() => [location.href, isSecureContext])).toEqual([`${ORIGIN}/more`, true]);
+    expect(view.errors).toEqual([]);
+  },
+);

@@ -19,6 +19,7 @@ const USAGE_TEXTS = Object.entries({
   NSMicrophoneUsageDescription: 'microphoneUse',
   NSPhotoLibraryUsageDescription: 'photosUse',
   NSPhotoLibraryAddUsageDescription: 'savePhotosUse',
+  NSFaceIDUsageDescription: 'faceIdUse',
 } as const);
 // For Preferences and Filesystem.
 const API_REASONS = { UserDefaults: 'CA92.1', FileTimestamp: 'C617.1' };
@@ -70,14 +71,18 @@ async function updatePlist(name: string, entries: plist.PlistObject): Promise<vo
 }
 
 async function translateUsageTexts(objects: XcodeObjects, languages: (keyof typeof TEXTS)[]): Promise<void> {
-  const localizationsOf = (text: keyof typeof TEXTS.en): object => Object.fromEntries(
-    languages.map((language) => [
-      language,
-      { stringUnit: { state: 'translated', value: TEXTS[language][text] } },
-    ]),
-  );
+  const localizationsOf = (text: keyof typeof TEXTS.en): object =>
+    Object.fromEntries(
+      languages.map((language) => [
+        language,
+        { stringUnit: { state: 'translated', value: TEXTS[language][text] } },
+      ]),
+    );
   const strings = Object.fromEntries(
-    USAGE_TEXTS.map(([key, text]) => [key, { extractionState: 'manual', localizations: localizationsOf(text) }]),
+    USAGE_TEXTS.map(([key, text]) => [
+      key,
+      { extractionState: 'manual', localizations: localizationsOf(text) },
+    ]),
   );
   await put(
     `${APP}/InfoPlist.xcstrings`,

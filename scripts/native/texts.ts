@@ -6,6 +6,7 @@ export const TEXTS = {
     microphoneUse: 'The microphone records the sound of a video that you attach to an e-mail.',
     photosUse: 'You can choose photos to attach to an e-mail.',
     savePhotosUse: 'You can save a picture from an e-mail to your photos.',
+    faceIdUse: 'Face ID unlocks the app, if you turn its lock on.',
     unopened: 'The app could not open this screen.',
     startAgain: 'Start again',
     oldWebView: 'This app needs a newer “Android System WebView”. Please update it in the Play Store.',
@@ -17,6 +18,7 @@ export const TEXTS = {
     microphoneUse: 'Das Mikrofon nimmt den Ton eines Videos auf, das Sie einer E-Mail anhängen.',
     photosUse: 'Sie können Fotos als Anhang für eine E-Mail auswählen.',
     savePhotosUse: 'Sie können ein Bild aus einer E-Mail in Ihren Fotos sichern.',
+    faceIdUse: 'Face ID entsperrt die App, wenn Sie die Sperre einschalten.',
     unopened: 'Die App konnte diese Seite nicht öffnen.',
     startAgain: 'Neu starten',
     oldWebView:

@@ -18,7 +18,8 @@ const missing = [
   !canMountDisk() && 'the test of a full disk, for want of unshare and user namespaces',
   !(findProgram('postfix') && process.getuid?.() === 0) &&
     'the mail tests on Postfix, for want of postfix or of root',
-  !(findProgram('gjs') && findProgram('xvfb-run')) && 'the run in WebKitGTK, for want of gjs, WebKitGTK and xvfb',
+  !(findProgram('gjs') && findProgram('xvfb-run')) &&
+    'the run in WebKitGTK, for want of gjs, WebKitGTK and xvfb',
   !findNewNode() && 'the tests of the native projects, for want of Node 22 or newer (TEST_NEW_NODE)',
 ].filter((suite) => suite !== false);
 

@@ -147,7 +147,8 @@ export class Phone extends Device {
   /** Lets the page reach under the system bars, as Capacitor does from Android 15, until the app restarts. */
   async extendUnderBars() {
     await this.page.evaluate(() => {
-      for (const side of ['top', 'bottom']) document.documentElement.style.setProperty(`--safe-area-inset-${side}`, '24px');
+      for (const side of ['top', 'bottom'])
+        document.documentElement.style.setProperty(`--safe-area-inset-${side}`, '24px');
     });
   }
 

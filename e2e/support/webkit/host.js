@@ -32,7 +32,13 @@ window.show_all();
 const COMMANDS = {
   beforeEachPage: (source) =>
     scripts.add_script(
-      new WebKit.UserScript(source, WebKit.UserContentInjectedFrames.TOP_FRAME, WebKit.UserScriptInjectionTime.START, null, null),
+      new WebKit.UserScript(
+        source,
+        WebKit.UserContentInjectedFrames.TOP_FRAME,
+        WebKit.UserScriptInjectionTime.START,
+        null,
+        null,
+      ),
     ),
   open: (url) => view.load_uri(url),
   run: (source) => view.evaluate_javascript(source, -1, null, null, null, null),

@@ -20,7 +20,10 @@ export class WebKitView {
     // There is no graphics card, and no session bus to find a screen reader on.
     const env = { ...process.env, WEBKIT_DISABLE_COMPOSITING_MODE: '1', NO_AT_BRIDGE: '1' };
     this.host = spawn('xvfb-run', command, { env, stdio: ['pipe', 'pipe', 'ignore'] });
-    createInterface(this.host.stdout).on('line', (line) => line.startsWith('{') && this.receive(JSON.parse(line)));
+    createInterface(this.host.stdout).on(
+      'line',
+      (line) => line.startsWith('{') && this.receive(JSON.parse(line)),
+    );
     // The bridge puts its own `webkit` in the place of the real one.
     this.addInitScript(`
       globalThis.testHandler = webkit.messageHandlers.test;
@@ -46,7 +49,10 @@ export class WebKitView {
     const loaded = new Promise((resolve) => this.waiting.set(0, resolve));
     this.addInitScript(`addEventListener('load', () => ${POST}({ id: 0 }));`);
     this.send('open', url);
-    await Promise.race([loaded, once(this.host, 'exit').then(() => Promise.reject(new Error('WebKit did not start.')))]);
+    await Promise.race([
+      loaded,
+      once(this.host, 'exit').then(() => Promise.reject(new Error('WebKit did not start.'))),
+    ]);
   }
 
   async evaluate(script, argument?: unknown) {

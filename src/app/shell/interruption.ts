@@ -42,7 +42,9 @@ import { closeOverlays } from './overlays';
         <p class="quiet small">{{ 'shell.update.help' | t }}</p>
         <div class="actions">
           <ion-button fill="outline" size="small" [href]="dial">{{ contacts.phone }}</ion-button>
-          <ion-button fill="outline" size="small" [href]="'mailto:' + contacts.email">{{ contacts.email }}</ion-button>
+          <ion-button fill="outline" size="small" [href]="'mailto:' + contacts.email">{{
+            contacts.email
+          }}</ion-button>
         </div>
       </app-empty>
     } @else {

@@ -12,7 +12,8 @@ const STYLES = { light: SystemBarsStyle.Light, dark: SystemBarsStyle.Dark };
 export function matchSystemBars(top: Ground, bottom: Ground): () => void {
   if (!isPhone()) return () => undefined;
   const insets = document.body.appendChild(document.createElement('div'));
-  insets.style.cssText = 'position: fixed; box-sizing: content-box; padding: var(--safe-top) 1px var(--safe-bottom)';
+  insets.style.cssText =
+    'position: fixed; box-sizing: content-box; padding: var(--safe-top) 1px var(--safe-bottom)';
   insets.style.visibility = 'hidden';
   const observer = new ResizeObserver(() => {
     const { paddingTop, paddingBottom } = getComputedStyle(insets);

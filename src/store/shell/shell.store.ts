@@ -38,7 +38,8 @@ export class ShellStore {
   constructor() {
     this.darkQuery.addEventListener('change', ({ matches }) => this.systemIsDark.set(matches));
     effect((onCleanup) => {
-      if (this.started()) onCleanup(matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme()));
+      if (this.started())
+        onCleanup(matchSystemBars(this.theme(), this.tabBarShows() ? 'dark' : this.theme()));
     });
     inject(WAKE_UPS).subscribe(() => {
       this.checkIn();

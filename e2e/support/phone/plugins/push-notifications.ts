@@ -58,7 +58,13 @@ export class PushNotificationsPlugin {
     if (notification && (!inForeground || presented)) {
       const silent = !this.android && !apns?.payload?.aps?.sound;
       // A tap on Android hands over the data alone, without the notification's title and body.
-      this.centre.show({ kind: 'push', id, ...notification, silent, payload: this.android ? { id, data } : whole });
+      this.centre.show({
+        kind: 'push',
+        id,
+        ...notification,
+        silent,
+        payload: this.android ? { id, data } : whole,
+      });
     }
   }
 
