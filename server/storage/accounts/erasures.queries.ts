@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../database';
 import type { Sql } from '../imports/sql';
-import type { Check } from '../imports/table-shape';
 
 // The operator's exports may list an erased customer for a long time. Only a hash is kept to know them by.
 
@@ -22,7 +21,7 @@ export function ofErasedAccount(accountId: Sql): Sql {
 export const ERASED_REASON = sql`'This row is about a customer who was erased, so it is left out. Take them out of your export.'`;
 
 /** For a kind whose rows name a line that need not be a connection. */
-export const SKIP_ERASED_LINE: Check = {
+export const SKIP_ERASED_LINE = {
   when: sql`${wasErased(sql`s.number`, 'number')} and not exists (select from connections c where c.number = s.number)`,
   reason: ERASED_REASON,
 };
