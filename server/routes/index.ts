@@ -2,9 +2,9 @@ import { detailsRoutes } from './details.routes';
 import { householdRoutes } from './household.routes';
 import { privacyRoutes } from './privacy.routes';
 import { signInRoutes } from './sign-in.routes';
-import type { Routes } from './http/api';
+import { ifOffered, type Routes } from './http/api';
 import { importsRoutes } from './imports.routes';
-import { placesRoutes } from './places.routes';
+import { hotspotsRoutes, shopsRoutes } from './places.routes';
 import { billsRoutes } from './bills.routes';
 import { ledgerRoutes } from './ledger.routes';
 import { paymentsRoutes } from './payments.routes';
@@ -46,25 +46,26 @@ export const ROUTES: readonly Routes[] = [
   staffAppRoutes,
   operationsRoutes,
   importsRoutes,
-  placesRoutes,
+  ifOffered('shops', shopsRoutes),
+  ifOffered('hotspots', hotspotsRoutes),
   billsRoutes,
   ledgerRoutes,
   paymentsRoutes,
   connectionsRoutes,
   servicesRoutes,
   ordersRoutes,
-  usageRoutes,
-  tvRoutes,
+  ifOffered('usage', usageRoutes),
+  ifOffered('tv', tvRoutes),
   faqsRoutes,
   searchesRoutes,
-  forumRoutes,
-  contestsRoutes,
+  ifOffered('forum', forumRoutes),
+  ifOffered('contests', contestsRoutes),
   statusRoutes,
   reportsRoutes,
-  newsRoutes,
+  ifOffered('news', newsRoutes),
   notificationsRoutes,
   pushRoutes,
   unsubscribeRoutes,
-  mailRoutes,
+  ifOffered('mail', mailRoutes),
   webAppRoutes,
 ];

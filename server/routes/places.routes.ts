@@ -5,7 +5,7 @@ import { DAY } from '../utils/durations';
 import type { Routes } from './http/api';
 import { sendPublic } from './http/send-encoded';
 
-export const placesRoutes: Routes = (api, context) => {
+export const shopsRoutes: Routes = (api, context) => {
   api.get(
     '/v1/shops',
     { config: { access: 'public' }, schema: { summary: 'List all shops', response: { 200: listOf(Shop) } } },
@@ -14,7 +14,9 @@ export const placesRoutes: Routes = (api, context) => {
       return sendPublic(context, reply, { content: 'shops', variant: day }, () => listShops(context));
     },
   );
+};
 
+export const hotspotsRoutes: Routes = (api, context) => {
   api.get(
     '/v1/hotspots',
     {

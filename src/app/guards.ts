@@ -1,5 +1,7 @@
 import { inject } from '@angular/core';
-import { Router, type CanActivateFn } from '@angular/router';
+import { Router, type CanActivateFn, type CanMatchFn } from '@angular/router';
+import { BRAND } from '../shared/brand';
+import type { Feature } from '../shared/contract/operator';
 import { SessionStore } from '../store/shell/session.store';
 import { SettingsStore } from '../store/more/settings.store';
 import { returnPath } from '../utils/app-path';
@@ -16,3 +18,8 @@ export const guestsOnly: CanActivateFn = ({ queryParamMap }) =>
 export const welcomed: CanActivateFn = (_route, { url }) =>
   inject(SettingsStore).welcomed.value() ||
   inject(Router).createUrlTree(['/welcome'], { queryParams: { returnUrl: url } });
+
+/** The route exists only if the operator offers one of these. */
+export function offered(...features: Feature[]): CanMatchFn {
+  return () => features.some((feature) => inject(BRAND).features[feature]);
+}

@@ -20,10 +20,10 @@ interface WorkerManifest {
 }
 
 function brandOf(operator: Operator, { apiUrl, native }: Target): Brand {
-  const { name, tagline, currency, timeZone, country, languages, contacts, links, map, hotspots, app } =
+  const { name, tagline, currency, timeZone, country, languages, contacts, links, map, features, app } =
     operator;
   return {
-    ...{ name, tagline, currency, timeZone, country, languages, contacts, links, map, hotspots },
+    ...{ name, tagline, currency, timeZone, country, languages, contacts, links, map, features },
     search: operator.search,
     version: VERSION,
     apiUrl,

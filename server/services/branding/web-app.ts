@@ -9,13 +9,16 @@ import { brandedFiles } from './branded-files';
 
 export const APP_DIR = packagePath('dist/app');
 
-async function loadFiles({ operator }: Context): Promise<Map<string, EncodedBody>> {
+async function loadFiles({ operator, settings }: Context): Promise<Map<string, EncodedBody>> {
   const files = new Map<string, Buffer>();
   for (const entry of await readdir(APP_DIR, { withFileTypes: true })) {
     if (entry.isFile() && !HASHED_FILE.test(entry.name))
       files.set(entry.name, await readFile(join(APP_DIR, entry.name)));
   }
-  for (const [name, content] of await brandedFiles(APP_DIR, operator, { apiUrl: '' }))
+  // A mailbox without a mail server would fail only once the customer had typed a password.
+  const mail = operator.features.mail && settings.MAILBOX_IMAP_URL !== undefined;
+  const offered = { ...operator, features: { ...operator.features, mail } };
+  for (const [name, content] of await brandedFiles(APP_DIR, offered, { apiUrl: '' }))
     files.set(name, content);
   const bodies = new Map<string, EncodedBody>();
   for (const [name, content] of files) bodies.set(name, await encodeBody(content));

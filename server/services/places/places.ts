@@ -4,6 +4,7 @@ import type { Hotspot, Shop } from '../../../src/shared/contract/places';
 import { fold } from '../../../src/utils/fold';
 import { selectHotspots, selectShops } from '../../storage/places/places.queries';
 import type { PlaceRow } from '../../storage/places/places.tables';
+import { found } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import { scheduler } from './shop-hours';
 import { firstPhoneNumber } from './shop-phone';
@@ -53,7 +54,8 @@ export async function listShops({ db, operator, now }: Context): Promise<List<Sh
   return { items };
 }
 
-export async function listHotspots({ db, operator: { hotspots } }: Context): Promise<List<Hotspot>> {
+export async function listHotspots({ db, operator }: Context): Promise<List<Hotspot>> {
+  const hotspots = found(operator.hotspots);
   const rows = await selectHotspots(db);
   const show = placeShower(rows);
   return {

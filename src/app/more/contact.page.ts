@@ -60,6 +60,6 @@ export class ContactPage {
   protected readonly sites = [
     { name: '', url: this.contacts.website, icon: globe },
     ...this.contacts.social.map((profile) => ({ ...profile, icon: users })),
-    { ...this.contacts.video, icon: circlePlay },
+    ...(this.contacts.video ? [{ ...this.contacts.video, icon: circlePlay }] : []),
   ];
 }

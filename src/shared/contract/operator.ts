@@ -24,116 +24,141 @@ function isTimeZone(timeZone: string): boolean {
 
 export const TimeZone = z.string().refine(isTimeZone, 'Expected a time zone such as Europe/Berlin');
 
-/** `operator.json`: everything about an operator that is not a secret. */
-export const Operator = z.strictObject({
-  name: Name,
-  tagline: Translated.default({}),
-  /** A square SVG: its markup, or a path from this file. It is drawn on graphite. */
-  logo: z.string().min(1),
-  colours: z.strictObject({ brand: Colour }),
-  currency: z
-    .string()
-    .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'Expected a code such as EUR'),
-  timeZone: TimeZone,
-  /** Decides public holidays, and the region of date and number formats. */
-  country: z.string().regex(/^[A-Z]{2}$/, 'Expected a code such as DE'),
-  /** The first is the default. */
-  languages: z.tuple([Language], Language),
-  postalAddress: z.array(Name).max(6).default([]),
-  contacts: z.strictObject({
-    phone: z.string().regex(/^\+?[\d ()/.-]{3,30}$/, 'Expected a phone number'),
-    email: z.email(),
-    website: WebUrl,
-    social: z.array(NamedLink).max(6),
-    video: NamedLink,
-  }),
-  links: z.strictObject({ privacyPolicy: WebUrl, deletionRequest: WebUrl }),
-  app: z.strictObject({
-    id: z.string().regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'Expected an id such as com.operator.care'),
-    urlScheme: z.string().regex(/^[a-z][a-z0-9.-]+$/, 'Expected a scheme such as myoperator'),
-    /** Where the phone builds find the server. */
-    apiUrl: z.url({ protocol: /^https$/ }),
-    buildNumber: z.int().positive().default(1),
-    minimumVersion: Version.default('1.0.0'),
-    stores: z.strictObject({ android: WebUrl.optional(), ios: WebUrl.optional() }).default({}),
-    /** Paths from this file to `google-services.json` and `GoogleService-Info.plist`. */
-    firebase: z.strictObject({ android: z.string().optional(), ios: z.string().optional() }).default({}),
-  }),
-  map: z
-    .strictObject({
-      tileUrl: z.string().regex(/^https?:\/\/.*\{z\}/, 'Expected an address with {z}, {x} and {y}'),
-      attribution: z.string().min(1),
-      maxZoom: z.int().min(1).max(22).default(19),
-    })
-    .optional(),
-  hotspots: z.strictObject({ ssid: Name, loginUrl: WebUrl }),
-  payments: z
-    .strictObject({
-      /** Mollie's method ids. Slow ones, such as bank transfer, hold a bill in `processing` for days. */
-      methods: z.array(z.string().min(1)).min(1).default(['creditcard', 'ideal', 'bancontact']),
-      /** For a bill that names no due date: the days from its issue. */
-      termDays: z.int().min(0).max(365).default(14),
-    })
-    .prefault({}),
-  notifications: z
-    .strictObject({
-      /** Off by default, since many billing systems send their own. */
-      billEmails: z.boolean().default(false),
-      /** Only security is pushed in these hours. The same time twice turns them off. */
-      quietHours: z
-        .strictObject({ from: TimeOfDay, until: TimeOfDay })
-        .default({ from: '21:00', until: '08:00' }),
-    })
-    .prefault({}),
-  support: z
-    .strictObject({
-      /** When messages are answered, such as "Mo-Fr 08:00-20:00; PH off". Without it the app promises no time. */
-      hours: z.string().max(500).optional(),
-      /** Counted within those hours. */
-      answerWithinHours: z.number().positive().max(40).default(4),
-      /** So many customers of one area who report a fault within so many minutes suggest an outage. */
-      bunch: z
-        .strictObject({ customers: z.int().min(2).default(5), minutes: z.int().min(1).max(1440).default(60) })
-        .prefault({}),
-    })
-    .prefault({}),
-  tv: z
-    .strictObject({
-      /** Which of a programme's titles to take. Defaults to `languages`. */
-      languageOrder: z.array(z.string()).optional(),
-      sportWords: z.array(Name).default(SPORT_WORDS),
-      /** For times that the scheduled feed writes without a zone. XMLTV's default is UTC. */
-      feedTimeZone: TimeZone.optional(),
-      /** By the feed's channel id. */
-      channelNumbers: z.record(z.string(), z.int().positive()).default({}),
-    })
-    .prefault({}),
-  search: z
-    .strictObject({
-      /** Groups of words or phrases, any of which finds the others in every search but mail's. */
-      synonyms: z.array(z.array(Name).min(2).max(12)).max(200).default([]),
-    })
-    .prefault({}),
-  staff: z
-    .strictObject({
-      /** The most that a role may refund of one payment, in `currency`. An admin has no ceiling unless given one. */
-      refundCeilings: z
-        .strictObject({
-          agent: Decimal.default('25'),
-          billing: Decimal.default('500'),
-          admin: Decimal.optional(),
-        })
-        .prefault({}),
-    })
-    .prefault({}),
-  forum: z
-    .strictObject({
-      /** Replaces the built-in forum terms. */
-      terms: Translated.default({}),
-      blockedWords: z.array(Name).default([]),
-    })
-    .prefault({}),
+const on = z.boolean().default(true);
+
+/** What the operator offers. A feature that is off has no tab, row, permission prompt or route. */
+const Features = z.strictObject({
+  shops: on,
+  /** Also off without `hotspots`. */
+  hotspots: on,
+  tv: on,
+  usage: on,
+  forum: on,
+  contests: on,
+  news: on,
+  mail: on,
 });
+export type Feature = keyof z.infer<typeof Features>;
+
+/** `operator.json`: everything about an operator that is not a secret. */
+export const Operator = z
+  .strictObject({
+    name: Name,
+    tagline: Translated.default({}),
+    /** A square SVG: its markup, or a path from this file. It is drawn on graphite. */
+    logo: z.string().min(1),
+    colours: z.strictObject({ brand: Colour }),
+    currency: z
+      .string()
+      .refine((code) => Intl.supportedValuesOf('currency').includes(code), 'Expected a code such as EUR'),
+    timeZone: TimeZone,
+    /** Decides public holidays, and the region of date and number formats. */
+    country: z.string().regex(/^[A-Z]{2}$/, 'Expected a code such as DE'),
+    /** The first is the default. */
+    languages: z.tuple([Language], Language),
+    postalAddress: z.array(Name).max(6).default([]),
+    contacts: z.strictObject({
+      phone: z.string().regex(/^\+?[\d ()/.-]{3,30}$/, 'Expected a phone number'),
+      email: z.email(),
+      website: WebUrl,
+      social: z.array(NamedLink).max(6).default([]),
+      video: NamedLink.optional(),
+    }),
+    links: z.strictObject({ privacyPolicy: WebUrl, deletionRequest: WebUrl }),
+    app: z.strictObject({
+      id: z.string().regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/, 'Expected an id such as com.operator.care'),
+      urlScheme: z.string().regex(/^[a-z][a-z0-9.-]+$/, 'Expected a scheme such as myoperator'),
+      /** Where the phone builds find the server. */
+      apiUrl: z.url({ protocol: /^https$/ }),
+      buildNumber: z.int().positive().default(1),
+      minimumVersion: Version.default('1.0.0'),
+      stores: z.strictObject({ android: WebUrl.optional(), ios: WebUrl.optional() }).default({}),
+      /** Paths from this file to `google-services.json` and `GoogleService-Info.plist`. */
+      firebase: z.strictObject({ android: z.string().optional(), ios: z.string().optional() }).default({}),
+    }),
+    map: z
+      .strictObject({
+        tileUrl: z.string().regex(/^https?:\/\/.*\{z\}/, 'Expected an address with {z}, {x} and {y}'),
+        attribution: z.string().min(1),
+        maxZoom: z.int().min(1).max(22).default(19),
+      })
+      .optional(),
+    features: Features.prefault({}),
+    hotspots: z.strictObject({ ssid: Name, loginUrl: WebUrl }).optional(),
+    payments: z
+      .strictObject({
+        /** Mollie's method ids. Slow ones, such as bank transfer, hold a bill in `processing` for days. */
+        methods: z.array(z.string().min(1)).min(1).default(['creditcard', 'ideal', 'bancontact']),
+        /** For a bill that names no due date: the days from its issue. */
+        termDays: z.int().min(0).max(365).default(14),
+      })
+      .prefault({}),
+    notifications: z
+      .strictObject({
+        /** Off by default, since many billing systems send their own. */
+        billEmails: z.boolean().default(false),
+        /** Only security is pushed in these hours. The same time twice turns them off. */
+        quietHours: z
+          .strictObject({ from: TimeOfDay, until: TimeOfDay })
+          .default({ from: '21:00', until: '08:00' }),
+      })
+      .prefault({}),
+    support: z
+      .strictObject({
+        /** When messages are answered, such as "Mo-Fr 08:00-20:00; PH off". Without it the app promises no time. */
+        hours: z.string().max(500).optional(),
+        /** Counted within those hours. */
+        answerWithinHours: z.number().positive().max(40).default(4),
+        /** So many customers of one area who report a fault within so many minutes suggest an outage. */
+        bunch: z
+          .strictObject({
+            customers: z.int().min(2).default(5),
+            minutes: z.int().min(1).max(1440).default(60),
+          })
+          .prefault({}),
+      })
+      .prefault({}),
+    tv: z
+      .strictObject({
+        /** Which of a programme's titles to take. Defaults to `languages`. */
+        languageOrder: z.array(z.string()).optional(),
+        sportWords: z.array(Name).default(SPORT_WORDS),
+        /** For times that the scheduled feed writes without a zone. XMLTV's default is UTC. */
+        feedTimeZone: TimeZone.optional(),
+        /** By the feed's channel id. */
+        channelNumbers: z.record(z.string(), z.int().positive()).default({}),
+      })
+      .prefault({}),
+    search: z
+      .strictObject({
+        /** Groups of words or phrases, any of which finds the others in every search but mail's. */
+        synonyms: z.array(z.array(Name).min(2).max(12)).max(200).default([]),
+      })
+      .prefault({}),
+    staff: z
+      .strictObject({
+        /** The most that a role may refund of one payment, in `currency`. An admin has no ceiling unless given one. */
+        refundCeilings: z
+          .strictObject({
+            agent: Decimal.default('25'),
+            billing: Decimal.default('500'),
+            admin: Decimal.optional(),
+          })
+          .prefault({}),
+      })
+      .prefault({}),
+    forum: z
+      .strictObject({
+        /** Replaces the built-in forum terms. */
+        terms: Translated.default({}),
+        blockedWords: z.array(Name).default([]),
+      })
+      .prefault({}),
+  })
+  .overwrite((operator) => ({
+    ...operator,
+    features: { ...operator.features, hotspots: operator.features.hotspots && !!operator.hotspots },
+  }));
 export type Operator = z.infer<typeof Operator>;
 
 /** What the app needs of the operator before its first request. It is written into `index.html`. */
@@ -148,7 +173,7 @@ export type Brand = Pick<
   | 'contacts'
   | 'links'
   | 'map'
-  | 'hotspots'
+  | 'features'
   | 'search'
 > & {
   version: string;
