@@ -188,6 +188,28 @@ test('a long list is whole offline, and is not written again while it has not ch
   await expect(page.getByRole('alert')).toContainText('No connection');
 });
 
+test('places that version 1.0.0 saved open offline, and are searched by the new rule', async ({
+  phone,
+  page,
+}) => {
+  const items = [
+    { ...site('Old pier', 'Köln', 0), id: 'old', lat: 50.9, lng: 7, address: '', text: 'old pier koln ' },
+  ];
+  const save = (name, value) =>
+    phone.filesystem.files.set(
+      `LIBRARY_NO_CLOUD/cache/${name}~2Fhotspots.a.json`,
+      Buffer.from(JSON.stringify({ version: 1, value })),
+    );
+  phone.filesystem.folders.add('LIBRARY_NO_CLOUD/cache');
+  save('places', { etag: '"old"', locale: 'en-DE', items });
+  save('first-places', { fetchedAt: +now, value: { count: 1, items } });
+  await phone.setNetwork('offline');
+  await phone.launch('/find');
+  await choose(page, 'Hotspots');
+  await page.getByRole('searchbox').fill('koeln');
+  await expect(rows(page)).toHaveText([/Old pier/]);
+});
+
 test('a long closure gives the day of reopening, and Open now says that all are closed', async ({
   phone,
   page,

@@ -220,7 +220,7 @@ test('search finds a channel and a misspelt film, which has a price and a way to
 }) => {
   await phone.launch('/tv/search');
   await page.getByRole('searchbox').fill('kanal nord');
-  await expect(page.getByRole('link', { name: /^\d+ Kanal Nord/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: /^\d+ Kanal Nord On now/ })).toBeVisible();
   await shot('tv-search-channel');
   await page.getByRole('searchbox').fill('wolf witner');
   await page.getByRole('link', { name: /^Wolf Winter.*€3\.99/ }).click();

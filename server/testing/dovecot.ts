@@ -1,5 +1,5 @@
 // Free of Vitest, so that the benchmarks can use it too.
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { chmod, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
@@ -84,7 +84,7 @@ ${extra}
 `;
 }
 
-export async function greets(port: number): Promise<boolean> {
+async function greets(port: number): Promise<boolean> {
   const socket = connect(port, '127.0.0.1');
   try {
     await once(socket, 'data', { signal: AbortSignal.timeout(5000) });
@@ -94,6 +94,16 @@ export async function greets(port: number): Promise<boolean> {
   } finally {
     socket.destroy();
   }
+}
+
+/** False when the program ends first, or takes over a minute and a half. */
+export async function comesUp(child: ChildProcess, port: number): Promise<boolean> {
+  const giveUpAt = Date.now() + 90_000;
+  while (!(await greets(port))) {
+    if (child.exitCode !== null || Date.now() > giveUpAt) return false;
+    await sleep(25);
+  }
+  return true;
 }
 
 /** A Dovecot 2.3 of its own on a free loopback port, with no folder but Inbox. `extra` adds to its configuration, and `first` goes before its password check. */
@@ -124,14 +134,10 @@ export async function startDovecot(extra = '', first = ''): Promise<Dovecot> {
     await rm(folder, { recursive: true, force: true, maxRetries: 5 });
   }
 
-  const giveUpAt = Date.now() + 60_000;
-  while (!(await greets(port))) {
-    if (child.exitCode !== null || Date.now() > giveUpAt) {
-      const reason = complaints + (await log());
-      await close();
-      throw new Error(`Dovecot did not start: ${reason}`);
-    }
-    await sleep(25);
+  if (!(await comesUp(child, port))) {
+    const reason = complaints + (await log());
+    await close();
+    throw new Error(`Dovecot did not start: ${reason}`);
   }
 
   return {

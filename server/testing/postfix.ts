@@ -4,8 +4,7 @@ import { existsSync } from 'node:fs';
 import { chmod, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { greets, type Dovecot } from './dovecot';
+import { comesUp, type Dovecot } from './dovecot';
 import { freePort } from './free-port';
 
 const POSTFIX = '/usr/sbin/postfix';
@@ -102,14 +101,10 @@ export async function startPostfix(setup: Setup): Promise<Postfix> {
     await rm(folder, { recursive: true, force: true, maxRetries: 5 });
   }
 
-  const giveUpAt = Date.now() + 90_000;
-  while (!(await greets(port))) {
-    if (child.exitCode !== null || Date.now() > giveUpAt) {
-      const reason = await log();
-      await close();
-      throw new Error(`Postfix did not start: ${reason}`);
-    }
-    await sleep(50);
+  if (!(await comesUp(child, port))) {
+    const reason = await log();
+    await close();
+    throw new Error(`Postfix did not start: ${reason}`);
   }
   return { url: `smtp://127.0.0.1:${port}`, log, close };
 }

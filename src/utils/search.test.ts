@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Search, searchText, searchWordsOf } from './search';
-import { couldMean } from './typos';
+import { couldMean, surePartsOf } from './typos';
 
 const TEXTS = [
   'München, Beispielstraße 2',
@@ -63,3 +63,10 @@ test.each([
   ['sim', 'sms', false],
   ['10115', '10117', false],
 ])('"%s" for "%s" is %s', (typed, word, expected) => expect(couldMean(typed, word)).toBe(expected));
+
+test('a word that could be meant holds one of the sure parts', () => {
+  const word = fc.string({ unit: fc.constantFrom('a', 'b'), minLength: 3, maxLength: 10 });
+  const check = (typed, meant) =>
+    !couldMean(typed, meant) || surePartsOf(typed).some((part) => meant.includes(part));
+  fc.assert(fc.property(word, word, check), { seed: 1, numRuns: 5000 });
+});

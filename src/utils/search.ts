@@ -1,5 +1,5 @@
 import { fold } from './fold';
-import { couldMean } from './typos';
+import { couldMean, surePartsOf } from './typos';
 import { queryWordsOf, wordsOf } from './words';
 
 /** Groups of words or phrases that mean the same, from `operator.json`. */
@@ -82,11 +82,15 @@ function holding(word: string): TextTest {
 
 function holdingNearly(word: string): TextTest {
   const holds = holding(word);
-  return (text) =>
-    holds(text) ||
-    text
-      .split(' ')
-      .some((each, at, all) => couldMean(word, each) || couldMean(word, each + (all[at + 1] ?? '')));
+  // Spares most texts the comparison of each word, which would show at every keystroke in a long list.
+  const hint = new RegExp(
+    surePartsOf(word)
+      .map((part) => part.split('').join(' ?'))
+      .join('|'),
+  );
+  const isMeant = (each: string, at: number, all: string[]): boolean =>
+    couldMean(word, each) || couldMean(word, each + (all[at + 1] ?? ''));
+  return (text) => holds(text) || (hint.test(text) && text.split(' ').some(isMeant));
 }
 
 function testOf(terms: readonly Term[], testTyped: (word: string) => TextTest): TextTest {

@@ -27,3 +27,13 @@ function isWithin(a: string, b: string, slips: number): boolean {
 export function couldMean(typed: string, word: string): boolean {
   return isWithin(typed, word, allowedSlips(typed));
 }
+
+/**
+ * Parts of `typed`, of which every word that it could mean holds at least one. There is one more part
+ * than slips, and a letter is left out between parts, so that not even a swap can spoil two.
+ */
+export function surePartsOf(typed: string): string[] {
+  const count = allowedSlips(typed) + 1;
+  const cut = (index: number): number => Math.round((index * (typed.length + 1)) / count);
+  return Array.from({ length: count }, (_, index) => typed.slice(cut(index), cut(index + 1) - 1));
+}

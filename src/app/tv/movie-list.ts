@@ -17,13 +17,11 @@ import { movieLink } from './tv-links';
         <app-picture class="poster" [src]="movie.posterUrl" [name]="movie.title" />
         <a class="row-main" [routerLink]="link(movie.id)">
           <span class="row-title">{{ movie.title }}</span>
+          @if (movie.price && movie.currency) {
+            <span class="figure small">{{ movie.price | money: movie.currency }}</span>
+          }
           <span class="row-sub" data-truncates>{{ movie.synopsis }}</span>
-          <span class="cluster">
-            <app-availability [from]="movie.availableFrom" />
-            @if (movie.price && movie.currency) {
-              <span class="figure small">{{ movie.price | money: movie.currency }}</span>
-            }
-          </span>
+          <app-availability [from]="movie.availableFrom" />
         </a>
         <app-favourite-star [item]="{ kind: 'movie', id: movie.id, name: movie.title }" />
       </div>
@@ -46,7 +44,7 @@ import { movieLink } from './tv-links';
       display: -webkit-box;
       white-space: normal;
       -webkit-box-orient: vertical;
-      -webkit-line-clamp: 3;
+      -webkit-line-clamp: 2;
     }
     app-favourite-star {
       margin-inline-start: -14px;

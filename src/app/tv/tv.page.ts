@@ -62,11 +62,12 @@ type View = (typeof VIEWS)[number];
     }
     .icon-btn {
       --icon-size: 22px;
+      --overflow: visible;
     }
     .badge {
       position: absolute;
-      top: 2px;
-      left: 22px;
+      top: -7px;
+      right: -9px;
       font-size: 11px;
     }
   `,

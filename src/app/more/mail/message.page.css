@@ -39,6 +39,10 @@ dt {
   margin: 0 -12px -12px;
 }
 
+.under-header:not(:last-child) {
+  margin-inline-end: 12px;
+}
+
 .body {
   border-block: 1px solid var(--hairline);
   background: var(--surface);
