@@ -152,6 +152,7 @@ describe('a billing export', () => {
   test('says once when our PDF cannot print its script', async () => {
     const { warnings } = await load('@\n#R-1,Συνδρομή,1.00\n#R-1,光纤,2.00\n#R-1,ألياف,3.00');
     expect(warnings).toEqual([{ row: 3, reason: expect.stringContaining('cannot print "光"') }]);
+    expect((await load('username,name\nk1,山田', {}, 'customers')).notes.join()).toContain('cannot print');
   });
 
   test('is matched by sight, and then read by a saved preset', async () => {

@@ -136,8 +136,8 @@ describe('importing', () => {
   });
 
   test('imports at the same time take turns, and each applies whole', async () => {
-    const reports = await Promise.all(['A', 'B', 'C', 'D'].map((name) => people(many(300, name))));
-    expect(reports.map(({ added }) => added).sort()).toEqual([0, 0, 0, 300]);
+    const results = await Promise.all(['A', 'B', 'C', 'D'].map((name) => people(many(300, name))));
+    expect(results.map(({ added }) => added).sort()).toEqual([0, 0, 0, 300]);
     expect(new Set((await names()).map((entry) => entry.split(',')[1])).size).toBe(1);
   });
 

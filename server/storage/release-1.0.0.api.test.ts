@@ -10,6 +10,7 @@ import { restoreBackup } from '../services/operations/restore';
 import { createTestDatabase, onPostgres } from '../testing/test-database';
 import { startTestServer } from '../testing/test-server';
 import { sha256 } from '../utils/tokens';
+import { openDatabase } from './database';
 import { MIGRATIONS } from './migrations';
 
 // What 1.0.0 stored for a made-up operator. It must open whole in every later release.
@@ -74,3 +75,33 @@ test('what 1.0.0 stored on the server opens whole', async () => {
   }
   expect(statuses).toEqual([422, 200, 200]);
 }, 180_000);
+
+test('a balance that a bill of 1.0.0 carries is no longer taken for a charge', async () => {
+  const postgres = onPostgres ? await createTestDatabase() : undefined;
+  const { db } = await openDatabase(
+    { url: postgres?.url, poolSize: 2, upTo: '016-ledger' },
+    createLogger('silent'),
+  );
+  onTestFinished(async () => {
+    await db.destroy();
+    await postgres?.drop();
+  });
+  const bills = [
+    { 'Previous balance': 4000, 'Payment received, thank you': -2500, 'Fibre 300': 4000 },
+    { 'Previous balance fee': 300, 'Payment received': -100 },
+  ];
+  await sql`insert into accounts (id, username, name) values (1, 'k1', 'K')`.execute(db);
+  for (const [index, bill] of bills.entries()) {
+    const lines = JSON.stringify(
+      Object.entries(bill).map(([description, amount]) => ({ description, amount })),
+    );
+    await sql`insert into bills (number, account_id, period, due_date, currency, total, lines)
+      values (${index}, 1, '2026-11', '2026-12-20', 'EUR', 0, ${lines}::text::jsonb)`.execute(db);
+  }
+  await sql.raw(MIGRATIONS['017-invoices']).execute(db);
+  const rows = await db.selectFrom('bills').select(['carried', 'lines']).orderBy('id').execute();
+  expect(rows.map(({ carried, lines }) => [carried, lines.map((line) => !!line.carried)])).toEqual([
+    [1500, [true, true, false]],
+    [null, [false, false]],
+  ]);
+}, 120_000);

@@ -69,6 +69,17 @@ export const UNDERSTOOD: [name: string, due: string, file: string][] = [
     '80.00',
     afterOctober('Past due amount,40.00', 'Current charges,40.00', 'New balance,80.00'),
   ],
+  [
+    'a credit note that the next bill applies',
+    '20.00',
+    `${lines('Fibre,50.00', 'Credit applied,-30.00')}\nG-1,k1,2026-10,2026-11-20,EUR,Outage,-30.00`,
+  ],
+  [
+    'a sum that is one by chance only',
+    '74.94',
+    `${lines('SIM,9.99', 'Calls,9.99', 'TV,19.98')}\n#R-2,SIM,15.00\n#R-2,TV,19.98`,
+  ],
+  ['round prices that add up', '60.00', lines('SIM,10.00', 'TV,20.00', 'Fibre,30.00')],
   ['credit brought forward', '30.00', lines('Guthaben aus Vormonat,10.00', 'Glasfaser,40.00')],
   [
     'subtotals, net, tax and gross rows',
@@ -223,6 +234,24 @@ type Flags = Partial<Record<'map' | 'ignore' | 'means', string[]>>;
 
 /** Each is refused with these words, and with the flags gives that amount. */
 export const REFUSED: [words: string, flags: Flags, due: string, file: string][] = [
+  [
+    'is the sum of the rows above it',
+    { means: ['Montant TTC=total'] },
+    '42.17',
+    lines('Fibre,40.00', 'Appels,2.17', 'Montant TTC,42.17'),
+  ],
+  [
+    'is the sum of the rows above it',
+    { means: ['TV=charge'] },
+    '39.96',
+    lines('SIM,9.99', 'Calls,9.99', 'TV,19.98'),
+  ],
+  [
+    'has no description',
+    { map: ['description=Libellé'] },
+    '40.00',
+    'bill,username,date,Libellé,amount\n1,k1,2026-11-30,Fibre,40.00\n1,k1,2026-11-30,davon MwSt,6.39',
+  ],
   [
     '"Restant" may change what is owed',
     { map: ['balance=Restant'] },

@@ -14,8 +14,11 @@ import { connectionKindField, customerField, numberField, usernameField } from '
 import type { ImportKind } from '../imports/kind';
 import { Invalid, RowProblem } from '../imports/problems';
 import { tableKind } from '../imports/table-kind';
+import { undrawable } from '../../utils/pdf-scripts';
 import { emailChanged } from '../sign-in/security.notifications';
 
+const UNPRINTABLE_NAME =
+  'Some names are in a script that our PDF of a bill cannot print. The app shows them.';
 const ARGON2ID = /^\$argon2id\$v=19\$((?:[mtp]=\d{1,7},?){3})\$[A-Za-z0-9+/]{11,}\$[A-Za-z0-9+/]{16,}$/;
 /** Every sign-in pays what the hash asks for, so a file must not be able to ask for everything. */
 const MAX_COST: Readonly<Record<string, number>> = { m: 262_144, t: 16, p: 16 };
@@ -113,10 +116,11 @@ const customers = tableKind({
     passwordHash: { type: passwordHash, optional: true, secret: true },
   },
   ...customerRules,
-  refine(row, { absent }) {
+  refine(row, { absent, notes }) {
     row.name = joinedName(row);
     if (row.name === null) return new RowProblem('name', 'is empty. Fill it in');
     absent.delete('name');
+    if (undrawable(row.name) && !notes.includes(UNPRINTABLE_NAME)) notes.push(UNPRINTABLE_NAME);
     if (row.address && row.houseNumber) row.address += ` ${row.houseNumber}`;
     // Billing systems know languages that the app does not, and those customers get the operator's.
     row.language &&= languageNamed(row.language) satisfies Language | null;

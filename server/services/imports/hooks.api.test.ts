@@ -98,8 +98,8 @@ describe('a kind whose rows are grouped', () => {
   });
 
   test('gathers rows that are not adjacent, in file order', async () => {
-    const report = await run(slips, file(line('A', '1.10', '3.40'), line('B', '5'), line('A', '2.30')));
-    expect(report).toMatchObject({ added: 2, rejected: [] });
+    const result = await run(slips, file(line('A', '1.10', '3.40'), line('B', '5'), line('A', '2.30')));
+    expect(result).toMatchObject({ added: 2, rejected: [] });
     expect(await query("select total, lines, seen from slips where slip = 'A'")).toEqual([
       {
         total: 340,
@@ -123,8 +123,8 @@ describe('a kind whose rows are grouped', () => {
       line('D', '1').replace('ann', 'bob'),
       line('F', '1').replace('ann', 'eve'),
     ];
-    const report = await run(slips, file(...rows), { skipInvalid: true, replace: true, force: true });
-    expect(report.rejected).toEqual([
+    const result = await run(slips, file(...rows), { skipInvalid: true, replace: true, force: true });
+    expect(result.rejected).toEqual([
       { row: 4, reason: expect.stringMatching(/"amount": "x".*whole slip "A" is left out/) },
       { row: 5, reason: 'The lines of C do not add up.' },
       { row: 6, reason: expect.stringContaining('differ in username') },

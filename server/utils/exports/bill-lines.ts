@@ -159,6 +159,17 @@ export function linesOf(
     total = null;
   }
 
+  // Only its words tell a charge from a total or an old balance.
+  const nameless = entries.find(
+    ({ source }) => source.description === null && source.type !== 'charge' && source.wording === 'charge',
+  );
+  if (nameless && entries.length > 1) {
+    return new BillProblem(
+      nameless.source.row,
+      `Bill "${bill.bill}" has several lines, and this one has no description. Name that column with --map description=COLUMN or, if all are new charges, pass --set description=TEXT.`,
+    );
+  }
+
   const isSigned = isCreditNote || bill.debitCredit !== null || facts.has('credit');
   const sorted = sortRows(entries, isSigned, total !== null);
   if (sorted instanceof BillProblem) return sorted;

@@ -21,6 +21,7 @@ export interface BillRow {
   connection: string | null;
   category: string | null;
   type: RowType | null;
+  role: LineRole | null;
   debitCredit: 'debit' | 'credit' | null;
   amount: number | null;
   net: number | null;

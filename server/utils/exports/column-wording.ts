@@ -27,16 +27,16 @@ const HEADERS: [Concern | null, RegExp][] = [
   [null, /\b(name|address|adresse|e ?mail|phone|notes?|memo|comment|city|street|country|zip|post\w*)$/],
   [
     'collection',
-    /lastschrift|direct ?debit|mandat|sepa|auto ?pay|einzug|zahl(ungs)?(art|weise|weg|methode)|(payment|collection) (method|mode|type)/,
+    /lastschrift|direct ?debit|mandat|sepa|auto ?pay|collected|einzug|zahl(ungs)?(art|weise|weg|methode)|(pay|payment|collection) (method|mode|type)/,
   ],
   [
     'status',
-    /status|storn|\b(void\w*|cancel\w*|draft|entwurf|deleted|geloscht|reversed|reversal|closed|forgiven|disputed)\b/,
+    /status|(invoice|bill|document) state|storn|\b(void\w*|cancel\w*|draft|entwurf|deleted|geloscht|reversed|reversal|closed|forgiven|disputed)\b/,
   ],
   ['sign', /\b(soll|haben|s h|d c|dr cr|cr dr|debit credit|sign|vorzeichen)\b/],
   [
     'settlement',
-    /saldo|bezahlt|gezahlt|zahlung|zahldatum|offen|restbetrag|ausgleich|ausgeglichen|ausgebucht|erstatt|guthaben|gutschrift|beglichen|verrechn/,
+    /(net|still) (due|payable)|\b(to pay|zu zahlen|op|abzug)\b|forderung|saldo|bezahlt|gezahlt|zahlung|zahldatum|offen|restbetrag|ausgleich|ausgeglichen|ausgebucht|erstatt|guthaben|gutschrift|beglichen|verrechn/,
   ],
   [
     'settlement',

@@ -24,8 +24,8 @@ const anyOf = (...patterns: string[]): RegExp => new RegExp(patterns.join('|'));
 const MONTH_OR_FILLER = new RegExp(
   words(
     'jan(uary?)?|feb(ruary?)?|mar(ch|z)?|apr(il)?|ma[iy]|jun[ei]?|jul[iy]?|aug(ust)?|sep(t|tember)?',
-    'o[ck]t(ober)?|nov(ember)?|de[cz](ember)?|eur|euro',
-    'a|the|your|our|of|from|on|at|as|for|ihre?[nmrs]?|der|des|dem|den|aus|vo[mn]|am|zum|per|fur|no|nr',
+    'o[ck]t(ober)?|nov(ember)?|de[cz](ember)?|eur|euro|chf|gbp|usd',
+    'a|s|the|your|our|of|from|on|at|as|by|for|ihre?[nmrs]?|der|des|dem|den|aus|vo[mn]|am|zum|per|fur|no|nr',
   ),
   'g',
 );
@@ -39,19 +39,19 @@ const REAL_CHARGE = anyOf(
   words('fees?|interest|surcharge|penalty|charge|discount|bonus|top ?ups?|instal+ments?|plan|rate|deposit'),
   words('protection|insurance|device|handset|equipment|data|minutes|texts|sms|gb|mb|down payment'),
   'gebuhr|zins|entgelt|pauschale|kosten|spesen|rabatt|nachlass|aufladung|raten|gerat|daten|minuten|volumen',
-  'anzahlung|abschlag|kaution',
+  'anzahlung|abschlag|kaution|goodwill|compensation|refund|kulanz|erstattung|entschadigung',
 );
 
 const CARRIED = anyOf(
   '^((balance|bal|amount|total|arrears|debt) )?(brought|carried) (forward|fwd|over)\\b',
   '\\b(balance|bal) (forward|fwd|b ?f|b fwd|c f|brought|carried)\\b|^(b f|carry ?(over|forward))$',
   `^(total |amount )?(${EARLIER}|opening|starting|beginning|outstanding|overdue|past due|unpaid)( \\w+){0,2} (balance|bal)\\b`,
-  `^((total|amount|balance|due|outstanding|unpaid|owing|overdue|still|betrag|rechnungsbetrag|summe|saldo|offen) )*${EARLIER} (bills?|invoices?|statement|(ab)?rechnung(en)?)( (total|amount|balance|[a-z]{1,3}))?$`,
+  `^((total|amount|balance|due|outstanding|unpaid|owing|overdue|still|betrag|rechnungsbetrag|summe|saldo|offen) )*${EARLIER} (months? )?(bills?|invoices?|statement|amount due|(ab)?rechnung(en)?)( (total|amount|balance|[a-z]{1,3}))?$`,
   `^(balance|outstanding|unpaid|saldo|kontostand) (${EARLIER}|vor\\w+|alt)\\b`,
   '^(amount )?(arrears|past due|overdue|outstanding)( amount)?$',
   `saldovortrag|vorsaldo|altsaldo|anfangssaldo|altforderung|^${EARLIER} (saldo|kontostand)|^vorrechnung$`,
   '^(zahlungs)?ruckstand|^(saldo)?(vortrag|ubertrag)\\b|^(noch )?offene[rs]? (\\w*betrag|posten|\\w*forderung|saldo)',
-  '^rest(betrag|forderung) (vor|letzte)',
+  '^(rest|ausstehender )?(betrag|forderung) (vor|letzte)|^ausstehender betrag',
   // A payment that came back is owed again, but is no new charge.
   '^ruck(lastschrift|belastung)|^(returned|failed|bounced|reversed) (payment|direct debit)',
   '^(payment|direct debit) (returned|reversed|reversal|failed|unpaid)',
@@ -59,6 +59,7 @@ const CARRIED = anyOf(
 
 const CARRIED_CREDIT = anyOf(
   `^(account )?credit (balance )?(brought|carried|b f|${EARLIER})\\b|^${EARLIER} credit\\b|overpayment`,
+  '^(less )?credits? applied|^applied (credit|balance)|guthabenverrechnung|^(verrechnung|verrechnetes|abzuglich) (mit )?guthaben',
   'guthabenvortrag|^(rest)?guthaben (vor|letzte)|^(vortrag|ubertrag) guthaben|uberzahlung',
 );
 
@@ -68,12 +69,14 @@ const PAYMENT_RECEIVED = anyOf(
 );
 const MONEY_MOVED = anyOf(
   words('payments?|pmt|pymt|paid|received|remittance|direct debit|bank transfer|cheque|thank you'),
+  '^(cash|bank|bacs|paypal|card|transfer|receipt|bar|eingang|ausgleich|vielen dank|danke)( [a-z]{1,3})?$',
   '\\b(ein|teil|bar|karten)?zahlung|\\b(be|ge)zahlt|uberweisung|uberwiesen|lastschrift|bankeinzug|abbuchung',
 );
 
 const TOTAL_HEAD = words(
-  '(sub ?)?totals?|sum|\\w*summen?|gesamt\\w*|insgesamt|netto|brutto|(end|rechnungs|zahl|netto|brutto|einzugs)betrag',
+  '(sub ?)?totals?|sum|\\w*summen?|gesamt\\w*|insgesamt|netto|brutto|rechnungstotal|(\\w*end|rechnungs|zahl|zahlungs|netto|brutto|einzugs|abbuchungs)betrag',
   '(amount|balance|now) (due|payable)|(to|please) pay|(invoice|bill|net|gross) amount|(new|closing) balance',
+  '^(net|gross)$|bitte (zahlen|uberweisen)( sie)?|wir buchen ab',
   'zu (zahlen\\w*|uberweisen\\w*)|neuer (saldo|kontostand)|(end|schluss)saldo|falliger betrag',
 );
 const TOTAL_QUALIFIER = words(
@@ -91,7 +94,9 @@ const SAYS_CREDIT = /^(credit note|credit memo|gutschrift|discount|rabatt|refund
 const TOUCHES_THE_BALANCE = anyOf(
   words('balance|outstanding|unpaid|arrears|overdue|past due|(brought|carried) (forward|over)|owing|owed'),
   'saldo|vortrag|kontostand|ruckstand|vorrechnung|restbetrag|restforderung|\\boffene?[rsn]?\\b|unbezahlt',
-  '^(payments?|zahlung(en)?|einzahlung)$',
+  '^(payments?( (card|cash|cheque|bank transfer|direct debit))?|zahlung(en)?|einzahlung|uberweisung|lastschrift|guthaben)$',
+  `^(${EARLIER} (charges|debt|month)|vormonat|open items?)$`,
+  '\\b(not (yet )?paid|still (to pay|due)|nicht bezahlt\\w*|noch zu zahlen)\\b',
 );
 
 /** Without case, accents, figures, dates and small words, which vary from bill to bill. */

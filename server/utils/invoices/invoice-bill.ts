@@ -8,9 +8,8 @@ import { InvoiceFault } from './xml-tree';
 /** From UNTDID 1001, as EN 16931 sorts them. */
 const CREDIT_NOTES = new Set('81 83 261 262 296 308 381 396 420 458 502 503 532'.split(' '));
 const INVOICES = new Set(
-  '71 80 82 84 102 218 219 326 331 380 382 383 384 385 386 388 389 393 395 553 575 623 780 817 870 875 876 877'.split(
-    ' ',
-  ),
+  `71 80 82 84 102 130 202 203 204 211 218 219 295 326 331 380 382 383 384 385 386 387 388 389 390 393 394
+  395 456 457 527 553 575 623 633 751 780 817 870 875 876 877 935`.split(/\s+/),
 );
 const CORRECTION = '384';
 const DIRECT_DEBITS = new Set(['49', '59']);

@@ -71,7 +71,7 @@ export const BILL_FIELDS = {
   currency: optional(currency, 'currency code, document currency, währung, waehrung, wkz, wkz umsatz'),
   description: optional(
     text(500),
-    `item, item name, line description, charge description, beschreibung, leistung, bezeichnung, buchungstext,
+    `item, item name, line description, charge description, item description, details, narrative, product, beschreibung, leistung, bezeichnung, buchungstext, belegtext, posten,
     positionstext, product/service, invoice lines/label, memo/description, text, artikel`,
   ),
   // "Line" alone is as likely to count a bill's lines.
@@ -87,7 +87,7 @@ export const BILL_FIELDS = {
   debitCredit: sideField,
   amount: optional(
     amount,
-    `line amount, item total, line total, item amount, charge amount, betrag, positionsbetrag, gesamtpreis, umsatz,
+    `line amount, item total, line total, item amount, charge amount, total price, betrag, positionsbetrag, gesamtpreis, umsatz,
     umsatz (ohne soll/haben-kz), amount in doc. curr., current charges, new charges`,
   ),
   net: optional(amount, 'net amount, line net, netto, nettobetrag, betrag netto, invoice lines/subtotal'),

@@ -120,6 +120,11 @@ export class ExportReader {
       );
   }
 
+  /** Whether the file or staff say outright what the row is. */
+  isExplained({ role, type, description }: BillRow): boolean {
+    return role !== null || isRole(type) || this.saidOf([essenceOf(description ?? '')]) !== undefined;
+  }
+
   /** The row whose values these are. */
   revive(values: readonly unknown[]): ExportRow {
     return Object.fromEntries(
@@ -193,12 +198,16 @@ export class ExportReader {
     return wording;
   }
 
-  /** What staff have said comes first, for any text that begins with their words. */
-  private judge(essences: string[], isNegative: boolean): Wording {
-    const said = this.meanings.findLast(([words]) =>
+  /** What staff have said holds for any text that begins with their words. */
+  private saidOf(essences: string[]): LineRole | undefined {
+    return this.meanings.findLast(([words]) =>
       essences.some((essence) => `${essence} `.startsWith(`${words} `)),
-    );
-    if (said) return said[1];
+    )?.[1];
+  }
+
+  private judge(essences: string[], isNegative: boolean): Wording {
+    const said = this.saidOf(essences);
+    if (said) return said;
     const wordings = essences
       .map((essence) => wordingOf(essence, isNegative))
       .filter((wording) => wording !== 'charge');

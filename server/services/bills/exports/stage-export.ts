@@ -12,6 +12,7 @@ import { BillProblem } from '../../../utils/exports/stated-bill';
 import type { ImportRun } from '../../imports/run';
 import { scriptWatch } from '../script-watch';
 import { ExportReader, type ExportRow } from './export-reader';
+import { SumWatch } from './sum-watch';
 
 function toStated(rows: readonly ExportRow[], facts: ExportFacts): StatedRow {
   const [{ row, bill: number }] = rows as [ExportRow];
@@ -42,12 +43,17 @@ export async function stageExport(run: ImportRun): Promise<void> {
   const reader = await ExportReader.open(run);
   const writer = await stageStatedBills(run.staging);
   const watchScripts = scriptWatch(run);
+  const sums = new SumWatch((row) => reader.isExplained(row));
+  const finish = (rows: ExportRow[]): StatedRow => {
+    sums.see(rows);
+    return toStated(rows, reader.facts);
+  };
   let current: ExportRow[] = [];
   for await (const rows of reader.rows({ isRepeat: false })) {
     const finished: StatedRow[] = [];
     for (const row of rows) {
       if (current[0] && current[0].bill !== row.bill) {
-        finished.push(toStated(current, reader.facts));
+        finished.push(finish(current));
         current = [];
       }
       if (current.length <= MAX_LINES) current.push(row);
@@ -55,7 +61,8 @@ export async function stageExport(run: ImportRun): Promise<void> {
     }
     await writer.write(finished);
   }
-  if (current.length > 0) await writer.write([toStated(current, reader.facts)]);
+  if (current.length > 0) await writer.write([finish(current)]);
   await writer.close();
+  sums.refuseSums();
   if ((await findScattered(run.context.db, run.staging)) > 0) await gather(run, reader);
 }

@@ -39,11 +39,14 @@ export function billVigilance(has: (field: Name) => boolean): Vigilance {
   );
   return {
     fieldFor: (concern) => fields[concern],
-    fieldOfValue: (value) =>
-      /lastschrift|direct.debit/i.test(value) && fields.collection
-        ? fields.collection
-        : /\d/.test(value)
-          ? undefined
-          : byKeyword.get(keyword(value)),
+    fieldOfValue(value) {
+      if (
+        !has('description') &&
+        /balance|brought forward|payment received|saldo|zahlungseingang/i.test(value)
+      )
+        return 'description';
+      if (fields.collection && /lastschrift|direct.debit/i.test(value)) return fields.collection;
+      return /\d/.test(value) ? undefined : byKeyword.get(keyword(value));
+    },
   };
 }
