@@ -89,6 +89,7 @@ export default defineConfig(
   },
   {
     files: ['staff/**/*.ts'],
+    ignores: tests,
     rules: {
       // Angular's Validators are static methods.
       '@typescript-eslint/unbound-method': ['error', { ignoreStatic: true }],

@@ -71,6 +71,7 @@ export const SCREENS: Screen[] = [
   { name: 'mailbox', page: 'mailbox', path: '/more/mail', unsaved: true },
   { name: 'message', page: 'message', path: '/more/mail/messages/:message', unsaved: true },
   { name: 'compose', page: 'compose', path: '/more/mail/drafts/new', local: true },
+  { name: 'verify', page: 'verify', path: '/more/verify', unsaved: true },
   { name: 'contact', page: 'contact', path: '/more/contact', local: true },
   { name: 'settings', page: 'settings', path: '/more/settings', local: true },
   { name: 'password', page: 'password', path: '/more/settings/password', local: true },

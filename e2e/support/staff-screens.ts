@@ -1,4 +1,7 @@
 import type { Demo } from '../../sandbox/demo-server';
+import { DEMO_CUSTOMERS } from '../../sandbox/demo/people';
+import { callAt } from '../../server/testing/call';
+import { addCustomer } from '../../server/testing/test-customers';
 
 export interface StaffScreen {
   name: string;
@@ -6,8 +9,18 @@ export interface StaffScreen {
   path: string | ((demo: Demo) => Promise<string>);
 }
 
+async function openConversation({ url, context }: Demo) {
+  const { token } = await addCustomer(context);
+  const body = { kind: 'other', topic: 'Umzug im März', description: 'Kann ich meinen Anschluss mitnehmen?' };
+  return `conversations/${(await callAt(url, 'POST', '/v1/reports', { token, body })).body.id}`;
+}
+
 /** Every screen of the staff app, and each tab of one. The walk fails if the rail has a section that this lacks. */
 export const STAFF_SCREENS: StaffScreen[] = [
+  { name: 'customers', path: 'customers' },
+  { name: 'customer', path: `customers/${DEMO_CUSTOMERS[0].username}` },
+  { name: 'conversations', path: 'conversations' },
+  { name: 'conversation', path: openConversation },
   { name: 'team', path: 'team' },
   { name: 'tokens', path: 'team?tab=tokens' },
   { name: 'audit-log', path: 'team?tab=audit' },

@@ -14,7 +14,7 @@ export interface Authenticator extends StandIn {
 const STEP_MS = 30_000;
 
 /** The authenticator apps of the demo's staff, so that a newcomer needs no phone. It follows the demo's clock. */
-export async function startAuthenticator({ now }: StandInOptions): Promise<Authenticator> {
+export async function startAuthenticator({ now }: Pick<StandInOptions, 'now'>): Promise<Authenticator> {
   const keys = new Map<string, TOTP>();
   const codeOf = (account: string, steps = 0): string =>
     keys.get(account)?.generate({ timestamp: now().getTime() + steps * STEP_MS }) ?? '';

@@ -63,7 +63,9 @@ export function startProvisioning({ admin, print, empty }: StandInOptions, offic
     orders: new Map(),
     delayMs: 2500,
     decide: usualResult,
-    answer: () => (empty ? undefined : { state: 'resolved', reply: REPORT_REPLY }),
+    // What comes through "Write to us" waits for whoever tries the staff app.
+    answer: ({ subject }) =>
+      empty || subject.kind === 'other' ? undefined : { state: 'resolved', reply: REPORT_REPLY },
     settings: {},
     close() {
       closed = true;

@@ -12,6 +12,7 @@ import {
   WelcomeRun,
 } from '../../src/shared/contract/details';
 import { correctAsStaff, readCustomerDetails } from '../services/accounts/corrections';
+import { requireVerifiedCaller } from '../services/customers/verifications';
 import {
   beginEmailChange,
   changeAddress,
@@ -21,7 +22,7 @@ import {
 } from '../services/people/details';
 import { readWelcomeRun, startWelcomeRun, stopWelcomeRun, welcomeCustomer } from '../services/people/welcome';
 import type { Context } from '../services/plumbing/context';
-import { callerOf, type Access } from './http/access';
+import { callerOf, CARE, staffOf, type Access } from './http/access';
 import type { Api, Routes } from './http/api';
 import { languageOf } from './http/language';
 
@@ -69,22 +70,20 @@ function ownRoutes(api: Api, context: Context): void {
   );
 }
 
-const access: Access = { admin: ['customers'] };
-
 function customerRoutes(api: Api, context: Context): void {
   const params = UsernameParams;
   const response = { 200: CustomerDetails };
 
   api.get(
     '/admin/v1/customers/:username',
-    { config: { access }, schema: { summary: "A customer's details", params, response } },
+    { config: { access: CARE }, schema: { summary: "A customer's details", params, response } },
     (request) => readCustomerDetails(context, request.params.username),
   );
 
   api.patch(
     '/admin/v1/customers/:username',
     {
-      config: { access, replay: false },
+      config: { access: CARE, reason: 'required', replay: false },
       schema: {
         summary: "Correct a customer's details, or suspend them",
         params,
@@ -92,13 +91,17 @@ function customerRoutes(api: Api, context: Context): void {
         response,
       },
     },
-    (request) => correctAsStaff(context, request.params.username, request.body),
+    async (request) => {
+      const { username } = request.params;
+      if (request.body.email !== undefined) await requireVerifiedCaller(context, staffOf(request), username);
+      return correctAsStaff(context, username, request.body);
+    },
   );
 
   api.post(
     '/admin/v1/customers/:username/invitation',
     {
-      config: { access },
+      config: { access: CARE, reason: 'required' },
       schema: {
         summary: 'Mail a customer how to sign in for the first time',
         params,

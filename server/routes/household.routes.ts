@@ -16,7 +16,7 @@ import { acceptInvitation, openInvitation, signUp } from '../services/accounts/j
 import { askOwnerFor } from '../services/accounts/wishes';
 import type { Context } from '../services/plumbing/context';
 import { rowId } from '../utils/ids';
-import { callerOf } from './http/access';
+import { CARE, callerOf } from './http/access';
 import type { Api, Routes } from './http/api';
 import { attemptOf } from './http/attempt';
 import { languageOf } from './http/language';
@@ -138,7 +138,7 @@ function staffRoutes(api: Api, context: Context): void {
   api.get(
     '/admin/v1/customers/:username/household',
     {
-      config: { access: { admin: ['customers'] } },
+      config: { access: CARE },
       schema: { summary: "Who else is in a customer's account", params: UsernameParams, response },
     },
     async (request) => readHousehold(context, (await requireAccount(context, request.params.username)).id),

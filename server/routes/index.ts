@@ -26,6 +26,9 @@ import { pushRoutes } from './push.routes';
 import { unsubscribeRoutes } from './unsubscribe.routes';
 import { mailRoutes } from './mail.routes';
 import { secondFactorRoutes } from './second-factor.routes';
+import { answeringRoutes } from './answering.routes';
+import { customersRoutes } from './customers.routes';
+import { verificationsRoutes } from './verifications.routes';
 import { staffAppRoutes } from './staff-app.routes';
 import { staffMembersRoutes } from './staff-members.routes';
 import { staffSessionRoutes } from './staff-session.routes';
@@ -43,6 +46,9 @@ export const ROUTES: readonly Routes[] = [
   staffRoutes,
   staffSessionRoutes,
   staffMembersRoutes,
+  customersRoutes,
+  verificationsRoutes,
+  answeringRoutes,
   staffAppRoutes,
   operationsRoutes,
   importsRoutes,

@@ -19,6 +19,7 @@ import { listPayments, pollOwnPayment } from '../services/payments/payments';
 import { reconcile } from '../services/payments/reconcile';
 import { readStaffPayment, refundPayment } from '../services/payments/refunds';
 import { hearWebhook, WEBHOOK_PATH } from '../services/payments/webhook';
+import { ceilingOfCaller } from '../services/staff/refund-ceilings';
 import { rowId } from '../utils/ids';
 import { callerOf, staffOf } from './http/access';
 import type { Api, Routes } from './http/api';
@@ -146,7 +147,7 @@ const staffRoutes: Routes = (api, context) => {
   api.get(
     '/admin/v1/payments/:id',
     {
-      config: { access: { admin: ['billing'] } },
+      config: { access: { admin: ['billing', 'care'] } },
       schema: {
         summary: "A payment with its refunds, by our id or Mollie's",
         params: IdParams,
@@ -159,7 +160,7 @@ const staffRoutes: Routes = (api, context) => {
   api.post(
     '/admin/v1/payments/:id/refunds',
     {
-      config: { access: { admin: ['billing'] } },
+      config: { access: { admin: ['billing', 'care'] } },
       schema: {
         summary: 'Refund all or part of a payment. It uses up credit, and never reopens a bill',
         params: IdParams,
@@ -172,6 +173,7 @@ const staffRoutes: Routes = (api, context) => {
         ...request.body,
         paymentId: request.params.id,
         by: staffOf(request).name,
+        ceiling: ceilingOfCaller(context, staffOf(request)),
         writeId: writeIdOf(request),
       };
       return reply.code(201).send(await refundPayment(context, order));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { UsernameParams } from '../../src/shared/contract/accounts';
 import { NoContent } from '../../src/shared/contract/common';
 import { eraseCustomer, exportCustomer, readmitCustomer } from '../services/people/privacy';
+import { CARE } from './http/access';
 import type { Routes } from './http/api';
 
 export const privacyRoutes: Routes = (api, context) => {
@@ -9,7 +10,7 @@ export const privacyRoutes: Routes = (api, context) => {
   api.post(
     '/admin/v1/customers/:username/export',
     {
-      config: { access: { admin: ['customers'] }, replay: false },
+      config: { access: CARE, reason: 'required', replay: false },
       schema: {
         summary: 'Everything held about a customer, by table',
         params: UsernameParams,
@@ -22,7 +23,7 @@ export const privacyRoutes: Routes = (api, context) => {
   api.post(
     '/admin/v1/customers/:username/erasure',
     {
-      config: { access: { admin: ['erasure'] } },
+      config: { access: { admin: ['erasure'] }, reason: 'required' },
       schema: {
         summary: 'Erase a customer, keeping bills, payments and orders',
         params: UsernameParams,

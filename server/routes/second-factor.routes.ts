@@ -14,7 +14,8 @@ import {
   readSecondFactor,
   removeSecondFactor,
 } from '../services/sign-in/second-factor';
-import { callerOf } from './http/access';
+import { requireVerifiedCaller } from '../services/customers/verifications';
+import { callerOf, CARE, staffOf } from './http/access';
 import type { Routes } from './http/api';
 
 export const secondFactorRoutes: Routes = (api, context) => {
@@ -75,7 +76,7 @@ export const secondFactorRoutes: Routes = (api, context) => {
   api.delete(
     '/admin/v1/customers/:username/second-factor',
     {
-      config: { access: { admin: ['customers'] } },
+      config: { access: CARE, reason: 'required' },
       schema: {
         summary: "Turn a customer's two-step sign-in off, and end their sessions",
         params: z.object({ username: Id }),
@@ -83,6 +84,7 @@ export const secondFactorRoutes: Routes = (api, context) => {
       },
     },
     async (request, reply) => {
+      await requireVerifiedCaller(context, staffOf(request), request.params.username);
       await clearSecondFactorAsStaff(context, request.params.username);
       return reply.code(204).send();
     },

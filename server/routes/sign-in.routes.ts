@@ -24,7 +24,7 @@ import {
 } from '../services/sign-in/sessions';
 import { signIn } from '../services/sign-in/sign-in';
 import { rowId } from '../utils/ids';
-import { callerOf } from './http/access';
+import { CARE, callerOf } from './http/access';
 import type { Routes } from './http/api';
 import { attemptOf } from './http/attempt';
 import { languageOf } from './http/language';
@@ -146,7 +146,7 @@ export const signInRoutes: Routes = (api, context) => {
   api.delete(
     '/admin/v1/customers/:username/sessions',
     {
-      config: { access: { admin: ['customers'] } },
+      config: { access: CARE, reason: 'required' },
       schema: {
         summary: 'Sign a customer out of every device',
         params: UsernameParams,

@@ -18,6 +18,8 @@ export async function deleteOutdatedRecords(db: Db, limits: PruneLimits): Promis
   await remove((trx) => trx.deleteFrom('staffSessions').where('expiresAt', '<', limits.now));
   await remove((trx) => trx.deleteFrom('erasures').where('expiresAt', '<', limits.now));
   await remove((trx) => trx.deleteFrom('invitations').where('expiresAt', '<', limits.now));
+  await remove((trx) => trx.deleteFrom('presences').where('expiresAt', '<', limits.now));
+  await remove((trx) => trx.deleteFrom('verifications').where('createdAt', '<', limits.auditBefore));
   await remove((trx) => trx.deleteFrom('throttles').where('resetsAt', '<', limits.now));
   await remove((trx) => trx.deleteFrom('idempotentWrites').where('claimedAt', '<', limits.writesBefore));
   // An event that was never delivered may be the only word that the operator gets of a payment.

@@ -17,6 +17,7 @@ const RULES: Record<string, string> = {
     GET /v1/discussions; GET /v1/discussions/{id}; GET /v1/discussions/{id}/posts; GET /v1/posts/{id}
     GET /v1/forum/search; GET /v1/forum/similar; GET /v1/contests; GET /v1/contests/{id}`,
   customer: `
+    GET /v1/verifications; POST /v1/verifications/{id}/answer
     GET /v1/session; DELETE /v1/session; GET /v1/sessions; PUT /v1/password
     GET /v1/second-factor; POST /v1/second-factor/setup
     POST /v1/second-factor/confirmation; POST /v1/second-factor/removal
@@ -58,17 +59,25 @@ const RULES: Record<string, string> = {
     GET /admin/v1/tokens; POST /admin/v1/tokens; DELETE /admin/v1/tokens/{name}; GET /admin/v1/audit-log
     GET /admin/v1/events; POST /admin/v1/events/{id}/delivery; GET /admin/v1/checks
     POST /admin/v1/pdf-link-key; POST /admin/v1/demo/clock`,
-  customers: `
-    PUT /admin/v1/customers/{username}/password; DELETE /admin/v1/customers/{username}/sessions
-    DELETE /admin/v1/customers/{username}/second-factor; POST /admin/v1/sessions/removal
-    GET /admin/v1/customers/{username}; PATCH /admin/v1/customers/{username}
-    GET /admin/v1/customers/{username}/household; DELETE /admin/v1/customers/{username}/household/{id}
-    POST /admin/v1/customers/{username}/invitation
-    GET /admin/v1/welcome-run; PUT /admin/v1/welcome-run; DELETE /admin/v1/welcome-run
+  'care customers': `
+    GET /admin/v1/customers; GET /admin/v1/customers/{username}; PATCH /admin/v1/customers/{username}
+    GET /admin/v1/customers/{username}/summary; GET /admin/v1/customers/{username}/timeline
+    GET /admin/v1/customers/{username}/bills; GET /admin/v1/customers/{username}/bills/{id}
+    GET /admin/v1/customers/{username}/payments; GET /admin/v1/customers/{username}/statement
+    GET /admin/v1/customers/{username}/connections; GET /admin/v1/customers/{username}/household
+    GET /admin/v1/customers/{username}/verification; POST /admin/v1/customers/{username}/verification
+    POST /admin/v1/customers/{username}/verification/code; POST /admin/v1/customers/{username}/invitation
+    DELETE /admin/v1/customers/{username}/sessions; DELETE /admin/v1/customers/{username}/second-factor
     POST /admin/v1/customers/{username}/export`,
+  'care billing': 'GET /admin/v1/payments/{id}; POST /admin/v1/payments/{id}/refunds',
+  customers: `
+    PUT /admin/v1/customers/{username}/password
+    POST /admin/v1/sessions/removal
+    DELETE /admin/v1/customers/{username}/household/{id}
+    GET /admin/v1/welcome-run; PUT /admin/v1/welcome-run; DELETE /admin/v1/welcome-run`,
   billing: `
+    POST /admin/v1/customers/{username}/payments
     GET /admin/v1/payments; POST /admin/v1/reconciliation; POST /admin/v1/imports/{id}/undo
-    GET /admin/v1/payments/{id}; POST /admin/v1/payments/{id}/refunds
     GET /admin/v1/bill-reviews; DELETE /admin/v1/bill-reviews/{id}; GET /admin/v1/balance-changes`,
   erasure: 'POST /admin/v1/customers/{username}/erasure; DELETE /admin/v1/customers/{username}/erasure',
   'customers billing content':
@@ -87,6 +96,8 @@ const RULES: Record<string, string> = {
     POST /admin/v1/notices/{id}/resolution; PATCH /admin/v1/notices/{id}; GET /admin/v1/notices/{id}
     POST /admin/v1/notice-previews; POST /admin/v1/notices/{id}/reports; GET /admin/v1/report-bunches`,
   support: `
+    POST /admin/v1/reports/{id}/presence; GET /admin/v1/saved-replies; POST /admin/v1/saved-replies
+    GET /admin/v1/saved-replies/{id}; PUT /admin/v1/saved-replies/{id}; DELETE /admin/v1/saved-replies/{id}
     GET /admin/v1/colleagues; GET /admin/v1/reports; GET /admin/v1/reports/{id}; POST /admin/v1/reports/{id}/updates
     POST /admin/v1/reports/{id}/notes; POST /admin/v1/reports/{id}/read
     GET /admin/v1/reports/{id}/attachments/{attachmentId}`,

@@ -30,6 +30,7 @@ export const LIMITS = {
   area: { min: 1, max: 80 },
   newsTitle: { min: 1, max: 200 },
   newsBody: { min: 1, max: 20_000 },
+  savedReplyTitle: { min: 1, max: 80 },
   staffName: { min: 2, max: 80 },
   reason: { min: 3, max: 500 },
   mailSubject: { min: 0, max: 500 },
@@ -43,6 +44,8 @@ export const INVITATION_DAYS = 7;
 export const MAX_HOUSEHOLD = 10;
 /** An authenticator app's code or a recovery code, with any spaces and dashes. */
 export const ONE_TIME_CODE: LengthLimit = { min: 1, max: 60 };
+/** What an agent tells a caller to type into the app. */
+export const VERIFICATION_NUMBER: LengthLimit = { min: 3, max: 3 };
 export const MAX_MAIL_RECIPIENTS = 50;
 export const MAX_MAIL_ATTACHMENTS = 20;
 export const MAX_MAIL_ATTACHMENT_BYTES = 10 * MEGABYTE;
@@ -50,6 +53,7 @@ export const MAX_MAIL_MESSAGE_BYTES = 30 * MEGABYTE;
 export const MAX_MESSAGE_FILES = 5;
 /** Of all the files of one message together. */
 export const MAX_MESSAGE_FILE_BYTES = 10 * MEGABYTE;
+export const MAX_SAVED_REPLIES = 200;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_PROGRAMME_LOOKUP = 200;
 

@@ -1,4 +1,6 @@
 import type { Routes } from '@angular/router';
+import contact from 'lucide-static/icons/contact-round.svg';
+import messages from 'lucide-static/icons/messages-square.svg';
 import users from 'lucide-static/icons/users.svg';
 import type { AdminScope } from '../../src/shared/contract/admin';
 import type { Text } from '../shared/language';
@@ -14,6 +16,37 @@ export interface Section {
 
 /** The rail, from the top. A person starts at the first that their role opens. */
 export const SECTIONS: Section[] = [
+  {
+    path: 'customers',
+    label: { en: 'Customers', de: 'Kunden' },
+    icon: contact,
+    scopes: ['care'],
+    routes: [
+      { path: '', loadComponent: async () => (await import('./customers/customers.page')).CustomersPage },
+      {
+        path: ':username',
+        loadComponent: async () => (await import('./customers/customer.page')).CustomerPage,
+      },
+    ],
+  },
+  {
+    path: 'conversations',
+    label: { en: 'Conversations', de: 'Anfragen' },
+    icon: messages,
+    scopes: ['support'],
+    routes: [
+      {
+        path: '',
+        loadComponent: async () => (await import('./conversations/conversations.page')).ConversationsPage,
+        children: [
+          {
+            path: ':id',
+            loadComponent: async () => (await import('./conversations/conversation-view')).ConversationView,
+          },
+        ],
+      },
+    ],
+  },
   {
     path: 'team',
     label: { en: 'Team', de: 'Team' },

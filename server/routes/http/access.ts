@@ -19,6 +19,9 @@ import { REQUEST_TEXTS } from '../../utils/texts/request.texts';
 export type Access =
   'public' | 'optional' | 'customer' | Permission | 'mailbox' | 'metrics' | { admin: AdminScope[] };
 
+/** Looking up one customer, and acting for them. */
+export const CARE: Access = { admin: ['care', 'customers'] };
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;

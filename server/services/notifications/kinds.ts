@@ -1,4 +1,5 @@
 import { householdNotifications } from '../accounts/household.notifications';
+import { callerCheck } from '../customers/verifications.notifications';
 import { securityNotifications } from '../sign-in/security.notifications';
 import { reportsNotifications } from '../reports/reports.notifications';
 import { contestsNotifications } from '../contests/contests.notifications';
@@ -19,6 +20,7 @@ export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   ...statusNotifications,
   ...forumNotifications,
   ...contestsNotifications,
+  callerCheck,
 ];
 
 export function kindNamed(name: string): NotificationKind {

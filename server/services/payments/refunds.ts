@@ -24,6 +24,7 @@ import { after, MINUTE, SECOND } from '../../utils/durations';
 import { rowId } from '../../utils/ids';
 import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
+import { requireWithinCeiling } from '../staff/refund-ceilings';
 import { MollieError, refundAtMollie, requireMollie } from './mollie';
 import { netOf } from './payment-state';
 import { toPayment } from './payments';
@@ -36,6 +37,8 @@ export interface RefundOrder extends NewRefund {
   /** Ours, or Mollie's. */
   paymentId: string;
   by: string;
+  /** The most that they may refund of one payment, if there is a limit. */
+  ceiling?: string | undefined;
   /** The same for every retry of this order. */
   writeId: string;
 }
@@ -126,6 +129,8 @@ async function takeTurn(
       },
     );
   }
+  const earlierRefunds = payment.refunded + netOf(payment) - refundable;
+  requireWithinCeiling(context, order.ceiling, earlierRefunds + amount, payment.currency);
   // The sweep finds the refund at Mollie, should this process die before it has the answer.
   await notePayments(trx, [payment.id], { nextCheckAt: after(now, MINUTE / 2) });
   const lease = { status: 'starting', leasedUntil: after(now, LEASE_MS) } as const;

@@ -48,6 +48,7 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     imported_payments: held,
     ledger_entries: sql`bill_id in (select id from bills where ${held}) or (bill_id is null and ${held})`,
     orders: held,
+    verifications: held,
     notifications: sql`${own} or ${held}`,
     notification_mutes: own,
     reports: sql`${own} or ${held}`,
@@ -96,7 +97,15 @@ export async function eraseLineData(trx: Db, numbers: readonly string[]): Promis
 }
 
 /** What goes of an account. Whatever hangs on the person goes with them, by its foreign key. */
-const ERASED = ['notifications', 'invitations', 'connections', 'reports', 'memberships', 'people'];
+const ERASED = [
+  'notifications',
+  'invitations',
+  'verifications',
+  'connections',
+  'reports',
+  'memberships',
+  'people',
+];
 
 /** Leaves bills, payments and orders, under a closed account that names nobody. */
 export async function erasePersonalData(

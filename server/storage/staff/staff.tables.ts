@@ -20,6 +20,22 @@ export interface StaffTables {
     removedAt: Date | null;
   };
   staffSessions: { tokenHash: string; memberId: number; expiresAt: Date };
+  verifications: {
+    id: Generated<number>;
+    accountId: number;
+    staffName: string;
+    memberId: number | null;
+    method: 'app' | 'email';
+    /** The number that the agent says, or the hash of the mailed code. */
+    secret: string;
+    attempts: Generated<number>;
+    state: 'waiting' | 'confirmed' | 'declined' | 'failed';
+    createdAt: Date;
+    expiresAt: Date;
+  };
+  savedReplies: { id: Generated<number>; title: string; body: string };
+  /** Who has which conversation open. */
+  presences: { reportId: number; name: string; isAnswering: boolean; expiresAt: Date };
   /** Records that a request is comparing and writing right now. */
   editClaims: { path: string; claimedAt: Date };
 }

@@ -24,8 +24,16 @@ export const STAFF_TEXTS = {
     en: 'Someone else changed this after you opened it. Nothing was saved.',
     de: 'Jemand anderes hat das geändert, nachdem Sie es geöffnet haben. Es wurde nichts gespeichert.',
   },
-  overCeiling: (ceiling: string): Text => ({
-    en: `Your role may refund up to ${ceiling} of one payment. Ask a colleague with a higher ceiling.`,
-    de: `Ihre Rolle darf je Zahlung bis zu ${ceiling} erstatten. Bitten Sie jemanden mit höherer Grenze.`,
+  referenceTaken: {
+    en: 'A payment with this reference is already recorded.',
+    de: 'Eine Zahlung mit dieser Referenz ist schon gebucht.',
+  },
+  tooManyReplies: (most: number): Text => ({
+    en: `At most ${most} replies can be saved. Remove one first.`,
+    de: `Es lassen sich höchstens ${most} Textbausteine speichern. Entfernen Sie zuerst einen.`,
+  }),
+  overCeiling: (ceilingIn: (locale: string) => string): Text => ({
+    en: `Your role may refund up to ${ceilingIn('en')} of one payment. Ask a colleague with a higher ceiling.`,
+    de: `Ihre Rolle darf je Zahlung bis zu ${ceilingIn('de')} erstatten. Bitten Sie jemanden mit höherer Grenze.`,
   }),
 } satisfies Catalogue;

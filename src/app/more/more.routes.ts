@@ -18,6 +18,11 @@ export const moreRoutes: Routes = [
       },
       { path: 'contact', loadComponent: async () => (await import('./contact.page')).ContactPage },
       {
+        path: 'verify',
+        canActivate: [signedIn, withTexts('verify')],
+        loadComponent: async () => (await import('./verify.page')).VerifyPage,
+      },
+      {
         path: 'settings',
         loadChildren: async () => (await import('./settings/settings.routes')).settingsRoutes,
       },

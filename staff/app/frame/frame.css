@@ -2,6 +2,7 @@
   display: grid;
   grid-template-columns: 13.5rem minmax(0, 1fr);
   height: 100%;
+  background: var(--ground);
 }
 
 nav {

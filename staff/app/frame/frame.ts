@@ -20,10 +20,11 @@ import { Icon } from '../../shared/ui/icon';
 import { SessionStore } from '../../store/session.store';
 import { SignInPage } from '../entry/sign-in.page';
 import { SECTIONS } from '../sections';
+import { SearchBox } from './search-box';
 
 @Component({
   selector: 'staff-frame',
-  imports: [Icon, RouterLink, RouterLinkActive, RouterOutlet],
+  imports: [Icon, RouterLink, RouterLinkActive, RouterOutlet, SearchBox],
   template: `
     <button class="skip" type="button" (click)="main.focus()">{{ t.skip }}</button>
     <nav class="graphite" [attr.aria-label]="t.sections">
@@ -44,6 +45,9 @@ import { SECTIONS } from '../sections';
       <button type="button" (click)="signOut()"><staff-icon [svg]="icons.logOut" />{{ t.signOut }}</button>
     </nav>
     <div class="desk">
+      @if (session.may('care')) {
+        <staff-search-box />
+      }
       <main #main tabindex="-1"><router-outlet (activate)="enter()" /></main>
     </div>
   `,

@@ -1,5 +1,11 @@
 /* Ionic's components at a desk's density, through their documented properties and parts. */
 :root {
+  --ion-background-color: var(--ground);
+  --ion-text-color: var(--text);
+  --ion-item-background: var(--surface);
+  --ion-item-border-color: var(--hairline);
+  --ion-color-primary: var(--accent);
+  --ion-color-primary-contrast: var(--on-accent);
   --ion-color-danger: var(--bad);
   --ion-color-danger-contrast: var(--on-accent);
   --ion-color-danger-shade: var(--bad);
@@ -81,7 +87,7 @@ ion-button.busy {
 }
 
 #desk ion-select {
-  height: 2.25rem;
+  min-height: 2.125rem;
   padding-block: 0;
   --highlight-color-focused: var(--text);
 }
@@ -100,9 +106,14 @@ ion-select::part(label) {
   display: none;
 }
 
-ion-select::part(container),
-ion-select::part(inner) {
+#desk ion-textarea div {
+  padding-block: 0;
+}
+
+ion-select::part(control),
+ion-select::part(container) {
   flex: 1;
+  padding-block: 0;
 }
 
 ion-segment {

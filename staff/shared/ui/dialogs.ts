@@ -8,7 +8,7 @@ type Inputs<Component> = {
   [Key in keyof Component]?: Component[Key] extends InputSignal<infer Value> ? Value : never;
 };
 
-type Done<Result> = Result extends object ? Result : true;
+export type Done<Result> = Result extends object ? Result : true;
 
 export interface DialogOptions {
   /** Names the dialog to screen readers. */
