@@ -135,6 +135,7 @@ describe.skipIf(!findNewNode())('the generated projects', () => {
       'share',
     ];
     for (const plugin of [
+      '@aparajita/capacitor-biometric-auth',
       '@aparajita/capacitor-secure-storage',
       ...official.map((name) => `@capacitor/${name}`),
     ]) {

@@ -23,9 +23,9 @@ test('two-step sign-in is turned on with an authenticator app, and off with a re
   const codes = await page.locator('app-two-step-setup li').allTextContents();
   await shot('two-step-setup');
 
-  // The customer fetches the code from the other app.
-  await phone.background();
-  await phone.foreground();
+  // The phone ends the app while the customer fetches the code from the other one.
+  await phone.restart('/more/settings/two-step');
+  await expect(page.locator('app-two-step-setup li')).toHaveText(codes);
   const code = page.getByLabel('Authenticator code');
   await code.fill('12345');
   await button(page, 'Turn on').click();
@@ -39,8 +39,8 @@ test('two-step sign-in is turned on with an authenticator app, and off with a re
   await expect(heading(page, 'Two-step sign-in')).toBeFocused();
   await expectAccessible(page);
   await shot('two-step-on');
-  const kept = JSON.stringify([...phone.secureStorage.values, ...phone.preferences.values]);
-  for (const secret of [key, codes[0]]) expect(kept).not.toContain(secret);
+  const kept = () => JSON.stringify([...phone.secureStorage.values, ...phone.preferences.values]);
+  for (const secret of [key, codes[0]]) await expect.poll(kept).not.toContain(secret);
 
   await page.getByLabel('Current password').fill(customer.password);
   await button(page, 'Use a recovery code').click();
@@ -83,18 +83,29 @@ test('a forgotten password is reset only with the second step too', async ({
   const { recoveryCodes } = await turnOnSecondFactor(demo.context, customer);
   const mailedCode = () =>
     demo.sandbox.relay.received
-      .findLast(({ to }) => to[0].address === customer.email)
+      .findLast(({ to, subject }) => to[0].address === customer.email && subject.includes('Code'))
       ?.text.match(/\d{8}/)[0];
   await phone.launch('/sign-in/password', { language: 'de' });
   await page.getByLabel('Benutzername').fill(customer.username);
   await button(page, 'Code senden').click();
   await expect.poll(mailedCode).toBeDefined();
+  await expect(page.getByLabel('Neues Passwort')).toBeVisible();
+  await phone.restart('/sign-in/password');
   await page.getByLabel('Code', { exact: true }).fill(mailedCode());
   await page.getByLabel('Neues Passwort').fill('ein ganz neues Passwort');
   await button(page, 'Speichern und anmelden').click();
   await button(page, 'Notfallcode verwenden').click();
   await expect(page.getByLabel('Notfallcode')).toHaveAttribute('inputmode', 'text');
   await page.getByLabel('Notfallcode').fill(recoveryCodes[0].toLowerCase());
+  // The server does it, and its reply is lost.
+  const loseReply = async (route) => {
+    const request = route.request();
+    await fetch(request.url(), { method: 'POST', headers: request.headers(), body: request.postData() });
+    await route.abort();
+  };
+  await page.route('**/password-resets/confirmation', loseReply, { times: 1 });
+  await button(page, 'Speichern und anmelden').click();
+  await expect(page.getByRole('alert')).toBeVisible();
   await button(page, 'Speichern und anmelden').click();
   await expect(page.getByText('Ihr Passwort ist gespeichert')).toBeVisible();
 });

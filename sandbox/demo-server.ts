@@ -8,7 +8,7 @@ import { claimDataFolder } from '../server/storage/data-folder';
 import { newToken } from '../server/utils/tokens';
 import { openDemoClock } from './demo-clock';
 import { loadDemoContent } from './demo/content';
-import { DEMO_CUSTOMERS, DEMO_PASSWORD } from './demo/people';
+import { DEMO_CUSTOMERS, DEMO_MEMBER, DEMO_PASSWORD } from './demo/people';
 import { DEMO_STAFF } from './demo/staff';
 import { startSandbox, type Sandbox } from './sandbox';
 
@@ -71,6 +71,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
         operator,
         now: clock(),
         authenticator: sandbox.authenticator,
+        relay: sandbox.relay,
         staff: {},
       });
     isLoaded = true;
@@ -82,7 +83,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
 }
 
 export function describeDemo({ url, admin, context, sandbox, empty }: Demo): string {
-  const signIns = DEMO_CUSTOMERS.map(
+  const signIns = [...DEMO_CUSTOMERS, { ...DEMO_MEMBER, username: DEMO_MEMBER.email }].map(
     ({ username, story }) => `  Sign in   ${username} / ${DEMO_PASSWORD}   (${story})`,
   );
   const staff = [

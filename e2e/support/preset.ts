@@ -1,3 +1,5 @@
+import { DEMO_INSTALLATION } from '../../sandbox/demo/as-customer';
+
 export interface LaunchOptions {
   /** Starts signed in as this customer. */
   as?: { username: string; password: string; session?: object };
@@ -33,7 +35,7 @@ async function signIn(serverUrl: string, { username, password }) {
   const reply = await fetch(`${serverUrl}/v1/session`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ username, password }),
+    body: JSON.stringify({ username, password, installation: DEMO_INSTALLATION }),
   });
   if (!reply.ok) throw new Error(`${username} could not sign in: ${await reply.text()}`);
   return reply.json();

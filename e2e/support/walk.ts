@@ -55,6 +55,7 @@ async function addAndFind({ url, context }: Demo): Promise<Ids> {
     discussion: await first('/discussions', ({ replyCount }) => replyCount > 1),
     contest: await first('/contests', ({ entered }) => !entered),
     news: await first('/news'),
+    person: (await call('GET', '/household')).people[0].id,
     message: inbox.items[0].id,
   };
 }

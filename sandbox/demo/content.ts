@@ -1,4 +1,5 @@
 import { seedCustomers } from './customers';
+import { seedHousehold } from './household';
 import { seedPlaces } from './places';
 import { seedBilling } from './billing';
 import { seedOrders } from './orders';
@@ -14,6 +15,7 @@ import type { Seed, SeedTarget } from './seed';
 
 const SEEDS: readonly Seed[] = [
   seedCustomers,
+  seedHousehold,
   seedStaff,
   seedPlaces,
   seedBilling,

@@ -29,3 +29,10 @@ export const DEMO_CUSTOMERS: readonly DemoCustomer[] = [
     connections: [{ number: '+491713920002', kind: 'mobile', plan: 'Mobile Unlimited' }],
   },
 ];
+
+export const DEMO_MEMBER = {
+  email: 'teen@example.test',
+  name: 'Demo Teenager',
+  owner: 'demo',
+  story: 'a member of that household, who sees one line',
+};

@@ -1,6 +1,7 @@
 import type { AdminClient } from '../../server/cli/admin-client';
 import type { Operator } from '../../src/shared/contract/operator';
 import type { Authenticator } from '../stand-ins/authenticator';
+import type { Relay } from '../stand-ins/relay';
 import type { StaffRole } from '../../src/shared/contract/staff';
 
 export interface SeedTarget {
@@ -9,6 +10,7 @@ export interface SeedTarget {
   readonly operator: Operator;
   readonly now: Date;
   readonly authenticator: Authenticator;
+  readonly relay: Relay;
   /** The admin API as the made-up member of each role, once `seedStaff` has run. */
   readonly staff: Partial<Record<StaffRole, AdminClient>>;
 }

@@ -95,7 +95,7 @@ function inviteeRoutes(api: Api, context: Context): void {
         response: { 200: Session },
       },
     },
-    (request) => signUp(context, attemptOf(request), languageOf(context, request)),
+    (request) => signUp(context, attemptOf(context, request)),
   );
 
   api.post(

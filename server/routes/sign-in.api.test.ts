@@ -129,6 +129,15 @@ describe('a session', () => {
     expect(await replace(customer)).toEqual([401, 200]);
   });
 
+  test('is ended by the hash of its token, which opens nothing', async () => {
+    const [{ token }, other] = [await server.addCustomer(), await server.addCustomer()];
+    const tokenHash = sha256(token);
+    expect(await statusWith(tokenHash)).toBe(401);
+    for (let times = 0; times < 2; times++)
+      expect((await server.call('POST', '/v1/session/removal', { body: { tokenHash } })).status).toBe(204);
+    expect([await statusWith(token), await statusWith(other.token)]).toEqual([401, 200]);
+  });
+
   test('renews itself while in use, up to a year, and expires when left for 30 days', async () => {
     const [used, left] = [await server.addCustomer(), await server.addCustomer()];
     for (let month = 0; month < 12; month++) {

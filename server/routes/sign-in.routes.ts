@@ -11,12 +11,15 @@ import {
   Session,
   ListedSession,
   SignIn,
+  TokenHash,
 } from '../../src/shared/contract/session';
+import { confirmPassword } from '../services/people/people';
 import { confirmReset, requestResetCode } from '../services/sign-in/password-reset';
 import { changePassword, setPasswordAsStaff } from '../services/sign-in/passwords';
 import {
   endEveryonesSessions,
   endSession,
+  endSessionByHash,
   endSessionsAsStaff,
   listSessions,
   readProfile,
@@ -36,7 +39,7 @@ export const signInRoutes: Routes = (api, context) => {
       config: { access: 'public' },
       schema: { summary: 'Sign in', body: SignIn, response: { 200: Session } },
     },
-    (request) => signIn(context, attemptOf(request), request.ip),
+    (request) => signIn(context, attemptOf(context, request), request.ip),
   );
 
   api.get(
@@ -51,6 +54,38 @@ export const signInRoutes: Routes = (api, context) => {
     async (request, reply) => {
       const caller = callerOf(request);
       await endSession(context, caller, caller.sessionId);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/v1/session/removal',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Sign out later, when only the hash of the token was kept',
+        body: z.object({ tokenHash: TokenHash }),
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await endSessionByHash(context, request.body.tokenHash);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/v1/password/check',
+    {
+      config: { access: 'customer', replay: false },
+      schema: {
+        summary: 'Check the password, to unlock the app',
+        body: PasswordProof,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await confirmPassword(context, callerOf(request).personId, request.body.password);
       return reply.code(204).send();
     },
   );
@@ -123,7 +158,7 @@ export const signInRoutes: Routes = (api, context) => {
         response: { 200: Session },
       },
     },
-    (request) => confirmReset(context, attemptOf(request), request.ip),
+    (request) => confirmReset(context, attemptOf(context, request), request.ip),
   );
 
   api.put(

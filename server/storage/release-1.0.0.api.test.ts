@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { undoImport } from '../cli/import-client';
 import { createLogger } from '../services/plumbing/logger';
 import { fromLine } from '../services/operations/backup-format';
 import { restoreBackup } from '../services/operations/restore';
@@ -18,6 +20,44 @@ const read = (name) => readFileSync(`e2e/fixtures/1.0.0/${name}`, 'utf8');
 const release = JSON.parse(read('server.json'));
 const backup = read('server-backup.txt');
 
+/** The history that 1.0.0 wrote when an import removed a customer who had a line, a session and a report. */
+function removalOfACustomer() {
+  const at = release.storedAt;
+  const [customer] = JSON.parse(/^customers\t(.*)/m.exec(backup)[1]).filter(
+    ({ username }) => username === release.login.username,
+  );
+  const own = { id: 90, customer_id: 90 };
+  const rows = {
+    customers: { ...customer, id: 90, username: 'removed', email: null },
+    connections: { ...own, number: 'NET-90', kind: 'internet', plan: 'Fibre' },
+    sessions: {
+      ...own,
+      token_hash: sha256('tcs_removed'),
+      device_name: null,
+      created_at: at,
+      last_seen_at: at,
+      expires_at: '2099-01-01T00:00:00Z',
+    },
+    reports: {
+      ...own,
+      write_id: randomUUID(),
+      subject: { kind: 'fault', number: 'NET-90', connectionKind: 'internet' },
+      description: 'Slow',
+      state: 'received',
+      replies: [],
+      created_at: at,
+      updated_at: at,
+    },
+  };
+  const counts = { added: 0, changed: 0, unchanged: 0, removed: 1, rejected_count: 0 };
+  const changes = Object.entries(rows).map(([table_name, before]) => ({
+    ...{ import_id: 90, table_name, before, action: 'cascaded' },
+    ...(table_name === 'customers' && { action: 'removed', key: { username: 'removed' } }),
+  }));
+  const entry = { id: 90, kind: 'customers', actor: 'test', created_at: at, ...counts };
+  return `imports\t${JSON.stringify([entry])}\nimport_changes\t${JSON.stringify(changes)}\n`;
+}
+
 test("1.0.0's migrations are as they were released", () => {
   for (const [name, hash] of Object.entries(release.migrations))
     expect(sha256(MIGRATIONS[name]), name).toBe(hash);
@@ -27,7 +67,7 @@ test('what 1.0.0 stored on the server opens whole', async () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'telecare-release-'));
   const postgres = onPostgres ? await createTestDatabase() : undefined;
   const file = join(dataDir, 'backup.gz');
-  writeFileSync(file, gzipSync(backup));
+  writeFileSync(file, gzipSync(backup.replace(/^#end/m, `${removalOfACustomer()}#end`)));
   await restoreBackup(
     file,
     { url: postgres?.url, poolSize: 2, folder: join(dataDir, 'database') },
@@ -66,6 +106,17 @@ test('what 1.0.0 stored on the server opens whole', async () => {
   expect(await list('/channels/kept.example/programmes')).toMatchObject([{ title: 'Kept film' }]);
   expect(await list('/shops')).toHaveLength(3);
   expect(await list('/news')).toMatchObject([{ title: 'Kept news' }]);
+
+  await undoImport(server.admin, '90');
+  for (const path of ['/connections', '/reports'])
+    expect((await server.call('GET', `/v1${path}`, { token: 'tcs_removed' })).body.items, path).toHaveLength(
+      1,
+    );
+  expect(
+    (await server.call('POST', '/v1/session', { body: { ...release.login, username: 'removed' } })).status,
+  ).toBe(200);
+  // It gets past the check that the customers are as the import left them.
+  await expect(undoImport(server.admin, '1')).rejects.toThrow('what it added now has');
 
   // No code, the authenticator app's code at `storedAt`, and a recovery code.
   const statuses = [];

@@ -5,8 +5,8 @@ const RULES: Record<string, string> = {
     GET /healthz; GET /readyz; GET /openapi.json; GET /v1/app
     POST /v1/session; POST /v1/password-resets; POST /v1/password-resets/confirmation
     POST /admin/v1/sign-in; POST /admin/v1/sign-in/setup; POST /admin/v1/sign-in/acceptance
-    POST /v1/invitations/lookup; POST /v1/invitations/sign-up
     GET /v1/shops; GET /v1/hotspots; GET /v1/usage; GET /v1/status; GET /v1/support; POST /v1/webhooks/mollie
+    POST /v1/session/removal; POST /v1/invitations/lookup; POST /v1/invitations/sign-up
     GET /v1/channels; GET /v1/channels/{id}/programmes; GET /v1/guide/{day}; GET /v1/sports; GET /v1/movies
     GET /v1/programmes; GET /v1/programmes/search; GET /v1/programmes/{id}
     GET /v1/faqs; POST /v1/faqs/{id}/votes; POST /v1/empty-searches
@@ -18,7 +18,7 @@ const RULES: Record<string, string> = {
     GET /v1/forum/search; GET /v1/forum/similar; GET /v1/contests; GET /v1/contests/{id}`,
   customer: `
     GET /v1/verifications; POST /v1/verifications/{id}/answer
-    GET /v1/session; DELETE /v1/session; GET /v1/sessions; PUT /v1/password
+    GET /v1/session; DELETE /v1/session; GET /v1/sessions; PUT /v1/password; POST /v1/password/check
     GET /v1/second-factor; POST /v1/second-factor/setup
     POST /v1/second-factor/confirmation; POST /v1/second-factor/removal
     GET /v1/balance; GET /v1/statement; POST /v1/payments

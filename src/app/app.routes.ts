@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
 import { withTexts } from '../shared/i18n/with-texts';
 import { accountRoutes } from './account/account.routes';
-import { guestsOnly, welcomed } from './guards';
+import { guestsOnly, signedIn, welcomed } from './guards';
 import { Tabs } from './shell/tabs';
 
 export const routes: Routes = [
@@ -20,6 +20,16 @@ export const routes: Routes = [
         loadComponent: async () => (await import('./entry/set-password.page')).SetPasswordPage,
       },
     ],
+  },
+  {
+    path: 'join',
+    canActivate: [withTexts('entry', 'household')],
+    loadComponent: async () => (await import('./entry/join.page')).JoinPage,
+  },
+  {
+    path: 'accounts',
+    canActivate: [signedIn, withTexts('entry', 'household')],
+    loadComponent: async () => (await import('./entry/accounts.page')).AccountsPage,
   },
   {
     path: '',

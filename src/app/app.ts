@@ -3,8 +3,10 @@ import { NavigationEnd, NavigationError, Router, RouterOutlet } from '@angular/r
 import { IonApp } from '@ionic/angular/ion-app';
 import { first } from 'rxjs';
 import { Translator } from '../shared/i18n/translator';
+import { LockStore } from '../store/shell/lock.store';
 import { ShellStore } from '../store/shell/shell.store';
 import { Background } from './background/background';
+import { LockScreen } from './entry/lock-screen';
 import { Faults } from './shell/faults';
 import { Interruption } from './shell/interruption';
 import { followAppEvents } from './shell/navigation';
@@ -16,15 +18,19 @@ import { Tabs } from './shell/tabs';
  */
 @Component({
   selector: 'app-root',
-  imports: [Background, Interruption, IonApp, RouterOutlet],
+  imports: [Background, Interruption, IonApp, LockScreen, RouterOutlet],
   template: `
     @let interrupted = shell.mustUpdate() || faults.current() !== undefined;
     <ion-app id="app">
-      <div class="ion-page" [inert]="interrupted">
+      <div class="ion-page" [inert]="interrupted || locked()" [style.opacity]="locked() ? 0 : null">
         <router-outlet (activate)="shell.tabBarShows.set(isTabs($event))" />
       </div>
       @if (interrupted) {
         <app-interruption />
+      } @else if (locked()) {
+        @defer (on immediate) {
+          <app-lock-screen />
+        }
       }
       @if (shell.started()) {
         @defer (on idle) {
@@ -40,6 +46,7 @@ import { Tabs } from './shell/tabs';
 export class App {
   protected readonly shell = inject(ShellStore);
   protected readonly faults = inject(Faults);
+  protected readonly locked = inject(LockStore).locked;
 
   constructor() {
     const { language } = inject(Translator);

@@ -5,11 +5,17 @@ import type { Feature } from '../shared/contract/operator';
 import { SessionStore } from '../store/shell/session.store';
 import { SettingsStore } from '../store/more/settings.store';
 import { returnPath } from '../utils/app-path';
+import type { Permission } from '../utils/permissions';
 
 /** Sends a guest to Sign in, and from there back to this route. */
 export const signedIn: CanActivateFn = (_route, { url }) =>
   inject(SessionStore).signedIn() ||
   inject(Router).createUrlTree(['/sign-in'], { queryParams: { returnUrl: url } });
+
+/** For a screen that only some roles may see. The others land on the overview. */
+export function permitted(permission: Permission): CanActivateFn {
+  return () => inject(SessionStore).may(permission) || inject(Router).parseUrl('/account');
+}
 
 export const guestsOnly: CanActivateFn = ({ queryParamMap }) =>
   !inject(SessionStore).signedIn() ||

@@ -6,9 +6,11 @@ export function pathOfLink(link: string, scheme: string): string | undefined {
     : undefined;
 }
 
-/** Where to go after a detour. It comes from the address bar, so only a screen in the tabs is taken. */
+/** Where to go after a detour. It comes from the address bar, so only one of the app's own screens is taken. */
 export function returnPath(requested: string | undefined): string {
-  return requested && /^\/(account|find|tv|help|more)([/?#]|$)/.test(requested) ? requested : '/account';
+  return requested && /^\/(accounts?|find|tv|help|more|join)([/?#]|$)/.test(requested)
+    ? requested
+    : '/account';
 }
 
 /** The tab that a path lies in. Sign in and the welcome lie in none. */

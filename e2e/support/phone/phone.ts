@@ -8,6 +8,7 @@ import type { PhoneBuild } from './build';
 import { handLinksToSystem } from './links';
 import { NotificationCentre, type ShownNotification } from './notification-centre';
 import { AppPlugin } from './plugins/app';
+import { BiometricsPlugin } from './plugins/biometrics';
 import { BrowserPlugin } from './plugins/browser';
 import { FilesystemPlugin } from './plugins/filesystem';
 import { GeolocationPlugin } from './plugins/geolocation';
@@ -28,6 +29,7 @@ export class Phone extends Device {
   readonly localNotifications: LocalNotificationsPlugin;
   readonly push: PushNotificationsPlugin;
   readonly share: SharePlugin;
+  readonly biometrics = new BiometricsPlugin();
   readonly filesystem = new FilesystemPlugin();
   readonly preferences = new PreferencesPlugin();
   readonly secureStorage = new SecureStoragePlugin();
@@ -70,6 +72,7 @@ export class Phone extends Device {
     await handLinksToSystem(this.page, 'webview', (url) => void this.openLink(url));
     await this.bridge.install([
       this.app,
+      this.biometrics,
       this.browser,
       this.connection,
       this.filesystem,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Membership } from '../../../src/shared/contract/accounts';
-import type { Language } from '../../../src/shared/contract/common';
 import type { OpenedInvitation, SignUp } from '../../../src/shared/contract/household';
 import type { Session } from '../../../src/shared/contract/session';
 import { findAccount } from '../../storage/accounts/accounts.queries';
@@ -86,7 +85,7 @@ export async function acceptInvitation(
 /** Someone who has left every account comes back as who they were, with a new way in. */
 async function enrol(
   trx: Db,
-  details: { email: string; name: string; language: Language },
+  details: { email: string; name: string },
   passwordHash: string,
 ): Promise<number> {
   if (await hasSignIn(trx, details.email))
@@ -99,11 +98,7 @@ async function enrol(
   return former.id;
 }
 
-export async function signUp(
-  context: Context,
-  request: SignUp & Attempt,
-  language: Language,
-): Promise<Session> {
+export async function signUp(context: Context, request: SignUp & Attempt): Promise<Session> {
   const { name, newPassword } = request;
   const invitation = await invitationOf(context, request.code);
   if (invitation.personId) {
@@ -120,7 +115,7 @@ export async function signUp(
   await requireUnleakedPassword(context, newPassword, 'newPassword');
   const passwordHash = await hashSecret(newPassword);
   return context.db.transaction().execute(async (trx) => {
-    const personId = await enrol(trx, { email, name, language }, passwordHash);
+    const personId = await enrol(trx, { email, name }, passwordHash);
     await join(context, trx, invitation, personId);
     await isNewInstallation(context, trx, personId, request);
     return openSession(context, trx, personId, request);

@@ -1,7 +1,8 @@
+import type { Language } from '../../../src/shared/contract/common';
 import type { Session, SessionRequest } from '../../../src/shared/contract/session';
 import { selectAccountsOf } from '../../storage/accounts/memberships.queries';
 import type { Db } from '../../storage/database';
-import { markSignedIn, type PersonRow } from '../../storage/people/people.queries';
+import { adoptLanguage, markSignedIn, type PersonRow } from '../../storage/people/people.queries';
 import { noteInstallation } from '../../storage/sign-in/installations.queries';
 import {
   deleteReplacedSession,
@@ -28,6 +29,8 @@ const MIN_KEY_LENGTH = 16;
 /** What any way into a session comes with. */
 export interface Attempt extends SessionRequest {
   readonly idempotencyKey?: string | undefined;
+  /** The app's. It becomes that of a person who has none. */
+  readonly language?: Language;
 }
 
 function hashOf({ idempotencyKey = '' }: Attempt): string | undefined {
@@ -58,6 +61,7 @@ export async function openSession(
     expiresAt,
   });
   await keepNewestSessions(db, personId, MAX_SESSIONS_PER_PERSON);
+  if (attempt.language) await adoptLanguage(db, personId, attempt.language);
   return toSession(db, personId, accessToken, expiresAt);
 }
 

@@ -4,6 +4,7 @@ import { findPerson } from '../../storage/people/people.queries';
 import {
   deleteAllSessions,
   deleteSession,
+  deleteSessionByHash,
   deleteSessionsExcept,
   updateSession,
   findSessions,
@@ -87,6 +88,11 @@ export async function listSessions(context: Context, caller: Caller): Promise<Li
 
 export async function endSession(context: Context, caller: Caller, sessionId: number): Promise<void> {
   if (!(await deleteSession(context.db, caller.personId, sessionId))) throw notFound();
+}
+
+/** The hash opens nothing, and all that it can do is this. */
+export async function endSessionByHash(context: Context, tokenHash: string): Promise<void> {
+  await deleteSessionByHash(context.db, tokenHash);
 }
 
 /** Needs the password, so that whoever holds one session cannot throw the owner out of the others. */

@@ -6,11 +6,12 @@ import type { Sql } from '../imports/sql';
 export async function alignHolders(trx: Db, usernames: Sql): Promise<void> {
   const accounts = sql`(select a.* from accounts a join ${usernames} k using (username)) a`;
   await sql`
-    update people p set name = a.name, email = a.email, language = a.language,
+    update people p set name = a.name, email = a.email, language = coalesce(a.language, p.language),
       password_hash = coalesce(p.password_hash, a.password_hash)
     from ${accounts}
     where p.id = a.id
-      and ((p.name, p.email, p.language) is distinct from (a.name, a.email, a.language) or a.password_hash is not null)
+      and ((p.name, p.email, p.language) is distinct from (a.name, a.email, coalesce(a.language, p.language))
+        or a.password_hash is not null)
   `.execute(trx);
   // Sorted, so that all are found before the first is added: a plan made for an empty table would scan it anew each time.
   await sql`

@@ -1,4 +1,5 @@
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import type { Language } from '../../../src/shared/contract/common';
 import { normaliseUsername } from '../../utils/username';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
@@ -96,4 +97,13 @@ export function findInvitedPerson(db: Db, email: string): Promise<PersonRow | un
     .where('ownAccountId', 'is', null)
     .orderBy('id')
     .executeTakeFirst();
+}
+
+export async function adoptLanguage(db: Db, id: number, language: Language): Promise<void> {
+  await db
+    .updateTable('people')
+    .set({ language })
+    .where('id', '=', id)
+    .where('language', 'is', null)
+    .execute();
 }

@@ -48,6 +48,10 @@ export async function deleteSession(db: Db, personId: number, id: number): Promi
   return result.numDeletedRows > 0;
 }
 
+export async function deleteSessionByHash(db: Db, tokenHash: string): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
 export async function deleteSessionsExcept(db: Db, personId: number, keptId = 0): Promise<void> {
   await db.deleteFrom('sessions').where('personId', '=', personId).where('id', '!=', keptId).execute();
 }

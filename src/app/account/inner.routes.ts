@@ -1,8 +1,9 @@
 import type { Routes } from '@angular/router';
 import { withTexts } from '../../shared/i18n/with-texts';
+import { permitted } from '../guards';
 import { servicesRoutes } from './services/services.routes';
 
-const canActivate = [withTexts('account', 'bills', 'services')];
+const canActivate = [permitted('read-bills'), withTexts('account', 'bills', 'services')];
 
 /** The screens behind the overview, all for signed-in customers. */
 export const innerRoutes: Routes = [

@@ -7,6 +7,7 @@ import { BalanceStore } from '../../store/account/balance.store';
 import { BillsStore } from '../../store/account/bills.store';
 import { ServicesStore } from '../../store/account/services.store';
 import { SessionStore } from '../../store/shell/session.store';
+import { AccountNote } from './account-note';
 import { AmountDueConsole } from './amount-due-console';
 import { BillRow } from './bills/bill-row';
 import { OverviewRest } from './overview-rest';
@@ -19,6 +20,7 @@ const MOST_SHOWN = 8;
 @Component({
   selector: 'app-overview-page',
   imports: [
+    AccountNote,
     AmountDueConsole,
     BillRow,
     DataLeft,
@@ -31,6 +33,9 @@ const MOST_SHOWN = 8;
   template: `
     <app-page [heading]="'shell.tabs.account' | t" [sources]="sources()">
       @if (session.signedIn()) {
+        @defer (when needsNote()) {
+          <app-account-note />
+        } @error {}
         @if (session.may('read-bills')) {
           <app-resource skeleton="console" [of]="shownSources()">
             @for (item of balance.value()?.items; track item.currency) {
@@ -55,6 +60,10 @@ const MOST_SHOWN = 8;
               </div>
             }
           </app-resource>
+        } @else {
+          @defer (when hasTexts()) {
+            <app-data-left />
+          } @error {}
         }
         <!-- What stands below the bills stays out of the first download. -->
         @defer (when hasTexts(); prefetch on immediate) {
@@ -77,6 +86,9 @@ export class OverviewPage {
   protected readonly hasTexts = signal(false);
   private readonly services = inject(ServicesStore);
 
+  protected readonly needsNote = computed(() =>
+    this.session.accounts().some(({ role, state }) => role !== 'owner' || state !== 'active'),
+  );
   protected readonly sources = computed(() => [
     ...(this.session.may('read-bills') ? [this.balance, this.bills] : []),
     ...(this.session.signedIn() ? this.services.sources : []),

@@ -2,16 +2,19 @@
   @if (!sentFor()) {
     <form class="pad stack" [formGroup]="request" (ngSubmit)="sendCode.run()">
       <p class="quiet">{{ 'entry.code.text' | t }}</p>
-      <app-field [label]="'entry.username' | t">
+      <app-field [label]="'entry.username' | t" [hint]="'entry.usernameHint' | t">
         <ion-input formControlName="username" autocomplete="username" enterkeyhint="send" />
       </app-field>
       <app-failure [of]="sendCode.failure()" />
       <ion-button type="submit" [attr.aria-busy]="sendCode.busy()">{{ 'entry.code.send' | t }}</ion-button>
+      <ion-button fill="clear" size="small" (click)="haveCode.run()">{{
+        'entry.code.haveOne' | t
+      }}</ion-button>
     </form>
   } @else {
     <form class="pad stack" [formGroup]="confirmation" (ngSubmit)="save.run()">
       <app-banner tone="accent" [icon]="icons.mailCheck">{{
-        'entry.code.sent' | t: { username: sentFor() }
+        (justSent() ? 'entry.code.sent' : 'entry.code.enter') | t: { username: sentFor() }
       }}</app-banner>
       <!-- Tells a password manager whose password this is. -->
       <input hidden autocomplete="username" [value]="sentFor()" />
@@ -44,5 +47,5 @@
       </div>
     </form>
   }
-  <p class="footnote">{{ 'entry.code.help' | t: { phone } }}</p>
+  <app-contact-us />
 </app-page>

@@ -8,48 +8,33 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
-import {
-  NonNullableFormBuilder,
-  ReactiveFormsModule,
-  type AbstractControl,
-  type ValidationErrors,
-} from '@angular/forms';
+import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { Router } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
 import mailCheck from 'lucide-static/icons/mail-check.svg';
-import { BRAND } from '../../shared/brand';
-import { LIMITS, RESET_CODE_DIGITS } from '../../shared/limits';
+import { LIMITS } from '../../shared/limits';
 import { Banner } from '../../shared/ui/banner';
+import { ContactUs } from '../../shared/ui/contact-us';
 import { FailureBanner } from '../../shared/ui/failure-banner';
 import { Field } from '../../shared/ui/field';
-import { invalid, lengthWithin, submission } from '../../shared/forms';
+import { lengthWithin, submission } from '../../shared/forms';
 import { Page } from '../../shared/ui/page';
 import { newPassword } from '../../shared/password-rules';
 import { TextPipe } from '../../shared/ui/pipes';
 import { Toasts } from '../../shared/ui/toasts';
 import { SignInStore } from '../../store/shell/sign-in.store';
 import { returnPath } from '../../utils/app-path';
+import { digitsOf, wholeCode } from './mailed-code';
 import { OneTimeCodeField } from './one-time-code-field';
 import { SecondStep } from './second-step';
-
-/** People group the digits as they copy them. */
-function digitsOf(code: string): string {
-  return code.replace(/[\s-]/g, '');
-}
-
-function wholeCode({ value }: AbstractControl<string>): ValidationErrors | null {
-  const digits = digitsOf(value);
-  return /^\d+$/.test(digits) && digits.length === RESET_CODE_DIGITS
-    ? null
-    : invalid('entry.code.incomplete', { count: RESET_CODE_DIGITS });
-}
 
 /** A forgotten password and a first one are set the same way, by a one-time code. */
 @Component({
   selector: 'app-set-password-page',
   imports: [
     Banner,
+    ContactUs,
     FailureBanner,
     Field,
     IonButton,
@@ -75,12 +60,12 @@ export class SetPasswordPage {
 
   protected readonly icons = { mailCheck };
   protected readonly limits = LIMITS;
-  protected readonly phone = inject(BRAND).contacts.phone.replaceAll(' ', '\u00a0');
   protected readonly back = computed(
     () => `/sign-in?returnUrl=${encodeURIComponent(returnPath(this.returnUrl()))}`,
   );
   /** The username for which a code was asked. */
   protected readonly sentFor = signal('');
+  protected readonly justSent = signal(false);
 
   protected readonly request = this.forms.group({
     username: [this.store.takeTypedUsername(), lengthWithin(LIMITS.username)],
@@ -88,8 +73,12 @@ export class SetPasswordPage {
   protected readonly sendCode = submission(this.request, async ({ username }) => {
     await this.store.requestCode(username);
     if (this.sentFor()) this.toasts.show('entry.code.sentAgain');
+    this.justSent.set(true);
     this.sentFor.set(username.trim());
   });
+  protected readonly haveCode = submission(this.request, ({ username }) =>
+    Promise.resolve(this.resume(username)),
+  );
 
   protected readonly secondStep = new SecondStep();
   protected readonly confirmation = this.forms.group({
@@ -107,5 +96,15 @@ export class SetPasswordPage {
 
   constructor() {
     afterRenderEffect(() => void this.codeField()?.focus());
+    void this.store.codeAwaitedFor().then((username) => {
+      const typed = this.request.controls.username.value.trim();
+      if (username && [username.trim(), ''].includes(typed)) this.resume(username);
+    });
+  }
+
+  private resume(username: string): void {
+    this.request.setValue({ username });
+    this.justSent.set(false);
+    this.sentFor.set(username.trim());
   }
 }

@@ -5,6 +5,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
 import { LIMITS } from '../../shared/limits';
 import { Banner } from '../../shared/ui/banner';
+import { ContactUs } from '../../shared/ui/contact-us';
 import { FailureBanner } from '../../shared/ui/failure-banner';
 import { Field } from '../../shared/ui/field';
 import { lengthWithin, submission } from '../../shared/forms';
@@ -12,7 +13,7 @@ import { Page } from '../../shared/ui/page';
 import { anyPassword } from '../../shared/password-rules';
 import { TextPipe } from '../../shared/ui/pipes';
 import { SignInStore } from '../../store/shell/sign-in.store';
-import { returnPath } from '../../utils/app-path';
+import { returnPath, tabOf } from '../../utils/app-path';
 import { OneTimeCodeField } from './one-time-code-field';
 import { SecondStep } from './second-step';
 
@@ -20,6 +21,7 @@ import { SecondStep } from './second-step';
   selector: 'app-sign-in-page',
   imports: [
     Banner,
+    ContactUs,
     FailureBanner,
     Field,
     IonButton,
@@ -38,12 +40,10 @@ import { SecondStep } from './second-step';
         <p class="quiet">{{ 'entry.signIn.text' | t }}</p>
       </section>
       <form class="pad stack" [formGroup]="form" (ngSubmit)="signIn.run()">
-        @if (reason() && !signIn.failure()) {
-          <app-banner>{{
-            (reason() === 'expired' ? 'entry.signIn.expired' : 'entry.signIn.signedOut') | t
-          }}</app-banner>
+        @if (!signIn.failure() && reasons[reason() ?? '']; as text) {
+          <app-banner>{{ text | t }}</app-banner>
         }
-        <app-field [label]="'entry.username' | t">
+        <app-field [label]="'entry.username' | t" [hint]="'entry.usernameHint' | t">
           <ion-input formControlName="username" autocomplete="username" />
         </app-field>
         <app-field [label]="'entry.password' | t">
@@ -66,8 +66,10 @@ import { SecondStep } from './second-step';
           <ion-button fill="clear" size="small" (click)="choosePassword('first')">
             {{ 'entry.signIn.first' | t }}
           </ion-button>
+          <ion-button fill="clear" size="small" (click)="join()">{{ 'entry.signIn.invited' | t }}</ion-button>
         </div>
       </form>
+      <app-contact-us />
     </app-page>
   `,
   host: { class: 'narrow' },
@@ -84,8 +86,13 @@ export class SignInPage {
 
   // The screen to return to may need an account, so without `from` the way back is to its tab.
   protected readonly back = computed(() =>
-    this.from() ? returnPath(this.from()) : /^\/\w+/.exec(returnPath(this.returnUrl()))?.[0],
+    this.from() ? returnPath(this.from()) : `/${tabOf(returnPath(this.returnUrl())) ?? 'account'}`,
   );
+  protected readonly reasons: Partial<Record<string, string>> = {
+    expired: 'entry.signIn.expired',
+    'signed-out': 'entry.signIn.signedOut',
+    removed: 'entry.signIn.removed',
+  };
   protected readonly secondStep = new SecondStep();
   protected readonly form = inject(NonNullableFormBuilder).group({
     username: [this.store.takeTypedUsername(), lengthWithin(LIMITS.username)],
@@ -97,6 +104,10 @@ export class SignInPage {
       return;
     await this.router.navigateByUrl(returnPath(this.returnUrl()), { replaceUrl: true });
   });
+
+  protected join(): void {
+    void this.router.navigateByUrl('/join', { replaceUrl: true });
+  }
 
   protected choosePassword(why: 'forgotten' | 'first'): void {
     this.store.typedUsername = this.form.controls.username.value;

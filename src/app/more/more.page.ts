@@ -1,6 +1,9 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import arrowLeftRight from 'lucide-static/icons/arrow-left-right.svg';
+import idCard from 'lucide-static/icons/id-card.svg';
+import users from 'lucide-static/icons/users.svg';
 import chartPie from 'lucide-static/icons/chart-pie.svg';
 import headset from 'lucide-static/icons/headset.svg';
 import mail from 'lucide-static/icons/mail.svg';
@@ -33,6 +36,19 @@ import { SignInGate } from '../sign-in-gate';
           </ion-button>
         }
       </section>
+      @if (session.signedIn()) {
+        <div class="rows">
+          @for (entry of own(); track entry.name) {
+            <a class="row" [routerLink]="entry.path">
+              <app-icon [svg]="entry.icon" />
+              <span class="row-main">
+                <span class="row-title">{{ 'more.' + entry.name | t }}</span>
+                <span class="row-sub">{{ 'more.about.' + entry.name | t }}</span>
+              </span>
+            </a>
+          }
+        </div>
+      }
       <div class="rows">
         @for (entry of entries; track entry.name) {
           <a class="row" [routerLink]="'/more/' + entry.name">
@@ -59,6 +75,13 @@ export class MorePage {
   protected readonly session = inject(SessionStore);
   protected readonly gate = inject(SignInGate);
   protected readonly unread = inject(UNREAD_NEWS);
+  protected readonly own = computed(() => [
+    { name: 'details', icon: idCard, path: '/more/details' },
+    ...(this.session.may('manage-account')
+      ? [{ name: 'household', icon: users, path: '/more/household' }]
+      : []),
+    { name: 'accounts', icon: arrowLeftRight, path: '/accounts' },
+  ]);
   protected readonly entries = [
     { name: 'news', icon: megaphone },
     { name: 'usage', icon: chartPie },

@@ -16,6 +16,16 @@ export const moreRoutes: Routes = [
         canActivateChild: [signedIn],
         loadChildren: async () => (await import('./mail/mail.routes')).mailRoutes,
       },
+      {
+        path: 'details',
+        canActivateChild: [signedIn],
+        loadChildren: async () => (await import('./details/details.routes')).detailsRoutes,
+      },
+      {
+        path: 'household',
+        canActivateChild: [signedIn],
+        loadChildren: async () => (await import('./household/household.routes')).householdRoutes,
+      },
       { path: 'contact', loadComponent: async () => (await import('./contact.page')).ContactPage },
       {
         path: 'verify',

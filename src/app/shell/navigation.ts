@@ -32,6 +32,9 @@ export function followAppEvents(): void {
     void router.navigate(['/sign-in'], { queryParams, replaceUrl: true });
   };
   session.ended.subscribe(toSignIn);
+  session.accessChanged.subscribe(
+    () => void router.navigateByUrl('/accounts?reason=changed', { replaceUrl: true }),
+  );
   if (session.hasExpired) toSignIn('expired');
 
   lifecycle.resumed.subscribe(() => clock.tick());

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { List } from '../../shared/contract/common';
+import type { SignUp } from '../../shared/contract/household';
 import type {
   PasswordChange,
   ResetConfirmation,
@@ -27,6 +28,14 @@ export class SecurityApi {
 
   confirmCode(confirmation: ResetConfirmation, idempotencyKey: string): Promise<Session> {
     return this.api.post('/password-resets/confirmation', confirmation, { auth: 'none', idempotencyKey });
+  }
+
+  signUp(request: SignUp, idempotencyKey: string): Promise<Session> {
+    return this.api.post('/invitations/sign-up', request, { auth: 'none', idempotencyKey });
+  }
+
+  checkPassword(password: string): Promise<void> {
+    return this.api.post('/password/check', { password }, { inAnyAccount: true });
   }
 
   changePassword(change: PasswordChange): Promise<void> {

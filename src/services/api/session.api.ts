@@ -16,6 +16,10 @@ export class SessionApi {
     return this.api.delete('/session', { auth: { bearer } });
   }
 
+  endByHash(tokenHash: string): Promise<void> {
+    return this.api.post('/session/removal', { tokenHash }, { auth: 'none' });
+  }
+
   appStatus(): Promise<AppStatus> {
     return this.api.get('/app', { auth: 'none' });
   }

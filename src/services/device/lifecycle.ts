@@ -10,6 +10,8 @@ export class Lifecycle {
 
   /** The app came back to the foreground. */
   readonly resumed = new Subject<void>();
+  /** The app went to the background. Phones only. */
+  readonly paused = new Subject<void>();
   /** A deep link's path. A late subscriber gets the latest, so also the one that started the app. */
   readonly linkOpened = new ReplaySubject<string>(1);
 
@@ -36,6 +38,7 @@ export class Lifecycle {
       if (path) this.linkOpened.next(path);
     };
     await Promise.all([
+      App.addListener('pause', () => this.paused.next()),
       App.addListener('resume', () => this.resumed.next()),
       // Android hands its back button to the page, and so to Ionic, only while this has a listener.
       App.addListener('backButton', () => undefined),

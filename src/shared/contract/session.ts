@@ -9,6 +9,8 @@ export const Password = z.string().min(LIMITS.password.min).max(LIMITS.password.
 export const NewPassword = z.string().min(LIMITS.newPassword.min).max(LIMITS.newPassword.max);
 export const OneTimeCode = text(ONE_TIME_CODE);
 
+export const TokenHash = z.base64url().length(43);
+
 /** What may come with either way into a session. */
 export const SessionRequest = z.object({
   oneTimeCode: OneTimeCode.optional().describe(
@@ -23,11 +25,9 @@ export const SessionRequest = z.object({
     .describe(
       'A random name that this installation keeps. A sign-in without a known one is announced as a new device',
     ),
-  replaces: z
-    .base64url()
-    .length(43)
-    .optional()
-    .describe("The SHA-256 of this device's earlier token. Its session ends, if it is this customer's"),
+  replaces: TokenHash.optional().describe(
+    "The SHA-256 of this device's earlier token. Its session ends, if it is this customer's",
+  ),
 });
 export type SessionRequest = z.infer<typeof SessionRequest>;
 

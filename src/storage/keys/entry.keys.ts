@@ -2,7 +2,7 @@ import type { SecondFactorSetup } from '../../shared/contract/session';
 import { crossAccountKey, deviceKey, personalKey } from '../storage-key';
 
 /** The SHA-256 of this phone's last token. It opens nothing, so it may outlast a sign-out. */
-export const LAST_TOKEN_HASH = deviceKey<string>('last-token-hash');
+export const LAST_TOKEN_HASH = deviceKey<string | undefined>('last-token-hash');
 /** A random name, by which the server tells a new device from one that has signed in before. */
 export const INSTALLATION = deviceKey<string>('installation');
 /** The Idempotency-Key of the sign-in that has not succeeded yet. */

@@ -24,6 +24,9 @@ export const INSTALLED = deviceKey<boolean>('installed');
 export const WELCOMED = deviceKey<boolean>('welcomed');
 export const SETTINGS = deviceKey<Partial<Settings>>('settings');
 export const HOTSPOT_USERNAME = personalKey<string>('hotspot-username');
+export const APP_LOCK = crossAccountKey<boolean>('app-lock');
+/** The hashes of the tokens whose sign-out the server has not heard of. They open nothing. */
+export const UNHEARD_SIGN_OUTS = deviceKey<string[]>('unheard-sign-outs');
 export const CUSTOMER = crossAccountKey<Customer | undefined>('customer');
 
 /** Removed when the session ends, whichever way. */

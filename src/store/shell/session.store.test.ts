@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { deferred, newDisk, problem, sessionOf, startStores, stubServer } from '../../../e2e/support/stores';
 import { ApiClient } from '../../services/api/api-client';
@@ -6,6 +7,7 @@ import { Toasts } from '../../shared/ui/toasts';
 import { deviceKey, personalKey, privateKey } from '../../storage/storage-key';
 import { Persistence } from '../cache/persistence';
 import { SessionStore } from './session.store';
+import { SignOuts } from './sign-outs';
 
 async function start(disk = newDisk()) {
   const { get } = startStores(disk);
@@ -113,6 +115,20 @@ it('tells the customer when a value could not be saved, and still shows it', asy
   expect(await stars.set([7, 8])).toBe(false);
   expect(shown).toHaveBeenCalledWith('shell.saveFailed');
   expect(stars.value()).toEqual([7, 8]);
+});
+
+it('tells the server of an offline sign-out after a restart, by the hash of the token', async () => {
+  const server = stubServer();
+  const disk = newDisk();
+  const { session } = await start(disk);
+  await session.begin(sessionOf('anna'));
+  await session.signOut();
+  expect(JSON.stringify([...disk.preferences.values, ...disk.secure.values])).not.toContain('token of anna');
+
+  server.mockClear().mockImplementation(async () => new Response(null, { status: 204 }));
+  for (let starts = 0; starts < 2; starts++) await startStores(disk).get(SignOuts).catchUp();
+  const tokenHash = createHash('sha256').update('token of anna').digest('base64url');
+  expect(server.mock.calls.map(([, { body }]) => body)).toEqual([JSON.stringify({ tokenHash })]);
 });
 
 describe('a person with several accounts', () => {

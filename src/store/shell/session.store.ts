@@ -1,14 +1,13 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { Subject, take } from 'rxjs';
+import { Subject } from 'rxjs';
 import { ApiClient } from '../../services/api/api-client';
 import { SessionApi } from '../../services/api/session.api';
 import type { Membership } from '../../shared/contract/accounts';
 import type { Problem } from '../../shared/contract/common';
-import { toFailure } from '../../shared/failure';
 import { DeviceStorage } from '../../storage/device-storage';
 import { CUSTOMER, SESSION, type Customer, type SavedSession } from '../../storage/keys/shell.keys';
 import { may, type Permission } from '../../utils/permissions';
-import { WAKE_UPS } from '../cache/wake-ups';
+import { SignOuts } from './sign-outs';
 
 export type SessionEnd = 'expired' | 'signed-out' | 'removed';
 
@@ -17,10 +16,11 @@ export class SessionStore {
   private readonly client = inject(ApiClient);
   private readonly api = inject(SessionApi);
   private readonly storage = inject(DeviceStorage);
-  private readonly wakeUps = inject(WAKE_UPS);
+  private readonly signOuts = inject(SignOuts);
   private readonly session = signal<SavedSession | undefined>(undefined);
   private readonly knownCustomer = signal<Customer | undefined>(undefined);
   private readonly changes = signal(0);
+  private renewals = 0;
 
   readonly userId = computed(() => this.session()?.userId);
   readonly signedIn = computed(() => this.session() !== undefined);
@@ -59,8 +59,11 @@ export class SessionStore {
   async signOut(reason: SessionEnd = 'signed-out'): Promise<void> {
     const token = this.session()?.accessToken;
     this.change(undefined);
-    if (token) this.revoke(token);
-    await Promise.all([this.storage.remove(SESSION), this.storage.wipe()]);
+    await Promise.all([
+      token && this.signOuts.announce(token),
+      this.storage.remove(SESSION),
+      this.storage.wipe(),
+    ]);
     this.ended.next(reason);
   }
 
@@ -76,13 +79,23 @@ export class SessionStore {
     if (session) await this.keep({ ...session, openAccountId });
   }
 
+  /** Opens an account that the person has just joined. */
+  async join(account: Membership): Promise<void> {
+    const session = this.session();
+    if (!session) return;
+    const others = this.accounts().filter(({ id }) => id !== account.id);
+    await this.keep({ ...session, accounts: [...others, account], openAccountId: account.id });
+    void this.renew();
+  }
+
   /** Moves the expiry on, and learns of changes to the person's accounts. The device's clock may be wrong, so it counts only when the server is silent. */
   async renew(): Promise<void> {
     const session = this.session();
     if (!session) return;
+    const request = ++this.renewals;
     const profile = await this.api.profile().catch(() => undefined);
     const current = this.session();
-    if (current?.accessToken !== session.accessToken) return;
+    if (request !== this.renewals || current?.accessToken !== session.accessToken) return;
     if (!profile) {
       if (hasRunOut(current)) this.expire();
       return;
@@ -107,14 +120,6 @@ export class SessionStore {
     if (status !== 401) void this.renew();
     else if (code === 'not-a-member') void this.signOut('removed');
     else this.expire();
-  }
-
-  /** Until the server has heard, the token is held in memory only, so that the device keeps none. */
-  private revoke(token: string): void {
-    this.api.signOut(token).catch((error: unknown) => {
-      if (toFailure(error).problem?.status === 401) return;
-      this.wakeUps.pipe(take(1)).subscribe(() => this.revoke(token));
-    });
   }
 
   private async adopt(session: SavedSession): Promise<void> {

@@ -7,6 +7,7 @@ import { matchSystemBars } from '../../services/device/system-bars';
 import { BRAND } from '../../shared/brand';
 import { isOlderVersion } from '../../utils/version';
 import { SessionStore } from './session.store';
+import { SignOuts } from './sign-outs';
 import { SettingsStore } from '../more/settings.store';
 import { WAKE_UPS } from '../cache/wake-ups';
 
@@ -15,6 +16,7 @@ import { WAKE_UPS } from '../cache/wake-ups';
 export class ShellStore {
   private readonly api = inject(SessionApi);
   private readonly session = inject(SessionStore);
+  private readonly signOuts = inject(SignOuts);
   private readonly settings = inject(SettingsStore);
   private readonly network = inject(Network);
   private readonly version = inject(BRAND).version;
@@ -56,6 +58,7 @@ export class ShellStore {
 
   private checkIn(): void {
     void this.session.renew();
+    void this.signOuts.catchUp();
     void this.checkVersion();
   }
 

@@ -2,6 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import { newIdempotencyKey } from '../../services/api/idempotency-key';
 import { SecurityApi } from '../../services/api/security.api';
 import { deviceName } from '../../services/device/device-name';
+import type { SignUp } from '../../shared/contract/household';
 import type { ResetConfirmation, Session, SessionRequest, SignIn } from '../../shared/contract/session';
 import { RESET_CODE_MINUTES } from '../../shared/limits';
 import { isPhone } from '../../shared/platform';
@@ -9,10 +10,10 @@ import { DeviceStorage } from '../../storage/device-storage';
 import { CODE_REQUEST, INSTALLATION, LAST_TOKEN_HASH, SIGN_IN_ATTEMPT } from '../../storage/keys/entry.keys';
 import type { StorageKey } from '../../storage/storage-key';
 import { MINUTE_MS } from '../../utils/dates';
-import { toBase64 } from '../../utils/base64';
+import { hashOfToken } from '../../utils/token-hash';
 import { SessionStore } from './session.store';
 
-/** The two ways into a session: a password, or a one-time code and a new password. */
+/** The ways into a session: a password, or a mailed code or an invitation with a new password. */
 @Injectable({ providedIn: 'root' })
 export class SignInStore {
   private readonly api = inject(SecurityApi);
@@ -41,6 +42,10 @@ export class SignInStore {
     return this.open(confirmation, (request, key) => this.api.confirmCode(request, key));
   }
 
+  signUp(request: SignUp): Promise<void> {
+    return this.open(request, (whole, key) => this.api.signUp(whole, key));
+  }
+
   takeTypedUsername(): string {
     const username = this.typedUsername;
     this.typedUsername = '';
@@ -62,7 +67,8 @@ export class SignInStore {
     await Promise.all([this.storage.remove(SIGN_IN_ATTEMPT), this.storage.remove(CODE_REQUEST)]);
     await this.session.begin(session);
     // A browser's tabs share their preferences, but each has a session of its own.
-    if (isPhone()) void sha256(session.accessToken).then((hash) => this.storage.write(LAST_TOKEN_HASH, hash));
+    if (isPhone())
+      void hashOfToken(session.accessToken).then((hash) => this.storage.write(LAST_TOKEN_HASH, hash));
   }
 
   private async keptRandom(key: StorageKey<string>): Promise<string> {
@@ -72,10 +78,4 @@ export class SignInStore {
     await this.storage.write(key, made);
     return made;
   }
-}
-
-/** In base64url. */
-async function sha256(text: string): Promise<string> {
-  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
-  return toBase64(new Uint8Array(digest)).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
 }

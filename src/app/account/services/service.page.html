@@ -31,9 +31,17 @@
           }
         </div>
         @if (lateOrder()) {
-          <ion-button fill="outline" routerLink="/help/status/report" [queryParams]="{ connection: item.connectionId }">
+          <ion-button
+            fill="outline"
+            routerLink="/help/status/report"
+            [queryParams]="{ connection: item.connectionId }"
+          >
             {{ 'services.askAboutOrder' | t }}
           </ion-button>
+        } @else if (!session.may('order')) {
+          @if (item.onSale && (item.state === 'available' || item.state === 'failed')) {
+            <app-ask-owner [serviceId]="item.id" />
+          }
         } @else if (item.state !== 'pending') {
           <app-failure [of]="ask.failure()" />
           @if (item.state === 'active') {

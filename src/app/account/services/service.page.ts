@@ -34,6 +34,8 @@ import { ServicesStore } from '../../../store/account/services.store';
 import { formatDay } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { isOrderLate } from '../../../utils/orders';
+import { SessionStore } from '../../../store/shell/session.store';
+import { AskOwner } from '../ask-owner';
 import { ActivationDialog, type Offer } from './activation-dialog';
 import { ConnectionRow } from './connection-row';
 import { ServiceLamp } from './service-lamp';
@@ -42,6 +44,7 @@ import { ServiceLamp } from './service-lamp';
   selector: 'app-service-page',
   imports: [
     ActivationDialog,
+    AskOwner,
     ConnectionRow,
     EmptyState,
     FailureBanner,
@@ -78,6 +81,7 @@ export class ServicePage {
   private readonly confirm = inject(Confirm);
   private readonly injector = inject(Injector);
   private readonly status = viewChild<ElementRef<HTMLElement>>('status');
+  protected readonly session = inject(SessionStore);
   protected readonly store = inject(ServicesStore);
   protected readonly orders = inject(OrdersStore);
   protected readonly icons = { packageX };
@@ -137,8 +141,12 @@ export class ServicePage {
       title: 'services.end.title',
       message: service.onSale ? 'services.end.text' : 'services.end.forGood',
       confirm: 'services.deactivate',
-      params: { name: service.name, number: this.connection()?.displayNumber,
- until: formatDay(chargedUntil, this.locale()), price: formatMoney(service.monthlyPrice, service.currency, this.locale()) },
+      params: {
+        name: service.name,
+        number: this.connection()?.displayNumber,
+        until: formatDay(chargedUntil, this.locale()),
+        price: formatMoney(service.monthlyPrice, service.currency, this.locale()),
+      },
       danger: true,
     });
     if (confirmed) await this.order('deactivate', service);

@@ -22,7 +22,7 @@ export const servicesRoutes: Routes = [
   },
   {
     path: 'services/:id',
-    canActivate,
+    canActivate: [...canActivate, withTexts('household')],
     loadComponent: async () => (await import('./service.page')).ServicePage,
   },
 ];

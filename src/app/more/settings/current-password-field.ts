@@ -11,7 +11,7 @@ import { SessionStore } from '../../../store/shell/session.store';
   template: `
     <!-- Tells a password manager whose password this is. -->
     <input hidden autocomplete="username" [value]="session.customer()?.username ?? ''" />
-    <app-field [label]="'settings.password.current' | t">
+    <app-field [label]="label() | t">
       <ion-input type="password" autocomplete="current-password" [formControl]="control()" />
     </app-field>
   `,
@@ -19,6 +19,8 @@ import { SessionStore } from '../../../store/shell/session.store';
 })
 export class CurrentPasswordField {
   readonly control = input.required<FormControl<string>>();
+  /** A text key. */
+  readonly label = input('settings.password.current');
 
   protected readonly session = inject(SessionStore);
 }

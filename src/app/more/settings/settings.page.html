@@ -34,7 +34,7 @@
           [label]="'settings.language' | t"
           [options]="languages"
           [value]="settings.language()"
-          (valueChange)="settings.change({ language: $event })"
+          (valueChange)="changeLanguage($event)"
         />
       </div>
     }
@@ -78,8 +78,17 @@
       </a>
       <a class="row" routerLink="/more/settings/devices">
         <app-icon [svg]="icons.smartphone" />
-        <span class="row-main row-title">{{ 'settings.devices.title' | t }}</span>
+        <span class="row-main row-title">{{ 'settings.sessions.title' | t }}</span>
       </a>
+      @if (canLock()) {
+        <app-toggle-row
+          #lockRow
+          [label]="'settings.lock' | t"
+          [hint]="'settings.lockHint' | t"
+          [checked]="lock.enabled.value()"
+          (checkedChange)="setLock($event, lockRow)"
+        />
+      }
       <button type="button" class="row danger" (click)="signOut()">
         <app-icon [svg]="icons.logOut" />
         <span class="row-main row-title">{{ 'settings.signOut' | t }}</span>

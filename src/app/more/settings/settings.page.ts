@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, resource } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
@@ -10,6 +10,7 @@ import logOut from 'lucide-static/icons/log-out.svg';
 import shieldCheck from 'lucide-static/icons/shield-check.svg';
 import smartphone from 'lucide-static/icons/smartphone.svg';
 import { BRAND } from '../../../shared/brand';
+import { Translator } from '../../../shared/i18n/translator';
 import { LIMITS } from '../../../shared/limits';
 import { Banner } from '../../../shared/ui/banner';
 import { Confirm } from '../../../shared/ui/confirm';
@@ -21,6 +22,9 @@ import { ToggleRow } from '../../../shared/ui/toggle-row';
 import { PermissionsStore } from '../../../store/shell/permissions.store';
 import { SessionStore } from '../../../store/shell/session.store';
 import { SettingsStore, type Settings } from '../../../store/more/settings.store';
+import { DetailsStore } from '../../../store/more/details.store';
+import { LockStore } from '../../../store/shell/lock.store';
+import { UnlockStore } from '../../../store/shell/unlock.store';
 import { SignInGate } from '../../sign-in-gate';
 
 @Component({
@@ -41,11 +45,19 @@ import { SignInGate } from '../../sign-in-gate';
 })
 export class SettingsPage {
   private readonly confirm = inject(Confirm);
+  private readonly details = inject(DetailsStore);
+  private readonly unlock = inject(UnlockStore);
+  private readonly language = inject(Translator).language;
+  private readonly phoneCanLock = resource({ loader: () => this.unlock.isAvailable() });
 
   protected readonly brand = inject(BRAND);
   protected readonly settings = inject(SettingsStore);
   protected readonly session = inject(SessionStore);
   protected readonly permissions = inject(PermissionsStore);
+  protected readonly lock = inject(LockStore);
+  protected readonly canLock = computed(
+    () => this.lock.enabled.value() || (this.phoneCanLock.hasValue() && this.phoneCanLock.value()),
+  );
   protected readonly gate = inject(SignInGate);
   protected readonly icons = { arrowUpRight, bellOff, keyRound, logIn, logOut, shieldCheck, smartphone };
   protected readonly limits = LIMITS;
@@ -74,6 +86,18 @@ export class SettingsPage {
     if (Object.values(change).includes(true) && this.obstacle() === 'prompt') {
       await this.permissions.askForNotifications();
     }
+  }
+
+  /** E-mails follow too. If the server cannot be told, My details still shows the language that they have. */
+  protected async changeLanguage(language: Settings['language']): Promise<void> {
+    await this.settings.change({ language });
+    if (this.session.signedIn()) await this.details.changeLanguage(this.language()).catch(() => undefined);
+  }
+
+  protected async setLock(enabled: boolean, row: ToggleRow): Promise<void> {
+    if (enabled === this.lock.enabled.value()) return;
+    await this.unlock.setEnabled(enabled);
+    row.checked.set(this.lock.enabled.value());
   }
 
   protected async signOut(): Promise<void> {

@@ -3,6 +3,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { renderSVG } from 'uqr';
 import type { SecondFactorSetup } from '../../../shared/contract/session';
 import { isPhone } from '../../../shared/platform';
+import { Banner } from '../../../shared/ui/banner';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { Toasts } from '../../../shared/ui/toasts';
 import { SecurityStore } from '../../../store/more/security.store';
@@ -10,8 +11,11 @@ import { SecurityStore } from '../../../store/more/security.store';
 /** The key for the authenticator app, and the recovery codes. */
 @Component({
   selector: 'app-two-step-setup',
-  imports: [IonButton, TextPipe],
+  imports: [Banner, IonButton, TextPipe],
   template: `
+    @if (setup().replacesEarlier) {
+      <app-banner tone="waiting">{{ 'settings.twoStep.replaced' | t }}</app-banner>
+    }
     <h2 class="section-label">{{ 'settings.twoStep.add' | t }}</h2>
     <div class="pad stack">
       <p class="quiet">{{ (isPhone ? 'settings.twoStep.addHere' : 'settings.twoStep.addText') | t }}</p>
@@ -46,6 +50,9 @@ import { SecurityStore } from '../../../store/more/security.store';
     </div>
   `,
   styles: `
+    app-banner {
+      margin: 12px var(--margin) 0;
+    }
     .pad {
       padding-block: 0;
     }

@@ -19,7 +19,7 @@
           {{ 'settings.twoStep.turnOff' | t }}
         </ion-button>
       </form>
-    } @else if (setup(); as setup) {
+    } @else if (store.setup.value(); as setup) {
       <app-two-step-setup [setup]="setup" />
       <h2 class="section-label">{{ 'settings.twoStep.confirm' | t }}</h2>
       <form class="pad stack" [formGroup]="confirmation" (ngSubmit)="turnOn.run()">
@@ -37,6 +37,9 @@
         <ion-button type="submit" [attr.aria-busy]="turnOn.busy()">
           {{ 'settings.twoStep.turnOn' | t }}
         </ion-button>
+        <ion-button fill="clear" size="small" (click)="cancel()">{{
+          'settings.twoStep.cancel' | t
+        }}</ion-button>
       </form>
     } @else {
       <section class="console">

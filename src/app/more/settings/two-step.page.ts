@@ -1,8 +1,7 @@
-import { ChangeDetectionStrategy, Component, inject, linkedSignal, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
-import type { SecondFactorSetup } from '../../../shared/contract/session';
 import { ONE_TIME_CODE } from '../../../shared/limits';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
@@ -13,7 +12,6 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Toasts } from '../../../shared/ui/toasts';
 import { SecurityStore } from '../../../store/more/security.store';
-import { SessionStore } from '../../../store/shell/session.store';
 import { OneTimeCodeField } from '../../entry/one-time-code-field';
 import { CurrentPasswordField } from './current-password-field';
 import { TwoStepSetup } from './two-step-setup';
@@ -42,22 +40,16 @@ export class TwoStepPage {
   private readonly page = viewChild.required(Page);
 
   protected readonly store = inject(SecurityStore);
-  /** Held only here, so that the key and the codes go with the screen or the session. */
-  protected readonly setup = linkedSignal<number, SecondFactorSetup | undefined>({
-    source: inject(SessionStore).epoch,
-    computation: () => undefined,
-  });
 
   protected readonly start = this.forms.group({ password: ['', anyPassword] });
   protected readonly begin = submission(this.start, async ({ password }) => {
-    this.show(await this.store.setUpSecondFactor(password));
+    await this.store.setUpSecondFactor(password);
+    this.showNext();
   });
 
   protected readonly confirmation = this.forms.group({ oneTimeCode: ['', lengthWithin(ONE_TIME_CODE)] });
   protected readonly turnOn = submission(this.confirmation, async ({ oneTimeCode }) => {
-    const setup = this.setup();
-    if (!setup) return;
-    await this.store.turnOnSecondFactor(setup, oneTimeCode);
+    await this.store.turnOnSecondFactor(oneTimeCode);
     this.finish('settings.twoStep.turnedOn');
   });
 
@@ -70,14 +62,18 @@ export class TwoStepPage {
     this.finish('settings.twoStep.turnedOff');
   });
 
+  protected async cancel(): Promise<void> {
+    await this.store.setup.clear();
+    this.showNext();
+  }
+
   private finish(message: string): void {
-    this.show(undefined);
+    this.showNext();
     this.toasts.show(message);
   }
 
   /** The form that had the focus is about to go. */
-  private show(setup: SecondFactorSetup | undefined): void {
-    this.setup.set(setup);
+  private showNext(): void {
     for (const form of [this.start, this.confirmation, this.removal]) form.reset();
     this.page().scrollToTop();
     this.page().focusTitle();

@@ -7,12 +7,12 @@ import { InstantPipe, RelativePipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
 import { SecurityStore } from '../../../store/more/security.store';
-import { DeviceSignOut } from './device-sign-out';
+import { EndSessionDialog } from './end-session-dialog';
 
 @Component({
-  selector: 'app-devices-page',
+  selector: 'app-sessions-page',
   imports: [
-    DeviceSignOut,
+    EndSessionDialog,
     InstantPipe,
     IonButton,
     Page,
@@ -23,38 +23,38 @@ import { DeviceSignOut } from './device-sign-out';
     VirtualList,
   ],
   template: `
-    <app-page back="/more/settings" [heading]="'settings.devices.title' | t" [sources]="[store.sessions]">
+    <app-page back="/more/settings" [heading]="'settings.sessions.title' | t" [sources]="[store.sessions]">
       <app-resource [of]="store.sessions">
-        <p class="pad quiet">{{ 'settings.devices.text' | t }}</p>
-        <app-virtual-list [label]="'settings.devices.title' | t">
-          <div *appRow="let device of store.sessions.value() ?? []" class="row">
+        <p class="pad quiet">{{ 'settings.sessions.text' | t }}</p>
+        <app-virtual-list [label]="'settings.sessions.title' | t">
+          <div *appRow="let session of store.sessions.value() ?? []" class="row">
             <span class="row-main">
-              <span class="row-title">{{ nameOf(device) }}</span>
+              <span class="row-title">{{ nameOf(session) }}</span>
               <span class="row-sub">{{
-                'settings.devices.since' | t: { day: device.createdAt | instant: 'medium' }
+                'settings.sessions.since' | t: { day: session.createdAt | instant: 'medium' }
               }}</span>
-              @if (!device.current) {
+              @if (!session.current) {
                 <span class="row-sub">{{
-                  'settings.devices.seen' | t: { time: device.lastSeenAt | relative }
+                  'settings.sessions.seen' | t: { time: session.lastSeenAt | relative }
                 }}</span>
               }
             </span>
             <span class="row-end">
-              @if (device.current) {
-                <span class="lamp" data-tone="good">{{ 'settings.devices.current' | t }}</span>
+              @if (session.current) {
+                <span class="lamp" data-tone="good">{{ 'settings.sessions.current' | t }}</span>
               } @else {
-                <ion-button fill="outline" size="small" (click)="leaving.set(device)">
-                  {{ 'settings.signOut' | t }} <span class="sr-only">{{ nameOf(device) }}</span>
+                <ion-button fill="outline" size="small" (click)="leaving.set(session)">
+                  {{ 'settings.signOut' | t }} <span class="sr-only">{{ nameOf(session) }}</span>
                 </ion-button>
               }
             </span>
           </div>
         </app-virtual-list>
       </app-resource>
-      @if (leaving(); as device) {
-        <app-device-sign-out
-          [deviceId]="device.id"
-          [name]="nameOf(device)"
+      @if (leaving(); as session) {
+        <app-end-session-dialog
+          [sessionId]="session.id"
+          [name]="nameOf(session)"
           (closed)="leaving.set(undefined)"
         />
       }
@@ -62,13 +62,13 @@ import { DeviceSignOut } from './device-sign-out';
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class DevicesPage {
+export class SessionsPage {
   private readonly translator = inject(Translator);
 
   protected readonly store = inject(SecurityStore);
   protected readonly leaving = signal<ListedSession | undefined>(undefined);
 
-  protected nameOf(device: ListedSession): string {
-    return device.deviceName ?? this.translator.t('settings.devices.unnamed');
+  protected nameOf(session: ListedSession): string {
+    return session.deviceName ?? this.translator.t('settings.sessions.unnamed');
   }
 }

@@ -11,12 +11,12 @@ import { SecurityStore } from '../../../store/more/security.store';
 import { CurrentPasswordField } from './current-password-field';
 
 @Component({
-  selector: 'app-device-sign-out',
+  selector: 'app-end-session-dialog',
   imports: [CurrentPasswordField, Dialog, FailureBanner, IonButton, ReactiveFormsModule, TextPipe],
   template: `
-    <app-dialog [heading]="'settings.devices.question' | t: { name: name() }" (dismissed)="closed.emit()">
+    <app-dialog [heading]="'settings.sessions.question' | t: { name: name() }" (dismissed)="closed.emit()">
       <form class="stack" [formGroup]="form" (ngSubmit)="signOut.run()">
-        <p class="quiet">{{ 'settings.devices.effect' | t }}</p>
+        <p class="quiet">{{ 'settings.sessions.effect' | t }}</p>
         <app-current-password-field [control]="form.controls.password" />
         <app-failure [of]="signOut.failure()" />
         <div class="actions">
@@ -30,8 +30,8 @@ import { CurrentPasswordField } from './current-password-field';
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class DeviceSignOut {
-  readonly deviceId = input.required<string>();
+export class EndSessionDialog {
+  readonly sessionId = input.required<string>();
   readonly name = input.required<string>();
   readonly closed = output();
 
@@ -40,8 +40,8 @@ export class DeviceSignOut {
 
   protected readonly form = inject(NonNullableFormBuilder).group({ password: ['', anyPassword] });
   protected readonly signOut = submission(this.form, async ({ password }) => {
-    await this.store.endSession(this.deviceId(), password);
-    this.toasts.show('settings.devices.done', { name: this.name() });
+    await this.store.endSession(this.sessionId(), password);
+    this.toasts.show('settings.sessions.done', { name: this.name() });
     this.closed.emit();
   });
 }
