@@ -2,6 +2,7 @@ import { sendWelcomes } from './people/welcome';
 import { sendResetCode } from './sign-in/password-reset';
 import type { Job } from './plumbing/context';
 import { importsJobs } from './imports/imports.jobs';
+import { billsJobs } from './bills/bills.jobs';
 import { paymentsJobs } from './payments/payments.jobs';
 import { ordersJobs } from './orders/orders.jobs';
 import { usageJobs } from './usage/usage.jobs';
@@ -21,6 +22,7 @@ export const JOBS: readonly Job[] = [
   deliverEvent,
   pruneRecords,
   ...importsJobs,
+  ...billsJobs,
   ...paymentsJobs,
   ...ordersJobs,
   ...usageJobs,

@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import type { Bill, BillDetail } from '../../../src/shared/contract/bills';
 import type { Language, List, PageQuery } from '../../../src/shared/contract/common';
-import { compareBills, type Change } from '../../../src/utils/bill-changes';
 import { chargeKind } from '../../../src/utils/charges';
 import type { Standing } from '../../../src/utils/ledger/balance';
 import { isCollected } from '../../../src/utils/ledger/bill-balance';
 import { chargeOf } from '../../../src/utils/ledger/ledger';
 import { toDecimal } from '../../../src/utils/money';
-import { findBill, selectLastBilledMonth, type BillRow } from '../../storage/bills/bills.queries';
-import type { Db } from '../../storage/database';
+import { findBill, type BillRow } from '../../storage/bills/bills.queries';
 import type { ListedBill } from '../../storage/ledger/ledger.queries';
 import { selectShownPayments } from '../../storage/payments/payments.queries';
 import { readCursor, toPage } from '../../utils/paging';
@@ -20,6 +18,7 @@ import { toPayment } from '../payments/payments';
 import { checkOnPayment } from '../payments/polls';
 import type { Context } from '../plumbing/context';
 import { pdfLink } from './pdf/pdf-link';
+import { explainBill } from './comparison';
 
 const PAYMENTS_SHOWN = 20;
 const Position = z.tuple([z.string().regex(/^\d{4}-\d\d$/), z.int()]);
@@ -90,22 +89,6 @@ function sumsOf({ bill, balance, covered, opening, paidInApp }: Standing): BillS
 
 export async function readBillSums(context: Context, { id, accountId }: BillRow): Promise<BillSums> {
   return sumsOf(found((await readBooks(context, context.db, accountId, 'all')).standings.get(id)));
-}
-
-/**
- * The bill to compare with, and why this one differs. Where connections are billed separately, a month
- * has several bills, and the one most like this is taken. A credit note or a void bill has none.
- */
-export async function explainBill(db: Db, bill: BillRow): Promise<{ previous?: BillRow; changes: Change[] }> {
-  if (bill.state !== 'issued' || bill.total < (bill.carried ?? 0)) return { changes: [] };
-  const connections = new Set(bill.lines.flatMap(({ connection }) => connection ?? []));
-  const likeness = ({ lines }: BillRow): number =>
-    lines.filter(({ connection }) => connection && connections.has(connection)).length;
-  const distance = ({ total }: BillRow): number => Math.abs(total - bill.total);
-  const [previous] = (await selectLastBilledMonth(db, bill)).toSorted(
-    (one, other) => likeness(other) - likeness(one) || distance(one) - distance(other),
-  );
-  return previous ? { previous, changes: compareBills(previous.lines, bill.lines) } : { changes: [] };
 }
 
 export async function readBill(

@@ -10,7 +10,7 @@ import {
   type Lane,
   type Postponement,
 } from '../../storage/notifications/deliveries.queries';
-import { selectStillTrue } from '../../storage/notifications/writing.queries';
+import { selectStillTrue, selectStored, updateStored } from '../../storage/notifications/writing.queries';
 import { after, DAY, HOUR, MINUTE, SECOND } from '../../utils/durations';
 import type { Context } from '../plumbing/context';
 import { TryLater, type Courier, type Parcel } from './courier';
@@ -28,14 +28,21 @@ const LONGEST_PAUSE_MS = MINUTE;
 
 const backOff = (attempts: number): number => Math.min(5 * SECOND * 2 ** attempts, HOUR);
 
-/** The ids of those notifications of one kind that still hold. */
+/** By id, those notifications of one kind that still hold, with their data if that has changed. */
 export async function stillTrue(
   context: Context,
   db: Db,
   kind: NotificationKind,
   ids: number[],
-): Promise<number[]> {
-  return kind.stillTrue ? selectStillTrue(db, ids, kind.stillTrue(context.now(), context.operator)) : ids;
+): Promise<Map<number, object | undefined>> {
+  const recheck = kind.stillTrue?.(context.now(), context.operator);
+  const holding = recheck ? await selectStillTrue(db, ids, recheck) : ids;
+  if (!kind.restate) return new Map(holding.map((id) => [id, undefined]));
+  const stored = await selectStored(db, holding);
+  const restated = await kind.restate(context, db, stored);
+  const unchanged = new Set(stored);
+  await updateStored(db, restated.filter((each) => !unchanged.has(each)));
+  return new Map(restated.map(({ id, data }) => [id, data]));
 }
 
 export function pushTimeOf({ operator }: Context, { subject }: NotificationKind, now: Date): Date {
@@ -71,13 +78,13 @@ async function sort(
   for (const [name, ofKind] of groupBy(deliveries, (delivery) => delivery.kind)) {
     const kind = kindNamed(name);
     const ids = ofKind.map(({ notificationId }) => notificationId);
-    const holding = new Set(await stillTrue(context, context.db, kind, ids));
+    const holding = await stillTrue(context, context.db, kind, ids);
     const dueAt = courier.channel === 'push' ? pushTimeOf(context, kind, now) : now;
     for (const delivery of ofKind) {
       if (!holding.has(delivery.notificationId) || !isWanted(context, courier, kind, delivery)) continue;
       const language = languages.find((each) => each === delivery.language) ?? languages[0];
       if (dueAt > now) waiting.push({ id: delivery.id, attempts: delivery.attempts, dueAt });
-      else parcels.push({ ...delivery, kind, language });
+      else parcels.push({ ...delivery, data: holding.get(delivery.notificationId) ?? delivery.data, kind, language });
     }
   }
   return { parcels, waiting };

@@ -2,8 +2,10 @@ import type { Language } from '../../../src/shared/contract/common';
 import type { NotificationSubject } from '../../../src/shared/contract/notifications';
 import type { Operator } from '../../../src/shared/contract/operator';
 import type { Audience } from '../../../src/utils/notification-rules';
-import type { Recheck } from '../../storage/notifications/writing.queries';
+import type { Db } from '../../storage/database';
+import type { Recheck, Stored } from '../../storage/notifications/writing.queries';
 import { formatsFor, type Formats } from '../../utils/formats';
+import type { Context } from '../plumbing/context';
 import type { Text } from '../../utils/texts/text';
 
 /** One thing that customers are told of. `Data` is stored as JSON, and worded each time that it is read. */
@@ -21,6 +23,8 @@ export interface NotificationKind<Data extends object = object> {
   stillTrue?(now: Date, operator: Operator): Recheck;
   /** The person asked for this very one, so it is pushed even if they have turned its subject off. */
   wasAskedFor?(data: Data): boolean;
+  /** After `stillTrue`, for what SQL cannot tell: gives those that still hold, each with its data as of now. */
+  restate?(context: Context, db: Db, notifications: Stored<Data>[]): Promise<Stored<Data>[]>;
   /** The law or a contract asks for this e-mail, so nobody can turn it off. */
   readonly alwaysMailed?: boolean;
 }

@@ -4,6 +4,8 @@ import { securityNotifications } from '../sign-in/security.notifications';
 import { reportsNotifications } from '../reports/reports.notifications';
 import { contestsNotifications } from '../contests/contests.notifications';
 import { forumNotifications } from '../forum/forum.notifications';
+import { billsNotifications } from '../bills/bills.notifications';
+import { paymentsNotifications } from '../payments/payments.notifications';
 import { ordersNotifications } from '../orders/orders.notifications';
 import { usageNotifications } from '../usage/usage.notifications';
 import { statusNotifications } from '../status/status.notifications';
@@ -12,6 +14,8 @@ import type { NotificationKind } from './kind';
 /** Every kind, from the `x.notifications.ts` of its feature. A kind's name and data are stored, so they stay. */
 export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   // One feature a line.
+  ...billsNotifications,
+  ...paymentsNotifications,
   ...ordersNotifications,
   ...usageNotifications,
   ...reportsNotifications,

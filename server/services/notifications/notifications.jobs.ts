@@ -20,7 +20,7 @@ function releaseBatch(context: Context): Promise<number> {
     for (const [name, ofKind] of groupBy(held, ({ kind }) => kind)) {
       const kind = kindNamed(name);
       const ids = ofKind.map(({ id }) => id);
-      const kept = await stillTrue(context, trx, kind, ids);
+      const kept = [...(await stillTrue(context, trx, kind, ids)).keys()];
       await releaseNotifications(trx, ids, kept, { ...dispatchOf(context, kind), bulk: true });
     }
     return held.length;

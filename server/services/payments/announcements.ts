@@ -4,8 +4,12 @@ import type { Db } from '../../storage/database';
 import type { PaymentPart, PaymentRow } from '../../storage/payments/payments.queries';
 import { emitEvent } from '../events/events';
 import { readBooks } from '../ledger/ledger';
+import { notify } from '../notifications/notify';
+import { after, SECOND } from '../../utils/durations';
 import type { Context } from '../plumbing/context';
 import { balanceOfBills, netOf } from './payment-state';
+import { paymentFailed, paymentReceived, paymentRefunded, paymentReturned } from './payments.notifications';
+import { isCounted, type Reversal } from './reversal-state';
 import type { PaymentsEvents } from './payments.events';
 
 function eventsOf(before: PaymentRow, now: PaymentRow): (keyof PaymentsEvents)[] {
@@ -54,6 +58,32 @@ export async function announcePayment(
       billBalance: money(balance),
       overpaid: balance < 0 && netOf(payment) > 0 ? money(Math.min(-balance, netOf(payment))) : undefined,
       taken: payment.wrongAmount ?? undefined,
+    });
+  }
+}
+
+/** Tells the customer. What Mollie dates before an upgrade or a restore, or days ago, is history and is not told. */
+export async function tellOfPayment(
+  context: Context,
+  trx: Db,
+  before: PaymentRow,
+  payment: PaymentRow,
+  reversalChanges: readonly Reversal[],
+): Promise<void> {
+  const { id: paymentId, accountId, amount, currency, status } = payment;
+  const to = { accountId };
+  // Mollie gives whole seconds.
+  const latest = (instant: Date | null): Date => after(instant ?? context.now(), SECOND);
+  const cause = { to, key: paymentId, data: { paymentId, amount, currency } };
+  if (status === 'paid' && before.status !== 'paid') await notify(context, trx, paymentReceived, { ...cause, at: latest(payment.paidAt) });
+  if (status === 'failed' && before.status === 'open' && !payment.wrongAmount) await notify(context, trx, paymentFailed, cause);
+  for (const reversal of reversalChanges.filter(isCounted)) {
+    const reference = reversal.providerId ?? '';
+    await notify(context, trx, reversal.kind === 'refund' ? paymentRefunded : paymentReturned, {
+      to,
+      key: reference,
+      data: { paymentId, amount: reversal.amount, currency, reference },
+      at: latest(reversal.createdAt),
     });
   }
 }

@@ -11,7 +11,7 @@ import {
 } from '../../storage/payments/payments.queries';
 import { selectReversals } from '../../storage/payments/reversals.queries';
 import type { Context } from '../plumbing/context';
-import { announcePayment } from './announcements';
+import { announcePayment, tellOfPayment } from './announcements';
 import { fetchFromMollie, fetchMollieReversals, MollieError, type MolliePayment } from './mollie';
 import { differences, isLive, nextCheckOf } from './payment-state';
 import { postPayment, postReversal } from './postings';
@@ -72,6 +72,7 @@ export async function recordChange(
     payment,
     parts.toSorted((one, other) => one.position - other.position),
   );
+  await tellOfPayment(context, trx, before, payment, reversalChanges);
   return payment;
 }
 

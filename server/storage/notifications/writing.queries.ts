@@ -20,6 +20,14 @@ export interface Cause<Data> {
   /** Names this cause among all of its kind, such as a payment's id. Nobody is told of one key twice. */
   key: string | number;
   data: Data;
+  /** When it happened, if we may hear of it late. What is history by then is not told. */
+  at?: Date;
+}
+
+export interface Stored<Data> {
+  id: number;
+  accountId: number | null;
+  data: Data;
 }
 
 export interface Telling {
@@ -38,12 +46,12 @@ export interface Dispatch {
   pushAt: Date;
 }
 
-export function oneCause({ to, key, data }: Cause<object>): Causes {
+export function oneCause({ to, key, data, at }: Cause<object>): Causes {
   const ids: { personId?: number; accountId?: number; connectionId?: number } = to;
   return sql`
     select ${ids.personId ?? null}::bigint as person_id, ${ids.accountId ?? null}::bigint as account_id,
       ${ids.connectionId ?? null}::bigint as connection_id, ${String(key)}::text as key, ${jsonb(data)} as data,
-      'infinity'::timestamptz as at`;
+      ${at ?? 'infinity'}::timestamptz as at`;
 }
 
 /** Each cause with each person who is to hear of it. */
@@ -141,6 +149,18 @@ export async function selectStillTrue(db: Db, ids: readonly number[], recheck: R
     id: number;
   }>`select id from notifications n where id = any (${ids}::bigint[]) and (${recheck})`;
   return (await holding.execute(db)).rows.map(({ id }) => id);
+}
+
+export async function selectStored(db: Db, ids: readonly number[]): Promise<Stored<object>[]> {
+  const stored = sql<Stored<object>>`select id, account_id, data from notifications where id = any (${ids}::bigint[])`;
+  return (await stored.execute(db)).rows;
+}
+
+export async function updateStored(db: Db, changed: readonly Stored<object>[]): Promise<void> {
+  if (changed.length === 0) return;
+  await sql`
+    update notifications n set data = c.data from jsonb_to_recordset(${jsonb(changed)}) as c (id bigint, data jsonb)
+    where n.id = c.id`.execute(db);
 }
 
 /** Of `ids`, releases those in `kept` and deletes the rest. */

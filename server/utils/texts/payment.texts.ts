@@ -1,4 +1,4 @@
-import type { Catalogue } from './text';
+import type { Catalogue, Text } from './text';
 
 export const PAYMENT_TEXTS = {
   nothingOwed: {
@@ -30,4 +30,28 @@ export const PAYMENT_TEXTS = {
     en: 'This bill cannot be paid in the app. Nothing was charged. Please contact us.',
     de: 'Diese Rechnung lässt sich nicht in der App bezahlen. Es wurde nichts abgebucht. Bitte kontaktieren Sie uns.',
   },
+  receivedTitle: { en: 'We have received your payment', de: 'Ihre Zahlung ist eingegangen' },
+  received: (amount: string): Text => ({
+    en: `Thank you. We have received ${amount}.`,
+    de: `Vielen Dank. Wir haben ${amount} erhalten.`,
+  }),
+  failedTitle: { en: 'Your payment did not go through', de: 'Ihre Zahlung ist fehlgeschlagen' },
+  failed: (amount: string): Text => ({
+    en: `Your payment of ${amount} failed, and nothing was charged. You can try again in the app.`,
+    de: `Ihre Zahlung über ${amount} ist fehlgeschlagen; es wurde nichts abgebucht. Sie können es in der App erneut versuchen.`,
+  }),
+  returnedTitle: { en: 'A payment has come back', de: 'Eine Zahlung wurde zurückgebucht' },
+  returned: (amount: string): Text => ({
+    en: `Your bank has taken back a payment of ${amount}. The app shows what is now due.`,
+    de: `Ihre Bank hat eine Zahlung über ${amount} zurückgebucht. In der App sehen Sie, was nun fällig ist.`,
+  }),
+  notCollected: (month: string): Text => ({
+    en: `The direct debit for your ${month} bill did not go through. You can pay it in the app.`,
+    de: `Die Lastschrift für Ihre Rechnung für ${month} ist nicht eingegangen. Sie können sie in der App bezahlen.`,
+  }),
+  refundedTitle: { en: 'A refund is on its way', de: 'Eine Erstattung ist unterwegs' },
+  refunded: (amount: string): Text => ({
+    en: `We are refunding ${amount} to the method that you paid with. It can take a few days to arrive.`,
+    de: `Wir erstatten Ihnen ${amount} auf das verwendete Zahlungsmittel. Das kann einige Tage dauern.`,
+  }),
 } satisfies Catalogue;

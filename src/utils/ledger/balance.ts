@@ -7,6 +7,7 @@ import { applyCarriedBalance } from './carried-balance';
 import {
   oldestFirst,
   standingEntries,
+  sumBy,
   type Entry,
   type Ledger,
   type LedgerBill,
@@ -48,8 +49,8 @@ export interface Balance {
   goodwill: Map<number, number>;
 }
 
-function standingOf(position: Position, allocation: Allocation, today: string, opening: number): Standing {
-  const { bill, least, most } = position;
+function standingOf(position: Position, allocation: Allocation, today: string): Standing {
+  const { bill, least, most, opening = 0 } = position;
   const covering = allocation.covered.get(position) ?? 0;
   const absorbed = allocation.absorbed.get(position) ?? 0;
   // Absorbed credit may also be unused, and the figure a payment. Then this bill lacks that much less.
@@ -82,21 +83,19 @@ function balanceIn(
     .map((bill) => ({ ...bill, entries: standingEntries(bill.entries) }))
     .sort(oldestFirst);
   const placed = placeReturns(inOrder, standingEntries(entries));
-  const { positions, loose, openings } = applyCarriedBalance(
+  const { positions, loose } = applyCarriedBalance(
     placed.bills.map((bill) => positionOf(bill)),
     placed.loose,
   );
   const goodwill = applyRefunds(positions);
   const allocation = allocateCredit(positions, placeLoosePayments(positions, loose));
-  const bills = positions.map((each) => standingOf(each, allocation, today, openings.get(each.bill.id) ?? 0));
-  const sum = (part: (standing: Standing) => number): number =>
-    bills.reduce((all, each) => all + part(each), 0);
+  const bills = positions.map((each) => standingOf(each, allocation, today));
   return {
     currency,
-    due: sum(({ owed }) => owed),
-    overdue: sum(({ owed, isOverdue }) => (isOverdue ? owed : 0)),
+    due: sumBy(bills, ({ owed }) => owed),
+    overdue: sumBy(bills, ({ owed, isOverdue }) => (isOverdue ? owed : 0)),
     credit: allocation.credit,
-    collecting: sum(({ collecting }) => collecting),
+    collecting: sumBy(bills, ({ collecting }) => collecting),
     bills,
     goodwill,
   };

@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '../dates';
-import { isCollected, positionOf } from './bill-balance';
+import { isCollected, paidOn, positionOf } from './bill-balance';
 import { momentOf } from './figures';
 import {
   BOOKING_DELAY_MS,
   chargeOf,
   clamp,
   drawnAt,
+  sumBy,
   totalOf,
   type Entry,
   type LedgerBill,
@@ -46,44 +47,69 @@ interface Earlier {
   recent: number;
   /** Paid since, less what came back. */
   since: number;
-  /** The part of the carried balance that is this bill's. */
-  share: number;
+  /** What it lacks by the carried balance. */
+  left: number;
 }
 
-function weigh(now: Position, recentFrom: number, arrival: number): Earlier {
+function weigh(now: Position, carrier: LedgerBill): Earlier {
   const { bill } = now;
-  const then = asOf(bill, arrival);
+  const then = asOf(bill, carrier.importedAt);
+  const recentFrom = Date.parse(carrier.issueDate ?? `${carrier.period}-01`) - BOOKING_DELAY_MS;
   const recent = then.entries.filter((entry) => momentOf(entry) >= recentFrom);
   return {
     now,
     lacked: isCollected(bill) ? 0 : Math.max(0, positionOf(then).least),
     recent: Math.max(0, totalOf(recent, ...MOVEMENTS)),
     since: totalOf(bill.entries, ...MOVEMENTS) - totalOf(then.entries, ...MOVEMENTS),
-    share: 0,
+    left: 0,
   };
 }
 
-/** Payments go to the oldest bill first, so what is left is the newest bills'. Returns what fits none. */
+/**
+ * Payments go to the oldest bill first, so the balance is the newest bills'. A later figure of a bill's
+ * own may lower its share, but credit comes only from money that we saw arrive. Returns what fits none.
+ */
 function shareOut(earlier: readonly Earlier[], balance: number): number {
-  let left = balance;
+  let rest = balance;
   for (const each of earlier.toReversed()) {
-    each.share = clamp(left, 0, each.lacked);
-    left -= each.share;
+    const share = clamp(rest, 0, each.lacked);
+    each.left = Math.min(share - each.since, Math.max(0, each.now.least));
+    rest -= share;
   }
-  return Math.max(0, left);
+  // Money that one bill has too much of may be what another's figure shows as paid.
+  let twice = Math.min(0, balance - sumBy(earlier, ({ since }) => since)) - sumBy(earlier, ({ left }) => left);
+  for (const each of earlier) {
+    const dropped = clamp(twice, 0, -each.left);
+    each.left += dropped;
+    twice -= dropped;
+  }
+  return rest;
 }
 
-/** What an export has booked on a carrying bill pays its carried balance first. */
-function paidOnCarrier({ reportedPaid = 0, paidElsewhere, prepaid }: LedgerBill): number {
-  return Math.max(reportedPaid, paidElsewhere, prepaid);
+/** Lowers what the earlier bills lack to `most`, oldest first. Returns by how much. */
+function capAt(earlier: readonly Earlier[], most: number): number {
+  const excess = Math.max(0, sumBy(earlier, ({ left }) => Math.max(0, left)) - most);
+  let rest = excess;
+  for (const each of earlier) {
+    const paid = clamp(each.left, 0, rest);
+    each.left -= paid;
+    rest -= paid;
+  }
+  return excess;
+}
+
+/** The part of a carried balance that no earlier bill here accounts for, and that the carrying bill asks for itself. */
+function openingOf(carrier: LedgerBill, earlier: readonly Earlier[], recent: number): number {
+  const { carried = 0 } = carrier;
+  if (carried < 0 || isCollected(carrier)) return carried;
+  const charged = sumBy(earlier, ({ now: { bill } }) => Math.max(0, bill.total - (bill.carried ?? 0)));
+  return Math.max(0, carried - Math.max(charged, recent));
 }
 
 export interface Carried {
   positions: Position[];
   /** Those that no carried balance has taken in. */
   loose: readonly Entry[];
-  /** By bill: the carried balance that no earlier bill here accounts for, so that it is asked for with this one. */
-  openings: Map<number, number>;
 }
 
 /**
@@ -91,65 +117,44 @@ export interface Carried {
  * less the payments that it may not yet know. `positions` are one currency's, oldest first.
  */
 export function applyCarriedBalance(positions: Position[], loose: readonly Entry[]): Carried {
-  const bills = positions.map(({ bill }) => bill);
-  const carriers = bills.filter(({ carried, state }) => carried !== undefined && state === 'issued');
-  const openings = new Map<number, number>();
-  if (carriers.length === 0) return { positions, loose, openings };
-
+  const carriers = positions.map(({ bill }) => bill).filter(({ carried, state }) => carried !== undefined && state === 'issued');
+  if (carriers.length === 0) return { positions, loose };
   const carrier = carriers.reduce((latest, each) => (isBefore(each, latest) ? latest : each));
   // Connections that are billed separately each carry their own balance.
   const latest = carriers.filter((each) => !isBefore(each, carrier));
-  const balance = latest.reduce((sum, each) => sum + (each.carried ?? 0), 0);
-  const recentFrom = Date.parse(carrier.issueDate ?? `${carrier.period}-01`) - BOOKING_DELAY_MS;
-  const earlier = positions
-    .filter(({ bill }) => isCarriedBy(bill, carrier))
-    .map((position) => weigh(position, recentFrom, carrier.importedAt));
+
+  const earlier = positions.filter(({ bill }) => isCarriedBy(bill, carrier)).map((each) => weigh(each, carrier));
   const taken = loose.filter(({ at }) => at < drawnAt(carrier));
   const recentLoose = taken.filter(({ at }) => at >= drawnAt(carrier) - BOOKING_DELAY_MS);
-  const recent = earlier.reduce(
-    (sum, each) => sum + each.recent,
-    Math.max(0, totalOf(recentLoose, ...MOVEMENTS)),
-  );
+  const recent = sumBy(earlier, (each) => each.recent) + Math.max(0, totalOf(recentLoose, ...MOVEMENTS));
+  const opening = openingOf(carrier, earlier, recent);
+  const balance = Math.max(0, sumBy(latest, ({ carried = 0 }) => carried) - opening);
+  const lacked = sumBy(earlier, (each) => each.lacked);
+  const unplaced = shareOut(earlier, Math.max(0, balance - recent));
 
-  const charged = earlier.reduce(
-    (sum, { now: { bill } }) => sum + Math.max(0, bill.total - (bill.carried ?? 0)),
-    0,
-  );
-  const own = carrier.carried ?? 0;
-  const isWhole = own < 0 || isCollected(carrier);
-  const opening = isWhole ? own : Math.max(0, Math.max(...latest.map((each) => each.carried ?? 0)) - charged);
-  // Earlier carriers may have been paid with their own carried balance, which this one may still hold.
-  const paidOpening = isWhole ? 0 : clamp(recent - Math.min(charged, balance), 0, opening);
-  const booked = latest.reduce((sum, each) => sum + clamp(paidOnCarrier(each), 0, each.carried ?? 0), 0);
-  const lacking = Math.max(0, balance - opening - booked);
-  const unplaced = shareOut(earlier, Math.max(0, lacking - recent));
-  const asked = earlier.reduce((sum, { share }) => sum + share, 0);
-  const couldAsk = Math.min(
-    lacking,
-    earlier.reduce((sum, { lacked }) => sum + lacked, 0),
-  );
-  const mayBeOwnPayment =
-    booked > 0 && totalOf(carrier.entries, ...MOVEMENTS) > 0 && booked === paidOnCarrier(carrier);
-  const isDoubtful =
-    unplaced > 0 ||
-    asked < couldAsk ||
-    (mayBeOwnPayment && earlier.some((each) => each.since === 0 && each.share < each.lacked));
+  // What is paid on the carrying bill pays its carried balance too, unless we saw the earlier bills paid.
+  const own = positionOf(carrier, opening);
+  const { known } = paidOn(carrier);
+  const unpaid = Math.max(0, balance - recent - sumBy(earlier, ({ since }) => since));
+  const passedOn = clamp(known - chargeOf(carrier) - opening, 0, Math.min(unpaid, -own.most));
+  const booked = sumBy(latest, (each) => Math.max(each.reportedPaid ?? 0, each.paidElsewhere, each.prepaid));
+  const returned = sumBy(earlier, ({ since }) => Math.max(0, -since));
+  if (passedOn > 0) capAt(earlier, unpaid - passedOn);
+  const byFigure = capAt(earlier, Math.max(0, balance - booked) + returned);
 
-  openings.set(carrier.id, opening - paidOpening);
-  const carrying = positionOf(carrier, opening - paidOpening);
-  const settled = new Map<number, Position>([
-    [carrier.id, { ...carrying, doubt: carrying.doubt ?? (isDoubtful ? 'carried-balance' : undefined) }],
-  ]);
-  for (const { now, share, since } of earlier) {
-    // A later figure of its own may lower it further, but credit comes only from money that we saw arrive.
-    const left = Math.min(share - since, Math.max(0, now.least));
-    const isStillCollected = isCollected(now.bill) && left === 0 && opening === 0 && !isCollected(carrier);
-    const lacks = isStillCollected ? Math.max(0, now.least) : left;
-    settled.set(now.bill.id, { bill: now.bill, most: lacks, least: lacks });
-  }
+  const mayBeBooked = Math.max(0, balance - recent) < Math.min(balance, lacked);
+  const isDoubtful = unplaced > 0 || mayBeBooked || (byFigure > 0 && booked <= known);
+  const settled = new Map<LedgerBill, Position>(
+    earlier.map(({ now, left }) => {
+      // A debit that is still to come is not settled by a later bill's silence.
+      const lacks = isCollected(now.bill) && left === 0 && opening === 0 ? Math.max(0, now.least) : left;
+      return [now.bill, { bill: now.bill, most: lacks, least: lacks }];
+    }),
+  );
+  const doubt = own.doubt ?? (isDoubtful ? 'carried-balance' : undefined);
+  settled.set(carrier, { ...own, most: own.most + passedOn, least: own.least + passedOn, opening, doubt });
   return {
-    positions: positions.map((each) => settled.get(each.bill.id) ?? each),
+    positions: positions.map((each) => settled.get(each.bill) ?? each),
     loose: loose.filter((entry) => !taken.includes(entry)),
-    openings,
   };
 }

@@ -75,6 +75,8 @@ export interface Position {
   most: number;
   /** What it lacks if doubtful money counts too. The customer is asked for this. */
   least: number;
+  /** A carried balance that no earlier bill here accounts for, so that it is asked for with this one. */
+  opening?: number;
   /** Its credit that was paid back. */
   refunded?: number;
   doubt?: Doubt | undefined;
@@ -99,6 +101,10 @@ export function drawnAt({ issueDate, dueDate, importedAt }: LedgerBill): number 
 
 export function totalOf(entries: readonly Entry[], ...kinds: EntryKind[]): number {
   return entries.reduce((sum, { kind, amount }) => (kinds.includes(kind) ? sum + amount : sum), 0);
+}
+
+export function sumBy<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + amountOf(item), 0);
 }
 
 export function clamp(value: number, lowest: number, highest: number): number {
