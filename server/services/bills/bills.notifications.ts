@@ -10,7 +10,7 @@ import { readBooksOf, type Books } from '../ledger/ledger';
 import { todayOf } from '../ledger/today';
 import type { NotificationKind } from '../notifications/kind';
 import type { Context } from '../plumbing/context';
-import { explainBill, reasonInWords } from './comparison';
+import { explainBill } from './comparison';
 
 interface ReadyBill {
   billId: number;
@@ -34,7 +34,9 @@ export const billReady: NotificationKind<ReadyBill> = {
   title: () => BILL_TEXTS.readyTitle,
   body({ period, charge = 0, currency = '', reason }, formats) {
     const [month, amount] = [formats.month(period), formats.money(charge, currency)];
-    return reason ? BILL_TEXTS.readyAndHigher(month, amount, reasonInWords(reason, currency, formats)) : BILL_TEXTS.ready(month, amount);
+    if (!reason) return BILL_TEXTS.ready(month, amount);
+    const words = BILL_TEXTS[reason.after === 0 ? 'reasonEnded' : 'reasonAdded'];
+    return BILL_TEXTS.readyAndHigher(month, amount, words(reason.description, formats.money(reason.amount, currency)));
   },
   path: ({ billId }) => `/account/bills/${billId}`,
   stillTrue: () => billStands,

@@ -15,6 +15,14 @@ export const BILL_TEXTS = {
     en: `Your bill for ${month} comes to ${amount}, which is more than usual. The main reason: ${reason.en}`,
     de: `Ihre Rechnung für ${month} beträgt ${amount} und ist höher als sonst. Der Hauptgrund: ${reason.de}`,
   }),
+  reasonAdded: (line: string, amount: string): Text => ({
+    en: `“${line}” adds ${amount}.`,
+    de: `„${line}“ kostet ${amount} mehr.`,
+  }),
+  reasonEnded: (line: string, amount: string): Text => ({
+    en: `“${line}” has ended, which adds ${amount}.`,
+    de: `„${line}“ ist entfallen, das macht ${amount} aus.`,
+  }),
   dueTitle: { en: 'A bill is due soon', de: 'Eine Rechnung ist bald fällig' },
   due: (amount: string, day: string): Text => ({
     en: `${amount} is due on ${day}.`,
