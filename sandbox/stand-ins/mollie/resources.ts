@@ -33,7 +33,7 @@ export function presentPayment(origin: string, payment: StoredPayment): object {
   return {
     ...{ resource: 'payment', mode: 'test', sequenceType: 'oneoff', profileId: PROFILE_ID },
     ...{ id, status, amount, description, redirectUrl, webhookUrl, locale, metadata },
-    method: payment.method ?? (status === 'paid' || methods.length === 1 ? methods[0] : null),
+    method: payment.method ?? (status === 'paid' || methods.length === 1 ? methods[0] : undefined),
     createdAt: inSeconds(payment.createdAt),
     ...(isLive(payment)
       ? { expiresAt: inSeconds(payment.expiresAt), isCancelable: false }
