@@ -23,7 +23,7 @@ describe.skipIf(!POSTGRES_BIN)('three processes on PostgreSQL', () => {
       ],
       'payment lost': [['metadata: { attempt, bill', 'metadata: { bill']],
       'ordered twice': [
-        ['if (state !== "pending") return true;', 'return true;'],
+        [' !== "pending") return true;', ' !== "never") return true;'],
         ['create unique index one_pending_order', 'create index'],
       ],
       'event lost': [['throw new Error(`The webhook answered', 'void (`']],

@@ -8,6 +8,7 @@ import { counted, inNumber } from '../../utils/wording';
 import type { ImportKind } from '../imports/kind';
 import { IMPORT_LIMITS } from '../imports/limits';
 import { postImport } from '../ledger/post-import';
+import { tellsOfBills } from '../ledger/tidings';
 import { todayOf } from '../ledger/today';
 import { BILL_FIELDS, billField } from './exports/bill-fields';
 import { stageExport } from './exports/stage-export';
@@ -37,6 +38,7 @@ const writingBills = {
   foresee: foreseeDue(BILLS),
   // A figure that is given again says that it still holds, which may be news.
   hearsRepeats: true,
+  tells: tellsOfBills,
   afterChange: (trx, bills, context, { staging, ...change }) =>
     postImport(context, trx, { ...change, bills, stated: staging && billsWithFigures(staging) }),
 } satisfies Partial<ImportKind>;

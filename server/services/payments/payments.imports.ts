@@ -9,6 +9,7 @@ import type { ImportKind } from '../imports/kind';
 import { RowProblem } from '../imports/problems';
 import { tableKind } from '../imports/table-kind';
 import { postImport } from '../ledger/post-import';
+import { tellsOfPayments } from '../ledger/tidings';
 
 const CAME_BACK = /r(ü|ue)ck(lastschrift|belastung|läufer|buchung)|chargeback|returned|bounced/i;
 const PAID_OUT = /refund|erstattung|auszahlung/i;
@@ -169,6 +170,7 @@ const payments = tableKind({
       `${counted(count, ['payment names', 'payments name'])} a bill that is not here. Such a payment counts once its bill is imported.`,
     );
   },
+  tells: tellsOfPayments,
   foresee: foreseeDue(targetOf(shape)),
   afterChange: (trx, references, context, change) =>
     postImport(context, trx, { ...change, payments: references }),

@@ -11,7 +11,7 @@ import type { Causes, Recheck } from '../notifications/writing.queries';
  * import finds it in its own history, which is the latest, since no other can touch bills meanwhile.
  */
 function hadBefore(column: string, value: string): Sql {
-  return sql`(${sql.id('t', column)}::text = ${value} or s.bill in (
+  return sql`(${sql.id('t', column)}::text = ${value} or s.number in (
     select key->>'number' from import_changes
     where import_id = (select max(id) from imports where kind in ('bills', 'invoices'))
       and table_name = 'bills' and action = 'changed' and before->>${column} = ${value}))`;
@@ -19,9 +19,9 @@ function hadBefore(column: string, value: string): Sql {
 
 function billCauses(rows: Sql, condition: Sql): Causes {
   return sql`
-    select s.account_id, s.bill as key, jsonb_build_object('billId', t.id, 'period', s.period) as data,
+    select s.account_id, s.number as key, jsonb_build_object('billId', t.id, 'period', s.period) as data,
       'infinity'::timestamptz as at
-    from ${rows} s left join bills t on t.number = s.bill where s.state = 'issued' and ${condition}`;
+    from ${rows} s left join bills t on t.number = s.number where s.state = 'issued' and ${condition}`;
 }
 
 /** Bills that are new, or no longer drafts. One that arrives paid or past its due date is history. */
