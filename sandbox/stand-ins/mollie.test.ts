@@ -67,3 +67,32 @@ test('the checkout shows text as text, and a payment that has ended stays ended'
   }
   expect(mollie.payments()).toMatchObject([{ status: 'canceled' }]);
 });
+
+test.each([
+  [['creditcard', 'ideal'], 'open', /Choose a method/],
+  [['creditcard'], 'failed', /This payment is failed/],
+])('with the methods %j, a declined attempt leaves the payment %s', async (method, status, page) => {
+  const mollie = await start();
+  const checkout = (await call(mollie, '/payments', { ...REQUEST, method })).body._links.checkout.href;
+  await fetch(checkout, {
+    method: 'POST',
+    body: new URLSearchParams({ status: 'declined' }),
+    redirect: 'manual',
+  });
+  expect(mollie.payments()).toMatchObject([{ status }]);
+  expect(await (await fetch(`${checkout}?declined`)).text()).toMatch(page);
+});
+
+test('a refund waits, is not yet in the refunded sum, and is refused when repeated or too large', async () => {
+  const mollie = await start();
+  const { id } = (await call(mollie, '/payments', REQUEST)).body;
+  await mollie.setStatus(id, 'paid');
+  const refund = (value: string) =>
+    call(mollie, `/payments/${id}/refunds`, { amount: { currency: 'EUR', value } });
+  expect(await refund('5.00')).toMatchObject({ status: 201, body: { status: 'pending' } });
+  expect([(await refund('5.00')).status, (await refund('11.11')).status]).toEqual([409, 422]);
+  expect((await call(mollie, `/payments/${id}`)).body).toMatchObject({
+    amountRefunded: { value: '0.00' },
+    amountRemaining: { value: '11.10' },
+  });
+});

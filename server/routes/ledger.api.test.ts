@@ -42,7 +42,10 @@ describe('sequences of exports and payments', () => {
   });
 
   test('credit that the billing system applies too counts once', async () => {
-    const bills = [{ bill: 'G-1', amount: -30 }, { bill: 'R-2', amount: 50, ...NOVEMBER }];
+    const bills = [
+      { bill: 'G-1', amount: -30 },
+      { bill: 'R-2', amount: 50, ...NOVEMBER },
+    ];
     const a = await withBills(...bills);
     expect((await a.start('R-2')).amount).toBe('20.00');
     await a.pay('R-2');
@@ -101,19 +104,25 @@ describe('sequences of exports and payments', () => {
     expect((await a.get('/statement')).items.map(({ kind }) => kind)).toEqual(['payment', 'bill']);
   });
 
-  test.each(['refund first', 'lowered first'])('5 refunded and the bill lowered to 45 settle it: %s', async (order) => {
-    const a = await paidBill();
-    const steps = [() => a.refund(a.id, '5.00'), () => a.export([{ bill: 'R-1', amount: 45 }])];
-    for (const step of order === 'refund first' ? steps : steps.toReversed()) {
-      await step();
-      expect((await a.listed('R-1')).status).toBe('paid');
-    }
-    expect(await a.owes()).toEqual(SETTLED);
-  });
+  test.each(['refund first', 'lowered first'])(
+    '5 refunded and the bill lowered to 45 settle it: %s',
+    async (order) => {
+      const a = await paidBill();
+      const steps = [() => a.refund(a.id, '5.00'), () => a.export([{ bill: 'R-1', amount: 45 }])];
+      for (const step of order === 'refund first' ? steps : steps.toReversed()) {
+        await step();
+        expect((await a.listed('R-1')).status).toBe('paid');
+      }
+      expect(await a.owes()).toEqual(SETTLED);
+    },
+  );
 
   test('what a lowered bill has too much goes off the next one, and 1.0.0 would have asked for more', async () => {
     const a = await paidBill();
-    await a.export([{ bill: 'R-1', amount: 30 }, { bill: 'R-2', amount: 60, ...NOVEMBER }]);
+    await a.export([
+      { bill: 'R-1', amount: 30 },
+      { bill: 'R-2', amount: 60, ...NOVEMBER },
+    ]);
     expect(await a.owes()).toEqual({ due: 40, credit: 0 });
     expect(await server.admin.all('/balance-changes')).toContainEqual(
       expect.objectContaining({ username: a.customer.username, before: '60.00', due: '40.00' }),
@@ -148,14 +157,21 @@ describe('sequences of exports and payments', () => {
     expect((await a.balance()).bills.map(({ owed }) => owed)).toEqual(['40.00', '40.00']);
   });
 
-  test.each(['before', 'after'])('a carried balance that was paid in the app %s it was imported is not due', async (when) => {
-    const a = await withBills(FIRST);
-    if (when === 'before') await a.pay('R-1');
-    await a.export([FIRST, BROUGHT, SECOND]);
-    if (when === 'after') await a.pay('R-1');
-    expect([await a.owes(), await a.reviews()]).toEqual([{ due: 40, credit: 0 }, []]);
-    expect(await a.detail('R-2')).toMatchObject({ amount: '80.00', onEarlierBills: '40.00', owed: '40.00' });
-  });
+  test.each(['before', 'after'])(
+    'a carried balance that was paid in the app %s it was imported is not due',
+    async (when) => {
+      const a = await withBills(FIRST);
+      if (when === 'before') await a.pay('R-1');
+      await a.export([FIRST, BROUGHT, SECOND]);
+      if (when === 'after') await a.pay('R-1');
+      expect([await a.owes(), await a.reviews()]).toEqual([{ due: 40, credit: 0 }, []]);
+      expect(await a.detail('R-2')).toMatchObject({
+        amount: '80.00',
+        onEarlierBills: '40.00',
+        owed: '40.00',
+      });
+    },
+  );
 
   test('a "payment received" line for a payment in the app is no credit', async () => {
     const a = await paidBill(40);
@@ -172,7 +188,11 @@ describe('sequences of exports and payments', () => {
         return { bill: `R-${n}`, amount: 10, paid: n ? 10 : 0, period, dueDate: `${period}-28` };
       }),
     );
-    expect(await a.balance()).toMatchObject({ due: '10.00', overdue: '10.00', bills: [{ period: '2010-01' }] });
+    expect(await a.balance()).toMatchObject({
+      due: '10.00',
+      overdue: '10.00',
+      bills: [{ period: '2010-01' }],
+    });
     const rows = [];
     for (let page = { next: '' }; page.next !== undefined; rows.push(...page['items'])) {
       page = await a.get(`/statement?limit=150${page.next && `&cursor=${page.next}`}`);
@@ -201,8 +221,13 @@ describe('sequences of exports and payments', () => {
       { bill: 'R-2', amount: 40, period: last },
       { bill: 'G-2', amount: -5, period: addMonths(last, 1) },
     );
-    expect(await a.detail('R-2')).toMatchObject({ previous: { period: before, amount: '40.00' }, changes: [] });
-    await importRecords(server.admin, 'services', [{ code: 'FREE', kind: 'mobile', name: 'Free', description: 'Free', monthlyPrice: '0' }]);
+    expect(await a.detail('R-2')).toMatchObject({
+      previous: { period: before, amount: '40.00' },
+      changes: [],
+    });
+    await importRecords(server.admin, 'services', [
+      { code: 'FREE', kind: 'mobile', name: 'Free', description: 'Free', monthlyPrice: '0' },
+    ]);
     const [service] = (await a.get('/services')).items;
     expect((await a.get(`/services/${service.id}`)).quote.nextBill).toBe('40.00');
   });
@@ -211,7 +236,10 @@ describe('sequences of exports and payments', () => {
 describe('bills that are not asked for', () => {
   test('a draft is not shown, and what was paid on a bill that becomes void is credit', async () => {
     const a = await paidBill();
-    await a.export([{ bill: 'R-1', amount: 50, status: 'Void' }, { bill: 'R-2', amount: 20, status: 'Draft' }]);
+    await a.export([
+      { bill: 'R-1', amount: 50, status: 'Void' },
+      { bill: 'R-2', amount: 20, status: 'Draft' },
+    ]);
     expect((await a.get('/bills')).items).toMatchObject([{ void: true, status: 'paid', owed: '0.00' }]);
     expect(await a.owes()).toEqual({ due: 0, credit: 50 });
   });
@@ -238,16 +266,27 @@ describe('paying everything', () => {
 
   test('is one checkout for the amount shown, which stays overdue until it is being confirmed', async () => {
     const a = await twoBills();
-    expect(await a.post('/payments', { amount: '50.00' })).toMatchObject({ code: 'amount-changed', owed: '80.00' });
+    expect(await a.post('/payments', { amount: '50.00' })).toMatchObject({
+      code: 'amount-changed',
+      owed: '80.00',
+    });
     const payment = await a.start();
     expect(payment).toMatchObject({ amount: '80.00', bills: [{ amount: '50.00' }, { amount: '30.00' }] });
     expect(await a.start('R-2')).toMatchObject({ code: 'other-checkout', paymentId: payment.id });
     expect((await a.post(`/payments/${payment.id}/checkout`)).checkoutUrl).toBe(payment.checkoutUrl);
-    expect(await a.listed('R-1')).toMatchObject({ status: 'processing', checkout: 'unfinished', overdue: true });
+    expect(await a.listed('R-1')).toMatchObject({
+      status: 'processing',
+      checkout: 'unfinished',
+      overdue: true,
+    });
 
     await mollie().setStatus(payment.providerPaymentId, 'pending');
     await sweepAfter(MINUTE);
-    expect(await a.balance()).toMatchObject({ due: '80.00', overdue: '0.00', checkouts: [{ state: 'confirming' }] });
+    expect(await a.balance()).toMatchObject({
+      due: '80.00',
+      overdue: '0.00',
+      checkouts: [{ state: 'confirming' }],
+    });
     await mollie().setStatus(payment.providerPaymentId, 'paid');
     expect(await a.owes()).toEqual(SETTLED);
     expect(await a.detail('R-2')).toMatchObject({ paidInApp: '30.00', payments: [{ id: payment.id }] });
@@ -258,10 +297,16 @@ describe('paying everything', () => {
   test('and paying each bill, all at once, never makes two checkouts for one debt', async () => {
     for (const first of [0, 1, 2]) {
       const a = await twoBills();
-      const paths = ['/payments', `/bills/${(await a.listed('R-1')).id}/payments`, `/bills/${(await a.listed('R-2')).id}/payments`];
+      const paths = [
+        '/payments',
+        `/bills/${(await a.listed('R-1')).id}/payments`,
+        `/bills/${(await a.listed('R-2')).id}/payments`,
+      ];
       const taps = Array.from({ length: 9 }, (_, tap) => (tap + first) % 3);
       await Promise.all(taps.map((tap) => a.post(paths[tap]!, tap ? {} : { amount: '80.00' })));
-      const theirs = mollie().payments().filter(({ description }) => description.includes(a.customer.username));
+      const theirs = mollie()
+        .payments()
+        .filter(({ description }) => description.includes(a.customer.username));
       expect(theirs.reduce((sum, { amount }) => sum + Number(amount.value), 0)).toBe(80);
     }
   });
@@ -277,7 +322,10 @@ describe('paying everything', () => {
 });
 
 describe('refunds', () => {
-  const atMollie = (id: string) => mollie().payments().find((each) => each.id === id)!.refunds;
+  const atMollie = (id: string) =>
+    mollie()
+      .payments()
+      .find((each) => each.id === id)!.refunds;
 
   test('by command leave the bill paid, have a ceiling, and are exported on their own day', async () => {
     const a = await paidBill();
@@ -285,12 +333,22 @@ describe('refunds', () => {
     const { stdout } = await server.telecare(['refund', a.id, '5.00', '--reason', 'Outage']);
     expect(stdout).toMatch(/^Refund re_\w+ of EUR 5.00 is pending/);
     expect([await a.owes(), (await a.listed('R-1')).status]).toEqual([SETTLED, 'paid']);
-    expect((await a.refund(a.id, '45.01')).body).toMatchObject({ code: 'refund-too-large', refundable: '45.00' });
+    expect((await a.refund(a.id, '45.01')).body).toMatchObject({
+      code: 'refund-too-large',
+      refundable: '45.00',
+    });
     expect((await a.refund(a.id, '5.00')).body.code).toBe('duplicate-refund');
     expect((await a.refund(a.id, '0.001')).status).toBe(422);
-    expect(await server.admin.get(`/payments/${a.id}`)).toMatchObject({ refundable: '45.00', refunds: [{ reason: 'Outage' }] });
-    const rows = await server.admin.all<{ providerPaymentId: string }>(`/payments?from=${inDays(0)}&to=${inDays(0)}`);
-    expect(rows.filter((row) => row.providerPaymentId === a.id)).toMatchObject([{ type: 'refund', amount: '-5.00', net: '0.00' }]);
+    expect(await server.admin.get(`/payments/${a.id}`)).toMatchObject({
+      refundable: '45.00',
+      refunds: [{ reason: 'Outage' }],
+    });
+    const rows = await server.admin.all<{ providerPaymentId: string }>(
+      `/payments?from=${inDays(0)}&to=${inDays(0)}`,
+    );
+    expect(rows.filter((row) => row.providerPaymentId === a.id)).toMatchObject([
+      { type: 'refund', amount: '-5.00', net: '0.00' },
+    ]);
   }, 60_000);
 
   test.each([
@@ -337,7 +395,15 @@ describe('refunds', () => {
     server.clock.advance(20 * DAY);
     mollie().webhooks.fate = 'drop';
     await mollie().refund(a.id, '7.00');
-    const { stdout } = await server.telecare(['reconcile', '--json', '--fix', '--from', inDays(0), '--to', inDays(0)]);
+    const { stdout } = await server.telecare([
+      'reconcile',
+      '--json',
+      '--fix',
+      '--from',
+      inDays(0),
+      '--to',
+      inDays(0),
+    ]);
     const findings = JSON.parse(stdout).filter(({ providerPaymentId }) => providerPaymentId === a.id);
     // The scheduled scan may have come first.
     expect(findings.filter(({ kind, fixed }) => kind !== 'differs' || !fixed)).toEqual([]);
@@ -371,8 +437,13 @@ describe('notifications', () => {
     await late.export(rows.map((row) => ({ ...row, paid: row.bill === 'R-2' ? 5 : 0 })));
     await after(4 * DAY);
     await after(HOUR);
-    const ready = 'bill-ready: Your bill for December 2026 comes to €65.00, which is more than usual. The main reason: “Roaming” adds €25.00.';
-    expect(await inbox(late)).toEqual([ready, expect.stringMatching(/^bill-due: €65.00 is due/), expect.stringMatching(/^bill-overdue: €60.00 was due/)]);
+    const ready =
+      'bill-ready: Your bill for December 2026 comes to €65.00, which is more than usual. The main reason: “Roaming” adds €25.00.';
+    expect(await inbox(late)).toEqual([
+      ready,
+      expect.stringMatching(/^bill-due: €65.00 is due/),
+      expect.stringMatching(/^bill-overdue: €60.00 was due/),
+    ]);
     expect(await inbox(prompt)).toEqual([ready, 'payment-received: Thank you. We have received €105.00.']);
   });
 
@@ -419,7 +490,10 @@ describe('against a plain model', () => {
   const bill = fc.nat(2);
   const step = fc.oneof(
     fc.record({ does: fc.constantFrom('pay', 'pay all', 'bank', 'refund', 'charge back', 'reverse'), bill }),
-    fc.record({ does: fc.constantFrom('book', 'export', 'export', 'list payments', 'webhooks', 'webhooks backwards'), bill }),
+    fc.record({
+      does: fc.constantFrom('book', 'export', 'export', 'list payments', 'webhooks', 'webhooks backwards'),
+      bill,
+    }),
   );
   const scenario = fc.record({
     totals: fc.tuple(fc.constantFrom(-30, 20, 50), fc.constantFrom(40, 50), fc.constantFrom(25, 60)),
@@ -431,12 +505,20 @@ describe('against a plain model', () => {
       // The model: what truly moved for each bill, and what the billing system has booked of it.
       const bills = totals.map((total, n) => ({ name: `R-${n}`, total, app: 0, bank: 0, booked: 0 }));
       const transfers: Record<string, string | number>[] = [];
-      const payments: { id: string; parts: { number: string; amount: string }[]; refunds: number; chargeback?: string; isBack?: boolean }[] = [];
+      const payments: {
+        id: string;
+        parts: { number: string; amount: string }[];
+        refunds: number;
+        chargeback?: string;
+        isBack?: boolean;
+      }[] = [];
       const a = await openAccount(server);
-      const send = () => a.export(bills.map(({ name, total, booked }) => ({ bill: name, amount: total, paid: booked })));
+      const send = () =>
+        a.export(bills.map(({ name, total, booked }) => ({ bill: name, amount: total, paid: booked })));
       const truth = () => bills.reduce((sum, { total, app, bank }) => sum + total - app - bank, 0);
       const move = (payment: (typeof payments)[0], sign: number) => {
-        for (const { number, amount } of payment.parts) bills.find(({ name }) => a.numberOf(name) === number)!.app += sign * Number(amount);
+        for (const { number, amount } of payment.parts)
+          bills.find(({ name }) => a.numberOf(name) === number)!.app += sign * Number(amount);
       };
       await send();
       mollie().webhooks.fate = 'hold';
@@ -454,11 +536,17 @@ describe('against a plain model', () => {
           own.bank += 10;
           transfers.push({ reference: randomUUID(), amount: 10, bill: own.name });
           await a.importPayments(transfers);
-        } else if (does === 'refund' && payment) await mollie().refund(payment.id, `0.0${++payment.refunds % 9 || 9}`);
+        } else if (does === 'refund' && payment)
+          await mollie().refund(payment.id, `0.0${++payment.refunds % 9 || 9}`);
         else if (does === 'charge back' && payment && !payment.chargeback) {
           Object.assign(payment, { chargeback: await mollie().chargeBack(payment.id), isBack: true });
           move(payment, -1);
-        } else if (does === 'reverse' && payment?.isBack && payments.at(-1) === payment && transfers.length === 0) {
+        } else if (
+          does === 'reverse' &&
+          payment?.isBack &&
+          payments.at(-1) === payment &&
+          transfers.length === 0
+        ) {
           await mollie().reverseChargeback(payment.chargeback!);
           await mollie().setStatus(payment.id, 'paid');
           await mollie().webhooks.release();
@@ -466,7 +554,8 @@ describe('against a plain model', () => {
           move(payment, 1);
         } else if (does === 'book') own.booked = own.app + own.bank;
         else if (does === 'export') await send();
-        else if (does === 'list payments' && payment) await a.importPayments([...transfers, { reference: payment.id, amount: 1 }]);
+        else if (does === 'list payments' && payment)
+          await a.importPayments([...transfers, { reference: payment.id, amount: 1 }]);
         else if (does.startsWith('webhooks')) {
           await mollie().webhooks.release(does === 'webhooks' ? 'oldest-first' : 'newest-first');
           const { due, credit } = await a.owes();
@@ -486,6 +575,6 @@ describe('against a plain model', () => {
       const whole = await readBooks(server.context, server.context.db, a.customer.id, 'all');
       expect(whole.balances[0]!.due, 'with the settled bills read too').toBe(due * 100);
     });
-    await fc.assert(property, { seed: Number(process.env.SEED ?? 14), numRuns: Number(process.env.RUNS ?? 15), endOnFailure: true });
-  }, 1_200_000);
+    await fc.assert(property, { seed: 14, numRuns: 15, endOnFailure: true });
+  }, 120_000);
 });

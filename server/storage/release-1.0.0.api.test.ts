@@ -7,13 +7,16 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { undoImport } from '../cli/import-client';
 import { createLogger } from '../services/plumbing/logger';
-import { fromLine } from '../services/operations/backup-format';
+import { fromLine, toLine } from '../services/operations/backup-format';
 import { restoreBackup } from '../services/operations/restore';
+import { reversalDifferences } from '../services/payments/reversal-state';
+import { recordChange, withLockedPayment } from '../services/payments/settle';
 import { createTestDatabase, onPostgres } from '../testing/test-database';
 import { startTestServer } from '../testing/test-server';
 import { sha256 } from '../utils/tokens';
 import { openDatabase } from './database';
 import { MIGRATIONS } from './migrations';
+import { selectReversals } from './payments/reversals.queries';
 
 // What 1.0.0 stored for a made-up operator. It must open whole in every later release.
 const read = (name) => readFileSync(`e2e/fixtures/1.0.0/${name}`, 'utf8');
@@ -63,11 +66,11 @@ test("1.0.0's migrations are as they were released", () => {
     expect(sha256(MIGRATIONS[name]), name).toBe(hash);
 });
 
-test('what 1.0.0 stored on the server opens whole', async () => {
+async function open(text: string) {
   const dataDir = mkdtempSync(join(tmpdir(), 'telecare-release-'));
   const postgres = onPostgres ? await createTestDatabase() : undefined;
   const file = join(dataDir, 'backup.gz');
-  writeFileSync(file, gzipSync(backup.replace(/^#end/m, `${removalOfACustomer()}#end`)));
+  writeFileSync(file, gzipSync(text.replace(/^#end/m, `${removalOfACustomer()}#end`)));
   await restoreBackup(
     file,
     { url: postgres?.url, poolSize: 2, folder: join(dataDir, 'database') },
@@ -80,6 +83,11 @@ test('what 1.0.0 stored on the server opens whole', async () => {
     await postgres?.drop();
     rmSync(dataDir, { recursive: true });
   });
+  return { server, postgres, dataDir };
+}
+
+test('what 1.0.0 stored on the server opens whole', async () => {
+  const { server, postgres, dataDir } = await open(backup);
 
   // An embedded folder is PostgreSQL's own format, which another major version cannot open.
   if (!postgres)
@@ -156,3 +164,76 @@ test('a balance that a bill of 1.0.0 carries is no longer taken for a charge', a
     [null, [false, false]],
   ]);
 }, 120_000);
+
+test("1.0.0's refunds, chargebacks, credit notes and checkouts enter the ledger, and staff can list whose amount changes", async () => {
+  const more = {
+    bills: (bill) => [
+      { ...bill, id: 3, number: 'REFUNDED', total: 5000, paid_in_app: 4500 },
+      { ...bill, id: 4, number: 'CHARGED-BACK', total: 3000, paid_in_app: 0 },
+      { ...bill, id: 5, number: 'CREDIT', total: -1000, paid_in_app: 0 },
+      {
+        ...bill,
+        id: 6,
+        number: 'OPEN',
+        total: 700,
+        paid_in_app: 0,
+        processing: true,
+        due_date: '2026-12-20',
+      },
+    ],
+    payments: (payment) =>
+      [
+        { bill_id: 3, amount: 5000, refunded: 500 },
+        { bill_id: 4, amount: 3000, charged_back: 3000 },
+        { bill_id: 6, amount: 700, status: 'open', paid_at: null, checkout_url: 'https://checkout.example/' },
+      ].map((each, n) => ({
+        ...payment,
+        ...each,
+        id: n + 2,
+        attempt_key: randomUUID(),
+        provider_payment_id: `tr_${n}`,
+      })),
+  };
+  const lines = backup
+    .trimEnd()
+    .split('\n')
+    .map(fromLine)
+    .map(({ label, json }) => {
+      const rows = more[label] && JSON.parse(json);
+      return toLine(
+        label,
+        rows ? JSON.stringify([...rows, ...more[label](rows.find(({ id }) => id === 1))]) : json,
+      );
+    });
+  const { server } = await open(lines.join(''));
+  const { accessToken: token } = (await server.call('POST', '/v1/session', { body: release.login })).body;
+  const list = async (path) => (await server.call('GET', `/v1${path}`, { token })).body.items;
+  const expectBalance = async () =>
+    expect(await list('/balance')).toMatchObject([
+      { due: '27.00', credit: '0.00', checkouts: [{ billIds: ['6'] }] },
+    ]);
+  await expectBalance();
+  expect(await server.admin.all('/balance-changes')).toEqual([
+    { username: release.login.username, currency: 'EUR', before: '42.00', due: '27.00', credit: '0.00' },
+  ]);
+
+  // The sweep puts Mollie's dated refunds in the place of the sum, and tells nobody.
+  const { context } = server;
+  const refunds = [200, 300].map((amount) => ({
+    id: `re_${amount}`,
+    paymentId: 'tr_0',
+    amount: { currency: 'EUR', value: `${amount / 100}.00` },
+    createdAt: new Date(release.storedAt),
+  }));
+  await withLockedPayment(context, { id: 2, accountId: 1 }, async (trx, payment) => {
+    const changes = reversalDifferences(await selectReversals(trx, 2), { refund: refunds }, context.now());
+    await recordChange(context, trx, payment, {}, changes);
+  });
+  await expectBalance();
+  const refunded = (await list('/statement')).filter(({ kind }) => kind.startsWith('refund'));
+  expect(refunded.map(({ amount }) => amount).sort()).toEqual(['2.00', '3.00']);
+  await server.runDueWork();
+  expect(await list('/notifications')).not.toContainEqual(
+    expect.objectContaining({ kind: expect.stringMatching(/^(bill|payment)-/) }),
+  );
+});

@@ -10,9 +10,11 @@ export async function openAccount(server: TestServer) {
   const { mollie } = server.sandbox;
   const numberOf = (bill: string | number) => `${bill}/${username}`;
   const get = async (path: string) => (await server.call('GET', `/v1${path}`, { token })).body;
-  const post = async (path: string, body?: object) => (await server.call('POST', `/v1${path}`, { token, body })).body;
+  const post = async (path: string, body?: object) =>
+    (await server.call('POST', `/v1${path}`, { token, body })).body;
   const balance = async () => (await get('/balance')).items[0];
-  const listed = async (name: string) => (await get('/bills?limit=200')).items.find(({ number }) => number === numberOf(name));
+  const listed = async (name: string) =>
+    (await get('/bills?limit=200')).items.find(({ number }) => number === numberOf(name));
 
   function load(kind: string, rows: Row[], options = {}) {
     const columns = [...new Set(rows.flatMap(Object.keys))];
@@ -22,19 +24,40 @@ export async function openAccount(server: TestServer) {
 
   /** Opens a checkout for one bill, or for all that is due. */
   const start = async (name?: string) =>
-    name ? post(`/bills/${(await listed(name)).id}/payments`) : post('/payments', { amount: (await balance()).due });
+    name
+      ? post(`/bills/${(await listed(name)).id}/payments`)
+      : post('/payments', { amount: (await balance()).due });
 
   return {
     ...{ customer, get, post, balance, listed, start, numberOf },
     detail: async (name: string) => get(`/bills/${(await listed(name)).id}`),
     /** One export. A row is a bill's line, for October unless it says otherwise. */
     export(rows: Row[], options = {}) {
-      const usual = { username, period: '2026-10', dueDate: '2026-11-20', currency: 'EUR', description: 'Fibre 300' };
-      return load('bills', rows.map((row) => ({ ...usual, ...row, bill: numberOf(row.bill) })), options);
+      const usual = {
+        username,
+        period: '2026-10',
+        dueDate: '2026-11-20',
+        currency: 'EUR',
+        description: 'Fibre 300',
+      };
+      return load(
+        'bills',
+        rows.map((row) => ({ ...usual, ...row, bill: numberOf(row.bill) })),
+        options,
+      );
     },
     importPayments(rows: Row[]) {
       const date = server.clock.now().toISOString().slice(0, 10);
-      return load('payments', rows.map((row) => ({ username, currency: 'EUR', date, ...row, ...(row.bill && { bill: numberOf(row.bill) }) })));
+      return load(
+        'payments',
+        rows.map((row) => ({
+          username,
+          currency: 'EUR',
+          date,
+          ...row,
+          ...(row.bill && { bill: numberOf(row.bill) }),
+        })),
+      );
     },
     /** Gives Mollie's id. */
     async pay(name?: string): Promise<string> {
@@ -54,7 +77,9 @@ export async function openAccount(server: TestServer) {
       return { due: Number(due), credit: Number(credit) };
     },
     async reviews() {
-      const all = await server.admin.all<{ username: string; billId: string; reason: string }>('/bill-reviews');
+      const all = await server.admin.all<{ username: string; billId: string; reason: string }>(
+        '/bill-reviews',
+      );
       return all.filter((review) => review.username === username);
     },
   };

@@ -6,5 +6,7 @@ export const USUAL_BILLS = 6;
 /** Over a tenth, and at least one whole unit of money, above the middle one of the earlier charges. */
 export function isHigherThanUsual(charge: number, earlier: readonly number[], currency: string): boolean {
   const usual = [...earlier].sort((one, other) => one - other)[Math.floor((earlier.length - 1) / 2)];
-  return usual !== undefined && charge - usual > usual / 10 && charge - usual >= 10 ** currencyDecimals(currency);
+  return (
+    usual !== undefined && charge - usual > usual / 10 && charge - usual >= 10 ** currencyDecimals(currency)
+  );
 }

@@ -14,15 +14,26 @@ const DAYS_TO_CATCH_UP = 2;
 const ACCOUNTS_AT_ONCE = 2000;
 
 /** Tells of the bills due on one day. One that arrived on `day` or later has just been announced, or is history. */
-async function remind(context: Context, kind: NotificationKind<Reminder>, dueDate: string, day: string): Promise<void> {
+async function remind(
+  context: Context,
+  kind: NotificationKind<Reminder>,
+  dueDate: string,
+  day: string,
+): Promise<void> {
   const at = new Date(startOfDay(day, context.operator.timeZone));
-  for (let afterId: number | undefined = 0; afterId !== undefined; ) {
+  for (let afterId: number | undefined = 0; afterId !== undefined;) {
     const from: number = afterId;
     afterId = await inLongTransaction(context.db, async (trx) => {
       const ids = await selectAccountsToRemind(trx, { kind: kind.name, dueDate, at }, from, ACCOUNTS_AT_ONCE);
       if (ids.length === 0) return undefined;
-      const books = await readBooksOf(trx, ids.map((accountId) => ({ accountId })), todayOf(context));
-      const reminders = books.flatMap((each) => remindersOf(each, dueDate).map((data) => ({ accountId: each.accountId, data })));
+      const books = await readBooksOf(
+        trx,
+        ids.map((accountId) => ({ accountId })),
+        todayOf(context),
+      );
+      const reminders = books.flatMap((each) =>
+        remindersOf(each, dueDate).map((data) => ({ accountId: each.accountId, data })),
+      );
       await notifyAll(context, trx, kind, reminderCauses(reminders, at));
       return ids[ACCOUNTS_AT_ONCE - 1];
     });

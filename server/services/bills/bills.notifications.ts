@@ -24,7 +24,9 @@ interface ReadyBill {
 /** The largest rise since the bill before, if this one is higher than usual. */
 async function mainReasonOf(db: Db, { id, charge, earlier, currency }: Charges): Promise<Change | undefined> {
   const bill = isHigherThanUsual(charge, earlier, currency) && (await findBill(db, id));
-  return bill ? (await explainBill(db, bill)).changes.find(({ amount, carried }) => amount > 0 && !carried) : undefined;
+  return bill
+    ? (await explainBill(db, bill)).changes.find(({ amount, carried }) => amount > 0 && !carried)
+    : undefined;
 }
 
 export const billReady: NotificationKind<ReadyBill> = {
@@ -36,12 +38,19 @@ export const billReady: NotificationKind<ReadyBill> = {
     const [month, amount] = [formats.month(period), formats.money(charge, currency)];
     if (!reason) return BILL_TEXTS.ready(month, amount);
     const words = BILL_TEXTS[reason.after === 0 ? 'reasonEnded' : 'reasonAdded'];
-    return BILL_TEXTS.readyAndHigher(month, amount, words(reason.description, formats.money(reason.amount, currency)));
+    return BILL_TEXTS.readyAndHigher(
+      month,
+      amount,
+      words(reason.description, formats.money(reason.amount, currency)),
+    );
   },
   path: ({ billId }) => `/account/bills/${billId}`,
   stillTrue: () => billStands,
   async restate(_context, db, notifications) {
-    const found = await selectCharges(db, notifications.map(({ data }) => data.billId));
+    const found = await selectCharges(
+      db,
+      notifications.map(({ data }) => data.billId),
+    );
     const charges = new Map(found.map((each) => [each.id, each]));
     const restated: Stored<ReadyBill>[] = [];
     for (const stored of notifications) {
@@ -49,7 +58,11 @@ export const billReady: NotificationKind<ReadyBill> = {
       if (!bill || bill.charge <= 0) continue;
       const { charge, currency } = bill;
       const isSame = stored.data.charge === charge && stored.data.currency === currency;
-      restated.push(isSame ? stored : { ...stored, data: { ...stored.data, charge, currency, reason: await mainReasonOf(db, bill) } });
+      restated.push(
+        isSame
+          ? stored
+          : { ...stored, data: { ...stored.data, charge, currency, reason: await mainReasonOf(db, bill) } },
+      );
     }
     return restated;
   },
@@ -66,14 +79,24 @@ export interface Reminder {
 /** A bill whose payment is being confirmed is not chased. */
 export function remindersOf({ balances }: Books, dueDate: string): Reminder[] {
   return balances.flatMap(({ currency, bills }) => {
-    const open = bills.filter(({ bill, owed }) => owed > 0 && bill.dueDate === dueDate && !bill.checkout?.isPending);
+    const open = bills.filter(
+      ({ bill, owed }) => owed > 0 && bill.dueDate === dueDate && !bill.checkout?.isPending,
+    );
     const owed = open.reduce((sum, each) => sum + each.owed, 0);
     return owed > 0 ? { dueDate, currency, owed, billIds: open.map(({ bill }) => bill.id) } : [];
   });
 }
 
-async function restateReminders(context: Context, db: Db, notifications: Stored<Reminder>[]): Promise<Stored<Reminder>[]> {
-  const books = await readBooksOf(db, notifications.map(({ accountId }) => ({ accountId: accountId ?? 0 })), todayOf(context));
+async function restateReminders(
+  context: Context,
+  db: Db,
+  notifications: Stored<Reminder>[],
+): Promise<Stored<Reminder>[]> {
+  const books = await readBooksOf(
+    db,
+    notifications.map(({ accountId }) => ({ accountId: accountId ?? 0 })),
+    todayOf(context),
+  );
   return notifications.flatMap((stored, index) => {
     const own = books[index] ? remindersOf(books[index], stored.data.dueDate) : [];
     const data = own.find(({ currency }) => currency === stored.data.currency);
@@ -84,7 +107,8 @@ async function restateReminders(context: Context, db: Db, notifications: Stored<
 const reminder = {
   subject: 'bills',
   audience: 'billing',
-  path: ({ billIds }: Reminder): string => (billIds.length === 1 ? `/account/bills/${billIds[0]}` : '/account'),
+  path: ({ billIds }: Reminder): string =>
+    billIds.length === 1 ? `/account/bills/${billIds[0]}` : '/account',
   restate: restateReminders,
 } as const;
 
@@ -92,14 +116,16 @@ export const billDue: NotificationKind<Reminder> = {
   ...reminder,
   name: 'bill-due',
   title: () => BILL_TEXTS.dueTitle,
-  body: ({ owed, currency, dueDate }, formats) => BILL_TEXTS.due(formats.money(owed, currency), formats.day(dueDate)),
+  body: ({ owed, currency, dueDate }, formats) =>
+    BILL_TEXTS.due(formats.money(owed, currency), formats.day(dueDate)),
 };
 
 export const billOverdue: NotificationKind<Reminder> = {
   ...reminder,
   name: 'bill-overdue',
   title: () => BILL_TEXTS.overdueTitle,
-  body: ({ owed, currency, dueDate }, formats) => BILL_TEXTS.overdue(formats.money(owed, currency), formats.day(dueDate)),
+  body: ({ owed, currency, dueDate }, formats) =>
+    BILL_TEXTS.overdue(formats.money(owed, currency), formats.day(dueDate)),
 };
 
 export const billsNotifications: NotificationKind[] = [billReady, billDue, billOverdue];

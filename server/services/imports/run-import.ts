@@ -159,8 +159,10 @@ export async function record(
   });
   await publish(trx, staging, plans, id);
   const isRepeat = plans.every(({ added, changed, removed }) => added + changed + removed === 0);
+  // Deleting one record stages no rows.
+  const hasRows = plans.some(({ added, changed, unchanged }) => added + changed + unchanged > 0);
   if (!isRepeat || kind.hearsRepeats)
-    await announceChange(context, trx, kind, { importId: id, isUndo: false, staging });
+    await announceChange(context, trx, kind, { importId: id, isUndo: false, ...(hasRows && { staging }) });
   if (kind.undoDepth) await forgetChangesBeyond(trx, kind.name, kind.undoDepth);
   for (const { target, added, removed } of plans) {
     if (added + removed >= ROWS_WORTH_ANALYSIS) await refreshStatistics(trx, target);

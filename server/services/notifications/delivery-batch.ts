@@ -41,7 +41,10 @@ export async function stillTrue(
   const stored = await selectStored(db, holding);
   const restated = await kind.restate(context, db, stored);
   const unchanged = new Set(stored);
-  await updateStored(db, restated.filter((each) => !unchanged.has(each)));
+  await updateStored(
+    db,
+    restated.filter((each) => !unchanged.has(each)),
+  );
   return new Map(restated.map(({ id, data }) => [id, data]));
 }
 
@@ -84,7 +87,13 @@ async function sort(
       if (!holding.has(delivery.notificationId) || !isWanted(context, courier, kind, delivery)) continue;
       const language = languages.find((each) => each === delivery.language) ?? languages[0];
       if (dueAt > now) waiting.push({ id: delivery.id, attempts: delivery.attempts, dueAt });
-      else parcels.push({ ...delivery, data: holding.get(delivery.notificationId) ?? delivery.data, kind, language });
+      else
+        parcels.push({
+          ...delivery,
+          data: holding.get(delivery.notificationId) ?? delivery.data,
+          kind,
+          language,
+        });
     }
   }
   return { parcels, waiting };

@@ -75,8 +75,10 @@ export async function tellOfPayment(
   // Mollie gives whole seconds.
   const latest = (instant: Date | null): Date => after(instant ?? context.now(), SECOND);
   const cause = { to, key: paymentId, data: { paymentId, amount, currency } };
-  if (status === 'paid' && before.status !== 'paid') await notify(context, trx, paymentReceived, { ...cause, at: latest(payment.paidAt) });
-  if (status === 'failed' && before.status === 'open' && !payment.wrongAmount) await notify(context, trx, paymentFailed, cause);
+  if (status === 'paid' && before.status !== 'paid')
+    await notify(context, trx, paymentReceived, { ...cause, at: latest(payment.paidAt) });
+  if (status === 'failed' && before.status === 'open' && !payment.wrongAmount)
+    await notify(context, trx, paymentFailed, cause);
   for (const reversal of reversalChanges.filter(isCounted)) {
     const reference = reversal.providerId ?? '';
     await notify(context, trx, reversal.kind === 'refund' ? paymentRefunded : paymentReturned, {

@@ -42,7 +42,9 @@ export const paymentReturned: NotificationKind<Movement | Debit> = {
   name: 'payment-returned',
   title: () => PAYMENT_TEXTS.returnedTitle,
   body: (data, formats) =>
-    'billId' in data ? PAYMENT_TEXTS.notCollected(formats.month(data.period)) : PAYMENT_TEXTS.returned(formats.money(data.amount, data.currency)),
+    'billId' in data
+      ? PAYMENT_TEXTS.notCollected(formats.month(data.period))
+      : PAYMENT_TEXTS.returned(formats.money(data.amount, data.currency)),
   path: (data) => ('billId' in data ? `/account/bills/${data.billId}` : '/account'),
 };
 
@@ -54,4 +56,9 @@ export const paymentRefunded: NotificationKind<Movement> = {
   path: receipt,
 };
 
-export const paymentsNotifications: NotificationKind[] = [paymentReceived, paymentFailed, paymentReturned, paymentRefunded];
+export const paymentsNotifications: NotificationKind[] = [
+  paymentReceived,
+  paymentFailed,
+  paymentReturned,
+  paymentRefunded,
+];

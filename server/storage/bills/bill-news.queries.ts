@@ -76,7 +76,10 @@ export async function selectAccountsToRemind(
   return rows.map(({ accountId }) => accountId);
 }
 
-export function reminderCauses(reminders: readonly { accountId: number; data: { dueDate: string; currency: string } }[], at: Date): Causes {
+export function reminderCauses(
+  reminders: readonly { accountId: number; data: { dueDate: string; currency: string } }[],
+  at: Date,
+): Causes {
   return sql`
     select "accountId" as account_id, concat_ws(' ', "accountId", data->>'dueDate', data->>'currency') as key, data,
       ${at}::timestamptz as at

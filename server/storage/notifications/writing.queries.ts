@@ -152,7 +152,9 @@ export async function selectStillTrue(db: Db, ids: readonly number[], recheck: R
 }
 
 export async function selectStored(db: Db, ids: readonly number[]): Promise<Stored<object>[]> {
-  const stored = sql<Stored<object>>`select id, account_id, data from notifications where id = any (${ids}::bigint[])`;
+  const stored = sql<
+    Stored<object>
+  >`select id, account_id, data from notifications where id = any (${ids}::bigint[])`;
   return (await stored.execute(db)).rows;
 }
 

@@ -6,7 +6,11 @@ import type { Causes, Recheck } from '../notifications/writing.queries';
 const NEWS_FOR_DAYS = 7;
 
 /** New imported payments, or returns, that Mollie has not already told of. */
-export function importedPayments({ added }: WrittenRows, which: 'payments' | 'returns', today: string): Causes {
+export function importedPayments(
+  { added }: WrittenRows,
+  which: 'payments' | 'returns',
+  today: string,
+): Causes {
   return sql`
     select s.account_id, 'imported ' || s.reference as key, 'infinity'::timestamptz as at,
       jsonb_build_object('amount', abs(s.amount), 'currency', s.currency, 'imported', s.reference) as data

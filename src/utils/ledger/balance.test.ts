@@ -21,7 +21,14 @@ function account() {
     bill(total: number, details: Partial<LedgerBill> = {}) {
       const id = bills.length + 1;
       const bill: LedgerBill = {
-        ...{ id, number: `R-${id}`, period: `2026-0${id}`, dueDate: `2026-0${id + 1}-20`, currency: 'EUR', total },
+        ...{
+          id,
+          number: `R-${id}`,
+          period: `2026-0${id}`,
+          dueDate: `2026-0${id + 1}-20`,
+          currency: 'EUR',
+          total,
+        },
         ...{ state: 'issued', collected: false, debitReturned: false, prepaid: 0, paidElsewhere: 0 },
         ...{ importedAt: tick(), entries: [], ...details },
       };
@@ -42,7 +49,8 @@ function account() {
       enter(bill, 'elsewhere', paid - bill.paidElsewhere);
       bill.paidElsewhere = paid;
     },
-    change: (bill: LedgerBill, changes: Partial<LedgerBill>) => Object.assign(bill, changes, { loweredAt: tick() }),
+    change: (bill: LedgerBill, changes: Partial<LedgerBill>) =>
+      Object.assign(bill, changes, { loweredAt: tick() }),
     pay(...parts: [LedgerBill, number][]) {
       tick();
       const paymentId = ++payments;
@@ -70,7 +78,9 @@ function account() {
     },
     standings: () => balancesOf({ bills, loose }, today())[0]!.bills,
     statement: () =>
-      statementOf(balancesOf({ bills, loose }, today())[0]!, loose, 'UTC', today()).map(({ kind, amount }) => `${kind} ${amount}`),
+      statementOf(balancesOf({ bills, loose }, today())[0]!, loose, 'UTC', today()).map(
+        ({ kind, amount }) => `${kind} ${amount}`,
+      ),
   };
 }
 
@@ -176,7 +186,11 @@ describe('credit', () => {
     a.bill(40, { collected: true });
     a.bill(-30);
     a.bill(40, { collected: true, dueDate: '2027-01-20' });
-    expect(a.standings().map(({ collecting, status }) => [collecting, status])).toEqual([[0, 'paid'], [0, 'paid'], [10, 'processing']]);
+    expect(a.standings().map(({ collecting, status }) => [collecting, status])).toEqual([
+      [0, 'paid'],
+      [0, 'paid'],
+      [10, 'processing'],
+    ]);
     a.wait(20);
     expect(a.result()).toEqual([0, 0]);
   });

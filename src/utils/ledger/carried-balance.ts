@@ -77,7 +77,8 @@ function shareOut(earlier: readonly Earlier[], balance: number): number {
     rest -= share;
   }
   // Money that one bill has too much of may be what another's figure shows as paid.
-  let twice = Math.min(0, balance - sumBy(earlier, ({ since }) => since)) - sumBy(earlier, ({ left }) => left);
+  let twice =
+    Math.min(0, balance - sumBy(earlier, ({ since }) => since)) - sumBy(earlier, ({ left }) => left);
   for (const each of earlier) {
     const dropped = clamp(twice, 0, -each.left);
     each.left += dropped;
@@ -117,13 +118,17 @@ export interface Carried {
  * less the payments that it may not yet know. `positions` are one currency's, oldest first.
  */
 export function applyCarriedBalance(positions: Position[], loose: readonly Entry[]): Carried {
-  const carriers = positions.map(({ bill }) => bill).filter(({ carried, state }) => carried !== undefined && state === 'issued');
+  const carriers = positions
+    .map(({ bill }) => bill)
+    .filter(({ carried, state }) => carried !== undefined && state === 'issued');
   if (carriers.length === 0) return { positions, loose };
   const carrier = carriers.reduce((latest, each) => (isBefore(each, latest) ? latest : each));
   // Connections that are billed separately each carry their own balance.
   const latest = carriers.filter((each) => !isBefore(each, carrier));
 
-  const earlier = positions.filter(({ bill }) => isCarriedBy(bill, carrier)).map((each) => weigh(each, carrier));
+  const earlier = positions
+    .filter(({ bill }) => isCarriedBy(bill, carrier))
+    .map((each) => weigh(each, carrier));
   const taken = loose.filter(({ at }) => at < drawnAt(carrier));
   const recentLoose = taken.filter(({ at }) => at >= drawnAt(carrier) - BOOKING_DELAY_MS);
   const recent = sumBy(earlier, (each) => each.recent) + Math.max(0, totalOf(recentLoose, ...MOVEMENTS));
