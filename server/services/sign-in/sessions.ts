@@ -18,6 +18,7 @@ import { sha256 } from '../../utils/tokens';
 import type { Caller } from '../accounts/caller';
 import { batched } from '../plumbing/batching';
 import type { Context } from '../plumbing/context';
+import { inPassing } from '../plumbing/in-passing';
 import { confirmPassword, requirePerson, signInNameOf } from '../people/people';
 import { toMembership } from '../accounts/memberships';
 import { IDLE_LIFE_MS } from './open-session';
@@ -58,7 +59,7 @@ export async function identifyCaller(
   let { expiresAt } = session;
   if (after(session.lastSeenAt, RENEW_AFTER_MS) <= now) {
     expiresAt = new Date(Math.min(now.getTime() + IDLE_LIFE_MS, session.createdAt.getTime() + TOTAL_LIFE_MS));
-    await updateSession(context.db, sessionId, { lastSeenAt: now, expiresAt });
+    await inPassing(context, updateSession(context.db, sessionId, { lastSeenAt: now, expiresAt }));
   }
   const onlyConnectionId = role === 'member' ? (connectionId ?? 0) : undefined;
   return { personId, accountId, role, state, onlyConnectionId, sessionId, expiresAt };

@@ -12,6 +12,8 @@ export const Id = storable.min(1).max(200);
 export const IdParams = z.object({ id: Id });
 /** Later years need five digits, and earlier ones have no time zones. */
 function isStorableTime(written: string): boolean {
+  // Every reply's times pass here, and nearly all are far from either end.
+  if (written.startsWith('2')) return true;
   const year = new Date(written).getUTCFullYear();
   return year >= 1900 && year <= 9999;
 }
