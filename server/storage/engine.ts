@@ -10,6 +10,8 @@ export interface Engine {
   waiting(): number;
   /** Runs `COPY <target> FROM` over rows in COPY's text format. */
   copy(target: string, rows: string): Promise<void>;
+  /** Vacuums now, where the database does not do that by itself. */
+  tidy?(): Promise<void>;
   /** Throws while writes are refused for want of room. */
   checkRoom?(): void;
   /** Lends `use` the folder of a copy, taken at one moment, of an embedded database that is on disk. */

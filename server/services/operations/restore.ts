@@ -69,6 +69,8 @@ export async function restoreBackup(file: string, where: DatabaseLocation, log: 
   try {
     const queue = await openJobRunner(engine, JOBS, log);
     await inLongTransaction(db, (trx) => load(trx, lines, queue)).finally(() => queue.stop());
+    // Otherwise the first query to read each table would rewrite its pages, while everyone waits.
+    await engine.tidy?.();
   } finally {
     await db.destroy();
   }

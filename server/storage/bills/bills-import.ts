@@ -177,7 +177,7 @@ export async function layOverStored(
     )) > 0;
   // A corrected due date is told from a repeated one by what the export said last.
   const dueDate = sql`coalesce(f.due_date, (t.exported ->> 'due_date')::date, t.due_date, f.issue_date + ${sql.lit(termDays)})`;
-  const combined = sql`
+  const combined = (rows: Sql): Sql => sql`
     select f.row, f.problem, f.number, f.username, f.email, f.payment, f.paid, f.balance, f.corrects, amount,
       f.currency as stated_currency, f.total as stated_total, f.paid_elsewhere as stated_elsewhere, f.state as stated_state,
       ${usesEmail ? sql`e.holders` : sql`null::int`} as holders, ${SETTLED} as settled, ${dueDate} as due_date,
@@ -193,7 +193,7 @@ export async function layOverStored(
       coalesce(f.collected, t.collected, false) as collected,
       coalesce(f.paid_elsewhere, t.paid_elsewhere, 0) as paid_elsewhere,
       coalesce(f.prepaid, t.prepaid, 0) as prepaid, t as stored
-    from ${stated} f
+    from ${rows} f
       left join bills t on t.number = f.number
       left join accounts a on a.username = f.username
       ${usesEmail ? BY_EMAIL : sql``},
@@ -204,9 +204,10 @@ export async function layOverStored(
       ) rules`;
   const showsOpen = sql`coalesce(s.settled < s.amount, s.payment = 'open') and s.amount > s.paid_elsewhere`;
   const isErased = sql`((s.account_id is null and ${wasErased(sql`s.username`)}) or (t.id is not null and ${ofErasedAccount(sql`t.account_id`)}))`;
-  await staging.derive(
+  await staging.deriveByRow(
     BILLS.table,
-    sql`
+    STATED,
+    (rows) => sql`
       select s.row, s.number, s.account_id, s.period, s.due_date, s.currency, s.lines, s.total, s.paid_elsewhere,
         s.carried, s.issue_date, s.state, s.collected, s.prepaid, s.original, ${now}::timestamptz as imported_at,
         ${REPORTED_PAID} as reported_paid,
@@ -217,7 +218,7 @@ export async function layOverStored(
         case when s.problem is null and ${isErased} then ${ERASED_REASON} end as skipped,
         s.settled is not null or s.payment is not null as has_figure,
         s.stated_state is null and s.stated_total is not null and s.state <> 'issued' as stays_unasked
-      from (${combined}) s, lateral (select (s.stored).*) t`,
+      from (${combined(rows)}) s, lateral (select (s.stored).*) t`,
     trx,
   );
   return countOf(trx, sql`${staging.table(BILLS.table)} where stays_unasked and problem is null`);
