@@ -104,7 +104,11 @@ export class Staging {
   /** As `derive`, for a query that takes each row of the staged table `source` by itself, and so can run in slices. */
   async deriveByRow(name: string, source: string, query: (rows: Sql) => Sql, trx: Db): Promise<void> {
     const of = (slice: Sql): Sql => query(sql`(select * from ${this.table(source)} s where ${slice})`);
-    const [first = sql`true`, ...others] = await this.slices(source, await countOf(trx, this.table(source)), trx);
+    const [first = sql`true`, ...others] = await this.slices(
+      source,
+      await countOf(trx, this.table(source)),
+      trx,
+    );
     await this.derive(name, of(first), trx);
     for (const slice of others) await sql`insert into ${this.table(name)} ${of(slice)}`.execute(trx);
     if (others.length > 0) await this.analyse(name, trx);
