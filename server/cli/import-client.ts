@@ -47,9 +47,11 @@ async function follow<Result>(
   if (!response.body || !response.headers.get('content-type')?.includes(PROGRESS_TYPE))
     return (await response.json()) as Result;
 
+  // The loop leaves at the outcome, and a connection that breaks after that must not end the process.
+  const input = Readable.fromWeb(response.body).on('error', () => undefined);
   let cause: unknown;
   try {
-    for await (const line of createInterface({ input: Readable.fromWeb(response.body) })) {
+    for await (const line of createInterface({ input })) {
       const event = JSON.parse(line) as ImportEvent<Result>;
       if ('result' in event) return event.result;
       if ('problem' in event) throw new AdminRefusal({ title: 'Refused', status: 422, ...event.problem });
