@@ -59,6 +59,8 @@ export const SCREENS: Screen[] = [
   { name: 'fault', page: 'report', path: '/help/status/report' },
   { name: 'question', page: 'report', path: '/help/status/report?bill=:bill&line=1' },
   { name: 'reports', page: 'reports', path: '/help/status/reports' },
+  { name: 'conversation', page: 'conversation', path: '/help/status/reports/:report' },
+  { name: 'write', page: 'write', path: '/help/status/write', local: true },
   { name: 'forum', page: 'forum', path: '/help/forum', unsaved: true },
   { name: 'discussion', page: 'discussion', path: '/help/forum/:discussion', unsaved: true },
   { name: 'new-discussion', page: 'new-discussion', path: '/help/forum/new', local: true },
@@ -66,6 +68,8 @@ export const SCREENS: Screen[] = [
   { name: 'contest', page: 'contest', path: '/help/contests/:contest', unsaved: true },
 
   { name: 'more', page: 'more', path: '/more', local: true },
+  { name: 'inbox', page: 'inbox', path: '/more/notifications' },
+  { name: 'choices', page: 'choices', path: '/more/notifications/choices' },
   { name: 'news', page: 'news', path: '/more/news' },
   { name: 'news-item', page: 'news-item', path: '/more/news/:news' },
   { name: 'usage', page: 'usage', path: '/more/usage', unsaved: true },

@@ -33,7 +33,7 @@ async function addAndFind({ url, context }: Demo): Promise<Ids> {
 
   const connection = await first('/connections', ({ kind }) => kind === 'mobile');
   const description = 'Calls drop after a minute or two, at home and in town.';
-  await call('POST', '/reports', { kind: 'fault', connectionId: connection, description });
+  const report = await call('POST', '/reports', { kind: 'fault', connectionId: connection, description });
 
   const { username, password } = DEMO_MAILBOX;
   const { accessToken } = await call('POST', '/mail/session', { username, password });
@@ -45,6 +45,7 @@ async function addAndFind({ url, context }: Demo): Promise<Ids> {
   return {
     bill: await first('/bills'),
     payment: payment.id,
+    report: report.id,
     connection,
     service: await first('/services', ({ state }) => state === 'available'),
     shop: await first('/shops'),

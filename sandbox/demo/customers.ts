@@ -8,7 +8,8 @@ export const seedCustomers: Seed = async ({ admin }) => {
   await importRecords(
     admin,
     'customers',
-    DEMO_CUSTOMERS.map(({ username, name }) => ({
+    DEMO_CUSTOMERS.map(({ username, name, address }) => ({
+      ...address,
       username,
       name,
       email: `${username}@example.test`,

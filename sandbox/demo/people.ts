@@ -6,6 +6,7 @@ export interface DemoCustomer {
   username: string;
   name: string;
   story: string;
+  address: { postcode: string; city: string };
   connections: { number: string; kind: ConnectionKind; plan: string }[];
 }
 
@@ -15,6 +16,7 @@ export const DEMO_CUSTOMERS: readonly DemoCustomer[] = [
     username: 'demo',
     name: 'Demo Household',
     story: 'four connections and a bill to pay',
+    address: { postcode: '10115', city: 'Berlin' },
     connections: [
       { number: '+491713920001', kind: 'mobile', plan: 'Mobile M, 20 GB' },
       { number: '+493023125101', kind: 'fixed', plan: 'Home phone' },
@@ -26,6 +28,7 @@ export const DEMO_CUSTOMERS: readonly DemoCustomer[] = [
     username: 'demo2',
     name: 'Demo Student',
     story: 'one mobile line and an overdue bill',
+    address: { postcode: '04109', city: 'Leipzig' },
     connections: [{ number: '+491713920002', kind: 'mobile', plan: 'Mobile Unlimited' }],
   },
 ];

@@ -1,6 +1,6 @@
 import { AdminRefusal } from '../../server/cli/admin-client';
 import type { Order, OrderResult } from '../../src/shared/contract/orders';
-import type { ReportUpdate, StaffReport } from '../../src/shared/contract/reports';
+import type { Message, ReportUpdate, StaffReport } from '../../src/shared/contract/reports';
 import type { BackOffice } from './back-office';
 import type { StandIn, StandInOptions } from './stand-in';
 
@@ -16,7 +16,7 @@ export interface Provisioning extends StandIn {
   delayMs: number;
   /** The result to send, asked again at every reminder. Undefined sends none, as if it were lost. */
   decide: (order: Order) => OrderResult | undefined;
-  /** The answer to a fault report or bill question. Undefined sends none. */
+  /** The answer to a report, or to a customer's message in one. Undefined sends none. */
   answer: (report: StaffReport) => ReportUpdate | undefined;
 }
 
@@ -33,15 +33,25 @@ export function startProvisioning({ admin, print, empty }: StandInOptions, offic
   const timers = new Set<NodeJS.Timeout>();
   let closed = false;
 
-  function answerLater(path: string, body: OrderResult | ReportUpdate | undefined, delayMs: number): void {
+  function answerLater(
+    path: string,
+    body: OrderResult | ReportUpdate | undefined,
+    delayMs: number,
+    key?: string,
+  ): void {
     if (!body || closed) return;
     const timer = setTimeout(() => {
       timers.delete(timer);
       admin()
-        .post(path, body)
+        .fetch(path, {
+          method: 'POST',
+          body: JSON.stringify(body),
+          headers: { 'content-type': 'application/json', ...(key && { 'idempotency-key': key }) },
+        })
+        .then((response) => response.body?.cancel())
         .catch((error: unknown) => {
           if (error instanceof AdminRefusal && error.problem.status < 500) print(`${path}: ${error.message}`);
-          else answerLater(path, body, 1000);
+          else answerLater(path, body, 1000, key);
         });
     }, delayMs);
     timers.add(timer);
@@ -54,9 +64,23 @@ export function startProvisioning({ admin, print, empty }: StandInOptions, offic
       answerLater(`/orders/${order.id}/result`, provisioning.decide(order), provisioning.delayMs);
     });
   }
-  office.on('report.created', ({ data }) => {
-    const report = data as StaffReport;
-    answerLater(`/reports/${report.id}/updates`, provisioning.answer(report), 2 * provisioning.delayMs);
+  // An event may come twice, and the key makes that one answer.
+  function answerReport(report: StaffReport, messageId: string): void {
+    answerLater(
+      `/reports/${report.id}/updates`,
+      provisioning.answer(report),
+      2 * provisioning.delayMs,
+      `answer-${messageId}`,
+    );
+  }
+  office.on('report.created', ({ data }) => answerReport(data as StaffReport, '0'));
+  office.on('report.message', ({ data }) => {
+    const { reportId, message } = data as { reportId: string; message: Message };
+    if (message.from !== 'customer' || closed) return;
+    admin()
+      .get<StaffReport>(`/reports/${reportId}`)
+      .then((report) => answerReport(report, message.id))
+      .catch((error: unknown) => print(`Report ${reportId}: ${String(error)}`));
   });
 
   const provisioning: Provisioning = {

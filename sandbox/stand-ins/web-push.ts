@@ -96,7 +96,7 @@ export async function startWebPush({ print }: StandInOptions): Promise<WebPush> 
         keys: { p256dh: browser.ecdh.generateKeys('base64url'), auth: browser.auth.toString('base64url') },
       };
     },
-    settings: { WEB_PUSH_EXTRA_ORIGIN: origin },
+    settings: { WEB_PUSH_URL: origin },
     close: () => server.close(),
   };
 }

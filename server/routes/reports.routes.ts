@@ -16,6 +16,7 @@ import {
   StaffConversation,
   StaffReport,
   SupportTimes,
+  Withdrawal,
 } from '../../src/shared/contract/reports';
 import type { Context } from '../services/plumbing/context';
 import { readSupportTimes } from '../services/reports/answer-time';
@@ -36,10 +37,11 @@ import {
   readMyConversation,
   writeMessage,
 } from '../services/reports/reports';
+import { withdraw } from '../services/reports/withdrawals';
 import { rowId } from '../utils/ids';
 import { callerOf, staffOf, type Access } from './http/access';
 import type { Api, Routes } from './http/api';
-import { writeIdOf } from './http/writes';
+import { writeIdFor, writeIdOf } from './http/writes';
 
 function writeTo(request: FastifyRequest & { params: { id: string } }): { id: number; writeId: string } {
   return { id: rowId(request.params.id), writeId: writeIdOf(request) };
@@ -96,6 +98,24 @@ function customerRoutes(api: Api, context: Context): void {
       },
     },
     (request) => listMyReports(context, callerOf(request), request.query),
+  );
+
+  api.post(
+    '/v1/report-withdrawals',
+    {
+      config: { access: 'customer', replay: false },
+      schema: {
+        summary: 'Take back a report or message that may be on its way',
+        body: Withdrawal,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      const { key, reportId } = request.body;
+      const url = reportId === undefined ? '/v1/reports' : `/v1/reports/${reportId}/messages`;
+      await withdraw(context, callerOf(request).personId, writeIdFor(request, { method: 'POST', url, key }));
+      return reply.code(204).send();
+    },
   );
 
   api.get(

@@ -8,6 +8,7 @@ import { ordersJobs } from './orders/orders.jobs';
 import { usageJobs } from './usage/usage.jobs';
 import { tvJobs } from './tv/tv.jobs';
 import { pruneTallies } from './searches/tallies';
+import { pruneWithdrawals } from './reports/withdrawals';
 import { statusJobs } from './status/status.jobs';
 import { newsJobs } from './news/news.jobs';
 import { notificationsJobs } from './notifications/notifications.jobs';
@@ -29,6 +30,7 @@ export const JOBS: readonly Job[] = [
   ...tvJobs,
   pruneTallies,
   ...statusJobs,
+  pruneWithdrawals,
   ...newsJobs,
   ...notificationsJobs,
   ...pushJobs,

@@ -27,7 +27,7 @@ const RULES: Record<string, string> = {
     GET /v1/household; POST /v1/household/invitations; POST /v1/invitations/acceptance
     GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
     POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
-    GET /v1/status/mine; PUT /v1/status/{id}/following; DELETE /v1/status/{id}/following
+    POST /v1/report-withdrawals; GET /v1/status/mine; PUT /v1/status/{id}/following; DELETE /v1/status/{id}/following
     GET /v1/notifications; POST /v1/notifications/read
     GET /v1/notification-choices; PATCH /v1/notification-choices/{subject}
     PUT /v1/session/push-token; PUT /v1/session/web-push; DELETE /v1/session/web-push

@@ -15,3 +15,8 @@ test.each([
 ])('%s is a known push service: %s', (endpoint, isKnown) => {
   expect(isKnownPushService(endpoint)).toBe(isKnown);
 });
+
+test('a stand-in takes the place of all real services', () => {
+  expect(isKnownPushService('https://fcm.googleapis.com/fcm/send/abc', 'https://push.example')).toBe(false);
+  expect(isKnownPushService('https://push.example/abc', 'https://push.example')).toBe(true);
+});

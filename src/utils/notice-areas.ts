@@ -1,3 +1,4 @@
+import type { ConnectionKind } from '../shared/contract/common';
 import { searchWordsOf } from './search';
 import { couldMean } from './typos';
 
@@ -33,6 +34,11 @@ export function typedPlace(text: string): Place {
   const words = wordsIn(text);
   const postcode = words.filter((word) => POSTCODE.test(word)).join(' ') || undefined;
   return { postcode, town: words.filter((word) => !hasDigit(word)), isTyped: true };
+}
+
+/** A cable ends at its address. A mobile's trouble may be far from home, so there what the customer typed goes first. */
+export function faultPlace(kind: ConnectionKind, address: Place | undefined, typed = ''): Place {
+  return address && (kind !== 'mobile' || typed.trim() === '') ? address : typedPlace(typed);
 }
 
 /** One of a notice's areas: a town, a district, a postcode or its start, or a postcode and its town. */

@@ -27,7 +27,16 @@ const KEY_NAMESPACE = '5b0f4f0e-7c0b-4d59-9c5e-6f1f6a1d2c3b';
  */
 export function writeIdOf(request: FastifyRequest): string {
   const key = request.headers['idempotency-key'];
-  if (typeof key !== 'string') return randomUUID();
+  return typeof key === 'string'
+    ? writeIdFor(request, { method: request.method, url: request.url, key })
+    : randomUUID();
+}
+
+/** The id of another write by the same caller. */
+export function writeIdFor(
+  request: FastifyRequest,
+  { method, url, key }: { method: string; url: string; key: string },
+): string {
   if (key.length === 0 || key.length > MAX_KEY_LENGTH) {
     throw new Refusal(
       'invalid',
@@ -39,7 +48,7 @@ export function writeIdOf(request: FastifyRequest): string {
   const { caller } = request;
   // A key is for one account. In a person's own, the id is the one that 1.0.0 gave.
   const elsewhere = caller && caller.accountId !== caller.personId ? [caller.accountId] : [];
-  return uuidFromName(JSON.stringify([owner, request.method, request.url, key, ...elsewhere]), KEY_NAMESPACE);
+  return uuidFromName(JSON.stringify([owner, method, url, key, ...elsewhere]), KEY_NAMESPACE);
 }
 
 /** Answers a write that is repeated with its Idempotency-Key from the first reply. */

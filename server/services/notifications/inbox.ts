@@ -9,13 +9,13 @@ import {
   type InboxRow,
 } from '../../storage/notifications/inbox.queries';
 import { rowId } from '../../utils/ids';
-import { readCursor, toPage } from '../../utils/paging';
+import { CursorTime, readCursor, toPage } from '../../utils/paging';
 import { found } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import { word } from './kind';
 import { kindNamed } from './kinds';
 
-const Position = z.tuple([z.iso.datetime().transform((instant) => new Date(instant)), z.int()]);
+const Position = z.tuple([CursorTime, z.int()]);
 
 function toItem(context: Context, row: InboxRow, language: Language): InboxItem {
   const kind = kindNamed(row.kind);

@@ -72,7 +72,7 @@ const Environment = z.object({
   MOLLIE_API_URL: baseUrl.default('https://api.mollie.com'),
   FCM_CREDENTIALS_FILE: z.string().optional(),
   FCM_API_URL: baseUrl.default('https://fcm.googleapis.com'),
-  WEB_PUSH_EXTRA_ORIGIN: secureUrl.optional(),
+  WEB_PUSH_URL: secureUrl.optional(),
 });
 
 export type Settings = z.infer<typeof Environment>;

@@ -8,6 +8,7 @@ import {
   savePushToken,
   saveSessionToken,
   selectPushTokensOutOfStep,
+  unbindPushToken,
 } from '../../storage/push/push-tokens.queries';
 import { after, DAY, MINUTE } from '../../utils/durations';
 import type { Context, Job } from '../plumbing/context';
@@ -73,6 +74,7 @@ export async function registerPushToken(
       topics,
       seenAt: context.now(),
     });
+    if (registration.signedOut) await unbindPushToken(trx, id);
     if (changed && context.settings.FCM_CREDENTIALS_FILE) await context.jobs.enqueue(trx, syncTopics, { id });
   });
 }

@@ -43,7 +43,7 @@ export async function subscribeBrowser(
   sessionId: number,
   subscription: WebPushSubscription,
 ): Promise<void> {
-  if (!isKnownPushService(subscription.endpoint, context.settings.WEB_PUSH_EXTRA_ORIGIN)) {
+  if (!isKnownPushService(subscription.endpoint, context.settings.WEB_PUSH_URL)) {
     throw new Refusal('invalid', 'unknown-push-service', NOTIFICATION_TEXTS.unknownPushService, {
       field: 'endpoint',
     });
@@ -66,7 +66,7 @@ export async function sendWebPush(
   { tag, ttlSeconds }: { tag: string; ttlSeconds: number },
 ): Promise<{ status: number; waitMs: number | undefined }> {
   // A service may have been struck off the list since the browser subscribed.
-  if (!isKnownPushService(subscription.endpoint, context.settings.WEB_PUSH_EXTRA_ORIGIN)) {
+  if (!isKnownPushService(subscription.endpoint, context.settings.WEB_PUSH_URL)) {
     return { status: 410, waitMs: undefined };
   }
   const subject = `mailto:${context.operator.contacts.email}`;

@@ -1,7 +1,7 @@
 import type { NewReport, ReportSubject } from '../../../src/shared/contract/reports';
 import type { Charge } from '../../../src/utils/charges';
 import { parseMinor, toDecimal } from '../../../src/utils/money';
-import { addressPlace, typedPlace } from '../../../src/utils/notice-areas';
+import { addressPlace, faultPlace } from '../../../src/utils/notice-areas';
 import { findBill } from '../../storage/bills/bills.queries';
 import { selectLocatedConnections, type LocatedRow } from '../../storage/status/reach.queries';
 import { rowId } from '../../utils/ids';
@@ -23,13 +23,10 @@ function indexOfLine(lines: Charge[], currency: string, { line, seen }: BillQues
   throw new Refusal('conflict', 'bill-changed', REPORT_TEXTS.billChanged);
 }
 
-/** A cable ends at its address. A mobile's trouble may be far from home, so there what the customer typed goes first. */
 function siteOf({ kind, postcode, city }: LocatedRow, typed: string | undefined): FaultSite {
-  const home = addressPlace(postcode, city);
-  const given = typedPlace(typed ?? '');
-  const isAtHome = !typed || (kind !== 'mobile' && (postcode ?? city) !== null);
-  const place = isAtHome ? home : given;
-  const area = (isAtHome ? (city ?? postcode) : typed) ?? '';
+  const address = (postcode ?? city) === null ? undefined : addressPlace(postcode, city);
+  const place = faultPlace(kind, address, typed);
+  const area = (place.isTyped ? typed : (city ?? postcode)) ?? '';
   return { kind, place, area, postcode: place.postcode ?? null, town: place.town.join(' ') || null };
 }
 

@@ -37,6 +37,7 @@ import { noticeBunching } from './bunches';
 import { addMessage } from './messages';
 import { subjectOf } from './report-subject';
 import { isFinished, readConversation, toReport, toStaffReport } from './views';
+import { refuseIfWithdrawn } from './withdrawals';
 
 const REPORTING: Throttle = { name: 'report', limit: 60, windowMs: HOUR };
 const WRITING: Throttle = { name: 'report-message', limit: 120, windowMs: HOUR };
@@ -81,6 +82,7 @@ export async function fileReport(
   await spend(context, REPORTING, personId);
   const files = await takeFiles(context, caller, report.attachments);
   return context.db.transaction().execute(async (trx) => {
+    await refuseIfWithdrawn(trx, writeId);
     const now = context.now();
     const id = await insertReport(trx, {
       ...{ writeId, accountId, personId, subject, description: report.description },
@@ -125,6 +127,7 @@ export async function writeMessage(
   await spend(context, WRITING, personId);
   const files = await takeFiles(context, caller, attachments);
   await context.db.transaction().execute(async (trx) => {
+    await refuseIfWithdrawn(trx, writeId);
     const report = found(await lockReport(trx, id));
     if (await hasMessageFromWrite(trx, writeId)) return;
     if (report.state === 'closed') throw new Refusal('conflict', 'report-closed', REPORT_TEXTS.closed);

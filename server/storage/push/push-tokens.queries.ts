@@ -71,6 +71,10 @@ export async function saveSessionToken(
     .execute();
 }
 
+export async function unbindPushToken(db: Db, id: number): Promise<void> {
+  await db.updateTable('pushTokens').set({ sessionId: null }).where('id', '=', id).execute();
+}
+
 export async function deletePushToken(db: Db, match: { id: number } | { token: string }): Promise<void> {
   await db
     .deleteFrom('pushTokens')

@@ -56,5 +56,7 @@ export interface ReportsTables {
     messageId: number | null;
   };
   attachmentParts: { attachmentId: number; position: number; bytes: Uint8Array };
+  /** What a customer deleted while it was on its way. */
+  withdrawnWrites: { writeId: string; withdrawnAt: Date };
   reportBunches: { id: Generated<number>; area: string };
 }

@@ -23,6 +23,11 @@ export const REPORT_TEXTS = {
     en: 'This conversation is full. Please begin a new one.',
     de: 'Diese Unterhaltung ist voll. Bitte beginnen Sie eine neue.',
   },
+  withdrawn: { en: 'You have deleted this.', de: 'Sie haben das gelöscht.' },
+  alreadyRead: {
+    en: 'It had already reached us and been read, so it could not be deleted.',
+    de: 'Das war schon bei uns angekommen und gelesen und ließ sich daher nicht mehr löschen.',
+  },
   notFinished: { en: 'This report is not finished yet.', de: 'Diese Meldung ist noch nicht erledigt.' },
   unreadableFile: (name: string) => ({
     en: `“${name}” cannot be attached. Choose a photo (JPEG, PNG or WebP), or a PDF without a password.`,

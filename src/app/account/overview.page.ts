@@ -7,6 +7,7 @@ import { BalanceStore } from '../../store/account/balance.store';
 import { BillsStore } from '../../store/account/bills.store';
 import { ServicesStore } from '../../store/account/services.store';
 import { SessionStore } from '../../store/shell/session.store';
+import { MyOutages } from '../help/status/my-outages';
 import { AccountNote } from './account-note';
 import { AmountDueConsole } from './amount-due-console';
 import { BillRow } from './bills/bill-row';
@@ -24,6 +25,7 @@ const MOST_SHOWN = 8;
     AmountDueConsole,
     BillRow,
     DataLeft,
+    MyOutages,
     OverviewRest,
     Page,
     ResourceView,
@@ -49,6 +51,7 @@ const MOST_SHOWN = 8;
               </section>
             }
             @defer (when hasTexts()) {
+              <app-my-outages />
               <app-data-left />
             } @error {}
             @if (shown().length > 0) {
@@ -62,6 +65,7 @@ const MOST_SHOWN = 8;
           </app-resource>
         } @else {
           @defer (when hasTexts()) {
+            <app-my-outages />
             <app-data-left />
           } @error {}
         }

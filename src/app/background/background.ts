@@ -4,10 +4,10 @@ import { ShellStore } from '../../store/shell/shell.store';
 import { keepFieldsAboveKeyboard } from '../shell/keyboard';
 import { startMail } from './mail';
 import { startNews } from './news';
+import { startNotifications } from './notifications';
 import { startOfflineEssentials } from './offline';
 import { startPayments } from './payments';
 import { startReminders } from './reminders';
-import { startReports } from './reports';
 import { startWarmUp } from './warm-up';
 
 /** What goes on whichever screen is open. The shell defers it until the first screen has been drawn. */
@@ -24,7 +24,7 @@ export class Background {
     startPayments();
     startReminders();
     startNews();
-    startReports();
+    startNotifications();
     startMail();
     startOfflineEssentials();
     startWarmUp();

@@ -6,6 +6,8 @@ import { TextPipe } from '../../shared/ui/pipes';
 import { ResourceView } from '../../shared/ui/resource-view';
 import { SearchField } from '../../shared/ui/search-field';
 import { FaqsStore } from '../../store/help/faqs.store';
+import { ReportsStore } from '../../store/help/reports.store';
+import { SessionStore } from '../../store/shell/session.store';
 import { StatusStore } from '../../store/help/status.store';
 import { ACCOUNT_CATEGORIES, CATEGORY_ICONS, FAQ_CATEGORIES } from './categories';
 import { FaqResults } from './faqs/faq-results';
@@ -16,7 +18,7 @@ import { StatusSummary } from './status/status-summary';
   selector: 'app-help-page',
   imports: [FaqResults, Icon, MoreHelp, Page, ResourceView, RouterLink, SearchField, StatusSummary, TextPipe],
   template: `
-    <app-page #page [heading]="'shell.tabs.help' | t" [sources]="sources">
+    <app-page #page [heading]="'shell.tabs.help' | t" [sources]="sources()">
       <app-search
         pageToolbar
         [label]="'help.search' | t"
@@ -65,8 +67,16 @@ import { StatusSummary } from './status/status-summary';
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class HelpPage {
+  private readonly status = inject(StatusStore);
+  private readonly reports = inject(ReportsStore).sent;
+  private readonly signedIn = inject(SessionStore).signedIn;
+
   protected readonly store = inject(FaqsStore);
-  protected readonly sources = [this.store.source, inject(StatusStore).notices];
+  protected readonly sources = computed(() => [
+    this.store.source,
+    ...this.status.sources(),
+    ...(this.signedIn() ? [this.reports] : []),
+  ]);
   protected readonly query = signal('');
   protected readonly categories = computed(() =>
     FAQ_CATEGORIES.map((name) => ({

@@ -7,7 +7,7 @@ export const helpRoutes: Routes = [
   {
     path: '',
     pathMatch: 'full',
-    canActivate: [withTexts('help', 'status')],
+    canActivate: [withTexts('help', 'status', 'services')],
     loadComponent: async () => (await import('./help.page')).HelpPage,
   },
   { path: 'status', loadChildren: async () => (await import('./status/status.routes')).statusRoutes },

@@ -4,6 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import arrowLeftRight from 'lucide-static/icons/arrow-left-right.svg';
 import idCard from 'lucide-static/icons/id-card.svg';
 import users from 'lucide-static/icons/users.svg';
+import bell from 'lucide-static/icons/bell.svg';
 import chartPie from 'lucide-static/icons/chart-pie.svg';
 import headset from 'lucide-static/icons/headset.svg';
 import mail from 'lucide-static/icons/mail.svg';
@@ -15,12 +16,13 @@ import { Icon } from '../../shared/ui/icon';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
 import { SessionStore } from '../../store/shell/session.store';
-import { UNREAD_NEWS } from '../../store/more/unread-news';
+import { Badge } from '../../shared/ui/badge';
+import { Badges } from '../../store/shell/badges';
 import { SignInGate } from '../sign-in-gate';
 
 @Component({
   selector: 'app-more-page',
-  imports: [Icon, IonButton, Page, RouterLink, TextPipe],
+  imports: [Badge, Icon, IonButton, Page, RouterLink, TextPipe],
   template: `
     <app-page [heading]="'shell.tabs.more' | t">
       <section class="console">
@@ -57,10 +59,7 @@ import { SignInGate } from '../sign-in-gate';
               <span class="row-title">{{ 'more.' + entry.name | t }}</span>
               <span class="row-sub">{{ 'more.about.' + entry.name | t }}</span>
             </span>
-            @if (entry.name === 'news' && unread() > 0) {
-              <span class="badge" aria-hidden="true">{{ unread() }}</span>
-              <span class="sr-only">{{ 'shell.unread' | t: { count: unread() } }}</span>
-            }
+            <app-badge [count]="entry.unread?.()" />
           </a>
         }
       </div>
@@ -74,7 +73,6 @@ export class MorePage {
   protected readonly language = inject(Translator).language;
   protected readonly session = inject(SessionStore);
   protected readonly gate = inject(SignInGate);
-  protected readonly unread = inject(UNREAD_NEWS);
   protected readonly own = computed(() => [
     { name: 'details', icon: idCard, path: '/more/details' },
     ...(this.session.may('manage-account')
@@ -82,8 +80,10 @@ export class MorePage {
       : []),
     { name: 'accounts', icon: arrowLeftRight, path: '/accounts' },
   ]);
+  private readonly badges = inject(Badges);
   protected readonly entries = [
-    { name: 'news', icon: megaphone },
+    { name: 'notifications', icon: bell, unread: this.badges.notifications },
+    { name: 'news', icon: megaphone, unread: this.badges.news },
     { name: 'usage', icon: chartPie },
     { name: 'mail', icon: mail },
     { name: 'contact', icon: headset },

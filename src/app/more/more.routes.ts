@@ -9,6 +9,10 @@ export const moreRoutes: Routes = [
     canActivate: [withTexts('more')],
     children: [
       { path: '', pathMatch: 'full', component: MorePage },
+      {
+        path: 'notifications',
+        loadChildren: async () => (await import('./notifications/notifications.routes')).notificationsRoutes,
+      },
       { path: 'news', loadChildren: async () => (await import('./news/news.routes')).newsRoutes },
       { path: 'usage', loadChildren: async () => (await import('./usage/usage.routes')).usageRoutes },
       {

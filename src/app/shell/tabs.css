@@ -64,12 +64,13 @@ ion-tab-button::part(native) {
   background: var(--accent);
 }
 
-.badge {
+app-badge {
   position: absolute;
   top: 4px;
   left: calc(50% + 8px);
+  border-radius: 1em;
   outline: 2px solid var(--tab-bar);
-  font-size: 11px;
+  --badge-size: 11px;
 }
 
 @media (min-width: 60rem) {
@@ -131,7 +132,7 @@ ion-tab-button::part(native) {
     height: 24px;
   }
 
-  .badge {
+  app-badge {
     position: static;
     outline: 0;
     margin-inline-start: auto;

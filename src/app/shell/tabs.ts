@@ -9,11 +9,12 @@ import mapPin from 'lucide-static/icons/map-pin.svg';
 import tv from 'lucide-static/icons/tv.svg';
 import { Icon } from '../../shared/ui/icon';
 import { TextPipe } from '../../shared/ui/pipes';
-import { UNREAD_NEWS } from '../../store/more/unread-news';
+import { Badge } from '../../shared/ui/badge';
+import { Badges } from '../../store/shell/badges';
 
 @Component({
   selector: 'app-tabs',
-  imports: [Icon, IonTabBar, IonTabButton, IonTabs, TextPipe],
+  imports: [Badge, Icon, IonTabBar, IonTabButton, IonTabs, TextPipe],
   template: `
     <ion-tabs>
       <!-- Before the screen, so that a keyboard need not pass a long list to reach it. -->
@@ -27,10 +28,7 @@ import { UNREAD_NEWS } from '../../store/more/unread-news';
               <span class="tab">
                 <app-icon [svg]="tab.icon" />
                 <span class="name">{{ 'shell.tabs.' + tab.name | t }}</span>
-                @if (tab.name === 'more' && unread() > 0) {
-                  <span class="badge" aria-hidden="true">{{ unread() > 99 ? '99+' : unread() }}</span>
-                  <span class="sr-only">{{ 'shell.unread' | t: { count: unread() } }}</span>
-                }
+                <app-badge [count]="unread()[tab.name]" />
               </span>
             </ion-tab-button>
           }
@@ -42,7 +40,7 @@ import { UNREAD_NEWS } from '../../store/more/unread-news';
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class Tabs {
-  protected readonly unread = inject(UNREAD_NEWS);
+  protected readonly unread = inject(Badges).byTab;
   protected readonly entries = [
     { name: 'account', icon: gauge },
     { name: 'find', icon: mapPin },

@@ -1,7 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { List } from '../../shared/contract/common';
 import type { NewsItem } from '../../shared/contract/news';
-import type { PushRegistration } from '../../shared/contract/push';
 import { ApiClient } from './api-client';
 
 const PAGE_SIZE = 30;
@@ -16,9 +15,5 @@ export class NewsApi {
 
   item(id: string): Promise<NewsItem> {
     return this.api.get(`/news/${encodeURIComponent(id)}`, { auth: 'none' });
-  }
-
-  register(device: PushRegistration): Promise<void> {
-    return this.api.put('/devices', device, { auth: 'none' });
   }
 }

@@ -1,7 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import type { List } from '../../shared/contract/common';
-import type { NewReport, Report } from '../../shared/contract/reports';
-import type { Notice } from '../../shared/contract/status';
+import type { MyStatus, Notice } from '../../shared/contract/status';
 import { ApiClient } from './api-client';
 
 @Injectable({ providedIn: 'root' })
@@ -12,11 +11,12 @@ export class StatusApi {
     return this.api.get('/status', { auth: 'none' });
   }
 
-  reports(cursor?: string): Promise<List<Report>> {
-    return this.api.get('/reports', { query: { cursor } });
+  mine(): Promise<MyStatus> {
+    return this.api.get('/status/mine');
   }
 
-  send(report: NewReport, idempotencyKey: string): Promise<Report> {
-    return this.api.post('/reports', report, { idempotencyKey });
+  follow(id: string, isWanted: boolean): Promise<void> {
+    const path = `/status/${id}/following`;
+    return isWanted ? this.api.put(path) : this.api.delete(path);
   }
 }

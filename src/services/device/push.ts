@@ -11,7 +11,7 @@ export interface PushListeners {
 
 @Injectable({ providedIn: 'root' })
 export class Push {
-  /** Browsers have no push here, and registering crashes a phone build that lacks Firebase's files. */
+  /** Browsers have `WebPush` instead, and registering crashes a phone build that lacks Firebase's files. */
   readonly available = inject(BRAND).pushPlatforms.some((each) => each === platform());
 
   /** A tap that started the app is kept by the plugin until now. */
@@ -34,5 +34,10 @@ export class Push {
         await whereChannelsExist(() => push.createChannel({ id, name, importance: 3 }));
     }
     await push.register();
+  }
+
+  async clearDelivered(): Promise<void> {
+    const { PushNotifications: push } = await import('@capacitor/push-notifications');
+    await push.removeAllDeliveredNotifications();
   }
 }

@@ -4,6 +4,10 @@ import { NewsTopic } from './news';
 export const PushRegistration = z.object({
   token: z.string().regex(/^[\w:%+/=-][\w:%+/=.-]{0,1023}$/),
   topics: z.array(NewsTopic).max(10),
+  signedOut: z
+    .boolean()
+    .optional()
+    .describe('Stops personal notifications, for a device that signed out while offline'),
 });
 export type PushRegistration = z.infer<typeof PushRegistration>;
 

@@ -123,6 +123,12 @@ export const NewMessage = z
   });
 export type NewMessage = z.infer<typeof NewMessage>;
 
+export const Withdrawal = z.object({
+  key: z.string().min(1).max(255).describe('The Idempotency-Key under which it was sent'),
+  reportId: Id.optional().describe('For a message'),
+});
+export type Withdrawal = z.infer<typeof Withdrawal>;
+
 const MessageId = z
   .string()
   .regex(/^\d{1,15}$/)

@@ -65,6 +65,8 @@ export class Page implements OnInit {
   private readonly toasts = inject(Toasts);
   private readonly crossings = inject(Crossings);
   private readonly watched = new WatchedSources();
+  private readonly ofParts = signal<Source[]>([]);
+  private readonly allSources = computed(() => [...this.sources(), ...this.ofParts()]);
   private readonly showing = signal(true);
   private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
   private readonly backButton = viewChild<unknown, ElementRef<HTMLElement>>('backButton', {
@@ -158,6 +160,12 @@ export class Page implements OnInit {
     } else if (!(await this.outlet.pop())) await this.nav.navigateBack(fallback);
   }
 
+  /** For a part of the screen that has data of its own. Call it once, in that part's constructor. */
+  alsoLoad(source: Source): void {
+    // A part is made while the screen is being drawn, when no signal may change.
+    queueMicrotask(() => this.ofParts.update((sources) => [...new Set([...sources, source])]));
+  }
+
   scrollToTop(): void {
     this.scroller().nativeElement.scrollTop = 0;
   }
@@ -169,13 +177,13 @@ export class Page implements OnInit {
 
   protected readonly refresh = async (): Promise<void> => {
     this.refreshing.set(true);
-    await Promise.all(this.sources().map((source) => source.refresh()));
+    await Promise.all(this.allSources().map((source) => source.refresh()));
     this.refreshing.set(false);
     if (this.sources().every((source) => !source.state().failure)) this.toasts.announce('shell.refreshed');
   };
 
   private watchSources(): void {
-    const sources = this.showing() ? this.sources() : [];
+    const sources = this.showing() ? this.allSources() : [];
     untracked(() => this.watched.set(sources));
   }
 

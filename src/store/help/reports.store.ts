@@ -1,114 +1,120 @@
-import { effect, inject, Injectable, signal, untracked } from '@angular/core';
-import { newIdempotencyKey } from '../../services/api/idempotency-key';
-import { StatusApi } from '../../services/api/status.api';
-import type { NewReport, Report, ReportSubject } from '../../shared/contract/reports';
-import { toFailure } from '../../shared/failure';
-import { Toasts } from '../../shared/ui/toasts';
-import { REPORT_DRAFT, REPORTS, WAITING_REPORTS, type WaitingReport } from '../../storage/keys/status.keys';
+import { computed, inject, Injectable } from '@angular/core';
+import { ReportsApi } from '../../services/api/reports.api';
+import type { Conversation, NewReport, Report, ReportSubject } from '../../shared/contract/reports';
+import {
+  CONVERSATION,
+  REPORT_DRAFT,
+  REPORTS,
+  type KeptFile,
+  type WaitingMessage,
+} from '../../storage/keys/reports.keys';
 import { memberKey } from '../../storage/storage-key';
 import { Cache } from '../cache/cache';
+import type { Draft } from '../cache/drafts';
 import { PagedList } from '../cache/paged-list';
-import { Persistence, type Persisted } from '../cache/persistence';
+import { Persistence } from '../cache/persistence';
 import { Poller } from '../cache/poller';
+import { InboxStore } from '../more/inbox.store';
 import { SessionStore } from '../shell/session.store';
-import { WAKE_UPS } from '../cache/wake-ups';
+import { Outbox } from './outbox';
 
-export type { WaitingReport };
+function summaryOf({ messages: _messages, ...report }: Conversation): Report {
+  return report;
+}
 
-/** A line that is down gives no sign when it is back: the Wi-Fi to its router never dropped. */
-const RETRY_MS = 30_000;
-const WORTH_ANOTHER_TRY = [408, 429];
-
-/** Every report is saved first and sent from there, so there is one way to send and none is lost. */
+/** The customer's conversations with the operator, each of which began as a report. */
 @Injectable({ providedIn: 'root' })
 export class ReportsStore {
-  private readonly api = inject(StatusApi);
-  private readonly session = inject(SessionStore);
+  private readonly api = inject(ReportsApi);
+  private readonly cache = inject(Cache);
+  private readonly inbox = inject(InboxStore);
   private readonly persistence = inject(Persistence);
   private readonly poller = inject(Poller);
-  private readonly toasts = inject(Toasts);
-  private readonly outbox = this.persistence.value(WAITING_REPORTS, []);
-  private readonly inFlight = signal<string | undefined>(undefined);
-  private turn = Promise.resolve();
-  private retry: ReturnType<typeof setTimeout> | undefined;
+  private readonly userId = inject(SessionStore).userId;
 
-  readonly sent = new PagedList<Report>(inject(Cache), REPORTS, (cursor) => this.api.reports(cursor));
-  /** Oldest first. */
-  readonly waiting = this.outbox.value;
-  /** The id of the waiting report that is being sent. */
-  readonly sending = this.inFlight.asReadonly();
+  readonly outbox = inject(Outbox);
+  readonly supportTimes = this.cache.resource('memory', () => this.api.supportTimes());
+  readonly sent = new PagedList<Report>(this.cache, REPORTS, (cursor) => this.api.list(cursor));
+  readonly conversation = this.cache.family(CONVERSATION, (id) => this.api.conversation(id), {
+    isChanging: ({ state }) => state !== 'closed',
+  });
+  readonly waitingReports = computed(() => this.outbox.waiting().filter((item) => 'report' in item));
+  /** How many conversations have an answer that the customer has not read. */
+  readonly answered = computed(() => this.sent.items().filter(({ unread }) => unread > 0).length);
 
   constructor() {
-    inject(WAKE_UPS).subscribe(() => void this.sendWaiting());
-    effect(() => {
-      if (this.session.signedIn()) untracked(() => void this.sendWaiting());
+    this.outbox.delivered.subscribe((conversation) => {
+      void this.conversation(conversation.id).set(conversation);
+      void this.list(conversation);
+      this.awaitAnswer(conversation);
+    });
+    this.outbox.withdrawn.subscribe(({ reportId }) => {
+      void this.sent.reload();
+      if (reportId !== undefined) void this.conversation(reportId).reload();
     });
   }
 
-  draft(topic: string): Persisted<string> {
-    return this.persistence.value(memberKey(REPORT_DRAFT, topic), '');
+  /** Where a report's form is kept. */
+  draft<T extends { description: string }>(name: string): Draft<T> {
+    const saved = this.persistence.value(memberKey(REPORT_DRAFT, name), '');
+    return {
+      ...saved,
+      load: async () => {
+        const value = await saved.load();
+        if (typeof value === 'object') return value;
+        return value ? ({ description: value } as Partial<T>) : undefined;
+      },
+    };
   }
 
   /** False when the session ended first, and the report was not taken. */
-  async submit(report: NewReport, subject: ReportSubject): Promise<boolean> {
-    const id = newIdempotencyKey();
-    const signed = { ...report, author: this.session.userId() };
-    await this.outbox.update((all) => [...all, { id, report: signed, subject, writtenAt: Date.now() }]);
-    void this.sendWaiting();
-    return this.waiting().some((waiting) => waiting.id === id);
+  submit(report: NewReport, subject: ReportSubject, files: KeptFile[]): Promise<boolean> {
+    return this.outbox.add({ report: { ...report, author: this.userId() }, subject, files });
   }
 
-  async discard(id: string): Promise<void> {
-    await this.outbox.update((all) => all.filter((waiting) => waiting.id !== id));
+  write(reportId: string, body: string, files: KeptFile[]): Promise<boolean> {
+    return this.outbox.add({ reportId, message: { body, author: this.userId() }, files });
   }
 
-  /** One pass at a time. A call during a pass gets its own, since the connection may have changed. */
-  sendWaiting(): Promise<void> {
-    return (this.turn = this.turn.then(() => this.sendAll()));
+  waitingMessages(reportId: string): WaitingMessage[] {
+    return this.outbox
+      .waiting()
+      .filter((item): item is WaitingMessage => 'reportId' in item && item.reportId === reportId);
   }
 
-  private async sendAll(): Promise<void> {
-    clearTimeout(this.retry);
-    for (;;) {
-      const next = (await this.outbox.load()).find(
-        ({ refusal, report }) => refusal === undefined && report.author === this.session.userId(),
-      );
-      if (!next) return;
-      if (!(await this.send(next))) break;
-    }
-    this.retry = setTimeout(() => void this.sendWaiting(), RETRY_MS);
+  /** Offline it stays unread, and is marked when it is next shown. */
+  async markRead(conversation: Conversation): Promise<void> {
+    const { id, messages } = conversation;
+    await this.api.markRead(id, messages.at(-1)?.id ?? '0');
+    await this.conversation(id).update((held) =>
+      held.messages.length === messages.length ? { ...held, unread: 0 } : held,
+    );
+    await Promise.all([this.list({ ...conversation, unread: 0 }), this.inbox.list.reload()]);
   }
 
-  /** A ticket system often answers within the minute, while the customer still looks at the report. */
-  private awaitAnswer({ id }: Report): void {
+  async rate(id: string, helped: boolean | null): Promise<void> {
+    await this.api.rate(id, helped);
+    await this.conversation(id).update((held) => ({ ...held, asksForRating: false }));
+  }
+
+  private list(conversation: Conversation): Promise<void> {
+    const report = summaryOf(conversation);
+    return this.sent.update((all) =>
+      all.some(({ id }) => id === report.id)
+        ? all.map((each) => (each.id === report.id ? report : each))
+        : [report, ...all],
+    );
+  }
+
+  /** A ticket system often answers within the minute, while the customer is still looking. */
+  private awaitAnswer({ id, replies }: Conversation): void {
     void this.poller.run('report', async () => {
-      if (this.sent.isWatched) await this.sent.refresh();
-      return this.sent.items().some((report) => report.id === id && report.state !== 'received');
+      const conversation = this.conversation(id);
+      await conversation.refresh();
+      const latest = conversation.value();
+      if (!latest || latest.replies.length === replies.length) return false;
+      await Promise.all([this.list(latest), this.inbox.list.reload()]);
+      return true;
     });
-  }
-
-  /** False when it should be tried again later. */
-  private async send({ id, report }: WaitingReport): Promise<boolean> {
-    this.inFlight.set(id);
-    try {
-      const filed = await this.api.send(report, id);
-      await Promise.all([
-        this.sent.update((all) => [filed, ...all.filter((each) => each.id !== filed.id)]),
-        this.discard(id),
-      ]);
-      this.awaitAnswer(filed);
-      this.toasts.show('status.reports.sent');
-      return true;
-    } catch (error) {
-      const { kind, problem } = toFailure(error);
-      if (kind !== 'refused' || !problem || WORTH_ANOTHER_TRY.includes(problem.status)) return false;
-      await this.outbox.update((all) =>
-        all.map((each) => (each.id === id ? { ...each, refusal: problem.detail } : each)),
-      );
-      this.toasts.show('status.reports.refusedToast');
-      return true;
-    } finally {
-      this.inFlight.set(undefined);
-    }
   }
 }

@@ -14,7 +14,9 @@
     </div>
   } @else {
     <div class="row line">
-      <span class="row-main">{{ entry.description }}</span>
+      <span class="row-main"
+        >{{ entry.description }}<app-line-answer [bill]="it" [index]="entry.index"
+      /></span>
       <span class="row-end figure quiet">{{ entry.amount | money: it.currency }}</span>
       <a
         class="icon-btn"

@@ -8,6 +8,7 @@ import { MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
 import { sumAmounts } from '../../../utils/amount-sums';
 import { byConnection } from '../../../utils/charges';
+import { LineAnswer } from '../../help/status/line-answer';
 import { ConnectionName } from './connection-name';
 
 /** Up to this many, every row is drawn, so that find-in-page and a screen reader reach them all. */
@@ -23,7 +24,17 @@ type Entry =
 /** A bill's lines under their connections, each of which shows its share, and the sums below them. */
 @Component({
   selector: 'app-bill-lines',
-  imports: [ConnectionName, Icon, MoneyPipe, NgTemplateOutlet, RouterLink, Row, TextPipe, VirtualList],
+  imports: [
+    ConnectionName,
+    Icon,
+    LineAnswer,
+    MoneyPipe,
+    NgTemplateOutlet,
+    RouterLink,
+    Row,
+    TextPipe,
+    VirtualList,
+  ],
   templateUrl: './bill-lines.html',
   styles: `
     .group,

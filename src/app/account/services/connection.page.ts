@@ -12,6 +12,7 @@ import { ResourceView } from '../../../shared/ui/resource-view';
 import { UsageGauge } from '../../../shared/ui/usage-gauge';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
 import { ServicesStore } from '../../../store/account/services.store';
+import { MyOutages } from '../../help/status/my-outages';
 import { ServiceRow } from './service-row';
 
 @Component({
@@ -21,6 +22,7 @@ import { ServiceRow } from './service-row';
     Icon,
     IonButton,
     IonRouterLink,
+    MyOutages,
     Page,
     ResourceView,
     RouterLink,
@@ -54,6 +56,7 @@ import { ServiceRow } from './service-row';
               }
             </section>
           }
+          <app-my-outages [connectionId]="line.id" />
           <h2 class="section-label">{{ 'services.title' | t }}</h2>
           <app-virtual-list [label]="'services.title' | t">
             <app-service-row *appRow="let service of services()" [service]="service" />

@@ -33,8 +33,8 @@
         @if (lateOrder()) {
           <ion-button
             fill="outline"
-            routerLink="/help/status/report"
-            [queryParams]="{ connection: item.connectionId }"
+            routerLink="/help/status/write"
+            [queryParams]="{ topic: 'services.orderTopic' | t: { name: item.name } }"
           >
             {{ 'services.askAboutOrder' | t }}
           </ion-button>

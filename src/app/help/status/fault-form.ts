@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, type OnInit } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder, ReactiveFormsModule } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -14,10 +14,12 @@ import { Field } from '../../../shared/ui/field';
 import { lengthWithin, submission } from '../../../shared/forms';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { StatusStore } from '../../../store/help/status.store';
-import { typedPlace } from '../../../utils/notice-areas';
+import { addressPlace, faultPlace } from '../../../utils/notice-areas';
 import { matchingNotices } from '../../../utils/notices';
+import { hasAddress } from '../../../utils/status-outlook';
 import { NoticeView } from './notice-view';
-import { reportForm } from './report-form';
+import { ReportEnd } from './report-end';
+import { reportControls, reportForm } from './report-form';
 
 const MATCHES_SHOWN = 3;
 
@@ -33,6 +35,7 @@ const MATCHES_SHOWN = 3;
     IonTextarea,
     NoticeView,
     ReactiveFormsModule,
+    ReportEnd,
     TextPipe,
   ],
   template: `
@@ -56,7 +59,7 @@ const MATCHES_SHOWN = 3;
           <h2 class="section-label" data-tone="waiting">{{ 'status.report.known' | t }}</h2>
           <div class="rows">
             @for (notice of matches().slice(0, shown); track notice.id) {
-              <app-notice [notice]="notice" />
+              <app-notice [notice]="notice" [canFollow]="true" />
             }
           </div>
           <p class="footnote">
@@ -76,32 +79,44 @@ const MATCHES_SHOWN = 3;
             [spellcheck]="true"
           />
         </app-field>
-        <app-failure [of]="send.failure()" />
-        <ion-button type="submit" [attr.aria-busy]="send.busy()">
-          {{ (matches().length > 0 ? 'status.report.sendAnyway' : 'status.report.send') | t }}
-        </ion-button>
+        <app-report-end [files]="form.controls.files">
+          <app-failure [of]="send.failure()" />
+          <ion-button type="submit" [attr.aria-busy]="send.busy()">
+            {{ (matches().length > 0 ? 'status.report.sendAnyway' : 'status.report.send') | t }}
+          </ion-button>
+        </app-report-end>
       </div>
     </form>
   `,
   styles: '.section-label { padding-top: 8px; color: var(--tone); }',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
-export class FaultForm implements OnInit {
+export class FaultForm {
   readonly connections = input.required<Connection[]>();
   /** The connection to start with. */
   readonly chosen = input<string>();
 
   private readonly status = inject(StatusStore);
   private readonly now = inject(Clock).now;
-  private readonly report = reportForm(() => 'fault');
 
   protected readonly limit = LIMITS.faultReport;
   protected readonly shown = MATCHES_SHOWN;
   protected readonly form = inject(NonNullableFormBuilder).group({
     connectionId: ['', lengthWithin({ min: 1, max: Infinity })],
     area: ['', lengthWithin({ ...LIMITS.area, min: 0 })],
-    description: this.report.description,
+    ...reportControls(),
   });
+
+  /** A link that names a connection has a draft of its own, so that the text for one line never shows for another. */
+  private readonly submit = reportForm(
+    this.form,
+    () => (this.chosen() ? `fault-${this.chosen()}` : 'fault'),
+    () => ({
+      connectionId:
+        this.connections().find(({ id }, _, all) => all.length === 1 || id === this.chosen())?.id ?? '',
+      area: this.status.connections().some(hasAddress) ? '' : this.status.place.value(),
+    }),
+  );
 
   private readonly entered = toSignal(this.form.valueChanges);
   private readonly line = computed(() =>
@@ -110,28 +125,24 @@ export class FaultForm implements OnInit {
 
   protected readonly matches = computed(() => {
     const line = this.line();
-    return line
-      ? matchingNotices(this.status.all(), line.kind, typedPlace(this.entered()?.area ?? ''), this.now())
-      : [];
+    if (!line) return [];
+    const located = this.status.connections().find(({ id }) => id === line.id);
+    const address = located && hasAddress(located) ? addressPlace(located.postcode, located.city) : undefined;
+    return matchingNotices(
+      this.status.all(),
+      line.kind,
+      faultPlace(line.kind, address, this.entered()?.area),
+      this.now(),
+    );
   });
 
   protected readonly send = submission(this.form, async ({ description, ...value }) => {
     const line = this.line();
     if (!line) return this.form.controls.connectionId.setValue('');
     const area = value.area.trim() || undefined;
-    void this.status.place.set(area ?? '');
-    await this.report.submit(
+    await this.submit(
       { kind: 'fault', connectionId: line.id, area, description },
       { kind: 'fault', number: line.number, connectionKind: line.kind, area },
     );
   });
-
-  ngOnInit(): void {
-    const { connectionId, area } = this.form.controls;
-    const lines = this.connections();
-    connectionId.setValue(lines.find(({ id }) => lines.length === 1 || id === this.chosen())?.id ?? '');
-    void this.status.place.load().then((place) => {
-      if (area.pristine) area.setValue(place);
-    });
-  }
 }

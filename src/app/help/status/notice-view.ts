@@ -1,10 +1,19 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import bell from 'lucide-static/icons/bell.svg';
+import bellRing from 'lucide-static/icons/bell-ring.svg';
+import { action } from '../../../shared/action';
+import { Clock } from '../../../shared/clock';
 import type { Notice } from '../../../shared/contract/status';
 import { Translator } from '../../../shared/i18n/translator';
-import { Clock } from '../../../shared/clock';
+import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { Icon } from '../../../shared/ui/icon';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
+import { Toasts } from '../../../shared/ui/toasts';
 import type { Tone } from '../../../shared/ui/tone';
+import { StatusStore } from '../../../store/help/status.store';
 import { noticeText, phaseOf } from '../../../utils/notices';
+import { SignInGate } from '../../sign-in-gate';
 
 const TONES = { outage: 'bad', work: 'waiting', upcoming: 'neutral', over: 'good' } satisfies Record<
   string,
@@ -13,14 +22,16 @@ const TONES = { outage: 'bad', work: 'waiting', upcoming: 'neutral', over: 'good
 
 @Component({
   selector: 'app-notice',
-  imports: [InstantPipe, TextPipe],
+  imports: [FailureBanner, Icon, InstantPipe, IonButton, TextPipe],
   template: `
     @let it = notice();
     <article class="row">
       <div class="row-main">
         <div class="cluster spread">
           <h3 class="row-title">{{ words().title }}</h3>
-          <span class="lamp" [attr.data-tone]="tones[state()]">{{ 'status.notice.' + state() | t }}</span>
+          <span class="lamp" [attr.data-tone]="isMine() ? tones[state()] : 'neutral'">{{
+            'status.notice.' + state() | t
+          }}</span>
         </div>
         <p class="row-sub">{{ words().services }} · {{ it.areas.join(', ') || ('status.everywhere' | t) }}</p>
         @if (words().body) {
@@ -39,6 +50,25 @@ const TONES = { outage: 'bad', work: 'waiting', upcoming: 'neutral', over: 'good
             }
           }
         </p>
+        @if (canFollow() && state() !== 'over') {
+          <ion-button
+            size="small"
+            [fill]="isFollowing() ? 'clear' : 'outline'"
+            [attr.aria-busy]="follow.busy()"
+            (click)="follow.run()"
+          >
+            <app-icon [svg]="isFollowing() ? icons.bellRing : icons.bell" />
+            {{
+              (isFollowing()
+                ? 'status.notice.following'
+                : it.kind === 'outage'
+                  ? 'status.notice.follow'
+                  : 'status.notice.followWork'
+              ) | t
+            }}
+          </ion-button>
+          <app-failure [of]="follow.failure()" />
+        }
       </div>
     </article>
   `,
@@ -46,6 +76,11 @@ const TONES = { outage: 'bad', work: 'waiting', upcoming: 'neutral', over: 'good
     .row-main {
       gap: 4px;
       padding-block: 4px;
+    }
+    ion-button {
+      align-self: flex-start;
+      margin-top: 4px;
+      --icon-size: 18px;
     }
     h3 {
       font-size: 1rem;
@@ -56,11 +91,25 @@ const TONES = { outage: 'bad', work: 'waiting', upcoming: 'neutral', over: 'good
 })
 export class NoticeView {
   readonly notice = input.required<Notice>();
+  /** Only what touches the customer's own connection is coloured. */
+  readonly isMine = input(false);
+  readonly canFollow = input(false);
 
+  private readonly store = inject(StatusStore);
+  private readonly gate = inject(SignInGate);
+  private readonly toasts = inject(Toasts);
   private readonly translator = inject(Translator);
   private readonly now = inject(Clock).now;
 
   protected readonly tones = TONES;
+  protected readonly icons = { bell, bellRing };
+  protected readonly isFollowing = computed(() => this.store.isFollowing(this.notice().id));
+  protected readonly follow = action(async () => {
+    if (!this.gate.pass()) return;
+    const isWanted = !this.isFollowing();
+    await this.store.follow(this.notice().id, isWanted);
+    this.toasts.show(isWanted ? 'status.notice.followed' : 'status.notice.unfollowed');
+  });
   protected readonly state = computed<keyof typeof TONES>(() => {
     const phase = phaseOf(this.notice(), this.now());
     if (phase !== 'ongoing') return phase;

@@ -8,7 +8,8 @@ import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Field } from '../../../shared/ui/field';
 import { submission } from '../../../shared/forms';
 import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
-import { reportForm } from './report-form';
+import { ReportEnd } from './report-end';
+import { reportControls, reportForm } from './report-form';
 import { LineNumberPipe } from '../../line-number.pipe';
 
 @Component({
@@ -22,6 +23,7 @@ import { LineNumberPipe } from '../../line-number.pipe';
     LineNumberPipe,
     MoneyPipe,
     ReactiveFormsModule,
+    ReportEnd,
     TextPipe,
   ],
   template: `
@@ -42,10 +44,12 @@ import { LineNumberPipe } from '../../line-number.pipe';
           [spellcheck]="true"
         />
       </app-field>
-      <app-failure [of]="send.failure()" />
-      <ion-button type="submit" [attr.aria-busy]="send.busy()">
-        {{ 'status.report.sendQuestion' | t }}
-      </ion-button>
+      <app-report-end [files]="form.controls.files">
+        <app-failure [of]="send.failure()" />
+        <ion-button type="submit" [attr.aria-busy]="send.busy()">
+          {{ 'status.report.sendQuestion' | t }}
+        </ion-button>
+      </app-report-end>
     </form>
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -55,15 +59,14 @@ export class QuestionForm {
   readonly index = input.required<number>();
   readonly line = input.required<BillLine>();
 
-  private readonly report = reportForm(() => `bill-${this.bill().id}-${this.index()}`);
-
   protected readonly limit = LIMITS.faultReport;
-  protected readonly form = new FormGroup({ description: this.report.description });
+  protected readonly form = new FormGroup(reportControls());
+  private readonly submit = reportForm(this.form, () => `bill-${this.bill().id}-${this.index()}`);
   protected readonly send = submission(this.form, ({ description }) => {
     const { id, number, period, currency } = this.bill();
     const seen = { description: this.line().description, amount: this.line().amount };
     const line = this.index();
-    return this.report.submit(
+    return this.submit(
       { kind: 'bill', billId: id, line, seen, description },
       { kind: 'bill', bill: number, period, line, currency, ...seen },
     );

@@ -1,35 +1,26 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { ReportState, ReportSubject } from '../../../shared/contract/reports';
-import { DayPipe, InstantPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
-import type { Tone } from '../../../shared/ui/tone';
-import { LineNumberPipe } from '../../line-number.pipe';
-
-type ShownState = ReportState | 'waiting' | 'sending' | 'refused';
-
-const TONES: Record<ShownState, Tone> = {
-  waiting: 'waiting',
-  sending: 'waiting',
-  refused: 'bad',
-  received: 'accent',
-  'in-progress': 'waiting',
-  resolved: 'good',
-  closed: 'neutral',
-};
+import { RouterLink } from '@angular/router';
+import type { ReportSubject } from '../../../shared/contract/reports';
+import { DayPipe, InstantPipe, TextPipe } from '../../../shared/ui/pipes';
+import { ReportTitle } from './report-title';
+import { REPORT_TONES, type ShownState } from './report-tones';
 
 /** A report, sent or not. Its content follows the customer's text. */
 @Component({
   selector: 'app-report',
-  imports: [DayPipe, InstantPipe, LineNumberPipe, MoneyPipe, TextPipe],
+  imports: [DayPipe, InstantPipe, ReportTitle, RouterLink, TextPipe],
   template: `
     @let about = subject();
     <article class="row">
       <div class="row-main">
         <div class="cluster spread">
           <h3 class="row-title">
-            @if (about.kind === 'fault') {
-              {{ 'services.kind.' + about.connectionKind | t }} · {{ about.number | lineNumber }}
-            } @else if (about.kind === 'bill') {
-              {{ about.description }} · {{ about.amount | money: about.currency }}
+            @if (reference(); as id) {
+              <a class="row-main" [routerLink]="['/help/status/reports', id]"
+                ><app-report-title [subject]="about"
+              /></a>
+            } @else {
+              <app-report-title [subject]="about" />
             }
           </h3>
           <span class="lamp" [attr.data-tone]="tones[state()]">{{ 'status.state.' + state() | t }}</span>
@@ -45,7 +36,7 @@ const TONES: Record<ShownState, Tone> = {
             · {{ about.area }}
           }
         </p>
-        <p class="prose">{{ description() }}</p>
+        <p class="prose" [class.excerpt]="reference()" data-truncates>{{ description() }}</p>
         <ng-content />
       </div>
     </article>
@@ -67,8 +58,8 @@ export class ReportView {
   readonly description = input.required<string>();
   readonly state = input.required<ShownState>();
   readonly at = input.required<string | number>();
-  /** What the customer can quote on the phone. */
+  /** Its id once it is sent, which the customer can quote on the phone. */
   readonly reference = input<string>();
 
-  protected readonly tones = TONES;
+  protected readonly tones = REPORT_TONES;
 }

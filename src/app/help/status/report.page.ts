@@ -59,7 +59,7 @@ export class ReportPage {
   readonly line = input<string>();
 
   private readonly bills = inject(BillsStore);
-  private readonly notices = inject(StatusStore).notices;
+  private readonly status = inject(StatusStore);
 
   protected readonly connections = inject(ServicesStore).connections;
   protected readonly icons = { unplug };
@@ -69,7 +69,7 @@ export class ReportPage {
   });
   protected readonly sources = computed(() => {
     const bill = this.billSource();
-    return bill ? [bill] : [this.connections, this.notices];
+    return bill ? [bill] : [this.connections, ...this.status.sources()];
   });
   protected readonly question = computed(() => {
     const bill = this.billSource()?.value();

@@ -3,8 +3,10 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import clipboardList from 'lucide-static/icons/clipboard-list.svg';
+import squarePen from 'lucide-static/icons/square-pen.svg';
 import { Confirm } from '../../../shared/ui/confirm';
 import { EmptyState } from '../../../shared/ui/empty-state';
+import { Icon } from '../../../shared/ui/icon';
 import { LoadMore } from '../../../shared/ui/load-more';
 import { Page } from '../../../shared/ui/page';
 import { InstantPipe, TextPipe } from '../../../shared/ui/pipes';
@@ -17,6 +19,7 @@ import { ReportView } from './report-view';
   selector: 'app-reports-page',
   imports: [
     EmptyState,
+    Icon,
     InstantPipe,
     IonButton,
     IonRouterLink,
@@ -31,11 +34,15 @@ import { ReportView } from './report-view';
   ],
   template: `
     <app-page back="/help" [heading]="'status.reports.title' | t" [sources]="[store.sent]">
-      @if (store.waiting().length > 0) {
+      <ion-button pageActions fill="clear" class="icon-btn" routerLink="/help/status/write">
+        <app-icon [svg]="icons.squarePen" />
+        <span class="sr-only">{{ 'status.report.write' | t }}</span>
+      </ion-button>
+      @if (store.waitingReports().length > 0) {
         <h2 class="section-label">{{ 'status.reports.onDevice' | t }}</h2>
         <div class="rows waiting">
-          @for (item of store.waiting(); track item.id) {
-            @let sending = store.sending() === item.id;
+          @for (item of store.waitingReports(); track item.id) {
+            @let sending = store.outbox.sending() === item.id;
             <app-report
               [subject]="item.subject"
               [description]="item.report.description"
@@ -49,7 +56,7 @@ import { ReportView } from './report-view';
                     fill="outline"
                     size="small"
                     [attr.aria-busy]="sending"
-                    (click)="store.sendWaiting()"
+                    (click)="store.outbox.sendWaiting()"
                   >
                     {{ 'status.reports.sendNow' | t }}
                   </ion-button>
@@ -62,7 +69,7 @@ import { ReportView } from './report-view';
           }
         </div>
       }
-      @if (store.sent.items().length > 0 || store.waiting().length === 0) {
+      @if (store.sent.items().length > 0 || store.waitingReports().length === 0) {
         <app-resource [of]="store.sent" [empty]="store.sent.items().length === 0">
           <app-empty
             [icon]="icons.clipboardList"
@@ -80,16 +87,19 @@ import { ReportView } from './report-view';
               [subject]="report.subject"
               [description]="report.description"
               [at]="report.createdAt"
-              [state]="report.state"
+              [state]="report.unread > 0 ? 'answered' : report.state"
               [reference]="report.id"
             >
-              @for (reply of report.replies; track $index) {
+              @if (report.replies.at(-1); as reply) {
                 <div class="reply">
                   <p class="row-sub">
                     {{ 'status.reports.reply' | t: { time: reply.at | instant: 'dayTime' } }}
                   </p>
-                  <p class="prose">{{ reply.body }}</p>
+                  <p class="prose excerpt" data-truncates>{{ reply.body }}</p>
                 </div>
+              }
+              @if (store.waitingMessages(report.id).length; as count) {
+                <span class="lamp" data-tone="waiting">{{ 'status.reports.unsent' | t: { count } }}</span>
               }
             </app-report>
           </app-virtual-list>
@@ -114,10 +124,10 @@ export class ReportsPage {
   private readonly confirm = inject(Confirm);
 
   protected readonly store = inject(ReportsStore);
-  protected readonly icons = { clipboardList };
+  protected readonly icons = { clipboardList, squarePen };
 
   protected async discard(id: string): Promise<void> {
     const question = { title: 'status.reports.deleteTitle', confirm: 'status.reports.delete', danger: true };
-    if (await this.confirm.ask(question)) await this.store.discard(id);
+    if (await this.confirm.ask(question)) await this.store.outbox.discard(id);
   }
 }

@@ -21,4 +21,14 @@ export const statusRoutes: Routes = [
     canActivate: [signedIn, texts],
     loadComponent: async () => (await import('./reports.page')).ReportsPage,
   },
+  {
+    path: 'reports/:id',
+    canActivate: [signedIn, texts],
+    loadComponent: async () => (await import('./conversation.page')).ConversationPage,
+  },
+  {
+    path: 'write',
+    canActivate: [signedIn, texts],
+    loadComponent: async () => (await import('./write.page')).WritePage,
+  },
 ];

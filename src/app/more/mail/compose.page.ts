@@ -51,7 +51,7 @@ import { MailDraftsStore } from '../../../store/more/mail-drafts.store';
 import { MailSessionStore } from '../../../store/more/mail-session.store';
 import { parseRecipients } from '../../../utils/mail-address';
 import { fitInOneMessage, isBlank, type Draft, type DraftFile } from '../../../utils/mail-draft';
-import { FileSizePipe } from './file-size.pipe';
+import { FileSizePipe } from '../../../shared/ui/file-size.pipe';
 import { MailSignIn } from './mail-sign-in';
 
 const SAVE_EVERY_MS = 500;

@@ -33,7 +33,7 @@ import { formatInstant } from '../../../utils/dates';
 import { splitNameAndAddress } from '../../../utils/mail-address';
 import { forwardOf, replyRecipients, replyTo, type DraftContent } from '../../../utils/mail-draft';
 import { parseLine, type Inline } from '../../../utils/rich-text';
-import { FileSizePipe } from './file-size.pipe';
+import { FileSizePipe } from '../../../shared/ui/file-size.pipe';
 import { HtmlFrame } from './html-frame';
 import { MailSignIn } from './mail-sign-in';
 

@@ -55,7 +55,9 @@ import { NewsStore } from '../../../store/more/news.store';
               {{ item.receivedAt | relative }}
             </span>
             <span class="row-title">{{ item.title }}</span>
-            <span class="row-sub start" aria-hidden="true" data-truncates>{{ item.body.slice(0, 240) }}</span>
+            <span class="row-sub excerpt" aria-hidden="true" data-truncates>{{
+              item.body.slice(0, 240)
+            }}</span>
           </a>
           <button
             type="button"
@@ -73,12 +75,6 @@ import { NewsStore } from '../../../store/more/news.store';
   styles: `
     .row {
       padding-block: 12px;
-    }
-    .start {
-      display: -webkit-box;
-      overflow: hidden;
-      -webkit-box-orient: vertical;
-      -webkit-line-clamp: 2;
     }
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -11,6 +11,14 @@
     </app-banner>
   }
   <div class="rows">
+    @if (session.signedIn()) {
+      <a class="row" routerLink="/more/notifications/choices">
+        <span class="row-main">
+          <span class="row-title">{{ 'settings.personal' | t }}</span>
+          <span class="row-sub">{{ 'settings.personalHint' | t }}</span>
+        </span>
+      </a>
+    }
     <app-toggle-row
       [label]="'settings.news' | t"
       [hint]="'settings.newsHint' | t"

@@ -161,7 +161,7 @@
   border-radius: 1em;
   background: var(--accent);
   color: var(--on-accent);
-  font: 500 0.75rem/1.5 var(--mono);
+  font: 500 var(--badge-size, 0.75rem) / 1.5 var(--mono);
   text-align: center;
   white-space: nowrap;
 }

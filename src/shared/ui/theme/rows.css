@@ -157,3 +157,11 @@ a.row:not([target], .plain)::after {
     display: none;
   }
 }
+
+/* The first two lines of a text that opens whole. */
+.excerpt {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}

@@ -1,5 +1,5 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
-import { Translator } from '../../../shared/i18n/translator';
+import { Translator } from '../i18n/translator';
 
 const KILO = 1024;
 
