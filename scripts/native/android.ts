@@ -2,6 +2,7 @@ import type { XmlFile } from '@trapezedev/project';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, rm } from 'node:fs/promises';
 import { GRAPHITE } from '../../server/services/branding/app-icon';
+import { isOffered } from '../../src/utils/features';
 import { put, type AppBuild } from './app-build';
 import { logoImage, onGraphite, onGraphiteDisc, silhouette } from './images';
 
@@ -10,12 +11,13 @@ const RES = 'android/app/src/main/res';
 const DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 const NAMESPACE = 'xmlns:android="http://schemas.android.com/apk/res/android"';
 
-const PERMISSIONS = [
-  'ACCESS_COARSE_LOCATION',
-  'ACCESS_FINE_LOCATION',
-  'POST_NOTIFICATIONS',
-  'SCHEDULE_EXACT_ALARM',
-];
+/** Each with the screen that needs it. */
+const PERMISSIONS = {
+  ACCESS_COARSE_LOCATION: '/find',
+  ACCESS_FINE_LOCATION: '/find',
+  POST_NOTIFICATIONS: '/account',
+  SCHEDULE_EXACT_ALARM: '/tv',
+};
 const FIREBASE_DEFAULTS = {
   icon: 'android:resource="@drawable/ic_notification"',
   color: 'android:resource="@color/brand"',
@@ -51,7 +53,11 @@ function configureManifest(manifest: XmlFile, { operator }: AppBuild): void {
       `<${tag} ${NAMESPACE} android:name="${name}" ${attributes}/>`,
     );
 
-  for (const name of PERMISSIONS) upsertNamed('manifest', 'uses-permission', `android.permission.${name}`);
+  for (const [name, screen] of Object.entries(PERMISSIONS)) {
+    const permission = `android.permission.${name}`;
+    if (isOffered(screen, operator.features)) upsertNamed('manifest', 'uses-permission', permission);
+    else manifest.deleteNodes(`manifest/uses-permission[@android:name="${permission}"]`);
+  }
   // The location permissions would otherwise hide the app from devices without these.
   for (const name of ['location', 'location.gps']) {
     upsertNamed('manifest', 'uses-feature', `android.hardware.${name}`, 'android:required="false"');

@@ -1,11 +1,11 @@
 import { inject } from '@angular/core';
-import { Router, type CanActivateFn, type CanMatchFn } from '@angular/router';
+import { Router, type CanActivateFn } from '@angular/router';
 import { BRAND } from '../shared/brand';
-import type { Feature } from '../shared/contract/operator';
 import { SessionStore } from '../store/shell/session.store';
 import { SettingsStore } from '../store/more/settings.store';
 import { returnPath } from '../utils/app-path';
 import type { Permission } from '../utils/permissions';
+import { isOffered } from '../utils/features';
 
 /** Sends a guest to Sign in, and from there back to this route. */
 export const signedIn: CanActivateFn = (_route, { url }) =>
@@ -25,7 +25,6 @@ export const welcomed: CanActivateFn = (_route, { url }) =>
   inject(SettingsStore).welcomed.value() ||
   inject(Router).createUrlTree(['/welcome'], { queryParams: { returnUrl: url } });
 
-/** The route exists only if the operator offers one of these. */
-export function offered(...features: Feature[]): CanMatchFn {
-  return () => features.some((feature) => inject(BRAND).features[feature]);
-}
+/** An old link or notification may lead to a feature that the operator has switched off. */
+export const offered: CanActivateFn = (_route, { url }) =>
+  isOffered(url, inject(BRAND).features) || inject(Router).parseUrl('/account');

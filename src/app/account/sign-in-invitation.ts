@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
@@ -6,8 +6,10 @@ import chartPie from 'lucide-static/icons/chart-pie.svg';
 import lifeBuoy from 'lucide-static/icons/life-buoy.svg';
 import mapPin from 'lucide-static/icons/map-pin.svg';
 import tv from 'lucide-static/icons/tv.svg';
+import { BRAND } from '../../shared/brand';
 import { Icon } from '../../shared/ui/icon';
 import { TextPipe } from '../../shared/ui/pipes';
+import { isOffered } from '../../utils/features';
 
 /** What a guest sees on the Account tab. */
 @Component({
@@ -42,10 +44,12 @@ import { TextPipe } from '../../shared/ui/pipes';
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class SignInInvitation {
+  private readonly features = inject(BRAND).features;
+
   protected readonly links = [
     { path: '/more/usage', icon: chartPie, label: 'shell.invitation.usage' },
     { path: '/find', icon: mapPin, label: 'shell.invitation.find' },
     { path: '/tv', icon: tv, label: 'shell.invitation.tv' },
     { path: '/help', icon: lifeBuoy, label: 'shell.invitation.help' },
-  ];
+  ].filter(({ path }) => isOffered(path, this.features));
 }

@@ -4,12 +4,14 @@ import { IonButton } from '@ionic/angular/ion-button';
 import bell from 'lucide-static/icons/bell-ring.svg';
 import mapPin from 'lucide-static/icons/map-pin.svg';
 import { action } from '../../shared/action';
+import { BRAND } from '../../shared/brand';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { Page } from '../../shared/ui/page';
 import { TextPipe } from '../../shared/ui/pipes';
 import { PermissionsStore } from '../../store/shell/permissions.store';
 import { SettingsStore } from '../../store/more/settings.store';
 import { returnPath } from '../../utils/app-path';
+import { isOffered } from '../../utils/features';
 
 /** The two prompts of the first launch. Each says why before the system asks, and can be skipped. */
 @Component({
@@ -21,9 +23,9 @@ import { returnPath } from '../../utils/app-path';
         <section class="console" aria-live="polite">
           <p class="cluster spread">
             <img src="logo.svg" alt="" width="32" height="32" />
-            <span class="console-label">{{
+            @if (needsLocation) {<span class="console-label">{{
               'entry.welcome.step' | t: { step: step() === 'notifications' ? 1 : 2 }
-            }}</span>
+            }}</span>}
           </p>
           <app-empty
             [icon]="icons[step()]"
@@ -72,6 +74,7 @@ export class WelcomePage {
   private readonly permissions = inject(PermissionsStore);
   private readonly settings = inject(SettingsStore);
 
+  protected readonly needsLocation = isOffered('/find', inject(BRAND).features);
   protected readonly icons = { notifications: bell, location: mapPin };
   protected readonly step = signal<'notifications' | 'location'>('notifications');
   protected readonly allow = action(async () => {
@@ -84,7 +87,7 @@ export class WelcomePage {
 
   /** Names the step, because a browser's prompt may be answered long after that step was skipped. */
   protected async leave(step: 'notifications' | 'location'): Promise<void> {
-    if (step === 'notifications') return this.step.set('location');
+    if (step === 'notifications' && this.needsLocation) return this.step.set('location');
     if (!this.router.url.startsWith('/welcome')) return;
     await this.settings.welcomed.set(true);
     await this.router.navigateByUrl(returnPath(this.returnUrl()), { replaceUrl: true });

@@ -24,12 +24,14 @@
     <span class="sr-only">{{ (onMap() ? 'find.list' : 'find.map') | t }}</span>
   </ion-button>
   <div pageToolbar class="cluster">
-    <app-segmented
+    @if (store.kinds.length > 1) {
+<app-segmented
       [label]="'find.kind' | t"
       [options]="kinds"
       [value]="store.kind()"
       (valueChange)="store.kind.set($event)"
     />
+}
     <app-search [label]="'find.search' | t" [hint]="'find.searchHint' | t" [(value)]="store.query" />
   </div>
 

@@ -1,21 +1,14 @@
 import type { Routes } from '@angular/router';
 import { withTexts } from '../../shared/i18n/with-texts';
-import { offered } from '../guards';
 import { FindPage } from './find.page';
 
 const canActivate = [withTexts('find')];
 
 export const findRoutes: Routes = [
   { path: '', pathMatch: 'full', canActivate, component: FindPage },
-  {
-    path: 'shops/:id',
-    canMatch: [offered('shops')],
-    canActivate,
-    loadComponent: async () => (await import('./shop.page')).ShopPage,
-  },
+  { path: 'shops/:id', canActivate, loadComponent: async () => (await import('./shop.page')).ShopPage },
   {
     path: 'hotspots/:id',
-    canMatch: [offered('hotspots')],
     canActivate,
     loadComponent: async () => (await import('./hotspot.page')).HotspotPage,
   },

@@ -34,6 +34,7 @@ const Features = z.strictObject({
   tv: on,
   usage: on,
   forum: on,
+  /** They are shown in the forum, so they go with it. */
   contests: on,
   news: on,
   mail: on,
@@ -157,7 +158,7 @@ export const Operator = z
   })
   .overwrite((operator) => ({
     ...operator,
-    features: { ...operator.features, hotspots: operator.features.hotspots && !!operator.hotspots },
+    features: { ...operator.features, hotspots: operator.features.hotspots && !!operator.hotspots, contests: operator.features.contests && operator.features.forum },
   }));
 export type Operator = z.infer<typeof Operator>;
 

@@ -31,7 +31,9 @@ export class PlacesStore {
   private readonly clocks = computed(() => ({ now: this.now(), byZone: new Map<string, ShopClock>() }));
 
   readonly lists = { shops: new PlaceList('shops'), hotspots: new PlaceList('hotspots') };
-  readonly kind = signal<PlaceKind>('shops');
+  /** Those that the operator has. */
+  readonly kinds = (['shops', 'hotspots'] as const).filter((kind) => inject(BRAND).features[kind]);
+  readonly kind = signal<PlaceKind>(this.kinds[0] ?? 'shops');
   readonly query = signal('');
   readonly openOnly = signal(false);
   readonly locating = signal(false);

@@ -32,9 +32,9 @@ export class OfflineEssentials {
   private async refillPublicLists(): Promise<void> {
     const fetchedAt = await this.storage.read(ESSENTIALS_KEPT_AT);
     if (fetchedAt && isYoungerThan(DAY_MS, { fetchedAt })) return;
-    const { hotspots, shops } = this.injector.get(PlacesStore).lists;
+    const { kinds, lists } = this.injector.get(PlacesStore);
     // One at a time, so that the screen's own requests go first on a slow line.
-    for (const source of [this.injector.get(FaqsStore).source, hotspots.source, shops.source]) {
+    for (const source of [this.injector.get(FaqsStore).source, ...kinds.map((kind) => lists[kind].source)]) {
       await source.refresh();
       const { failure } = source.state();
       if (failure && failure.kind !== 'refused') return;

@@ -15,6 +15,7 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { SearchField } from '../../../shared/ui/search-field';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
+import { BRAND } from '../../../shared/brand';
 import { ContestsStore } from '../../../store/help/contests.store';
 import { EmptySearches } from '../../../store/help/empty-searches';
 import { ForumStore } from '../../../store/help/forum.store';
@@ -57,6 +58,7 @@ export class ForumPage {
   private readonly router = inject(Router);
   private readonly synonyms = inject(BRAND).search.synonyms;
   protected readonly store = inject(ForumStore);
+  private readonly hasContests = inject(BRAND).features.contests;
   protected readonly contests = inject(ContestsStore).list;
   protected readonly categories = FORUM_CATEGORIES;
   protected readonly icons = { messagesSquare, plus, searchX, userRound };
@@ -68,7 +70,7 @@ export class ForumPage {
   protected readonly filtered = computed(() => this.store.mine() || this.store.category() !== undefined);
   protected readonly sources = computed(() => {
     const results = this.results();
-    return results ? [results] : [this.store.discussions(), this.contests];
+    return results ? [results] : [this.store.discussions(), ...(this.hasContests ? [this.contests] : [])];
   });
 
   constructor() {
