@@ -1,7 +1,7 @@
 import type { Routes } from '@angular/router';
 import { withTexts } from '../shared/i18n/with-texts';
 import { accountRoutes } from './account/account.routes';
-import { guestsOnly, signedIn, welcomed } from './guards';
+import { guestsOnly, offered, signedIn, welcomed } from './guards';
 import { Tabs } from './shell/tabs';
 
 export const routes: Routes = [
@@ -35,6 +35,7 @@ export const routes: Routes = [
     path: '',
     component: Tabs,
     canActivate: [welcomed],
+    canActivateChild: [offered],
     children: [
       { path: '', pathMatch: 'full', redirectTo: 'account' },
       // The first screen ships with the shell, which saves it a round trip. Everything else is lazy.
