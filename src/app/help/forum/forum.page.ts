@@ -15,7 +15,6 @@ import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { SearchField } from '../../../shared/ui/search-field';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
-import { BRAND } from '../../../shared/brand';
 import { ContestsStore } from '../../../store/help/contests.store';
 import { EmptySearches } from '../../../store/help/empty-searches';
 import { ForumStore } from '../../../store/help/forum.store';
