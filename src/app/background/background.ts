@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { BRAND } from '../../shared/brand';
 import { ToastOutlet } from '../../shared/ui/toast-outlet';
 import { ShellStore } from '../../store/shell/shell.store';
 import { keepFieldsAboveKeyboard } from '../shell/keyboard';
@@ -19,13 +20,14 @@ import { startWarmUp } from './warm-up';
 })
 export class Background {
   constructor() {
+    const { features } = inject(BRAND);
     void inject(ShellStore).updates.keepOffline();
     keepFieldsAboveKeyboard();
     startPayments();
-    startReminders();
-    startNews();
+    if (features.tv) startReminders();
+    if (features.news) startNews();
     startNotifications();
-    startMail();
+    if (features.mail) startMail();
     startOfflineEssentials();
     startWarmUp();
   }

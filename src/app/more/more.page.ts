@@ -18,6 +18,7 @@ import { TextPipe } from '../../shared/ui/pipes';
 import { SessionStore } from '../../store/shell/session.store';
 import { Badge } from '../../shared/ui/badge';
 import { Badges } from '../../store/shell/badges';
+import { isOffered } from '../../utils/features';
 import { SignInGate } from '../sign-in-gate';
 
 @Component({
@@ -88,5 +89,5 @@ export class MorePage {
     { name: 'mail', icon: mail },
     { name: 'contact', icon: headset },
     { name: 'settings', icon: settings },
-  ];
+  ].filter(({ name }) => isOffered(`/more/${name}`, this.brand.features));
 }

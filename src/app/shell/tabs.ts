@@ -7,10 +7,12 @@ import layoutGrid from 'lucide-static/icons/layout-grid.svg';
 import lifeBuoy from 'lucide-static/icons/life-buoy.svg';
 import mapPin from 'lucide-static/icons/map-pin.svg';
 import tv from 'lucide-static/icons/tv.svg';
+import { BRAND } from '../../shared/brand';
 import { Icon } from '../../shared/ui/icon';
 import { TextPipe } from '../../shared/ui/pipes';
 import { Badge } from '../../shared/ui/badge';
 import { Badges } from '../../store/shell/badges';
+import { isOffered } from '../../utils/features';
 
 @Component({
   selector: 'app-tabs',
@@ -47,5 +49,5 @@ export class Tabs {
     { name: 'tv', icon: tv },
     { name: 'help', icon: lifeBuoy },
     { name: 'more', icon: layoutGrid },
-  ];
+  ].filter(({ name }) => isOffered(`/${name}`, inject(BRAND).features));
 }

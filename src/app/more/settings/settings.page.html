@@ -19,7 +19,8 @@
         </span>
       </a>
     }
-    <app-toggle-row
+    @if (brand.features.news) {
+<app-toggle-row
       [label]="'settings.news' | t"
       [hint]="'settings.newsHint' | t"
       [checked]="settings.notifyNews()"
@@ -31,6 +32,7 @@
       [checked]="settings.notifyOffers()"
       (checkedChange)="notify({ notifyOffers: $event })"
     />
+}
   </div>
 
   <h2 class="section-label">{{ 'settings.display' | t }}</h2>
@@ -57,7 +59,8 @@
     </div>
   </div>
 
-  <h2 class="section-label">{{ 'settings.hotspots' | t }}</h2>
+  @if (brand.features.hotspots) {
+<h2 class="section-label">{{ 'settings.hotspots' | t }}</h2>
   <div class="rows">
     <div class="row stack">
       <span id="hotspot-username" class="row-title">{{ 'settings.hotspotUsername' | t }}</span>
@@ -72,6 +75,7 @@
       <span id="hotspot-hint" class="row-sub">{{ 'settings.hotspotHint' | t }}</span>
     </div>
   </div>
+}
 
   <h2 class="section-label">{{ 'shell.tabs.account' | t }}</h2>
   <div class="rows">
