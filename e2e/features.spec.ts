@@ -2,12 +2,20 @@ import { join } from 'node:path';
 import { expect, test } from './support/fixtures';
 import { button, heading } from './support/screens';
 
-test.use({ demoOptions: { operatorFile: join(import.meta.dirname, 'fixtures/fibre-only.json'), empty: true } });
+test.use({
+  demoOptions: { operatorFile: join(import.meta.dirname, 'fixtures/fibre-only.json'), empty: true },
+});
 
-test('an operator who sells only fibre shows and serves nothing else', async ({ phone, page, demo, customer, shot }) => {
+test('an operator who sells only fibre shows and serves nothing else', async ({
+  phone,
+  page,
+  demo,
+  customer,
+  shot,
+}) => {
   await phone.launch('/account', { firstRun: true });
   await button(page, 'Not now').click();
-  await expect(page.getByRole('tab')).toHaveText(['Account', 'Help', 'More']);
+  await expect(page.locator('ion-tab-button')).toHaveText(['Account', 'Help', 'More']);
   await expect(page.locator('app-sign-in-invitation .row')).toHaveCount(1);
   expect(phone.location.permission.timesAsked).toBe(0);
 
@@ -24,6 +32,15 @@ test('an operator who sells only fibre shows and serves nothing else', async ({ 
 
   await phone.restart('/tv/reminders');
   await expect(heading(page, 'Account')).toBeVisible();
-  for (const path of ['channels', 'shops', 'hotspots', 'usage', 'discussions', 'contests', 'news', 'mail/messages'])
+  for (const path of [
+    'channels',
+    'shops',
+    'hotspots',
+    'usage',
+    'discussions',
+    'contests',
+    'news',
+    'mail/messages',
+  ])
     expect((await fetch(`${demo.url}/v1/${path}`)).status, path).toBe(404);
 });

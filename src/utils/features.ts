@@ -15,5 +15,7 @@ const NEEDS: [path: RegExp, ...features: Feature[]][] = [
 
 /** Whether the operator offers the screen at this path. Tabs, rows and the router all ask here. */
 export function isOffered(path: string, features: Record<Feature, boolean>): boolean {
-  return NEEDS.every(([under, ...needed]) => !under.test(path) || needed.some((feature) => features[feature]));
+  return NEEDS.every(
+    ([under, ...needed]) => !under.test(path) || needed.some((feature) => features[feature]),
+  );
 }

@@ -23,9 +23,11 @@ import { isOffered } from '../../utils/features';
         <section class="console" aria-live="polite">
           <p class="cluster spread">
             <img src="logo.svg" alt="" width="32" height="32" />
-            @if (needsLocation) {<span class="console-label">{{
-              'entry.welcome.step' | t: { step: step() === 'notifications' ? 1 : 2 }
-            }}</span>}
+            @if (needsLocation) {
+              <span class="console-label">{{
+                'entry.welcome.step' | t: { step: step() === 'notifications' ? 1 : 2 }
+              }}</span>
+            }
           </p>
           <app-empty
             [icon]="icons[step()]"

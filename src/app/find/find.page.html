@@ -25,13 +25,13 @@
   </ion-button>
   <div pageToolbar class="cluster">
     @if (store.kinds.length > 1) {
-<app-segmented
-      [label]="'find.kind' | t"
-      [options]="kinds"
-      [value]="store.kind()"
-      (valueChange)="store.kind.set($event)"
-    />
-}
+      <app-segmented
+        [label]="'find.kind' | t"
+        [options]="kinds"
+        [value]="store.kind()"
+        (valueChange)="store.kind.set($event)"
+      />
+    }
     <app-search [label]="'find.search' | t" [hint]="'find.searchHint' | t" [(value)]="store.query" />
   </div>
 

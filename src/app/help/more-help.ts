@@ -13,12 +13,14 @@ import { TextPipe } from '../../shared/ui/pipes';
   template: `
     <h2 class="section-label">{{ 'help.moreHelp' | t }}</h2>
     <div class="rows">
-      @if (hasForum) {<a class="row" routerLink="/help/forum"
-        ><app-icon [svg]="icons.messagesSquare" /><span class="row-main"
-          ><span class="row-title">{{ 'help.forum' | t }}</span
-          ><span class="row-sub">{{ 'help.forumAbout' | t }}</span></span
-        ></a
-      >}
+      @if (hasForum) {
+        <a class="row" routerLink="/help/forum"
+          ><app-icon [svg]="icons.messagesSquare" /><span class="row-main"
+            ><span class="row-title">{{ 'help.forum' | t }}</span
+            ><span class="row-sub">{{ 'help.forumAbout' | t }}</span></span
+          ></a
+        >
+      }
       <a class="row" routerLink="/more/contact"
         ><app-icon [svg]="icons.headset" /><span class="row-main"
           ><span class="row-title">{{ 'help.contact' | t }}</span

@@ -158,7 +158,11 @@ export const Operator = z
   })
   .overwrite((operator) => ({
     ...operator,
-    features: { ...operator.features, hotspots: operator.features.hotspots && !!operator.hotspots, contests: operator.features.contests && operator.features.forum },
+    features: {
+      ...operator.features,
+      hotspots: operator.features.hotspots && !!operator.hotspots,
+      contests: operator.features.contests && operator.features.forum,
+    },
   }));
 export type Operator = z.infer<typeof Operator>;
 

@@ -20,19 +20,19 @@
       </a>
     }
     @if (brand.features.news) {
-<app-toggle-row
-      [label]="'settings.news' | t"
-      [hint]="'settings.newsHint' | t"
-      [checked]="settings.notifyNews()"
-      (checkedChange)="notify({ notifyNews: $event })"
-    />
-    <app-toggle-row
-      [label]="'settings.offers' | t"
-      [hint]="'settings.offersHint' | t"
-      [checked]="settings.notifyOffers()"
-      (checkedChange)="notify({ notifyOffers: $event })"
-    />
-}
+      <app-toggle-row
+        [label]="'settings.news' | t"
+        [hint]="'settings.newsHint' | t"
+        [checked]="settings.notifyNews()"
+        (checkedChange)="notify({ notifyNews: $event })"
+      />
+      <app-toggle-row
+        [label]="'settings.offers' | t"
+        [hint]="'settings.offersHint' | t"
+        [checked]="settings.notifyOffers()"
+        (checkedChange)="notify({ notifyOffers: $event })"
+      />
+    }
   </div>
 
   <h2 class="section-label">{{ 'settings.display' | t }}</h2>
@@ -60,22 +60,22 @@
   </div>
 
   @if (brand.features.hotspots) {
-<h2 class="section-label">{{ 'settings.hotspots' | t }}</h2>
-  <div class="rows">
-    <div class="row stack">
-      <span id="hotspot-username" class="row-title">{{ 'settings.hotspotUsername' | t }}</span>
-      <ion-input
-        aria-labelledby="hotspot-username"
-        aria-describedby="hotspot-hint"
-        [maxlength]="limits.hotspotUsername.max"
-        [value]="settings.hotspotUsername.value()"
-        (ionInput)="settings.hotspotUsername.set($event.detail.value ?? '')"
-        (ionChange)="settings.hotspotUsername.set($event.detail.value?.trim() ?? '')"
-      />
-      <span id="hotspot-hint" class="row-sub">{{ 'settings.hotspotHint' | t }}</span>
+    <h2 class="section-label">{{ 'settings.hotspots' | t }}</h2>
+    <div class="rows">
+      <div class="row stack">
+        <span id="hotspot-username" class="row-title">{{ 'settings.hotspotUsername' | t }}</span>
+        <ion-input
+          aria-labelledby="hotspot-username"
+          aria-describedby="hotspot-hint"
+          [maxlength]="limits.hotspotUsername.max"
+          [value]="settings.hotspotUsername.value()"
+          (ionInput)="settings.hotspotUsername.set($event.detail.value ?? '')"
+          (ionChange)="settings.hotspotUsername.set($event.detail.value?.trim() ?? '')"
+        />
+        <span id="hotspot-hint" class="row-sub">{{ 'settings.hotspotHint' | t }}</span>
+      </div>
     </div>
-  </div>
-}
+  }
 
   <h2 class="section-label">{{ 'shell.tabs.account' | t }}</h2>
   <div class="rows">
