@@ -46,6 +46,7 @@ async function launch(demo) {
     new LocalNotificationsPlugin(bridge, new NotificationCentre('ios'), Date.now),
     new SecureStoragePlugin(),
     new SystemBarsPlugin(),
+    { name: 'Console', methods: { log: () => undefined } },
     { name: 'Browser', methods: { open: () => undefined, close: () => undefined } },
     { name: 'Network', methods: { getStatus: () => ({ connected: true, connectionType: 'wifi' }) } },
   ]);

@@ -24,8 +24,6 @@ context.register_uri_scheme('capacitor', (request) => {
 const scripts = new WebKit.UserContentManager();
 scripts.register_script_message_handler('test');
 scripts.connect('script-message-received::test', (_, result) => print(result.get_js_value().to_string()));
-scripts.register_script_message_handler('bridge');
-scripts.connect('script-message-received::bridge', (_, result) => print(`{"native":${result.get_js_value().to_json(0)}}`));
 
 const view = new WebKit.WebView({ web_context: context, user_content_manager: scripts });
 const window = new Gtk.Window({ default_width: 390, default_height: 844, child: view });

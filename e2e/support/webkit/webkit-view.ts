@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-const POST = '(message => webkit.messageHandlers.test.postMessage(JSON.stringify(message)))';
+const POST = '(message => testHandler.postMessage(JSON.stringify(message)))';
 
 /** WebKitGTK on a virtual screen, with as much of Playwright's `Page` as the fake phone's bridge uses. */
 export class WebKitView {
@@ -24,7 +24,9 @@ export class WebKitView {
       'line',
       (line) => line.startsWith('{') && this.receive(JSON.parse(line)),
     );
+    // The bridge puts its own `webkit` in the place of the real one.
     this.addInitScript(`
+      globalThis.testHandler = webkit.messageHandlers.test;
       globalThis.answers = [];
       addEventListener('error', ({ message, target }) => ${POST}({ error: message ?? 'not loaded: ' + (target.src ?? target.href) }), true);
       addEventListener('securitypolicyviolation', ({ blockedURI }) => ${POST}({ error: 'blocked: ' + blockedURI }));
@@ -76,15 +78,8 @@ export class WebKitView {
     if (this.host.stdin.writable) this.host.stdin.write(`${JSON.stringify([name, argument])}\n`);
   }
 
-  /** Capacitor posts to WebKit's real message handler here, which no script can replace. */
-  private async callPlugin(call: unknown) {
-    const result = await this.exposed.get('toPhone')!(call);
-    if (result) this.send('run', `void Capacitor.fromNative(${JSON.stringify(result)})`);
-  }
-
   private async receive(message) {
     if (message.error) return void this.errors.push(message.error);
-    if (message.native) return this.callPlugin(message.native);
     if (!message.name) return this.waiting.get(message.id)?.(message);
     const result = await this.exposed.get(message.name)!(message.argument);
     this.send('run', `void answers[${message.answer}](${JSON.stringify(result)})`);
