@@ -12,18 +12,17 @@ import { Platform } from '@ionic/angular/platform';
 import circleArrowUp from 'lucide-static/icons/circle-arrow-up.svg';
 import circleAlert from 'lucide-static/icons/circle-alert.svg';
 import { BACK_PRIORITY } from '../../shared/back-priority';
-import { BRAND } from '../../shared/brand';
+import { ContactUs } from '../../shared/ui/contact-us';
 import { EmptyState } from '../../shared/ui/empty-state';
 import { TextPipe } from '../../shared/ui/pipes';
 import { ShellStore } from '../../store/shell/shell.store';
-import { dialLink } from '../../utils/contact-links';
 import { Faults } from './faults';
 import { closeOverlays } from './overlays';
 
 /** "Please update" and the error screen. They ship with the shell, as loading may be what failed. */
 @Component({
   selector: 'app-interruption',
-  imports: [EmptyState, IonButton, TextPipe],
+  imports: [ContactUs, EmptyState, IonButton, TextPipe],
   template: `
     <h1 class="sr-only">{{ 'shell.brand' | t }}</h1>
     @if (shell.mustUpdate()) {
@@ -39,13 +38,7 @@ import { closeOverlays } from './overlays';
             {{ 'shell.update.action' | t }}
           </ion-button>
         }
-        <p class="quiet small">{{ 'shell.update.help' | t }}</p>
-        <div class="actions">
-          <ion-button fill="outline" size="small" [href]="dial">{{ contacts.phone }}</ion-button>
-          <ion-button fill="outline" size="small" [href]="'mailto:' + contacts.email">{{
-            contacts.email
-          }}</ion-button>
-        </div>
+        <app-contact-us />
       </app-empty>
     } @else {
       <app-empty
@@ -78,8 +71,6 @@ export class Interruption {
   private readonly router = inject(Router);
   protected readonly shell = inject(ShellStore);
   protected readonly faults = inject(Faults);
-  protected readonly contacts = inject(BRAND).contacts;
-  protected readonly dial = dialLink(this.contacts.phone);
   protected readonly icons = { circleAlert, circleArrowUp };
 
   constructor() {
