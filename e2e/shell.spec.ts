@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
 import { button, dialog, heading } from './support/screens';
 
 test('Back closes a dialog, then a screen, then a tab, then leaves the app', async ({
@@ -20,6 +20,21 @@ test('Back closes a dialog, then a screen, then a tab, then leaves the app', asy
   await phone.pressBack();
   await expect.poll(() => phone.app.active).toBe(false);
 });
+
+test(
+  'a question is accessible, and whole in large German',
+  { tag: '@phones' },
+  async ({ phone, page, customer, shot }) => {
+    await phone.launch('/more/settings', { as: customer, language: 'de', theme: 'dark' });
+    // An iPhone's toolbar has colours of its own.
+    await expectAccessible(page);
+    await button(page, 'Abmelden').click();
+    await expect(dialog(page)).toBeVisible();
+    await shot('question');
+    await expectAccessible(page);
+    await expectNothingCutOff(page);
+  },
+);
 
 test('a deep link opens its screen, from a cold start too', { tag: '@phones' }, async ({ phone, page }) => {
   await phone.launch();

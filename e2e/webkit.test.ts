@@ -85,6 +85,7 @@ test.skipIf(!findProgram('gjs') || !findProgram('xvfb-run'))(
         )
         .toBe(true);
 
+    await until('h1', { text: 'Sign in' });
     await until('input[autocomplete="username"]', { fill: customer.username });
     await until('input[type="password"]', { fill: customer.password });
     await until('ion-button', { text: 'Sign in', tap: true });

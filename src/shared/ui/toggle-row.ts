@@ -23,8 +23,11 @@ import { IonToggle } from '@ionic/angular/ion-toggle';
       padding-block: 0;
     }
     ion-toggle {
-      min-height: 55px;
       flex: 1;
+      padding-block: 14px;
+    }
+    ion-toggle:has(.row-sub) {
+      padding-block: 8px;
     }
   `,
   host: { class: 'row' },

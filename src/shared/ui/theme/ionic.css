@@ -12,6 +12,7 @@
   --ion-color-primary: var(--accent);
   --ion-color-primary-contrast: var(--on-accent);
   --ion-color-danger: var(--bad);
+  --ion-toolbar-background: var(--ground);
   --ion-item-background: var(--surface);
   --ion-item-border-color: var(--hairline);
   --ion-overlay-background-color: var(--surface);
