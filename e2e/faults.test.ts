@@ -20,6 +20,7 @@ describe.skipIf(!POSTGRES_BIN)('three processes on PostgreSQL', () => {
         ['.filter(overlaps)', '.filter(({ id }) => id === order.own)'],
         ['if (payment) await createCheckout(', 'if ((order.own = payment.id)) await createCheckout('],
         ['create unique index payment_bills_one_live', 'create index'],
+        [' && isPayable(balances, row.id)', ''],
       ],
       'payment lost': [['metadata: { attempt, bill', 'metadata: { bill']],
       'ordered twice': [

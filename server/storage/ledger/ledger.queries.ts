@@ -63,7 +63,8 @@ export async function selectLedgers(
             else ${entriesWhere(sql`bill_id = bills.id`)} end as entries,
           case when processing then (
             select json_build_object('paymentId', p.id, 'amount', pb.amount, 'isPending', p.is_pending)
-            from payment_bills pb join payments p on p.id = pb.payment_id where pb.bill_id = bills.id and pb.is_live
+            from payment_bills pb join payments p on p.id = pb.payment_id
+            where pb.bill_id = bills.id and pb.is_live limit 1
           ) end as checkout
         from bills where account_id = wanted.account and ${billsWithin(reach, today)}
       ) bill
