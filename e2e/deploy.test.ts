@@ -108,7 +108,8 @@ test.skipIf(!findProgram('nginx'))(
     expect(await usedMb({ localAddress: shared.address, localPort: sourcePort, headers: claims })).toBe(1);
     expect(await usedMb({ localAddress: '127.0.0.6', headers: claims })).toBeUndefined();
     expect(await usedMb({ localAddress: GATEWAY, headers: { 'x-msisdn': second } })).toBe(2);
-    expect((await ask('/admin/v1/checks', { localAddress: '127.0.0.6' })).status).toBe(403);
+    for (const path of ['/admin/v1/checks', '/admin/v1/sign-in', '/staff', '/staff/customers'])
+      expect((await ask(path, { localAddress: '127.0.0.6' })).status, path).toBe(403);
     expect(server.logs.join()).not.toContain('TELECARE_TRUSTED_PROXIES');
 
     const headers = { origin: 'capacitor://localhost' };

@@ -102,6 +102,8 @@ test('an agent finds a caller, verifies them, explains a bill, refunds and answe
     await page.keyboard.press('Control+Enter');
     await expect(page.getByRole('log')).toContainText('The data pass is refunded.');
     await expect(page).toHaveTitle(/^Conversations/);
+    await phone.restart(`/help/status/reports/${report.id}`);
+    await expect(app.getByText('The data pass is refunded.')).toBeVisible();
     await callAt(demo.url, 'POST', `/v1/reports/${report.id}/messages`, {
       token: customer.token,
       body: { body: 'Thank you!' },

@@ -103,3 +103,18 @@ test(
     expect(fetched.api).toBe(401);
   },
 );
+
+test.describe("with the customers' service worker", () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the staff app still loads, and a reload keeps the session', { tag: '@web' }, async ({ openDesk }) => {
+    const { page } = await openDesk('agent', { path: '/sign-in' });
+    await page.getByRole('heading', { level: 1 }).click();
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null, undefined, {
+      timeout: 60_000,
+    });
+    await page.goto('conversations');
+    await expectLoaded(page);
+    await expect(page.getByRole('heading', { name: 'Conversations' })).toBeVisible();
+  });
+});

@@ -3,6 +3,7 @@ import staticFiles from '@fastify/static';
 import type { Operator } from '../../src/shared/contract/operator';
 import { staffPolicy } from '../services/branding/content-policy';
 import { STAFF_DIR, staffPage } from '../services/branding/staff-page';
+import { HASHED_FILE } from '../utils/hashed-file';
 import type { Routes } from './http/api';
 import { tokenForPage } from './http/staff-cookie';
 
@@ -20,22 +21,12 @@ export const staffAppRoutes: Routes = async (api, context) => {
   await api.register(cookies);
   await api.register(staticFiles, { root: STAFF_DIR, serve: false, suppressWarning: true });
 
-  // The build names each of these files after its content.
-  for (const pattern of [':file(^(?:main|chunk|styles)-[\\w-]+[.](?:js|css)$)', 'media/:file']) {
-    api.get<{ Params: { file: string } }>(`/staff/${pattern}`, options, (request, reply) =>
-      reply.sendFile(
-        pattern.replace(/:file.*/, () => request.params.file),
-        { maxAge: '1y', immutable: true },
-      ),
-    );
-  }
-
-  for (const path of ['/staff', '/staff/*']) {
-    api.get(path, options, async (request, reply) =>
-      reply
-        .headers(pageHeaders(context.operator))
-        .type('text/html; charset=utf-8')
-        .send(await staffPage(context.operator, tokenForPage(request))),
-    );
+  for (const url of ['/staff', '/staff/*']) {
+    api.get<{ Params: { '*'?: string } }>(url, options, async (request, reply) => {
+      const path = request.params['*'] ?? '';
+      if (HASHED_FILE.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+      const page = await staffPage(context.operator, tokenForPage(request));
+      return reply.headers(pageHeaders(context.operator)).type('text/html; charset=utf-8').send(page);
+    });
   }
 };

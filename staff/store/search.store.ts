@@ -1,12 +1,8 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { toObservable, toSignal } from '@angular/core/rxjs-interop';
-import { debounceTime } from 'rxjs';
 import type { FoundCustomer } from '../../src/shared/contract/customers';
 import { CustomersApi } from '../services/api/customers.api';
 import { Query } from '../shared/query';
 
-/** Short enough not to be felt, and long enough that a pasted or quickly typed number is one search. */
-const TYPING_PAUSE_MS = 40;
 const SHORTEST = 2;
 const MOST_RECENT = 10;
 
@@ -17,12 +13,10 @@ export class SearchStore {
   private readonly api = inject(CustomersApi);
 
   readonly typed = signal('');
-  private readonly asked = toSignal(toObservable(this.typed).pipe(debounceTime(TYPING_PAUSE_MS)), {
-    initialValue: '',
-  });
   readonly isSearching = computed(() => this.typed().trim().length >= SHORTEST);
+  /** Asked at every keystroke: a search costs the server less than a pause would cost the agent. */
   readonly answer = new Query(() => {
-    const search = this.asked();
+    const search = this.typed();
     if (search.trim().length < SHORTEST) return undefined;
     return this.api.search(search).then(({ items }) => ({ search, items }));
   });

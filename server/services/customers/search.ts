@@ -56,8 +56,7 @@ async function findByName({ db }: Context, search: string, limit: number): Promi
   const words = typed.every((word) => TITLES.has(word)) ? typed : typed.filter((word) => !TITLES.has(word));
   // Initials go last, where the index takes a word that is cut short.
   const leading = words.toSorted((a, b) => Number(a.length < 2) - Number(b.length < 2)).slice(0, 2);
-  // One person has a key for each other word of their name.
-  const wanted = words.length > 2 ? CANDIDATES : limit * 2;
+  const wanted = words.length > 2 ? CANDIDATES : limit;
   const rows = await selectByNameKeys(db, prefixesOf(leading.map((word) => [word])), 'name', wanted);
   if (rows.length > 0) return byWordsMatched(rows, words);
 

@@ -19,6 +19,9 @@ export interface Identifiers {
   paymentId: number | null;
 }
 
+/** That start with the same word, for one person: one for each other word of a name of six. */
+const MOST_KEYS = 5;
+
 /** `hits` selects `account_id`, `found_by`, `match` and `rank`. */
 async function describe(db: Db, hits: RawBuilder<unknown>): Promise<FoundRow[]> {
   const { rows } = await sql<FoundRow>`
@@ -76,9 +79,10 @@ export function selectByNameKeys(
     sql`
       select m.account_id, ${foundBy}::text as found_by, p.name as match, named.place as rank
       from (
-        select place, named_id from unnest(${prefixes}::text[]) with ordinality typed (prefix, place),
-          lateral (select named_id from name_index where ${startsWith(sql`prefix`)} order by key limit ${limit}) keys
-        limit ${limit}) named
+        select min(place) as place, named_id from unnest(${prefixes}::text[]) with ordinality typed (prefix, place),
+          lateral (
+            select key, named_id from name_index where ${startsWith(sql`prefix`)} order by key limit ${limit * MOST_KEYS}) keys
+        group by named_id order by 1, min(key) limit ${limit}) named
       join people p on p.id = named.named_id join memberships m on m.person_id = p.id`,
   );
 }

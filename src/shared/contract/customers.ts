@@ -15,7 +15,7 @@ export const CustomerQuery = z.object({
   search: text(LIMITS.search).describe(
     'A name, an e-mail address, a username, or the number of a line, a bill or a payment',
   ),
-  limit: z.coerce.number().int().min(1).max(50).default(20),
+  limit: z.coerce.number().int().min(1).max(50).default(10),
 });
 export type CustomerQuery = z.infer<typeof CustomerQuery>;
 

@@ -19,7 +19,8 @@ import { Icon } from '../../shared/ui/icon';
 import { PreferencesStore } from '../../store/preferences.store';
 import { SearchStore } from '../../store/search.store';
 
-const FULL_PAGE = 20;
+/** The API's default limit. */
+const FULL_PAGE = 10;
 
 /** A combobox as WAI-ARIA describes it. Ionic's search bar cannot name an active option, so the input is plain. */
 @Component({

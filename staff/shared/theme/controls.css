@@ -86,7 +86,7 @@ ion-button.busy {
   background: var(--surface);
 }
 
-#desk ion-select {
+#desk staff-field ion-select {
   min-height: 2.125rem;
   padding-block: 0;
   --highlight-color-focused: var(--text);
@@ -95,6 +95,12 @@ ion-button.busy {
 #desk :is(ion-input input:focus, ion-textarea textarea:focus, ion-select:focus-within) {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
+}
+
+/* Ionic fades the hint too, which is what says why the field is off. */
+#desk ion-input:has(input:disabled) {
+  opacity: 1;
+  --color: var(--quiet);
 }
 
 #desk .ion-invalid.ion-touched :is(input, textarea) {
