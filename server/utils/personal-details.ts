@@ -25,3 +25,11 @@ export function joinedName({
     firstName === null || lastName !== null || name.split(/[\s,]+/).includes(firstName.split(' ')[0] ?? '');
   return isWhole ? name : `${firstName} ${name}`;
 }
+
+/** Without what a spreadsheet adds to a postcode that it takes for a number: `10115.0`, `10,115`. */
+export function plainPostcode(written: string): string {
+  return written
+    .normalize('NFKC')
+    .replace(/^(\d+)[.,]0{1,2}$/, '$1')
+    .replace(/^(\d{1,3})[.,'](\d{3})$/, '$1$2');
+}

@@ -8,7 +8,7 @@ import {
 } from '../../storage/accounts/accounts-import';
 import { alignHolders } from '../../storage/accounts/holders.queries';
 import { recountDiscussionsOf } from '../../storage/forum/discussions.queries';
-import { joinedName, languageNamed } from '../../utils/personal-details';
+import { joinedName, languageNamed, plainPostcode } from '../../utils/personal-details';
 import { day, email, identifier, money, oneOf, refined, text } from '../imports/cells';
 import { connectionKindField, customerField, numberField, usernameField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
@@ -54,7 +54,7 @@ const state = oneOf<AccountState>({
 });
 
 const postcodeField = {
-  type: identifier(LIMITS.postcode.max),
+  type: refined(identifier(LIMITS.postcode.max), plainPostcode),
   optional: true,
   aliases: ['postal code', 'zip', 'zip code', 'plz', 'postleitzahl'],
 } as const;

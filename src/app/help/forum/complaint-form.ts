@@ -31,7 +31,7 @@ defineRadio();
     <form class="stack" [formGroup]="form" (ngSubmit)="send.run()">
       <ion-radio-group formControlName="reason" [attr.aria-label]="'forum.reason' | t">
         @for (reason of reasons; track reason) {
-          <ion-radio labelPlacement="end" justify="start" [value]="reason">{{
+          <ion-radio label-placement="end" justify="start" [value]="reason">{{
             'forum.reasons.' + reason | t
           }}</ion-radio>
         }

@@ -41,7 +41,7 @@ export function placeOf({ role, connectionId }: { role: Place['role']; connectio
   template: `
     <ion-radio-group [formControl]="controls().role" [attr.aria-label]="'household.roleLabel' | t">
       @for (role of roles; track role) {
-        <ion-radio labelPlacement="end" justify="start" [value]="role">
+        <ion-radio label-placement="end" justify="start" [value]="role">
           <span class="row-main">
             <span class="row-title">{{ 'household.role.' + role | t }}</span>
             <span class="row-sub">{{ 'household.roleText.' + role | t }}</span>
