@@ -139,3 +139,11 @@ test('the audit log is read by person and by customer, and erasure takes the rea
   const left = await server.admin.all(`/audit-log?username=erased-${id}`);
   expect(left.map(({ reason }) => reason)).toEqual(['Asked by letter', undefined, undefined]);
 });
+
+test('a list that is filtered by customer is a view of each customer', async () => {
+  const agent = await addStaff(server, 'agent');
+  const usernames = [(await server.addCustomer()).username, (await server.addCustomer()).username];
+  for (const username of usernames) await agent.api.get(`/reports?username=${username}`);
+  const entries = await server.admin.all(`/audit-log?memberId=${agent.id}`);
+  expect(entries.map(({ username }) => username).reverse()).toEqual(usernames);
+});

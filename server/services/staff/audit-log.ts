@@ -36,7 +36,10 @@ export async function auditRequest(
   { subject, ...request }: AuditedRequest,
 ): Promise<(status: number) => Promise<void>> {
   const at = context.now();
-  const look = staff.member && request.method === 'GET' ? `${staff.member.id} ${request.path}` : undefined;
+  const look =
+    staff.member && request.method === 'GET'
+      ? JSON.stringify([staff.member.id, request.path, subject])
+      : undefined;
   const lookedAt = look && looksOf(context).get(look);
   if (lookedAt && at.getTime() - lookedAt < SAME_LOOK_MS) return () => Promise.resolve();
   const entry = { ...request, at, tokenName: staff.name, memberId: staff.member?.id };
