@@ -4,6 +4,7 @@ import { MINUTE } from '../../server/utils/durations';
 import { audit, type Finding } from './audit';
 import { act, addCustomers, type Customer } from './customers';
 import { diceFor } from './dice';
+import { auditInboxes } from './inbox-audit';
 import { startMischief } from './mischief';
 import { settle } from './settle';
 import { startSite, type Site } from './site';
@@ -103,7 +104,7 @@ export async function runFaults(run: FaultRun) {
     while (!mischief.struck['Back office: 500'] && !patience.aborted) await sleep(100);
     mischief.heal();
     await settle(site);
-    findings.push(...(await audit(site, customers)));
+    findings.push(...(await audit(site, customers)), ...(await auditInboxes(site)));
 
     const { mollie, provisioning, backOffice } = site.sandbox;
     const paid = mollie.payments().filter(({ status }) => status === 'paid');

@@ -52,6 +52,8 @@ const Message = z
 export interface Fcm extends StandIn {
   /** The first messages that were accepted. */
   readonly sent: z.infer<typeof Message>[];
+  /** How many were accepted in all. */
+  count(): number;
   /** Each registration token's topics. */
   readonly subscriptions: Map<string, Set<string>>;
   /** Tokens of apps that were uninstalled. */
@@ -70,8 +72,10 @@ function refuse(reply: FastifyReply, code: number, message: string): FastifyRepl
 export async function startFcm({ print }: StandInOptions): Promise<Fcm> {
   const { publicKey, privateKey } = await promisify(generateKeyPair)('rsa', { modulusLength: 2048 });
   const accessToken = randomUUID();
+  let accepted = 0;
   const state: Omit<Fcm, keyof StandIn> = {
     sent: [],
+    count: () => accepted,
     subscriptions: new Map(),
     unregistered: new Set(),
     faults: [],
@@ -113,9 +117,9 @@ export async function startFcm({ print }: StandInOptions): Promise<Fcm> {
         (message.topic ? TOPIC_MESSAGE_BYTES : TOKEN_MESSAGE_BYTES)
       )
         return refuse(reply, 400, 'Message is too big.');
-      if (state.sent.length < MESSAGES_KEPT) state.sent.push(message);
+      if (++accepted <= MESSAGES_KEPT) state.sent.push(message);
       print(`Push to ${message.topic ?? 'one phone'}: ${message.notification?.title ?? ''}`);
-      return { name: `projects/${PROJECT}/messages/${state.sent.length}` };
+      return { name: `projects/${PROJECT}/messages/${accepted}` };
     },
   );
 

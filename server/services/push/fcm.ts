@@ -1,4 +1,9 @@
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
+import http from 'node:http';
+import https from 'node:https';
+import { json } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import type { JWT } from 'google-auth-library';
 import { z } from 'zod';
 import { SECOND } from '../../utils/durations';
@@ -44,7 +49,7 @@ interface Credentials {
 async function loadCredentials(file: string): Promise<Credentials> {
   // A syntax error would quote the file, and with it the key.
   const account = await readFile(file, 'utf8')
-    .then((json) => ServiceAccount.parse(JSON.parse(json)))
+    .then((text) => ServiceAccount.parse(JSON.parse(text)))
     .catch(() => Promise.reject(new Error('FCM_CREDENTIALS_FILE is not a readable service account file')));
   const { JWT } = await import('google-auth-library');
   const client = new JWT({
@@ -71,23 +76,30 @@ export async function authoriseFcm(context: Context): Promise<{ projectId: strin
 
 async function call(context: Context, method: string, path: string, body?: object): Promise<void> {
   const { projectId, token } = await authoriseFcm(context);
-  const response = await fetch(`${context.settings.FCM_API_URL}/v1/projects/${projectId}/${path}`, {
-    method,
-    headers: { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) },
-    body: body && JSON.stringify(body),
-    redirect: 'error',
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-  });
-  const reply: unknown = await response.json().catch(() => undefined);
-  if (response.ok) return;
-  const error = ErrorReply.safeParse(reply).data?.error;
-  const code = error?.details.find((detail) => detail.errorCode)?.errorCode ?? error?.status ?? 'UNKNOWN';
-  throw new FcmError(
-    response.status,
-    code,
-    error?.message ?? '',
-    retryAfterMs(response.status, response.headers.get('retry-after')),
-  );
+  const url = `${context.settings.FCM_API_URL}/v1/projects/${projectId}/${path}`;
+  const headers = { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) };
+  // Bill day sends a million of these, and `fetch` costs several times as much for each.
+  const sent = (url.startsWith('https:') ? https : http).request(url, { method, headers });
+  const timer = setTimeout(() => sent.destroy(new Error('FCM did not answer in time')), TIMEOUT_MS);
+  try {
+    const [response] = (await once(sent.end(body && JSON.stringify(body)), 'response')) as [
+      http.IncomingMessage,
+    ];
+    // From here on, a failure surfaces as the reply is read.
+    sent.on('error', () => undefined);
+    const { statusCode: status = 0 } = response;
+    if (status < 300) return await finished(response.resume());
+    const error = ErrorReply.safeParse(await json(response).catch(() => undefined)).data?.error;
+    const code = error?.details.find((detail) => detail.errorCode)?.errorCode ?? error?.status ?? 'UNKNOWN';
+    throw new FcmError(
+      status,
+      code,
+      error?.message ?? '',
+      retryAfterMs(status, response.headers['retry-after']),
+    );
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
 export function sendMessage(context: Context, message: object): Promise<void> {

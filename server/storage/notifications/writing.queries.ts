@@ -185,10 +185,10 @@ export async function deleteNotificationsOfImport(trx: Db, importId: number): Pr
   await trx.deleteFrom('notifications').where('importId', '=', importId).execute();
 }
 
-/** What a backup had yet to send may have gone out since it was made. Its inbox items stay. */
+/** What a backup had yet to send may have gone out since it was made. What was already in an inbox stays. */
 export async function silenceThePast(trx: Db, now: Date): Promise<void> {
   await trx.deleteFrom('deliveries').execute();
-  await sql`update notifications set held = false where held`.execute(trx);
+  await sql`delete from notifications where held`.execute(trx);
   await trx.updateTable('notificationSetup').set({ silentBefore: now }).execute();
 }
 
