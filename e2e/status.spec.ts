@@ -272,7 +272,7 @@ test(
     await phone.restart('/help');
     await expect(page.getByRole('tab', { name: /Help.*1 unread/ })).toBeVisible();
     await page.getByRole('link', { name: /My reports.*1 new answer/ }).click();
-    await expect(page.getByRole('article')).toContainText('New answer');
+    await expect(page.getByRole('article')).toContainText('1 new answer');
     await page.getByRole('link', { name: 'Moving house' }).click();
     await expect(shown.locator('app-attachment img')).toHaveJSProperty('naturalWidth', 2048);
     await expect(page.getByRole('tab', { name: 'Help', exact: true })).toBeVisible();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
-import type { List } from '../../../src/shared/contract/common';
+import { Instant, type List } from '../../../src/shared/contract/common';
 import type {
   NewNotice,
   Notice,
@@ -70,7 +70,8 @@ export function reviseNotice(
 
 function readTime({ operator }: Context, written: string, field: string): Date {
   const time = DateTime.fromISO(written.trim().replace(/ +/, 'T'), { zone: operator.timeZone });
-  if (/^2\d{3}-\d\d-\d\d[T ]+\d/.test(written.trim()) && time.isValid) return time.toJSDate();
+  const hasTimeOfDay = /^\d{4}-\d\d-\d\d[T ]+\d/.test(written.trim());
+  if (hasTimeOfDay && Instant.safeParse(time.toUTC().toISO()).success) return time.toJSDate();
   throw new Refusal(
     'invalid',
     'bad-time',

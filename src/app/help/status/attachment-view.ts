@@ -88,9 +88,7 @@ export class AttachmentView {
 
   private readonly attachments = inject(ReportAttachments);
   private readonly toasts = inject(Toasts);
-  /** The conversation is fetched again and again, and its files never change. */
-  private readonly id = computed(() => this.file().id);
-  private content: Blob | undefined;
+  private content: Promise<Blob> | undefined;
 
   protected readonly icons = { fileText, image };
   protected readonly isPhoto = computed(() => this.file().type !== 'application/pdf');
@@ -105,15 +103,19 @@ export class AttachmentView {
 
   constructor() {
     effect(() => {
-      this.id();
-      // Offline, the frame stays empty and pressing it says why.
+      // Offline the frame stays empty, until the conversation is next fetched.
+      this.file();
       if (this.isPhoto()) untracked(() => void this.load().catch(() => undefined));
     });
     inject(DestroyRef).onDestroy(() => URL.revokeObjectURL(this.preview() ?? ''));
   }
 
   private async load(): Promise<Blob> {
-    const content = (this.content ??= await this.attachments.fetch(this.reportId(), this.file()));
+    this.content ??= this.attachments.fetch(this.reportId(), this.file()).catch((error: unknown) => {
+      this.content = undefined;
+      throw error;
+    });
+    const content = await this.content;
     if (this.isPhoto()) this.preview.update((source) => source ?? URL.createObjectURL(content));
     return content;
   }

@@ -54,6 +54,7 @@ import { FilePicker } from './file-picker';
     ion-textarea {
       flex: 1;
       min-width: 0;
+      --placeholder-color: var(--quiet);
     }
     .send {
       flex: none;

@@ -1,13 +1,12 @@
 import type { ReportState } from '../../../shared/contract/reports';
 import type { Tone } from '../../../shared/ui/tone';
 
-export type ShownState = ReportState | 'waiting' | 'sending' | 'refused' | 'answered';
+export type ShownState = ReportState | 'waiting' | 'sending' | 'refused';
 
 export const REPORT_TONES: Record<ShownState, Tone> = {
   waiting: 'waiting',
   sending: 'waiting',
   refused: 'bad',
-  answered: 'accent',
   received: 'neutral',
   'in-progress': 'waiting',
   resolved: 'good',

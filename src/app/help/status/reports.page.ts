@@ -87,7 +87,7 @@ import { ReportView } from './report-view';
               [subject]="report.subject"
               [description]="report.description"
               [at]="report.createdAt"
-              [state]="report.unread > 0 ? 'answered' : report.state"
+              [state]="report.state"
               [reference]="report.id"
             >
               @if (report.replies.at(-1); as reply) {
@@ -97,6 +97,11 @@ import { ReportView } from './report-view';
                   </p>
                   <p class="prose excerpt" data-truncates>{{ reply.body }}</p>
                 </div>
+              }
+              @if (report.unread > 0) {
+                <span class="lamp" data-tone="accent">{{
+                  'status.reports.answers' | t: { count: report.unread }
+                }}</span>
               }
               @if (store.waitingMessages(report.id).length; as count) {
                 <span class="lamp" data-tone="waiting">{{ 'status.reports.unsent' | t: { count } }}</span>
