@@ -28,15 +28,16 @@ export const emailCourier: Courier = {
   atOnce: CONNECTIONS_PER_LANE,
   batchSize: 100,
   isSetUp: ({ settings }) => settings.SMTP_URL !== undefined,
-  async send(context, { id, kind, data, language, personId, name, address, createdAt }) {
+  async send(context, { id, kind, data, language, personId, name, address, notificationId, createdAt }) {
     const { operator } = context;
-    const { title, body, path } = word(kind, data, language, operator);
+    const { title, body } = word(kind, data, language, operator);
     const canUnsubscribe = isOptional(kind.subject) && !kind.alwaysMailed;
     const unsubscribe = canUnsubscribe ? await unsubscribeLink(context, personId, kind.subject) : undefined;
     const paragraphs = [
       NOTIFICATION_TEXTS.greeting(name)[language],
       body,
-      NOTIFICATION_TEXTS.openInApp(`${context.publicUrl()}${path}`)[language],
+      // The app leads on from there, in the account that it is about.
+      NOTIFICATION_TEXTS.openInApp(`${context.publicUrl()}/more/notifications/${notificationId}`)[language],
       (operator.postalAddress.length > 0 ? operator.postalAddress : [operator.name]).join('\n'),
       ...(unsubscribe ? [NOTIFICATION_TEXTS.unsubscribeAt(unsubscribe)[language]] : []),
     ];
