@@ -34,6 +34,8 @@ export const SCREENS: Screen[] = [
   { name: 'receipt', page: 'receipt', path: '/account/payments/:payment' },
   { name: 'connections', page: 'connections', path: '/account/connections' },
   { name: 'connection', page: 'connection', path: '/account/connections/:connection' },
+  { name: 'plan', page: 'plan', path: '/account/connections/:connection/plan' },
+  { name: 'usage-history', page: 'usage-history', path: '/account/connections/:connection/usage' },
   { name: 'services', page: 'services', path: '/account/services' },
   { name: 'service', page: 'service', path: '/account/services/:service' },
 

@@ -1,6 +1,7 @@
 import { AdminRefusal } from '../../server/cli/admin-client';
 import type { Order, OrderResult } from '../../src/shared/contract/orders';
 import type { Message, ReportUpdate, StaffReport } from '../../src/shared/contract/reports';
+import { confirmationOf } from '../../src/utils/orders';
 import type { BackOffice } from './back-office';
 import type { StandIn, StandInOptions } from './stand-in';
 
@@ -21,8 +22,8 @@ export interface Provisioning extends StandIn {
 }
 
 export function usualResult({ action, code }: Order): OrderResult {
-  if (action === 'deactivate') return { state: 'ended' };
-  return code === FAILING_SERVICE ? { state: 'failed', reason: FAILURE } : { state: 'active' };
+  const fails = action === 'activate' && code === FAILING_SERVICE;
+  return fails ? { state: 'failed', reason: FAILURE } : { state: confirmationOf(action) };
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import type { List } from '../../src/shared/contract/common';
 import type { Order, OrderResult } from '../../src/shared/contract/orders';
+import { confirmationOf } from '../../src/utils/orders';
 import { AdminClient } from './admin-client';
 import { printList } from './output';
 
@@ -17,7 +18,7 @@ export function ordersCommands(program: Command): void {
   orders
     .command('list')
     .description('list the latest orders')
-    .option('--state <state>', 'pending, active, ended or failed')
+    .option('--state <state>', 'pending, active, ended, done or failed')
     .option('--limit <number>', 'how many', '50')
     .option('--json', 'print JSON')
     .action(async ({ json, ...filter }: { state?: string; limit: string; json?: boolean }) => {
@@ -39,7 +40,7 @@ export function ordersCommands(program: Command): void {
     .description('record that an order was carried out')
     .action(async (id: string) => {
       const { action } = await AdminClient.fromEnvironment().get<Order>(pathOf(id));
-      await settle(id, { state: action === 'activate' ? 'active' : 'ended' });
+      await settle(id, { state: confirmationOf(action) });
     });
   orders
     .command('fail <id> <reason>')

@@ -4,6 +4,7 @@ import type { Job } from './plumbing/context';
 import { importsJobs } from './imports/imports.jobs';
 import { billsJobs } from './bills/bills.jobs';
 import { paymentsJobs } from './payments/payments.jobs';
+import { warnOfEndings } from './connections/endings';
 import { ordersJobs } from './orders/orders.jobs';
 import { usageJobs } from './usage/usage.jobs';
 import { tvJobs } from './tv/tv.jobs';
@@ -26,6 +27,7 @@ export const JOBS: readonly Job[] = [
   ...billsJobs,
   ...paymentsJobs,
   ...ordersJobs,
+  warnOfEndings,
   ...usageJobs,
   ...tvJobs,
   pruneTallies,

@@ -40,6 +40,8 @@ const RULES: Record<string, string> = {
     POST /v1/sessions/{id}/removal; GET /v1/notifications/{id}
     GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
     POST /v1/payments/{id}/checkout
+    GET /v1/connections/{id}; POST /v1/connections/{id}/orders
+    PUT /v1/connections/{id}/block; DELETE /v1/connections/{id}/block
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
     PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports
     GET /v1/reports/{id}; PUT /v1/reports/{id}/rating; POST /v1/reports/{id}/messages; POST /v1/reports/{id}/read

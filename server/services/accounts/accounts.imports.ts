@@ -9,7 +9,7 @@ import {
 import { alignHolders } from '../../storage/accounts/holders.queries';
 import { recountDiscussionsOf } from '../../storage/forum/discussions.queries';
 import { joinedName, languageNamed, plainPostcode } from '../../utils/personal-details';
-import { day, email, identifier, money, oneOf, refined, text } from '../imports/cells';
+import { boolean, day, email, identifier, money, oneOf, refined, text } from '../imports/cells';
 import { connectionKindField, customerField, numberField, usernameField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
 import { Invalid, RowProblem } from '../imports/problems';
@@ -157,7 +157,13 @@ const connections = tableKind({
       optional: true,
       aliases: ['contract end date', 'contract ends', 'minimum term end', 'vertragsende', 'laufzeitende'],
     },
+    discountEnd: { type: day, optional: true, aliases: ['discount ends', 'promotion end', 'rabattende'] },
+    blocked: { type: boolean, optional: true, aliases: ['sim blocked', 'sim gesperrt'] },
+    roaming: { type: boolean, optional: true, aliases: ['roaming allowed'] },
+    spendingCap: { type: money({ negative: false }), optional: true, aliases: ['cap', 'spending limit', 'kostenlimit'] },
   },
+  correctable: ['plan', 'monthly_price', 'blocked', 'roaming', 'spending_cap'],
+  shared: ['blocked', 'roaming', 'spending_cap'],
   notices: [
     { what: 'owner', columns: ['account_id'] },
     { what: 'plan', columns: ['plan', 'kind'] },

@@ -33,14 +33,14 @@ export const accessChanged: NotificationKind<About & { accountName: string; role
   };
 
 export const serviceWished: NotificationKind<
-  About & Record<'name' | 'service' | 'number' | 'serviceId', string>
+  About & Record<'name' | 'service' | 'number' | 'path', string>
 > = {
   name: 'service-wished',
   subject: 'requests',
   audience: 'owner',
   title: () => HOUSEHOLD_TEXTS.wishTitle,
   body: ({ name, service, number }) => HOUSEHOLD_TEXTS.wish(name, service, number),
-  path: ({ serviceId }) => `/account/services/${serviceId}`,
+  path: ({ path }) => path,
 };
 
 export const householdNotifications: NotificationKind[] = [personJoined, accessChanged, serviceWished];

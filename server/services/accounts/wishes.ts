@@ -16,7 +16,7 @@ const WISHES: Throttle = { name: 'service-wish', limit: 10, windowMs: DAY };
 export async function askOwnerFor(context: Context, caller: Caller, serviceId: string): Promise<void> {
   const { personId, accountId } = caller;
   const key = serviceKey(serviceId);
-  const service = await readService(context.db, caller, key);
+  const service = await readService(context.db, caller, key, ['add-on', 'one-off']);
   await spend(context, WISHES, personId);
   const { name } = found(await findPerson(context.db, personId));
   const today = dayOf(context.now().getTime(), context.operator.timeZone);
@@ -29,7 +29,7 @@ export async function askOwnerFor(context: Context, caller: Caller, serviceId: s
         name,
         service: service.name,
         number: displayLineNumber(service.number),
-        serviceId,
+        path: service.type === 'one-off' ? `/account/connections/${service.connectionId}` : `/account/services/${serviceId}`,
       },
     }),
   );

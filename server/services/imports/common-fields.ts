@@ -1,7 +1,8 @@
 import type { ConnectionKind } from '../../../src/shared/contract/common';
 import { LIMITS } from '../../../src/shared/limits';
 import { normaliseUsername } from '../../utils/username';
-import { identifier, lineNumber, oneOf, refined } from './cells';
+import { number, identifier, lineNumber, oneOf, refined } from './cells';
+import type { CellType } from './cells/cell-type';
 import type { StoredField } from './fields';
 
 // Fields that the files of several kinds share.
@@ -70,3 +71,16 @@ export const connectionKindField = {
   }),
   aliases: ['type', 'connection type', 'art', 'typ'],
 } as const satisfies StoredField;
+
+const UNLIMITED = /^(unlimited|unbegrenzt|flat(rate)?|∞|[-−]1)$/i;
+export const megabytes = number({ min: -1e12, max: 1e12, unit: 'MB' });
+const allowance: CellType<number | null> = {
+  ...megabytes,
+  parse: (cell, context) => (UNLIMITED.test(String(cell)) ? null : megabytes.parse(cell, context)),
+};
+
+export const allowanceField = {
+      type: allowance,
+      optional: true,
+      aliases: ['allowance', 'limit mb', 'quota mb', 'volumen mb'],
+    } as const;

@@ -1,4 +1,4 @@
-import type { OrderAction } from '../../../src/shared/contract/orders';
+import type { ServiceAction } from '../../../src/shared/contract/orders';
 import type { Service } from '../../../src/shared/contract/services';
 import { parseMinor, toDecimal } from '../../../src/utils/money';
 import { lockConnection } from '../../storage/connections/connections.queries';
@@ -24,7 +24,7 @@ const CONFLICTS = {
   'price-changed': SERVICE_TEXTS.priceChanged,
 };
 
-function conflict(code: keyof typeof CONFLICTS, extra?: Record<string, unknown>): Refusal {
+export function conflict(code: keyof typeof CONFLICTS, extra?: Record<string, unknown>): Refusal {
   return new Refusal('conflict', code, CONFLICTS[code], { extra });
 }
 
@@ -45,30 +45,32 @@ function needsOrder({ operator: { currency } }: Context, row: ServiceRow, reques
     throw conflict('not-active');
   }
   if (state !== 'pending') return true;
-  const underWay: OrderAction = (row.orderState === 'pending' && row.orderAction) || 'activate';
+  const underWay: ServiceAction = (row.orderState === 'pending' && row.orderAction) || 'activate';
   if (underWay !== request.action) throw conflict('order-in-progress');
   return false;
 }
 
-async function record(context: Context, trx: Db, row: ServiceRow, request: OrderRequest): Promise<void> {
+export type NewOrder = Omit<Parameters<typeof insertOrder>[1], 'currency' | 'placedAt' | 'remindAt'>;
+
+/** Stores an order with the event that tells the operator's systems. Its connection must be locked. */
+export async function recordOrder(context: Context, trx: Db, order: NewOrder, like?: Parameters<typeof countOrders>[1]): Promise<void> {
   const now = context.now();
+  if (like && (await countOrders(trx, like, after(now, -DAY))) >= MAX_DAILY_ORDERS_OF_A_SERVICE)
+    throw new Refusal('too-many', 'too-many-orders', SERVICE_TEXTS.tooManyOrders);
+  const id = await insertOrder(trx, { ...order, currency: context.operator.currency, placedAt: now, remindAt: nextReminder(now, 0) });
+  if (id === undefined) throw conflict('order-in-progress');
+  await emitEvent(context, trx, 'order.placed', toOrder(found(await findOrder(trx, id))));
+}
+
+async function record(context: Context, trx: Db, row: ServiceRow, request: OrderRequest): Promise<void> {
   const { connectionId, id: serviceId, number, code, name } = row;
   const { writeId, accountId, action } = request;
-  if (
-    (await countOrders(trx, [connectionId, serviceId], after(now, -DAY))) >= MAX_DAILY_ORDERS_OF_A_SERVICE
-  ) {
-    throw new Refusal('too-many', 'too-many-orders', SERVICE_TEXTS.tooManyOrders);
-  }
-  const id = await insertOrder(trx, {
+  const order = {
     ...{ writeId, accountId, connectionId, serviceId, action, number, code, name },
     monthlyPrice: priceOf(row),
     partMonth: action === 'activate' ? await partMonthOf(context, trx, accountId, row) : 0,
-    currency: context.operator.currency,
-    placedAt: now,
-    remindAt: nextReminder(now, 0),
-  });
-  if (id === undefined) throw conflict('order-in-progress');
-  await emitEvent(context, trx, 'order.placed', toOrder(found(await findOrder(trx, id))));
+  };
+  await recordOrder(context, trx, order, { connectionId, serviceId });
 }
 
 /** The order, its webhook and the mark of this write commit together, so a retry never makes a second. */

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { List } from '../../../src/shared/contract/common';
 import type { Order, OrderQuery, OrderResult } from '../../../src/shared/contract/orders';
 import { toDecimal } from '../../../src/utils/money';
-import { lockConnection } from '../../storage/connections/connections.queries';
+import { changeConnection, lockConnection, type ConnectionChange } from '../../storage/connections/connections.queries';
+import { confirmationOf } from '../../../src/utils/orders';
 import type { Db } from '../../storage/database';
 import {
   findOrder,
@@ -23,7 +24,6 @@ import { orderFailed, orderFinished } from './orders.notifications';
 
 const FIRST_REMINDER_MS = 2 * MINUTE;
 const REMINDER_BATCH = 100;
-const CONFIRMED_AS = { activate: 'active', deactivate: 'ended' } as const;
 
 export function toOrder(row: OrderRow): Order {
   const { action, state, username, number, code, name, currency, reminders } = row;
@@ -32,6 +32,7 @@ export function toOrder(row: OrderRow): Order {
     ...{ action, state, username, number, code, name, currency, reminders },
     monthlyPrice: toDecimal(row.monthlyPrice, currency),
     partMonth: toDecimal(row.partMonth, currency),
+    amount: row.amount === null ? undefined : toDecimal(row.amount, currency),
     placedAt: row.placedAt.toISOString(),
     settledAt: row.settledAt?.toISOString(),
     reason: row.reason ?? undefined,
@@ -62,6 +63,24 @@ function requirePending({ id, state }: OrderRow): void {
   throw new Refusal('conflict', 'order-settled', `Order ${id} is already settled as ${state}.`);
 }
 
+/** Makes our records say what the operator's systems have confirmed. A pack shows in the next usage figures. */
+async function carryOut(trx: Db, order: OrderRow, connectionId: number): Promise<void> {
+  const { action, accountId, serviceId, name, monthlyPrice, amount } = order;
+  const changes: Partial<Record<OrderRow['action'], ConnectionChange>> = {
+    block: { blocked: true },
+    unblock: { blocked: false },
+    'roaming-on': { roaming: true },
+    'roaming-off': { roaming: false },
+    'set-cap': { spendingCap: amount },
+    'change-plan': { plan: name, monthlyPrice },
+  };
+  const change = changes[action];
+  if (change) return changeConnection(trx, connectionId, change);
+  if (order.topic !== null || serviceId === null) return;
+  const held = action === 'activate' ? ({ state: 'active', monthlyPrice } as const) : ({ state: 'ended', monthlyPrice: null } as const);
+  await saveSubscription(trx, { connectionId, serviceId, accountId, ...held });
+}
+
 /** An order is settled once. The same result again changes nothing, even after later orders. */
 export function settleOrder(context: Context, id: number, { state, reason }: OrderResult): Promise<Order> {
   return context.db.transaction().execute(async (trx) => {
@@ -71,35 +90,20 @@ export function settleOrder(context: Context, id: number, { state, reason }: Ord
     const order = found(await lockOrder(trx, id));
     if (order.state === state) return toOrder(order);
     requirePending(order);
-    const confirmed = CONFIRMED_AS[order.action];
+    const confirmed = confirmationOf(order.action);
     if (state !== 'failed' && state !== confirmed) {
-      const text = `Order ${id} is to ${order.action} a service, so its result is ${confirmed} or failed.`;
+      const text = `Order ${id} is to ${order.action}${order.topic ? '' : ' a service'}, so its result is ${confirmed} or failed.`;
       throw new Refusal('invalid', 'wrong-result', text, { field: 'state' });
     }
     const outcome = { state, reason: (state === 'failed' && reason) || null, settledAt: context.now() };
     await updateOrder(trx, id, outcome);
-    if (state !== 'failed' && connection) {
-      const monthlyPrice = state === 'active' ? order.monthlyPrice : null;
-      await saveSubscription(trx, {
-        connectionId: connection.id,
-        serviceId: order.serviceId,
-        accountId,
-        state,
-        monthlyPrice,
-      });
-    }
     if (connection) {
-      const { action, name, number } = order;
+      if (state !== 'failed') await carryOut(trx, order, connection.id);
+      const { action, name, number, serviceId } = order;
       await notify(context, trx, state === 'failed' ? orderFailed : orderFinished, {
         to: { accountId, connectionId: connection.id },
         key: id,
-        data: {
-          serviceId: `${connection.id}-${order.serviceId}`,
-          action,
-          name,
-          number,
-          reason: outcome.reason,
-        },
+        data: { connectionId: connection.id, serviceId, action, name, number, reason: outcome.reason },
       });
     }
     return toOrder({ ...order, ...outcome });

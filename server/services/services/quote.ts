@@ -10,7 +10,7 @@ import {
 } from '../../../src/utils/service-price';
 import { selectLastBilledMonth } from '../../storage/bills/bills.queries';
 import type { Db } from '../../storage/database';
-import { hasEndedSince, selectEffectiveOrders } from '../../storage/orders/orders.queries';
+import { hasEndedSince, selectEffectiveOrders, type OrderRow } from '../../storage/orders/orders.queries';
 import type { ServiceRow } from '../../storage/services/services.queries';
 import type { Context } from '../plumbing/context';
 
@@ -18,7 +18,7 @@ import type { Context } from '../plumbing/context';
 const OLDEST_BILL_MONTHS = 3;
 const REGULAR: readonly ChargeKind[] = ['recurring', 'discount', 'tax'];
 
-function operatorDay(context: Context, instant: Date): string {
+export function operatorDay(context: Context, instant: Date): string {
   return dayOf(instant.getTime(), context.operator.timeZone);
 }
 
@@ -53,29 +53,37 @@ export async function partMonthOf(
   return wasEnded ? 0 : partMonthCharge(service.monthlyPrice, today);
 }
 
-/** What activating a service today would cost. */
-export async function quoteFor(context: Context, accountId: number, service: ServiceRow): Promise<Quote> {
+/** A change of plan counts as a service that costs the difference. */
+function changesBy(context: Context, { action, monthlyPrice, amount, partMonth, placedAt }: OrderRow): ServiceChange[] {
+  const change = { partMinor: partMonth, day: operatorDay(context, placedAt) };
+  if (action === 'change-plan') return [{ ...change, action: 'activate', monthlyMinor: monthlyPrice - (amount ?? 0) }];
+  return action === 'activate' || action === 'deactivate' ? [{ ...change, action, monthlyMinor: monthlyPrice }] : [];
+}
+
+/** Estimates the next bill if so much more a month were ordered today. It gives nothing without a recent bill. */
+export async function nextBillEstimator(
+  context: Context,
+  accountId: number,
+): Promise<(monthlyMinor: number, partMinor: number) => string | undefined> {
   const { currency, timeZone } = context.operator;
-  const today = operatorDay(context, context.now());
-  const oldest = addMonths(monthOf(today), -OLDEST_BILL_MONTHS);
-  const [last, orders, partMinor] = await Promise.all([
+  const day = operatorDay(context, context.now());
+  const oldest = addMonths(monthOf(day), -OLDEST_BILL_MONTHS);
+  const [last, orders] = await Promise.all([
     lastBilledMonth(context, accountId, oldest),
     selectEffectiveOrders(context.db, accountId, new Date(startOfDay(`${oldest}-01`, timeZone))),
-    partMonthOf(context, context.db, accountId, service),
   ]);
-  const changes: ServiceChange[] = [
-    ...orders.map(({ action, monthlyPrice, partMonth, placedAt }) => ({
-      action,
-      monthlyMinor: monthlyPrice,
-      partMinor: partMonth,
-      day: operatorDay(context, placedAt),
-    })),
-    { action: 'activate', monthlyMinor: service.monthlyPrice, partMinor, day: today },
-  ];
+  const changes = orders.flatMap((order) => changesBy(context, order));
+  return (monthlyMinor, partMinor) =>
+    last && toDecimal(estimateNextBill(last, [...changes, { action: 'activate', monthlyMinor, partMinor, day }], day), currency);
+}
+
+/** What activating a service today would cost. */
+export async function quoteFor(context: Context, accountId: number, service: ServiceRow): Promise<Quote> {
+  const [estimate, partMinor] = await Promise.all([nextBillEstimator(context, accountId), partMonthOf(context, context.db, accountId, service)]);
   return {
-    partMonth: toDecimal(partMinor, currency),
-    from: today,
+    partMonth: toDecimal(partMinor, context.operator.currency),
+    from: operatorDay(context, context.now()),
     until: chargedUntil(context),
-    nextBill: last && toDecimal(estimateNextBill(last, changes, today), currency),
+    nextBill: estimate(service.monthlyPrice, partMinor),
   };
 }

@@ -1,9 +1,9 @@
 import { subscriptionRules } from '../../storage/services/subscriptions-import';
 import { keepRecentResults } from '../../storage/services/subscriptions.queries';
-import type { SubscriptionState } from '../../storage/services/services.tables';
+import type { ServiceType, SubscriptionState } from '../../storage/services/services.tables';
 import { after, DAY } from '../../utils/durations';
 import { boolean, identifier, money, oneOf, refined, text } from '../imports/cells';
-import { connectionField, connectionKindField } from '../imports/common-fields';
+import { allowanceField, connectionField, connectionKindField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
 import { tableKind } from '../imports/table-kind';
 
@@ -29,6 +29,12 @@ const services = tableKind({
     name: { type: text(), aliases: ['service name', 'title', 'bezeichnung'] },
     description: { type: text(2000, { multiline: true }), aliases: ['details', 'beschreibung'] },
     monthlyPrice: priceField,
+    type: {
+      type: oneOf<ServiceType>({ 'add-on': ['option', 'zusatz'], plan: ['tariff', 'tarif'], 'one-off': ['pack', 'once', 'einmalig'] }),
+      default: 'add-on',
+      aliases: ['service type'],
+    },
+    allowanceMb: allowanceField,
     onSale: { type: boolean, default: 'yes' },
   },
   notices: [

@@ -61,8 +61,8 @@ export function toService({ operator: { currency } }: Context, row: ServiceRow):
   };
 }
 
-export async function readService(db: Db, scope: ConnectionScope, key: ServiceKey): Promise<ServiceRow> {
-  return found((await selectServices(db, scope, { only: key }))[0]);
+export async function readService(db: Db, scope: ConnectionScope, key: ServiceKey, types?: readonly ServiceRow['type'][]): Promise<ServiceRow> {
+  return found((await selectServices(db, scope, { only: key }, types))[0]);
 }
 
 export async function getService(context: Context, caller: Caller, id: string): Promise<ServiceDetail> {

@@ -1,20 +1,13 @@
 import { dayOf } from '../../../src/utils/dates';
+import { recordPeriods } from '../../storage/usage/periods.queries';
 import { linesWithin } from '../../storage/usage/usage-alerts.queries';
 import { keepNewerFigures, stampUnmeasured, usageRules } from '../../storage/usage/usage-import';
 import { SKIP_ERASED_LINE } from '../../storage/accounts/erasures.queries';
-import { day, instant, number } from '../imports/cells';
-import type { CellType } from '../imports/cells/cell-type';
-import { numberField } from '../imports/common-fields';
+import { day, instant } from '../imports/cells';
+import { allowanceField, megabytes, numberField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
 import { tableKind } from '../imports/table-kind';
 import { usageFull, usageHigh } from './usage.notifications';
-
-const UNLIMITED = /^(unlimited|unbegrenzt|flat(rate)?|∞)$/i;
-const megabytes = number({ min: -1e12, max: 1e12, unit: 'MB' });
-const allowance: CellType<number | null> = {
-  ...megabytes,
-  parse: (cell, context) => (UNLIMITED.test(String(cell)) ? null : megabytes.parse(cell, context)),
-};
 
 const usage = tableKind({
   ...usageRules,
@@ -26,11 +19,7 @@ const usage = tableKind({
   fields: {
     number: numberField,
     usedMb: { type: megabytes, aliases: ['used', 'usage mb', 'data used', 'verbrauch mb', 'verbraucht'] },
-    allowanceMb: {
-      type: allowance,
-      optional: true,
-      aliases: ['allowance', 'limit mb', 'quota mb', 'volumen mb'],
-    },
+    allowanceMb: allowanceField,
     resetDate: { type: day, aliases: ['reset', 'resets on', 'renewal date', 'stichtag'] },
     measuredAt: { type: instant(), optional: true, aliases: ['measured', 'as of', 'timestamp', 'stand'] },
   },
@@ -44,6 +33,9 @@ const usage = tableKind({
       causes: linesWithin(kind.band, today, [added, changed]),
     }));
   },
+  async afterChange(trx, numbers, { operator }, { isUndo }) {
+ if (operator.features.usageHistory) await recordPeriods(trx, numbers, operator.timeZone, isUndo);
+},
   async match(trx, { absent, staging, notes, context }) {
     // A row is one whole measurement, so nothing of the one before may stay.
     absent.clear();

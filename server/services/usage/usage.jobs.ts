@@ -1,3 +1,6 @@
+import { dayOf } from '../../../src/utils/dates';
+import { inLongTransaction } from '../../storage/transactions';
+import { deletePeriodsBefore } from '../../storage/usage/periods.queries';
 import { deleteOutdatedUsage } from '../../storage/usage/usage.queries';
 import { after, DAY, HOUR } from '../../utils/durations';
 import type { Job } from '../plumbing/context';
@@ -13,4 +16,10 @@ const pruneUsage: Job = {
   },
 };
 
-export const usageJobs: Job[] = [pruneUsage, { name: 'warn-of-pace', cron: '11 17 * * *', run: warnOfPace }];
+const prunePeriods: Job = {
+ name: 'prune-usage-periods',
+ cron: '43 3 * * 0',
+ run: ({ db, now }) => inLongTransaction(db, (trx) => deletePeriodsBefore(trx, dayOf(after(now(), -370 * DAY).getTime(), 'UTC'))),
+};
+
+export const usageJobs: Job[] = [pruneUsage, prunePeriods, { name: 'warn-of-pace', cron: '11 17 * * *', run: warnOfPace }];

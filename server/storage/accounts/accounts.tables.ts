@@ -76,5 +76,11 @@ export interface AccountsTables {
     city: string | null;
     monthlyPrice: number | null;
     contractEnd: string | null;
+    discountEnd: string | null;
+    /** These three are null until an import or an order has set them. */
+    blocked: boolean | null;
+    roaming: boolean | null;
+    spendingCap: number | null;
+    exported: Record<string, unknown> | null;
   };
 }

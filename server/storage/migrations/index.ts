@@ -23,6 +23,7 @@ import conversations from './021-conversations';
 import outages from './022-outages';
 import staff from './024-staff';
 import households from './026-households';
+import lines from './027-lines';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -51,4 +52,5 @@ export const MIGRATIONS: Record<string, string> = {
   '022-outages': outages,
   '024-staff': staff,
   '026-households': households,
+  '027-lines': lines,
 };

@@ -1,5 +1,5 @@
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
-import type { OrderState } from '../../../src/shared/contract/orders';
+import type { ChangeTopic, OrderState } from '../../../src/shared/contract/orders';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
 import type { ServiceKey } from '../services/services.queries';
@@ -40,14 +40,13 @@ export async function hasOrderFromWrite(db: Db, writeId: string): Promise<boolea
 
 export async function countOrders(
   db: Db,
-  [connectionId, serviceId]: ServiceKey,
+  of: { connectionId: number; serviceId: number } | { connectionId: number; topic: ChangeTopic },
   since: Date,
 ): Promise<number> {
   const { count } = await db
     .selectFrom('orders')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('connectionId', '=', connectionId)
-    .where('serviceId', '=', serviceId)
+    .where((eb) => eb.and(of))
     .where('placedAt', '>', since)
     .executeTakeFirstOrThrow();
   return count;
@@ -66,6 +65,13 @@ export async function hasEndedSince(
     .where('placedAt', '>=', since)
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** The holder's latest order on each topic of a connection. */
+export function selectLatestChanges(db: Db, accountId: number, connectionId: number): Promise<Selectable<Schema['orders']>[]> {
+  return db.selectFrom('orders').distinctOn('topic').selectAll()
+    .where((eb) => eb.and({ accountId, connectionId }))
+    .where('topic', 'is not', null).orderBy('topic').orderBy('id', 'desc').execute();
 }
 
 export async function updateOrder(db: Db, id: number, change: Updateable<Schema['orders']>): Promise<void> {

@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { OrderAction, OrderState } from '../../../src/shared/contract/orders';
+import type { ChangeTopic, OrderAction, OrderState } from '../../../src/shared/contract/orders';
 
 export interface OrdersTables {
   orders: {
@@ -7,7 +7,7 @@ export interface OrdersTables {
     writeId: string;
     accountId: number;
     connectionId: number | null;
-    serviceId: number;
+    serviceId: number | null;
     action: OrderAction;
     state: Generated<OrderState>;
     number: string;
@@ -16,6 +16,10 @@ export interface OrdersTables {
     monthlyPrice: number;
     partMonth: number;
     currency: string;
+    /** What a change to the connection itself is about. Only one on each can be pending. */
+    topic: ChangeTopic | null;
+    /** A pack's price, a spending cap, or the price of the plan that is replaced. */
+    amount: number | null;
     reason: string | null;
     placedAt: Date;
     settledAt: Date | null;

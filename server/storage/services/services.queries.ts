@@ -1,9 +1,9 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
-import type { OrderAction, OrderState } from '../../../src/shared/contract/orders';
+import type { ServiceAction, OrderState } from '../../../src/shared/contract/orders';
 import type { ConnectionScope } from '../connections/connections.queries';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
-import type { SubscriptionState } from './services.tables';
+import type { ServiceType, SubscriptionState } from './services.tables';
 
 export type ServiceKey = readonly [connectionId: number, serviceId: number];
 
@@ -15,7 +15,7 @@ export interface ServiceRow extends Selectable<Schema['services']> {
   agreedPrice: number | null;
   orderId: number | null;
   orderPrice: number | null;
-  orderAction: OrderAction | null;
+  orderAction: ServiceAction | null;
   orderState: OrderState | null;
   orderReason: string | null;
   orderPlacedAt: Date | null;
@@ -26,6 +26,7 @@ export function selectServices(
   db: Db,
   { accountId, onlyConnectionId }: ConnectionScope,
   which: { only: ServiceKey } | { after: ServiceKey; limit: number },
+  types: readonly ServiceType[] = ['add-on'],
 ): Promise<ServiceRow[]> {
   const query = db
     .selectFrom('connections as c')
@@ -42,6 +43,8 @@ export function selectServices(
         eb
           .selectFrom('orders')
           .select(['id', 'action', 'state', 'monthlyPrice', 'reason', 'placedAt'])
+          .where('orders.topic', 'is', null)
+          .$narrowType<{ action: ServiceAction }>()
           .whereRef('orders.connectionId', '=', 'c.id')
           .whereRef('orders.serviceId', '=', 's.id')
           .whereRef('orders.accountId', '=', 'c.accountId')
@@ -64,6 +67,7 @@ export function selectServices(
       'o.placedAt as orderPlacedAt',
     ])
     .where('c.accountId', '=', accountId)
+    .where('s.type', 'in', types)
     .$if(onlyConnectionId !== undefined, (all) => all.where('c.id', '=', onlyConnectionId ?? 0));
   if ('only' in which) {
     return query
@@ -79,6 +83,13 @@ export function selectServices(
     .orderBy('s.id')
     .limit(which.limit)
     .execute();
+}
+
+export type CatalogueRow = Selectable<Schema['services']>;
+
+/** The plans and packs for one kind of connection, cheapest first, also those no longer on sale. */
+export function selectPlansAndPacks(db: Db, kind: CatalogueRow['kind']): Promise<CatalogueRow[]> {
+  return db.selectFrom('services').selectAll().where('kind', '=', kind).where('type', '!=', 'add-on').orderBy('monthlyPrice').orderBy('id').execute();
 }
 
 export async function saveSubscription(

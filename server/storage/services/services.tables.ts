@@ -4,6 +4,8 @@ import type { ConnectionKind } from '../../../src/shared/contract/common';
 /** `pending` is an order that the operator took elsewhere, such as in a shop. */
 export type SubscriptionState = 'active' | 'pending' | 'ended';
 
+export type ServiceType = 'add-on' | 'plan' | 'one-off';
+
 export interface ServicesTables {
   services: {
     id: Generated<number>;
@@ -13,6 +15,9 @@ export interface ServicesTables {
     description: string;
     monthlyPrice: number;
     onSale: Generated<boolean>;
+    type: Generated<ServiceType>;
+    /** The data that a plan or a pack includes. Null is unlimited, or none. */
+    allowanceMb: number | null;
   };
   subscriptions: {
     connectionId: number;

@@ -12,7 +12,7 @@ import { AccountNote } from './account-note';
 import { AmountDueConsole } from './amount-due-console';
 import { BillRow } from './bills/bill-row';
 import { OverviewRest } from './overview-rest';
-import { DataLeft } from './services/data-left';
+import { DataLeft } from './connections/data-left';
 import { SignInInvitation } from './sign-in-invitation';
 
 const LATEST_SHOWN = 3;

@@ -97,8 +97,8 @@ export class ApiClient {
     return this.send('PATCH', path, body, options);
   }
 
-  delete<T = void>(path: string, options?: RequestOptions): Promise<T> {
-    return this.send('DELETE', path, undefined, options);
+  delete<T = void>(path: string, options?: RequestOptions & { body?: unknown }): Promise<T> {
+    return this.send('DELETE', path, options?.body, options);
   }
 
   private async send<T>(method: string, path: string, body: unknown, options?: RequestOptions): Promise<T> {

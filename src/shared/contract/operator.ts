@@ -25,6 +25,7 @@ function isTimeZone(timeZone: string): boolean {
 export const TimeZone = z.string().refine(isTimeZone, 'Expected a time zone such as Europe/Berlin');
 
 const on = z.boolean().default(true);
+const offByDefault = z.boolean().default(false);
 
 /** What the operator offers. A feature that is off has no tab, row, permission prompt or route. */
 const Features = z.strictObject({
@@ -38,6 +39,13 @@ const Features = z.strictObject({
   contests: on,
   news: on,
   mail: on,
+  // These order things of the operator's systems, or keep more data, so they are off until turned on.
+  simBlock: offByDefault,
+  dataPacks: offByDefault,
+  spendingCap: offByDefault,
+  roamingSwitch: offByDefault,
+  planChange: offByDefault,
+  usageHistory: offByDefault,
 });
 export type Feature = keyof z.infer<typeof Features>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ConnectionKind, Currency, Day, Decimal, Id, Instant, PageQuery } from './common';
-import { OrderAction } from './orders';
+import { ServiceAction } from './orders';
 import { DataUsage } from './usage';
 
 export const Connection = z.object({
@@ -28,7 +28,7 @@ export const Service = z.object({
   onSale: z.boolean().describe('False once only those who have it may keep it'),
   state: ServiceState,
   order: z
-    .object({ id: Id, action: OrderAction, placedAt: Instant })
+    .object({ id: Id, action: ServiceAction, placedAt: Instant })
     .optional()
     .describe('The order that is waiting, or that failed'),
   reason: z.string().optional().describe('Why that order failed'),

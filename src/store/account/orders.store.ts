@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { ServicesApi } from '../../services/api/services.api';
-import type { OrderAction } from '../../shared/contract/orders';
+import type { ServiceAction } from '../../shared/contract/orders';
 import type { Service, ServiceDetail } from '../../shared/contract/services';
 import { Poller } from '../cache/poller';
 import { ServicesStore } from './services.store';
@@ -20,7 +20,7 @@ export class OrdersStore {
   }
 
   /** Activates at the price that `service` holds, which must be the one that the customer saw. */
-  async order(action: OrderAction, service: Service): Promise<void> {
+  async order(action: ServiceAction, service: Service): Promise<void> {
     try {
       await this.show(await this.api[action](service));
       this.follow(service.id);

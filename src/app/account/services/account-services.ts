@@ -3,7 +3,8 @@ import { RouterLink } from '@angular/router';
 import { TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
 import { ServicesStore } from '../../../store/account/services.store';
-import { ConnectionRow } from './connection-row';
+import { ConnectionRow } from '../connections/connection-row';
+import { LostPhone } from '../connections/lost-phone';
 import { ServiceRow } from './service-row';
 
 const CONNECTIONS_SHOWN = 6;
@@ -12,7 +13,7 @@ const SERVICES_SHOWN = 6;
 /** The overview's connections and services. Longer lists have screens of their own. */
 @Component({
   selector: 'app-account-services',
-  imports: [ConnectionRow, ResourceView, RouterLink, ServiceRow, TextPipe],
+  imports: [ConnectionRow, LostPhone, ResourceView, RouterLink, ServiceRow, TextPipe],
   template: `
     @let lines = store.connections.value();
     <h2 class="section-label">{{ 'services.connections' | t }}</h2>
@@ -33,6 +34,7 @@ const SERVICES_SHOWN = 6;
           </a>
         }
       </div>
+      <app-lost-phone />
       <h2 class="section-label">{{ 'services.title' | t }}</h2>
       @if (services().length === 0) {
         <p class="footnote">{{ 'services.none' | t }}</p>

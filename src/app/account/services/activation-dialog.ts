@@ -1,10 +1,8 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import type { Quote, Service } from '../../../shared/contract/services';
 import type { Failure } from '../../../shared/failure';
 import { Banner } from '../../../shared/ui/banner';
-import { Dialog } from '../../../shared/ui/dialog';
-import { FailureBanner } from '../../../shared/ui/failure-banner';
+import { OrderSheet } from '../../../shared/ui/order-sheet';
 import { DayPipe, MoneyPipe, TextPipe } from '../../../shared/ui/pipes';
 
 export interface Offer {
@@ -17,14 +15,19 @@ export interface Offer {
 /** The price before the purchase. */
 @Component({
   selector: 'app-activation-dialog',
-  imports: [Banner, DayPipe, Dialog, FailureBanner, IonButton, MoneyPipe, TextPipe],
+  imports: [Banner, DayPipe, MoneyPipe, OrderSheet, TextPipe],
   template: `
     @let service = offer().service;
     @let quote = offer().quote;
     @let price = service.monthlyPrice | money: service.currency;
-    <app-dialog
+    <app-order-sheet
       [heading]="'services.confirm.title' | t: { name: service.name }"
-      (dismissed)="cancelled.emit()"
+      [charges]="[
+        { label: 'services.monthlyPrice', amount: price },
+        { label: 'services.confirm.partMonth', note: (quote.from | day: 'short') + ' – ' + (quote.until | day: 'short'), amount: (quote.partMonth | money: service.currency) },
+        { label: 'services.confirm.nextBill', note: ('services.confirm.estimate' | t), amount: quote.nextBill && (quote.nextBill | money: service.currency) }
+      ]"
+      [busy]="busy()" [failure]="failure()" (confirmed)="confirmed.emit()" (cancelled)="cancelled.emit()"
     >
       <p class="quiet">{{ 'services.confirm.line' | t: { number: number() } }}</p>
       @if (offer().formerPrice; as former) {
@@ -32,58 +35,7 @@ export interface Offer {
           {{ 'services.confirm.priceChanged' | t: { former: former | money: service.currency, price } }}
         </app-banner>
       }
-      <dl>
-        <div>
-          <dt>{{ 'services.monthlyPrice' | t }}</dt>
-          <dd class="figure">{{ price }}</dd>
-        </div>
-        <div>
-          <dt>
-            {{ 'services.confirm.partMonth' | t }}
-            <span class="row-sub">{{ quote.from | day: 'short' }} – {{ quote.until | day: 'short' }}</span>
-          </dt>
-          <dd class="figure">{{ quote.partMonth | money: service.currency }}</dd>
-        </div>
-        @if (quote.nextBill) {
-          <div>
-            <dt>
-              {{ 'services.confirm.nextBill' | t }}
-              <span class="row-sub">{{ 'services.confirm.estimate' | t }}</span>
-            </dt>
-            <dd class="figure">{{ quote.nextBill | money: service.currency }}</dd>
-          </div>
-        }
-      </dl>
-      <app-failure [of]="failure()" />
-      <div class="actions">
-        <ion-button fill="outline" (click)="cancelled.emit()">{{ 'shell.cancel' | t }}</ion-button>
-        <ion-button [attr.aria-busy]="busy()" (click)="confirm($event)">
-          {{ 'services.confirm.order' | t }}
-        </ion-button>
-      </div>
-    </app-dialog>
-  `,
-  styles: `
-    dl {
-      border-top: 1px solid var(--hairline);
-    }
-    dl > div {
-      display: flex;
-      flex-wrap: wrap;
-      align-items: baseline;
-      gap: 0 12px;
-      padding-block: 12px;
-      border-bottom: 1px solid var(--hairline);
-    }
-    /* Side by side, a phone is too narrow for the German words on the confirming button. */
-    .actions > * {
-      flex-basis: 12rem;
-    }
-    dt {
-      display: flex;
-      flex: 1 1 8rem;
-      flex-direction: column;
-    }
+    </app-order-sheet>
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
@@ -95,8 +47,4 @@ export class ActivationDialog {
   readonly confirmed = output();
   readonly cancelled = output();
 
-  /** The second half of a double tap must not accept a price that the first half only just brought up. */
-  protected confirm({ detail: clicks }: MouseEvent): void {
-    if (clicks <= 1) this.confirmed.emit();
-  }
 }

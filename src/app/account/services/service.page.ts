@@ -16,7 +16,7 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import packageX from 'lucide-static/icons/package-x.svg';
-import type { OrderAction } from '../../../shared/contract/orders';
+import type { ServiceAction } from '../../../shared/contract/orders';
 import type { Service } from '../../../shared/contract/services';
 import { problemCode } from '../../../shared/failure';
 import { action } from '../../../shared/action';
@@ -37,7 +37,7 @@ import { isOrderLate } from '../../../utils/orders';
 import { SessionStore } from '../../../store/shell/session.store';
 import { AskOwner } from '../ask-owner';
 import { ActivationDialog, type Offer } from './activation-dialog';
-import { ConnectionRow } from './connection-row';
+import { ConnectionRow } from '../connections/connection-row';
 import { ServiceLamp } from './service-lamp';
 
 @Component({
@@ -120,7 +120,7 @@ export class ServicePage {
     });
   }
 
-  private async order(kind: OrderAction, service: Service): Promise<void> {
+  private async order(kind: ServiceAction, service: Service): Promise<void> {
     await this.orders.order(kind, service);
     this.offer.set(undefined);
     // The button that had the focus is gone while the order is pending.

@@ -1,5 +1,6 @@
 import type { Routes } from '@angular/router';
 import { withTexts } from '../../../shared/i18n/with-texts';
+import { permitted } from '../../guards';
 
 const canActivate = [withTexts('services', 'usage')];
 
@@ -8,12 +9,22 @@ export const servicesRoutes: Routes = [
   {
     path: 'connections',
     canActivate,
-    loadComponent: async () => (await import('./connections.page')).ConnectionsPage,
+    loadComponent: async () => (await import('../connections/connections.page')).ConnectionsPage,
   },
   {
     path: 'connections/:id',
-    canActivate,
-    loadComponent: async () => (await import('./connection.page')).ConnectionPage,
+    canActivate: [...canActivate, withTexts('connection', 'household', 'settings')],
+    loadComponent: async () => (await import('../connections/connection.page')).ConnectionPage,
+  },
+  {
+    path: 'connections/:id/plan',
+    canActivate: [permitted('read-bills'), ...canActivate, withTexts('connection')],
+    loadComponent: async () => (await import('../connections/plan.page')).PlanPage,
+  },
+  {
+    path: 'connections/:id/usage',
+    canActivate: [...canActivate, withTexts('connection')],
+    loadComponent: async () => (await import('../connections/usage-history.page')).UsageHistoryPage,
   },
   {
     path: 'services',

@@ -11,7 +11,7 @@ import { Row, VirtualList } from '../../../shared/ui/virtual-list';
 import { ServicesStore } from '../../../store/account/services.store';
 import { SessionStore } from '../../../store/shell/session.store';
 import { UsageStore } from '../../../store/account/usage.store';
-import { ConnectionRow } from '../../account/services/connection-row';
+import { ConnectionRow } from '../../account/connections/connection-row';
 import { SignInGate } from '../../sign-in-gate';
 
 @Component({
