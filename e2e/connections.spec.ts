@@ -4,9 +4,17 @@ import { expect, expectAccessible, expectNothingCutOff, test } from './support/f
 import { button, dialog } from './support/screens';
 import { HOUSEHOLD } from './support/walk';
 
-test.beforeEach(({ demo }) => void Object.assign(demo.sandbox.provisioning, { delayMs: 0, decide: usualResult }));
+test.beforeEach(
+  ({ demo }) => void Object.assign(demo.sandbox.provisioning, { delayMs: 0, decide: usualResult }),
+);
 
-test('a lost phone is blocked in two taps, shown as pending until confirmed, and unblocked with the password', async ({ phone, page, demo, customer, shot }) => {
+test('a lost phone is blocked in two taps, shown as pending until confirmed, and unblocked with the password', async ({
+  phone,
+  page,
+  demo,
+  customer,
+  shot,
+}) => {
   demo.sandbox.provisioning.decide = () => undefined;
   await phone.launch('/account', { as: customer });
   await page.getByRole('button', { name: /Lost your phone/ }).click();
@@ -27,9 +35,17 @@ test('a lost phone is blocked in two taps, shown as pending until confirmed, and
   await expect(button(page, 'Block this SIM')).toBeVisible();
 });
 
-test('a pack, a cap, roaming and another plan are each confirmed first and followed', async ({ phone, page, demo, customer, shot }) => {
+test('a pack, a cap, roaming and another plan are each confirmed first and followed', async ({
+  phone,
+  page,
+  demo,
+  customer,
+  shot,
+}) => {
   const { id, number } = customer.connections[0];
-  await importRecords(demo.admin, 'connections', [{ username: customer.username, number, kind: 'mobile', plan: 'Mobile M' }]);
+  await importRecords(demo.admin, 'connections', [
+    { username: customer.username, number, kind: 'mobile', plan: 'Mobile M, 20 GB' },
+  ]);
   await phone.launch(`/account/connections/${id}`, { as: customer });
   await page.getByRole('button', { name: /1 GB pack/ }).click();
   await expect(dialog(page, 'Buy 1 GB pack?')).toContainText(/Added to your next bill.*€2.99/);
@@ -48,7 +64,9 @@ test('a pack, a cap, roaming and another plan are each confirmed first and follo
 
   await page.getByRole('link', { name: 'My plan' }).click();
   await page.getByRole('button', { name: /Mobile S/ }).click();
-  await expect(dialog(page, 'Change to Mobile S?')).toContainText(/€12.99.*Difference for the rest of this month.*-€/);
+  await expect(dialog(page, 'Change to Mobile S?')).toContainText(
+    /€12.99.*Difference for the rest of this month.*-€/,
+  );
   await shot('plan-change');
   await button(page, 'Confirm purchase').click();
   await expect(page.locator('app-plan-page .console')).toContainText(/Mobile S.*€12.99/);
@@ -60,11 +78,13 @@ test("the demo's household sees its usage by day and a cheaper plan", async ({ p
   await expect(page.getByRole('button', { name: /5 GB pack/ })).toBeVisible();
   await shot('connection');
   await page.getByRole('link', { name: 'Usage history' }).click();
-  await expect(page.getByRole('list', { name: 'MB by day' }).getByRole('listitem').last()).toContainText('960 MB');
+  await expect(page.getByRole('list', { name: 'MB by day' }).getByRole('listitem').last()).toContainText(
+    '960 MB',
+  );
   await shot('usage-history');
   await expectAccessible(page);
   await phone.pressBack();
   await page.getByRole('link', { name: 'My plan' }).click();
-  await expect(page.getByText(/last 3 months, Mobile M would have cost €\d+.\d\d less/)).toBeVisible();
+  await expect(page.getByText('last 3 months, Mobile M, 15 GB would have cost €18.00 less')).toBeVisible();
   await shot('plan');
 });

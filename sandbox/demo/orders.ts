@@ -58,8 +58,9 @@ const CATALOGUE: [code: string, kind: string, name: string, price: number, descr
 
 const PLANS_AND_PACKS = [
   ['PLAN-S', 'plan', 'Mobile S', 1299, 8000, '8 GB a month, with unlimited calls and texts.'],
-  ['PLAN-M', 'plan', 'Mobile M', 1899, 15_000, '15 GB a month, with unlimited calls and texts.'],
-  ['PLAN-XL', 'plan', 'Mobile XL', 3999, undefined, 'Unlimited data, calls and texts.'],
+  ['PLAN-M15', 'plan', 'Mobile M, 15 GB', 1899, 15_000, '15 GB a month, with unlimited calls and texts.'],
+  ['PLAN-M20', 'plan', 'Mobile M, 20 GB', 2499, 20_000, '20 GB a month, with unlimited calls and texts.'],
+  ['PLAN-XL', 'plan', 'Mobile Unlimited', 3499, undefined, 'Unlimited data, calls and texts.'],
   ['PACK-1GB', 'one-off', '1 GB pack', 299, 1000, 'Lasts until your data is renewed.'],
   ['PACK-5GB', 'one-off', '5 GB pack', 799, 5000, 'Lasts until your data is renewed.'],
 ] as const;
@@ -74,9 +75,21 @@ export const seedOrders: Seed = async ({ admin, operator }) => {
     return { code, kind, name, description, monthlyPrice: toDecimal(price, operator.currency) };
   });
   await importRecords(admin, 'services', services);
-  await importRecords(admin, 'services', PLANS_AND_PACKS.map(([code, type, name, price, allowanceMb, description]) => {
-    return { code, kind: 'mobile', type, name, description, allowanceMb, monthlyPrice: toDecimal(price, operator.currency) };
-  }));
+  await importRecords(
+    admin,
+    'services',
+    PLANS_AND_PACKS.map(([code, type, name, price, allowanceMb, description]) => {
+      return {
+        code,
+        kind: 'mobile',
+        type,
+        name,
+        description,
+        allowanceMb,
+        monthlyPrice: toDecimal(price, operator.currency),
+      };
+    }),
+  );
   // Once someone has ordered, a restart must not bring back what they ended.
   const { items } = await admin.get<List<Order>>('/orders?limit=1');
   if (items.length === 0) await importRecords(admin, 'subscriptions', SUBSCRIPTIONS);

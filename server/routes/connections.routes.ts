@@ -25,28 +25,55 @@ export const connectionsRoutes: Routes = (api, context) => {
 
   const detail = { params: IdParams, response: { 200: ConnectionDetail } };
 
-  api.get('/v1/connections/:id', {
+  api.get(
+    '/v1/connections/:id',
+    {
       config: { access: 'customer' },
       schema: { summary: "Show a connection's settings, history and offers", ...detail },
     },
     (request) => readConnection(context, callerOf(request), rowId(request.params.id)),
   );
 
-  api.post('/v1/connections/:id/orders', {
+  api.post(
+    '/v1/connections/:id/orders',
+    {
       config: { access: 'order', replay: false },
-      schema: { summary: 'Order a pack, another plan, a spending cap or roaming', body: NewChange, ...detail },
+      schema: {
+        summary: 'Order a pack, another plan, a spending cap or roaming',
+        body: NewChange,
+        ...detail,
+      },
     },
-    (request) => orderChange(context, callerOf(request), rowId(request.params.id), request.body, writeIdOf(request)),
+    (request) =>
+      orderChange(context, callerOf(request), rowId(request.params.id), request.body, writeIdOf(request)),
   );
 
   // A lost phone is blocked by whoever uses the line, whatever the state of the account.
   const config = { access: 'customer', replay: false } as const;
 
-  api.put('/v1/connections/:id/block', { config, schema: { summary: 'Order that a lost SIM be blocked', ...detail } },
-    (request) => orderChange(context, callerOf(request), rowId(request.params.id), { action: 'block' }, writeIdOf(request)),
+  api.put(
+    '/v1/connections/:id/block',
+    { config, schema: { summary: 'Order that a lost SIM be blocked', ...detail } },
+    (request) =>
+      orderChange(
+        context,
+        callerOf(request),
+        rowId(request.params.id),
+        { action: 'block' },
+        writeIdOf(request),
+      ),
   );
 
-  api.delete('/v1/connections/:id/block', { config, schema: { summary: 'Order that a SIM be unblocked', body: Unblocking, ...detail } },
-    (request) => orderChange(context, callerOf(request), rowId(request.params.id), { action: 'unblock', ...request.body }, writeIdOf(request)),
+  api.delete(
+    '/v1/connections/:id/block',
+    { config, schema: { summary: 'Order that a SIM be unblocked', body: Unblocking, ...detail } },
+    (request) =>
+      orderChange(
+        context,
+        callerOf(request),
+        rowId(request.params.id),
+        { action: 'unblock', ...request.body },
+        writeIdOf(request),
+      ),
   );
 };

@@ -14,7 +14,13 @@ const PACKS = [
 
 test.each([
   ['a cheaper plan for a light user', M, [3000, 4000, 5000], PACKS, { plan: S, saving: 3000 }],
-  ['a cheaper plan, counting the packs that it needed', M, [3000, 5500, 9000], PACKS, { plan: S, saving: 1700 }],
+  [
+    'a cheaper plan, counting the packs that it needed',
+    M,
+    [3000, 5500, 9000],
+    PACKS,
+    { plan: S, saving: 1700 },
+  ],
   ['a larger plan where packs cost more', M, [40_000, 40_000], PACKS, { plan: L, saving: 4200 }],
   ['staying', M, [15_000, 18_000], PACKS, { plan: undefined, saving: 0 }],
   ['no plan that would have run out', M, [3000, 5001], [], { plan: undefined, saving: 0 }],
@@ -26,10 +32,14 @@ test.each([
 
 test('after following the advice, the advice is to stay', () => {
   fc.assert(
-    fc.property(fc.array(fc.nat(60_000), { minLength: 2, maxLength: 6 }), fc.constantFrom(S, M, L), (used, present) => {
-      const next = advisePlan(present, used, [S, M, L], PACKS)!.plan ?? present;
-      expect(advisePlan(next, used, [S, M, L], PACKS)).toEqual({ plan: undefined, saving: 0 });
-    }),
+    fc.property(
+      fc.array(fc.nat(60_000), { minLength: 2, maxLength: 6 }),
+      fc.constantFrom(S, M, L),
+      (used, present) => {
+        const next = advisePlan(present, used, [S, M, L], PACKS)!.plan ?? present;
+        expect(advisePlan(next, used, [S, M, L], PACKS)).toEqual({ plan: undefined, saving: 0 });
+      },
+    ),
     { seed: 21 },
   );
 });

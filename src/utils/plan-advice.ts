@@ -17,11 +17,17 @@ const LEAST_PERIODS = 2;
 /** The cheapest way to cover an overrun with one kind of pack. Infinity if no pack can. */
 function packCost(overMb: number, packs: readonly Priced[]): number {
   if (overMb <= 0) return 0;
-  const costs = packs.flatMap(({ price, allowanceMb }) => (allowanceMb ? Math.ceil(overMb / allowanceMb) * price : []));
+  const costs = packs.flatMap(({ price, allowanceMb }) =>
+    allowanceMb ? Math.ceil(overMb / allowanceMb) * price : [],
+  );
   return Math.min(...costs);
 }
 
-function costOf({ price, allowanceMb = Infinity }: Priced, usedMb: readonly number[], packs: readonly Priced[]): number {
+function costOf(
+  { price, allowanceMb = Infinity }: Priced,
+  usedMb: readonly number[],
+  packs: readonly Priced[],
+): number {
   return usedMb.reduce((sum, used) => sum + price + packCost(used - allowanceMb, packs), 0);
 }
 

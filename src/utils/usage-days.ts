@@ -4,7 +4,10 @@ import { addDays } from './dates';
 export const PERIOD_DAYS = 32;
 
 /** What was used on each measured day. Days without a measurement count towards the next that has one. */
-export function usageByDay(resetDate: string, counters: readonly (number | null)[]): { day: string; usedMb: number }[] {
+export function usageByDay(
+  resetDate: string,
+  counters: readonly (number | null)[],
+): { day: string; usedMb: number }[] {
   let before = 0;
   return counters.flatMap((counter, index) => {
     if (counter === null) return [];

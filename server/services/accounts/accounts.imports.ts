@@ -160,7 +160,11 @@ const connections = tableKind({
     discountEnd: { type: day, optional: true, aliases: ['discount ends', 'promotion end', 'rabattende'] },
     blocked: { type: boolean, optional: true, aliases: ['sim blocked', 'sim gesperrt'] },
     roaming: { type: boolean, optional: true, aliases: ['roaming allowed'] },
-    spendingCap: { type: money({ negative: false }), optional: true, aliases: ['cap', 'spending limit', 'kostenlimit'] },
+    spendingCap: {
+      type: money({ negative: false }),
+      optional: true,
+      aliases: ['cap', 'spending limit', 'kostenlimit'],
+    },
   },
   correctable: ['plan', 'monthly_price', 'blocked', 'roaming', 'spending_cap'],
   shared: ['blocked', 'roaming', 'spending_cap'],

@@ -32,15 +32,14 @@ export const accessChanged: NotificationKind<About & { accountName: string; role
     path: () => '/accounts',
   };
 
-export const serviceWished: NotificationKind<
-  About & Record<'name' | 'service' | 'number' | 'path', string>
-> = {
-  name: 'service-wished',
-  subject: 'requests',
-  audience: 'owner',
-  title: () => HOUSEHOLD_TEXTS.wishTitle,
-  body: ({ name, service, number }) => HOUSEHOLD_TEXTS.wish(name, service, number),
-  path: ({ path }) => path,
-};
+export const serviceWished: NotificationKind<About & Record<'name' | 'service' | 'number' | 'path', string>> =
+  {
+    name: 'service-wished',
+    subject: 'requests',
+    audience: 'owner',
+    title: () => HOUSEHOLD_TEXTS.wishTitle,
+    body: ({ name, service, number }) => HOUSEHOLD_TEXTS.wish(name, service, number),
+    path: ({ path }) => path,
+  };
 
 export const householdNotifications: NotificationKind[] = [personJoined, accessChanged, serviceWished];

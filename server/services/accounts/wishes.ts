@@ -29,7 +29,10 @@ export async function askOwnerFor(context: Context, caller: Caller, serviceId: s
         name,
         service: service.name,
         number: displayLineNumber(service.number),
-        path: service.type === 'one-off' ? `/account/connections/${service.connectionId}` : `/account/services/${serviceId}`,
+        path:
+          service.type === 'one-off'
+            ? `/account/connections/${service.connectionId}`
+            : `/account/services/${serviceId}`,
       },
     }),
   );

@@ -32,7 +32,8 @@ const RULES: Record<ChangeAction, { topic: ChangeTopic; feature: Feature; mobile
 
 function capOf({ operator: { currency } }: Context, amount: string | null): number | null {
   const minor = amount === null ? null : parseMinor(amount, currency);
-  if (minor === null || (minor !== undefined && minor >= 0 && minor <= toMinor(MAX_CAP, currency))) return minor;
+  if (minor === null || (minor !== undefined && minor >= 0 && minor <= toMinor(MAX_CAP, currency)))
+    return minor;
   throw new Refusal('invalid', 'bad-cap', ORDER_TEXTS.badCap, { field: 'amount' });
 }
 
@@ -47,7 +48,10 @@ async function termsOf(context: Context, trx: Db, connection: ConnectionRow, cha
   if (!item) throw conflict('not-on-sale');
   const { id: serviceId, code, name, monthlyPrice } = item;
   const shownPart = change.action === 'change-plan' ? change.partMonth : undefined;
-  if (parseMinor(change.price, currency) !== monthlyPrice || (shownPart && parseMinor(shownPart, currency) !== plan?.partMonth))
+  if (
+    parseMinor(change.price, currency) !== monthlyPrice ||
+    (shownPart && parseMinor(shownPart, currency) !== plan?.partMonth)
+  )
     throw conflict('price-changed', { price: toDecimal(monthlyPrice, currency) });
   return plan
     ? { serviceId, code, name, monthlyPrice, partMonth: plan.partMonth, amount: price }
@@ -55,7 +59,11 @@ async function termsOf(context: Context, trx: Db, connection: ConnectionRow, cha
 }
 
 /** Only what is known to be so needs no order. */
-function isSoAlready({ blocked, roaming, spendingCap }: ConnectionRow, action: ChangeAction, { amount }: Terms): boolean {
+function isSoAlready(
+  { blocked, roaming, spendingCap }: ConnectionRow,
+  action: ChangeAction,
+  { amount }: Terms,
+): boolean {
   const states: Partial<Record<ChangeAction, boolean>> = {
     block: blocked === true,
     unblock: blocked === false,
@@ -67,7 +75,13 @@ function isSoAlready({ blocked, roaming, spendingCap }: ConnectionRow, action: C
 }
 
 /** Orders a change to the connection itself. Asking for what is pending, or is so already, orders nothing. */
-export async function orderChange(context: Context, caller: Caller, id: number, change: Change, writeId: string): Promise<ConnectionDetail> {
+export async function orderChange(
+  context: Context,
+  caller: Caller,
+  id: number,
+  change: Change,
+  writeId: string,
+): Promise<ConnectionDetail> {
   const { accountId } = caller;
   const { action } = change;
   const { topic, feature, mobileOnly } = RULES[action];
@@ -81,13 +95,23 @@ export async function orderChange(context: Context, caller: Caller, id: number, 
     if (mobileOnly && connection.kind !== 'mobile') throw conflict('not-on-sale');
     if (await hasOrderFromWrite(trx, writeId)) return;
     const terms = await termsOf(context, trx, connection, change);
-    const pending = (await selectLatestChanges(trx, accountId, id)).find((order) => order.topic === topic && order.state === 'pending');
+    const pending = (await selectLatestChanges(trx, accountId, id)).find(
+      (order) => order.topic === topic && order.state === 'pending',
+    );
     if (pending) {
       if (pending.action === action && pending.code === terms.code && pending.amount === terms.amount) return;
       throw conflict('order-in-progress');
     }
     if (isSoAlready(connection, action, terms)) return;
-    const order = { ...terms, writeId, accountId, connectionId: id, number: connection.number, action, topic };
+    const order = {
+      ...terms,
+      writeId,
+      accountId,
+      connectionId: id,
+      number: connection.number,
+      action,
+      topic,
+    };
     // No limit may stand between a customer and blocking a lost phone.
     await recordOrder(context, trx, order, action === 'block' ? undefined : { connectionId: id, topic });
   });

@@ -23,18 +23,34 @@ function priced(row: CatalogueRow): Priced & { code: string } {
   return { code: row.code, price: row.monthlyPrice, allowanceMb: row.allowanceMb ?? undefined };
 }
 
-function adviceOf(context: Context, offers: Offers, periods: readonly PeriodRow[]): ConnectionDetail['advice'] {
+function adviceOf(
+  context: Context,
+  offers: Offers,
+  periods: readonly PeriodRow[],
+): ConnectionDetail['advice'] {
   const today = operatorDay(context, context.now());
   const whole = periods.filter(({ resetDate }) => resetDate <= today).slice(0, PERIODS_ADVISED_ON);
   if (offers.price === undefined || offers.plans.length === 0) return undefined;
   // The network's allowance may include packs, so the catalogue's goes first.
-  const present = { price: offers.price, allowanceMb: (offers.present ?? periods[0])?.allowanceMb ?? undefined };
+  const present = {
+    price: offers.price,
+    allowanceMb: (offers.present ?? periods[0])?.allowanceMb ?? undefined,
+  };
   const used = whole.map(({ usedMb }) => usedMb);
   const advice = advisePlan(present, used, offers.plans.map(priced), offers.packs.map(priced));
-  return advice && { periods: used.length, code: advice.plan?.code, saving: toDecimal(advice.saving, context.operator.currency) };
+  return (
+    advice && {
+      periods: used.length,
+      code: advice.plan?.code,
+      saving: toDecimal(advice.saving, context.operator.currency),
+    }
+  );
 }
 
-async function ordersOn(context: Context, { accountId, id }: ConnectionRow): Promise<ConnectionDetail['orders']> {
+async function ordersOn(
+  context: Context,
+  { accountId, id }: ConnectionRow,
+): Promise<ConnectionDetail['orders']> {
   const since = after(context.now(), -RESULT_SHOWN_MS);
   const latest = await selectLatestChanges(context.db, accountId, id);
   return Object.fromEntries(
@@ -42,16 +58,29 @@ async function ordersOn(context: Context, { accountId, id }: ConnectionRow): Pro
       .filter(({ settledAt }) => settledAt === null || settledAt > since)
       .map(({ topic, id: orderId, action, state, name, placedAt, reason }) => [
         String(topic),
-        { id: String(orderId), action, state, name, placedAt: placedAt.toISOString(), reason: reason ?? undefined } as ChangeOrder,
+        {
+          id: String(orderId),
+          action,
+          state,
+          name,
+          placedAt: placedAt.toISOString(),
+          reason: reason ?? undefined,
+        } as ChangeOrder,
       ]),
   );
 }
 
 /** A connection's settings and history, and what can be ordered for it. Prices of the plan are for those who see bills. */
-export async function readConnection(context: Context, caller: Caller, id: number): Promise<ConnectionDetail> {
+export async function readConnection(
+  context: Context,
+  caller: Caller,
+  id: number,
+): Promise<ConnectionDetail> {
   const { db, operator } = context;
   const { accountId } = caller;
-  const [row] = seesConnection(caller, id) ? await selectConnections(db, { accountId, onlyConnectionId: id }, 0, 1) : [];
+  const [row] = seesConnection(caller, id)
+    ? await selectConnections(db, { accountId, onlyConnectionId: id }, 0, 1)
+    : [];
   const connection = found(row);
   const [offers, orders, periods] = await Promise.all([
     offersFor(context, db, connection),
@@ -59,8 +88,18 @@ export async function readConnection(context: Context, caller: Caller, id: numbe
     operator.features.usageHistory ? selectPeriods(db, accountId, id, PERIODS_SHOWN) : [],
   ]);
   const money = (minor: number): string => toDecimal(minor, operator.currency);
-  const offerOf = ({ id: itemId, code, name, description, monthlyPrice }: CatalogueRow): ConnectionDetail['packs'][number] => ({
-    serviceId: `${id}-${itemId}`, code, name, description, price: money(monthlyPrice),
+  const offerOf = ({
+    id: itemId,
+    code,
+    name,
+    description,
+    monthlyPrice,
+  }: CatalogueRow): ConnectionDetail['packs'][number] => ({
+    serviceId: `${id}-${itemId}`,
+    code,
+    name,
+    description,
+    price: money(monthlyPrice),
   });
   const detail = {
     id: String(id),
@@ -81,7 +120,11 @@ export async function readConnection(context: Context, caller: Caller, id: numbe
     monthlyPrice: offers.price === undefined ? undefined : money(offers.price),
     contractEnd: connection.contractEnd ?? undefined,
     discountEnd: connection.discountEnd ?? undefined,
-    plans: offers.plans.map((plan) => ({ ...offerOf(plan), partMonth: money(plan.partMonth), nextBill: estimate?.(plan.difference, plan.partMonth) })),
+    plans: offers.plans.map((plan) => ({
+      ...offerOf(plan),
+      partMonth: money(plan.partMonth),
+      nextBill: estimate?.(plan.difference, plan.partMonth),
+    })),
     advice: adviceOf(context, offers, periods),
   };
 }

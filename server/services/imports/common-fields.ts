@@ -80,7 +80,7 @@ const allowance: CellType<number | null> = {
 };
 
 export const allowanceField = {
-      type: allowance,
-      optional: true,
-      aliases: ['allowance', 'limit mb', 'quota mb', 'volumen mb'],
-    } as const;
+  type: allowance,
+  optional: true,
+  aliases: ['allowance', 'limit mb', 'quota mb', 'volumen mb'],
+} as const;

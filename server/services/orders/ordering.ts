@@ -53,11 +53,21 @@ function needsOrder({ operator: { currency } }: Context, row: ServiceRow, reques
 export type NewOrder = Omit<Parameters<typeof insertOrder>[1], 'currency' | 'placedAt' | 'remindAt'>;
 
 /** Stores an order with the event that tells the operator's systems. Its connection must be locked. */
-export async function recordOrder(context: Context, trx: Db, order: NewOrder, like?: Parameters<typeof countOrders>[1]): Promise<void> {
+export async function recordOrder(
+  context: Context,
+  trx: Db,
+  order: NewOrder,
+  like?: Parameters<typeof countOrders>[1],
+): Promise<void> {
   const now = context.now();
   if (like && (await countOrders(trx, like, after(now, -DAY))) >= MAX_DAILY_ORDERS_OF_A_SERVICE)
     throw new Refusal('too-many', 'too-many-orders', SERVICE_TEXTS.tooManyOrders);
-  const id = await insertOrder(trx, { ...order, currency: context.operator.currency, placedAt: now, remindAt: nextReminder(now, 0) });
+  const id = await insertOrder(trx, {
+    ...order,
+    currency: context.operator.currency,
+    placedAt: now,
+    remindAt: nextReminder(now, 0),
+  });
   if (id === undefined) throw conflict('order-in-progress');
   await emitEvent(context, trx, 'order.placed', toOrder(found(await findOrder(trx, id))));
 }

@@ -13,7 +13,8 @@ interface SettledOrder {
 }
 
 function path({ action, connectionId, serviceId }: SettledOrder): string {
-  if (action === 'activate' || action === 'deactivate') return `/account/services/${connectionId}-${String(serviceId)}`;
+  if (action === 'activate' || action === 'deactivate')
+    return `/account/services/${connectionId}-${String(serviceId)}`;
   return `/account/connections/${connectionId}${action === 'change-plan' ? '/plan' : ''}`;
 }
 
@@ -38,17 +39,25 @@ export const orderFailed: NotificationKind<SettledOrder> = {
   path,
 };
 
-function endingKind(what: 'contract' | 'discount'): NotificationKind<{ connectionId: number; number: string; day: string }> {
+function endingKind(
+  what: 'contract' | 'discount',
+): NotificationKind<{ connectionId: number; number: string; day: string }> {
   return {
     name: `${what}-ending`,
     subject: 'bills',
     audience: 'billing',
     title: () => ORDER_TEXTS[`${what}Title`],
-    body: ({ number, day }, formats) => ORDER_TEXTS[`${what}Body`](displayLineNumber(number), formats.day(day)),
+    body: ({ number, day }, formats) =>
+      ORDER_TEXTS[`${what}Body`](displayLineNumber(number), formats.day(day)),
     path: ({ connectionId }) => `/account/connections/${connectionId}/plan`,
   };
 }
 
 export const [contractEnding, discountEnding] = [endingKind('contract'), endingKind('discount')];
 
-export const ordersNotifications: NotificationKind[] = [orderFinished, orderFailed, contractEnding, discountEnding];
+export const ordersNotifications: NotificationKind[] = [
+  orderFinished,
+  orderFailed,
+  contractEnding,
+  discountEnding,
+];

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import type { List } from '../../../src/shared/contract/common';
 import type { Order, OrderQuery, OrderResult } from '../../../src/shared/contract/orders';
 import { toDecimal } from '../../../src/utils/money';
-import { changeConnection, lockConnection, type ConnectionChange } from '../../storage/connections/connections.queries';
+import {
+  changeConnection,
+  lockConnection,
+  type ConnectionChange,
+} from '../../storage/connections/connections.queries';
 import { confirmationOf } from '../../../src/utils/orders';
 import type { Db } from '../../storage/database';
 import {
@@ -77,7 +81,10 @@ async function carryOut(trx: Db, order: OrderRow, connectionId: number): Promise
   const change = changes[action];
   if (change) return changeConnection(trx, connectionId, change);
   if (order.topic !== null || serviceId === null) return;
-  const held = action === 'activate' ? ({ state: 'active', monthlyPrice } as const) : ({ state: 'ended', monthlyPrice: null } as const);
+  const held =
+    action === 'activate'
+      ? ({ state: 'active', monthlyPrice } as const)
+      : ({ state: 'ended', monthlyPrice: null } as const);
   await saveSubscription(trx, { connectionId, serviceId, accountId, ...held });
 }
 

@@ -54,10 +54,16 @@ export async function partMonthOf(
 }
 
 /** A change of plan counts as a service that costs the difference. */
-function changesBy(context: Context, { action, monthlyPrice, amount, partMonth, placedAt }: OrderRow): ServiceChange[] {
+function changesBy(
+  context: Context,
+  { action, monthlyPrice, amount, partMonth, placedAt }: OrderRow,
+): ServiceChange[] {
   const change = { partMinor: partMonth, day: operatorDay(context, placedAt) };
-  if (action === 'change-plan') return [{ ...change, action: 'activate', monthlyMinor: monthlyPrice - (amount ?? 0) }];
-  return action === 'activate' || action === 'deactivate' ? [{ ...change, action, monthlyMinor: monthlyPrice }] : [];
+  if (action === 'change-plan')
+    return [{ ...change, action: 'activate', monthlyMinor: monthlyPrice - (amount ?? 0) }];
+  return action === 'activate' || action === 'deactivate'
+    ? [{ ...change, action, monthlyMinor: monthlyPrice }]
+    : [];
 }
 
 /** Estimates the next bill if so much more a month were ordered today. It gives nothing without a recent bill. */
@@ -74,12 +80,19 @@ export async function nextBillEstimator(
   ]);
   const changes = orders.flatMap((order) => changesBy(context, order));
   return (monthlyMinor, partMinor) =>
-    last && toDecimal(estimateNextBill(last, [...changes, { action: 'activate', monthlyMinor, partMinor, day }], day), currency);
+    last &&
+    toDecimal(
+      estimateNextBill(last, [...changes, { action: 'activate', monthlyMinor, partMinor, day }], day),
+      currency,
+    );
 }
 
 /** What activating a service today would cost. */
 export async function quoteFor(context: Context, accountId: number, service: ServiceRow): Promise<Quote> {
-  const [estimate, partMinor] = await Promise.all([nextBillEstimator(context, accountId), partMonthOf(context, context.db, accountId, service)]);
+  const [estimate, partMinor] = await Promise.all([
+    nextBillEstimator(context, accountId),
+    partMonthOf(context, context.db, accountId, service),
+  ]);
   return {
     partMonth: toDecimal(partMinor, context.operator.currency),
     from: operatorDay(context, context.now()),

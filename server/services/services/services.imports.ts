@@ -30,7 +30,11 @@ const services = tableKind({
     description: { type: text(2000, { multiline: true }), aliases: ['details', 'beschreibung'] },
     monthlyPrice: priceField,
     type: {
-      type: oneOf<ServiceType>({ 'add-on': ['option', 'zusatz'], plan: ['tariff', 'tarif'], 'one-off': ['pack', 'once', 'einmalig'] }),
+      type: oneOf<ServiceType>({
+        'add-on': ['option', 'zusatz'],
+        plan: ['tariff', 'tarif'],
+        'one-off': ['pack', 'once', 'einmalig'],
+      }),
       default: 'add-on',
       aliases: ['service type'],
     },

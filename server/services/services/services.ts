@@ -61,7 +61,12 @@ export function toService({ operator: { currency } }: Context, row: ServiceRow):
   };
 }
 
-export async function readService(db: Db, scope: ConnectionScope, key: ServiceKey, types?: readonly ServiceRow['type'][]): Promise<ServiceRow> {
+export async function readService(
+  db: Db,
+  scope: ConnectionScope,
+  key: ServiceKey,
+  types?: readonly ServiceRow['type'][],
+): Promise<ServiceRow> {
   return found((await selectServices(db, scope, { only: key }, types))[0]);
 }
 

@@ -34,8 +34,8 @@ const usage = tableKind({
     }));
   },
   async afterChange(trx, numbers, { operator }, { isUndo }) {
- if (operator.features.usageHistory) await recordPeriods(trx, numbers, operator.timeZone, isUndo);
-},
+    if (operator.features.usageHistory) await recordPeriods(trx, numbers, operator.timeZone, isUndo);
+  },
   async match(trx, { absent, staging, notes, context }) {
     // A row is one whole measurement, so nothing of the one before may stay.
     absent.clear();

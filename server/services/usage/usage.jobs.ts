@@ -17,9 +17,16 @@ const pruneUsage: Job = {
 };
 
 const prunePeriods: Job = {
- name: 'prune-usage-periods',
- cron: '43 3 * * 0',
- run: ({ db, now }) => inLongTransaction(db, (trx) => deletePeriodsBefore(trx, dayOf(after(now(), -370 * DAY).getTime(), 'UTC'))),
+  name: 'prune-usage-periods',
+  cron: '43 3 * * 0',
+  run: ({ db, now }) =>
+    inLongTransaction(db, (trx) =>
+      deletePeriodsBefore(trx, dayOf(after(now(), -370 * DAY).getTime(), 'UTC')),
+    ),
 };
 
-export const usageJobs: Job[] = [pruneUsage, prunePeriods, { name: 'warn-of-pace', cron: '11 17 * * *', run: warnOfPace }];
+export const usageJobs: Job[] = [
+  pruneUsage,
+  prunePeriods,
+  { name: 'warn-of-pace', cron: '11 17 * * *', run: warnOfPace },
+];

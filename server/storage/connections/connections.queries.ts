@@ -40,12 +40,19 @@ export function lockConnection(db: Db, accountId: number, id: number): Promise<C
     .executeTakeFirst();
 }
 
-export type ConnectionChange = Pick<Updateable<Schema['connections']>, 'plan' | 'monthlyPrice' | 'blocked' | 'roaming' | 'spendingCap'>;
+export type ConnectionChange = Pick<
+  Updateable<Schema['connections']>,
+  'plan' | 'monthlyPrice' | 'blocked' | 'roaming' | 'spendingCap'
+>;
 
 /** The change stands until the billing system's export changes that column. */
 export async function changeConnection(db: Db, id: number, change: ConnectionChange): Promise<void> {
   const exported = asCorrected(...Object.keys(change).map(stagedColumn));
-  await db.updateTable('connections').set({ ...change, exported }).where('id', '=', id).execute();
+  await db
+    .updateTable('connections')
+    .set({ ...change, exported })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** The connections whose contract or discount ends within so many days. Each became news when it entered them. */

@@ -68,10 +68,20 @@ export async function hasEndedSince(
 }
 
 /** The holder's latest order on each topic of a connection. */
-export function selectLatestChanges(db: Db, accountId: number, connectionId: number): Promise<Selectable<Schema['orders']>[]> {
-  return db.selectFrom('orders').distinctOn('topic').selectAll()
+export function selectLatestChanges(
+  db: Db,
+  accountId: number,
+  connectionId: number,
+): Promise<Selectable<Schema['orders']>[]> {
+  return db
+    .selectFrom('orders')
+    .distinctOn('topic')
+    .selectAll()
     .where((eb) => eb.and({ accountId, connectionId }))
-    .where('topic', 'is not', null).orderBy('topic').orderBy('id', 'desc').execute();
+    .where('topic', 'is not', null)
+    .orderBy('topic')
+    .orderBy('id', 'desc')
+    .execute();
 }
 
 export async function updateOrder(db: Db, id: number, change: Updateable<Schema['orders']>): Promise<void> {

@@ -89,7 +89,14 @@ export type CatalogueRow = Selectable<Schema['services']>;
 
 /** The plans and packs for one kind of connection, cheapest first, also those no longer on sale. */
 export function selectPlansAndPacks(db: Db, kind: CatalogueRow['kind']): Promise<CatalogueRow[]> {
-  return db.selectFrom('services').selectAll().where('kind', '=', kind).where('type', '!=', 'add-on').orderBy('monthlyPrice').orderBy('id').execute();
+  return db
+    .selectFrom('services')
+    .selectAll()
+    .where('kind', '=', kind)
+    .where('type', '!=', 'add-on')
+    .orderBy('monthlyPrice')
+    .orderBy('id')
+    .execute();
 }
 
 export async function saveSubscription(

@@ -15,7 +15,9 @@ export async function recordPeriods(trx: Db, numbers: Sql, timeZone: string, isU
   if (isUndo) {
     await sql`
       delete from usage_periods p using ${numbers} k join connections c using (number) left join usage u using (number)
-      where p.connection_id = c.id and p.account_id = c.account_id and coalesce(p.reset_date > u.reset_date, true)`.execute(trx);
+      where p.connection_id = c.id and p.account_id = c.account_id and coalesce(p.reset_date > u.reset_date, true)`.execute(
+      trx,
+    );
   }
   await sql`
     insert into usage_periods as p (connection_id, account_id, reset_date, used_mb, allowance_mb, days)
@@ -31,7 +33,12 @@ export async function recordPeriods(trx: Db, numbers: Sql, timeZone: string, isU
 }
 
 /** Newest first. */
-export function selectPeriods(db: Db, accountId: number, connectionId: number, limit: number): Promise<PeriodRow[]> {
+export function selectPeriods(
+  db: Db,
+  accountId: number,
+  connectionId: number,
+  limit: number,
+): Promise<PeriodRow[]> {
   return db
     .selectFrom('usagePeriods')
     .select(['connectionId', 'accountId', 'resetDate', 'usedMb', 'allowanceMb'])

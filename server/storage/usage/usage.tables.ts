@@ -10,7 +10,14 @@ export interface UsageTables {
     /** Who held the number when this was measured. */
     accountId: number | null;
   };
-  usagePeriods: { connectionId: number; accountId: number; resetDate: string; usedMb: number; allowanceMb: number | null; days: (number | null)[] };
+  usagePeriods: {
+    connectionId: number;
+    accountId: number;
+    resetDate: string;
+    usedMb: number;
+    allowanceMb: number | null;
+    days: (number | null)[];
+  };
   /** No two rows hold the same address and port. */
   mobileSessions: {
     id: Generated<number>;

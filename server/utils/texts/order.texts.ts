@@ -20,25 +20,79 @@ export const ORDER_TEXTS = {
 } satisfies Catalogue;
 
 export const ORDER_DONE_TEXTS: Record<OrderAction, Wording> = {
-  activate: (name, number) => ({ en: `${name} is now active on ${number}.`, de: `${name} ist jetzt für ${number} aktiv.` }),
-  deactivate: (name, number) => ({ en: `${name} has ended on ${number}.`, de: `${name} wurde für ${number} beendet.` }),
-  block: (_, number) => ({ en: `The SIM of ${number} is blocked.`, de: `Die SIM-Karte von ${number} ist gesperrt.` }),
-  unblock: (_, number) => ({ en: `The SIM of ${number} works again.`, de: `Die SIM-Karte von ${number} funktioniert wieder.` }),
-  'buy-pack': (name, number) => ({ en: `${name} was added to ${number}. It will be on your next bill.`, de: `${name} wurde für ${number} gebucht und steht auf Ihrer nächsten Rechnung.` }),
-  'change-plan': (name, number) => ({ en: `${number} is now on ${name}.`, de: `${number} hat jetzt den Tarif ${name}.` }),
-  'set-cap': (_, number) => ({ en: `The spending cap of ${number} has been changed.`, de: `Das Kostenlimit von ${number} wurde geändert.` }),
-  'roaming-on': (_, number) => ({ en: `Roaming is on for ${number}.`, de: `Roaming ist für ${number} eingeschaltet.` }),
-  'roaming-off': (_, number) => ({ en: `Roaming is off for ${number}.`, de: `Roaming ist für ${number} ausgeschaltet.` }),
+  activate: (name, number) => ({
+    en: `${name} is now active on ${number}.`,
+    de: `${name} ist jetzt für ${number} aktiv.`,
+  }),
+  deactivate: (name, number) => ({
+    en: `${name} has ended on ${number}.`,
+    de: `${name} wurde für ${number} beendet.`,
+  }),
+  block: (_, number) => ({
+    en: `The SIM of ${number} is blocked.`,
+    de: `Die SIM-Karte von ${number} ist gesperrt.`,
+  }),
+  unblock: (_, number) => ({
+    en: `The SIM of ${number} works again.`,
+    de: `Die SIM-Karte von ${number} funktioniert wieder.`,
+  }),
+  'buy-pack': (name, number) => ({
+    en: `${name} was added to ${number}. It will be on your next bill.`,
+    de: `${name} wurde für ${number} gebucht und steht auf Ihrer nächsten Rechnung.`,
+  }),
+  'change-plan': (name, number) => ({
+    en: `${number} is now on ${name}.`,
+    de: `${number} hat jetzt den Tarif ${name}.`,
+  }),
+  'set-cap': (_, number) => ({
+    en: `The spending cap of ${number} has been changed.`,
+    de: `Das Kostenlimit von ${number} wurde geändert.`,
+  }),
+  'roaming-on': (_, number) => ({
+    en: `Roaming is on for ${number}.`,
+    de: `Roaming ist für ${number} eingeschaltet.`,
+  }),
+  'roaming-off': (_, number) => ({
+    en: `Roaming is off for ${number}.`,
+    de: `Roaming ist für ${number} ausgeschaltet.`,
+  }),
 };
 
 export const ORDER_FAILED_TEXTS: Record<OrderAction, Wording> = {
-  activate: (name, number) => ({ en: `We could not switch on ${name} for ${number}, and charge nothing for it.`, de: `Wir konnten ${name} für ${number} nicht aktivieren und berechnen dafür nichts.` }),
-  deactivate: (name, number) => ({ en: `We could not switch off ${name} for ${number}, so it is still active.`, de: `Wir konnten ${name} für ${number} nicht beenden; der Dienst ist weiter aktiv.` }),
-  block: (_, number) => ({ en: `The SIM of ${number} is not blocked. Please call us at once.`, de: `Die SIM-Karte von ${number} ist nicht gesperrt. Bitte rufen Sie uns sofort an.` }),
-  unblock: (_, number) => ({ en: `The SIM of ${number} is still blocked.`, de: `Die SIM-Karte von ${number} ist weiter gesperrt.` }),
-  'buy-pack': (name, number) => ({ en: `We could not add ${name} to ${number}, and charge nothing for it.`, de: `Wir konnten ${name} für ${number} nicht buchen und berechnen dafür nichts.` }),
-  'change-plan': (name, number) => ({ en: `We could not move ${number} to ${name}, so its plan stays.`, de: `Wir konnten ${number} nicht auf ${name} umstellen; der Tarif bleibt.` }),
-  'set-cap': (_, number) => ({ en: `The spending cap of ${number} is unchanged.`, de: `Das Kostenlimit von ${number} ist unverändert.` }),
-  'roaming-on': (_, number) => ({ en: `Roaming is still off for ${number}.`, de: `Roaming ist für ${number} weiter ausgeschaltet.` }),
-  'roaming-off': (_, number) => ({ en: `Roaming is still on for ${number}.`, de: `Roaming ist für ${number} weiter eingeschaltet.` }),
+  activate: (name, number) => ({
+    en: `We could not switch on ${name} for ${number}, and charge nothing for it.`,
+    de: `Wir konnten ${name} für ${number} nicht aktivieren und berechnen dafür nichts.`,
+  }),
+  deactivate: (name, number) => ({
+    en: `We could not switch off ${name} for ${number}, so it is still active.`,
+    de: `Wir konnten ${name} für ${number} nicht beenden; der Dienst ist weiter aktiv.`,
+  }),
+  block: (_, number) => ({
+    en: `The SIM of ${number} is not blocked. Please call us at once.`,
+    de: `Die SIM-Karte von ${number} ist nicht gesperrt. Bitte rufen Sie uns sofort an.`,
+  }),
+  unblock: (_, number) => ({
+    en: `The SIM of ${number} is still blocked.`,
+    de: `Die SIM-Karte von ${number} ist weiter gesperrt.`,
+  }),
+  'buy-pack': (name, number) => ({
+    en: `We could not add ${name} to ${number}, and charge nothing for it.`,
+    de: `Wir konnten ${name} für ${number} nicht buchen und berechnen dafür nichts.`,
+  }),
+  'change-plan': (name, number) => ({
+    en: `We could not move ${number} to ${name}, so its plan stays.`,
+    de: `Wir konnten ${number} nicht auf ${name} umstellen; der Tarif bleibt.`,
+  }),
+  'set-cap': (_, number) => ({
+    en: `The spending cap of ${number} is unchanged.`,
+    de: `Das Kostenlimit von ${number} ist unverändert.`,
+  }),
+  'roaming-on': (_, number) => ({
+    en: `Roaming is still off for ${number}.`,
+    de: `Roaming ist für ${number} weiter ausgeschaltet.`,
+  }),
+  'roaming-off': (_, number) => ({
+    en: `Roaming is still on for ${number}.`,
+    de: `Roaming ist für ${number} weiter eingeschaltet.`,
+  }),
 };

@@ -2,10 +2,18 @@ import { z } from 'zod';
 import { Currency, Day, Decimal, Id, Instant } from './common';
 import { ChangeAction, ChangeTopic } from './orders';
 
-const Offer = z.object({ serviceId: Id, code: z.string(), name: z.string(), description: z.string(), price: Decimal });
+const Offer = z.object({
+  serviceId: Id,
+  code: z.string(),
+  name: z.string(),
+  description: z.string(),
+  price: Decimal,
+});
 
 export const PlanOffer = Offer.extend({
-  partMonth: Decimal.describe('The difference in price for the rest of this month; negative for a cheaper plan'),
+  partMonth: Decimal.describe(
+    'The difference in price for the rest of this month; negative for a cheaper plan',
+  ),
   nextBill: Decimal.optional().describe('An estimate'),
 });
 export type PlanOffer = z.infer<typeof PlanOffer>;
@@ -29,15 +37,21 @@ export const ConnectionDetail = z.object({
   blocked: z.boolean(),
   roaming: z.boolean(),
   spendingCap: Decimal.optional().describe('The most that a month may cost beyond the plan'),
-  orders: z.partialRecord(ChangeTopic, ChangeOrder).describe('The latest on each topic, while it is pending or recent'),
+  orders: z
+    .partialRecord(ChangeTopic, ChangeOrder)
+    .describe('The latest on each topic, while it is pending or recent'),
   packs: z.array(Offer),
   plans: z.array(PlanOffer).describe('The others that it can change to'),
   advice: z
     .object({ periods: z.int(), code: z.string().optional(), saving: Decimal })
     .optional()
-    .describe('The plan that would have cost least over the last periods. Without a `code`, it is the present one'),
+    .describe(
+      'The plan that would have cost least over the last periods. Without a `code`, it is the present one',
+    ),
   periods: z.array(z.object({ resetDate: Day, usedMb: z.number() })).describe('Up to twelve, oldest first'),
-  days: z.array(z.object({ day: Day, usedMb: z.number() })).describe('Of the latest period, where they were measured'),
+  days: z
+    .array(z.object({ day: Day, usedMb: z.number() }))
+    .describe('Of the latest period, where they were measured'),
 });
 export type ConnectionDetail = z.infer<typeof ConnectionDetail>;
 
@@ -45,7 +59,11 @@ const Shown = { code: z.string().max(64), price: Decimal.describe('As shown to t
 
 export const NewChange = z.discriminatedUnion('action', [
   z.object({ action: z.literal('buy-pack'), ...Shown }),
-  z.object({ action: z.literal('change-plan'), ...Shown, partMonth: Decimal.optional().describe('As shown, too') }),
+  z.object({
+    action: z.literal('change-plan'),
+    ...Shown,
+    partMonth: Decimal.optional().describe('As shown, too'),
+  }),
   z.object({ action: z.literal('set-cap'), amount: Decimal.nullable().describe('Null removes the cap') }),
   z.object({ action: z.literal(['roaming-on', 'roaming-off']) }),
 ]);

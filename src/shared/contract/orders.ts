@@ -4,7 +4,15 @@ import { Currency, Decimal, Id, Instant, PageQuery, text } from './common';
 export const ServiceAction = z.enum(['activate', 'deactivate']);
 export type ServiceAction = z.infer<typeof ServiceAction>;
 
-export const ChangeAction = z.enum(['block', 'unblock', 'buy-pack', 'change-plan', 'set-cap', 'roaming-on', 'roaming-off']);
+export const ChangeAction = z.enum([
+  'block',
+  'unblock',
+  'buy-pack',
+  'change-plan',
+  'set-cap',
+  'roaming-on',
+  'roaming-off',
+]);
 export type ChangeAction = z.infer<typeof ChangeAction>;
 
 export const ChangeTopic = z.enum(['sim', 'pack', 'plan', 'cap', 'roaming']);
@@ -26,7 +34,9 @@ export const Order = z.object({
   name: z.string(),
   monthlyPrice: Decimal,
   partMonth: Decimal,
-  amount: Decimal.optional().describe("A pack's price, the new spending cap, or the price of the plan that is replaced"),
+  amount: Decimal.optional().describe(
+    "A pack's price, the new spending cap, or the price of the plan that is replaced",
+  ),
   currency: Currency,
   placedAt: Instant,
   reminders: z.int(),
@@ -42,7 +52,9 @@ export const OrderQuery = PageQuery.extend({
 export type OrderQuery = z.infer<typeof OrderQuery>;
 
 export const OrderResult = z.object({
-  state: OrderState.exclude(['pending']).describe('`active` confirms an activation, `ended` a deactivation, and `done` any other order'),
+  state: OrderState.exclude(['pending']).describe(
+    '`active` confirms an activation, `ended` a deactivation, and `done` any other order',
+  ),
   reason: text({ min: 0, max: 500 }).nullish().describe('Shown to the customer when the order failed'),
 });
 export type OrderResult = z.infer<typeof OrderResult>;

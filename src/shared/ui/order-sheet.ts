@@ -38,7 +38,9 @@ export interface Charge {
       <app-failure [of]="failure()" />
       <div class="actions">
         <ion-button fill="outline" (click)="cancelled.emit()">{{ 'shell.cancel' | t }}</ion-button>
-        <ion-button [attr.aria-busy]="busy()" (click)="confirm($event)">{{ 'services.confirm.order' | t }}</ion-button>
+        <ion-button [attr.aria-busy]="busy()" (click)="confirm($event)">{{
+          'services.confirm.order' | t
+        }}</ion-button>
       </div>
     </app-dialog>
   `,

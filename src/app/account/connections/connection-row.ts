@@ -23,7 +23,9 @@ import { dataFigure } from './data-figure';
         <span class="row-sub">{{ 'services.kind.' + line.kind | t }} · {{ line.plan }}</span>
         @if (data(); as data) {
           <span class="data row-sub">
-            @if (data.share !== undefined) {<span class="progress" [attr.data-tone]="data.tone" [style.--value]="data.share"></span>}
+            @if (data.share !== undefined) {
+              <span class="progress" [attr.data-tone]="data.tone" [style.--value]="data.share"></span>
+            }
             {{ data.text | t: { amount: data.megabytes | num } }}
           </span>
         }
@@ -54,5 +56,7 @@ export class ConnectionRow {
   private readonly timeZone = inject(BRAND).timeZone;
 
   protected readonly icons = { mobile: smartphone, fixed: phone, internet: router, tv };
-  protected readonly data = computed(() => dataFigure(this.connection().usage, this.clock.now(), this.timeZone));
+  protected readonly data = computed(() =>
+    dataFigure(this.connection().usage, this.clock.now(), this.timeZone),
+  );
 }

@@ -15,7 +15,6 @@ import { SessionStore } from '../../../store/shell/session.store';
   selector: 'app-cost-controls',
   imports: [Dialog, FailureBanner, IonButton, MoneyPipe, OrderStatus, TextPipe],
   template: `
-
     @let it = detail();
     <h2 class="section-label">{{ 'connection.controls' | t }}</h2>
     <app-order-status [order]="it.orders.cap" />
@@ -27,16 +26,26 @@ import { SessionStore } from '../../../store/shell/session.store';
             <span class="row-title">{{ 'connection.cap.title' | t }}</span>
             <span class="row-sub">{{ 'connection.cap.about' | t }}</span>
           </span>
-          <span class="row-end toned" data-tone="accent">{{ it.spendingCap ? (it.spendingCap | money: it.currency) : ('connection.cap.none' | t) }}</span>
+          <span class="row-end toned" data-tone="accent">{{
+            it.spendingCap ? (it.spendingCap | money: it.currency) : ('connection.cap.none' | t)
+          }}</span>
         </button>
       }
       @if (features.roamingSwitch) {
-        <button type="button" class="row" [disabled]="isFixed('roaming')" [attr.aria-busy]="roam.busy()" (click)="roam.run()">
+        <button
+          type="button"
+          class="row"
+          [disabled]="isFixed('roaming')"
+          [attr.aria-busy]="roam.busy()"
+          (click)="roam.run()"
+        >
           <span class="row-main">
             <span class="row-title">{{ 'connection.roaming.title' | t }}</span>
             <span class="row-sub">{{ 'connection.roaming.about' | t }}</span>
           </span>
-          <span class="row-end toned" data-tone="accent">{{ (it.roaming ? 'connection.roaming.on' : 'connection.roaming.off') | t }}</span>
+          <span class="row-end toned" data-tone="accent">{{
+            (it.roaming ? 'connection.roaming.on' : 'connection.roaming.off') | t
+          }}</span>
         </button>
       }
     </div>
@@ -46,7 +55,9 @@ import { SessionStore } from '../../../store/shell/session.store';
         <p class="quiet">{{ 'connection.cap.effect' | t }}</p>
         <div class="actions">
           @for (amount of caps; track amount) {
-            <ion-button fill="outline" (click)="cap.run(amount)">{{ amount | money: it.currency }}</ion-button>
+            <ion-button fill="outline" (click)="cap.run(amount)">{{
+              amount | money: it.currency
+            }}</ion-button>
           }
           <ion-button fill="outline" (click)="cap.run(null)">{{ 'connection.cap.none' | t }}</ion-button>
         </div>
@@ -75,7 +86,11 @@ export class CostControls {
   protected readonly roam = action(async () => {
     const { id, roaming } = this.detail();
     const change = roaming ? 'roaming-off' : 'roaming-on';
-    const question = { title: `connection.order.${change}`, message: `connection.roaming.${change}`, confirm: 'connection.confirm' };
+    const question = {
+      title: `connection.order.${change}`,
+      message: `connection.roaming.${change}`,
+      confirm: 'connection.confirm',
+    };
     if (await this.confirm.ask(question)) await this.store.order(id, { action: change });
   });
 

@@ -12,7 +12,11 @@ export interface DataFigure {
 }
 
 /** The one figure that a row shows of a line's data, while its period is running. */
-export function dataFigure(usage: DataUsage | undefined, now: number, timeZone: string): DataFigure | undefined {
+export function dataFigure(
+  usage: DataUsage | undefined,
+  now: number,
+  timeZone: string,
+): DataFigure | undefined {
   const summary = usage && summariseUsage(usage, now, timeZone);
   if (!summary || summary.outdated) return undefined;
   const { leftMb, overMb, usedMb, share } = summary;

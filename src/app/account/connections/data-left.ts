@@ -19,10 +19,20 @@ const LINES_SHOWN = 2;
       <div class="rows">
         @for (line of lines(); track line.id) {
           <a class="row" [routerLink]="['/account/connections', line.id]">
-            <app-ring aria-hidden="true" [label]="'services.data' | t" [tone]="line.tone" [value]="1 - (line.share ?? 0)" />
+            <app-ring
+              aria-hidden="true"
+              [label]="'services.data' | t"
+              [tone]="line.tone"
+              [value]="1 - (line.share ?? 0)"
+            />
             <span class="row-main">
-              <span class="row-title" [class.toned]="line.tone !== 'accent'" [attr.data-tone]="line.tone">{{ line.text | t: { amount: line.megabytes | num } }}</span>
-              <span class="row-sub">{{ line.displayNumber }} · {{ 'services.dataUntil' | t: { day: line.resetDate | day: 'short' } }}</span>
+              <span class="row-title" [class.toned]="line.tone !== 'accent'" [attr.data-tone]="line.tone">{{
+                line.text | t: { amount: line.megabytes | num }
+              }}</span>
+              <span class="row-sub"
+                >{{ line.displayNumber }} ·
+                {{ 'services.dataUntil' | t: { day: line.resetDate | day: 'short' } }}</span
+              >
             </span>
           </a>
         }

@@ -13,14 +13,18 @@ import { AskOwner } from '../ask-owner';
   selector: 'app-data-packs',
   imports: [AskOwner, Dialog, MoneyPipe, OrderSheet, OrderStatus, TextPipe],
   template: `
-
     @let it = detail();
     @if (it.packs.length > 0) {
       <h2 class="section-label">{{ 'connection.packs.title' | t }}</h2>
       <app-order-status [order]="it.orders.pack" />
       <div class="rows">
         @for (pack of it.packs; track pack.code) {
-          <button type="button" class="row" [disabled]="it.orders.pack?.state === 'pending'" (click)="code.set(pack.code); tried.set(false)">
+          <button
+            type="button"
+            class="row"
+            [disabled]="it.orders.pack?.state === 'pending'"
+            (click)="code.set(pack.code); tried.set(false)"
+          >
             <span class="row-main">
               <span class="row-title">{{ pack.name }}</span>
               <span class="row-sub">{{ pack.description }}</span>
@@ -32,13 +36,26 @@ import { AskOwner } from '../ask-owner';
     }
     @if (chosen(); as pack) {
       @if (session.may('order')) {
-        <app-order-sheet [heading]="'connection.packs.question' | t: { name: pack.name }"
-          [charges]="[{ label: 'connection.packs.once', note: ('connection.packs.onNextBill' | t), amount: (pack.price | money: it.currency) }]"
-          [busy]="buy.busy()" [failure]="tried() ? buy.failure() : undefined" (confirmed)="buy.run(pack)" (cancelled)="code.set(undefined)">
+        <app-order-sheet
+          [heading]="'connection.packs.question' | t: { name: pack.name }"
+          [charges]="[
+            {
+              label: 'connection.packs.once',
+              note: ('connection.packs.onNextBill' | t),
+              amount: (pack.price | money: it.currency),
+            },
+          ]"
+          [busy]="buy.busy()"
+          [failure]="tried() ? buy.failure() : undefined"
+          (confirmed)="buy.run(pack)"
+          (cancelled)="code.set(undefined)"
+        >
           <p class="quiet">{{ 'services.confirm.line' | t: { number: number() } }}</p>
         </app-order-sheet>
       } @else {
-        <app-dialog [heading]="pack.name" (dismissed)="code.set(undefined)"><app-ask-owner [serviceId]="pack.serviceId" /></app-dialog>
+        <app-dialog [heading]="pack.name" (dismissed)="code.set(undefined)"
+          ><app-ask-owner [serviceId]="pack.serviceId"
+        /></app-dialog>
       }
     }
   `,

@@ -15,7 +15,6 @@ import { blockQuestion } from './block-question';
   selector: 'app-lost-phone',
   imports: [FailureBanner, Icon, TextPipe],
   template: `
-
     @if (isOffered && lines().length > 0) {
       <div class="rows continued">
         <button type="button" class="row" [attr.aria-busy]="block.busy()" (click)="block.run()">
@@ -36,7 +35,9 @@ export class LostPhone {
 
   protected readonly icons = { shieldBan };
   protected readonly isOffered = inject(BRAND).features.simBlock;
-  protected readonly lines = computed(() => this.connections.value()?.filter(({ kind }) => kind === 'mobile') ?? []);
+  protected readonly lines = computed(
+    () => this.connections.value()?.filter(({ kind }) => kind === 'mobile') ?? [],
+  );
   /** With one mobile line it takes two taps. With several, the customer picks one first. */
   protected readonly block = action(async () => {
     const [line, another] = this.lines();

@@ -16,10 +16,13 @@ import { SessionStore } from '../../../store/shell/session.store';
   selector: 'app-plan-page',
   imports: [Banner, ConsoleAmount, DayPipe, MoneyPipe, OrderSheet, OrderStatus, Page, ResourceView, TextPipe],
   template: `
-
     @let it = source().value();
     @let line = services.connection(id());
-    <app-page [back]="'/account/connections/' + id()" [heading]="'connection.plan.title' | t" [sources]="[source(), services.connections]">
+    <app-page
+      [back]="'/account/connections/' + id()"
+      [heading]="'connection.plan.title' | t"
+      [sources]="[source(), services.connections]"
+    >
       <app-resource skeleton="console" [of]="[source(), services.connections]">
         @if (it && line) {
           <section class="console">
@@ -40,14 +43,27 @@ import { SessionStore } from '../../../store/shell/session.store';
           <app-order-status [order]="it.orders.plan" />
           @if (it.advice; as advice) {
             <app-banner tone="good">
-              {{ (advice.code ? 'connection.plan.cheaper' : 'connection.plan.best') | t: { count: advice.periods, name: find(advice.code)?.name, saving: advice.saving | money: it.currency } }}
+              {{
+                (advice.code ? 'connection.plan.cheaper' : 'connection.plan.best')
+                  | t
+                    : {
+                        count: advice.periods,
+                        name: find(advice.code)?.name,
+                        saving: advice.saving | money: it.currency,
+                      }
+              }}
             </app-banner>
           }
           @if (it.plans.length > 0) {
             <h2 class="section-label">{{ 'connection.plan.others' | t }}</h2>
             <div class="rows">
               @for (plan of it.plans; track plan.code) {
-                <button type="button" class="row" [disabled]="!session.may('order') || it.orders.plan?.state === 'pending'" (click)="code.set(plan.code); tried.set(false)">
+                <button
+                  type="button"
+                  class="row"
+                  [disabled]="!session.may('order') || it.orders.plan?.state === 'pending'"
+                  (click)="code.set(plan.code); tried.set(false)"
+                >
                   <span class="row-main">
                     <span class="row-title">{{ plan.name }}</span>
                     <span class="row-sub">{{ plan.description }}</span>
@@ -63,13 +79,22 @@ import { SessionStore } from '../../../store/shell/session.store';
             </div>
           }
           @if (find(code()); as plan) {
-            <app-order-sheet [heading]="'connection.plan.question' | t: { name: plan.name }"
+            <app-order-sheet
+              [heading]="'connection.plan.question' | t: { name: plan.name }"
               [charges]="[
                 { label: 'services.monthlyPrice', amount: (plan.price | money: it.currency) },
                 { label: 'connection.plan.difference', amount: (plan.partMonth | money: it.currency) },
-                { label: 'services.confirm.nextBill', note: ('services.confirm.estimate' | t), amount: plan.nextBill && (plan.nextBill | money: it.currency) }
+                {
+                  label: 'services.confirm.nextBill',
+                  note: ('services.confirm.estimate' | t),
+                  amount: plan.nextBill && (plan.nextBill | money: it.currency),
+                },
               ]"
-              [busy]="change.busy()" [failure]="tried() ? change.failure() : undefined" (confirmed)="change.run(plan)" (cancelled)="code.set(undefined)">
+              [busy]="change.busy()"
+              [failure]="tried() ? change.failure() : undefined"
+              (confirmed)="change.run(plan)"
+              (cancelled)="code.set(undefined)"
+            >
               <p class="quiet">{{ 'services.confirm.line' | t: { number: line.displayNumber } }}</p>
             </app-order-sheet>
           }
@@ -98,6 +123,8 @@ export class PlanPage {
   });
 
   protected find(code: string | undefined): PlanOffer | undefined {
-    return this.source().value()?.plans.find((plan) => plan.code === code);
+    return this.source()
+      .value()
+      ?.plans.find((plan) => plan.code === code);
   }
 }

@@ -19,9 +19,18 @@ import { blockQuestion } from './block-question';
 
 @Component({
   selector: 'app-sim-block',
-  imports: [Banner, CurrentPasswordField, Dialog, FailureBanner, Icon, IonButton, OrderStatus, ReactiveFormsModule, TextPipe],
+  imports: [
+    Banner,
+    CurrentPasswordField,
+    Dialog,
+    FailureBanner,
+    Icon,
+    IonButton,
+    OrderStatus,
+    ReactiveFormsModule,
+    TextPipe,
+  ],
   template: `
-
     @let order = detail().orders.sim;
     <h2 class="section-label">{{ 'connection.sim.title' | t }}</h2>
     @if (detail().blocked && order?.state !== 'pending') {
@@ -30,9 +39,17 @@ import { blockQuestion } from './block-question';
     <app-order-status [order]="order?.state === 'done' && detail().blocked ? undefined : order" />
     @if (order?.state !== 'pending') {
       <div class="rows">
-        <button type="button" class="row" [class.danger]="!detail().blocked" [attr.aria-busy]="block.busy()" (click)="detail().blocked ? unblocking.set(true) : block.run()">
+        <button
+          type="button"
+          class="row"
+          [class.danger]="!detail().blocked"
+          [attr.aria-busy]="block.busy()"
+          (click)="detail().blocked ? unblocking.set(true) : block.run()"
+        >
           <app-icon [svg]="icons.shieldBan" />
-          <span class="row-main row-title">{{ (detail().blocked ? 'connection.sim.unblock' : 'connection.sim.block') | t }}</span>
+          <span class="row-main row-title">{{
+            (detail().blocked ? 'connection.sim.unblock' : 'connection.sim.block') | t
+          }}</span>
         </button>
       </div>
       <app-failure class="pad" [of]="block.failure()" />
@@ -44,7 +61,9 @@ import { blockQuestion } from './block-question';
           <app-failure [of]="unblock.failure()" />
           <div class="actions">
             <ion-button fill="outline" (click)="unblocking.set(false)">{{ 'shell.cancel' | t }}</ion-button>
-            <ion-button type="submit" [attr.aria-busy]="unblock.busy()">{{ 'connection.sim.confirmUnblock' | t }}</ion-button>
+            <ion-button type="submit" [attr.aria-busy]="unblock.busy()">{{
+              'connection.sim.confirmUnblock' | t
+            }}</ion-button>
           </div>
         </form>
       </app-dialog>

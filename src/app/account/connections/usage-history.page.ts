@@ -13,14 +13,23 @@ import { formatDay } from '../../../utils/dates';
   selector: 'app-usage-history-page',
   imports: [BarChart, DayPipe, EmptyState, NumberPipe, Page, ResourceView, TextPipe],
   template: `
-
-    <app-page [back]="'/account/connections/' + id()" [heading]="'connection.history.title' | t" [sources]="[source()]">
+    <app-page
+      [back]="'/account/connections/' + id()"
+      [heading]="'connection.history.title' | t"
+      [sources]="[source()]"
+    >
       <app-resource skeleton="console" [of]="source()" [empty]="periods().length === 0">
         <app-empty [icon]="icons.chartColumn" [heading]="'usage.notMeasured' | t" />
         @if (days().length > 0) {
           <section class="console">
             <h2 class="console-label">{{ 'connection.history.byDay' | t }}</h2>
-            <app-bar-chart tabindex="0" role="group" [attr.aria-label]="'connection.history.byDay' | t" [bars]="days()" [label]="'connection.history.byDay' | t" />
+            <app-bar-chart
+              tabindex="0"
+              role="group"
+              [attr.aria-label]="'connection.history.byDay' | t"
+              [bars]="days()"
+              [label]="'connection.history.byDay' | t"
+            />
             <p class="quiet small">{{ 'connection.history.gaps' | t }}</p>
           </section>
         }
@@ -28,7 +37,9 @@ import { formatDay } from '../../../utils/dates';
         <ul class="rows">
           @for (period of periods(); track period.resetDate) {
             <li class="row">
-              <span class="row-main">{{ 'connection.history.until' | t: { day: period.resetDate | day: 'dayMonth' } }}</span>
+              <span class="row-main">{{
+                'connection.history.until' | t: { day: period.resetDate | day: 'dayMonth' }
+              }}</span>
               <span class="row-end figure">{{ period.usedMb | num }} MB</span>
             </li>
           }
@@ -50,7 +61,12 @@ export class UsageHistoryPage {
   protected readonly days = computed((): Bar[] =>
     (this.source().value()?.days ?? []).map(({ day, usedMb }) => {
       const figure = Math.round(usedMb).toLocaleString(this.locale());
-      return { value: usedMb, figure, tick: formatDay(day, this.locale(), 'short'), text: `${formatDay(day, this.locale())}: ${figure} MB` };
+      return {
+        value: usedMb,
+        figure,
+        tick: formatDay(day, this.locale(), 'short'),
+        text: `${formatDay(day, this.locale())}: ${figure} MB`,
+      };
     }),
   );
 }

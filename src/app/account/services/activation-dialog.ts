@@ -24,10 +24,21 @@ export interface Offer {
       [heading]="'services.confirm.title' | t: { name: service.name }"
       [charges]="[
         { label: 'services.monthlyPrice', amount: price },
-        { label: 'services.confirm.partMonth', note: (quote.from | day: 'short') + ' – ' + (quote.until | day: 'short'), amount: (quote.partMonth | money: service.currency) },
-        { label: 'services.confirm.nextBill', note: ('services.confirm.estimate' | t), amount: quote.nextBill && (quote.nextBill | money: service.currency) }
+        {
+          label: 'services.confirm.partMonth',
+          note: (quote.from | day: 'short') + ' – ' + (quote.until | day: 'short'),
+          amount: (quote.partMonth | money: service.currency),
+        },
+        {
+          label: 'services.confirm.nextBill',
+          note: ('services.confirm.estimate' | t),
+          amount: quote.nextBill && (quote.nextBill | money: service.currency),
+        },
       ]"
-      [busy]="busy()" [failure]="failure()" (confirmed)="confirmed.emit()" (cancelled)="cancelled.emit()"
+      [busy]="busy()"
+      [failure]="failure()"
+      (confirmed)="confirmed.emit()"
+      (cancelled)="cancelled.emit()"
     >
       <p class="quiet">{{ 'services.confirm.line' | t: { number: number() } }}</p>
       @if (offer().formerPrice; as former) {
@@ -46,5 +57,4 @@ export class ActivationDialog {
   readonly failure = input<Failure>();
   readonly confirmed = output();
   readonly cancelled = output();
-
 }

@@ -38,7 +38,11 @@ import { SignInGate } from '../../sign-in-gate';
             [heading]="(known ? 'usage.notMeasured' : 'usage.guidance') | t"
             [text]="known ? undefined : ('usage.vpn' | t)"
           >
-            <ion-button fill="outline" [attr.aria-busy]="store.reply.state().loading" (click)="store.reply.refresh()">
+            <ion-button
+              fill="outline"
+              [attr.aria-busy]="store.reply.state().loading"
+              (click)="store.reply.refresh()"
+            >
               {{ 'usage.checkAgain' | t }}
             </ion-button>
             @if (!signedIn() && !known) {
