@@ -153,10 +153,7 @@ test('usage is kept by day and period, gives advice, and follows an undo', async
   await server.admin.post(`/imports/${wrong.id}/undo`);
   expect(await line.read()).toMatchObject({
     periods: [{ usedMb: 3000 }, { usedMb: 5500 }, { resetDate: '2030-05-01', usedMb: 1200 }],
-    days: [
-      { day: '2030-04-17', usedMb: 900 },
-      { day: '2030-04-19', usedMb: 300 },
-    ],
+    days: [{ day: '2030-04-19', usedMb: 300 }],
     advice: { periods: 2, code: 'S', saving: '21.00' },
   });
 
