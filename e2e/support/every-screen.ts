@@ -31,6 +31,8 @@ export const SCREENS: Screen[] = [
   { name: 'bills', page: 'bills', path: '/account/bills' },
   { name: 'bill', page: 'bill', path: '/account/bills/:bill' },
   { name: 'statement', page: 'statement', path: '/account/statement' },
+  { name: 'autopay', page: 'autopay', path: '/account/autopay' },
+  { name: 'more-time', page: 'more-time', path: '/account/more-time' },
   { name: 'receipt', page: 'receipt', path: '/account/payments/:payment' },
   { name: 'connections', page: 'connections', path: '/account/connections' },
   { name: 'connection', page: 'connection', path: '/account/connections/:connection' },

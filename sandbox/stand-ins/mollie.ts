@@ -3,13 +3,14 @@ import formbody from '@fastify/formbody';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { failure, MollieApi, type Reply } from './mollie/api';
 import { checkoutPage, OUTCOMES } from './mollie/checkout-page';
+import { Customers } from './mollie/customers';
 import { Ledger, type RefundStatus, type Status, type StoredPayment } from './mollie/ledger';
 import { Webhooks } from './mollie/webhooks';
 import type { StandIn, StandInOptions } from './stand-in';
 
 const API_KEY = 'test_standInKeyThatOpensNothingReal';
 
-export type Operation = 'create' | 'get' | 'update' | 'list' | 'refund';
+export type Operation = 'create' | 'get' | 'update' | 'list' | 'refund' | 'customer' | 'mandate' | 'revoke';
 
 export interface Fault {
   /** A status, no answer at all, or a dropped connection. Without it, the true answer. */
@@ -27,7 +28,12 @@ export interface Mollie extends StandIn {
   setStatus(id: string, status: Status): Promise<void>;
   /** These two give the id of what they made. */
   refund(id: string, value?: string, status?: RefundStatus): Promise<string>;
-  chargeBack(id: string, value?: string): Promise<string>;
+  chargeBack(id: string, value?: string, reasonCode?: string): Promise<string>;
+  /** Fails a recurring payment with a bank's code, such as AM04, or a card's, such as card_expired. */
+  failDebit(id: string, code: string): Promise<void>;
+  /** Expires checkouts and ends debits now, where the clock has jumped. */
+  passTime(): Promise<void>;
+  readonly customers: Customers;
   setRefundStatus(refundId: string, status: RefundStatus): Promise<void>;
   reverseChargeback(chargebackId: string): Promise<void>;
   /** Changes a payment as Mollie never should, and tells nobody. */
@@ -73,7 +79,7 @@ function addCheckout(app: FastifyInstance, ledger: Ledger): void {
       // The customer's return races the webhook, as it does at Mollie.
       void ledger.setStatus(payment.id, status === 'declined' ? 'failed' : (status as Status));
     }
-    return reply.redirect(payment.redirectUrl, 303);
+    return reply.redirect(payment.redirectUrl ?? `/checkout/${payment.id}`, 303);
   });
 }
 
@@ -125,6 +131,20 @@ function addApi(app: FastifyInstance, api: MollieApi, faultFor: (operation: Oper
   app.post('/v2/payments/:id/refunds', (request: IdRequest, reply) =>
     serve('refund', request, reply, () => api.refund(request.params.id, request.body, keyOf(request))),
   );
+  app.post('/v2/customers', (request, reply) =>
+    serve('customer', request, reply, () => api.createCustomer()),
+  );
+  app.route<{ Params: { customerId: string; id: string } }>({
+    method: ['GET', 'DELETE'],
+    url: '/v2/customers/:customerId/mandates/:id',
+    handler(request, reply) {
+      const { customerId, id } = request.params;
+      const isRevoking = request.method === 'DELETE';
+      return serve(isRevoking ? 'revoke' : 'mandate', request, reply, () =>
+        api.mandate(customerId, id, isRevoking ? 'revoke' : 'get'),
+      );
+    },
+  });
   for (const name of ['refunds', 'chargebacks'] as const) {
     app.get(`/v2/payments/:id/${name}`, (request: IdRequest, reply) =>
       serve('list', request, reply, () => api.list(name, request.query, request.params.id)),
@@ -144,8 +164,14 @@ export async function startMollie({
 }: Pick<StandInOptions, 'now' | 'dataDir'>): Promise<Mollie> {
   const closed = new AbortController();
   const webhooks = new Webhooks(closed.signal);
-  const ledger = new Ledger(dataDir, now, (payment) => webhooks.announce(payment));
-  const api = new MollieApi(ledger, now);
+  const customers = new Customers(dataDir, now);
+  const ledger = new Ledger(
+    dataDir,
+    now,
+    (payment) => webhooks.announce(payment),
+    (payment) => customers.addMandate(payment),
+  );
+  const api = new MollieApi(ledger, customers, now);
   let queued: { operation: Operation; fault: Fault }[] = [];
 
   const app = Fastify({ forceCloseConnections: true });
@@ -167,12 +193,25 @@ export async function startMollie({
     refund: (id, value, status = 'refunded') => ledger.reverse('refunds', id, value, { status }),
     setRefundStatus: (id, status) => ledger.changeReversal('refunds', id, { status }),
     reverseChargeback: (id) => ledger.changeReversal('chargebacks', id, { reversedAt: now().toISOString() }),
-    chargeBack: (id, value) => ledger.reverse('chargebacks', id, value),
+    chargeBack: (id, value, code) =>
+      ledger.reverse(
+        'chargebacks',
+        id,
+        value,
+        code ? { reason: { code, description: `Returned with ${code}` } } : {},
+      ),
+    failDebit(id, code) {
+      const isBank = ledger.find(id)?.method === 'directdebit';
+      ledger.update(id, { details: isBank ? { bankReasonCode: code } : { failureReason: code } });
+      return ledger.setStatus(id, 'failed');
+    },
+    passTime: () => ledger.passTime(),
+    customers,
     tamper: (id, changes) => void ledger.update(id, changes),
     webhooks,
     fault: () => undefined,
     failNext: (operation, fault) => void queued.push({ operation, fault }),
-    calls: { create: 0, get: 0, update: 0, list: 0, refund: 0 },
+    calls: { create: 0, get: 0, update: 0, list: 0, refund: 0, customer: 0, mandate: 0, revoke: 0 },
     heal() {
       queued = [];
       mollie.fault = () => undefined;

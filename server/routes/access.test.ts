@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { DEMO_MAILBOX } from '../../sandbox/stand-ins/mailbox';
@@ -7,6 +8,7 @@ import { importRecords } from '../cli/import-client';
 import { openSession } from '../services/sign-in/open-session';
 import { KINDS } from '../services/imports/kinds';
 import { insertMembership } from '../storage/accounts/memberships.queries';
+import { insertCollection } from '../storage/autopay/collections.queries';
 import {
   KEPT_FROM_MANAGERS,
   KEPT_FROM_MEMBERS,
@@ -85,7 +87,12 @@ beforeAll(async () => {
   });
   for (const [nickname, person] of Object.entries(household))
     await succeed('PUT /v1/forum/profile', person.token, { nickname: `The ${nickname}`, acceptsTerms: true });
+  const collection = await insertCollection(server.context.db, {
+    ...{ ...month, accountId: owner.id, billId, collectOn: month.dueDate, amount: 999 },
+    ...{ state: 'skipped', isRetry: false, attemptKey: randomUUID() },
+  });
   ids = {
+    '/v1/autopay/collections/': collection.id,
     '/v1/household/people/': spare.id,
     '/v1/household/invitations/': invitations[0].id,
     '/v1/services/{id}/wish': (await succeed('GET /v1/services', household.member.token)).items[0].id,

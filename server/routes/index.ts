@@ -8,6 +8,8 @@ import { hotspotsRoutes, shopsRoutes } from './places.routes';
 import { billsRoutes } from './bills.routes';
 import { ledgerRoutes } from './ledger.routes';
 import { paymentsRoutes } from './payments.routes';
+import { autopayRoutes } from './autopay.routes';
+import { agreementsRoutes } from './agreements.routes';
 import { operationsRoutes } from './operations.routes';
 import { connectionsRoutes } from './connections.routes';
 import { servicesRoutes } from './services.routes';
@@ -57,6 +59,8 @@ export const ROUTES: readonly Routes[] = [
   billsRoutes,
   ledgerRoutes,
   paymentsRoutes,
+  ifOffered('autopay', autopayRoutes),
+  agreementsRoutes,
   connectionsRoutes,
   servicesRoutes,
   ordersRoutes,

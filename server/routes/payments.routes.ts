@@ -13,6 +13,7 @@ import {
   Refund,
   StaffPayment,
 } from '../../src/shared/contract/payments';
+import { hearOfFirstPayment } from '../services/autopay/mandates';
 import { continuePayment, startPayment } from '../services/payments/checkout';
 import { exportPayments } from '../services/payments/export';
 import { listPayments, pollOwnPayment } from '../services/payments/payments';
@@ -124,7 +125,9 @@ const webhookRoutes: Routes = async (api, context) => {
       },
     },
     async (request, reply) => {
-      if (request.body?.id) await hearWebhook(context, request.body.id);
+      const id = request.body?.id;
+      if (id) await hearWebhook(context, id);
+      if (id) await hearOfFirstPayment(context, id);
       return reply.code(200).send();
     },
   );

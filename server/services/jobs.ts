@@ -5,6 +5,8 @@ import { importsJobs } from './imports/imports.jobs';
 import { billsJobs } from './bills/bills.jobs';
 import { paymentsJobs } from './payments/payments.jobs';
 import { warnOfEndings } from './connections/endings';
+import { autopayJobs } from './autopay/autopay.jobs';
+import { agreementsJobs } from './agreements/following';
 import { ordersJobs } from './orders/orders.jobs';
 import { usageJobs } from './usage/usage.jobs';
 import { tvJobs } from './tv/tv.jobs';
@@ -26,6 +28,8 @@ export const JOBS: readonly Job[] = [
   ...importsJobs,
   ...billsJobs,
   ...paymentsJobs,
+  ...autopayJobs,
+  ...agreementsJobs,
   ...ordersJobs,
   warnOfEndings,
   ...usageJobs,

@@ -6,6 +6,8 @@ import type { PlacesTables } from './places/places.tables';
 import type { BillsTables } from './bills/bills.tables';
 import type { LedgerTables } from './ledger/ledger.tables';
 import type { PaymentsTables } from './payments/payments.tables';
+import type { AutopayTables } from './autopay/autopay.tables';
+import type { AgreementsTables } from './agreements/agreements.tables';
 import type { OrdersTables } from './orders/orders.tables';
 import type { ServicesTables } from './services/services.tables';
 import type { UsageTables } from './usage/usage.tables';
@@ -31,6 +33,8 @@ export type Schema = CoreTables &
   BillsTables &
   LedgerTables &
   PaymentsTables &
+  AutopayTables &
+  AgreementsTables &
   OrdersTables &
   ServicesTables &
   UsageTables &

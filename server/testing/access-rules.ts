@@ -22,6 +22,7 @@ const RULES: Record<string, string> = {
     GET /v1/second-factor; POST /v1/second-factor/setup
     POST /v1/second-factor/confirmation; POST /v1/second-factor/removal
     GET /v1/balance; GET /v1/statement; POST /v1/payments
+    GET /v1/autopay; PUT /v1/autopay; DELETE /v1/autopay; GET /v1/more-time; POST /v1/more-time
     GET /v1/details; PUT /v1/details/language; PUT /v1/details/address
     POST /v1/details/email; POST /v1/details/email/confirmation
     GET /v1/household; POST /v1/household/invitations; POST /v1/invitations/acceptance
@@ -39,7 +40,7 @@ const RULES: Record<string, string> = {
     PUT /v1/household/people/{id}; DELETE /v1/household/people/{id}; DELETE /v1/household/invitations/{id}
     POST /v1/sessions/{id}/removal; GET /v1/notifications/{id}
     GET /v1/bills/{id}; GET /v1/bills/{id}/pdf; POST /v1/bills/{id}/payments; GET /v1/payments/{id}
-    POST /v1/payments/{id}/checkout
+    POST /v1/payments/{id}/checkout; PUT /v1/autopay/collections/{id}/approval; PUT /v1/autopay/collections/{id}/skip
     GET /v1/connections/{id}; POST /v1/connections/{id}/orders
     PUT /v1/connections/{id}/block; DELETE /v1/connections/{id}/block
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
@@ -65,6 +66,8 @@ const RULES: Record<string, string> = {
     GET /admin/v1/customers; GET /admin/v1/customers/{username}; PATCH /admin/v1/customers/{username}
     GET /admin/v1/customers/{username}/summary; GET /admin/v1/customers/{username}/timeline
     GET /admin/v1/customers/{username}/bills; GET /admin/v1/customers/{username}/bills/{id}
+    GET /admin/v1/customers/{username}/autopay
+    GET /admin/v1/customers/{username}/more-time; POST /admin/v1/customers/{username}/more-time
     GET /admin/v1/customers/{username}/payments; GET /admin/v1/customers/{username}/statement
     GET /admin/v1/customers/{username}/connections; GET /admin/v1/customers/{username}/household
     GET /admin/v1/customers/{username}/verification; POST /admin/v1/customers/{username}/verification
@@ -128,7 +131,7 @@ export const ROLE_RULES = {
 export const KEPT_FROM_MANAGERS =
   /\/v1\/(household|details\/address|(sessions|notifications|posts|discussions)\/\{id\}(\/removal|\/solution)?$)/;
 export const KEPT_FROM_MEMBERS =
-  /\/v1\/(household|details\/address|bills|payments|balance|statement|autopay)/;
+  /\/v1\/(household|details\/address|bills|payments|balance|statement|autopay|more-time)/;
 
 /** The scope that each import kind needs. */
 export const KIND_SCOPES = {

@@ -61,3 +61,7 @@ export const MAX_PROGRAMME_LOOKUP = 200;
 export const ACCOUNT_HEADER = 'telecare-account';
 /** How long the counts of FAQ votes and empty searches are kept. */
 export const TALLY_DAYS = 400;
+
+export const MAX_INSTALMENTS = 12;
+/** How far ahead even staff can move a due date. */
+export const MAX_MORE_DAYS = 365;

@@ -1,8 +1,9 @@
 import type { Balance } from '../shared/contract/balance';
 import type { Payment } from '../shared/contract/payments';
 
+/** Autopay's debit is none: nobody finishes it, or waits for it. */
 export function openPaymentOf({ payments }: { payments: readonly Payment[] }): Payment | undefined {
-  return payments.find(({ status }) => status === 'open');
+  return payments.find(({ status, autopay }) => status === 'open' && !autopay);
 }
 
 /** What a customer can start to pay now: everything at once, or one bill while a checkout holds the others. */

@@ -2,6 +2,7 @@ import type { Feature } from '../shared/contract/operator';
 
 /** A screen under one of these paths needs one of its features. */
 const NEEDS: [path: RegExp, ...features: Feature[]][] = [
+  [/^\/account\/autopay\b/, 'autopay'],
   [/^\/find\b/, 'shops', 'hotspots'],
   [/^\/find\/shops\b/, 'shops'],
   [/^\/find\/hotspots\b/, 'hotspots'],

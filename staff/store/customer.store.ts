@@ -1,6 +1,7 @@
 import { computed, inject, Injectable, linkedSignal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { ActivatedRoute } from '@angular/router';
+import type { Agreement, NewAgreement } from '../../src/shared/contract/agreements';
 import type { List } from '../../src/shared/contract/common';
 import type { ReceivedPayment } from '../../src/shared/contract/customers';
 import type { Correction, CustomerDetails } from '../../src/shared/contract/details';
@@ -8,6 +9,7 @@ import type { NewRefund, Refund } from '../../src/shared/contract/payments';
 import type { NewVerification } from '../../src/shared/contract/verifications';
 import { CustomersApi } from '../services/api/customers.api';
 import { download } from '../services/downloads';
+import { BRAND } from '../shared/brand';
 import { PagedQuery, Query } from '../shared/query';
 import type { Versioned } from '../shared/versioned';
 import { SessionStore } from './session.store';
@@ -35,6 +37,11 @@ export class CustomerStore {
   readonly summary = new Query(() => this.api.summary(this.username()), LIVE);
   readonly timeline = new PagedQuery((cursor) => this.api.timeline(this.username(), cursor), LIVE);
   readonly lines = new PagedQuery((cursor) => this.api.lines(this.username(), cursor), LIVE);
+  readonly autopay = new Query(
+    () => (BRAND.features.autopay ? this.api.autopay(this.username()) : undefined),
+    LIVE,
+  );
+  readonly moreTime = new Query(() => this.api.moreTime(this.username()), LIVE);
   readonly bills = this.whileShown('bills', this.api.bills);
   readonly payments = this.whileShown('payments', this.api.payments);
   readonly statement = this.whileShown('statement', this.api.statement);
@@ -78,6 +85,10 @@ export class CustomerStore {
     return this.write(this.api.recordPayment(username, payment, reason));
   }
 
+  grantMoreTime(username: string, wish: NewAgreement, reason: string): Promise<Agreement> {
+    return this.write(this.api.grantMoreTime(username, wish, reason));
+  }
+
   /** It takes the username that the dialog showed, since the browser's Back may change the page under it. */
   act(action: 'invite' | 'endSessions' | 'clearSecondStep', username: string, reason: string): Promise<void> {
     return this.write(this.api[action](username, reason));
@@ -115,7 +126,14 @@ export class CustomerStore {
   }
 
   private async reload(): Promise<void> {
-    const queries = [this.summary, this.timeline, this[this.view()], this.chosenBill];
+    const queries = [
+      this.summary,
+      this.timeline,
+      this[this.view()],
+      this.chosenBill,
+      this.autopay,
+      this.moreTime,
+    ];
     await Promise.all(queries.map((query) => query.reload()));
   }
 }

@@ -2,12 +2,22 @@ import { STATUS_CODES } from 'node:http';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { HOUR } from '../../../server/utils/durations';
+import { CARD_LIKE, type Customers, type StoredMandate } from './customers';
 import { isLive, type Ledger, type ReversalKind, type StoredPayment } from './ledger';
-import { DOCUMENTATION, link, presentPayment, presentReversal, remainingOf } from './resources';
+import {
+  DOCUMENTATION,
+  inSeconds,
+  link,
+  presentMandate,
+  presentPayment,
+  presentReversal,
+  remainingOf,
+} from './resources';
 
 const KEY_LIFE_MS = HOUR;
 const WITHOUT_DECIMALS = ['JPY', 'ISK'];
 const MAXIMUM_EUROS = 10_000;
+const MAXIMUM_DEBIT_EUROS = 1000;
 
 export interface Reply {
   status: number;
@@ -27,13 +37,15 @@ const CreateRequest = z.strictObject({
       ({ currency, value }) => (WITHOUT_DECIMALS.includes(currency) ? /^\d+$/ : /^\d+\.\d\d$/).test(value),
       "The amount does not have its currency's decimals",
     )
-    .refine(({ value }) => Number(value) > 0, 'The amount is lower than the minimum')
     .refine(
       ({ currency, value }) => currency !== 'EUR' || Number(value) <= MAXIMUM_EUROS,
       'The amount is higher than the maximum',
     ),
   description: z.string().min(1),
-  redirectUrl: z.url(),
+  redirectUrl: z.url().optional(),
+  sequenceType: z.enum(['oneoff', 'first', 'recurring']).optional(),
+  customerId: z.string().optional(),
+  mandateId: z.string().optional(),
   webhookUrl: z.url({ protocol: /^https?$/ }).optional(),
   method: z.union([z.string(), z.array(z.string())]).optional(),
   locale: z
@@ -67,24 +79,37 @@ export class MollieApi {
 
   constructor(
     private readonly ledger: Ledger,
+    private readonly customers: Customers,
     private readonly now: () => Date,
   ) {}
 
   create(body: unknown, key: string | undefined): Reply {
     const earlier = key ? this.ledger.findByKey(key) : undefined;
     if (earlier?.idempotency && this.now().getTime() - Date.parse(earlier.createdAt) < KEY_LIFE_MS) {
-      return replay(earlier.idempotency, body, this.present({ ...earlier, status: 'open' }));
+      return replay(
+        earlier.idempotency,
+        body,
+        this.present({ ...earlier, status: earlier.sequenceType === 'recurring' ? 'pending' : 'open' }),
+      );
     }
     const { data, error } = CreateRequest.safeParse(body);
     if (error) return invalid(error);
     const { method = ['creditcard'], metadata = null, description, ...rest } = data;
-    const payment = this.ledger.create({
-      ...rest,
-      description: description.slice(0, 255),
-      methods: [method].flat(),
-      metadata,
-      idempotency: key ? { key, request: JSON.stringify(body) } : undefined,
-    });
+    const mandate = this.customers.findMandate(rest.customerId, rest.mandateId);
+    const refusal = this.refusalOf(data, [method].flat(), mandate);
+    if (refusal) return refusal;
+    const isRecurring = rest.sequenceType === 'recurring';
+    const payment = this.ledger.create(
+      {
+        ...rest,
+        ...(isRecurring && mandate && { method: mandate.method }),
+        description: description.slice(0, 255),
+        methods: [method].flat(),
+        metadata,
+        idempotency: key ? { key, request: JSON.stringify(body) } : undefined,
+      },
+      isRecurring ? 'pending' : 'open',
+    );
     return { status: 201, body: this.present(payment) };
   }
 
@@ -98,7 +123,7 @@ export class MollieApi {
   update(id: string, body: unknown): Reply {
     const payment = this.ledger.find(id);
     if (!payment) return this.get(id);
-    const { data, error } = CreateRequest.pick({ redirectUrl: true }).safeParse(body);
+    const { data, error } = z.strictObject({ redirectUrl: z.url() }).safeParse(body);
     if (error) return invalid(error);
     if (!isLive(payment)) return failure(422, 'The payment is finalized.', 'redirectUrl');
     return { status: 200, body: this.present(this.ledger.update(id, data)) };
@@ -122,7 +147,11 @@ export class MollieApi {
     const { currency, value } = data.amount;
     if (payment.status !== 'paid')
       return failure(422, `The payment is ${payment.status}, and cannot be refunded.`);
-    if (currency !== payment.amount.currency || Number(value) > Number(remainingOf(payment).value)) {
+    if (
+      currency !== payment.amount.currency ||
+      Number(value) === 0 ||
+      Number(value) > Number(remainingOf(payment).value)
+    ) {
       return failure(422, 'The specified amount cannot be refunded.', 'amount.value');
     }
     if (recent.some((each) => each.amount.value === value))
@@ -130,6 +159,23 @@ export class MollieApi {
     const idempotency = key ? { key, request: JSON.stringify(body) } : undefined;
     const refund = this.ledger.addReversal('refunds', id, { ...data, status: 'pending', idempotency });
     return { status: 201, body: presentReversal(this.origin, 'refunds', refund) };
+  }
+
+  createCustomer(): Reply {
+    const id = this.customers.create();
+    const _links = { self: link(`${this.origin}/v2/customers/${id}`), documentation: DOCUMENTATION };
+    const createdAt = inSeconds(this.now().toISOString());
+    const blank = { name: null, email: null, locale: null, metadata: null };
+    return { status: 201, body: { resource: 'customer', mode: 'test', id, ...blank, createdAt, _links } };
+  }
+
+  mandate(customerId: string, id: string, action: 'get' | 'revoke'): Reply {
+    const mandate = this.customers.findMandate(customerId, id);
+    if (!mandate) return failure(404, `No mandate exists with token ${id}.`);
+    if (mandate.status === 'revoked') return failure(410, 'The mandate is no longer available.');
+    if (action === 'get') return { status: 200, body: presentMandate(this.origin, mandate) };
+    this.customers.changeMandate(id, { status: 'revoked' });
+    return { status: 204, body: {} };
   }
 
   /** With `paymentId`, that payment's refunds or chargebacks. */
@@ -164,6 +210,26 @@ export class MollieApi {
       documentation: DOCUMENTATION,
     };
     return { status: 200, body: { count: items.length, _embedded: { [name]: items }, _links } };
+  }
+
+  private refusalOf(
+    { amount, sequenceType = 'oneoff', customerId, redirectUrl }: z.infer<typeof CreateRequest>,
+    methods: string[],
+    mandate: StoredMandate | undefined,
+  ): Reply | undefined {
+    const mayBeZero = sequenceType === 'first' && methods.every((each) => CARD_LIKE.includes(each));
+    if (Number(amount.value) === 0 && !mayBeZero)
+      return failure(422, 'The amount is lower than the minimum', 'amount');
+    if (sequenceType !== 'oneoff' && !this.customers.has(customerId))
+      return failure(422, 'The customer id is invalid', 'customerId');
+    if (sequenceType !== 'recurring')
+      return redirectUrl ? undefined : failure(422, 'The redirect URL is missing', 'redirectUrl');
+    if (mandate?.status !== 'valid')
+      return failure(422, 'No suitable mandates found for customer', 'customerId');
+    const isTooMuch = amount.currency !== 'EUR' || Number(amount.value) > MAXIMUM_DEBIT_EUROS;
+    return mandate.method === 'directdebit' && isTooMuch
+      ? failure(422, 'The amount is higher than the maximum', 'amount')
+      : undefined;
   }
 
   private present(payment: StoredPayment): object {

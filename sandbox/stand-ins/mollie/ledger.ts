@@ -8,6 +8,10 @@ const EXPIRY_MS = 15 * MINUTE;
 /** Mollie waits this long before it pays a refund out, so that it can be cancelled. */
 const REFUND_WAIT_MS = 2 * HOUR;
 
+/** A direct debit stays pending until a business day after its debit date. A card answers soon. */
+const DEBIT_WAIT_MS = 60 * HOUR;
+const CARD_WAIT_MS = 10 * MINUTE;
+
 export interface Amount {
   currency: string;
   value: string;
@@ -38,7 +42,12 @@ export interface StoredPayment extends Record<ReversalKind, Reversal[]> {
   status: Status;
   amount: Amount;
   description: string;
-  redirectUrl: string;
+  /** A recurring payment has none. */
+  redirectUrl?: string | undefined;
+  sequenceType?: 'oneoff' | 'first' | 'recurring' | undefined;
+  customerId?: string | undefined;
+  mandateId?: string | undefined;
+  details?: { bankReasonCode: string } | { failureReason: string };
   webhookUrl?: string | undefined;
   methods: string[];
   /** The one that the customer chose at the checkout. */
@@ -67,7 +76,7 @@ export function totalOf(reversals: Reversal[], currency: string): Amount {
   return { currency, value: toDecimal(minor, currency) };
 }
 
-const newId = (prefix: string): string => `${prefix}_${randomBytes(8).toString('hex')}`;
+export const newId = (prefix: string): string => `${prefix}_${randomBytes(8).toString('hex')}`;
 
 /** Mollie's side of every payment. With a folder, each new state is appended to a file there. */
 export class Ledger {
@@ -79,6 +88,8 @@ export class Ledger {
     folder: string | undefined,
     private readonly now: () => Date,
     private readonly announce: (payment: StoredPayment) => Promise<void>,
+    /** Makes the mandate of a first payment, and gives its id. */
+    private readonly mandateFor: (payment: StoredPayment) => string,
   ) {
     this.file = folder && join(folder, 'mollie.jsonl');
     if (!this.file || !existsSync(this.file)) return;
@@ -99,12 +110,12 @@ export class Ledger {
     return this.find(this.idsByKey.get(key) ?? '');
   }
 
-  create(details: NewPayment): StoredPayment {
+  create(details: NewPayment, status: Status = 'open'): StoredPayment {
     const now = this.now();
     return this.save({
       ...details,
       id: newId('tr'),
-      status: 'open',
+      status,
       createdAt: now.toISOString(),
       expiresAt: new Date(now.getTime() + EXPIRY_MS).toISOString(),
       refunds: [],
@@ -118,7 +129,10 @@ export class Ledger {
 
   /** Resolves once the webhook has been tried. Mollie sends none for `open` and `pending`. */
   async setStatus(id: string, status: Status): Promise<void> {
-    const payment = this.update(id, { status, endedAt: this.now().toISOString() });
+    const before = this.get(id);
+    const givesMandate = status === 'paid' && before.sequenceType === 'first' && !before.mandateId;
+    const mandateId = givesMandate ? this.mandateFor(before) : before.mandateId;
+    const payment = this.update(id, { status, mandateId, endedAt: this.now().toISOString() });
     if (status !== 'open' && status !== 'pending') await this.announce(payment);
   }
 
@@ -173,7 +187,14 @@ export class Ledger {
         ({ status, createdAt }) =>
           status === 'pending' && Date.parse(createdAt) + REFUND_WAIT_MS <= now.getTime(),
       );
+    const debited = this.all().filter(
+      ({ status, sequenceType, createdAt, method }) =>
+        status === 'pending' &&
+        sequenceType === 'recurring' &&
+        Date.parse(createdAt) + (method === 'directdebit' ? DEBIT_WAIT_MS : CARD_WAIT_MS) <= now.getTime(),
+    );
     await Promise.all([
+      ...debited.map(({ id }) => this.setStatus(id, 'paid')),
       ...overdue.map(({ id }) => this.setStatus(id, 'expired')),
       ...waited.map(({ id }) => this.changeReversal('refunds', id, { status: 'refunded' })),
     ]);

@@ -1,4 +1,5 @@
 import { toDecimal, toMinor } from '../../../src/utils/money';
+import type { StoredMandate } from './customers';
 import { isLive, totalOf, type Amount, type Reversal, type ReversalKind, type StoredPayment } from './ledger';
 
 // Payments, refunds and chargebacks as Mollie's API shows them, with every field that its schema requires.
@@ -8,7 +9,7 @@ const PROFILE_ID = 'pfl_standIn';
 export const link = (href: string, type = 'application/hal+json'): object => ({ href, type });
 export const DOCUMENTATION = link('https://docs.mollie.com/', 'text/html');
 
-const inSeconds = (instant: string): string => instant.replace(/\.\d+Z$/, '+00:00');
+export const inSeconds = (instant: string): string => instant.replace(/\.\d+Z$/, '+00:00');
 
 export function remainingOf({ amount: { currency, value }, refunds, chargebacks }: StoredPayment): Amount {
   const gone = toMinor(totalOf([...refunds, ...chargebacks], currency).value, currency);
@@ -31,8 +32,10 @@ export function presentPayment(origin: string, payment: StoredPayment): object {
   const { id, status, amount, description, redirectUrl, webhookUrl, locale, metadata, methods } = payment;
   const self = `${origin}/v2/payments/${id}`;
   return {
-    ...{ resource: 'payment', mode: 'test', sequenceType: 'oneoff', profileId: PROFILE_ID },
+    ...{ resource: 'payment', mode: 'test', profileId: PROFILE_ID },
     ...{ id, status, amount, description, redirectUrl, webhookUrl, locale, metadata },
+    sequenceType: payment.sequenceType ?? 'oneoff',
+    ...{ customerId: payment.customerId, mandateId: payment.mandateId, details: payment.details },
     method: payment.method ?? (status === 'paid' || methods.length === 1 ? methods[0] : undefined),
     createdAt: inSeconds(payment.createdAt),
     ...(isLive(payment)
@@ -68,5 +71,18 @@ export function presentReversal(origin: string, kind: ReversalKind, reversal: Re
       ? { resource: 'refund', mode: 'test', status, description, metadata }
       : { resource: 'chargeback', reason, reversedAt: reversedAt ? inSeconds(reversedAt) : null }),
     _links: { self: link(`${payment}/${kind}/${id}`), payment: link(payment), documentation: DOCUMENTATION },
+  };
+}
+
+export function presentMandate(origin: string, mandate: StoredMandate): object {
+  const customer = `${origin}/v2/customers/${mandate.customerId}`;
+  return {
+    ...{ resource: 'mandate', mode: 'test', ...mandate, mandateReference: null },
+    ...{ signatureDate: mandate.createdAt.slice(0, 10), createdAt: inSeconds(mandate.createdAt) },
+    _links: {
+      self: link(`${customer}/mandates/${mandate.id}`),
+      customer: link(customer),
+      documentation: DOCUMENTATION,
+    },
   };
 }

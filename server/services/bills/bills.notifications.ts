@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Change } from '../../../src/utils/bill-changes';
+import { leftToPay } from '../../../src/utils/ledger/parts';
 import { isHigherThanUsual } from '../../../src/utils/usual-bill';
 import { billStands, selectCharges, type Charges } from '../../storage/bills/bill-news.queries';
 import { findBill } from '../../storage/bills/bills.queries';
@@ -76,12 +77,14 @@ export interface Reminder {
   billIds: number[];
 }
 
-/** A bill whose payment is being confirmed is not chased. */
+/** What is being confirmed, or waits for its collection, is not chased. */
 export function remindersOf({ balances }: Books, dueDate: string): Reminder[] {
   return balances.flatMap(({ currency, bills }) => {
-    const open = bills.filter(
-      ({ bill, owed }) => owed > 0 && bill.dueDate === dueDate && !bill.checkout?.isPending,
-    );
+    const open = bills.flatMap(({ bill, parts }) => {
+      const part = parts.find((each) => each.dueDate === dueDate);
+      const owed = part && !bill.checkout?.isPending ? leftToPay(bill, part) : 0;
+      return owed > 0 ? { bill, owed } : [];
+    });
     const owed = open.reduce((sum, each) => sum + each.owed, 0);
     return owed > 0 ? { dueDate, currency, owed, billIds: open.map(({ bill }) => bill.id) } : [];
   });

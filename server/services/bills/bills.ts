@@ -29,20 +29,24 @@ function toBill(row: ListedBill, standing: Standing | undefined): Bill {
   const ifAny = (minor = 0): string | undefined => (minor ? toDecimal(minor, currency) : undefined);
   const isReturned = standing ? !isCollected(standing.bill) : row.debitReturned;
   const checkout = standing?.bill.checkout;
+  // Shown like any payment that is being confirmed, for which the 1.0.0 app disables Pay.
+  const onItsWay = checkout?.isDebit ? (standing?.collecting ?? 0) : 0;
   return {
     id: String(row.id),
     number,
     period,
     amount: toDecimal(row.total, currency),
-    owed: toDecimal(standing?.owed ?? 0, currency),
+    owed: toDecimal((standing?.owed ?? 0) + onItsWay, currency),
     currency,
-    dueDate,
+    dueDate: standing?.dueDate ?? dueDate,
     status: standing?.status ?? 'paid',
     issueDate,
     carried: ifAny(row.carried),
     covered: ifAny(standing?.covered),
-    collecting: ifAny(standing?.collecting),
+    collecting: ifAny((standing?.collecting ?? 0) - onItsWay),
     debit: row.collected ? (isReturned ? 'returned' : 'collected') : undefined,
+    autopay: checkout?.isDebit ? 'on-its-way' : standing?.awaitsCollection ? 'announced' : undefined,
+    billedDueDate: standing?.bill.agreement && dueDate,
     checkout: checkout && checkoutStateOf(checkout),
     overdue: standing?.isOverdue ? true : undefined,
     void: row.state === 'void' ? true : undefined,
@@ -102,7 +106,7 @@ export async function readBill(
     selectShownPayments(context.db, { accountId, billId: id }, PAYMENTS_SHOWN);
   let payments = await readPayments();
   const open = payments.find(({ status }) => status === 'open');
-  if (open) await checkOnPayment(context, open.id);
+  if (open && !open.isDebit) await checkOnPayment(context, open.id);
   let books = await readBooks(context, context.db, accountId, 'all');
   // A payment that began or ended between the two readings would make them disagree.
   if (books.standings.get(id)?.bill.checkout?.paymentId !== open?.id) {
@@ -138,7 +142,10 @@ export async function readBill(
       after: money(change.after),
       amount: money(change.amount),
     })),
-    payments: payments.map((payment) => toPayment(payment, books.balances)),
+    // The 1.0.0 app would take an instalment's debit for a checkout that must not be finished.
+    payments: payments
+      .filter(({ isDebit, status }) => !(isDebit && status === 'open' && standing.owed > 0))
+      .map((payment) => toPayment(payment, books.balances)),
     movements: statement
       .filter((row) => row.bill?.id === String(id) || paidBy.has(row.paymentId ?? ''))
       .map(({ balance: _balance, ...row }) => row),

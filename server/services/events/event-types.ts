@@ -1,3 +1,5 @@
+import type { AgreementsEvents } from '../agreements/agreements.events';
+import type { AutopayEvents } from '../autopay/autopay.events';
 import type { ContestsEvents } from '../contests/contests.events';
 import type { ForumEvents } from '../forum/forum.events';
 import type { ImportsEvents } from '../imports/imports.events';
@@ -7,6 +9,8 @@ import type { ReportsEvents } from '../reports/reports.events';
 
 /** The `data` of each type of event that the operator's systems hear of. */
 export type EventData = ContestsEvents &
+  AgreementsEvents &
+  AutopayEvents &
   ForumEvents &
   ImportsEvents &
   OrdersEvents &

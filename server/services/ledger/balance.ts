@@ -1,5 +1,6 @@
 import type { Balance, Balances, CheckoutState } from '../../../src/shared/contract/balance';
-import type { Balance as Sums } from '../../../src/utils/ledger/balance';
+import type { Balance as Sums, Standing } from '../../../src/utils/ledger/balance';
+import { nextInstalmentOf } from '../../../src/utils/instalments';
 import { groupBy } from '../../../src/utils/group-by';
 import { toDecimal } from '../../../src/utils/money';
 import type { Context } from '../plumbing/context';
@@ -9,26 +10,36 @@ export function checkoutStateOf({ isPending }: { isPending: boolean }): Checkout
   return isPending ? 'confirming' : 'unfinished';
 }
 
+/** None for a debit that is on its way. */
+function collectionDayOf({ bill, collecting, awaitsCollection }: Standing): string[] {
+  if (awaitsCollection) return bill.announced?.map(({ collectOn }) => collectOn) ?? [];
+  return collecting > 0 && !bill.checkout?.isDebit ? [bill.dueDate] : [];
+}
+
 function toBalance({ currency, due, overdue, credit, collecting, bills }: Omit<Sums, 'goodwill'>): Balance {
   const money = (minor: number): string => toDecimal(minor, currency);
   const parts = bills.flatMap(({ bill: { id, checkout } }) =>
-    checkout ? { ...checkout, billId: String(id) } : [],
+    checkout && !checkout.isDebit ? { ...checkout, billId: String(id) } : [],
   );
+  const instalment = nextInstalmentOf(bills);
   return {
     currency,
     due: money(due),
     overdue: money(overdue),
     credit: money(credit),
     collecting: money(collecting),
-    collectOn: bills.find((each) => each.collecting > 0)?.bill.dueDate,
+    collectOn: bills.flatMap(collectionDayOf).sort()[0],
     bills: bills
-      .filter(({ owed }) => owed > 0)
-      .map(({ bill: { id, period, dueDate }, owed }) => ({
+      .filter(({ owed, awaitsCollection }) => owed > 0 && !awaitsCollection)
+      .toSorted((one, other) => one.dueDate.localeCompare(other.dueDate))
+      .map(({ bill: { id, period }, dueDate, owed }) => ({
         id: String(id),
         period,
         dueDate,
         owed: money(owed),
       })),
+    autopay: bills.some(({ awaitsCollection }) => awaitsCollection) ? true : undefined,
+    instalment: instalment && { dueDate: instalment.dueDate, amount: money(instalment.amount) },
     checkouts: [...groupBy(parts, ({ paymentId }) => paymentId)].map(([paymentId, own]) => ({
       paymentId: String(paymentId),
       state: checkoutStateOf({ isPending: own.some(({ isPending }) => isPending) }),

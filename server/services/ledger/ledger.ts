@@ -6,7 +6,12 @@ import {
   type Standing,
 } from '../../../src/utils/ledger/balance';
 import type { Db } from '../../storage/database';
-import { selectLedgers, type AccountLedger, type LedgerRequest } from '../../storage/ledger/ledger.queries';
+import {
+  lockOpenBills,
+  selectLedgers,
+  type AccountLedger,
+  type LedgerRequest,
+} from '../../storage/ledger/ledger.queries';
 import { batched } from '../plumbing/batching';
 import { perServer, type Context } from '../plumbing/context';
 import { todayOf } from './today';
@@ -48,6 +53,18 @@ export async function readBooks(context: Context, db: Db, accountId: number, rea
   const [books] = await readBooksOf(db, [{ accountId }], todayOf(context), reach);
   if (!books) throw new Error(`No ledger came back for account ${accountId}`);
   return books;
+}
+
+/** Runs `work` in a transaction in which nothing else can change the account's open bills or payments. */
+export function withLockedLedger<T>(
+  context: Context,
+  accountId: number,
+  work: (trx: Db) => Promise<T>,
+): Promise<T> {
+  return context.db.transaction().execute(async (trx) => {
+    await lockOpenBills(trx, accountId, todayOf(context));
+    return work(trx);
+  });
 }
 
 const loaderOf = perServer((context) =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { BalanceChange, BillReview, Doubt, ScanQuery } from '../../../src/shared/contract/balance';
 import type { List } from '../../../src/shared/contract/common';
-import type { Balance, Standing } from '../../../src/utils/ledger/balance';
+import { fits, type Balance, type Standing } from '../../../src/utils/ledger/balance';
 import { totalOf, type LedgerBill } from '../../../src/utils/ledger/ledger';
 import { toDecimal } from '../../../src/utils/money';
 import { findBill, selectDismissals, updateDismissal } from '../../storage/bills/bills.queries';
@@ -63,7 +63,7 @@ function findingOn(standing: Standing, balance: Balance): Pick<BillReview, 'reas
     const detail = `Overpaid by ${money(-standing.balance)}, with ${money(paidInApp)} paid in the app. The account has ${money(balance.credit)} of credit.`;
     return { reason: 'overpaid', detail };
   }
-  if (!bill.checkout || bill.checkout.amount === owed) return undefined;
+  if (!bill.checkout || bill.checkout.isDebit || fits(standing, bill.checkout.amount)) return undefined;
   return {
     reason: 'outdated-checkout',
     detail: `A checkout for ${money(bill.checkout.amount)} is open, but ${money(owed)} is owed.`,

@@ -6,6 +6,8 @@ import { contestsNotifications } from '../contests/contests.notifications';
 import { forumNotifications } from '../forum/forum.notifications';
 import { billsNotifications } from '../bills/bills.notifications';
 import { paymentsNotifications } from '../payments/payments.notifications';
+import { autopayNotifications } from '../autopay/autopay.notifications';
+import { agreementsNotifications } from '../agreements/agreements.notifications';
 import { ordersNotifications } from '../orders/orders.notifications';
 import { usageNotifications } from '../usage/usage.notifications';
 import { statusNotifications } from '../status/status.notifications';
@@ -16,6 +18,8 @@ export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   // One feature a line.
   ...billsNotifications,
   ...paymentsNotifications,
+  ...autopayNotifications,
+  ...agreementsNotifications,
   ...ordersNotifications,
   ...usageNotifications,
   ...reportsNotifications,

@@ -77,9 +77,13 @@ export async function tellOfPayment(
   const cause = { to, key: paymentId, data: { paymentId, amount, currency } };
   if (status === 'paid' && before.status !== 'paid')
     await notify(context, trx, paymentReceived, { ...cause, at: latest(payment.paidAt) });
-  if (status === 'failed' && before.status === 'open' && !payment.wrongAmount)
+  // Autopay tells of its own failures and returns, with the bank's reason.
+  const told = reversalChanges.filter(
+    (each) => isCounted(each) && (each.kind === 'refund' || !payment.isDebit),
+  );
+  if (status === 'failed' && !payment.isDebit && before.status === 'open' && !payment.wrongAmount)
     await notify(context, trx, paymentFailed, cause);
-  for (const reversal of reversalChanges.filter(isCounted)) {
+  for (const reversal of told) {
     const reference = reversal.providerId ?? '';
     await notify(context, trx, reversal.kind === 'refund' ? paymentRefunded : paymentReturned, {
       to,

@@ -1,4 +1,5 @@
 import { Refusal } from '../../utils/refusal';
+import { AUTOPAY_TEXTS } from '../../utils/texts/autopay.texts';
 import { PAYMENT_TEXTS } from '../../utils/texts/payment.texts';
 
 export function nothingOwed(): Refusal {
@@ -13,6 +14,10 @@ export function otherCheckout(paymentId: number): Refusal {
   return new Refusal('conflict', 'other-checkout', PAYMENT_TEXTS.otherCheckout, {
     extra: { paymentId: String(paymentId) },
   });
+}
+
+export function debitOnItsWay(): Refusal {
+  return new Refusal('conflict', 'debit-on-its-way', AUTOPAY_TEXTS.onItsWay);
 }
 
 export function amountChanged(owed: string): Refusal {

@@ -1,9 +1,10 @@
 import type { Language } from '../../../src/shared/contract/common';
 import type { NewPayment } from '../../../src/shared/contract/payments';
+import { nextInstalmentOf } from '../../../src/utils/instalments';
 import type { Balance, Standing } from '../../../src/utils/ledger/balance';
 import { parseMinor, toDecimal } from '../../../src/utils/money';
 import type { PaymentWithParts } from '../../storage/payments/payments.queries';
-import type { CheckoutRequest } from '../../storage/payments/payments.tables';
+import type { PaymentRequest } from '../../storage/payments/payments.tables';
 import { isLoopback } from '../../utils/loopback';
 import { Refusal } from '../../utils/refusal';
 import type { Books } from '../ledger/ledger';
@@ -11,7 +12,7 @@ import type { Context } from '../plumbing/context';
 import * as refuse from './checkout-refusals';
 import { WEBHOOK_PATH } from './webhook';
 
-const MOLLIE_LOCALES: Record<Language, string> = { en: 'en_US', de: 'de_DE' };
+export const MOLLIE_LOCALES: Record<Language, string> = { en: 'en_US', de: 'de_DE' };
 const BILLS_NAMED = 3;
 
 export interface PayOrder extends NewPayment {
@@ -19,6 +20,9 @@ export interface PayOrder extends NewPayment {
   /** Without it, all that is due. */
   billId?: number | undefined;
   currency?: string | undefined;
+  instalment?: boolean | undefined;
+  /** Makes it the first payment of a mandate. */
+  first?: { customerId: string; method: string[] };
   language: Language;
 }
 
@@ -28,7 +32,9 @@ export interface Debt extends Pick<PaymentWithParts, 'parts'> {
 }
 
 function balanceToPay({ balances }: Books, { currency, amount = '' }: PayOrder): Balance | undefined {
-  const owing = balances.filter((each) => each.due > 0 && each.currency === (currency ?? each.currency));
+  const owing = balances.filter(
+    (each) => each.bills.some(({ owed }) => owed > 0) && each.currency === (currency ?? each.currency),
+  );
   if (owing.length <= 1) return owing[0];
   const [meant, ...others] = owing.filter((each) => parseMinor(amount, each.currency) === each.due);
   if (meant && others.length === 0) return meant;
@@ -37,22 +43,33 @@ function balanceToPay({ balances }: Books, { currency, amount = '' }: PayOrder):
   });
 }
 
+function standingsToPay(books: Books, order: PayOrder): Standing[] {
+  if (order.billId !== undefined) {
+    const standing = books.standings.get(order.billId);
+    if (standing?.bill.checkout?.isDebit) throw refuse.debitOnItsWay();
+    return standing && standing.owed > 0 ? [standing] : [];
+  }
+  const open = balanceToPay(books, order)?.bills.filter(({ owed }) => owed > 0) ?? [];
+  if (order.instalment) return nextInstalmentOf(open)?.bills ?? [];
+  const due = open.filter(({ awaitsCollection }) => !awaitsCollection);
+  // With nothing else to pay, the customer means to get ahead of autopay.
+  return due.length > 0 ? due : open;
+}
+
 /** What the order would pay now. The customer's own figure never sets it. */
 export function debtOf(books: Books, order: PayOrder): Debt {
   const { billId } = order;
-  const standings =
-    billId === undefined ? (balanceToPay(books, order)?.bills ?? []) : [books.standings.get(billId)];
-  const owing = standings.filter((each): each is Standing => each !== undefined && each.owed > 0);
-  const [first, ...others] = owing.map(({ bill: { id, number, period }, owed }) => ({
+  const owing = standingsToPay(books, order);
+  const [first, ...others] = owing.map(({ bill: { id, number, period }, owed, parts }) => ({
     billId: id,
     number,
     period,
-    amount: owed,
+    amount: order.instalment ? (parts[0]?.amount ?? owed) : owed,
   }));
   if (!first || !owing[0]) throw billId === undefined ? refuse.nothingDue() : refuse.nothingOwed();
   return {
     parts: [first, ...others],
-    amount: owing.reduce((sum, { owed }) => sum + owed, 0),
+    amount: [first, ...others].reduce((sum, { amount }) => sum + amount, 0),
     currency: owing[0].bill.currency,
   };
 }
@@ -62,8 +79,18 @@ export function requireShownAmount({ amount: shown }: PayOrder, { amount, curren
     throw refuse.amountChanged(toDecimal(amount, currency));
 }
 
+export function appUrl(context: Context, returnTo: NewPayment['returnTo']): string {
+  return returnTo === 'app' ? `${context.operator.app.urlScheme}://app` : context.publicUrl();
+}
+
+/** Mollie refuses a webhook that it cannot reach. Polls and the sweep then do its work. */
+export function webhookOf(context: Context): { webhookUrl?: string } {
+  const webhookUrl = context.publicUrl() + WEBHOOK_PATH;
+  return !isLoopback(webhookUrl) || isLoopback(context.settings.MOLLIE_API_URL) ? { webhookUrl } : {};
+}
+
 export function returnUrl(context: Context, { billId, returnTo }: PayOrder): string {
-  const base = returnTo === 'app' ? `${context.operator.app.urlScheme}://app` : context.publicUrl();
+  const base = appUrl(context, returnTo);
   return billId === undefined ? `${base}/account` : `${base}/account/bills/${billId}`;
 }
 
@@ -72,10 +99,7 @@ export function requestFor(
   order: PayOrder,
   { parts, amount, currency }: Debt,
   attempt: string,
-): CheckoutRequest {
-  const webhookUrl = context.publicUrl() + WEBHOOK_PATH;
-  // Mollie refuses a webhook that it cannot reach. Polls and the sweep then do its work.
-  const reachable = !isLoopback(webhookUrl) || isLoopback(context.settings.MOLLIE_API_URL);
+): PaymentRequest {
   const named = parts.slice(0, BILLS_NAMED).map(({ number }) => number);
   const more = parts.length > BILLS_NAMED ? ` +${parts.length - BILLS_NAMED}` : '';
   return {
@@ -83,9 +107,10 @@ export function requestFor(
     // Bank statements cut this short, so the numbers come first.
     description: `${named.join(', ')}${more} ${context.operator.name}${parts.length === 1 ? ` ${parts[0].period}` : ''}`,
     redirectUrl: returnUrl(context, order),
-    ...(reachable && { webhookUrl }),
+    ...webhookOf(context),
     method: context.operator.payments.methods,
     locale: MOLLIE_LOCALES[order.language],
+    ...(order.first && { ...order.first, sequenceType: 'first' }),
     metadata: { attempt, bill: parts[0].number },
   };
 }

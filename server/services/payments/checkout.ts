@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Payment } from '../../../src/shared/contract/payments';
+import { isPayable } from '../../../src/utils/ledger/balance';
 import type { Db } from '../../storage/database';
-import { lockOpenBills } from '../../storage/ledger/ledger.queries';
 import {
   countAttemptsSince,
   insertPayment,
@@ -15,8 +15,7 @@ import {
 } from '../../storage/payments/payments.queries';
 import { after, HOUR, SECOND } from '../../utils/durations';
 import { ownBill } from '../bills/bills';
-import { readBooks } from '../ledger/ledger';
-import { todayOf } from '../ledger/today';
+import { readBooks, withLockedLedger } from '../ledger/ledger';
 import type { Context } from '../plumbing/context';
 import * as refuse from './checkout-refusals';
 import { debtOf, requestFor, requireShownAmount, returnUrl, type PayOrder } from './checkout-request';
@@ -39,16 +38,16 @@ function isSame(parts: readonly PaymentPart[], others: readonly PaymentPart[]): 
 
 /** The debt's open payment, or an attempt that is now this request's to create, or nothing yet. */
 async function takeTurn(context: Context, trx: Db, order: PayOrder): Promise<PaymentRow | undefined> {
-  await lockOpenBills(trx, order.accountId, todayOf(context));
   const books = await readBooks(context, trx, order.accountId);
   const debt = debtOf(books, order);
   const overlaps = ({ parts }: PaymentWithParts): boolean =>
     parts.some(({ billId }) => debt.parts.some((part) => part.billId === billId));
   const live = (await selectLivePayments(trx, order.accountId)).filter(overlaps);
+  if (live.some(({ isDebit }) => isDebit)) throw refuse.debitOnItsWay();
   const same = live.find(({ parts }) => isSame(parts, debt.parts));
   const other = live.find((each) => each !== same && each.status === 'open');
   if (other) {
-    const stillFits = other.parts.every(({ billId, amount }) => books.standings.get(billId)?.owed === amount);
+    const stillFits = isPayable(books.balances, other.id);
     throw stillFits ? refuse.otherCheckout(other.id) : refuse.checkoutOutdated();
   }
   requireShownAmount(order, debt);
@@ -130,7 +129,7 @@ export async function startPayment(context: Context, order: PayOrder): Promise<P
   const live = await selectLivePayments(context.db, order.accountId);
   await Promise.all(live.map(({ id }) => checkOnPayment(context, id)));
   for (;;) {
-    const payment = await context.db.transaction().execute((trx) => takeTurn(context, trx, order));
+    const payment = await withLockedLedger(context, order.accountId, (trx) => takeTurn(context, trx, order));
     if (payment?.status === 'open') {
       await redirect(context, payment, returnUrl(context, order), deadline);
       return readOwnPayment(context, order.accountId, payment.id);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CheckoutRequest } from '../../storage/payments/payments.tables';
+import type { PaymentRequest } from '../../storage/payments/payments.tables';
 import { SECOND } from '../../utils/durations';
 import { notConfigured } from '../../utils/refusal';
 import { perServer, type Context } from '../plumbing/context';
@@ -22,7 +22,20 @@ const MolliePayment = z.object({
   amountChargedBack: Amount.nullish(),
   method: z.string().nullish(),
   // Other systems on the same Mollie profile may put anything here.
-  metadata: z.object({ attempt: z.uuid(), bill: z.string() }).optional().catch(undefined),
+  metadata: z
+    .object({
+      attempt: z.uuid(),
+      bill: z.string(),
+      due: z.iso.date().optional(),
+      retry: z.boolean().optional(),
+    })
+    .optional()
+    .catch(undefined),
+  mandateId: z.string().nullish(),
+  details: z
+    .object({ bankReasonCode: z.string().nullish(), failureReason: z.string().nullish() })
+    .nullish()
+    .catch(null),
   _links: z.object({ checkout: Link, refunds: Link, chargebacks: Link }),
 });
 export type MolliePayment = z.infer<typeof MolliePayment>;
@@ -90,7 +103,12 @@ interface Call {
   signal?: AbortSignal;
 }
 
-async function call<T>(context: Context, path: string, reply: z.ZodType<T>, options: Call = {}): Promise<T> {
+export async function callMollie<T>(
+  context: Context,
+  path: string,
+  reply: z.ZodType<T>,
+  options: Call = {},
+): Promise<T> {
   const { method = 'GET', body, headers, signal = AbortSignal.timeout(TIMEOUT_MS) } = options;
   const authorization = `Bearer ${requireMollie(context)}`;
   try {
@@ -101,7 +119,7 @@ async function call<T>(context: Context, path: string, reply: z.ZodType<T>, opti
       redirect: 'error',
       signal,
     });
-    if (response.ok) return reply.parse(await response.json());
+    if (response.ok) return reply.parse(response.status === 204 ? undefined : await response.json());
     if (response.status === 429) {
       const seconds = Number(response.headers.get('retry-after')) || DEFAULT_PAUSE_SECONDS;
       pauseOf(context).until = context.now().getTime() + Math.min(seconds, MAX_PAUSE_SECONDS) * SECOND;
@@ -117,16 +135,16 @@ const pathOf = (id: string): string => `/payments/${encodeURIComponent(id)}`;
 
 export function createAtMollie(
   context: Context,
-  request: CheckoutRequest,
+  request: PaymentRequest,
   idempotencyKey: string,
   signal: AbortSignal,
 ): Promise<MolliePayment> {
   const headers = { 'idempotency-key': idempotencyKey };
-  return call(context, '/payments', MolliePayment, { method: 'POST', body: request, headers, signal });
+  return callMollie(context, '/payments', MolliePayment, { method: 'POST', body: request, headers, signal });
 }
 
 export function fetchFromMollie(context: Context, id: string): Promise<MolliePayment> {
-  return call(context, pathOf(id), MolliePayment);
+  return callMollie(context, pathOf(id), MolliePayment);
 }
 
 export async function redirectAtMollie(
@@ -135,7 +153,7 @@ export async function redirectAtMollie(
   redirectUrl: string,
   signal: AbortSignal,
 ): Promise<void> {
-  await call(context, pathOf(id), z.unknown(), { method: 'PATCH', body: { redirectUrl }, signal });
+  await callMollie(context, pathOf(id), z.unknown(), { method: 'PATCH', body: { redirectUrl }, signal });
 }
 
 async function list<T>(
@@ -147,7 +165,7 @@ async function list<T>(
 ): Promise<MolliePage<T>> {
   const page = z.object({ _embedded: z.record(z.string(), z.array(item)), _links: z.object({ next: Link }) });
   const query = new URLSearchParams({ limit: String(PAGE_SIZE), ...(from && { from }) });
-  const { _embedded, _links } = await call(context, `${parent}/${name}?${query.toString()}`, page);
+  const { _embedded, _links } = await callMollie(context, `${parent}/${name}?${query.toString()}`, page);
   // Only the id is taken from the link, so that the API key never follows an address in a reply.
   const next = _links.next && new URL(_links.next.href).searchParams.get('from');
   return { items: _embedded[name] ?? [], next: next ?? undefined };
@@ -187,9 +205,10 @@ export function refundAtMollie(
   context: Context,
   paymentId: string,
   request: RefundRequest,
+  idempotencyKey = request.metadata.attempt,
 ): Promise<MollieReversal> {
-  const headers = { 'idempotency-key': request.metadata.attempt };
-  return call(context, `${pathOf(paymentId)}/refunds`, MollieReversal, {
+  const headers = { 'idempotency-key': idempotencyKey };
+  return callMollie(context, `${pathOf(paymentId)}/refunds`, MollieReversal, {
     method: 'POST',
     body: request,
     headers,

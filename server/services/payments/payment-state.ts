@@ -30,11 +30,14 @@ function asMollieHasIt(payment: PaymentRow, remote: MolliePayment, now: Date): P
     if (isFinal(payment.status)) return {};
     return {
       checkoutUrl: remote._links.checkout?.href ?? payment.checkoutUrl,
-      isPending: remote.status !== 'open',
+      isPending: payment.isDebit || remote.status !== 'open',
     };
   }
   const ended = { checkoutUrl: null, isPending: false, method: remote.method ?? null };
-  if (status !== 'paid') return payment.status === 'paid' ? {} : { ...ended, status };
+  const failureCode = payment.isDebit
+    ? (remote.details?.bankReasonCode ?? remote.details?.failureReason ?? null)
+    : null;
+  if (status !== 'paid') return payment.status === 'paid' ? {} : { ...ended, status, failureCode };
   if (currency !== payment.currency || parseMinor(value, currency) !== payment.amount) {
     return { ...ended, status: 'failed', wrongAmount: `${currency} ${value}` };
   }
@@ -61,10 +64,12 @@ export function differences(
 
 /** When the sweep should next ask: most checkouts end within minutes, and a bank transfer after days. */
 export function nextCheckOf(
-  { status, createdAt }: Pick<PaymentRow, 'status' | 'createdAt'>,
+  { status, createdAt, isDebit }: Pick<PaymentRow, 'status' | 'createdAt' | 'isDebit'>,
   now: Date,
 ): Date | null {
   if (isFinal(status)) return null;
+  // A debit takes days, and a hundred thousand of them must not crowd out the checkouts.
+  if (isDebit) return status === 'open' ? after(now, 12 * HOUR) : null;
   const age = now.getTime() - createdAt.getTime();
   return after(now, Math.min(Math.max(age / 4, MINUTE / 2), HOUR));
 }

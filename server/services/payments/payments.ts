@@ -37,6 +37,7 @@ export function toPayment(row: ShownPaymentRow, balances: readonly Balance[] = [
     refunded: row.refunded ? toDecimal(row.refunded, currency) : undefined,
     chargedBack: row.chargedBack ? toDecimal(row.chargedBack, currency) : undefined,
     underReview: row.wrongAmount ? true : undefined,
+    autopay: row.isDebit ? true : undefined,
     checkoutUrl: payable ? (row.checkoutUrl ?? undefined) : undefined,
   };
 }

@@ -103,7 +103,7 @@ async function throughMollie(context: Context, { from, before, fix, position }: 
     if (ours && (ours.providerPaymentId ?? remote.id) === remote.id) {
       seen.push(ours.id);
       findings.push(...(await compare(context, ours, { remote, reversals: {} }, fix)));
-    } else if (remote.status === 'paid') {
+    } else if (remote.status === 'paid' && remote.metadata?.bill !== '') {
       const detail = `Mollie took ${remote.amount.currency} ${remote.amount.value}, and we have no such payment.`;
       findings.push({
         kind: 'missing-here',

@@ -10,6 +10,7 @@ import {
   type PaymentRow,
 } from '../../storage/payments/payments.queries';
 import { selectReversals } from '../../storage/payments/reversals.queries';
+import { followDebit } from '../autopay/outcomes';
 import type { Context } from '../plumbing/context';
 import { announcePayment, tellOfPayment } from './announcements';
 import { fetchFromMollie, fetchMollieReversals, MollieError, type MolliePayment } from './mollie';
@@ -73,6 +74,7 @@ export async function recordChange(
     parts.toSorted((one, other) => one.position - other.position),
   );
   await tellOfPayment(context, trx, before, payment, reversalChanges);
+  if (payment.isDebit) await followDebit(context, trx, payment, reversals);
   return payment;
 }
 

@@ -67,7 +67,8 @@ export async function selectAccountsToRemind(
 ): Promise<number[]> {
   const { rows } = await sql<{ accountId: number }>`
     select distinct account_id from bills
-    where ${mattersOn('9999-12-31')} and account_id > ${afterId} and due_date = ${dueDate} and imported_at < ${at}
+    where ${mattersOn('9999-12-31')} and account_id > ${afterId} and imported_at < ${at}
+      and (due_date = ${dueDate} or id in (select bill_id from agreement_parts where due_date = ${dueDate}))
       and not exists (
         select from memberships m join notifications n on n.person_id = m.person_id
         where m.account_id = bills.account_id and n.kind = ${kind}

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Reach } from '../../../src/utils/ledger/balance';
 import type { Ledger, LedgerBill } from '../../../src/utils/ledger/ledger';
+import { agreementOfBill } from '../agreements/agreements.queries';
 import type { Db } from '../database';
 import { isIntricate, mattersOn } from './bill-conditions';
 
@@ -62,10 +63,14 @@ export async function selectLedgers(
           case when paid_in = 0 and is_simple and reported_paid is null and paid_elsewhere = 0 then '[]'
             else ${entriesWhere(sql`bill_id = bills.id`)} end as entries,
           case when processing then (
-            select json_build_object('paymentId', p.id, 'amount', pb.amount, 'isPending', p.is_pending)
+            select json_build_object('paymentId', p.id, 'amount', pb.amount, 'isPending', p.is_pending, 'isDebit', p.is_debit)
             from payment_bills pb join payments p on p.id = pb.payment_id
             where pb.bill_id = bills.id and pb.is_live limit 1
-          ) end as checkout
+          ) end as checkout,
+          ${agreementOfBill} as agreement,
+          (select json_agg(json_build_object('dueDate', c.due_date, 'amount', c.amount, 'collectOn', collect_on) order by collect_on)
+            from collections c where c.bill_id = bills.id and c.account_id = bills.account_id and c.state = 'announced'
+          ) as announced
         from bills where account_id = wanted.account and ${billsWithin(reach, today)}
       ) bill
     ) as bills,

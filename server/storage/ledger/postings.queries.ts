@@ -32,7 +32,7 @@ async function restateBills(trx: Db, ids: Sql): Promise<void> {
       from ledger_entries where bill_id = bills.id),
       processing = exists (
         select from payment_bills pb join payments p on p.id = pb.payment_id
-        where pb.bill_id = bills.id and pb.is_live and p.status = 'open')
+        where pb.bill_id = bills.id and pb.is_live and (p.status = 'open' or p.is_debit))
     where id in (${ids})`.execute(trx);
 }
 

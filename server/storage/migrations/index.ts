@@ -22,6 +22,7 @@ import notifications from './020-notifications';
 import conversations from './021-conversations';
 import outages from './022-outages';
 import staff from './024-staff';
+import autopay from './025-autopay';
 import households from './026-households';
 import lines from './027-lines';
 
@@ -51,6 +52,7 @@ export const MIGRATIONS: Record<string, string> = {
   '021-conversations': conversations,
   '022-outages': outages,
   '024-staff': staff,
+  '025-autopay': autopay,
   '026-households': households,
   '027-lines': lines,
 };

@@ -1,5 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { alignHolder } from '../accounts/holders.queries';
+import { cancelWaitingCollections } from '../autopay/collections.queries';
+import { withdrawMandates } from '../autopay/mandates.queries';
 import type { Db } from '../database';
 
 /** Secrets and bookkeeping, which say nothing about the person. */
@@ -47,6 +49,11 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     payment_bills: sql`payment_id in (select id from payments where ${held})`,
     reversals: sql`payment_id in (select id from payments where ${held})`,
     imported_payments: held,
+    autopays: held,
+    mandates: held,
+    collections: held,
+    agreements: held,
+    agreement_parts: sql`agreement_id in (select id from agreements where ${held})`,
     ledger_entries: sql`bill_id in (select id from bills where ${held}) or (bill_id is null and ${held})`,
     orders: held,
     verifications: held,
@@ -99,6 +106,7 @@ export async function eraseLineData(trx: Db, numbers: readonly string[]): Promis
 
 /** What goes of an account. Whatever hangs on the person goes with them, by its foreign key. */
 const ERASED = [
+  'autopays',
   'notifications',
   'invitations',
   'verifications',
@@ -118,6 +126,13 @@ export async function erasePersonalData(
 ): Promise<void> {
   const rows = personalRows(id);
   for (const table of ERASED) await sql`delete from ${sql.id(table)} where ${rows[table]}`.execute(trx);
+  await withdrawMandates(trx, id, 'all', erasedAt);
+  await cancelWaitingCollections(trx, id);
+  await trx
+    .updateTable('mandates')
+    .set({ lastDigits: null, expiresOn: null })
+    .where('accountId', '=', id)
+    .execute();
   const blank = { email: null, language: null, address: null, postcode: null, city: null, exported: null };
   await trx
     .updateTable('accounts')

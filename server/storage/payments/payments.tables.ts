@@ -8,14 +8,19 @@ import type { PaymentStatus, RefundStatus } from '../../../src/shared/contract/p
 export type AttemptStatus = PaymentStatus | 'starting' | 'abandoned';
 
 /** The body of Mollie's "create payment". It is stored, since a retry must repeat it exactly. */
-export interface CheckoutRequest {
+export interface PaymentRequest {
   amount: { currency: string; value: string };
   description: string;
-  redirectUrl: string;
+  /** This, `method` and `locale` are a checkout's. */
+  redirectUrl?: string;
   webhookUrl?: string;
-  method: string[];
-  locale: string;
-  metadata: { attempt: string; bill: string };
+  method?: string[];
+  locale?: string;
+  sequenceType?: 'first' | 'recurring';
+  customerId?: string;
+  mandateId?: string;
+  /** `bill` is empty for a set-up of autopay. A debit has the rest, from which a restore rebuilds its collection. */
+  metadata: { attempt: string; bill: string; due?: string; retry?: boolean };
 }
 
 /**
@@ -35,6 +40,10 @@ export interface PaymentsTables {
     currency: string;
     /** Mollie says `pending` or `authorized`: the customer has done their part. */
     isPending: Generated<boolean>;
+    /** Autopay's. Unlike a checkout, it takes money even if its answer is lost, so it is never given up unseen. */
+    isDebit: Generated<boolean>;
+    /** The bank's or the card's code for a failed debit. */
+    failureCode: string | null;
     /** This and `chargedBack` restate the payment's reversals. */
     refunded: Generated<number>;
     chargedBack: Generated<number>;
@@ -43,7 +52,7 @@ export interface PaymentsTables {
     method: string | null;
     /** Mollie's Idempotency-Key, and our mark in its metadata. */
     attemptKey: string;
-    request: CheckoutRequest;
+    request: PaymentRequest;
     providerPaymentId: string | null;
     checkoutUrl: string | null;
     /** Counts changes, so that an answer from Mollie which one of them overtook can be recognised. */

@@ -15,7 +15,7 @@
       } @else if (first && days() >= 0) {
         <p class="quiet">
           {{
-            (days() === 0 ? 'account.dueToday' : 'account.dueOn')
+            (it.instalment ? 'account.nextInstalment' : days() === 0 ? 'account.dueToday' : 'account.dueOn')
               | t: { day: first.dueDate | day: 'dayMonth' }
           }}
         </p>
@@ -48,9 +48,12 @@
   @if (it.collectOn; as day) {
     <p>
       {{
-        'account.collecting' | t: { amount: it.collecting | money: it.currency, day: day | day: 'dayMonth' }
+        (it.autopay ? 'account.autopaying' : 'account.collecting')
+          | t: { amount: it.collecting | money: it.currency, day: day | day: 'dayMonth' }
       }}
     </p>
+  } @else if (isSome(it.collecting)) {
+    <p>{{ 'account.onItsWay' | t: { amount: it.collecting | money: it.currency } }}</p>
   }
   @for (checkout of it.checkouts; track checkout.paymentId) {
     <p class="toned" data-tone="waiting">
@@ -65,13 +68,25 @@
     }
   }
   @let next = payable();
-  @if (next === 'all') {
+  @let instalment = it.checkouts.length > 0 ? undefined : it.instalment;
+  @if (instalment || next === 'all') {
     <app-failure [of]="progress()?.failure" />
-    <ion-button [attr.aria-busy]="progress()?.phase === 'starting'" (click)="payAll()">
+  }
+  @if (instalment) {
+    <ion-button [attr.aria-busy]="progress()?.phase === 'starting'" (click)="payAll(instalment.amount)">
+      {{ 'account.payInstalment' | t: { amount: instalment.amount | money: it.currency } }}
+    </ion-button>
+  }
+  @if (next === 'all') {
+    <ion-button
+      [fill]="instalment ? 'outline' : 'solid'"
+      [attr.aria-busy]="progress()?.phase === 'starting'"
+      (click)="payAll()"
+    >
       {{ 'account.pay' | t: { amount: it.due | money: it.currency } }}
     </ion-button>
   } @else if (next) {
-    <ion-button [fill]="it.checkouts.length > 0 ? 'outline' : 'solid'" (click)="pay(next)">
+    <ion-button [fill]="instalment || it.checkouts.length > 0 ? 'outline' : 'solid'" (click)="pay(next)">
       {{
         (it.bills.length > 1 ? 'account.payFor' : 'account.pay')
           | t: { amount: next.owed | money: it.currency, month: next.period | day: 'month' }

@@ -72,9 +72,9 @@ export class AmountDueConsole {
     return Number(amount) > 0;
   }
 
-  protected async payAll(): Promise<void> {
+  protected async payAll(instalment?: string): Promise<void> {
     const shown = this.balance();
-    await (await this.loadPayments()).payAll(shown);
+    await (await this.loadPayments()).payAll(shown, instalment);
   }
 
   protected async pay(bill: Balance['bills'][number]): Promise<void> {

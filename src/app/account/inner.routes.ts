@@ -3,7 +3,10 @@ import { withTexts } from '../../shared/i18n/with-texts';
 import { permitted } from '../guards';
 import { servicesRoutes } from './services/services.routes';
 
-const canActivate = [permitted('read-bills'), withTexts('account', 'bills', 'services')];
+const canActivate = [
+  permitted('read-bills'),
+  withTexts('account', 'bills', 'services', 'autopay', 'agreements'),
+];
 
 /** The screens behind the overview, all for signed-in customers. */
 export const innerRoutes: Routes = [
@@ -19,6 +22,16 @@ export const innerRoutes: Routes = [
     path: 'payments/:id',
     canActivate,
     loadComponent: async () => (await import('./payments/receipt.page')).ReceiptPage,
+  },
+  {
+    path: 'autopay',
+    canActivate,
+    loadComponent: async () => (await import('./autopay/autopay.page')).AutopayPage,
+  },
+  {
+    path: 'more-time',
+    canActivate,
+    loadComponent: async () => (await import('./more-time/more-time.page')).MoreTimePage,
   },
   ...servicesRoutes,
 ];

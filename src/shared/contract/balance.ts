@@ -14,10 +14,15 @@ export const Balance = z.object({
   overdue: Decimal.describe('The part of `due` that is late and not being confirmed'),
   credit: Decimal,
   collecting: Decimal.describe('What a debit will take. It is not part of `due`'),
-  collectOn: Day.optional().describe('The day of the next debit'),
+  collectOn: Day.optional().describe('The day of the next debit. None while it is on its way'),
   bills: z
     .array(z.object({ id: Id, period: z.string(), dueDate: Day, owed: Decimal }))
     .describe('The bills that make up `due`, oldest first'),
+  autopay: z.literal(true).optional().describe('Autopay has announced some of `collecting`'),
+  instalment: z
+    .object({ dueDate: Day, amount: Decimal })
+    .optional()
+    .describe('The next one, where more follow'),
   checkouts: z
     .array(z.object({ paymentId: Id, state: CheckoutState, amount: Decimal, billIds: z.array(Id) }))
     .describe('Those that are open. Their bills cannot be paid in another'),

@@ -15,7 +15,7 @@ export const Bill = z.object({
   amount: Decimal.describe("The bill's total as printed; negative for a credit note"),
   owed: Decimal.describe('What is still to pay, after credit; never below zero'),
   currency: Currency,
-  dueDate: Day,
+  dueDate: Day.describe('Where more time was agreed, the next agreed date'),
   status: BillStatus,
   issueDate: Day.optional(),
   carried: Decimal.optional().describe(
@@ -24,6 +24,11 @@ export const Bill = z.object({
   covered: Decimal.optional().describe("What the account's credit pays of it"),
   collecting: Decimal.optional().describe("What the operator's debit will take on the due date"),
   debit: z.enum(['collected', 'returned']).optional().describe('The operator collects it, or tried to'),
+  autopay: z
+    .enum(['announced', 'on-its-way'])
+    .optional()
+    .describe('Until it is on its way, it can be paid by hand'),
+  billedDueDate: Day.optional().describe('As printed, where more time was agreed'),
   checkout: CheckoutState.optional(),
   overdue: Flag.describe('Also while it is `processing` with an unfinished checkout'),
   void: Flag.describe('Cancelled by the operator. Its status is `paid`'),

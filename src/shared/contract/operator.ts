@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_INSTALMENTS, MAX_MORE_DAYS } from '../limits';
 import { Decimal, Language, WebUrl } from './common';
 
 const Name = z.string().trim().min(1).max(80);
@@ -46,6 +47,10 @@ const Features = z.strictObject({
   roamingSwitch: offByDefault,
   planChange: offByDefault,
   usageHistory: offByDefault,
+  /** Needs recurring payments on the Mollie profile. */
+  autopay: offByDefault,
+  /** Also off without `moreTime`. */
+  moreTime: on,
 });
 export type Feature = keyof z.infer<typeof Features>;
 
@@ -102,6 +107,24 @@ export const Operator = z
         termDays: z.int().min(0).max(365).default(14),
       })
       .prefault({}),
+    autopay: z
+      .strictObject({
+        /** SEPA demands 14 days, unless the operator has agreed less with its customers. */
+        noticeDays: z.int().min(1).max(30).default(14),
+      })
+      .prefault({}),
+    /** What customers are granted at once. Anything else becomes a conversation. */
+    moreTime: z
+      .strictObject({
+        /** Past the oldest open bill's due date. */
+        days: z.int().min(1).max(MAX_MORE_DAYS),
+        /** The most monthly instalments; 1 for none. */
+        instalments: z.int().min(1).max(MAX_INSTALMENTS).default(1),
+        timesAYear: z.int().min(1).max(12),
+        /** The largest balance, in `currency`. */
+        upTo: Decimal,
+      })
+      .optional(),
     notifications: z
       .strictObject({
         /** Off by default, since many billing systems send their own. */
@@ -170,6 +193,7 @@ export const Operator = z
       ...operator.features,
       hotspots: operator.features.hotspots && !!operator.hotspots,
       contests: operator.features.contests && operator.features.forum,
+      moreTime: operator.features.moreTime && !!operator.moreTime,
     },
   }));
 export type Operator = z.infer<typeof Operator>;

@@ -26,6 +26,7 @@ export const Payment = z.object({
   refunded: Decimal.optional(),
   chargedBack: Decimal.optional(),
   underReview: z.literal(true).optional().describe('Mollie reported another amount than was asked for'),
+  autopay: z.literal(true).optional().describe('Autopay collected it, or is collecting it'),
   checkoutUrl: z.string().optional().describe('Only while it is open and its amount is what is owed'),
 });
 export type Payment = z.infer<typeof Payment>;
@@ -38,6 +39,7 @@ export type NewPayment = z.infer<typeof NewPayment>;
 
 export const BalancePayment = NewPayment.extend({
   amount: Decimal.describe('All that is due, as shown to the customer. If another amount is due, 409'),
+  instalment: z.boolean().optional().describe('Pay the next agreed instalment. `amount` is then its'),
   currency: Currency.optional().describe('Needed only if the same amount is due in several'),
 });
 export type BalancePayment = z.infer<typeof BalancePayment>;

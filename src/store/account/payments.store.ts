@@ -28,7 +28,7 @@ export interface Progress {
 /** Stands for everything that is due, where a bill's id stands for one bill. */
 const ALL_DUE = 'all';
 
-const RETURN_PATH = /^\/account(\/bills\/\d+)?\/?(\?|$)/;
+const RETURN_PATH = /^\/account(\/bills\/\d+|\/autopay)?\/?(\?|$)/;
 /** A screen's own first load may end just after the failure, and says nothing of its cause. */
 const FAILURE_STANDS_MS = 2000;
 
@@ -78,10 +78,15 @@ export class PaymentsStore {
     return this.checkOut(id, () => this.api.payBill(id, { amount: owed, returnTo: this.links.returnsTo }));
   }
 
-  /** Opens one checkout for all that is due, if `due` is still what the server says. */
-  payAll({ due, currency }: Balance): Promise<void> {
+  /** Opens one checkout for all that is due, or for the next instalment, if that is still what the server says. */
+  payAll({ due, currency }: Balance, instalment?: string): Promise<void> {
     return this.checkOut(ALL_DUE, () =>
-      this.api.payAll({ amount: due, currency, returnTo: this.links.returnsTo }),
+      this.api.payAll({
+        amount: instalment ?? due,
+        ...(instalment && { instalment: true }),
+        currency,
+        returnTo: this.links.returnsTo,
+      }),
     );
   }
 

@@ -11,9 +11,11 @@ import {
   type Entry,
   type Ledger,
   type LedgerBill,
+  type Part,
   type Position,
 } from './ledger';
 import { placeLoosePayments, placeReturns } from './loose-payments';
+import { leftToPay, openParts } from './parts';
 
 /** Where a bill stands in its account. */
 export interface Standing {
@@ -26,7 +28,15 @@ export interface Standing {
   covered: number;
   /** What the customer is asked for. */
   owed: number;
-  /** What the operator's debit will take. */
+  /** `owed` by its due dates: one, unless instalments were agreed. */
+  parts: Part[];
+  /** Of its first part. */
+  dueDate: string;
+  /** The part of `owed` that is overdue. What waits for its collection is not. */
+  late: number;
+  /** Autopay has announced all of `owed`. It is not asked for, but can still be paid by hand. */
+  awaitsCollection: boolean;
+  /** What the operator's debit will take, or autopay's is taking. */
   collecting: number;
   status: BillStatus;
   /** Stays true while a checkout is unfinished. */
@@ -55,8 +65,15 @@ function standingOf(position: Position, allocation: Allocation, today: string): 
   const absorbed = allocation.absorbed.get(position) ?? 0;
   // Absorbed credit may also be unused, and the figure a payment. Then this bill lacks that much less.
   const lacking = Math.max(0, least - covering - absorbed);
-  const [owed, collecting] = isCollected(bill) ? [0, bill.dueDate < today ? 0 : lacking] : [lacking, 0];
-  const isOverdue = owed > 0 && bill.dueDate < today && !bill.checkout?.isPending;
+  const onItsWay = bill.checkout?.isDebit ? Math.min(lacking, bill.checkout.amount) : 0;
+  const [owed, collecting] = isCollected(bill)
+    ? [0, bill.dueDate < today ? 0 : lacking]
+    : [lacking - onItsWay, onItsWay];
+  const parts = openParts(bill, owed);
+  const late = bill.checkout?.isPending
+    ? 0
+    : sumBy(parts, (part) => (part.dueDate < today ? leftToPay(bill, part) : 0));
+  const isOverdue = late > 0;
   const isUnderWay = collecting > 0 || (owed > 0 && bill.checkout !== undefined);
   const isUnclear = !isCollected(bill) && lacking < most - covering;
   return {
@@ -65,6 +82,10 @@ function standingOf(position: Position, allocation: Allocation, today: string): 
     paidInApp: Math.max(0, paidInAppOn(bill) - (position.refunded ?? 0)),
     covered: Math.max(0, least) - lacking,
     owed,
+    parts,
+    dueDate: (parts[0] ?? bill.agreement?.parts.at(-1) ?? bill).dueDate,
+    late,
+    awaitsCollection: owed > 0 && !bill.checkout && parts.every((part) => leftToPay(bill, part) === 0),
     collecting,
     status: isUnderWay ? 'processing' : owed === 0 ? 'paid' : isOverdue ? 'overdue' : 'unpaid',
     isOverdue,
@@ -92,10 +113,13 @@ function balanceIn(
   const bills = positions.map((each) => standingOf(each, allocation, today));
   return {
     currency,
-    due: sumBy(bills, ({ owed }) => owed),
-    overdue: sumBy(bills, ({ owed, isOverdue }) => (isOverdue ? owed : 0)),
+    due: sumBy(bills, ({ owed, awaitsCollection }) => (awaitsCollection ? 0 : owed)),
+    overdue: sumBy(bills, ({ late }) => late),
     credit: allocation.credit,
-    collecting: sumBy(bills, ({ collecting }) => collecting),
+    collecting: sumBy(
+      bills,
+      ({ collecting, owed, awaitsCollection }) => collecting + (awaitsCollection ? owed : 0),
+    ),
     bills,
     goodwill,
   };
@@ -122,10 +146,15 @@ export function reachOf({ bills, loose }: Ledger): Reach {
   return positions.some(({ most }) => most < 0) ? 'booked' : 'unsettled';
 }
 
-/** A checkout may be paid only while each of its parts is still what that bill is owed. */
+/** What is owed on the bill, or its next instalment. */
+export function fits({ owed, parts }: Standing, amount: number | undefined): boolean {
+  return owed > 0 && (amount === owed || amount === parts[0]?.amount);
+}
+
+/** A checkout may be paid only while each of its parts still fits that bill. */
 export function isPayable(balances: readonly Balance[], paymentId: number): boolean {
   const parts = balances
     .flatMap(({ bills }) => bills)
     .filter(({ bill }) => bill.checkout?.paymentId === paymentId);
-  return parts.length > 0 && parts.every(({ bill, owed }) => owed === bill.checkout?.amount);
+  return parts.length > 0 && parts.every((each) => fits(each, each.bill.checkout?.amount));
 }

@@ -31,6 +31,14 @@ export interface Checkout {
   amount: number;
   /** The customer has done their part, and the bank has yet to confirm. */
   isPending: boolean;
+  /** Autopay made it, and there is no checkout to finish. */
+  isDebit?: boolean | undefined;
+}
+
+/** What falls due on one day. */
+export interface Part {
+  dueDate: string;
+  amount: number;
 }
 
 export interface LedgerBill {
@@ -60,6 +68,10 @@ export interface LedgerBill {
   /** In the order of recording. */
   entries: readonly Entry[];
   checkout?: Checkout | undefined;
+  /** More time that was agreed. Its parts, earliest first, replace `dueDate`. */
+  agreement?: { id: number; parts: readonly Part[] } | undefined;
+  /** The collections that autopay has announced and not yet made, earliest first. */
+  announced?: readonly (Part & { collectOn: string })[] | undefined;
 }
 
 export interface Ledger {

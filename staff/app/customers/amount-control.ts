@@ -2,7 +2,7 @@ import { computed, type Signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { FormControl } from '@angular/forms';
 import { LEDGER } from '../../shared/texts/ledger.texts';
-import { readTypedAmount } from '../../utils/typed-amount';
+import { readTypedAmount } from '../../../src/utils/typed-amount';
 
 /** A field for money, and its minor units as they are typed. They are undefined while it holds no amount. */
 export function amountControl(currency: () => string): {

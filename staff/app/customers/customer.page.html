@@ -49,6 +49,7 @@
           <staff-verify-panel [summary]="summary" />
         </div>
         <staff-ledger-panel [summary]="summary" />
+        <staff-arrangements-panel />
         <staff-lines-panel />
       </div>
       <div class="stack">

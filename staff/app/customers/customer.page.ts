@@ -12,6 +12,7 @@ import { CustomerStore } from '../../store/customer.store';
 import { SearchStore } from '../../store/search.store';
 import { SessionStore } from '../../store/session.store';
 import { ConversationLinks } from '../conversations/conversation-links';
+import { ArrangementsPanel } from './arrangements-panel';
 import { CustomerActions } from './customer-actions';
 import { DetailsPanel } from './details-panel';
 import { LedgerPanel } from './ledger-panel';
@@ -23,6 +24,7 @@ import { VerifyPanel } from './verify-panel';
   selector: 'staff-customer',
   imports: [
     AgoPipe,
+    ArrangementsPanel,
     ConversationLinks,
     CustomerActions,
     DetailsPanel,

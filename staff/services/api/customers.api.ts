@@ -1,4 +1,6 @@
 import { inject, Injectable } from '@angular/core';
+import type { Agreement, MoreTime, NewAgreement } from '../../../src/shared/contract/agreements';
+import type { Autopay } from '../../../src/shared/contract/autopay';
 import type { StatementRow } from '../../../src/shared/contract/balance';
 import type { Bill, BillDetail } from '../../../src/shared/contract/bills';
 import type { List } from '../../../src/shared/contract/common';
@@ -26,6 +28,8 @@ export class CustomersApi {
   details = (username: string): Promise<Versioned<CustomerDetails>> => this.api.read(pathOf(username));
   bill = (username: string, id: string): Promise<BillDetail> =>
     this.api.get(`${pathOf(username)}/bills/${id}`);
+  autopay = (username: string): Promise<Autopay> => this.api.get(`${pathOf(username)}/autopay`);
+  moreTime = (username: string): Promise<MoreTime> => this.api.get(`${pathOf(username)}/more-time`);
   payment = (id: string): Promise<StaffPayment> => this.api.get(`/payments/${id}`);
 
   bills = this.list<Bill>('bills', 12);
@@ -45,6 +49,9 @@ export class CustomersApi {
 
   recordPayment = (username: string, record: ReceivedPayment, reason: string): Promise<void> =>
     this.api.send('POST', `${pathOf(username)}/payments`, { body: record, reason });
+
+  grantMoreTime = (username: string, wish: NewAgreement, reason: string): Promise<Agreement> =>
+    this.api.send('POST', `${pathOf(username)}/more-time`, { body: wish, reason });
 
   invite = this.action('POST', 'invitation');
   endSessions = this.action('DELETE', 'sessions');

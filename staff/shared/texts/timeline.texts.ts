@@ -34,6 +34,7 @@ export const HAPPENINGS = texts({
   'staff details': { en: 'Details or state changed', de: 'Angaben oder Status geändert' },
   'staff refunds': { en: 'Refund made', de: 'Erstattung veranlasst' },
   'staff payments': { en: 'Payment recorded', de: 'Zahlung gebucht' },
+  'staff more-time': { en: 'More time granted', de: 'Zahlungsaufschub gewährt' },
   'staff invitation': { en: 'Invitation sent', de: 'Einladung gesendet' },
   'staff sessions': { en: 'Sessions ended', de: 'Sitzungen beendet' },
   'staff second-factor': { en: 'Second step cleared', de: 'Zweiter Schritt gelöscht' },

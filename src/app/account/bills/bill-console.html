@@ -43,7 +43,8 @@
       </ion-button>
     }
     <ion-button
-      [disabled]="!!payment"
+      [fill]="it.autopay ? 'outline' : 'solid'"
+      [disabled]="!!payment || it.autopay === 'on-its-way'"
       [attr.aria-busy]="phase === 'starting' && !payment"
       (click)="payments.pay(it)"
     >

@@ -32,10 +32,12 @@ export function billNotice(bill: BillDetail, now: number): BillNotice | undefine
   if (open) return noticeOfOpen(open, isOwed);
   if (latest?.underReview) return notice('bad', 'underReview');
   if (bill.void) return notice('neutral', 'void');
+  if (bill.autopay === 'on-its-way') return notice('waiting', 'onItsWay');
   if (bill.collecting) return notice('neutral', 'collecting', bill.collecting);
   if (bill.overpaid && !bill.amount.startsWith('-')) return notice('neutral', 'overpaid', bill.overpaid);
   if (latest && now - Date.parse(latest.createdAt) <= DAY_MS) {
-    if (latest.status !== 'paid' && isOwed) return { ...notice('neutral', latest.status), isPassing: true };
+    if (latest.status !== 'paid' && isOwed && !latest.autopay)
+      return { ...notice('neutral', latest.status), isPassing: true };
     if (latest.status === 'paid' && !isOwed && !latest.refunded)
       return { tone: 'good', text: 'bills.received' };
   }

@@ -9,11 +9,13 @@ import {
 } from '@angular/core';
 import fileText from 'lucide-static/icons/file-text.svg';
 import { action } from '../../../shared/action';
+import { BRAND } from '../../../shared/brand';
 import { FailureBanner } from '../../../shared/ui/failure-banner';
 import { Icon } from '../../../shared/ui/icon';
 import { Page } from '../../../shared/ui/page';
 import { DayPipe, TextPipe } from '../../../shared/ui/pipes';
 import { ResourceView } from '../../../shared/ui/resource-view';
+import { AutopayStore } from '../../../store/account/autopay.store';
 import { BillsStore } from '../../../store/account/bills.store';
 import { PaymentsStore } from '../../../store/account/payments.store';
 import { ServicesStore } from '../../../store/account/services.store';
@@ -23,6 +25,7 @@ import { MovementRow } from '../statement/movement-row';
 import { BillChanges } from './bill-changes';
 import { BillConsole } from './bill-console';
 import { BillLines } from './bill-lines';
+import { BillOptions } from './bill-options';
 
 const CHARGES = ['bill', 'credit-note', 'opening-balance'];
 
@@ -32,6 +35,7 @@ const CHARGES = ['bill', 'credit-note', 'opening-balance'];
     BillChanges,
     BillConsole,
     BillLines,
+    BillOptions,
     DayPipe,
     FailureBanner,
     Icon,
@@ -46,11 +50,12 @@ const CHARGES = ['bill', 'credit-note', 'opening-balance'];
     <app-page
       back="/account"
       [heading]="bill ? (bill.period | day: 'month') : ('bills.bill' | t)"
-      [sources]="[source()]"
+      [sources]="sources()"
     >
       <app-resource skeleton="console" [of]="source()">
         @if (bill) {
           <app-bill-console [bill]="bill" />
+          <app-bill-options [bill]="bill" />
           <div class="rows">
             <button type="button" class="row" [attr.aria-busy]="pdf.busy()" (click)="pdf.run()">
               <app-icon [svg]="icons.fileText" />
@@ -80,7 +85,7 @@ const CHARGES = ['bill', 'credit-note', 'opening-balance'];
       </app-resource>
     </app-page>
   `,
-  styles: 'app-bill-console + .rows { margin-top: 16px; }',
+  styles: 'app-bill-options + .rows { margin-top: 16px; }',
   changeDetection: ChangeDetectionStrategy.OnPush,
 })
 export class BillPage {
@@ -91,6 +96,8 @@ export class BillPage {
 
   protected readonly icons = { fileText };
   protected readonly source = computed(() => this.bills.bill(this.id()));
+  private readonly autopay = inject(BRAND).features.autopay ? [inject(AutopayStore).autopay] : [];
+  protected readonly sources = computed(() => [this.source(), ...this.autopay]);
   /** Money that moved other than by a payment in the app, which has a row of its own. */
   protected readonly otherMovements = computed(() =>
     (this.source().value()?.movements ?? []).filter(({ kind, paymentId }) =>

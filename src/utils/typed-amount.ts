@@ -1,4 +1,4 @@
-import { currencyDecimals, parseMinor } from '../../src/utils/money';
+import { currencyDecimals, parseMinor } from './money';
 
 /**
  * The minor units of an amount above zero, typed with a point or a comma. "1,000" is refused in a currency
