@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { runAutopay } from './autopay-run';
 import { runEmbeddedKills } from './embedded-kills';
 import { runFaults } from './fault-run';
 import { runFullDisk } from './full-disk';
@@ -12,6 +13,7 @@ const waves = 25;
 const onWave = (wave: number) => console.error(`Wave ${wave} of ${waves}`);
 const RUNS = {
   'Three processes on PostgreSQL': () => runFaults({ seed, waves, waveSize: 40, onWave }),
+  'Three months of autopay': () => runAutopay({ seed, customers: 1000 }),
   'The embedded database': () => runEmbeddedKills({ seed, kills: 20 }),
   'Frozen connections': runFrozenConnections,
   "An import's orphaned transaction": runOrphanedImport,
