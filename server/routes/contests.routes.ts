@@ -3,8 +3,14 @@ import type { FastifyRequest } from 'fastify';
 import { IdParams, listOf } from '../../src/shared/contract/common';
 import { Contest, DrawRecord, StaffContest, Winner } from '../../src/shared/contract/contests';
 import { enterContest, listContests, readContest, type Viewer } from '../services/contests/contests';
-import { drawContest, exportEntries, listContestsForStaff, readDrawRecord } from '../services/contests/draws';
-import { callerOf, type Access } from './http/access';
+import {
+  drawContest,
+  exportEntries,
+  listContestsForStaff,
+  readDrawRecord,
+  shownTo,
+} from '../services/contests/draws';
+import { callerOf, staffOf, type Access } from './http/access';
 import type { Routes } from './http/api';
 import { languageOf } from './http/language';
 import { sendPublic } from './http/send-encoded';
@@ -75,7 +81,7 @@ export const contestsRoutes: Routes = (api, context) => {
     '/admin/v1/draws/:id/entries',
     { config: { access: staff }, schema: { summary: "Export a contest's entries as CSV", params: IdParams } },
     async (request, reply) => {
-      const pieces = await exportEntries(context, request.params.id);
+      const pieces = await exportEntries(context, staffOf(request), request.params.id);
       return reply.type('text/csv; charset=utf-8').send(Readable.from(pieces));
     },
   );
@@ -90,7 +96,10 @@ export const contestsRoutes: Routes = (api, context) => {
         response: { 200: listOf(Winner) },
       },
     },
-    (request) => drawContest(context, request.params.id),
+    async (request) => {
+      const { items } = await drawContest(context, request.params.id);
+      return { items: items.map((winner) => shownTo(staffOf(request), winner)) };
+    },
   );
 
   api.get(

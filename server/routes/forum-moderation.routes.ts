@@ -1,11 +1,13 @@
 import { IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
 import { NewReply, Post } from '../../src/shared/contract/forum';
 import {
+  BanState,
   ModeratedPost,
   ModeratedPostQuery,
   NewBan,
   OpenComplaint,
   Redaction,
+  Verdict,
 } from '../../src/shared/contract/forum-moderation';
 import type { Context } from '../services/plumbing/context';
 import { listOpenComplaints } from '../services/forum/complaints';
@@ -15,6 +17,8 @@ import {
   liftBan,
   listAnyPosts,
   lockDiscussion,
+  readBan,
+  readVerdict,
   redactPost,
   replyAsStaff,
 } from '../services/forum/moderation';
@@ -50,6 +54,19 @@ export function moderationRoutes(api: Api, context: Context): void {
       },
     },
     (request) => listAnyPosts(context, request.query),
+  );
+
+  api.get(
+    '/admin/v1/forum/posts/:id/hidden',
+    {
+      config: { access },
+      schema: {
+        summary: 'Tell whether a post is hidden or reported',
+        params: IdParams,
+        response: { 200: Verdict },
+      },
+    },
+    (request) => readVerdict(context, rowId(request.params.id)),
   );
 
   api.put(
@@ -136,6 +153,15 @@ export function moderationRoutes(api: Api, context: Context): void {
       reply
         .code(201)
         .send(await replyAsStaff(context, writeIdOf(request), rowId(request.params.id), request.body.body)),
+  );
+
+  api.get(
+    '/admin/v1/forum/members/:id/ban',
+    {
+      config: { access },
+      schema: { summary: 'Show the ban in force, if any', params: IdParams, response: { 200: BanState } },
+    },
+    (request) => readBan(context, rowId(request.params.id)),
   );
 
   api.put(

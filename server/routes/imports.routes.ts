@@ -1,7 +1,8 @@
 import { PassThrough } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { Id, IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
+import { Id, IdParams, listOf, NoContent, PageQuery, text } from '../../src/shared/contract/common';
+import { LIMITS } from '../../src/shared/limits';
 import { kindOfImport, listImports, undoImport } from '../services/imports/history';
 import { kindFor } from '../services/imports/kinds';
 import { IMPORT_LIMITS } from '../services/imports/limits';
@@ -11,6 +12,7 @@ import { previewFile } from '../services/imports/preview';
 import { tooLarge } from '../services/imports/readers/source';
 import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../services/imports/progress';
 import {
+  addRecord,
   changeRecord,
   deleteRecord,
   listRecords,
@@ -175,7 +177,9 @@ const recordRoutes: Routes = (api, context) => {
       schema: {
         summary: "List a kind's records",
         params: KindParams,
-        querystring: PageQuery,
+        querystring: PageQuery.extend({
+          q: text(LIMITS.search).optional().describe('Words to find. For content only'),
+        }),
         response: { 200: listOf(Shown) },
       },
     },
@@ -195,13 +199,14 @@ const recordRoutes: Routes = (api, context) => {
       schema: {
         summary: 'Add a record, or update the one with its key',
         params: KindParams,
+        querystring: z.object({ onlyNew: z.stringbool().default(false).describe('Refuse to update') }),
         body: Fields,
         response: written,
       },
     },
     async (request, reply) => {
       const staff = staffOf(request);
-      const result = await writeRecord(
+      const result = await (request.query.onlyNew ? addRecord : writeRecord)(
         context,
         kindFor(staff, request.params.kind),
         staff.name,

@@ -108,6 +108,7 @@ const RULES: Record<string, string> = {
     GET /admin/v1/reports/{id}/attachments/{attachmentId}`,
   moderation: `
     GET /admin/v1/forum/reports; GET /admin/v1/forum/posts
+    GET /admin/v1/forum/posts/{id}/hidden; GET /admin/v1/forum/members/{id}/ban
     PUT /admin/v1/forum/posts/{id}/hidden; DELETE /admin/v1/forum/posts/{id}/hidden
     PUT /admin/v1/forum/discussions/{id}/lock; DELETE /admin/v1/forum/discussions/{id}/lock
     POST /admin/v1/forum/discussions/{id}/posts; POST /admin/v1/forum/posts/{id}/redactions

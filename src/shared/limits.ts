@@ -28,6 +28,8 @@ export const LIMITS = {
   reportTopic: { min: 3, max: 100 },
   message: { min: 1, max: 5000 },
   area: { min: 1, max: 80 },
+  noticeTitle: { min: 1, max: 120 },
+  noticeBody: { min: 1, max: 2000 },
   newsTitle: { min: 1, max: 200 },
   newsBody: { min: 1, max: 20_000 },
   savedReplyTitle: { min: 1, max: 80 },

@@ -18,11 +18,18 @@ import { found, Refusal } from '../../utils/refusal';
 import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
 import { notifyAll } from '../notifications/notify';
+import type { Staff } from '../staff/staff';
 import { findContest, stateOf } from './contests';
 import { contestWon } from './contests.notifications';
 
 const EXPORT_BATCH = 5000;
 const EXPORT_COLUMNS = ['ticket', 'username', 'name', 'email', 'enteredAt', 'place'];
+
+/** A person whose role reads no customer sees tickets alone. A token with `content` sees who holds them. */
+export function shownTo<Entry extends object>({ member, scopes }: Staff, entry: Entry): Entry {
+  if (!member || scopes.includes('care')) return entry;
+  return { ...entry, username: undefined, name: undefined, email: undefined };
+}
 
 export async function listContestsForStaff(context: Context): Promise<List<StaffContest>> {
   const entries = await countEntries(context.db);
@@ -95,7 +102,11 @@ export async function readDrawRecord(context: Context, id: string): Promise<Draw
 }
 
 /** CSV, in pieces. A name that a spreadsheet would take for a formula is escaped. */
-export async function exportEntries(context: Context, id: string): Promise<AsyncIterable<string>> {
+export async function exportEntries(
+  context: Context,
+  staff: Staff,
+  id: string,
+): Promise<AsyncIterable<string>> {
   const { winningTickets } = await findContest(context.db, id);
   const places = new Map(winningTickets?.map((ticket, index) => [ticket, index + 1]));
   return (async function* () {
@@ -103,7 +114,7 @@ export async function exportEntries(context: Context, id: string): Promise<Async
     for (let afterTicket: string | undefined = ''; afterTicket !== undefined;) {
       const entries = await selectEntries(context.db, id, { afterTicket, limit: EXPORT_BATCH });
       const rows = entries.map((entry) => ({
-        ...entry,
+        ...shownTo(staff, entry),
         enteredAt: entry.enteredAt.toISOString(),
         place: places.get(entry.ticket),
       }));

@@ -27,7 +27,7 @@ const UNPRINTABLE = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/u;
 /** Nicknames that differ only in case, accents or punctuation would pass for each other. */
 const keyOf = (nickname: string): string => wordsOf(nickname).join('');
 
-function toProfile(context: Context, member: MemberRow | undefined): ForumProfile {
+export function toProfile(context: Context, member: MemberRow | undefined): ForumProfile {
   if (!member) return {};
   const { nickname, banReason: reason, bannedUntil } = member;
   const over = reason === null || (bannedUntil !== null && bannedUntil <= context.now());

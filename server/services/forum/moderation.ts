@@ -2,15 +2,17 @@ import { z } from 'zod';
 import type { List } from '../../../src/shared/contract/common';
 import type { Post } from '../../../src/shared/contract/forum';
 import type {
+  BanState,
   ModeratedPost,
   ModeratedPostQuery,
   NewBan,
+  Verdict,
 } from '../../../src/shared/contract/forum-moderation';
 import { excerpt } from '../../../src/utils/highlight';
 import type { Db } from '../../storage/database';
-import { closeComplaints, redactComplaints } from '../../storage/forum/complaints.queries';
+import { closeComplaints, hasOpenComplaint, redactComplaints } from '../../storage/forum/complaints.queries';
 import { findDiscussion, updateDiscussion } from '../../storage/forum/discussions.queries';
-import { setBan } from '../../storage/forum/members.queries';
+import { findMember, setBan } from '../../storage/forum/members.queries';
 import {
   changeForum,
   findOpeningId,
@@ -27,6 +29,7 @@ import { FORUM_TEXTS } from '../../utils/texts/forum.texts';
 import type { Context } from '../plumbing/context';
 import { notify } from '../notifications/notify';
 import { postHidden } from './forum.notifications';
+import { toProfile } from './members';
 import { toPost } from './reading';
 import { insertReply, postOnce } from './writing';
 
@@ -67,6 +70,13 @@ async function hide(context: Context, trx: Db, by: 'id' | 'authorId', id: number
     key: `${first.id} ${context.now().toISOString()}`,
     data: { postId: first.id, excerpt: excerpt(first.body, () => false, QUOTED_LENGTH), count: posts.length },
   });
+}
+
+export async function readVerdict({ db }: Context, postId: number): Promise<Verdict> {
+  const [post] = await selectAnyPosts(db, { ids: [postId] }, 1);
+  const reported = await hasOpenComplaint(db, postId);
+  if (!post && !reported) throw notFound();
+  return { hidden: post?.hidden ?? false, reported, body: post?.body };
 }
 
 /** Either verdict closes the complaints, also those about a deleted post. An opening post hides its discussion. */
@@ -113,6 +123,10 @@ export function lockDiscussion(context: Context, id: number, locked: boolean): P
   return changeForum(context.db, async (trx) => {
     if (!(await updateDiscussion(trx, id, { locked }))) throw notFound();
   });
+}
+
+export async function readBan(context: Context, memberId: number): Promise<BanState> {
+  return { ban: toProfile(context, found(await findMember(context.db, 'id', memberId))).ban };
 }
 
 export function banMember(

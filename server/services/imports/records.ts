@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Id, type List, type PageQuery } from '../../../src/shared/contract/common';
 import type { Db } from '../../storage/database';
 import { planRemoval } from '../../storage/imports/compare';
-import { selectRecords, type StoredRecord } from '../../storage/imports/imports.queries';
+import { holdsWords, selectRecords, type StoredRecord } from '../../storage/imports/imports.queries';
 import { withTargetsLocked } from '../../storage/imports/publish';
 import { stagedColumn } from '../../storage/imports/table-shape';
 import { readCursor, toPage } from '../../utils/paging';
@@ -42,12 +42,21 @@ function show({ operator }: Context, access: RecordAccess, stored: StoredRecord)
 export async function listRecords(
   context: Context,
   kind: ImportKind,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, q }: PageQuery & { q?: string | undefined },
 ): Promise<List<ShownRecord>> {
+  // Customers' tables are too large to read through, and hold secrets that a search would give away.
+  if (q !== undefined && kind.scope !== 'content')
+    throw new Refusal('invalid', 'not-searchable', 'Only content can be searched.', { field: 'q' });
+  const where = q === undefined ? undefined : holdsWords(q.split(/\s+/));
   const access = accessOf(kind);
   const target = mainTarget(kind);
   const after = readCursor(cursor, z.array(Id).length(target.key.length));
-  const rows = await selectRecords(context.db, target, { select: access.select, after, limit: limit + 1 });
+  const rows = await selectRecords(context.db, target, {
+    select: access.select,
+    where,
+    after,
+    limit: limit + 1,
+  });
   return toPage(
     rows,
     limit,
@@ -93,8 +102,33 @@ export async function writeRecord(
     // The advice on flags and skipping is for files.
     const reason = (error.details.extra as ImportResult).rejected[0]?.reason ?? error.message;
     const plain = reason.replace(/, or pass --.*| Name one with --map.*/, '').replace(/\.?$/, '.');
-    throw new Refusal(error.kind, error.code, plain);
+    const field = /^Column "(\w+)"/.exec(plain)?.[1];
+    throw new Refusal(error.kind, error.code, plain, { field });
   }
+}
+
+/** Refuses if the record that `fields` name exists. It looks under the import's lock, so only one of two can win. */
+export function addRecord(
+  context: Context,
+  kind: ImportKind,
+  actor: string,
+  fields: StoredRecord,
+): Promise<ImportResult> {
+  const access = accessOf(kind);
+  const key = access.key.map((name) => {
+    const part = fields[name];
+    if (typeof part === 'string' && part !== '') return part;
+    throw new Refusal('invalid', 'key-needed', 'With onlyNew, give the fields that name the record.', {
+      field: name,
+    });
+  });
+  const match: ImportKind['match'] = async (trx, run) => {
+    const query = { select: access.select, where: access.find(key, context.operator), limit: 1 };
+    if ((await selectRecords(trx, mainTarget(kind), query)).length > 0)
+      throw new ImportRefused('This exists already. Nothing was saved.', 'conflict');
+    await kind.match?.(trx, run);
+  };
+  return writeRecord(context, { ...kind, match }, actor, fields);
 }
 
 /** The operator's system has the last word on these fields, so it must hear of the change. */

@@ -31,6 +31,15 @@ export function selectOpenComplaints(db: Db, afterId: number, limit: number): Pr
     .execute();
 }
 
+export async function hasOpenComplaint(db: Db, postId: number): Promise<boolean> {
+  const open = db
+    .selectFrom('forumComplaints')
+    .select('id')
+    .where('postId', '=', postId)
+    .where('closedAt', 'is', null);
+  return (await open.limit(1).executeTakeFirst()) !== undefined;
+}
+
 /** A deleted post's text is kept only while a moderator has yet to see it. */
 export async function dropSettledComplaints(db: Db, by: 'postId' | 'authorId', id: number): Promise<void> {
   await db

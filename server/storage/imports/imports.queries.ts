@@ -95,6 +95,13 @@ export interface RecordQuery {
   lock?: boolean;
 }
 
+/** Records that have every one of these words in some value, whatever its case. It reads the whole table. */
+export function holdsWords(words: readonly string[]): Sql {
+  return sql`not exists (
+    select from unnest(${sql.val(words)}::text[]) word
+    where not exists (select from jsonb_each_text(to_jsonb(t)) where strpos(lower(value), lower(word)) > 0))`;
+}
+
 export async function selectRecords(
   db: Db,
   { table, key }: Target,

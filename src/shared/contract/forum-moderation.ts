@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { Id, Instant, PageQuery, text } from './common';
-import { Complaint, Post } from './forum';
+import { Complaint, ForumProfile, Post } from './forum';
 
 export const ModeratedPost = Post.omit({ mine: true }).extend({
   title: z.string(),
@@ -23,6 +23,17 @@ export const OpenComplaint = Complaint.extend({
   post: ModeratedPost,
 });
 export type OpenComplaint = z.infer<typeof OpenComplaint>;
+
+/** What a moderator judges. Its version, as `If-Match`, keeps two verdicts from crossing. */
+export const Verdict = z.object({
+  hidden: z.boolean(),
+  reported: z.boolean().describe('Whether a report about it is open'),
+  body: z.string().optional().describe('Absent once its author has deleted it'),
+});
+export type Verdict = z.infer<typeof Verdict>;
+
+export const BanState = ForumProfile.pick({ ban: true });
+export type BanState = z.infer<typeof BanState>;
 
 export const Redaction = z.object({
   text: text(LIMITS.replyBody).describe(

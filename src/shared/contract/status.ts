@@ -11,8 +11,8 @@ function inLanguages(max: number): z.ZodType<string | Partial<Record<Language, s
 }
 
 const NoticeKind = z.enum(['outage', 'planned']);
-const Title = inLanguages(120).describe('A text, or one for each language');
-const Body = inLanguages(2000);
+const Title = inLanguages(LIMITS.noticeTitle.max).describe('A text, or one for each language');
+const Body = inLanguages(LIMITS.noticeBody.max);
 const Services = z.array(ConnectionKind).min(1).max(ConnectionKind.options.length);
 const Areas = z.array(text(LIMITS.area)).max(500).describe('Towns or postcodes; none means everywhere');
 const Time = z
