@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { expect, test } from './support/fixtures';
+import { expect, test } from './support/desk';
 import { button, heading } from './support/screens';
 
 test.use({
@@ -43,4 +43,11 @@ test('an operator who sells only fibre shows and serves nothing else', async ({
     'mail/messages',
   ])
     expect((await fetch(`${demo.url}/v1/${path}`)).status, path).toBe(404);
+});
+
+test('staff are offered no screen for what is switched off', async ({ openDesk }) => {
+  const { page } = await openDesk('admin', { path: 'content?tab=movies' });
+  await expect(page.locator('ion-segment-button')).toHaveText(['FAQs', 'Catalogue']);
+  await expect(page.getByRole('button', { name: 'Add a question' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Forum' })).toHaveCount(0);
 });

@@ -7,7 +7,7 @@ type Author = (typeof NICKNAMES)[number];
 
 interface DemoDiscussion extends NewDiscussion {
   by: Author;
-  replies: { by: Author | 'staff'; body: string; solves?: true }[];
+  replies: { by: Author | 'staff'; body: string; solves?: true; report?: string }[];
 }
 
 const [mara, jonas, ines] = NICKNAMES;
@@ -19,7 +19,13 @@ export const DISCUSSIONS: readonly DemoDiscussion[] = [
     category: 'general',
     title: 'Tips for a first bill that looks too high',
     body: 'My first bill was nearly double the plan price. It turned out to cover six weeks, plus the set-up fee. Look at the period before you worry.',
-    replies: [{ by: jonas, body: 'Same here. The second one was exactly the plan price.' }],
+    replies: [
+      {
+        by: jonas,
+        body: 'Same here. The second one was exactly the plan price.',
+        report: 'Is this really so for every plan? (A made-up report.)',
+      },
+    ],
   },
   {
     by: jonas,

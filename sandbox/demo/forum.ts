@@ -24,10 +24,11 @@ export const seedForum: Seed = async ({ admin, url }) => {
   }
   for (const { by: asker, replies, ...question } of DISCUSSIONS) {
     const path = `/discussions/${(await as[asker]<Discussion>('POST', '/discussions', question)).id}`;
-    for (const { by, body, solves } of replies) {
+    for (const { by, body, solves, report } of replies) {
       const post = await (by === 'staff'
         ? admin.post<Post>(`/forum${path}/posts`, { body })
         : as[by]<Post>('POST', `${path}/posts`, { body }));
+      if (report) await as[asker]('POST', `/posts/${post.id}/reports`, { reason: 'other', note: report });
       if (solves) await as[asker]('PUT', `${path}/solution`, { postId: post.id });
     }
   }

@@ -1,8 +1,13 @@
 import type { Routes } from '@angular/router';
 import contact from 'lucide-static/icons/contact-round.svg';
 import messages from 'lucide-static/icons/messages-square.svg';
+import newspaper from 'lucide-static/icons/newspaper.svg';
+import tower from 'lucide-static/icons/radio-tower.svg';
+import shield from 'lucide-static/icons/shield-check.svg';
 import users from 'lucide-static/icons/users.svg';
 import type { AdminScope } from '../../src/shared/contract/admin';
+import type { Feature } from '../../src/shared/contract/operator';
+import { BRAND } from '../shared/brand';
 import type { Text } from '../shared/language';
 
 export interface Section {
@@ -11,11 +16,12 @@ export interface Section {
   icon: string;
   /** Any of these opens it. */
   scopes: AdminScope[];
+  /** It exists only if the operator offers this. */
+  feature?: Feature;
   routes: Routes;
 }
 
-/** The rail, from the top. A person starts at the first that their role opens. */
-export const SECTIONS: Section[] = [
+const ALL: Section[] = [
   {
     path: 'customers',
     label: { en: 'Customers', de: 'Kunden' },
@@ -48,6 +54,28 @@ export const SECTIONS: Section[] = [
     ],
   },
   {
+    path: 'outages',
+    label: { en: 'Outages', de: 'Störungen' },
+    icon: tower,
+    scopes: ['support'],
+    routes: [{ path: '', loadComponent: async () => (await import('./outages/outages.page')).OutagesPage }],
+  },
+  {
+    path: 'content',
+    label: { en: 'Content', de: 'Inhalte' },
+    icon: newspaper,
+    scopes: ['content'],
+    routes: [{ path: '', loadComponent: async () => (await import('./content/content.page')).ContentPage }],
+  },
+  {
+    path: 'forum',
+    label: { en: 'Forum', de: 'Forum' },
+    icon: shield,
+    scopes: ['moderation'],
+    feature: 'forum',
+    routes: [{ path: '', loadComponent: async () => (await import('./forum/forum.page')).ForumPage }],
+  },
+  {
     path: 'team',
     label: { en: 'Team', de: 'Team' },
     icon: users,
@@ -55,3 +83,6 @@ export const SECTIONS: Section[] = [
     routes: [{ path: '', loadComponent: async () => (await import('./team/team.page')).TeamPage }],
   },
 ];
+
+/** The rail, from the top. A person starts at the first that their role opens. */
+export const SECTIONS = ALL.filter(({ feature }) => !feature || BRAND.features[feature]);

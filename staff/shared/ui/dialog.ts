@@ -88,7 +88,10 @@ export class Dialog {
       const modal = this.modal();
       if (!modal) return;
       modal.canDismiss = (_data, role) => Promise.resolve(role === 'done' || this.mayCancel());
-      modal.addEventListener('didPresent', () => this.host.querySelector<HTMLElement>(FIRST_FIELD)?.focus());
+      modal.addEventListener('didPresent', () => {
+        // Someone quick is already typing in another field.
+        if (!this.host.matches(':focus-within')) this.host.querySelector<HTMLElement>(FIRST_FIELD)?.focus();
+      });
     });
   }
 

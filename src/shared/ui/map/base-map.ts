@@ -2,26 +2,16 @@ import {
   canvas,
   featureGroup,
   polygon,
-  type LatLngTuple,
   type PathOptions,
   tileLayer,
   type Map as LeafletMap,
 } from 'leaflet/dist/leaflet-src.esm.js';
-import { feature } from 'topojson-client';
 import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
+import { outlinesOf } from '../../../utils/outlines';
 import type { Brand } from '../../contract/operator';
 import { inSlices } from '../../in-slices';
 
 const BELOW_TILES = '150';
-
-/** A ring that crosses the 180th meridian would otherwise be drawn right across the world. */
-function unwrap(ring: number[][]): LatLngTuple[] {
-  let previous = ring[0]?.[0] ?? 0;
-  return ring.map(([lng = 0, lat = 0]) => {
-    previous = lng - 360 * Math.round((lng - previous) / 360);
-    return [lat, previous];
-  });
-}
 
 /** Coasts and borders from Natural Earth, which ship with the app and show wherever no tile does. */
 export async function drawCountries(map: LeafletMap, closed: AbortSignal): Promise<void> {
@@ -44,14 +34,7 @@ export async function drawCountries(map: LeafletMap, closed: AbortSignal): Promi
   themeChanges.observe(document.documentElement, { attributeFilter: ['data-theme'] });
   closed.addEventListener('abort', () => themeChanges.disconnect());
   const draw = (country: GeometryObject): void => {
-    const { geometry } = feature(world, country) as GeoJSON.Feature;
-    const parts =
-      geometry.type === 'Polygon'
-        ? [geometry.coordinates]
-        : geometry.type === 'MultiPolygon'
-          ? geometry.coordinates
-          : [];
-    for (const rings of parts) polygon(rings.map(unwrap), style).addTo(land);
+    for (const rings of outlinesOf(world, country)) polygon(rings, style).addTo(land);
   };
   await inSlices(world.objects.countries.geometries, draw, closed);
 }

@@ -1,0 +1,87 @@
+import { texts, type Text } from '../language';
+
+export const OUTAGES = texts({
+  outages: { en: 'Outages', de: 'Störungen' },
+  notices: { en: 'What customers see', de: 'Was Kunden sehen' },
+  noNotices: {
+    en: 'No outage or planned work is published.',
+    de: 'Es sind keine Störungen oder Arbeiten veröffentlicht.',
+  },
+  newNotice: { en: 'Publish a notice', de: 'Meldung veröffentlichen' },
+  publish: { en: 'Publish', de: 'Veröffentlichen' },
+  update: { en: 'Update', de: 'Aktualisieren' },
+  updateHeading: { en: 'Update the notice', de: 'Meldung aktualisieren' },
+  resolve: { en: 'Resolve', de: 'Beenden' },
+  withdraw: { en: 'Withdraw', de: 'Zurückziehen' },
+  kind: { en: 'Kind', de: 'Art' },
+  outage: { en: 'Outage', de: 'Störung' },
+  planned: { en: 'Planned work', de: 'Geplante Arbeiten' },
+  ongoing: { en: 'Ongoing', de: 'Läuft' },
+  upcoming: { en: 'Upcoming', de: 'Bevorstehend' },
+  over: { en: 'Over', de: 'Beendet' },
+  services: { en: 'Services', de: 'Dienste' },
+  chooseService: {
+    en: 'Choose a service to see whom this touches.',
+    de: 'Wählen Sie einen Dienst, um die Betroffenen zu sehen.',
+  },
+  areas: { en: 'Areas', de: 'Gebiete' },
+  areasHint: {
+    en: 'Towns or postcodes, with commas between. None means everywhere.',
+    de: 'Orte oder Postleitzahlen, mit Kommas getrennt. Ohne Angabe gilt sie überall.',
+  },
+  everywhere: { en: 'Everywhere', de: 'Überall' },
+  startsAt: { en: 'Start', de: 'Beginn' },
+  startHint: { en: 'Empty means now.', de: 'Leer heißt: jetzt.' },
+  endsAt: { en: 'Expected end', de: 'Erwartetes Ende' },
+  ended: { en: 'Ended', de: 'Ende' },
+  title: (language: string): Text => ({ en: `Title (${language})`, de: `Titel (${language})` }),
+  body: (language: string): Text => ({ en: `Details (${language})`, de: `Einzelheiten (${language})` }),
+  reply: (language: string): Text => ({ en: `Answer (${language})`, de: `Antwort (${language})` }),
+  replyHint: { en: 'Empty sends the usual answer.', de: 'Ohne Text wird die übliche Antwort gesendet.' },
+  touches: { en: 'Customers touched', de: 'Betroffene Kunden' },
+  counting: { en: 'Counting…', de: 'Wird gezählt …' },
+  connections: (count: string): Text => ({ en: `Connections: ${count}`, de: `Anschlüsse: ${count}` }),
+  uncertain: (count: string): Text => ({
+    en: `Not told, since their address is too vague: ${count}`,
+    de: `Wegen ungenauer Adresse nicht benachrichtigt: ${count}`,
+  }),
+  unmatched: (areas: string): Text => ({
+    en: `No such connection in: ${areas}. Check the spelling.`,
+    de: `Kein solcher Anschluss in: ${areas}. Prüfen Sie die Schreibweise.`,
+  }),
+  published: (count: number): Text => ({
+    en: `Published. Customers touched: ${count}`,
+    de: `Veröffentlicht. Betroffene Kunden: ${count}`,
+  }),
+  resolveHeading: (title: string): Text => ({ en: `Resolve “${title}”`, de: `„${title}“ beenden` }),
+  shownAsOver: {
+    en: 'Customers see it as over for a day. Those who were told of it hear that it has ended.',
+    de: 'Kunden sehen sie einen Tag lang als beendet. Wer benachrichtigt wurde, erfährt vom Ende.',
+  },
+  answersLinked: (count: string): Text => ({
+    en: `Linked reports that are answered and closed: ${count}`,
+    de: `Verknüpfte Anfragen, die beantwortet und geschlossen werden: ${count}`,
+  }),
+  withdrawHeading: (title: string): Text => ({ en: `Withdraw “${title}”?`, de: `„${title}“ zurückziehen?` }),
+  withdrawEffect: {
+    en: 'This is for a notice that was a mistake. It leaves the app, with the notifications about it.',
+    de: 'Das ist für eine irrtümliche Meldung gedacht. Sie verschwindet samt Mitteilungen aus der App.',
+  },
+  bunches: { en: 'Bunched reports', de: 'Gehäufte Anfragen' },
+  noBunches: {
+    en: 'No reports are bunching. Several from one area in a short time would show here.',
+    de: 'Derzeit häuft sich nichts. Mehrere Anfragen aus einem Gebiet in kurzer Zeit erscheinen hier.',
+  },
+  reports: (count: number): Text => ({
+    en: count === 1 ? '1 report' : `${count} reports`,
+    de: count === 1 ? '1 Anfrage' : `${count} Anfragen`,
+  }),
+  readOne: { en: 'Read the first', de: 'Erste lesen' },
+  publishAndLink: { en: 'Publish and link', de: 'Veröffentlichen und verknüpfen' },
+  link: { en: 'Link to a notice', de: 'Mit Meldung verknüpfen' },
+  notice: { en: 'Notice', de: 'Meldung' },
+  linkEffect: (count: number): Text => ({
+    en: `Resolving the notice will answer and close these reports: ${count}`,
+    de: `Mit dem Ende der Meldung werden diese Anfragen beantwortet und geschlossen: ${count}`,
+  }),
+});
