@@ -273,7 +273,7 @@ test('times at the ends of the calendar are kept or refused, and break no list',
         expiresAt: time,
       }),
       await server.call('GET', `/v1/news?cursor=${cursorOf([time, 1])}`),
-      await staff('GET', `/payments?from=2027-01-01&to=2027-01-02&cursor=${cursorOf([time, 1])}`),
+      await staff('GET', `/payments?from=2027-01-01&to=2027-01-02&cursor=${cursorOf([time, 1, 1])}`),
     ];
     for (const { status, body } of replies) {
       expect([time, status < 300 || status], JSON.stringify(body)).toEqual([

@@ -158,8 +158,7 @@ export const StaffReport = ReportCore.extend({
 });
 export type StaffReport = z.infer<typeof StaffReport>;
 
-export const Note = z.object({ id: Id, author: z.string(), body: z.string(), at: Instant });
-export type Note = z.infer<typeof Note>;
+const Note = z.object({ id: Id, author: z.string(), body: z.string(), at: Instant });
 
 export const NewNote = z.object({ body: text(LIMITS.message) });
 
