@@ -101,7 +101,7 @@ async function takeTurn(
   });
 }
 
-async function createCheckout(
+async function createFirstPayment(
   context: Context,
   order: SetUpOrder,
   { request, attemptKey, customerId }: MandateRow,
@@ -140,7 +140,7 @@ export async function beginSetUp(context: Context, order: SetUpOrder): Promise<v
     );
     if (!mandate) return;
     const { id } = mandate;
-    const checkout = await createCheckout(context, order, mandate);
+    const checkout = await createFirstPayment(context, order, mandate);
     await withLockedLedger(context, accountId, async (trx) => {
       if ((await readMandate(trx, id)).state !== 'starting') return;
       await releaseFirstPayment(trx, checkout.providerPaymentId ?? '');
