@@ -29,6 +29,8 @@ export class PlacesStore {
   private readonly wantedSort = inject(Persistence).value(PLACE_SORT, 'city');
   private readonly fix = signal<DevicePosition | { refused: LocationRefusal } | undefined>(undefined);
   private readonly clocks = computed(() => ({ now: this.now(), byZone: new Map<string, ShopClock>() }));
+  /** The lists are also saved in the background, which is no reason to look where the customer is. */
+  private wantsPosition = false;
 
   readonly lists = { shops: new PlaceList('shops'), hotspots: new PlaceList('hotspots') };
   /** Those that the operator has. */
@@ -70,11 +72,14 @@ export class PlacesStore {
 
   constructor() {
     // The customer may have moved, or come back from the system's settings.
-    inject(WAKE_UPS).subscribe(() => void this.locateQuietly());
+    inject(WAKE_UPS).subscribe(() => {
+      if (this.wantsPosition) void this.locateQuietly();
+    });
   }
 
   /** Never prompts. */
   async locateQuietly(): Promise<void> {
+    this.wantsPosition = true;
     const permission = await this.location.permission();
     if (permission === 'granted') await this.locate();
     else if (permission !== 'prompt') this.fix.set({ refused: permission });
