@@ -1,6 +1,7 @@
 import { callAt } from '../server/testing/call';
 import { addCustomer } from '../server/testing/test-customers';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { mailed } from './support/mailed';
 import { button, dialog, heading, signIn } from './support/screens';
 
 test(
@@ -54,7 +55,12 @@ test('signing in says what is wrong, and keeps the token in secure storage', asy
   await expectNothingCutOff(page);
   for (const mode of ['offline', 'captive'] as const) {
     await phone.setNetwork(mode);
+    // The last attempt's alert may still be up, so the end of this one is awaited too.
+    const failed = page.waitForEvent(mode === 'offline' ? 'requestfailed' : 'response', (it) =>
+      it.url().endsWith('/v1/session'),
+    );
     await signIn(page, customer);
+    await failed;
     await expect(page.getByRole('alert')).toHaveText('No connection');
   }
 
@@ -97,9 +103,7 @@ test('a forgotten password is replaced with a code from an e-mail', async ({
   await button(page, 'Forgot password?').click();
   await button(page, 'Send code').click();
   await expect(page.getByLabel('Code')).toBeFocused();
-  const mail = () => demo.sandbox.relay.received.find(({ to }) => to?.[0].address === customer.email);
-  await expect.poll(mail).toBeDefined();
-  const [code] = /\d{8}/.exec(mail().text);
+  const code = await mailed(demo, customer.email, /\b\d{8}\b/);
 
   await page.getByLabel('Code').fill(code === '00000000' ? '11111111' : '00000000');
   await page.getByLabel('New password').fill('short');

@@ -171,7 +171,7 @@ test('a long list is whole offline, and is not written again while it has not ch
   const many = Array.from({ length: 300 }, (_, n) => site(`Mast ${n}`, 'Zzyzx', -2 - n / 100, zone));
   await importRecords(demo.admin, 'shops', many);
   const wholeWrites = () =>
-    phone.calls('Filesystem.writeFile').filter(({ path }) => path.startsWith('cache/places'));
+    phone.calls('Filesystem.writeFile').filter(({ path }) => /^cache\/places.*shops/.test(path));
   await phone.launch('/find');
   await expect(rows(page).first()).toBeVisible();
   await page.getByRole('button', { name: 'Refresh' }).click();

@@ -3,10 +3,9 @@ import { addCustomer, addToHousehold } from '../server/testing/test-customers';
 import { openSession } from '../server/services/sign-in/open-session';
 import { callAs } from '../sandbox/demo/as-customer';
 import { expect, expectAccessible, expectNothingCutOff, test } from './support/fixtures';
+import { mailed } from './support/mailed';
 import { button, dialog, heading, select, signIn } from './support/screens';
 
-const mailTo = (demo, email) =>
-  demo.sandbox.relay.received.findLast(({ to }) => to[0].address === email)?.text;
 const link = (page, name) => page.getByRole('link', { name });
 const saved = (phone) => JSON.stringify([...phone.secureStorage.values]);
 
@@ -41,7 +40,7 @@ test('an owner invites a member, who joins by the link, sees one line, and loses
   await expect(heading(page, 'Sign in')).toBeVisible();
   await shot('sign-in');
 
-  await phone.restart(/\/join#\S+/.exec(mailTo(demo, email))[0]);
+  await phone.restart(await mailed(demo, email, /\/join#\S+/));
   await expect(page.getByRole('heading', { name: owner.name })).toBeVisible();
   await page.getByLabel('Your name').fill('Kim');
   await page.getByLabel('New password').fill('a password of her own');
@@ -89,7 +88,7 @@ test('a customer accepts with her own sign-in, switches accounts, and keeps noth
   });
   await phone.launch('/sign-in', { theme: 'dark' });
   await button(page, 'I have an invitation').click();
-  await page.getByLabel('Invitation code').fill(/\/join#(\S+)/.exec(mailTo(demo, customer.email))[1]);
+  await page.getByLabel('Invitation code').fill(await mailed(demo, customer.email, /(?<=\/join#)\S+/));
   await button(page, 'Continue').click();
   await button(page, 'Sign in to accept').click();
   await signIn(page, { username: customer.connections[0].number, password: customer.password });
@@ -160,7 +159,7 @@ test("an owner changes someone's role, her address and, across a restart, her e-
   await expect(link(page, 'Code sent')).toBeVisible();
   await shot('details');
   await link(page, 'Code sent').click();
-  await page.getByLabel('Code', { exact: true }).fill(/\d{8}/.exec(mailTo(demo, email))[0]);
+  await page.getByLabel('Code', { exact: true }).fill(await mailed(demo, email, /\b\d{8}\b/));
   await button(page, 'Change address').click();
   await expect(link(page, email)).toBeVisible();
 });

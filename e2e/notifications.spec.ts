@@ -29,9 +29,14 @@ const sessionOfToken = async (demo, phone) =>
       .executeTakeFirst()
   )?.sessionId ?? null;
 
+/** The alert about a new device may reach the same phone, if it goes out late. */
 async function nextPush(demo, phone) {
   const { sent } = demo.sandbox.fcm;
-  const find = () => sent.findIndex(({ token }) => token === phone.push.token);
+  const find = () =>
+    sent.findIndex(
+      ({ token, notification }) =>
+        token === phone.push.token && notification?.title === 'We have answered you',
+    );
   await expect.poll(find).not.toBe(-1);
   return sent.splice(find(), 1)[0];
 }

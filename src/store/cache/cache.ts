@@ -30,9 +30,9 @@ export class Cache {
   constructor() {
     const wakeCount = inject(WAKE_COUNT);
     inject(WAKE_UPS).subscribe(() => {
- wakeCount.update((count) => count + 1);
- this.catchUp();
-});
+      wakeCount.update((count) => count + 1);
+      this.catchUp();
+    });
     let seen = untracked(this.epoch);
     effect(() => {
       if (this.epoch() === seen) return;
