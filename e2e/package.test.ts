@@ -132,7 +132,7 @@ test.concurrent('the tarball holds only the built product, and works on the newe
 
   const files = readdirSync(join(folder, 'node_modules/telecom-customer-care'), { recursive: true });
   const needed =
-    /^(dist$|dist\/(app|server)\b|node_modules\b|(package|operator)\.json$|README|CHANGELOG|LICEN[CS]E)/;
+    /^(dist$|dist\/(app|staff|server)\b|node_modules\b|(package|operator)\.json$|README|CHANGELOG|LICEN[CS]E)/;
   context.expect(files.filter((file) => !needed.test(file) || /^dist.*\.(map|ts)$/.test(file))).toEqual([]);
   context
     .expect(
