@@ -5,6 +5,7 @@ import { startServer, type RunningServer } from '../server/server';
 import { findOperatorFile, loadOperator } from '../server/services/plumbing/operator-file';
 import { readSettings, type SettingValues } from '../server/services/plumbing/settings';
 import { claimDataFolder } from '../server/storage/data-folder';
+import { after } from '../server/utils/durations';
 import { newToken } from '../server/utils/tokens';
 import { openDemoClock } from './demo-clock';
 import { loadDemoContent } from './demo/content';
@@ -35,11 +36,15 @@ export interface Demo extends RunningServer {
 
 /** The production server, on loopback, with every outside service played by a stand-in. */
 export async function startDemo(options: DemoOptions): Promise<Demo> {
-  const { dataDir, mailDir, empty = false, print = () => undefined } = options;
+  const { dataDir, mailDir, empty = false } = options;
+  let isLoaded = false;
+  // The made-up past has dozens of e-mails and events, which would bury the sign-ins.
+  const print = (line: string): void => (isLoaded ? options.print?.(line) : undefined);
   const operator = await loadOperator(findOperatorFile(options.operatorFile));
   const databaseFolder = dataDir && (await claimDataFolder(dataDir, 'demo'));
   const demoClock = await openDemoClock(options.clock ?? (() => new Date()), dataDir);
-  const clock = demoClock.now;
+  let behindMs = 0;
+  const clock = (): Date => after(demoClock.now(), -behindMs);
   const adminToken = options.adminToken ?? newToken('tca');
   let server: RunningServer | undefined;
   const admin = (): AdminClient => new AdminClient(server?.url ?? '', adminToken);
@@ -53,7 +58,6 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     const given = { TELECARE_ADMIN_TOKEN: adminToken, TELECARE_LOG_LEVEL: 'warn', ...sandbox.settings };
     const settings = readSettings({ ...given, ...options.settings });
     const { port, logDestination } = options;
-    let isLoaded = false;
     server = await startServer({
       settings,
       operator,
@@ -72,6 +76,8 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
         now: clock(),
         authenticator: sandbox.authenticator,
         relay: sandbox.relay,
+        mollie: sandbox.mollie,
+        turnBack: (milliseconds) => void (behindMs = milliseconds),
         staff: {},
       });
     isLoaded = true;

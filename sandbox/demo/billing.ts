@@ -1,9 +1,8 @@
-import { AdminRefusal, type AdminClient } from '../../server/cli/admin-client';
 import { importRecords } from '../../server/cli/import-client';
 import { sumOf, type Charge } from '../../src/utils/charges';
 import { addDays, addMonths, dayOf } from '../../src/utils/dates';
 import { toDecimal } from '../../src/utils/money';
-import type { Seed } from './seed';
+import { hasRecord, type Seed } from './seed';
 
 const MONTHS = 13;
 
@@ -70,16 +69,6 @@ const ACCOUNTS = [
   { username: 'demo2', account: '310562', linesAt: student, dueInDays: -3 },
 ];
 
-async function exists(admin: AdminClient, bill: string): Promise<boolean> {
-  try {
-    await admin.get(`/records/bills/${bill}`);
-    return true;
-  } catch (error) {
-    if (error instanceof AdminRefusal && error.problem.status === 404) return false;
-    throw error;
-  }
-}
-
 export const seedBilling: Seed = async ({ admin, operator, now }) => {
   const { currency } = operator;
   const today = dayOf(now.getTime(), operator.timeZone);
@@ -90,7 +79,7 @@ export const seedBilling: Seed = async ({ admin, operator, now }) => {
       const period = addMonths(dueInDays < 0 ? latestDue : today, -1 - age);
       const bill = `R-${period.replace('-', '')}-${account}`;
       // A bill from an earlier start may have been paid since, so it stays as it is.
-      if (await exists(admin, bill)) break;
+      if (await hasRecord(admin, 'bills', bill)) break;
       const lines = linesAt(age);
       const dueDate = age === 0 ? latestDue : `${addMonths(period, 1)}-15`;
       const paidElsewhere = toDecimal(age === 0 ? 0 : sumOf(lines), currency);

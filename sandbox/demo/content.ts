@@ -11,6 +11,7 @@ import { seedContests } from './contests';
 import { seedStatus } from './status';
 import { seedNews } from './news';
 import { seedStaff } from './staff';
+import { seedMonth } from './month';
 import type { Seed, SeedTarget } from './seed';
 
 const SEEDS: readonly Seed[] = [
@@ -27,6 +28,7 @@ const SEEDS: readonly Seed[] = [
   seedContests,
   seedStatus,
   seedNews,
+  seedMonth,
 ];
 
 export async function loadDemoContent(target: SeedTarget): Promise<void> {

@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import type { ImportOptions } from '../services/imports/options';
-import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../services/imports/progress';
+import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../../src/utils/import-progress';
 import type { ImportRecord, ImportResult } from '../../src/shared/contract/imports';
 import { SetupError } from '../utils/setup-error';
 import { AdminRefusal, type AdminClient } from './admin-client';

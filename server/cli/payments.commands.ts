@@ -2,31 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Option, type Command } from 'commander';
-import { stringify } from 'csv-stringify/sync';
 import type { List } from '../../src/shared/contract/common';
 import type { ExportedPayment, Finding, Refund } from '../../src/shared/contract/payments';
 import { MAX_PAGE_SIZE } from '../../src/shared/limits';
 import { addDays, dayOf } from '../../src/utils/dates';
+import { PAYMENT_CSV_HEADER, paymentCsvLine } from '../../src/utils/payment-csv';
 import { SECOND } from '../utils/durations';
 import { AdminClient, AdminRefusal } from './admin-client';
 import { fileOutput, printJson, printList } from './output';
 
-const TEXTS = [
-  'id',
-  'providerPaymentId',
-  'billNumber',
-  'period',
-  'username',
-  'description',
-  'status',
-  'method',
-  'createdAt',
-  'paidAt',
-  'currency',
-] as const;
-const AMOUNTS = ['amount', 'refunded', 'chargedBack', 'net', 'billBalance'] as const;
-/** After the others, which scripts may count on. */
-const ADDED = ['type', 'date', 'reference', 'bills'] as const;
 const DEFAULT_DAYS = 30;
 const RETRIES = 3;
 
@@ -50,14 +34,6 @@ function rangeOf(flags: RangeFlags): { from: string; to: string } {
   return { from: flags.from ?? addDays(last, -DEFAULT_DAYS), to: flags.to ?? addDays(today, 1) };
 }
 
-/** A spreadsheet would run a text that starts like a formula. Amounts are left alone, so -5.00 stays a number. */
-function toCsvRow(payment: ExportedPayment): string {
-  const cells = (texts: unknown[]): string => stringify([texts], { escape_formulas: true, eof: false });
-  const bills = payment.bills.map(({ number, amount }) => `${number}: ${amount}`).join('; ');
-  const added = cells(ADDED.map((name) => (name === 'bills' ? bills : payment[name])));
-  return `${[cells(TEXTS.map((name) => payment[name])), ...AMOUNTS.map((name) => payment[name]), added].join(',')}\n`;
-}
-
 async function write(text: string): Promise<void> {
   const output = fileOutput();
   if (!output.write(text)) await once(output, 'drain');
@@ -76,9 +52,9 @@ async function exportPayments(flags: RangeFlags & { all?: boolean; format: strin
   const toJsonRow = (payment: ExportedPayment): string =>
     `${count++ ? ',' : ''}\n  ${JSON.stringify(payment)}`;
   // The opening waits for the first page, so that a refused request prints nothing.
-  let opening = json ? '[' : `${[...TEXTS, ...AMOUNTS, ...ADDED].join(',')}\n`;
+  let opening = json ? '[' : PAYMENT_CSV_HEADER;
   for await (const page of admin.pages<ExportedPayment>(`/payments?${query.toString()}`)) {
-    await write(opening + page.map(json ? toJsonRow : toCsvRow).join(''));
+    await write(opening + page.map(json ? toJsonRow : paymentCsvLine).join(''));
     opening = '';
   }
   if (json) await write('\n]\n');

@@ -10,7 +10,7 @@ import { ImportOptions } from '../services/imports/options';
 import { withPreset } from '../services/imports/presets';
 import { previewFile } from '../services/imports/preview';
 import { tooLarge } from '../services/imports/readers/source';
-import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../services/imports/progress';
+import { PROGRESS_TYPE, type ImportEvent, type ImportProgress } from '../../src/utils/import-progress';
 import {
   addRecord,
   changeRecord,

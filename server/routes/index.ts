@@ -18,6 +18,7 @@ import { usageRoutes } from './usage.routes';
 import { tvRoutes } from './tv.routes';
 import { faqsRoutes } from './faqs.routes';
 import { searchesRoutes } from './searches.routes';
+import { overviewRoutes } from './overview.routes';
 import { forumRoutes } from './forum.routes';
 import { contestsRoutes } from './contests.routes';
 import { reportsRoutes } from './reports.routes';
@@ -68,6 +69,7 @@ export const ROUTES: readonly Routes[] = [
   ifOffered('tv', tvRoutes),
   faqsRoutes,
   searchesRoutes,
+  overviewRoutes,
   ifOffered('forum', forumRoutes),
   ifOffered('contests', contestsRoutes),
   statusRoutes,

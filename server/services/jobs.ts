@@ -11,6 +11,7 @@ import { ordersJobs } from './orders/orders.jobs';
 import { usageJobs } from './usage/usage.jobs';
 import { tvJobs } from './tv/tv.jobs';
 import { pruneTallies } from './searches/tallies';
+import { countAccountsInUse } from './overview/overview';
 import { pruneWithdrawals } from './reports/withdrawals';
 import { statusJobs } from './status/status.jobs';
 import { newsJobs } from './news/news.jobs';
@@ -35,6 +36,7 @@ export const JOBS: readonly Job[] = [
   ...usageJobs,
   ...tvJobs,
   pruneTallies,
+  countAccountsInUse,
   ...statusJobs,
   pruneWithdrawals,
   ...newsJobs,

@@ -11,6 +11,7 @@ import type { AgreementsTables } from './agreements/agreements.tables';
 import type { OrdersTables } from './orders/orders.tables';
 import type { ServicesTables } from './services/services.tables';
 import type { UsageTables } from './usage/usage.tables';
+import type { OverviewTables } from './overview/overview.tables';
 import type { TvTables } from './tv/tv.tables';
 import type { FaqsTables } from './faqs/faqs.tables';
 import type { SearchesTables } from './searches/searches.tables';
@@ -38,6 +39,7 @@ export type Schema = CoreTables &
   OrdersTables &
   ServicesTables &
   UsageTables &
+  OverviewTables &
   TvTables &
   FaqsTables &
   SearchesTables &

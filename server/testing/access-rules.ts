@@ -74,6 +74,7 @@ const RULES: Record<string, string> = {
     POST /admin/v1/customers/{username}/verification/code; POST /admin/v1/customers/{username}/invitation
     DELETE /admin/v1/customers/{username}/sessions; DELETE /admin/v1/customers/{username}/second-factor
     POST /admin/v1/customers/{username}/export`,
+  'billing support content': 'GET /admin/v1/overview',
   'care billing': 'GET /admin/v1/payments/{id}; POST /admin/v1/payments/{id}/refunds',
   customers: `
     PUT /admin/v1/customers/{username}/password

@@ -67,3 +67,4 @@ export const TALLY_DAYS = 400;
 export const MAX_INSTALMENTS = 12;
 /** How far ahead even staff can move a due date. */
 export const MAX_MORE_DAYS = 365;
+export const OVERVIEW_DAYS = 90;

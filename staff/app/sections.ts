@@ -1,5 +1,8 @@
 import type { Routes } from '@angular/router';
+import chart from 'lucide-static/icons/chart-column.svg';
 import contact from 'lucide-static/icons/contact-round.svg';
+import fileUp from 'lucide-static/icons/file-up.svg';
+import landmark from 'lucide-static/icons/landmark.svg';
 import messages from 'lucide-static/icons/messages-square.svg';
 import newspaper from 'lucide-static/icons/newspaper.svg';
 import tower from 'lucide-static/icons/radio-tower.svg';
@@ -74,6 +77,29 @@ const ALL: Section[] = [
     scopes: ['moderation'],
     feature: 'forum',
     routes: [{ path: '', loadComponent: async () => (await import('./forum/forum.page')).ForumPage }],
+  },
+  {
+    path: 'imports',
+    label: { en: 'Imports', de: 'Importe' },
+    icon: fileUp,
+    scopes: ['customers', 'billing', 'content'],
+    routes: [{ path: '', loadComponent: async () => (await import('./imports/imports.page')).ImportsPage }],
+  },
+  {
+    path: 'money',
+    label: { en: 'Money and orders', de: 'Geld und Aufträge' },
+    icon: landmark,
+    scopes: ['billing', 'orders'],
+    routes: [{ path: '', loadComponent: async () => (await import('./money/money.page')).MoneyPage }],
+  },
+  {
+    path: 'overview',
+    label: { en: 'Overview', de: 'Überblick' },
+    icon: chart,
+    scopes: ['billing', 'support', 'content'],
+    routes: [
+      { path: '', loadComponent: async () => (await import('./overview/overview.page')).OverviewPage },
+    ],
   },
   {
     path: 'team',

@@ -22,7 +22,7 @@ import { mainTarget, type ImportKind } from './kind';
 import { IMPORT_LIMITS } from './limits';
 import { DEFAULT_OPTIONS, type ImportOptions } from './options';
 import { ImportRefused } from './problems';
-import type { ImportProgress } from './progress';
+import type { ImportProgress } from '../../../src/utils/import-progress';
 import { withSource, type Upload } from './readers/source';
 import type { ImportResult } from '../../../src/shared/contract/imports';
 import { RowNotes, type ImportRun } from './run';

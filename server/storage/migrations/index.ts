@@ -25,6 +25,7 @@ import staff from './024-staff';
 import autopay from './025-autopay';
 import households from './026-households';
 import lines from './027-lines';
+import overview from './029-overview';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -55,4 +56,5 @@ export const MIGRATIONS: Record<string, string> = {
   '025-autopay': autopay,
   '026-households': households,
   '027-lines': lines,
+  '029-overview': overview,
 };

@@ -63,6 +63,11 @@ kbd,
   word-spacing: -0.25em;
 }
 
+progress {
+  width: 100%;
+  accent-color: var(--accent);
+}
+
 kbd {
   padding: 1px 6px;
   border: 1px solid var(--hairline);
@@ -139,6 +144,7 @@ kbd {
 }
 
 .filters > ion-checkbox {
+  align-content: center;
   min-height: 2.25rem;
 }
 

@@ -116,7 +116,7 @@ export class Chart {
           legend: {
             display: series.length > 1,
             align: 'end',
-            labels: { color: ticks.color, boxWidth: 8, boxHeight: 8 },
+            labels: { color: ticks.color, font: { family: style.fontFamily }, boxWidth: 8, boxHeight: 8 },
           },
           tooltip: {
             callbacks: { label: ({ dataset, raw }) => `${dataset.label ?? ''}: ${format(Number(raw))}` },

@@ -1,4 +1,4 @@
-// Apart from the result's schemas, so that the command starts without loading their library.
+// Apart from the contract's schemas, so that the command and the staff app do without their library.
 
 export interface ImportProgress {
   step: 'reading' | 'comparing' | 'publishing';
