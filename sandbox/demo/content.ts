@@ -2,6 +2,7 @@ import { seedCustomers } from './customers';
 import { seedHousehold } from './household';
 import { seedPlaces } from './places';
 import { seedBilling } from './billing';
+import { seedDirectDebit } from './direct-debit';
 import { seedOrders } from './orders';
 import { seedUsage } from './usage';
 import { seedTv } from './tv';
@@ -20,6 +21,7 @@ const SEEDS: readonly Seed[] = [
   seedStaff,
   seedPlaces,
   seedBilling,
+  seedDirectDebit,
   seedOrders,
   seedUsage,
   seedTv,

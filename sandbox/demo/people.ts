@@ -31,6 +31,13 @@ export const DEMO_CUSTOMERS: readonly DemoCustomer[] = [
     address: { postcode: '04109', city: 'Leipzig' },
     connections: [{ number: '+491713920002', kind: 'mobile', plan: 'Mobile Unlimited' }],
   },
+  {
+    username: 'demo3',
+    name: 'Demo Bakery',
+    story: 'pays by direct debit, with a credit note and a refund',
+    address: { postcode: '28195', city: 'Bremen' },
+    connections: [{ number: 'NET-428903', kind: 'internet', plan: 'Fibre 1000' }],
+  },
 ];
 
 export const DEMO_MEMBER = {
