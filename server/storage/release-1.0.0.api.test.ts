@@ -135,6 +135,31 @@ test('what 1.0.0 stored on the server opens whole', async () => {
   expect(statuses).toEqual([422, 200, 200]);
 }, 180_000);
 
+test('an import of bills that 1.0.0 made can be undone, unless one was paid since', async () => {
+  // The import that added the unpaid bill becomes one of its own, with the fingerprint that 1.0.0 gave it.
+  const lines = backup
+    .trimEnd()
+    .split('\n')
+    .map(fromLine)
+    .map(({ label, json }) => {
+      if (label === 'import_changes')
+        return toLine(label, json.replace(/("R-2026-118205"\}[^}]*"import_id": )3/, '$189'));
+      if (label !== 'imports') return toLine(label, json);
+      const rows = JSON.parse(json);
+      return toLine(label, JSON.stringify([...rows, { ...rows.find(({ id }) => id === 3), id: 89 }]));
+    });
+  const { server } = await open(lines.join(''));
+  const { twoStep } = release;
+  const body = { ...twoStep.login, oneTimeCode: twoStep.codes[1] };
+  const { accessToken: token } = (await server.call('POST', '/v1/session', { body })).body;
+  const list = async (path) => (await server.call('GET', `/v1${path}`, { token })).body.items;
+  expect(await list('/balance')).toMatchObject([{ due: '59.99' }]);
+  await undoImport(server.admin, '89');
+  expect(await list('/balance')).toMatchObject([{ due: '0.00', credit: '0.00' }]);
+  expect([await list('/bills'), await list('/statement')]).toEqual([[], []]);
+  await expect(undoImport(server.admin, '3')).rejects.toThrow('a payment has since been made');
+}, 180_000);
+
 test('a balance that a bill of 1.0.0 carries is no longer taken for a charge', async () => {
   const postgres = onPostgres ? await createTestDatabase() : undefined;
   const { db } = await openDatabase(
