@@ -106,6 +106,38 @@ describe('a billing export', () => {
     expect(await refusal(load('bill,balance\nR-9,5.00'))).toContain('"R-9" is not here yet');
   });
 
+  test("is refused for a line under unknown words that repeats last month's file", async () => {
+    await load('@,paid\nR-0,k1,2026-10,2026-11-20,EUR,Fibre,40.00,15.00');
+    const file = '@\n#R-1,Report,25.00\n#R-1,Fibre,40.00';
+    expect(await refusal(load(file))).toContain('bill "R-0"');
+    await load(file, { means: ['Report=carried'] });
+    expect(await due()).toBe('65.00');
+  });
+
+  test('is refused when a header says that its amounts are cents, or in another currency', async () => {
+    const withHeader = (header: string, set: string[] = []) =>
+      load(`bill,username,date,${header}\nR-1,k1,2026-11-30,4999`, { map: [`amount=${header}`], set });
+    expect(await refusal(withHeader('amount_cents'))).toContain('is in cents');
+    expect(await refusal(withHeader('Amount (USD)'))).toContain('--set currency=USD');
+    await withHeader('Amount (USD)', ['currency=USD']);
+    await load('@\n#G-1,Outage,-30.00');
+    expect((await get('/balance')).items).toMatchObject([
+      { currency: 'EUR', due: '0.00', credit: '30.00' },
+      { currency: 'USD', due: '4999.00', credit: '0.00' },
+    ]);
+  });
+
+  test('makes no credit of a total due that has fallen, or of a balance with the other sign', async () => {
+    const file = (amount: string) => `Invoice,Customer,Date,Total Due\nR-1,k1,2026-11-30,${amount}`;
+    await load(file('40.00'));
+    expect(await refusal(load(file('15.00')))).toContain('--map total= --map balance=');
+    await load(file('15.00'), { map: ['total=', 'balance=Total Due'] });
+    expect(await bill()).toMatchObject({ amount: '40.00', owed: '15.00' });
+    await load(file('35.00'), { map: ['total=Total Due'] });
+    expect((await bill()).amount).toBe('35.00');
+    expect(await refusal(load('@,Saldo\n#R-2,Fibre,40.00,-40.00'))).toContain('with a minus');
+  });
+
   test('makes a debit payable when it says so, or still shows it open over five days late', async () => {
     const file = withBalance('39.99');
     await load(file);
@@ -209,6 +241,17 @@ describe('a file of payments', () => {
     expect(await due()).toBe('90.00');
   });
 
+  test('that writes payments with a minus is refused until staff say so', async () => {
+    await load('@\n#R-1,Fibre,50.00');
+    const files = [
+      'reference,username,amount,date\nP-1,k1,-20,2026-12-01\nP-2,k1,-5,2026-12-01',
+      'reference,username,amount,date,type\nP-1,k1,-20,2026-12-01,Payment',
+    ];
+    for (const file of files) expect(await refusal(pay(file))).toContain('--set debitCredit=credit');
+    for (const file of files) await pay(file, { set: ['debitCredit=credit'] });
+    expect(await due()).toBe('25.00');
+  });
+
   test("is refused for another customer's bill, a sign that flips, or a word that says it failed", async () => {
     const other = await server.addCustomer([]);
     await load(`@\nR-1,${other.username},2026-11,2026-12-20,EUR,Fibre,50.00`);
@@ -256,6 +299,23 @@ describe.each([
     await load('bill,balance\nR-1,0');
     expect(await send(invoice)).toMatchObject({ unchanged: 1 });
     expect(await due()).toBe('0.00');
+  });
+
+  test('is announced, as its payment is, and a dry run counts who would be told', async () => {
+    const payment = `reference,username,amount,date\nP-${customer.username},k1,59.50,2026-12-05`;
+    const told = async () => {
+      server.clock.advance(16 * 60_000);
+      await server.runDueWork();
+      return (await get('/notifications')).items.map(({ kind }) => kind);
+    };
+    expect(await send({ number: `N-${customer.username}` }, { dryRun: true })).toMatchObject({
+      peopleToTell: 1,
+    });
+    await send({ number: `N-${customer.username}` });
+    expect(await told()).toEqual(['bill-ready']);
+    expect(await load(payment, { dryRun: true }, 'payments')).toMatchObject({ peopleToTell: 1 });
+    await load(payment, {}, 'payments');
+    expect(await told()).toEqual(['payment-received', 'bill-ready']);
   });
 
   test('is credit as a credit note, and never payable as a direct debit, however late it comes', async () => {

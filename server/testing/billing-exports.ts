@@ -79,6 +79,8 @@ export const UNDERSTOOD: [name: string, due: string, file: string][] = [
     '74.94',
     `${lines('SIM,9.99', 'Calls,9.99', 'TV,19.98')}\n#R-2,SIM,15.00\n#R-2,TV,19.98`,
   ],
+  ['a plan that is renamed', '82.00', afterOctober('Fibre 500,40.00', 'Calls,2.00')],
+  ['a total under money words', '30.00', lines('SIM,10.00', 'TV,20.00', 'You pay,30.00')],
   ['round prices that add up', '60.00', lines('SIM,10.00', 'TV,20.00', 'Fibre,30.00')],
   ['credit brought forward', '30.00', lines('Guthaben aus Vormonat,10.00', 'Glasfaser,40.00')],
   [
@@ -230,10 +232,117 @@ export const UNDERSTOOD: [name: string, due: string, file: string][] = [
   ],
 ];
 
-type Flags = Partial<Record<'map' | 'ignore' | 'means', string[]>>;
+type Flags = Partial<Record<'map' | 'ignore' | 'means' | 'set', string[]>>;
 
 /** Each is refused with these words, and with the flags gives that amount. */
 export const REFUSED: [words: string, flags: Flags, due: string, file: string][] = [
+  ['--map paid="Credit"', { map: ['paid=Credit'] }, '40.00', withColumn('Credit', '50.00,10.00')],
+  [
+    '"Erledigt" may change',
+    { map: ['paid=Erledigt'] },
+    '45.00',
+    withColumn('Erledigt', '50.00,ja', '45.00,nein'),
+  ],
+  ['"Eingang" may change', { map: ['paid=Eingang'] }, '20.00', withColumn('Eingang', '50.00,30')],
+  [
+    '"Zustand" may change',
+    { map: ['status=Zustand'], means: ['B=paid', 'O=open'] },
+    '45.00',
+    withColumn('Zustand', '50.00,B', '45.00,O'),
+  ],
+  ['"Remark" may change', { ignore: ['Remark'] }, '50.00', withColumn('Remark', '50.00,paid on 12 Nov')],
+  [
+    '"Hinweis" may change',
+    { ignore: ['Hinweis'] },
+    '50.00',
+    withColumn('Hinweis', '50.00,Storniert am 3.11.'),
+  ],
+  [
+    '"Abbuchung am" may change',
+    { ignore: ['Abbuchung am'], set: ['collection=debit'] },
+    '0.00',
+    withColumn('Abbuchung am', '50.00,20.12.2026'),
+  ],
+  [
+    '--map type="Dokument"',
+    { map: ['type=Dokument'], means: ['Angebot=ignore'] },
+    '45.00',
+    withColumn('Dokument', '50.00,Angebot', '45.00,Rechnung'),
+  ],
+  ['--set balance=0', { set: ['balance=0'] }, '45.00', withColumn('Offen', '50.00,', '45.00,45.00')],
+  ['numbered like a credit note', { set: ['type=invoice'] }, '10.00', '@\n#CN-1,Outage,10.00'],
+  [
+    '--map currency="Devise"',
+    { map: ['currency=Devise'] },
+    '50.00',
+    'Invoice,Customer,Date,Amount,Devise\n1,k1,2026-11-30,50.00,CHF',
+  ],
+  [
+    'the same on every line',
+    { map: ['total=Amount', 'amount=Price'] },
+    '42.00',
+    'Invoice,Customer,Date,Item,Price,Amount\n1,k1,2026-11-30,Fibre,40.00,42.00\n1,k1,2026-11-30,Calls,2.00,42.00',
+  ],
+  [
+    'may be its balance carried forward',
+    { means: ['Report=carried'] },
+    '80.00',
+    afterOctober('Report 10/2026,40.00', 'Fibre 300,40.00'),
+  ],
+  [
+    'may be its balance carried forward',
+    { means: ['Report=carried', 'Versement=payment'] },
+    '42.00',
+    afterOctober('Report,40.00', 'Versement,-40.00', 'Fibre 300,40.00', 'Calls,2.00'),
+  ],
+  [
+    'may be its balance carried forward',
+    { means: ['Report=carried'] },
+    '80.00',
+    '@\n#R-1,Fibre 300,40.00\nR-0,k1,2026-10,2026-11-20,EUR,Fibre 300,40.00\n#R-1,Report,40.00',
+  ],
+  [
+    'may be its balance carried forward',
+    { means: ['Second line=charge'] },
+    '120.00',
+    afterOctober('Fibre 300,40.00', 'Second line,40.00'),
+  ],
+  [
+    'is the sum of',
+    { means: ['A régler=total'] },
+    '42.00',
+    lines('A régler,42.00', 'Fibre,40.00', 'Appels,2.00'),
+  ],
+  [
+    'is the sum of',
+    { means: ['Montant HT=total'] },
+    '49.98',
+    lines('Fibre,40.00', 'Appels,2.00', 'Montant HT,42.00', 'TVA,7.98'),
+  ],
+  [
+    'is the sum of',
+    { means: ['Montant=total'] },
+    '65.00',
+    '@\n#R-1,Fibre,40.00\n#R-1,Montant,40.00\n#R-2,Mobile,25.00\n#R-2,Montant,25.00',
+  ],
+  [
+    'is the sum of',
+    { means: ['Montant=total'] },
+    '65.17',
+    '@\n#R-1,Fibre,40.00\n#R-1,Montant,40.00\n#R-2,Mobile,25.00\n#R-2,Appels,0.17\n#R-2,Montant,25.17',
+  ],
+  [
+    'would be charged',
+    { means: ['Treuerabatt=credit'] },
+    '45.00',
+    lines('Glasfaser,50.00', 'Treuerabatt,5.00'),
+  ],
+  [
+    'may be no new charge',
+    { means: ['Already paid=paid'] },
+    '30.00',
+    lines('Fibre,50.00', 'Already paid,20.00'),
+  ],
   [
     'is the sum of the rows above it',
     { means: ['Montant TTC=total'] },

@@ -1,18 +1,24 @@
 import { targetOf } from '../../storage/imports/table-shape';
-import { countAwaitingTheirBill, paymentRules } from '../../storage/payments/payments-import';
+import {
+  areAllUnmarkedReturns,
+  countAwaitingTheirBill,
+  paymentRules,
+} from '../../storage/payments/payments-import';
+import { isCurrency } from '../../utils/exports/column-wording';
 import { counted } from '../../utils/wording';
 import { billField, sideField } from '../bills/exports/bill-fields';
 import { foreseeDue } from '../bills/foresee-due';
 import { currency, day, identifier, money, oneOf, text } from '../imports/cells';
 import { customerField } from '../imports/common-fields';
 import type { ImportKind } from '../imports/kind';
-import { RowProblem } from '../imports/problems';
+import { ImportRefused, RowProblem } from '../imports/problems';
 import { tableKind } from '../imports/table-kind';
 import { postImport } from '../ledger/post-import';
 import { tellsOfPayments } from '../ledger/tidings';
 
 const CAME_BACK = /r(ü|ue)ck(lastschrift|belastung|läufer|buchung)|chargeback|returned|bounced/i;
 const PAID_OUT = /refund|erstattung|auszahlung/i;
+const IF_PAYMENTS_ARE_NEGATIVE = 'If this file writes payments with a minus, pass --set debitCredit=credit';
 const NOT_MADE = /^(failed|cancell?ed|expired|void(ed)?|pending|storniert|fehlgeschlagen|vorgemerkt)$/i;
 
 const shape = {
@@ -37,7 +43,7 @@ const shape = {
       ],
     },
     username: customerField,
-    currency: { type: currency, optional: true, aliases: ['currency code', 'währung', 'wkz'] },
+    currency: { type: currency, optional: true, aliases: ['currency code', 'ccy', 'währung', 'whg', 'wkz'] },
     // On a customer's account and on a bank statement alike, money that arrives is a credit.
     amount: {
       type: money({ creditSign: 1 }),
@@ -143,8 +149,10 @@ const payments = tableKind({
     row.currency ??= operator.currency;
     if (row.amount === 0) return new RowProblem('amount', 'is no payment. Remove the row');
     if (row.debitCredit === 'credit') row.amount = Math.abs(row.amount);
-    if (row.debitCredit === 'debit' || row.type === 'return' || CAME_BACK.test(row.method ?? ''))
-      row.amount = -Math.abs(row.amount);
+    if (row.debitCredit === 'debit' || CAME_BACK.test(row.method ?? '')) row.type = 'return';
+    if (row.type === 'return') row.amount = -Math.abs(row.amount);
+    else if (row.type === 'payment' && row.amount < 0)
+      return new RowProblem('amount', `is negative, as a return is. ${IF_PAYMENTS_ARE_NEGATIVE}`);
     return PAID_OUT.test(row.method ?? '')
       ? new RowProblem('method', 'is a refund, which would be owed again as a return is. Remove the row')
       : undefined;
@@ -161,9 +169,17 @@ const payments = tableKind({
         ? 'status'
         : !has('type') && (CAME_BACK.test(value) || PAID_OUT.test(value))
           ? 'type'
-          : undefined,
+          : !has('currency') && isCurrency(value)
+            ? 'currency'
+            : undefined,
   }),
   async match(trx, { staging, notes }) {
+    // A customer's account is often kept the other way round, and each payment would then reopen a bill.
+    if (await areAllUnmarkedReturns(trx, staging)) {
+      throw new ImportRefused(
+        `Every amount is negative, as a return is. ${IF_PAYMENTS_ARE_NEGATIVE}. If all are returns, pass --set type=return.`,
+      );
+    }
     const count = await countAwaitingTheirBill(trx, staging.table(shape.table));
     if (count === 0) return;
     notes.push(

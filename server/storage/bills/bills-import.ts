@@ -138,6 +138,10 @@ function problems({ currency }: Circumstances): Sql[] {
       sql`s.state = 'issued' and case when s.amount < 0 then abs(s.balance) else s.balance end > abs(s.amount)`,
       'The balance of bill "%s" is more than its amount. If that column is the balance of the whole account, pass --ignore with its name.',
     ),
+    check(
+      sql`s.may_be_balance and s.stated_total < t.total and s.total <> t.total`,
+      'The total due of bill "%s" is less than its amount here. If that is what is left to pay, pass --map total= --map balance=COLUMN. If the bill was lowered, pass --map total=COLUMN.',
+    ),
     // A spreadsheet drops leading zeros, and the customer would then owe both.
     check(
       sql`t.id is null and exists (
@@ -178,7 +182,7 @@ export async function layOverStored(
   // A corrected due date is told from a repeated one by what the export said last.
   const dueDate = sql`coalesce(f.due_date, (t.exported ->> 'due_date')::date, t.due_date, f.issue_date + ${sql.lit(termDays)})`;
   const combined = (rows: Sql): Sql => sql`
-    select f.row, f.problem, f.number, f.username, f.email, f.payment, f.paid, f.balance, f.corrects, amount,
+    select f.row, f.problem, f.number, f.username, f.email, f.payment, f.paid, f.balance, f.corrects, f.may_be_balance, amount,
       f.currency as stated_currency, f.total as stated_total, f.paid_elsewhere as stated_elsewhere, f.state as stated_state,
       ${usesEmail ? sql`e.holders` : sql`null::int`} as holders, ${SETTLED} as settled, ${dueDate} as due_date,
       case when f.username is null then coalesce(${usesEmail ? sql`e.id,` : sql``} t.account_id) else a.id end as account_id,

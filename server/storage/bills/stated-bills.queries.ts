@@ -30,7 +30,7 @@ const SAID = {
     state: 'text',
   },
   ...{ payment: 'text', collected: 'boolean', paid: 'bigint', balance: 'bigint', paid_elsewhere: 'bigint' },
-  ...{ prepaid: 'bigint', corrects: 'text' },
+  ...{ prepaid: 'bigint', corrects: 'text', may_be_balance: 'boolean' },
 };
 const COLUMNS = { row: 'integer', problem: 'text', file: 'text', original: 'text', ...SAID };
 
@@ -78,7 +78,7 @@ function toValues({ row, problem, file, bill }: StatedRow): unknown[] {
       bill.balance,
       bill.paidElsewhere,
     ],
-    ...[bill.prepaid, bill.corrects],
+    ...[bill.prepaid, bill.corrects, bill.totalMayBeBalance],
   ];
 }
 

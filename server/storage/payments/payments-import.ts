@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { ofErasedAccount } from '../accounts/erasures.queries';
 import type { Db } from '../database';
 import { countOf, type Sql } from '../imports/sql';
+import type { Staging } from '../imports/staging';
+import { ROWS } from '../imports/table-rows';
 import type { TableRules } from '../imports/table-shape';
 
 const billDiffers = (column: string): Sql =>
@@ -46,4 +48,12 @@ export function countAwaitingTheirBill(trx: Db, staged: Sql): Promise<number> {
     trx,
     sql`${staged} s where s.problem is null and s.bill_number is not null and not exists (select from bills where number = s.bill_number)`,
   );
+}
+
+/** Whether there are several rows, each negative with nothing to say that it came back. */
+export async function areAllUnmarkedReturns(trx: Db, staging: Staging): Promise<boolean> {
+  const staged = staging.table(ROWS);
+  const others = sql`(select from ${staged} where amount > 0 or type is not null limit 1) one`;
+  const returns = sql`(select from ${staged} where amount < 0 limit 2) two`;
+  return (await countOf(trx, others)) === 0 && (await countOf(trx, returns)) > 1;
 }

@@ -21,9 +21,15 @@ test.each(
       'TOTAL DUE | Total (incl. 19% VAT) | Amount due by 20 Dec | Sub-total | Summe brutto | Rechnungsendbetrag | Zu zahlen',
     ignore: 'davon MwSt. 19 % | of which VAT',
     unclear:
-      'Unpaid invoice R-1 | Previous charges | Ihre Zahlung vom 3.11. | Saldo | Balance brought forward (incl. fees)',
+      'Unpaid invoice R-1 | Previous charges | Ihre Zahlung vom 3.11. | Saldo | Balance brought forward (incl. fees)' +
+      ` | Previous balance incl. late fee | Rückstand inkl. Mahnkosten | Rücklastschrift inkl. Gebühr | Restschuld |
+      Außenstände | Offene Gebühren aus Oktober | Previously billed | Rest aus Oktober | Already paid | Bezahlt am 3.11.`,
+    'unsigned-credit':
+      'Kulanzgutschrift | Treuerabatt | Loyalty discount | Outage credit | Credit for the outage',
+    'total-or-product': 'You pay | Endpreis | Abrechnungsbetrag | Amount to be debited | Invoice 1001',
     charge: `Call forwarding | Prepaid balance top-up | Monthly payment | Einmalzahlung | -Goodwill payment | Paid TV |
-      Calls received abroad | Mahngebühr | Late payment fee | -Anzahlung | Data carried over`,
+      Calls received abroad | Mahngebühr | Late payment fee | -Anzahlung | Data carried over | Mobile M with discount |
+      Credit card fee | Prepaid credit | Paper bill | Rücklastschriftgebühr | Unpaid direct debit fee | Rest of world calls`,
   }),
 )('these lines are %s', (wording, texts) => {
   for (const text of texts.split(/\s*\|\s*/)) expect(wordingFor(text), text).toBe(wording);

@@ -5,6 +5,8 @@ import { BillProblem, type StatedBill } from './stated-bill';
 
 export const MAX_LINES = 5000;
 
+const CREDIT_NOTE_NUMBER = /^(cn|crn|gs|gut|gutschrift|credit|storno)[-_/ ]?\d/i;
+
 type BillWide = (typeof BILL_WIDE)[number];
 
 function disagreement(name: BillWide, first: BillRow, other: BillRow, facts: ExportFacts): BillProblem {
@@ -108,6 +110,23 @@ export function assembleBill(
       `Bill "${number}" is partly paid, and nothing says how much. Name that column with --map balance=COLUMN or --map paid=COLUMN.`,
     );
   }
+  const isAskedFor = state !== 'void' && state !== 'draft' && sumOf(content?.lines ?? []) > 0;
+  if (isAskedFor && facts.has('balance') && !hasFigure && payment === null) {
+    const column = facts.columnOf('balance');
+    return refused(
+      `Column ${column} is empty for bill "${number}". If that means that nothing is left to pay, pass --set balance=0. Otherwise fill it in.`,
+    );
+  }
+  if (isAskedFor && paid === null && payment !== 'paid' && balance === -sumOf(content?.lines ?? [])) {
+    return refused(
+      `Column ${facts.columnOf('balance')} has the amount of bill "${number}" with a minus, which would be credit. Export what is owed without a minus or, if the bill was paid twice, add a column "paid".`,
+    );
+  }
+  if (isAskedFor && bill.type === null && bill.debitCredit === null && CREDIT_NOTE_NUMBER.test(number)) {
+    return refused(
+      `"${number}" is numbered like a credit note, and its amount would be charged. Give credit notes a minus or a type column or, if all are invoices, pass --set type=invoice.`,
+    );
+  }
   // The bill that it cancels is usually void already, and the two together would be credit that nobody is owed.
   if (
     bill.type === 'cancellation' &&
@@ -130,6 +149,7 @@ export function assembleBill(
     currency: bill.currency,
     lines: content?.lines ?? null,
     isSummary: content?.isSummary ?? false,
+    totalMayBeBalance: facts.totalMayBeBalance,
     state,
     payment,
     collected: collectedOf(bill, facts),

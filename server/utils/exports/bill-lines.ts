@@ -19,6 +19,11 @@ const STANDS_FOR_A_BILL: Wording[] = ['charge', 'total', 'subtotal', 'total-or-p
 const netOf = ({ amount, net, debit, credit }: BillRow): number | null =>
   amount ?? net ?? (debit === null && credit === null ? null : (debit ?? 0) - Math.abs(credit ?? 0));
 
+function hasCreditBesideAmount({ amount, net, gross, debit, credit }: BillRow): boolean {
+  const own = gross ?? amount ?? net;
+  return !!credit && own !== null && own !== (debit ?? 0) - Math.abs(credit);
+}
+
 /** Many exports repeat the bill's gross amount on each of its net lines. */
 function isGrossTheTotal(rows: readonly BillRow[]): boolean {
   const gross = rows[0]?.gross ?? null;
@@ -140,6 +145,14 @@ export function linesOf(
   bill: BillRow,
   facts: ExportFacts,
 ): BillLines | BillProblem | null {
+  const twofold = rows.find(hasCreditBesideAmount);
+  if (twofold) {
+    const column = facts.columnOf('credit');
+    return new BillProblem(
+      twofold.row,
+      `Bill "${bill.bill}" has an amount, and another in column ${column}. If that was paid or credited on it, pass --map paid=${column}, and otherwise --ignore ${column}.`,
+    );
+  }
   const isCreditNote = rows.every(({ type }) => type === 'credit-note' || type === 'cancellation');
   const grossIsTotal = isGrossTheTotal(rows);
   const entries = toEntries(rows, !grossIsTotal, isCreditNote);

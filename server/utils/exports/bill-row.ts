@@ -62,4 +62,6 @@ export interface ExportFacts {
   /** A field's header, in quotation marks. */
   columnOf(field: keyof BillRow): string;
   readonly names: LineNames;
+  /** The only amount is headed "Total due", which in a later file may be what is left of the bill. */
+  readonly totalMayBeBalance: boolean;
 }

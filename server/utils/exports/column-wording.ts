@@ -27,16 +27,16 @@ const HEADERS: [Concern | null, RegExp][] = [
   [null, /\b(name|address|adresse|e ?mail|phone|notes?|memo|comment|city|street|country|zip|post\w*)$/],
   [
     'collection',
-    /lastschrift|direct ?debit|mandat|sepa|auto ?pay|collected|einzug|zahl(ungs)?(art|weise|weg|methode)|(pay|payment|collection) (method|mode|type)/,
+    /lastschrift|direct ?debit|mandat|sepa|auto ?pay|collected|einzug|abbuchung|abgebucht|debited|debit date|zahl(ungs)?(art|weise|weg|methode)|(pay|payment|collection) (method|mode|type)/,
   ],
   [
     'status',
-    /status|(invoice|bill|document) state|storn|\b(void\w*|cancel\w*|draft|entwurf|deleted|geloscht|reversed|reversal|closed|forgiven|disputed)\b/,
+    /status|^(state|zustand|stand|stage|erledigt|done)$|(invoice|bill|document) state|storn|\b(void\w*|cancel\w*|draft|entwurf|deleted|geloscht|reversed|reversal|closed|forgiven|disputed)\b/,
   ],
   ['sign', /\b(soll|haben|s h|d c|dr cr|cr dr|debit credit|sign|vorzeichen)\b/],
   [
     'settlement',
-    /(net|still) (due|payable)|\b(to pay|zu zahlen|op|abzug)\b|forderung|saldo|bezahlt|gezahlt|zahlung|zahldatum|offen|restbetrag|ausgleich|ausgeglichen|ausgebucht|erstatt|guthaben|gutschrift|beglichen|verrechn/,
+    /(net|still) (due|payable)|\b(to pay|zu zahlen|op|abzug)\b|forderung|saldo|bezahlt|gezahlt|zahlung|zahldatum|offen|restbetrag|ausgleich|ausgeglichen|ausgebucht|erstatt|guthaben|gutschrift|beglichen|verrechn|^(geld)?eingang|erhalten|uberwiesen/,
   ],
   [
     'settlement',
@@ -79,4 +79,22 @@ const DATE = /^\d\d?\.\d\d?\.\d\d$/;
 
 export function looksLikeAmount(value: string): boolean {
   return value.length < 30 && AMOUNT.test(value) && !DATE.test(value);
+}
+
+const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+
+export function isCurrency(value: string): boolean {
+  return CURRENCIES.has(value) || /^[€$£]$/.test(value);
+}
+
+/** The currency at the end of a header such as "Amount (USD)". */
+export function currencyInHeader(header: string): string | undefined {
+  const code = /[ _([]([A-Z]{3})[)\]]?$/.exec(header)?.[1];
+  return code && CURRENCIES.has(code) ? code : undefined;
+}
+
+export function namesMinorUnits(header: string): boolean {
+  return /(^|[^a-z])(cents?|ct|pence|rappen|minor)($|[^a-z])/i.test(
+    header.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'),
+  );
 }

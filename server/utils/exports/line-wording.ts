@@ -90,14 +90,44 @@ const INCLUDED_TAX = new RegExp(
   `^(davon|darin|which|thereof|enthalten\\w*|in[ck]l\\w*)( enthalten\\w*)? ${TAX}\\b|^${TAX} (included|enthalten)`,
 );
 
-const SAYS_CREDIT = /^(credit note|credit memo|gutschrift|discount|rabatt|refund|erstattung|storno)\b/;
+/** Words that name no product: "You pay", "Betrag", "Endpreis", or another invoice's number. */
+const ONLY_MONEY_WORDS = new RegExp(
+  `^(?:${words(
+    'amount|bill|invoice|due|payable|pay|you|we|will|to|be|this|now|month|monthly|final|price|value|overall|altogether',
+    'debited|collect(ed)?|\\w*betrag|(ab)?rechnung(swert)?|endpreis|fallig|zahlbar|zusammen|sie|zahlen|diese[nr]?|monat',
+  )} ?)+$`,
+);
+
+const GIVEN_BACK = 'discount|refund|rebate|\\w*(gutschrift|rabatt|nachlass|erstattung)';
+const SAYS_CREDIT = anyOf(
+  `^(credit|storno|kulanz|goodwill|compensation|entschadigung|less|abzgl|abzuglich|${GIVEN_BACK})\\b(?! (card|check))`,
+  // "Mobile M with discount" is a price.
+  `^(?!.*\\b(in[ck]l\\w*|with|mit|after|nach|less|abz\\w*|ohne|without)\\b).*\\b(${GIVEN_BACK})$`,
+  '\\b(loyalty|goodwill|outage|service|promo\\w*|referral|welcome|account|bill) credit$',
+);
+/** An old debt is often named with the fees that it includes. */
+const NAMES_A_DEBT = anyOf(
+  '^(unpaid|outstanding|offene[rsn]?|unbezahlte[rsn]?|ruckstandige[rsn]?)\\b(?!.*\\bfee$)',
+  '^ruck(lastschrift|belastung)\\b.*\\b(inkl\\w*|zzgl|mit|und)\\b',
+);
 const TOUCHES_THE_BALANCE = anyOf(
   words('balance|outstanding|unpaid|arrears|overdue|past due|(brought|carried) (forward|over)|owing|owed'),
   'saldo|vortrag|kontostand|ruckstand|vorrechnung|restbetrag|restforderung|\\boffene?[rsn]?\\b|unbezahlt',
   '^(payments?( (card|cash|cheque|bank transfer|direct debit))?|zahlung(en)?|einzahlung|uberweisung|lastschrift|guthaben)$',
   `^(${EARLIER} (charges|debt|month)|vormonat|open items?)$`,
   '\\b(not (yet )?paid|still (to pay|due)|nicht bezahlt\\w*|noch zu zahlen)\\b',
+  words(
+    'debts?|left to pay|(previously|already) (billed|invoiced)|rolled (over|forward)|rollover amount|bal [bc] ?[df]',
+  ),
+  'restschuld|au(ss|ß)enstand|sollstand|altlast|altschuld|hauptforderung|mahnbetrag|bereits (berechnet|fakturiert)',
+  `^(rest|remainder|remaining( amount)?|forderung(en)?|vorperiode|vorjahr|b d|${EARLIER} (period|forderung(en)?))$`,
+  '^(rest|remainder|remaining) (vor|previous|prior|last|letzte|invoice|bill|rechnung)',
+  // Statements often write what was paid without a sign.
+  '^((less|already|amount|bereits|abzgl|abzuglich) )*(paid|received|bezahlt|gezahlt|erhalten|uberwiesen)( (online|card|cash|bar|bank|transfer|direct|debit|uberweisung|lastschrift))*$',
+  '^(direct debit|bank transfer|card payment|abbuchung|bankeinzug|teilzahlung|sepa lastschrift|zahlung (uberweisung|lastschrift))$',
 );
+
+const IS_A_FEE = /^ruck(lastschrift|belastung)|^(?!.*\b(incl\w*|with|and|plus)\b).*\bfee$/;
 
 /** Without case, accents, figures, dates and small words, which vary from bill to bill. */
 export function essenceOf(text: string): string {
@@ -122,9 +152,9 @@ export function wordingOf(essence: string, isNegative: boolean): Wording {
     if (isCarried) return 'carried';
     if (isReceived || (isNegative && MONEY_MOVED.test(essence))) return 'payment';
     if (TOUCHES_THE_BALANCE.test(essence)) return 'unclear';
-  } else if (isReceived || (isCarried && !/^ruck|\bfee$/.test(essence))) {
+  } else if (isReceived || NAMES_A_DEBT.test(essence) || (isCarried && !IS_A_FEE.test(essence))) {
     return 'unclear';
   }
   if (NAMES_A_SUM.test(essence)) return 'subtotal';
-  return HAS_TOTAL_HEAD.test(essence) ? 'total-or-product' : plain;
+  return HAS_TOTAL_HEAD.test(essence) || ONLY_MONEY_WORDS.test(essence) ? 'total-or-product' : plain;
 }

@@ -15,6 +15,7 @@ export interface StatedBill {
   lines?: Charge[] | null;
   /** The file gives only the bill's amount, so stored lines that add up to it are worth more. */
   isSummary?: boolean;
+  totalMayBeBalance?: boolean;
   state?: 'issued' | 'void' | 'draft' | null;
   payment?: 'open' | 'paid' | 'returned' | null;
   collected?: boolean | null;

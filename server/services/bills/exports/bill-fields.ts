@@ -48,7 +48,11 @@ export const BILL_FIELDS = {
     needsColumn: true,
     aliases: [...billField.aliases, 'number', 'num', 'nummer', 'nr', 'no'],
   },
-  username: { ...customerField, optional: true, aliases: [...customerField.aliases, 'kunde', 'konto'] },
+  username: {
+    ...customerField,
+    optional: true,
+    aliases: [...customerField.aliases, 'kunde', 'kunden-nr', 'konto'],
+  },
   email: optional(
     refined(text(254), (address) => address.toLowerCase()),
     'email address, customer email, contact email, e-mail-adresse',
@@ -68,7 +72,10 @@ export const BILL_FIELDS = {
     `pay by, payment due date, payment due, net due date, due on, due date (utc), date due, fällig am, fälligkeit,
     fälligkeitsdatum, faelligkeit, faellig am, nettofälligkeit, zahlbar bis, due, fällig, zahlungsziel`,
   ),
-  currency: optional(currency, 'currency code, document currency, währung, waehrung, wkz, wkz umsatz'),
+  currency: optional(
+    currency,
+    'currency code, document currency, ccy, curr, whg, währung, waehrung, wkz, wkz umsatz',
+  ),
   description: optional(
     text(500),
     `item, item name, line description, charge description, item description, details, narrative, product, beschreibung, leistung, bezeichnung, buchungstext, belegtext, posten,
@@ -93,7 +100,8 @@ export const BILL_FIELDS = {
   net: optional(amount, 'net amount, line net, netto, nettobetrag, betrag netto, invoice lines/subtotal'),
   gross: optional(
     amount,
-    'gross amount, amount incl. vat, amount incl. tax, line gross, brutto, bruttobetrag, betrag brutto',
+    `gross amount, amount including vat,
+    amount incl. vat, amount incl. tax, line gross, brutto, bruttobetrag, betrag brutto`,
   ),
   debit: optional(amount, 'debit amount, soll, betrag soll, umsatz soll'),
   credit: optional(amount, 'credit amount, haben, betrag haben, umsatz haben'),

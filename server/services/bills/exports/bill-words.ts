@@ -15,7 +15,8 @@ export const STATUS_WORDS: Record<StatedStatus, string[]> = {
   issued:
     list(`posted, sent, viewed, final, finalized, finalised, approved, authorised, authorized, billed, invoiced,
     gebucht, versendet, gesendet, verschickt, festgeschrieben, freigegeben, gestellt, fakturiert`),
-  open: list(`unpaid, not paid, due, overdue, past due, outstanding, pending, awaiting payment, not due, late, offen,
+  open: list(`unpaid, not paid, due, overdue, past due, outstanding, pending, awaiting payment, payment due,
+    not due, late, offen,
     unbezahlt, nicht bezahlt, fällig, überfällig, faellig, ueberfaellig, ausstehend, gemahnt, angemahnt, in mahnung`),
   'part-paid': list(`partially paid, partly paid, partial, partial payment, teilbezahlt, teilweise bezahlt,
     teilzahlung, teilgezahlt, teilausgeglichen`),

@@ -1,4 +1,5 @@
 import { BILL_WIDE, type BillRow, type ExportFacts } from '../../../utils/exports/bill-row';
+import { currencyInHeader, namesMinorUnits } from '../../../utils/exports/column-wording';
 import {
   essenceOf,
   LINE_ROLES,
@@ -9,6 +10,7 @@ import {
 } from '../../../utils/exports/line-wording';
 import { lineNamesIn } from '../../../utils/texts/bill.texts';
 import { formatCount } from '../../../utils/wording';
+import { byField } from '../../imports/columns';
 import { meaningsOf } from '../../imports/options';
 import { ImportRefused, quote } from '../../imports/problems';
 import type { ImportRun } from '../../imports/run';
@@ -46,6 +48,24 @@ function isRole(word: string | null): word is LineRole {
   return (LINE_ROLES as readonly (string | null)[]).includes(word);
 }
 
+/** A header may say that its figures are not what they would be read as. */
+function refuseOtherUnits(table: TableReader<typeof BILL_FIELDS>, { operator }: ImportRun): void {
+  for (const name of [...LINE_AMOUNTS, 'total', 'paid', 'balance'] as const) {
+    const header = table.headerOf(name);
+    if (namesMinorUnits(header)) {
+      throw new ImportRefused(
+        `Column ${quote(header)} is in cents, and would be read as a hundred times as much. Export amounts such as 49.99.`,
+      );
+    }
+    const currency = currencyInHeader(header) ?? operator.currency;
+    if (currency !== operator.currency && !table.has('currency')) {
+      throw new ImportRefused(
+        `Column ${quote(header)} is not in ${operator.currency}. Pass --set currency=${currency}.`,
+      );
+    }
+  }
+}
+
 /** Gives the rows of a billing export that belong to a bill, each with what its words say it is. */
 export class ExportReader {
   readonly facts: ExportFacts;
@@ -68,6 +88,7 @@ export class ExportReader {
         `No column holds an amount, a balance or a status. The file has: ${table.header}. Name one with --map amount=COLUMN.`,
       );
     }
+    refuseOtherUnits(table, run);
     run.notes.push(...table.notes());
     return new ExportReader(run, table);
   }
@@ -77,13 +98,18 @@ export class ExportReader {
     private readonly table: TableReader<typeof BILL_FIELDS>,
   ) {
     const present = new Set<string>(Object.keys(BILL_FIELDS).filter((name) => table.has(name as Name)));
+    this.hasLineAmounts = LINE_AMOUNTS.some((name) => present.has(name));
     this.facts = {
       has: (name) => present.has(name),
       columnOf: (name) => quote(table.headerOf(name as Name)),
       billWide: BILL_WIDE.filter((name) => present.has(name)),
       names: lineNamesIn(run.operator.languages[0]),
+      totalMayBeBalance:
+        /due/i.test(table.headerOf('total')) &&
+        !this.hasLineAmounts &&
+        !present.has('balance') &&
+        !byField(run.options.map, BILL_FIELDS, '--map').has('total'),
     };
-    this.hasLineAmounts = LINE_AMOUNTS.some((name) => present.has(name));
     this.meanings = [...meaningsOf(run.options, essenceOf)].flatMap(([essence, role]) =>
       essence && isRole(role) ? [[essence, role]] : [],
     );
@@ -118,6 +144,11 @@ export class ExportReader {
       this.run.notes.push(
         `Rows left out, since they only sum up or explain others: ${formatCount(leftOut)}.`,
       );
+  }
+
+  /** The header of a column of prices that no field reads. */
+  get unreadPrices(): string | undefined {
+    return this.table.unused.find(({ name }) => /price|preis/i.test(name))?.name;
   }
 
   /** Whether the file or staff say outright what the row is. */

@@ -7,11 +7,13 @@ import {
 } from '../../../storage/bills/stated-bills.queries';
 import { NOTED } from '../../../storage/imports/staging';
 import { assembleBill, MAX_LINES } from '../../../utils/exports/assemble-bill';
-import type { ExportFacts } from '../../../utils/exports/bill-row';
+import type { BillRow, ExportFacts } from '../../../utils/exports/bill-row';
 import { BillProblem } from '../../../utils/exports/stated-bill';
 import type { ImportRun } from '../../imports/run';
 import { scriptWatch } from '../script-watch';
+import { CarryWatch } from './carry-watch';
 import { ExportReader, type ExportRow } from './export-reader';
+import { RepeatWatch } from './repeat-watch';
 import { SumWatch } from './sum-watch';
 
 function toStated(rows: readonly ExportRow[], facts: ExportFacts): StatedRow {
@@ -23,6 +25,32 @@ function toStated(rows: readonly ExportRow[], facts: ExportFacts): StatedRow {
     : { row, problem: null, bill };
 }
 
+interface Assembler {
+  finish: (rows: readonly ExportRow[]) => StatedRow;
+  /** Refuses the file if the amounts of the bills so far give away a total or a carried balance. */
+  check: () => Promise<void>;
+}
+
+function assemblerFor(run: ImportRun, reader: ExportReader): Assembler {
+  const isExplained = (row: BillRow): boolean => reader.isExplained(row);
+  const [sums, carries] = [new SumWatch(isExplained), new CarryWatch(isExplained)];
+  const repeats = new RepeatWatch(reader);
+  return {
+    finish(rows) {
+      const stated = toStated(rows, reader.facts);
+      sums.see(rows);
+      repeats.see(rows);
+      carries.see(rows, stated.bill);
+      return stated;
+    },
+    async check() {
+      sums.refuseSums();
+      repeats.refuseRepeats();
+      await carries.refuseCarried(run);
+    },
+  };
+}
+
 /** Reads the file again, and lets the database bring each bill's rows together. */
 async function gather(run: ImportRun, reader: ExportReader): Promise<void> {
   const raw = await stageRawRows(run.staging);
@@ -30,12 +58,11 @@ async function gather(run: ImportRun, reader: ExportReader): Promise<void> {
     await raw.write(rows.map((row) => [row.bill, row.row, JSON.stringify(Object.values(row))]));
   }
   await raw.close();
+  const { finish, check } = assemblerFor(run, reader);
   await gatherScattered(run.context.db, run.staging, MAX_LINES + 1, (contents) =>
-    toStated(
-      contents.map((content) => reader.revive(JSON.parse(content) as unknown[])),
-      reader.facts,
-    ),
+    finish(contents.map((content) => reader.revive(JSON.parse(content) as unknown[]))),
   );
+  await check();
 }
 
 /** Stages what a billing export says of each bill. Nearly all exports keep a bill's rows together, so that is tried first. */
@@ -43,11 +70,7 @@ export async function stageExport(run: ImportRun): Promise<void> {
   const reader = await ExportReader.open(run);
   const writer = await stageStatedBills(run.staging);
   const watchScripts = scriptWatch(run);
-  const sums = new SumWatch((row) => reader.isExplained(row));
-  const finish = (rows: ExportRow[]): StatedRow => {
-    sums.see(rows);
-    return toStated(rows, reader.facts);
-  };
+  const { finish, check } = assemblerFor(run, reader);
   let current: ExportRow[] = [];
   for await (const rows of reader.rows({ isRepeat: false })) {
     const finished: StatedRow[] = [];
@@ -63,6 +86,6 @@ export async function stageExport(run: ImportRun): Promise<void> {
   }
   if (current.length > 0) await writer.write([finish(current)]);
   await writer.close();
-  sums.refuseSums();
+  await check();
   if ((await findScattered(run.context.db, run.staging)) > 0) await gather(run, reader);
 }

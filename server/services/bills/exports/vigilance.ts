@@ -1,10 +1,16 @@
-import type { Concern } from '../../../utils/exports/column-wording';
+import { isCurrency, type Concern } from '../../../utils/exports/column-wording';
 import { keyword } from '../../imports/cells/text';
 import type { Vigilance } from '../../imports/unused-columns';
 import type { BILL_FIELDS } from './bill-fields';
 import { COLLECTION_WORDS, STATUS_WORDS, TYPE_WORDS } from './bill-words';
 
 type Name = keyof typeof BILL_FIELDS;
+
+/** How a remark begins that says what a status would. */
+const SAYS_PAID = /^(already |bereits )?(paid|settled|bezahlt|gezahlt|beglichen|ausgeglichen)\b/i;
+const SAYS_VOID =
+  /^((voided|cancell?ed|storniert) (on|am|by|durch|\d)|uncollectible|written off|ausgebucht)/i;
+const NO_INVOICE = ['quote', 'estimate', 'pro forma', 'angebot', 'auftragsbestätigung', 'mahnung'];
 
 /** Which columns of a billing export cannot be passed over, given the fields that it has. */
 export function billVigilance(has: (field: Name) => boolean): Vigilance {
@@ -21,17 +27,16 @@ export function billVigilance(has: (field: Name) => boolean): Vigilance {
     sign: unless('debitCredit', 'debitCredit', 'credit'),
     amount: isAmountSure && has('balance') ? undefined : (unless('total', 'total', 'gross') ?? 'balance'),
   };
+  const paidField = unless('status', 'status', 'paymentStatus', 'balance', 'paid');
   const values: [Name | undefined, string[]][] = [
-    [
-      unless('status', 'status', 'paymentStatus', 'balance', 'paid'),
-      ['paid', ...STATUS_WORDS.paid, ...STATUS_WORDS['part-paid']],
-    ],
+    [paidField, ['paid', ...STATUS_WORDS.paid, ...STATUS_WORDS['part-paid']]],
+    [unless('type', 'type', 'status'), NO_INVOICE],
     ['status', ['void', 'draft', 'returned', 'entwurf', ...STATUS_WORDS.void, ...STATUS_WORDS.returned]],
     [
       unless('type', 'type', 'debitCredit', 'credit'),
       ['credit note', ...TYPE_WORDS['credit-note'].filter((word) => word.length > 2), 'stornorechnung'],
     ],
-    [fields.sign && unless('debitCredit', 'type'), ['h', 'cr', 'haben', 'credit']],
+    [fields.sign && unless('debitCredit', 'type'), ['h', 'c', 'cn', 'gs', 'cr', 'haben', 'credit']],
     [fields.collection, COLLECTION_WORDS.debit],
   ];
   const byKeyword = new Map(
@@ -45,7 +50,11 @@ export function billVigilance(has: (field: Name) => boolean): Vigilance {
         /balance|brought forward|payment received|saldo|zahlungseingang/i.test(value)
       )
         return 'description';
-      if (fields.collection && /lastschrift|direct.debit/i.test(value)) return fields.collection;
+      if (fields.collection && /lastschrift|direct.debit|abgebucht|be debited/i.test(value))
+        return fields.collection;
+      if (paidField && SAYS_PAID.test(value)) return paidField;
+      if (fields.status && SAYS_VOID.test(value)) return fields.status;
+      if (!has('currency') && isCurrency(value)) return 'currency';
       return /\d/.test(value) ? undefined : byKeyword.get(keyword(value));
     },
   };
