@@ -113,7 +113,8 @@ export default defineConfig(
           'Identifier[name=/^ɵ/]',
           'MemberExpression[computed=false] > Identifier.property[name=/^_/]',
           'CallExpression > MemberExpression.callee[property.name=/^ng(On|After|Do)/]',
-          ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^[^.].*\\b(dist|esm|fesm2022)\\b/]',
+          // Leaflet publishes its ES module only under such a path.
+          ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^(?!leaflet)[^.].*\\b(dist|esm|fesm2022)\\b/]',
         ].map((selector) => ({
           selector,
           message: "This is a framework's own business. Use its public API.",
