@@ -102,6 +102,35 @@ test(
       await expect(page.getByText('The file is published.')).toBeVisible();
     });
 
+    await test.step('follows a long dry run, with a value for a column that the file lacks', async () => {
+      const rows = Array.from(
+        { length: 10_000 },
+        (_, index) => `T-${index},${index < 1200 ? 'nobody' : username},1.00`,
+      );
+      const buffer = Buffer.from(['reference,username,amount', ...rows].join('\n'));
+      await page
+        .locator('input[type=file]')
+        .setInputFiles({ name: 'payments.csv', mimeType: 'text/csv', buffer });
+      await expect(page.getByText('date is missing')).toBeVisible();
+      await page.getByText('Formats, fixed values and meanings').click();
+      await page.getByRole('textbox', { name: 'Values for rows that lack one' }).fill('date=2026-11-02');
+      await page.keyboard.press('Tab');
+      await expect(page.getByText('date is missing')).toBeHidden();
+      await shot('imports-formats');
+      await button('Dry run').click();
+      await expect(page.getByText('The first 1,000 of 1,200 rejected rows')).toBeVisible({ timeout: 60_000 });
+      await page.getByText('Skip rejected rows').click();
+      await page.route('**/imports/payments?*', (route) =>
+        route.fulfill({
+          contentType: 'application/x-ndjson',
+          body: '{"progress":{"step":"reading","read":0.5}}\n',
+        }),
+      );
+      await button('Dry run').click();
+      await expect(page.getByText('The file did not get through.')).toBeVisible();
+      await expect(button('Publish')).toBeDisabled();
+    });
+
     const [{ id: billId }] = await bills();
     const { body: payment } = await callAt(demo.url, 'POST', `/v1/bills/${billId}/payments`, {
       token: customer.token,
