@@ -98,6 +98,21 @@ describe('contests', () => {
     expect(await entries('returning')).toBe(1);
   });
 
+  test("a removed customer's ticket cannot win, and their return leaves the record whole", async () => {
+    await publish('gone', { winners: 2 });
+    const [stays, leaves] = [await server.addCustomer([]), await server.addCustomer([])];
+    const { ticket } = (await enter('gone', stays)).body;
+    await enter('gone', leaves);
+    await server.admin.delete(`/records/customers/${leaves.username}`);
+    server.clock.advance(DAY + 1000);
+    expect((await server.admin.post('/draws/gone')).items).toMatchObject([{ username: stays.username }]);
+    await undoImport(server.admin, (await server.admin.get('/imports?limit=1')).items[0].id);
+    expect(await server.admin.get('/draws/gone')).toMatchObject({
+      tickets: [ticket],
+      winningTickets: [ticket],
+    });
+  });
+
   test('the export keeps a name from becoming a formula', async () => {
     await publish('export');
     const customer = await server.addCustomer([]);

@@ -5,6 +5,7 @@ import {
   countEntries,
   findDraw,
   insertDraw,
+  leaveOutUnheldTickets,
   lockContest,
   selectContests,
   selectEntries,
@@ -73,6 +74,7 @@ export function drawContest(context: Context, id: string): Promise<List<Winner>>
         `The contest is open until ${contest.endsAt.toISOString()}.`,
       );
     }
+    await leaveOutUnheldTickets(trx, id);
     const tickets = await selectTickets(trx, id);
     const outcome = await drawTickets(contest.seed, tickets, contest.winnerCount);
     await insertDraw(trx, { contestId: id, drawnAt, ticketCount: tickets.length, ...outcome });

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import { jsonb, type Db } from '../database';
 import type { Schema } from '../schema';
 
@@ -41,7 +41,7 @@ export async function lockContest(trx: Db, id: string, purpose: 'entry' | 'draw'
   await (purpose === 'draw' ? row.forUpdate() : row.forShare()).execute();
 }
 
-export async function insertEntry(db: Db, entry: Schema['contestEntries']): Promise<void> {
+export async function insertEntry(db: Db, entry: Insertable<Schema['contestEntries']>): Promise<void> {
   await db
     .insertInto('contestEntries')
     .values(entry)
@@ -75,11 +75,23 @@ export function selectEntries(
     : query.where('ticket', '>', which.afterTicket).limit(which.limit).execute();
 }
 
+/** Marked, not deleted, so that undoing their holder's removal after the draw leaves its record as it was. */
+export async function leaveOutUnheldTickets(trx: Db, contestId: string): Promise<void> {
+  await trx
+    .updateTable('contestEntries')
+    .set({ leftOut: true })
+    .where('contestId', '=', contestId)
+    .where('personId', 'is', null)
+    .execute();
+}
+
+/** Those that take part in the draw. */
 export async function selectTickets(db: Db, contestId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('contestEntries')
     .select('ticket')
     .where('contestId', '=', contestId)
+    .where('leftOut', '=', false)
     .orderBy('ticket')
     .execute();
   return rows.map((row) => row.ticket);

@@ -1,3 +1,5 @@
+import type { Generated } from 'kysely';
+
 export interface ContestsTables {
   contests: {
     id: string;
@@ -9,7 +11,14 @@ export interface ContestsTables {
     /** Made with the contest and secret until its draw. */
     seed: string;
   };
-  contestEntries: { contestId: string; ticket: string; personId: number | null; enteredAt: Date };
+  contestEntries: {
+    contestId: string;
+    ticket: string;
+    personId: number | null;
+    enteredAt: Date;
+    /** Nobody held it at the draw. */
+    leftOut: Generated<boolean>;
+  };
   contestDraws: {
     contestId: string;
     drawnAt: Date;

@@ -35,6 +35,7 @@ create table empty_searches (
   primary key (day, area, query)
 );
 
+alter table contest_entries add column left_out boolean not null default false;
 alter table contest_draws add column ticket_count integer not null default 0;
 update contest_draws d set ticket_count = (select count(*) from contest_entries e where e.contest_id = d.contest_id);
 
