@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { releaseNews } from '../services/news/archive';
 import { tidyPushTokens } from '../services/push/push-tokens';
 import { pushNews } from '../services/news/push';
+import { silenceThePast } from '../storage/notifications/writing.queries';
 import { useTestServer } from '../testing/test-server';
 import { after, DAY, HOUR } from '../utils/durations';
 
@@ -63,6 +64,20 @@ test('a scheduled item stays out of the archive until its time, and a withdrawn 
   expect(pushesOf(withdrawn.id)).toEqual([]);
   await server.admin.delete(`/news/${soon.id}`);
   expect((await server.call('GET', `/v1/news/${soon.id}`)).status).toBe(404);
+});
+
+test('an item whose time came before a restore is in the archive, and is not pushed again', async () => {
+  const { db } = server.context;
+  const { id, publishAt } = await publish({ publishAt: after(new Date(), HOUR).toISOString() });
+  server.clock.advance(2 * HOUR);
+  await silenceThePast(db, server.clock.now());
+  onTestFinished(
+    async () => void (await db.updateTable('notificationSetup').set({ silentBefore: null }).execute()),
+  );
+  for (const job of [releaseNews, pushNews]) await job.run(server.context, { id: Number(id) });
+  expect(await staffView(id)).toMatchObject({ state: 'published', publishAt });
+  expect(pushesOf(id)).toEqual([]);
+  await server.admin.delete(`/news/${id}`);
 });
 
 test('a correction shows in the archive and is not pushed, and a scheduled item can be put off', async () => {

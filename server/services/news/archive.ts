@@ -13,6 +13,7 @@ import {
 } from '../../storage/news/news.queries';
 import { CursorTime, readCursor, toPage } from '../../utils/paging';
 import { found, Refusal } from '../../utils/refusal';
+import { isSilenced } from '../notifications/notify';
 import type { Context, Job } from '../plumbing/context';
 import { pushNews } from './push';
 
@@ -31,12 +32,13 @@ function toStaffNews(row: NewsRow): StaffNews {
 }
 
 /** Puts a scheduled item in the archive and queues its push. Does nothing to any other item. */
-async function release(context: Context, trx: Db, id: number): Promise<NewsRow | undefined> {
-  const row = await updateNews(
-    trx,
-    { id, state: 'scheduled' },
-    { state: 'published', publishAt: context.now() },
-  );
+async function release(
+  context: Context,
+  trx: Db,
+  id: number,
+  publishAt = context.now(),
+): Promise<NewsRow | undefined> {
+  const row = await updateNews(trx, { id, state: 'scheduled' }, { state: 'published', publishAt });
   if (!row) return undefined;
   await touchContent(trx, NEWS_CONTENT);
   if (context.settings.FCM_CREDENTIALS_FILE) await context.jobs.enqueue(trx, pushNews, { id });
@@ -50,7 +52,9 @@ export const releaseNews: Job<{ id: number; at?: string }> = {
     await context.db.transaction().execute(async (trx) => {
       const row = await lockNews(trx, id);
       // An item that was put off has a later job of its own.
-      if (row && row.publishAt <= new Date(at ?? context.now())) await release(context, trx, id);
+      if (!row || row.publishAt > new Date(at ?? context.now())) return;
+      // One that came out after a restored backup was made gets its date back, and so no second push.
+      await release(context, trx, id, (await isSilenced(trx, row.publishAt)) ? row.publishAt : undefined);
     });
   },
 };

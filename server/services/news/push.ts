@@ -1,5 +1,6 @@
 import { findNews, updateNews } from '../../storage/news/news.queries';
 import { after, DAY } from '../../utils/durations';
+import { isSilenced } from '../notifications/notify';
 import type { Job } from '../plumbing/context';
 import { FcmError, sendMessage } from '../push/fcm';
 import { toPushMessage } from './push-message';
@@ -14,6 +15,7 @@ export const pushNews: Job<{ id: number }> = {
     const item = await findNews(context.db, { id });
     if (item?.state !== 'published' || item.pushedAt) return;
     if (after(item.publishAt, GIVE_UP_AFTER_MS) < context.now()) return;
+    if (await isSilenced(context.db, item.publishAt)) return;
     try {
       await sendMessage(context, toPushMessage({ ...item, id: String(id), url: item.url ?? undefined }));
     } catch (error) {

@@ -1,5 +1,6 @@
 import { IMPORT_HOLD_MS } from '../../../src/utils/notification-rules';
 import type { Db } from '../../storage/database';
+import { readSetup } from '../../storage/notifications/choices.queries';
 import {
   countPeopleToTell,
   insertHeldNotifications,
@@ -17,6 +18,12 @@ import { kindNamed } from './kinds';
 
 /** An older cause is history, of which nobody is told. A scheduled job has this long to catch up. */
 const NEWS_FOR_MS = 3 * DAY;
+
+/** Whether something fell due before the upgrade or the last restore, so that it may have gone out already. */
+export async function isSilenced(db: Db, dueAt: Date): Promise<boolean> {
+  const { silentBefore } = await readSetup(db);
+  return silentBefore !== null && dueAt < silentBefore;
+}
 
 /** Any number of causes of one kind. */
 export interface Tidings {

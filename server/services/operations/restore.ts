@@ -14,6 +14,7 @@ import {
   prepareForLoading,
   setSequences,
 } from '../../storage/operations/snapshot.queries';
+import { updateWelcomeRun } from '../../storage/people/welcome.queries';
 import { inLongTransaction } from '../../storage/transactions';
 import { SetupError } from '../../utils/setup-error';
 import type { JobQueue } from '../plumbing/context';
@@ -50,6 +51,8 @@ async function load(trx: Db, lines: Lines, queue: JobQueue): Promise<void> {
   await finishLoading();
   // An older backup has no notifications, and the migration that adds them does the same.
   if (tables.includes('notifications')) await silenceThePast(trx, new Date());
+  // It would write again to everyone whom it has reached since the backup.
+  if (tables.includes('welcome_runs')) await updateWelcomeRun(trx, { endedAt: new Date() });
   for (const { name, data, startAfter } of jobs) {
     const job = JOBS.find((each) => each.name === name && !each.cron);
     if (job) await queue.enqueue(trx, job, data ?? {}, startAfter);
