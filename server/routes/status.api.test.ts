@@ -267,6 +267,29 @@ describe('conversations', () => {
     ]);
   });
 
+  test('a deleted message takes back its reopening, unless another stands or staff have read it', async () => {
+    const anna = await reporter();
+    const { id } = (await anna.send()).body;
+    await update(id, { state: 'resolved' });
+    const write = (key) => anna.as('POST', `/reports/${id}/messages`, { body: key }, key);
+    const withdraw = (key) => anna.as('POST', '/report-withdrawals', { key, reportId: id });
+    const standing = async () => {
+      const { state, waitingSince, messages } = await server.admin.get(`/reports/${id}`);
+      return [state, waitingSince !== undefined, messages.length];
+    };
+    for (const key of ['first', 'second']) await write(key);
+    await withdraw('first');
+    expect(await standing()).toEqual(['received', true, 2]);
+    await withdraw('second');
+    expect(await standing()).toEqual(['resolved', false, 1]);
+    expect((await write('second')).code).toBe('withdrawn');
+
+    const { messages } = await write('third');
+    await server.admin.post(`/reports/${id}/read`, { upTo: messages[1].id });
+    expect((await withdraw('third')).code).toBe('already-read');
+    await update(id, { state: 'closed' });
+  });
+
   test('on any other subject reach staff, and are kept from the 1.0.0 app, which cannot show them', async () => {
     const anna = await reporter();
     await anna.send({ kind: 'other', topic: 'Moving house' });
@@ -371,6 +394,13 @@ describe('conversations', () => {
     expect(await refusal([file('a.jpg', Buffer.alloc(10 * 2 ** 20 + 1))])).toBe('files-too-large');
     expect(await refusal(Array(6).fill(attachments[0]))).toBe('invalid');
     expect((await anna.as('GET', `/reports/${id}`)).messages).toHaveLength(1);
+
+    const dot = await sharp({ create: { width: 1, height: 1, channels: 3, background: 'red' } })
+      .png()
+      .toBuffer();
+    const outcomes = [];
+    for (let sent = 0; sent < 6; sent++) outcomes.push(await refusal(Array(5).fill(file('dot.png', dot))));
+    expect(outcomes).toEqual([...Array(5).fill(undefined), 'too-many-files']);
   });
 });
 

@@ -131,12 +131,12 @@ export async function writeMessage(
     const report = found(await lockReport(trx, id));
     if (await hasMessageFromWrite(trx, writeId)) return;
     if (report.state === 'closed') throw new Refusal('conflict', 'report-closed', REPORT_TEXTS.closed);
-    await addMessage(context, trx, id, { by: { personId }, writeId, body, files });
+    const messageId = await addMessage(context, trx, id, { by: { personId }, writeId, body, files });
     // The position stays where it is, since a message may have waited offline while an answer came.
     await saveReadPosition(trx, id, personId, 0);
     await updateReport(trx, id, {
       updatedAt: context.now(),
-      ...(report.state === 'resolved' && { state: 'received', noticeId: null }),
+      ...(report.state === 'resolved' && { state: 'received', noticeId: null, reopenedBy: messageId }),
       ...(!report.waitingSince && {
         waitingSince: context.now(),
         answerExpectedBy: answerExpectedBy(context),

@@ -73,6 +73,7 @@ alter table reports
   add column answer_expected_by timestamptz,
   add column first_answered_at timestamptz,
   add column staff_read_up_to bigint,
+  add column reopened_by bigint,
   add column rated_at timestamptz,
   add column helped boolean;
 update reports set first_answered_at = (replies->0->>'at')::timestamptz,

@@ -19,6 +19,8 @@ export interface ReportsTables {
     answerExpectedBy: Date | null;
     firstAnsweredAt: Date | null;
     staffReadUpTo: number | null;
+    /** The customer's message that last reopened it. */
+    reopenedBy: number | null;
     /** Also set when the customer would rather not say, so that they are asked once. */
     ratedAt: Date | null;
     helped: boolean | null;

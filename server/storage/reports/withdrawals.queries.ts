@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../database';
+import { updateReport } from './reports.queries';
 
 /** Puts a write and its withdrawal in turn, whichever comes first. True if it has been withdrawn. */
 export async function lockWrite(trx: Db, writeId: string): Promise<boolean> {
@@ -26,13 +27,21 @@ export async function findWritten(
   return rows[0];
 }
 
-/** Staff stop owing an answer when the message was all that they had not dealt with. */
+/** When the message was all that staff had not dealt with, they stop owing an answer, and what it reopened is resolved again. */
 export async function deleteWritten(trx: Db, reportId: number, messageId: number): Promise<void> {
   if (messageId === 0) {
     await trx.deleteFrom('reports').where('id', '=', reportId).execute();
     return;
   }
   await trx.deleteFrom('reportMessages').where('id', '=', messageId).execute();
+  const { rows } = await sql<{ isResolved: boolean }>`
+    update reports set reopened_by = (select min(id) from report_messages where report_id = reports.id and id > ${messageId})
+    where id = ${reportId} and reopened_by = ${messageId}
+    returning reopened_by is null and state = 'received' as is_resolved`.execute(trx);
+  if (rows[0]?.isResolved) {
+    await updateReport(trx, reportId, { state: 'resolved', waitingSince: null, answerExpectedBy: null });
+    return;
+  }
   await sql`
     update reports set waiting_since = null, answer_expected_by = null where id = ${reportId}
       and (select person_id is null from report_messages where report_id = reports.id order by id desc limit 1)
