@@ -80,6 +80,16 @@ test('rejects swapped, projected and missing coordinates, and one id on two site
   );
 });
 
+test('a file that is swapped throughout is pointed out, and one from abroad is not', async () => {
+  const isPointedOut = async (position) =>
+    (await send('hotspots', ['name,city,lat,lng', `A,B,${position}`], { dryRun: true })).notices.some(
+      (notice) => notice.includes('swapped'),
+    );
+  const positions = { '13.4,52.5': true, '52.5,13.4': false, '40.7,-74': false, '1.3,103.8': false };
+  for (const [position, isSwapped] of Object.entries(positions))
+    expect(await isPointedOut(position), position).toBe(isSwapped);
+});
+
 test("another publisher's id does not overwrite a place far away", async () => {
   await send('hotspots', ['id,name,city,lat,lng', '1,Harbour,Hamburg,53.5,10']);
   const other = ['id,name,city,lat,lng', '1,Castle,Prague,50.1,14.4'];

@@ -77,3 +77,13 @@ export function swapDetector(points: readonly Point[]): (point: Point) => boolea
     return asWritten > Math.max(FAR, reach) && swapped < Math.min(asWritten / 3, Math.max(AMONG, reach));
   };
 }
+
+/** In degrees of longitude. A zone's places lie up to about this far from where its clock is true. */
+const ZONE_REACH = 22;
+
+/** Whether the points as a whole lie far from a time zone's meridian, and near it when swapped. */
+export function seemsSwapped(points: readonly Point[], meridian: number): boolean {
+  const [lat, lng] = [median(points.map((point) => point.lat)), median(points.map((point) => point.lng))];
+  const isNear = (longitude: number): boolean => Math.abs(longitude - meridian) < ZONE_REACH;
+  return points.length > 0 && Math.abs(lng) <= 90 && !isNear(lng) && isNear(lat);
+}

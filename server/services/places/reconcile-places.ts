@@ -1,9 +1,10 @@
+import { HOUR_MS, instantAt } from '../../../src/utils/dates';
 import { groupBy } from '../../../src/utils/group-by';
 import type { PlaceRow } from '../../storage/places/places.tables';
 import { formatCount } from '../../utils/wording';
 import { quote } from '../imports/problems';
 import type { ImportRun } from '../imports/run';
-import { swapDetector } from './coordinates';
+import { seemsSwapped, swapDetector } from './coordinates';
 import { siteOf, type Details } from './place-row';
 
 export interface Entry {
@@ -13,13 +14,27 @@ export interface Entry {
   isRejected?: boolean;
 }
 
+const DEGREES_AN_HOUR = 15;
+
+/** A file that is swapped throughout agrees with itself. The places may truly be abroad, so it is not refused. */
+function warnIfAllSwapped(places: PlaceRow[], { options, operator, notices }: ImportRun): void {
+  const zone = options.timeZone ?? operator.timeZone;
+  const noonIn = (timeZone: string): number => instantAt('2020-01-15', '12:00', timeZone);
+  if (!seemsSwapped(places, (DEGREES_AN_HOUR * (noonIn('UTC') - noonIn(zone))) / HOUR_MS)) return;
+  notices.push(
+    `The places lie far from the time zone ${zone}, and would lie in it with latitude and longitude swapped. Check one, and if so import them with the columns mapped the other way round`,
+  );
+}
+
 /** Rejects swapped coordinates and ids on two sites, and merges the rows of one site. */
 export function reconcile(entries: Entry[], run: ImportRun): Entry[] {
   const reject = (entry: Entry, reason: string): void => {
     entry.isRejected = true;
     run.rejected.add(entry.row, reason);
   };
-  const isSwapped = swapDetector(entries.map(({ place }) => place));
+  const places = entries.map(({ place }) => place);
+  warnIfAllSwapped(places, run);
+  const isSwapped = swapDetector(places);
   const plausible: Entry[] = [];
   for (const entry of entries) {
     const { lat, lng } = entry.place;
