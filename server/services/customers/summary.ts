@@ -2,7 +2,7 @@ import type { BillDetail } from '../../../src/shared/contract/bills';
 import type { Language, List, PageQuery } from '../../../src/shared/contract/common';
 import type { CustomerLine, CustomerSummary } from '../../../src/shared/contract/customers';
 import { MAX_PAGE_SIZE } from '../../../src/shared/limits';
-import { selectDevices } from '../../storage/customers/devices.queries';
+import { selectHouseholdSessions } from '../../storage/customers/sessions.queries';
 import { findSecondFactor } from '../../storage/sign-in/second-factors.queries';
 import { readCustomerDetails, requireAccount } from '../accounts/corrections';
 import { readHousehold } from '../accounts/household';
@@ -16,7 +16,7 @@ import type { Staff } from '../staff/staff';
 import { readAccountStatus } from '../status/reach';
 import { readVerification } from './verifications';
 
-const MOST_DEVICES = 20;
+const MOST_SESSIONS = 20;
 const MOST_CONVERSATIONS = 5;
 
 async function readLatestBill(
@@ -36,7 +36,7 @@ export async function readSummary(
   language: Language,
 ): Promise<CustomerSummary> {
   const { id: accountId, username } = await requireAccount(context, typed);
-  const [details, factor, verification, balances, latestBill, outages, conversations, household, devices] =
+  const [details, factor, verification, balances, latestBill, outages, conversations, household, sessions] =
     await Promise.all([
       readCustomerDetails(context, username),
       findSecondFactor(context.db, accountId),
@@ -46,7 +46,7 @@ export async function readSummary(
       readAccountStatus(context, accountId),
       listReports(context, staff, { username, limit: MOST_CONVERSATIONS }),
       readHousehold(context, accountId),
-      selectDevices(context.db, accountId, context.now(), MOST_DEVICES),
+      selectHouseholdSessions(context.db, accountId, context.now(), MOST_SESSIONS),
     ]);
   return {
     details,
@@ -57,7 +57,7 @@ export async function readSummary(
     outages: outages.items.filter(({ resolvedAt }) => !resolvedAt),
     conversations,
     household: household.people,
-    devices: devices.map(({ id, person, name, lastSeenAt }) => ({
+    devices: sessions.map(({ id, person, name, lastSeenAt }) => ({
       id: String(id),
       person,
       name: name ?? undefined,

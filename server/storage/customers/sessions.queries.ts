@@ -1,6 +1,6 @@
 import type { Db } from '../database';
 
-interface DeviceRow {
+interface HouseholdSession {
   id: number;
   person: string;
   name: string | null;
@@ -8,7 +8,12 @@ interface DeviceRow {
 }
 
 /** Where anyone of the household is signed in, the latest first. */
-export function selectDevices(db: Db, accountId: number, now: Date, limit: number): Promise<DeviceRow[]> {
+export function selectHouseholdSessions(
+  db: Db,
+  accountId: number,
+  now: Date,
+  limit: number,
+): Promise<HouseholdSession[]> {
   return db
     .selectFrom('memberships')
     .innerJoin('people', 'people.id', 'memberships.personId')
