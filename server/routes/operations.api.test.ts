@@ -66,11 +66,14 @@ test('doctor passes each service that answers, and names the one that does not',
 test('a backup restores whole into the other database, and only a whole backup into an empty one', async () => {
   const later = { topic: 'news', title: 'Later', body: 'Text', publishAt: '2099-01-01T00:00:00.000Z' };
   const scheduled = await server.admin.post('/news', later);
+  await server.admin.send('PUT', '/welcome-run', { perHour: 1 });
+  onTestFinished(async () => void (await server.admin.delete('/welcome-run')));
   const [file, cut, data] = ['backup.gz', 'cut.gz', 'data'].map((name) => join(folder, name));
   expect((await server.telecare(['backup', file])).code).toBe(0);
   const changing = [
     'audit_log',
     'news',
+    'welcome_runs',
     'events',
     'content_versions',
     'deliveries',
@@ -112,6 +115,7 @@ test('a backup restores whole into the other database, and only a whole backup i
     ...(await readSetup(server.context.db)),
     silentBefore: expect.any(Date),
   });
+  expect(await findWelcomeRun(db)).toMatchObject({ perHour: 1, endedAt: expect.any(Date) });
   expect(await readUnfinishedJobs(db)).toContainEqual({
     name: 'release-news',
     data: { id: Number(scheduled.id), at: scheduled.publishAt },
