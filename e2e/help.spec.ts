@@ -177,6 +177,15 @@ test(
   },
 );
 
+test('a nickname that was typed outlasts a restart', async ({ phone, page, customer }) => {
+  const nickname = unique();
+  await phone.launch('/help/forum/profile', { as: customer });
+  await field(page, 'Nickname').fill(nickname);
+  await expect.poll(() => [...phone.secureStorage.values.values()].join()).toContain(nickname);
+  await phone.restart('/help/forum/profile');
+  await expect(field(page, 'Nickname')).toHaveValue(nickname);
+});
+
 test('a first discussion gets suggestions, asks for a nickname, and stays text', async ({
   phone,
   page,

@@ -11,6 +11,7 @@ import { pruneRecords } from '../services/plumbing/pruning';
 import { openDatabase } from '../storage/database';
 import { personalRows } from '../storage/operations/privacy.queries';
 import { listTables, readUnfinishedJobs } from '../storage/operations/snapshot.queries';
+import { findWelcomeRun, saveWelcomeRun } from '../storage/people/welcome.queries';
 import { readSetup } from '../storage/notifications/choices.queries';
 import { createTestDatabase, onPostgres } from '../testing/test-database';
 import { runTelecare, useTestServer } from '../testing/test-server';
@@ -66,8 +67,9 @@ test('doctor passes each service that answers, and names the one that does not',
 test('a backup restores whole into the other database, and only a whole backup into an empty one', async () => {
   const later = { topic: 'news', title: 'Later', body: 'Text', publishAt: '2099-01-01T00:00:00.000Z' };
   const scheduled = await server.admin.post('/news', later);
-  await server.admin.send('PUT', '/welcome-run', { perHour: 1 });
-  onTestFinished(async () => void (await server.admin.delete('/welcome-run')));
+  // Nobody is left to invite, so the run changes no customer while the backup is compared.
+  const run = { perHour: 1, startedAt: new Date(), endedAt: null, lastPersonId: 1e9, sent: 0 };
+  await saveWelcomeRun(server.context.db, run);
   const [file, cut, data] = ['backup.gz', 'cut.gz', 'data'].map((name) => join(folder, name));
   expect((await server.telecare(['backup', file])).code).toBe(0);
   const changing = [
