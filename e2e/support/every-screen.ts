@@ -38,6 +38,8 @@ export const SCREENS: Screen[] = [
   { name: 'connection', page: 'connection', path: '/account/connections/:connection' },
   { name: 'plan', page: 'plan', path: '/account/connections/:connection/plan' },
   { name: 'usage-history', page: 'usage-history', path: '/account/connections/:connection/usage' },
+  { name: 'fix', page: 'fix', path: '/account/connections/:internet/fix' },
+  { name: 'contract', page: 'contract', path: '/account/contract' },
   { name: 'services', page: 'services', path: '/account/services' },
   { name: 'service', page: 'service', path: '/account/services/:service' },
 
@@ -63,6 +65,7 @@ export const SCREENS: Screen[] = [
   { name: 'fault', page: 'report', path: '/help/status/report' },
   { name: 'question', page: 'report', path: '/help/status/report?bill=:bill&line=1' },
   { name: 'reports', page: 'reports', path: '/help/status/reports' },
+  { name: 'visit', page: 'visit', path: '/help/status/reports/:visited/visit' },
   { name: 'conversation', page: 'conversation', path: '/help/status/reports/:report' },
   { name: 'write', page: 'write', path: '/help/status/write', local: true },
   { name: 'forum', page: 'forum', path: '/help/forum', unsaved: true },

@@ -35,6 +35,18 @@ async function addAndFind({ url, context }: Demo): Promise<Ids> {
   const description = 'Calls drop after a minute or two, at home and in town.';
   const report = await call('POST', '/reports', { kind: 'fault', connectionId: connection, description });
 
+  const internet = await first('/connections', ({ kind }) => kind === 'internet');
+  const fault = {
+    kind: 'fault',
+    connectionId: internet,
+    description: 'The router blinks red.',
+    tried: ['Check the cables: Done.'],
+  };
+  const visited = (await call('POST', '/reports', fault)).id;
+  const { slots } = await call('GET', `/reports/${visited}/visit`);
+  await call('PUT', `/reports/${visited}/visit`, { slotId: slots[0].id });
+  await call('POST', `/connections/${internet}/contract-requests`, { action: 'cancel' });
+
   const { username, password } = DEMO_MAILBOX;
   const { accessToken } = await call('POST', '/mail/session', { username, password });
   const headers = { authorization: `Bearer ${accessToken}` };
@@ -46,6 +58,8 @@ async function addAndFind({ url, context }: Demo): Promise<Ids> {
     bill: await first('/bills'),
     payment: payment.id,
     report: report.id,
+    internet,
+    visited,
     connection,
     service: await first('/services', ({ state }) => state === 'available'),
     shop: await first('/shops'),

@@ -10,6 +10,7 @@ import { seedFaqs } from './faqs';
 import { seedForum } from './forum';
 import { seedContests } from './contests';
 import { seedStatus } from './status';
+import { seedVisits } from './visits';
 import { seedNews } from './news';
 import { seedStaff } from './staff';
 import { seedMonth } from './month';
@@ -29,6 +30,7 @@ const SEEDS: readonly Seed[] = [
   seedForum,
   seedContests,
   seedStatus,
+  seedVisits,
   seedNews,
   seedMonth,
 ];

@@ -4,10 +4,13 @@ import type { Message, ReportUpdate, StaffReport } from '../../src/shared/contra
 import { confirmationOf } from '../../src/utils/orders';
 import type { BackOffice } from './back-office';
 import type { StandIn, StandInOptions } from './stand-in';
+import { addDays, dayOf } from '../../src/utils/dates';
 
 /** The catalogue item whose activation always fails, to show that path. */
 export const FAILING_SERVICE = 'FIBRE-1000';
 const FAILURE = 'The line to your address cannot carry this speed yet. (The demo always fails this service.)';
+const FINDING = 'The signal on the line is weak. (A made-up result from the demo.)';
+const NOTICE_DAYS = 30;
 const REPORT_REPLY = 'Thank you. We have looked into this and put it right. (A made-up reply from the demo.)';
 
 export interface Provisioning extends StandIn {
@@ -21,7 +24,10 @@ export interface Provisioning extends StandIn {
   answer: (report: StaffReport) => ReportUpdate | undefined;
 }
 
-export function usualResult({ action, code }: Order): OrderResult {
+export function usualResult({ action, code, wantedOn, placedAt }: Order): OrderResult {
+  if (action === 'line-test') return { state: 'done', reason: FINDING };
+  if (action === 'move' || action === 'cancel')
+    return { state: 'done', effectiveOn: wantedOn ?? addDays(dayOf(placedAt, 'UTC'), NOTICE_DAYS) };
   const fails = action === 'activate' && code === FAILING_SERVICE;
   return fails ? { state: 'failed', reason: FAILURE } : { state: confirmationOf(action) };
 }
@@ -88,9 +94,11 @@ export function startProvisioning({ admin, print, empty }: StandInOptions, offic
     orders: new Map(),
     delayMs: 2500,
     decide: usualResult,
-    // What comes through "Write to us" waits for whoever tries the staff app.
+    // What comes through "Write to us" or the guided check waits for whoever tries the staff app or books a visit.
     answer: ({ subject }) =>
-      empty || subject.kind === 'other' ? undefined : { state: 'resolved', reply: REPORT_REPLY },
+      empty || subject.kind === 'other' || 'tried' in subject
+        ? undefined
+        : { state: 'resolved', reply: REPORT_REPLY },
     settings: {},
     close() {
       closed = true;

@@ -38,9 +38,11 @@ export function ordersCommands(program: Command): void {
   orders
     .command('confirm <id>')
     .description('record that an order was carried out')
-    .action(async (id: string) => {
+    .option('--on <day>', 'the day on which a move or cancellation takes effect')
+    .option('--note <text>', "a line test's finding; the customer reads it")
+    .action(async (id: string, { on, note }: { on?: string; note?: string }) => {
       const { action } = await AdminClient.fromEnvironment().get<Order>(pathOf(id));
-      await settle(id, { state: confirmationOf(action) });
+      await settle(id, { state: confirmationOf(action), effectiveOn: on, reason: note });
     });
   orders
     .command('fail <id> <reason>')

@@ -1,5 +1,5 @@
-import { IdParams, listOf } from '../../src/shared/contract/common';
-import { ConnectionDetail, NewChange, Unblocking } from '../../src/shared/contract/connections';
+import { IdParams, listOf, NoContent, PageQuery } from '../../src/shared/contract/common';
+import { ConnectionDetail, NewChange, NewCheck, Unblocking } from '../../src/shared/contract/connections';
 import { AccountPageQuery, Connection } from '../../src/shared/contract/services';
 import { orderChange } from '../services/connections/changes';
 import { readConnection } from '../services/connections/connection-detail';
@@ -8,6 +8,8 @@ import { rowId } from '../utils/ids';
 import { callerOf } from './http/access';
 import type { Routes } from './http/api';
 import { writeIdOf } from './http/writes';
+import { ContractRequests, NewContractRequest } from '../../src/shared/contract/contract-requests';
+import { listContractRequests, requestContractChange } from '../services/orders/contract-requests';
 
 export const connectionsRoutes: Routes = (api, context) => {
   api.get(
@@ -75,5 +77,49 @@ export const connectionsRoutes: Routes = (api, context) => {
         { action: 'unblock', ...request.body },
         writeIdOf(request),
       ),
+  );
+
+  api.post(
+    '/v1/connections/:id/checks',
+    { config, schema: { summary: 'Order a line test or a router restart', body: NewCheck, ...detail } },
+    (request) =>
+      orderChange(context, callerOf(request), rowId(request.params.id), request.body, writeIdOf(request)),
+  );
+
+  // Not `order`, which a suspended account lacks: its owner can still give notice.
+  api.post(
+    '/v1/connections/:id/contract-requests',
+    {
+      config: { access: 'manage-account', replay: false },
+      schema: {
+        summary: 'Ask to move or cancel a connection',
+        params: IdParams,
+        body: NewContractRequest,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await requestContractChange(
+        context,
+        callerOf(request),
+        rowId(request.params.id),
+        request.body,
+        writeIdOf(request),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/v1/contract-requests',
+    {
+      config: { access: 'read-bills' },
+      schema: {
+        summary: 'List my moves and cancellations, newest first',
+        querystring: PageQuery,
+        response: { 200: ContractRequests },
+      },
+    },
+    (request) => listContractRequests(context, callerOf(request), request.query),
   );
 };

@@ -38,6 +38,7 @@ import { staffSessionRoutes } from './staff-session.routes';
 import { staffRoutes } from './staff.routes';
 import { systemRoutes } from './system.routes';
 import { webAppRoutes } from './web-app.routes';
+import { visitsRoutes } from './visits.routes';
 
 export const ROUTES: readonly Routes[] = [
   systemRoutes,
@@ -74,6 +75,7 @@ export const ROUTES: readonly Routes[] = [
   ifOffered('contests', contestsRoutes),
   statusRoutes,
   reportsRoutes,
+  ifOffered('engineerVisits', visitsRoutes),
   ifOffered('news', newsRoutes),
   notificationsRoutes,
   pushRoutes,

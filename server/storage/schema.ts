@@ -24,6 +24,7 @@ import type { NotificationsTables } from './notifications/notifications.tables';
 import type { PushTables } from './push/push.tables';
 import type { MailTables } from './mail/mail.tables';
 import type { StaffTables } from './staff/staff.tables';
+import type { VisitsTables } from './visits/visits.tables';
 
 /** Names are camelCase here and snake_case in SQL. */
 export type Schema = CoreTables &
@@ -47,6 +48,7 @@ export type Schema = CoreTables &
   ContestsTables &
   ReportsTables &
   StatusTables &
+  VisitsTables &
   NewsTables &
   NotificationsTables &
   PushTables &

@@ -26,7 +26,7 @@ const RULES: Record<string, string> = {
     GET /v1/details; PUT /v1/details/language; PUT /v1/details/address
     POST /v1/details/email; POST /v1/details/email/confirmation
     GET /v1/household; POST /v1/household/invitations; POST /v1/invitations/acceptance
-    GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports
+    GET /v1/bills; GET /v1/payments; GET /v1/connections; GET /v1/services; GET /v1/reports; GET /v1/contract-requests
     POST /v1/discussions; POST /v1/discussions/{id}/posts; POST /v1/posts/{id}/reports
     POST /v1/report-withdrawals; GET /v1/status/mine; PUT /v1/status/{id}/following; DELETE /v1/status/{id}/following
     GET /v1/notifications; POST /v1/notifications/read
@@ -43,6 +43,8 @@ const RULES: Record<string, string> = {
     POST /v1/payments/{id}/checkout; PUT /v1/autopay/collections/{id}/approval; PUT /v1/autopay/collections/{id}/skip
     GET /v1/connections/{id}; POST /v1/connections/{id}/orders
     PUT /v1/connections/{id}/block; DELETE /v1/connections/{id}/block
+    POST /v1/connections/{id}/checks; POST /v1/connections/{id}/contract-requests
+    GET /v1/reports/{id}/visit; PUT /v1/reports/{id}/visit; DELETE /v1/reports/{id}/visit
     GET /v1/services/{id}; POST /v1/services/{id}/activation; POST /v1/services/{id}/deactivation
     PUT /v1/posts/{id}; DELETE /v1/posts/{id}; PUT /v1/discussions/{id}/solution; POST /v1/reports
     GET /v1/reports/{id}; PUT /v1/reports/{id}/rating; POST /v1/reports/{id}/messages; POST /v1/reports/{id}/read
@@ -94,7 +96,7 @@ const RULES: Record<string, string> = {
     POST /admin/v1/imports/{kind}; GET /admin/v1/records/{kind}; POST /admin/v1/records/{kind}
     GET /admin/v1/records/{kind}/{key}; PATCH /admin/v1/records/{kind}/{key}; DELETE /admin/v1/records/{kind}/{key}`,
   orders: `
-    GET /admin/v1/orders; GET /admin/v1/orders/{id}
+    GET /admin/v1/orders; GET /admin/v1/orders/{id}; PUT /admin/v1/visit-slots/{id}
     POST /admin/v1/orders/{id}/result; POST /admin/v1/orders/{id}/reminder`,
   network: 'POST /admin/v1/mobile-sessions; POST /admin/v1/mobile-sessions/batch',
   'network support': `
@@ -131,9 +133,9 @@ export const ROLE_RULES = {
 // In the owner's account, a manager gets into every `customer` and `owner` route, and a member whose line
 // is another into every `customer` route, except for those that these match.
 export const KEPT_FROM_MANAGERS =
-  /\/v1\/(household|details\/address|(sessions|notifications|posts|discussions)\/\{id\}(\/removal|\/solution)?$)/;
+  /\/v1\/(household|details\/address|connections\/\{id\}\/contract-requests|(sessions|notifications|posts|discussions)\/\{id\}(\/removal|\/solution)?$)/;
 export const KEPT_FROM_MEMBERS =
-  /\/v1\/(household|details\/address|bills|payments|balance|statement|autopay|more-time)/;
+  /\/v1\/(household|details\/address|contract-requests|bills|payments|balance|statement|autopay|more-time)/;
 
 /** The scope that each import kind needs. */
 export const KIND_SCOPES = {

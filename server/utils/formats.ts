@@ -14,6 +14,8 @@ export interface Formats {
   month(month: string): string;
   /** "Fri 20 Nov, 09:30", in the operator's time zone. */
   instant(instant: string): string;
+  /** "20 November 2026 at 09:30 CET", for what is kept as proof. */
+  timestamp(instant: string): string;
 }
 
 export function formatsFor(language: Language, { country, timeZone }: Operator): Formats {
@@ -24,5 +26,6 @@ export function formatsFor(language: Language, { country, timeZone }: Operator):
     day: (day) => formatDay(day, locale),
     month: (month) => formatDay(month, locale, 'month'),
     instant: (instant) => formatInstant(instant, locale, 'weekdayTime', timeZone),
+    timestamp: (instant) => formatInstant(instant, locale, 'timestamp', timeZone),
   };
 }

@@ -25,6 +25,7 @@ function brandOf(operator: Operator, { apiUrl, native }: Target): Brand {
   return {
     ...{ name, tagline, currency, timeZone, country, languages, contacts, links, map, features },
     search: operator.search,
+    repairSteps: operator.repairSteps,
     version: VERSION,
     apiUrl,
     urlScheme: app.urlScheme,

@@ -1,5 +1,5 @@
 import type { ConnectionDetail, NewChange } from '../../../src/shared/contract/connections';
-import type { ChangeAction, ChangeTopic } from '../../../src/shared/contract/orders';
+import type { ChangeAction, ChangeTopic, CheckAction } from '../../../src/shared/contract/orders';
 import type { Feature } from '../../../src/shared/contract/operator';
 import { parseMinor, toDecimal, toMinor } from '../../../src/utils/money';
 import { lockConnection, type ConnectionRow } from '../../storage/connections/connections.queries';
@@ -8,21 +8,24 @@ import { hasOrderFromWrite, selectLatestChanges } from '../../storage/orders/ord
 import { found, notFound, Refusal } from '../../utils/refusal';
 import { ORDER_TEXTS } from '../../utils/texts/order.texts';
 import { seesConnection, type Caller } from '../accounts/caller';
-import { conflict, recordOrder, type NewOrder } from '../orders/ordering';
+import { conflict, FREE, recordOrder, type NewOrder } from '../orders/ordering';
 import { confirmPassword } from '../people/people';
 import type { Context } from '../plumbing/context';
 import { readConnection } from './connection-detail';
 import { offersFor } from './offers';
+import { checksFor } from '../../../src/utils/repair';
 
-export type Change = NewChange | { action: 'block' } | { action: 'unblock'; password: string };
+export type Change =
+  NewChange | { action: CheckAction } | { action: 'block' } | { action: 'unblock'; password: string };
 type Terms = Pick<NewOrder, 'serviceId' | 'code' | 'name' | 'monthlyPrice' | 'partMonth' | 'amount'>;
 
 const MAX_CAP = '10000';
-const FREE: Terms = { serviceId: null, code: '', name: '', monthlyPrice: 0, partMonth: 0, amount: null };
 
 const RULES: Record<ChangeAction, { topic: ChangeTopic; feature: Feature; mobileOnly?: true }> = {
   block: { topic: 'sim', feature: 'simBlock', mobileOnly: true },
   unblock: { topic: 'sim', feature: 'simBlock', mobileOnly: true },
+  'line-test': { topic: 'line-test', feature: 'lineTest' },
+  'restart-router': { topic: 'restart-router', feature: 'routerRestart' },
   'buy-pack': { topic: 'pack', feature: 'dataPacks' },
   'change-plan': { topic: 'plan', feature: 'planChange' },
   'set-cap': { topic: 'cap', feature: 'spendingCap', mobileOnly: true },
@@ -93,6 +96,11 @@ export async function orderChange(
   await context.db.transaction().execute(async (trx) => {
     const connection = found(await lockConnection(trx, accountId, id));
     if (mobileOnly && connection.kind !== 'mobile') throw conflict('not-on-sale');
+    if (
+      (action === 'line-test' || action === 'restart-router') &&
+      !checksFor(connection.kind).includes(action)
+    )
+      throw conflict('not-on-sale');
     if (await hasOrderFromWrite(trx, writeId)) return;
     const terms = await termsOf(context, trx, connection, change);
     const pending = (await selectLatestChanges(trx, accountId, id)).find(

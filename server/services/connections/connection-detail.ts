@@ -14,6 +14,7 @@ import { seesConnection, type Caller } from '../accounts/caller';
 import type { Context } from '../plumbing/context';
 import { nextBillEstimator, operatorDay } from '../services/quote';
 import { offersFor, type Offers } from './offers';
+import { ChangeTopic } from '../../../src/shared/contract/orders';
 
 const PERIODS_SHOWN = 12;
 const PERIODS_ADVISED_ON = 6;
@@ -55,6 +56,7 @@ async function ordersOn(
   const latest = await selectLatestChanges(context.db, accountId, id);
   return Object.fromEntries(
     latest
+      .filter(({ topic }) => ChangeTopic.safeParse(topic).success)
       .filter(({ settledAt }) => settledAt === null || settledAt > since)
       .map(({ topic, id: orderId, action, state, name, placedAt, reason }) => [
         String(topic),

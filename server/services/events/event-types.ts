@@ -6,6 +6,7 @@ import type { ImportsEvents } from '../imports/imports.events';
 import type { OrdersEvents } from '../orders/orders.events';
 import type { PaymentsEvents } from '../payments/payments.events';
 import type { ReportsEvents } from '../reports/reports.events';
+import type { VisitsEvents } from '../visits/visits.events';
 
 /** The `data` of each type of event that the operator's systems hear of. */
 export type EventData = ContestsEvents &
@@ -15,4 +16,5 @@ export type EventData = ContestsEvents &
   ImportsEvents &
   OrdersEvents &
   PaymentsEvents &
+  VisitsEvents &
   ReportsEvents;

@@ -12,6 +12,8 @@ import { ordersNotifications } from '../orders/orders.notifications';
 import { usageNotifications } from '../usage/usage.notifications';
 import { statusNotifications } from '../status/status.notifications';
 import type { NotificationKind } from './kind';
+import { contractRequestConfirmed } from '../orders/contract-requests.notifications';
+import { visitChanged } from '../visits/visits.notifications';
 
 /** Every kind, from the `x.notifications.ts` of its feature. A kind's name and data are stored, so they stay. */
 export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
@@ -29,6 +31,8 @@ export const NOTIFICATION_KINDS: readonly NotificationKind[] = [
   ...forumNotifications,
   ...contestsNotifications,
   callerCheck,
+  contractRequestConfirmed,
+  visitChanged,
 ];
 
 export function kindNamed(name: string): NotificationKind {

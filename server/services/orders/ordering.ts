@@ -3,7 +3,13 @@ import type { Service } from '../../../src/shared/contract/services';
 import { parseMinor, toDecimal } from '../../../src/utils/money';
 import { lockConnection } from '../../storage/connections/connections.queries';
 import type { Db } from '../../storage/database';
-import { countOrders, findOrder, hasOrderFromWrite, insertOrder } from '../../storage/orders/orders.queries';
+import {
+  countOrders,
+  findOrder,
+  hasOrderFromWrite,
+  insertOrder,
+  type OrderRow,
+} from '../../storage/orders/orders.queries';
 import type { ServiceRow } from '../../storage/services/services.queries';
 import { after, DAY } from '../../utils/durations';
 import { found, Refusal } from '../../utils/refusal';
@@ -52,13 +58,16 @@ function needsOrder({ operator: { currency } }: Context, row: ServiceRow, reques
 
 export type NewOrder = Omit<Parameters<typeof insertOrder>[1], 'currency' | 'placedAt' | 'remindAt'>;
 
+/** The terms of an order that names nothing from the catalogue. */
+export const FREE = { serviceId: null, code: '', name: '', monthlyPrice: 0, partMonth: 0, amount: null };
+
 /** Stores an order with the event that tells the operator's systems. Its connection must be locked. */
 export async function recordOrder(
   context: Context,
   trx: Db,
   order: NewOrder,
   like?: Parameters<typeof countOrders>[1],
-): Promise<void> {
+): Promise<OrderRow> {
   const now = context.now();
   if (like && (await countOrders(trx, like, after(now, -DAY))) >= MAX_DAILY_ORDERS_OF_A_SERVICE)
     throw new Refusal('too-many', 'too-many-orders', SERVICE_TEXTS.tooManyOrders);
@@ -69,7 +78,9 @@ export async function recordOrder(
     remindAt: nextReminder(now, 0),
   });
   if (id === undefined) throw conflict('order-in-progress');
-  await emitEvent(context, trx, 'order.placed', toOrder(found(await findOrder(trx, id))));
+  const placed = found(await findOrder(trx, id));
+  await emitEvent(context, trx, 'order.placed', toOrder(placed));
+  return placed;
 }
 
 async function record(context: Context, trx: Db, row: ServiceRow, request: OrderRequest): Promise<void> {

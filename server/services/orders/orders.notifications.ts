@@ -15,6 +15,8 @@ interface SettledOrder {
 function path({ action, connectionId, serviceId }: SettledOrder): string {
   if (action === 'activate' || action === 'deactivate')
     return `/account/services/${connectionId}-${String(serviceId)}`;
+  if (action === 'line-test' || action === 'restart-router')
+    return `/account/connections/${connectionId}/fix`;
   return `/account/connections/${connectionId}${action === 'change-plan' ? '/plan' : ''}`;
 }
 

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import type { List } from '../../../src/shared/contract/common';
-import type { Order, OrderQuery, OrderResult } from '../../../src/shared/contract/orders';
+import {
+  ContractAction,
+  type Order,
+  type OrderQuery,
+  type OrderResult,
+} from '../../../src/shared/contract/orders';
 import { toDecimal } from '../../../src/utils/money';
 import {
   changeConnection,
@@ -25,6 +30,7 @@ import type { Context } from '../plumbing/context';
 import { emitEvent } from '../events/events';
 import { notify } from '../notifications/notify';
 import { orderFailed, orderFinished } from './orders.notifications';
+import { tellOfRequest } from './contract-confirmations';
 
 const FIRST_REMINDER_MS = 2 * MINUTE;
 const REMINDER_BATCH = 100;
@@ -40,6 +46,9 @@ export function toOrder(row: OrderRow): Order {
     placedAt: row.placedAt.toISOString(),
     settledAt: row.settledAt?.toISOString(),
     reason: row.reason ?? undefined,
+    wantedOn: row.wantedOn ?? undefined,
+    effectiveOn: row.effectiveOn ?? undefined,
+    newAddress: row.newAddress ?? undefined,
   };
 }
 
@@ -89,7 +98,11 @@ async function carryOut(trx: Db, order: OrderRow, connectionId: number): Promise
 }
 
 /** An order is settled once. The same result again changes nothing, even after later orders. */
-export function settleOrder(context: Context, id: number, { state, reason }: OrderResult): Promise<Order> {
+export function settleOrder(
+  context: Context,
+  id: number,
+  { state, reason, effectiveOn }: OrderResult,
+): Promise<Order> {
   return context.db.transaction().execute(async (trx) => {
     const { accountId, connectionId } = found(await findOrder(trx, id));
     // The connection before the order, as in placing one. It may have gone to another customer since.
@@ -102,9 +115,23 @@ export function settleOrder(context: Context, id: number, { state, reason }: Ord
       const text = `Order ${id} is to ${order.action}${order.topic ? '' : ' a service'}, so its result is ${confirmed} or failed.`;
       throw new Refusal('invalid', 'wrong-result', text, { field: 'state' });
     }
-    const outcome = { state, reason: (state === 'failed' && reason) || null, settledAt: context.now() };
+    const isAboutContract = ContractAction.safeParse(order.action).success;
+    const needsDay = isAboutContract && state === 'done';
+    if (needsDay && !effectiveOn)
+      throw new Refusal('invalid', 'day-needed', `Say on which day order ${id} takes effect.`, {
+        field: 'effectiveOn',
+      });
+    const showsReason = state === 'failed' || isAboutContract || order.action === 'line-test';
+    const outcome = {
+      state,
+      reason: (showsReason && reason) || null,
+      effectiveOn: (needsDay && effectiveOn) || null,
+      settledAt: context.now(),
+    };
     await updateOrder(trx, id, outcome);
-    if (connection) {
+    // Also when the connection has gone, as a cancelled one may have.
+    if (isAboutContract) await tellOfRequest(context, trx, { ...order, ...outcome });
+    else if (connection) {
       if (state !== 'failed') await carryOut(trx, order, connection.id);
       const { action, name, number, serviceId } = order;
       await notify(context, trx, state === 'failed' ? orderFailed : orderFinished, {

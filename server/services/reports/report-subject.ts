@@ -43,7 +43,13 @@ export async function subjectOf(
   const connection = found((await selectLocatedConnections(context.db, caller.accountId, id))[0]);
   const area = report.area || undefined;
   return {
-    subject: { kind: 'fault', number: connection.number, connectionKind: connection.kind, area },
+    subject: {
+      kind: 'fault',
+      number: connection.number,
+      connectionKind: connection.kind,
+      area,
+      tried: report.tried,
+    },
     site: siteOf(connection, area),
   };
 }

@@ -43,7 +43,7 @@ const REPORTING: Throttle = { name: 'report', limit: 60, windowMs: HOUR };
 const WRITING: Throttle = { name: 'report-message', limit: 120, windowMs: HOUR };
 const ATTACHING: Throttle = { name: 'report-files', limit: 20, windowMs: DAY };
 
-const readerOf = ({ accountId, personId, role }: Caller): Reader => ({
+export const readerOf = ({ accountId, personId, role }: Caller): Reader => ({
   accountId,
   personId,
   isMember: role === 'member',

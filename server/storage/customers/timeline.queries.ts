@@ -37,7 +37,8 @@ export async function selectTimeline(
         where n.person_id in ${household} and not n.held and coalesce(n.account_id, p.own_account_id) = ${accountId}
       union all select 'payment', id, created_at, status, null, null, null, amount, currency, null, null, null
         from payments where ${own} and status in ('open', 'failed', 'canceled', 'expired')
-      union all select 'order', id, placed_at, action, name, concat_ws(' · ', number, reason), null, null, null, null, null, null
+      union all select 'order', id, placed_at, action, name, concat_ws(' · ', number, coalesce(effective_on, wanted_on),
+          new_address->>'address', new_address->>'postcode', new_address->>'city', reason), null, null, null, null, null, null
         from orders where ${own}
       union all select 'conversation', -r.id, r.created_at, 'customer', null, left(r.description, ${EXCERPT}), p.name,
           null, null, r.id, null, null

@@ -25,6 +25,7 @@ import staff from './024-staff';
 import autopay from './025-autopay';
 import households from './026-households';
 import lines from './027-lines';
+import repairs from './028-repairs';
 import overview from './029-overview';
 
 /** Applied in order, each once. A released migration is never edited: add another. */
@@ -56,5 +57,6 @@ export const MIGRATIONS: Record<string, string> = {
   '025-autopay': autopay,
   '026-households': households,
   '027-lines': lines,
+  '028-repairs': repairs,
   '029-overview': overview,
 };

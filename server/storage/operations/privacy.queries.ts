@@ -62,6 +62,7 @@ export function personalRows(id: number): Record<string, RawBuilder<unknown>> {
     reports: sql`${own} or ${held}`,
     report_messages: sql`${own} or ${inOwnReport}`,
     report_notes: inOwnReport,
+    visits: inOwnReport,
     report_reads: own,
     attachments: inOwnReport,
     notice_followers: own,
@@ -133,6 +134,7 @@ export async function erasePersonalData(
     .set({ lastDigits: null, expiresOn: null })
     .where('accountId', '=', id)
     .execute();
+  await trx.updateTable('orders').set({ newAddress: null }).where('accountId', '=', id).execute();
   const blank = { email: null, language: null, address: null, postcode: null, city: null, exported: null };
   await trx
     .updateTable('accounts')

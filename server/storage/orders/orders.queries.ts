@@ -1,5 +1,5 @@
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
-import type { ChangeTopic, OrderState } from '../../../src/shared/contract/orders';
+import type { ChangeTopic, ContractAction, OrderState } from '../../../src/shared/contract/orders';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
 import type { ServiceKey } from '../services/services.queries';
@@ -40,7 +40,9 @@ export async function hasOrderFromWrite(db: Db, writeId: string): Promise<boolea
 
 export async function countOrders(
   db: Db,
-  of: { connectionId: number; serviceId: number } | { connectionId: number; topic: ChangeTopic },
+  of:
+    | { connectionId: number; serviceId: number }
+    | { connectionId: number; topic: ChangeTopic | ContractAction },
   since: Date,
 ): Promise<number> {
   const { count } = await db
@@ -82,6 +84,21 @@ export function selectLatestChanges(
     .orderBy('topic')
     .orderBy('id', 'desc')
     .execute();
+}
+
+export function selectContractOrders(
+  db: Db,
+  accountId: number,
+  actions: readonly ContractAction[],
+  beforeId: number | undefined,
+  limit: number,
+): Promise<OrderRow[]> {
+  const query = orders(db)
+    .where('accountId', '=', accountId)
+    .where('action', 'in', actions)
+    .orderBy('orders.id', 'desc')
+    .limit(limit);
+  return (beforeId === undefined ? query : query.where('orders.id', '<', beforeId)).execute();
 }
 
 export async function updateOrder(db: Db, id: number, change: Updateable<Schema['orders']>): Promise<void> {

@@ -20,6 +20,22 @@ export const ORDER_TEXTS = {
 } satisfies Catalogue;
 
 export const ORDER_DONE_TEXTS: Record<OrderAction, Wording> = {
+  'line-test': (_, number) => ({
+    en: `The test of ${number} has a result.`,
+    de: `Der Test von ${number} hat ein Ergebnis.`,
+  }),
+  'restart-router': (_, number) => ({
+    en: `The router of ${number} has been restarted.`,
+    de: `Der Router von ${number} wurde neu gestartet.`,
+  }),
+  move: (_, number) => ({
+    en: `The move of ${number} is confirmed.`,
+    de: `Der Umzug von ${number} ist bestätigt.`,
+  }),
+  cancel: (_, number) => ({
+    en: `The cancellation of ${number} is confirmed.`,
+    de: `Die Kündigung von ${number} ist bestätigt.`,
+  }),
   activate: (name, number) => ({
     en: `${name} is now active on ${number}.`,
     de: `${name} ist jetzt für ${number} aktiv.`,
@@ -59,6 +75,22 @@ export const ORDER_DONE_TEXTS: Record<OrderAction, Wording> = {
 };
 
 export const ORDER_FAILED_TEXTS: Record<OrderAction, Wording> = {
+  'line-test': (_, number) => ({
+    en: `We could not test ${number}.`,
+    de: `Wir konnten ${number} nicht prüfen.`,
+  }),
+  'restart-router': (_, number) => ({
+    en: `We could not restart the router of ${number}.`,
+    de: `Wir konnten den Router von ${number} nicht neu starten.`,
+  }),
+  move: (_, number) => ({
+    en: `We could not arrange the move of ${number}.`,
+    de: `Wir konnten den Umzug von ${number} nicht einrichten.`,
+  }),
+  cancel: (_, number) => ({
+    en: `We could not carry out the cancellation of ${number}. Please contact us.`,
+    de: `Wir konnten die Kündigung von ${number} nicht ausführen. Bitte kontaktieren Sie uns.`,
+  }),
   activate: (name, number) => ({
     en: `We could not switch on ${name} for ${number}, and charge nothing for it.`,
     de: `Wir konnten ${name} für ${number} nicht aktivieren und berechnen dafür nichts.`,

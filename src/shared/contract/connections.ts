@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Currency, Day, Decimal, Id, Instant } from './common';
-import { ChangeAction, ChangeTopic } from './orders';
+import { ChangeAction, ChangeTopic, CheckAction } from './orders';
 
 const Offer = z.object({
   serviceId: Id,
@@ -68,5 +68,7 @@ export const NewChange = z.discriminatedUnion('action', [
   z.object({ action: z.literal(['roaming-on', 'roaming-off']) }),
 ]);
 export type NewChange = z.infer<typeof NewChange>;
+
+export const NewCheck = z.object({ action: CheckAction });
 
 export const Unblocking = z.object({ password: z.string().max(1024) });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_INSTALMENTS, MAX_MORE_DAYS } from '../limits';
-import { Decimal, Language, WebUrl } from './common';
+import { ConnectionKind, Decimal, Language, WebUrl } from './common';
 
 const Name = z.string().trim().min(1).max(80);
 const Colour = z.string().regex(/^#[0-9a-f]{6}$/i, 'Expected a colour such as #0055aa');
@@ -8,6 +8,11 @@ const Version = z.string().regex(/^\d+\.\d+\.\d+$/, 'Expected a version such as 
 const TimeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected a time such as 08:00');
 const NamedLink = z.strictObject({ name: Name, url: WebUrl });
 const Translated = z.partialRecord(Language, z.string().trim().min(1).max(10_000));
+
+const inLanguages = (max: number): z.ZodType<Partial<Record<Language, string>>> =>
+  z
+    .partialRecord(Language, z.string().trim().min(1).max(max))
+    .refine((texts) => Object.keys(texts).length > 0, 'Expected a text');
 
 const SPORT_WORDS = (
   'sport motorsport wintersport radsport deporte esporte football soccer fußball futbol tennis basketball ' +
@@ -47,6 +52,12 @@ const Features = z.strictObject({
   roamingSwitch: offByDefault,
   planChange: offByDefault,
   usageHistory: offByDefault,
+  guidedCheck: offByDefault,
+  lineTest: offByDefault,
+  routerRestart: offByDefault,
+  engineerVisits: offByDefault,
+  moving: offByDefault,
+  cancelling: offByDefault,
   /** Needs recurring payments on the Mollie profile. */
   autopay: offByDefault,
   /** Also off without `moreTime`. */
@@ -150,6 +161,17 @@ export const Operator = z
           .prefault({}),
       })
       .prefault({}),
+    /** What the guided check asks a customer to try, on these kinds of connection. They ship with the app. */
+    repairSteps: z
+      .array(
+        z.strictObject({
+          kinds: z.array(ConnectionKind).min(1),
+          title: inLanguages(80),
+          text: inLanguages(400),
+        }),
+      )
+      .max(12)
+      .default([]),
     tv: z
       .strictObject({
         /** Which of a programme's titles to take. Defaults to `languages`. */
@@ -212,6 +234,7 @@ export type Brand = Pick<
   | 'map'
   | 'features'
   | 'search'
+  | 'repairSteps'
 > & {
   version: string;
   /** Empty in the browser build, which talks to the server that sent it. */

@@ -1,8 +1,15 @@
 import { z } from 'zod';
-import { Currency, Decimal, Id, Instant, PageQuery, text } from './common';
+import { Currency, Day, Decimal, Id, Instant, PageQuery, text } from './common';
+import { PostalAddress } from './details';
 
 export const ServiceAction = z.enum(['activate', 'deactivate']);
 export type ServiceAction = z.infer<typeof ServiceAction>;
+
+export const CheckAction = z.enum(['line-test', 'restart-router']);
+export type CheckAction = z.infer<typeof CheckAction>;
+
+export const ContractAction = z.enum(['move', 'cancel']);
+export type ContractAction = z.infer<typeof ContractAction>;
 
 export const ChangeAction = z.enum([
   'block',
@@ -12,13 +19,18 @@ export const ChangeAction = z.enum([
   'set-cap',
   'roaming-on',
   'roaming-off',
+  ...CheckAction.options,
 ]);
 export type ChangeAction = z.infer<typeof ChangeAction>;
 
-export const ChangeTopic = z.enum(['sim', 'pack', 'plan', 'cap', 'roaming']);
+export const ChangeTopic = z.enum(['sim', 'pack', 'plan', 'cap', 'roaming', ...CheckAction.options]);
 export type ChangeTopic = z.infer<typeof ChangeTopic>;
 
-export const OrderAction = z.enum([...ServiceAction.options, ...ChangeAction.options]);
+export const OrderAction = z.enum([
+  ...ServiceAction.options,
+  ...ChangeAction.options,
+  ...ContractAction.options,
+]);
 export type OrderAction = z.infer<typeof OrderAction>;
 
 export const OrderState = z.enum(['pending', 'active', 'ended', 'done', 'failed']);
@@ -38,6 +50,9 @@ export const Order = z.object({
     "A pack's price, the new spending cap, or the price of the plan that is replaced",
   ),
   currency: Currency,
+  wantedOn: Day.optional().describe('Of a move or cancellation. Without it, as early as possible'),
+  newAddress: PostalAddress.optional(),
+  effectiveOn: Day.optional(),
   placedAt: Instant,
   reminders: z.int(),
   settledAt: Instant.optional(),
@@ -55,6 +70,9 @@ export const OrderResult = z.object({
   state: OrderState.exclude(['pending']).describe(
     '`active` confirms an activation, `ended` a deactivation, and `done` any other order',
   ),
-  reason: text({ min: 0, max: 500 }).nullish().describe('Shown to the customer when the order failed'),
+  effectiveOn: Day.optional().describe('The day of a move or cancellation, which confirming one needs'),
+  reason: text({ min: 0, max: 500 })
+    .nullish()
+    .describe('Shown to the customer when the order failed, and as the finding of a line test'),
 });
 export type OrderResult = z.infer<typeof OrderResult>;

@@ -22,6 +22,11 @@ export const NewReport = z.discriminatedUnion('kind', [
     kind: z.literal('fault'),
     connectionId: Id,
     area: text({ ...LIMITS.area, min: 0 }).optional(),
+    tried: z
+      .array(text({ min: 1, max: 700 }))
+      .max(20)
+      .optional()
+      .describe('What the guided check found and tried'),
   }),
   ReportBasics.extend({
     kind: z.literal('bill'),
@@ -43,6 +48,7 @@ export const ReportSubject = z.discriminatedUnion('kind', [
     number: z.string(),
     connectionKind: ConnectionKind,
     area: z.string().optional(),
+    tried: z.array(z.string()).optional(),
   }),
   z.object({
     kind: z.literal('bill'),

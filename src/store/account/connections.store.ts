@@ -5,6 +5,7 @@ import { CONNECTION } from '../../storage/keys/connections.keys';
 import { Cache } from '../cache/cache';
 import { Poller } from '../cache/poller';
 import { ServicesStore } from './services.store';
+import type { CheckAction } from '../../shared/contract/orders';
 
 function isPending({ orders }: ConnectionDetail): boolean {
   return Object.values(orders).some(({ state }) => state === 'pending');
@@ -21,6 +22,10 @@ export class ConnectionsStore {
 
   order(id: string, change: NewChange): Promise<void> {
     return this.place(id, this.api.order(id, change));
+  }
+
+  check(id: string, action: CheckAction): Promise<void> {
+    return this.place(id, this.api.check(id, action));
   }
 
   block(id: string): Promise<void> {

@@ -44,6 +44,11 @@ const STATES: ReportState[] = ['received', 'in-progress', 'resolved', 'closed'];
                 }}</span>
               }
             </p>
+            @if (it.subject.kind === 'fault' && it.subject.tried) {
+              <p class="small">
+                <strong>{{ t.tried }}</strong> {{ it.subject.tried.join(' · ') }}
+              </p>
+            }
             @if (it.answerExpectedBy) {
               <p class="quiet small">{{ t.promised(it.answerExpectedBy | when: 'dayTime') }}</p>
             }

@@ -15,6 +15,7 @@ import { Loaded } from '../../shared/ui/loaded';
 import { WhenPipe } from '../../shared/ui/pipes';
 import { Column, Table } from '../../shared/ui/table';
 import { MoneyStore } from '../../store/money.store';
+import { ConfirmDayDialog } from './confirm-day-dialog';
 import { FailOrderDialog } from './fail-order-dialog';
 
 const WAITS_IN_MINUTES = [0, 15, 120, 24 * 60];
@@ -75,6 +76,10 @@ export class StuckOrders {
 
   protected async confirm(order: Order): Promise<void> {
     const { id, action, number } = order;
+    if (action === 'move' || action === 'cancel') {
+      await this.dialogs.open(ConfirmDayDialog, { order, store: this.store }, { label: MONEY.confirm });
+      return;
+    }
     await this.dialogs.confirm({
       heading: orderLabel(order),
       effects: [MONEY.confirmEffect(number), MONEY.networkUnchanged],

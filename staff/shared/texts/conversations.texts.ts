@@ -3,6 +3,7 @@ import { texts, type Text } from '../language';
 
 export const CONVERSATIONS = texts({
   conversations: { en: 'Conversations', de: 'Anfragen' },
+  tried: { en: 'Already tried:', de: 'Schon versucht:' },
   queues: { en: 'Queues', de: 'Warteschlangen' },
   mine: { en: 'Mine', de: 'Meine' },
   unassigned: { en: 'Unassigned', de: 'Frei' },

@@ -60,6 +60,11 @@ export const MONEY = texts({
   resend: { en: 'Send again', de: 'Erneut senden' },
   resent: { en: 'It is on its way again.', de: 'Es ist erneut unterwegs.' },
   confirm: { en: 'Mark done', de: 'Als erledigt melden' },
+  effectiveOn: { en: 'Takes effect on', de: 'Wirksam zum' },
+  wantedOn: (day?: string): Text => ({
+    en: `Asked for: ${day ?? 'the earliest day'}`,
+    de: `Gewünscht: ${day ?? 'nächstmöglicher Termin'}`,
+  }),
   confirmEffect: (number: string): Text => ({
     en: `The customer is told that it is done on ${number}.`,
     de: `Der Kunde erfährt, dass es auf ${number} erledigt ist.`,
@@ -122,6 +127,10 @@ const ORDERS = texts({
   'buy-pack': (pack: string): Text => ({ en: `Add the pack ${pack}`, de: `Paket ${pack} buchen` }),
   'change-plan': (plan: string): Text => ({ en: `Change to ${plan}`, de: `Zu ${plan} wechseln` }),
   'set-cap': (): Text => ({ en: 'Change the spending cap', de: 'Kostenlimit ändern' }),
+  'line-test': (): Text => ({ en: 'Test the line', de: 'Leitung prüfen' }),
+  'restart-router': (): Text => ({ en: 'Restart the router', de: 'Router neu starten' }),
+  move: (): Text => ({ en: 'Move to a new address', de: 'Umzug' }),
+  cancel: (): Text => ({ en: 'Cancel the contract', de: 'Vertrag kündigen' }),
   'roaming-on': (): Text => ({ en: 'Turn roaming on', de: 'Roaming einschalten' }),
   'roaming-off': (): Text => ({ en: 'Turn roaming off', de: 'Roaming ausschalten' }),
 });

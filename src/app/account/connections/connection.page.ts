@@ -4,6 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import chartColumn from 'lucide-static/icons/chart-no-axes-column.svg';
 import fileText from 'lucide-static/icons/file-text.svg';
+import stethoscope from 'lucide-static/icons/stethoscope.svg';
 import unplug from 'lucide-static/icons/unplug.svg';
 import wrench from 'lucide-static/icons/wrench.svg';
 import { BRAND } from '../../../shared/brand';
@@ -22,10 +23,12 @@ import { ServiceRow } from '../services/service-row';
 import { CostControls } from './cost-controls';
 import { DataPacks } from './data-packs';
 import { SimBlock } from './sim-block';
+import { ContractLink } from '../move-or-cancel/contract-link';
 
 @Component({
   selector: 'app-connection-page',
   imports: [
+    ContractLink,
     CostControls,
     DataPacks,
     SimBlock,
@@ -83,6 +86,7 @@ import { SimBlock } from './sim-block';
               </a>
             }
           </div>
+          <app-contract-link [connection]="line.id" />
           @if (detail().value(); as detail) {
             <app-data-packs [detail]="detail" [number]="line.displayNumber" />
             @if (isMobile && features.simBlock) {
@@ -101,6 +105,13 @@ import { SimBlock } from './sim-block';
           }
           <h2 class="section-label">{{ 'shell.tabs.help' | t }}</h2>
           <div class="rows">
+            @if (features.guidedCheck) {
+              <a class="row" routerLink="fix"
+                ><app-icon [svg]="icons.stethoscope" /><span class="row-main row-title">{{
+                  'services.fix' | t
+                }}</span></a
+              >
+            }
             <a class="row" routerLink="/help/status/report" [queryParams]="{ connection: line.id }">
               <app-icon [svg]="icons.wrench" />
               <span class="row-main row-title">{{ 'services.reportFault' | t }}</span>
@@ -119,7 +130,7 @@ export class ConnectionPage {
   private readonly connections = inject(ConnectionsStore);
 
   protected readonly store = inject(ServicesStore);
-  protected readonly icons = { chartColumn, fileText, unplug, wrench };
+  protected readonly icons = { chartColumn, fileText, stethoscope, unplug, wrench };
   protected readonly session = inject(SessionStore);
   protected readonly features = inject(BRAND).features;
   protected readonly detail = computed(() => this.connections.detail(this.id()));

@@ -6,6 +6,7 @@ import { ServicesStore } from '../../../store/account/services.store';
 import { ConnectionRow } from '../connections/connection-row';
 import { LostPhone } from '../connections/lost-phone';
 import { ServiceRow } from './service-row';
+import { ContractLink } from '../move-or-cancel/contract-link';
 
 const CONNECTIONS_SHOWN = 6;
 const SERVICES_SHOWN = 6;
@@ -13,7 +14,7 @@ const SERVICES_SHOWN = 6;
 /** The overview's connections and services. Longer lists have screens of their own. */
 @Component({
   selector: 'app-account-services',
-  imports: [ConnectionRow, LostPhone, ResourceView, RouterLink, ServiceRow, TextPipe],
+  imports: [ConnectionRow, ContractLink, LostPhone, ResourceView, RouterLink, ServiceRow, TextPipe],
   template: `
     @let lines = store.connections.value();
     <h2 class="section-label">{{ 'services.connections' | t }}</h2>
@@ -56,6 +57,7 @@ const SERVICES_SHOWN = 6;
         </div>
       }
     }
+    <app-contract-link />
   `,
   changeDetection: ChangeDetectionStrategy.OnPush,
 })

@@ -27,6 +27,16 @@ export const servicesRoutes: Routes = [
     loadComponent: async () => (await import('../connections/usage-history.page')).UsageHistoryPage,
   },
   {
+    path: 'connections/:id/fix',
+    canActivate: [...canActivate, withTexts('connection', 'repair', 'status')],
+    loadComponent: async () => (await import('../connections/fix.page')).FixPage,
+  },
+  {
+    path: 'contract',
+    canActivate: [permitted('read-bills'), ...canActivate, withTexts('contract')],
+    loadComponent: async () => (await import('../move-or-cancel/contract.page')).ContractPage,
+  },
+  {
     path: 'services',
     canActivate,
     loadComponent: async () => (await import('./services.page')).ServicesPage,

@@ -18,6 +18,15 @@
         <h2 class="console-title"><app-report-title [subject]="it.subject" /></h2>
         <span class="lamp" [attr.data-tone]="tones[it.state]">{{ 'status.state.' + it.state | t }}</span>
       </section>
+      @if (it.subject.kind === 'fault' && it.subject.tried) {
+        <h2 class="section-label">{{ 'status.tried' | t }}</h2>
+        <ul class="footnote">
+          @for (each of it.subject.tried; track $index) {
+            <li>{{ each }}</li>
+          }
+        </ul>
+      }
+      <app-visit-link class="pad" [report]="it" />
       <div class="pad thread" role="log" [attr.aria-label]="'status.thread.messages' | t">
         @for (message of it.messages; track message.id) {
           <app-thread-message

@@ -29,10 +29,12 @@ import { AttachmentView } from './attachment-view';
 import { MessageComposer } from './message-composer';
 import { ReportTitle } from './report-title';
 import { REPORT_TONES } from './report-tones';
+import { VisitLink } from './visit-link';
 
 @Component({
   selector: 'app-conversation-page',
   imports: [
+    VisitLink,
     AnswerTime,
     AttachmentView,
     DayPipe,

@@ -95,6 +95,8 @@ export class FaultForm {
   readonly connections = input.required<Connection[]>();
   /** The connection to start with. */
   readonly chosen = input<string>();
+  /** What the guided check found and tried. */
+  readonly tried = input<string[]>();
 
   private readonly status = inject(StatusStore);
   private readonly now = inject(Clock).now;
@@ -141,7 +143,7 @@ export class FaultForm {
     if (!line) return this.form.controls.connectionId.setValue('');
     const area = value.area.trim() || undefined;
     await this.submit(
-      { kind: 'fault', connectionId: line.id, area, description },
+      { kind: 'fault', connectionId: line.id, area, description, tried: this.tried() },
       { kind: 'fault', number: line.number, connectionKind: line.kind, area },
     );
   });

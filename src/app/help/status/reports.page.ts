@@ -14,6 +14,8 @@ import { ResourceView } from '../../../shared/ui/resource-view';
 import { Row, VirtualList } from '../../../shared/ui/virtual-list';
 import { ReportsStore } from '../../../store/help/reports.store';
 import { ReportView } from './report-view';
+import { VisitLink } from './visit-link';
+import { canBookVisit } from '../../../utils/repair';
 
 @Component({
   selector: 'app-reports-page',
@@ -31,6 +33,7 @@ import { ReportView } from './report-view';
     Row,
     TextPipe,
     VirtualList,
+    VisitLink,
   ],
   template: `
     <app-page back="/help" [heading]="'status.reports.title' | t" [sources]="[store.sent]">
@@ -98,6 +101,9 @@ import { ReportView } from './report-view';
                   <p class="prose excerpt" data-truncates>{{ reply.body }}</p>
                 </div>
               }
+              @if (canBookVisit(report)) {
+                <app-visit-link [report]="report" />
+              }
               @if (report.unread > 0) {
                 <span class="lamp" data-tone="accent">{{
                   'status.reports.answers' | t: { count: report.unread }
@@ -129,6 +135,7 @@ export class ReportsPage {
   private readonly confirm = inject(Confirm);
 
   protected readonly store = inject(ReportsStore);
+  protected readonly canBookVisit = canBookVisit;
   protected readonly icons = { clipboardList, squarePen };
 
   protected async discard(id: string): Promise<void> {

@@ -27,6 +27,11 @@ export const statusRoutes: Routes = [
     loadComponent: async () => (await import('./conversation.page')).ConversationPage,
   },
   {
+    path: 'reports/:id/visit',
+    canActivate: [signedIn, withTexts('repair')],
+    loadComponent: async () => (await import('./visit.page')).VisitPage,
+  },
+  {
     path: 'write',
     canActivate: [signedIn, texts],
     loadComponent: async () => (await import('./write.page')).WritePage,
