@@ -7,6 +7,7 @@ import { BalanceStore } from '../../store/account/balance.store';
 import { BillsStore } from '../../store/account/bills.store';
 import { ServicesStore } from '../../store/account/services.store';
 import { SessionStore } from '../../store/shell/session.store';
+import { ShellStore } from '../../store/shell/shell.store';
 import { MyOutages } from '../help/status/my-outages';
 import { AccountNote } from './account-note';
 import { AmountDueConsole } from './amount-due-console';
@@ -50,7 +51,7 @@ const MOST_SHOWN = 8;
                 </p>
               </section>
             }
-            @defer (when hasTexts()) {
+            @defer (when showsRest()) {
               <app-my-outages />
               <app-data-left />
             } @error {}
@@ -64,13 +65,13 @@ const MOST_SHOWN = 8;
             }
           </app-resource>
         } @else {
-          @defer (when hasTexts()) {
+          @defer (when showsRest()) {
             <app-my-outages />
             <app-data-left />
           } @error {}
         }
         <!-- What stands below the bills stays out of the first download. -->
-        @defer (when hasTexts(); prefetch on immediate) {
+        @defer (when showsRest(); prefetch when started()) {
           <app-overview-rest />
         } @error {
           <p class="footnote">{{ 'shell.noConnection' | t }}</p>
@@ -87,7 +88,10 @@ export class OverviewPage {
   protected readonly balance = inject(BalanceStore).balance;
   protected readonly bills = inject(BillsStore).list;
 
-  protected readonly hasTexts = signal(false);
+  protected readonly started = inject(ShellStore).started;
+  private readonly hasTexts = signal(false);
+  /** Waits for the first frame, so that its code does not compete with what that frame needs. */
+  protected readonly showsRest = computed(() => this.started() && this.hasTexts());
   private readonly services = inject(ServicesStore);
 
   protected readonly needsNote = computed(() =>
