@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, viewChild } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import calendarX from 'lucide-static/icons/calendar-x.svg';
 import { action } from '../../../shared/action';
@@ -68,6 +68,7 @@ import { formatInstant } from '../../../utils/dates';
 export class VisitPage {
   readonly id = input.required<string>();
 
+  private readonly page = viewChild.required(Page);
   private readonly store = inject(VisitsStore);
   private readonly confirm = inject(Confirm);
   private readonly translator = inject(Translator);
@@ -86,7 +87,10 @@ export class VisitPage {
           params: { time: `${this.day(slot)}, ${this.hours(slot)}` },
         }
       : { title: 'repair.visit.callOffQuestion', confirm: 'repair.visit.callOff', danger: true };
-    if (await this.confirm.ask(question)) await this.store.set(this.id(), slot?.id ?? null);
+    if (!(await this.confirm.ask(question))) return;
+    // The booking, or why it failed, shows above the list.
+    this.page().scrollToTop();
+    await this.store.set(this.id(), slot?.id ?? null);
   });
 
   protected day({ startsAt }: Slot): string {
