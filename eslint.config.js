@@ -12,6 +12,41 @@ const IONIC_WRAPPERS =
     ' ',
   );
 
+const INTERNALS = [
+  'Identifier[name=/^ɵ/]',
+  'MemberExpression[computed=false] > Identifier.property[name=/^_/]',
+  'CallExpression > MemberExpression.callee[property.name=/^ng(On|After|Do)/]',
+  // Leaflet publishes its ES module only under such a path.
+  ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^(?!leaflet)[^.].*\\b(dist|esm|fesm2022)\\b/]',
+].map((selector) => ({
+  selector,
+  message: "This is a framework's own business. Use its public API.",
+}));
+
+const MARKUP_FROM_STRINGS = {
+  selector:
+    'Identifier[name=/^(innerHTML|outerHTML|insertAdjacentHTML|createContextualFragment|DomSanitizer)$/], TemplateElement[value.raw=/innerHTML/]',
+  message: 'What customers wrote stays text: the staff app makes no markup from strings.',
+};
+
+const restrictedImports = (...patterns) => [
+  'error',
+  {
+    paths: [
+      { name: '@ionic/angular', message: 'Import per component: @ionic/angular/ion-content.' },
+      { name: 'zod', message: 'Schemas stay off the phone.' },
+    ],
+    patterns: [
+      {
+        group: ['**/contract/*'],
+        allowTypeImports: true,
+        message: 'Schemas stay off the phone: import type.',
+      },
+      ...patterns,
+    ],
+  },
+];
+
 export default defineConfig(
   globalIgnores(['dist', 'android', 'ios', '.angular', '.cache', 'test-results', 'playwright-report']),
   {
@@ -64,27 +99,18 @@ export default defineConfig(
       // Angular's EnvironmentInjector implements the abstract Injector without extending it.
       '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       '@angular-eslint/prefer-on-push-component-change-detection': 'error',
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        {
-          paths: [
-            { name: '@ionic/angular', message: 'Import per component: @ionic/angular/ion-content.' },
-            { name: 'zod', message: 'Schemas stay off the phone.' },
-          ],
-          patterns: [
-            {
-              group: ['**/contract/*'],
-              allowTypeImports: true,
-              message: 'Schemas stay off the phone: import type.',
-            },
-            {
-              regex: `^@ionic/angular/ion-(?!(${IONIC_WRAPPERS.join('|')})$)`,
-              message:
-                'Through <ion-tabs> this would join the first download. Use the plain element, as shared/ui/segmented.ts does.',
-            },
-          ],
-        },
-      ],
+      '@typescript-eslint/no-restricted-imports': restrictedImports({
+        regex: `^@ionic/angular/ion-(?!(${IONIC_WRAPPERS.join('|')})$)`,
+        message:
+          'Through <ion-tabs> this would join the first download. Use the plain element, as shared/ui/segmented.ts does.',
+      }),
+    },
+  },
+  {
+    // Frameworks are used through their public APIs.
+    files: ['{src,staff,e2e,bench}/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': ['error', ...INTERNALS],
     },
   },
   {
@@ -93,33 +119,8 @@ export default defineConfig(
     rules: {
       // Angular's Validators are static methods.
       '@typescript-eslint/unbound-method': ['error', { ignoreStatic: true }],
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector:
-            'Identifier[name=/^(innerHTML|outerHTML|insertAdjacentHTML|createContextualFragment|DomSanitizer)$/], TemplateElement[value.raw=/innerHTML/]',
-          message: 'What customers wrote stays text: the staff app makes no markup from strings.',
-        },
-      ],
-    },
-  },
-  {
-    // Frameworks are used through their public APIs.
-    files: ['{src,staff,e2e,bench}/**/*.ts'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          'Identifier[name=/^ɵ/]',
-          'MemberExpression[computed=false] > Identifier.property[name=/^_/]',
-          'CallExpression > MemberExpression.callee[property.name=/^ng(On|After|Do)/]',
-          // Leaflet publishes its ES module only under such a path.
-          ':matches(ImportDeclaration, ImportExpression) > Literal[value=/^(?!leaflet)[^.].*\\b(dist|esm|fesm2022)\\b/]',
-        ].map((selector) => ({
-          selector,
-          message: "This is a framework's own business. Use its public API.",
-        })),
-      ],
+      '@typescript-eslint/no-restricted-imports': restrictedImports(),
+      'no-restricted-syntax': ['error', ...INTERNALS, MARKUP_FROM_STRINGS],
     },
   },
   {

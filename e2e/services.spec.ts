@@ -142,7 +142,13 @@ test('offline, services can be read but not ordered', async ({ phone, page, demo
   await shot('service-offline');
 });
 
-test('a late order gives its date and a way to ask, and its result reaches the open screen', async ({ phone, page, demo, customer, shot }) => {
+test('a late order gives its date and a way to ask, and its result reaches the open screen', async ({
+  phone,
+  page,
+  demo,
+  customer,
+  shot,
+}) => {
   demo.sandbox.provisioning.decide = () => undefined;
   demo.clock.set('2026-11-01T10:00:00Z');
   await phone.launch('/account', { as: customer, now: new Date('2026-11-21T10:00:00Z') });

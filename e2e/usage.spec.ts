@@ -83,7 +83,13 @@ test('a signed-in customer sees their own line on Wi-Fi', async ({ phone, page, 
   await expectNothingCutOff(page);
 });
 
-test('a known line without figures is not told to turn off Wi-Fi', async ({ phone, page, demo, customer, network }) => {
+test('a known line without figures is not told to turn off Wi-Fi', async ({
+  phone,
+  page,
+  demo,
+  customer,
+  network,
+}) => {
   network.address = `127.5.1.${++lines}`;
   const session = { number: customer.connections[0].number, address: network.address };
   await demo.admin.post('/mobile-sessions', { ...session, expiresAt: '2099-01-01T00:00:00Z' });
@@ -93,9 +99,17 @@ test('a known line without figures is not told to turn off Wi-Fi', async ({ phon
   await expect(page.getByText(GUIDANCE)).toBeHidden();
 });
 
-test('the overview shows data above the bills, also when it is overrun', async ({ phone, page, demo, customer }) => {
+test('the overview shows data above the bills, also when it is overrun', async ({
+  phone,
+  page,
+  demo,
+  customer,
+}) => {
   await putOnNetwork(demo, customer, { usedMb: 650, allowanceMb: 500 });
   await phone.launch('/account', { as: customer, now: NOW });
-  await page.locator('app-data-left').getByRole('link', { name: /150 MB over your allowance.*until 1 Dec/ }).click();
+  await page
+    .locator('app-data-left')
+    .getByRole('link', { name: /150 MB over your allowance.*until 1 Dec/ })
+    .click();
   await expect(page.getByText('650 / 500 MB used')).toBeVisible();
 });

@@ -99,7 +99,8 @@ describe('sequences of exports and payments', () => {
 
   test("the payments import that lists a payment by Mollie's id, twice, adds none", async () => {
     const a = await paidBill();
-    for (const _ of [1, 2]) await a.importPayments([{ reference: a.id, amount: 50, bill: 'R-1' }]);
+    for (let time = 0; time < 2; time++)
+      await a.importPayments([{ reference: a.id, amount: 50, bill: 'R-1' }]);
     expect(await a.owes()).toEqual(SETTLED);
     expect((await a.get('/statement')).items.map(({ kind }) => kind)).toEqual(['payment', 'bill']);
   });
@@ -430,7 +431,7 @@ describe('notifications', () => {
     ];
     const [late, prompt] = [await openAccount(server), await withBills(...rows)];
     expect(await late.export(rows, { dryRun: true })).toMatchObject({ peopleToTell: 1 });
-    for (const _ of [1, 2]) await late.export(rows);
+    for (let time = 0; time < 2; time++) await late.export(rows);
     await after(16 * MINUTE);
     await prompt.pay();
     await after(2 * DAY);

@@ -12,11 +12,18 @@ test.each([
 });
 
 test('a language is read from its name or its tag', () => {
-  expect(['Deutsch', 'de_AT', 'EN-us', 'fr', 'denmark'].map(languageNamed)).toEqual(['de', 'de', 'en', null, null]);
+  expect(['Deutsch', 'de_AT', 'EN-us', 'fr', 'denmark'].map(languageNamed)).toEqual([
+    'de',
+    'de',
+    'en',
+    null,
+    null,
+  ]);
 });
 
 test("a postcode loses a spreadsheet's formatting, and nothing else", () => {
   expect(['10115.0', '10,115', '10.115', '１０１１５'].map(plainPostcode)).toEqual(Array(4).fill('10115'));
-  for (const postcode of ['01067', '111 22', 'SW1A 1AA', '00-950']) expect(plainPostcode(postcode)).toBe(postcode);
+  for (const postcode of ['01067', '111 22', 'SW1A 1AA', '00-950'])
+    expect(plainPostcode(postcode)).toBe(postcode);
   expect(plainPostcode('10.000')).toBe('10000');
 });

@@ -119,13 +119,11 @@ function fromCii(root: XmlNode): InvoiceTerms {
         amount: item.text('ActualAmount'),
         isCharge: isTrue(item.text('ChargeIndicator/Indicator')),
       })),
-      ...settlement
-        .all('SpecifiedLogisticsServiceCharge')
-        .map((item) => ({
-          description: item.text('Description'),
-          amount: item.text('AppliedAmount'),
-          isCharge: true,
-        })),
+      ...settlement.all('SpecifiedLogisticsServiceCharge').map((item) => ({
+        description: item.text('Description'),
+        amount: item.text('AppliedAmount'),
+        isCharge: true,
+      })),
     ],
     taxes: settlement
       .all('ApplicableTradeTax')
