@@ -7,12 +7,12 @@ import { useTestServer } from '../testing/test-server';
 import { DAY } from '../utils/durations';
 
 const server = useTestServer();
-const item = (code, type, monthlyPrice, allowanceMb?) => ({
+const item = (code, soldAs, monthlyPrice, allowanceMb?) => ({
   code,
   kind: 'mobile',
   name: `The ${code}`,
   description: 'Made up',
-  type,
+  soldAs,
   monthlyPrice,
   allowanceMb,
 });
@@ -182,4 +182,15 @@ test('a customer is warned once, a month before the contract or a discount ends'
     'discount-ending contract-ending',
     'discount-ending contract-ending',
   ]);
+});
+
+test("a catalogue in 1.0.0's columns is read as it was, and leaves plans and packs what they are", async () => {
+  const old = { name: 'The S', description: 'Made up', monthlyPrice: '9.00' };
+  await importRecords(server.admin, 'services', [{ ...old, code: 'S', Type: 'mobile' }]);
+  await importRecords(server.admin, 'services', [
+    { ...old, code: 'SPORT', kind: 'tv', Type: 'Pack', 'Service type': 'Sports', Allowance: '20 hours' },
+  ]);
+  const stored = (code) => server.admin.get(`/records/services/${code}`);
+  expect(await stored('S')).toMatchObject({ kind: 'mobile', soldAs: 'plan', allowanceMb: 5000 });
+  expect(await stored('SPORT')).toMatchObject({ kind: 'tv', soldAs: 'add-on', allowanceMb: null });
 });
