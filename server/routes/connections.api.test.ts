@@ -194,3 +194,22 @@ test("a catalogue in 1.0.0's columns is read as it was, and leaves plans and pac
   expect(await stored('S')).toMatchObject({ kind: 'mobile', soldAs: 'plan', allowanceMb: 5000 });
   expect(await stored('SPORT')).toMatchObject({ kind: 'tv', soldAs: 'add-on', allowanceMb: null });
 });
+
+test('a manager who is made a member no longer finds answers from the conversations that are closed to them', async () => {
+  const line = await holder();
+  const manager = await addToHousehold(server.context, line, 'manager');
+  const write = async (token, path, body) => (await server.call('POST', path, { token, body })).body;
+  const question = { kind: 'other', topic: 'other', description: 'A question that is made up' };
+  const owners = await write(line.token, '/v1/reports', question);
+  const own = await write(manager.token, '/v1/reports', question);
+  await write(manager.token, `/v1/reports/${owners.id}/messages`, { body: 'I would like to know too' });
+  await server.admin.post(`/reports/${owners.id}/updates`, { reply: 'For the owner' });
+  await server.admin.post(`/reports/${own.id}/updates`, { reply: 'For the asker' });
+  const answers = async () =>
+    (await server.inbox(manager)).filter(({ kind }) => kind === 'report-answered').map(({ body }) => body);
+  expect(await answers()).toHaveLength(2);
+
+  const body = { role: 'member', connectionId: String(line.connections[0]!.id), password: line.password };
+  await server.call('PUT', `/v1/household/people/${manager.id}`, { token: line.token, body });
+  expect(await answers()).toEqual([expect.stringContaining('For the asker')]);
+});

@@ -9,8 +9,14 @@ export function mayHear(audience: AccountAudience, alias: string): RawBuilder<bo
   return sql`(${hasRole} or ${isTheirLine})`;
 }
 
+/** A manager who is made a member keeps only their own conversations, and none about a bill. */
+const MAY_READ_REPORT = sql<boolean>`(m.role <> 'member' or not exists (
+  select from reports r where r.id = (n.data->>'reportId')::bigint
+    and (r.person_id is distinct from m.person_id or r.subject->>'kind' = 'bill')))`;
+
 const byAudience = (Object.keys(ROLES_TOLD) as AccountAudience[]).map(
-  (audience) => sql`when ${sql.lit(audience)} then ${mayHear(audience, 'n')}`,
+  (audience) =>
+    sql`when ${sql.lit(audience)} then ${audience === 'participant' ? MAY_READ_REPORT : mayHear(audience, 'n')}`,
 );
 
 /** Whether the notification `n` is still its person's business: they may have left the account, or lost a role. */
