@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 import { afterEach, describe, expect, test } from 'vitest';
+import { requireAccount } from '../services/accounts/corrections';
+import { collectDue } from '../services/autopay/collect';
+import { erasePersonalData, hasBusinessUnderWay } from '../storage/operations/privacy.queries';
 import { openPayer, pass } from '../testing/test-autopay';
 import { addToHousehold } from '../testing/test-customers';
+import { onPostgres } from '../testing/test-database';
 import { useTestServer } from '../testing/test-server';
 import { HOUR } from '../utils/durations';
 
@@ -24,6 +28,9 @@ const events = async (payer, type: string) =>
   (await server.admin.all('/events')).filter(
     (each) => each.type === type && each.data.username === payer.customer.username,
   );
+
+const close = (payer) =>
+  server.admin.send('PATCH', `/customers/${payer.customer.username}`, { state: 'closed' });
 
 afterEach(async () => {
   mollie().heal();
@@ -169,6 +176,7 @@ describe('collecting', () => {
     ['a later due date', (payer) => same(payer, { dueDate: payer.day(5) }), []],
     ['a lower limit', (payer) => payer.call('PUT', '/autopay', { limit: '40' }), []],
     ['skipping', skip, []],
+    ['a closed account', close, []],
     ['turning off', (payer) => payer.call('DELETE', '/autopay'), []],
   ])('heeds %s just before', async (_, act, debits) => {
     const payer = await withAutopay();
@@ -180,6 +188,25 @@ describe('collecting', () => {
     await pass(server, 0);
     expect(values(payer.debits())).toEqual(debits);
   });
+
+  // It needs two connections at once, and the embedded database has one.
+  if (onPostgres)
+    test('a debit waits for an erasure in progress, and is then not made', async () => {
+      const payer = await withAutopay();
+      const { db } = server.context;
+      const { id } = await requireAccount(server.context, payer.customer.username);
+      const waiting = sql`select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()`;
+      const { collecting } = await db.transaction().execute(async (trx) => {
+        expect(await hasBusinessUnderWay(trx, id)).toBe(false);
+        await erasePersonalData(trx, id, `erased-${id}`, server.clock.now());
+        server.clock.advance(20 * 24 * HOUR);
+        const collecting = collectDue(server.context);
+        await expect.poll(async () => (await waiting.execute(db)).rows, { timeout: 20_000 }).not.toEqual([]);
+        return { collecting };
+      });
+      await collecting;
+      expect(payer.debits()).toEqual([]);
+    });
 });
 
 describe('holding', () => {
@@ -288,8 +315,21 @@ describe('failing', () => {
     await mollie().setStatus(checkoutUrl.split('/').at(-1), 'paid');
     await payer.bill('50.00');
     await payer.call('DELETE', `/household/people/${id}`);
+    await pass(server, 0);
+    expect([(await payer.told('autopay-off')).length, (await payer.balance()).due]).toEqual([1, '50.00']);
     await pass(server, 20);
     expect([(await payer.autopay()).state, payer.debits()]).toEqual(['failed', []]);
+  });
+
+  test('a closed account loses its mandate, and can give no other', async () => {
+    const payer = await withAutopay();
+    await close(payer);
+    await pass(server, 0);
+    expect([(await payer.told('autopay-off')).length, (await payer.balance()).due]).toEqual([1, '50.00']);
+    expect((await payer.call('PUT', '/autopay', {})).body.code).toBe('account-closed');
+    await pass(server, 20);
+    expect(mollie().customers.mandate(payer.first.mandateId).status).toBe('revoked');
+    expect(payer.debits()).toEqual([]);
   });
 
   test('a debit that Mollie refuses is left to the customer', async () => {

@@ -9,7 +9,7 @@ import { MollieError } from '../payments/mollie';
 import { perServer, type Context, type Job } from '../plumbing/context';
 import { cardExpiring } from './autopay.notifications';
 import { collectDue } from './collect';
-import { followMandates } from './mandates';
+import { endUnbackedMandates, followMandates } from './mandates';
 import { planAll } from './planning';
 
 const CARD_WARNING_DAYS = 30;
@@ -20,6 +20,7 @@ const collectingOf = perServer(() => new Mutex());
 async function announceCollections(context: Context): Promise<void> {
   // Bills must not go on waiting for collections that an operator has switched off.
   if (!context.operator.features.autopay) return cancelWaitingCollections(context.db);
+  await endUnbackedMandates(context);
   await planAll(context);
 }
 

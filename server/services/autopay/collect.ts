@@ -4,7 +4,11 @@ import {
   selectAccountsToCollect,
   updateCollection,
 } from '../../storage/autopay/collections.queries';
-import { selectValidMandates, type ValidMandate } from '../../storage/autopay/mandates.queries';
+import {
+  lockAgainstErasure,
+  selectValidMandates,
+  type ValidMandate,
+} from '../../storage/autopay/mandates.queries';
 import { hasAnyMandate, hasStray, readScan, selectLostDebits } from '../../storage/autopay/strays.queries';
 import type { Db } from '../../storage/database';
 import { restateBillsOfPayment } from '../../storage/ledger/postings.queries';
@@ -34,6 +38,7 @@ const MOST_ERRORS = 20;
 
 /** Decides on the account's debits under its lock, and stores each attempt before Mollie hears of it. */
 async function claim(context: Context, trx: Db, { id, accountId }: ValidMandate): Promise<PaymentRow[]> {
+  await lockAgainstErasure(trx, accountId);
   const plan = await replan(context, trx, accountId);
   if (plan?.mandate.id !== id || (await hasStray(trx, accountId))) return [];
   const live = (await selectLivePayments(trx, accountId)).flatMap(({ parts }) => parts);
@@ -97,7 +102,6 @@ async function collectFrom(context: Context, mandate: ValidMandate): Promise<voi
   const { id, accountId, customerId, providerId } = mandate;
   // Mollie sends no word when a mandate dies.
   const status = (await fetchMandate(context, customerId, providerId))?.status ?? 'invalid';
-  // Someone who has left the household could no longer turn it off.
   if (status === 'invalid' || !mandate.isBacked) {
     const failure =
       mandate.expiresOn && mandate.expiresOn < todayOf(context) ? 'card-unusable' : 'no-mandate';

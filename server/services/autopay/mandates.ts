@@ -5,6 +5,7 @@ import {
   readMandate,
   saveAutopay,
   selectMandatesToCheck,
+  selectUnbackedMandates,
   selectValidMandates,
   updateMandate,
   withdrawMandates,
@@ -30,6 +31,7 @@ import type { Context } from '../plumbing/context';
 import { spend, type Throttle } from '../plumbing/throttle';
 import { autopayOff } from './autopay.notifications';
 import { fetchMandate, revokeMandate, type MollieMandate } from './mollie-mandates';
+import { endDeadMandate } from './outcomes';
 import { announce, replan } from './planning';
 
 const MANDATES_PER_RUN = 2000;
@@ -148,4 +150,10 @@ export async function followMandates(context: Context): Promise<void> {
     if (isMollieBusy(context)) return;
     await followMandate(context, mandate);
   }
+}
+
+/** Someone who has left the household could no longer turn it off, and the others need time to pay by hand. */
+export async function endUnbackedMandates(context: Context): Promise<void> {
+  for (const { id, accountId } of await selectUnbackedMandates(context.db, MANDATES_PER_RUN))
+    await withLockedLedger(context, accountId, (trx) => endDeadMandate(context, trx, id, 'no-mandate'));
 }

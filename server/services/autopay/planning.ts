@@ -28,10 +28,11 @@ export interface Plan {
   steps: Step<CollectionRow>[];
 }
 
-/** For those of the accounts whose autopay is on. Only bills in the operator's currency are collected. */
+/** For those of the accounts whose mandate may be charged. Only bills in the operator's currency are collected. */
 async function readPlans(context: Context, db: Db, accountIds: readonly number[]): Promise<Plan[]> {
   const { currency, features, autopay } = context.operator;
-  const mandates = features.autopay ? await selectValidMandates(db, accountIds) : [];
+  const valid = features.autopay ? await selectValidMandates(db, accountIds) : [];
+  const mandates = valid.filter(({ isBacked }) => isBacked);
   if (mandates.length === 0) return [];
   const today = todayOf(context);
   const allBooks = await readBooksOf(

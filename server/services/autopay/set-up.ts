@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AutopayChange, MethodKind } from '../../../src/shared/contract/autopay';
 import type { Language } from '../../../src/shared/contract/common';
 import { toDecimal } from '../../../src/utils/money';
+import { findAccount } from '../../storage/accounts/accounts.queries';
 import {
   findAutopay,
   insertMandate,
@@ -18,6 +19,7 @@ import type { PaymentRequest } from '../../storage/payments/payments.tables';
 import { after, HOUR, SECOND } from '../../utils/durations';
 import { rowId } from '../../utils/ids';
 import { Refusal } from '../../utils/refusal';
+import { ACCOUNT_TEXTS } from '../../utils/texts/account.texts';
 import { AUTOPAY_TEXTS } from '../../utils/texts/autopay.texts';
 import type { Caller } from '../accounts/caller';
 import { withLockedLedger } from '../ledger/ledger';
@@ -127,6 +129,8 @@ async function createFirstPayment(
 /** Opens the one checkout that gives a mandate, unless a set-up is under way already. */
 export async function beginSetUp(context: Context, order: SetUpOrder): Promise<void> {
   const { accountId } = order;
+  if ((await findAccount(context.db, accountId))?.state === 'closed')
+    throw new Refusal('forbidden', 'account-closed', ACCOUNT_TEXTS.closed);
   const kinds = methodKindsOf(context);
   const kind = kinds.find((each) => each === (order.methodKind ?? each));
   if (!kind) throw new Refusal('invalid', 'no-method', AUTOPAY_TEXTS.noMethod, { field: 'methodKind' });

@@ -10,9 +10,13 @@ export type ValidMandate = MandateRow &
   Pick<AutopayRow, 'amountLimit'> & {
     providerId: string;
     reference: string;
-    /** Whoever gave it still pays for this account. */
+    /** Whoever gave it still pays for this account, and the account is not closed. */
     isBacked: boolean;
   };
+
+const IS_BACKED = sql<boolean>`exists (
+  select from memberships m join accounts a on a.id = m.account_id
+  where m.account_id = mandates.account_id and m.person_id = mandates.person_id and m.role <> 'member' and a.state <> 'closed')`;
 
 export function findAutopay(db: Db, accountId: number): Promise<AutopayRow | undefined> {
   return db.selectFrom('autopays').selectAll().where('accountId', '=', accountId).executeTakeFirst();
@@ -47,16 +51,33 @@ export function selectValidMandates(db: Db, accountIds: readonly number[]): Prom
     .innerJoin('autopays', 'autopays.accountId', 'mandates.accountId')
     .selectAll('mandates')
     .select('amountLimit')
-    .select(
-      sql<boolean>`exists (
-        select from memberships m where m.account_id = mandates.account_id and m.person_id = mandates.person_id and role <> 'member'
-      )`.as('isBacked'),
-    )
+    .select(IS_BACKED.as('isBacked'))
     .where(
       sql<boolean>`mandates.account_id = any (${accountIds}::bigint[]) and is_wanted and state = 'valid'`,
     )
     .$castTo<ValidMandate>()
     .execute();
+}
+
+/** Leaves out accounts that a file merely lacked: the next one may bring them back, and a revocation is final. */
+export function selectUnbackedMandates(
+  db: Db,
+  limit: number,
+): Promise<Pick<MandateRow, 'id' | 'accountId'>[]> {
+  return db
+    .selectFrom('mandates')
+    .select(['id', 'accountId'])
+    .where(
+      sql<boolean>`is_wanted and state = 'valid' and not ${IS_BACKED}
+        and not exists (select from accounts a where a.id = mandates.account_id and a.is_delisted)`,
+    )
+    .limit(limit)
+    .execute();
+}
+
+/** Makes an erasure, which does not lock the ledger, either come first or see what this transaction begins. */
+export async function lockAgainstErasure(trx: Db, accountId: number): Promise<void> {
+  await trx.selectFrom('accounts').select('id').where('id', '=', accountId).forKeyShare().execute();
 }
 
 export function insertMandate(trx: Db, mandate: Insertable<Schema['mandates']>): Promise<MandateRow> {
