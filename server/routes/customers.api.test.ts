@@ -260,6 +260,62 @@ test("the page shows what the customer's app does, and its timeline pages withou
     expect(items).toContainEqual(expect.objectContaining(item));
 });
 
+test("the customer's audit log has a view or a refund, however the request names them", async () => {
+  const [admin, customer] = [await addStaff(server, 'admin'), await server.addCustomer()];
+  const { username } = customer;
+  const { id, providerPaymentId, bill } = await payInApp(customer, 1000);
+  const cash = { username, reference: 'SEEN-1', amount: '5.00', currency: 'EUR', date: '2026-12-01' };
+  await server.admin.post('/records/payments', cash);
+  await server.admin.post('/records/connections', {
+    username,
+    number: '+4915187654321',
+    kind: 'mobile',
+    plan: 'M',
+  });
+  const paths = [
+    `/payments/${providerPaymentId}`,
+    `/payments/%3${id}`,
+    `/%63ustomers/${username}/summary`,
+    `/records/bills/${encodeURIComponent(bill.number)}`,
+    '/records/payments/SEEN-1',
+    '/records/connections/015187654321',
+  ];
+  for (const path of paths) expect((await as(admin, 'GET', path)).status, path).toBe(200);
+  const refunds = `/payments/${providerPaymentId}/refunds`;
+  await as(admin, 'POST', refunds, { amount: '1.00', reason: 'Goodwill' });
+  const entries = await server.admin.all(`/audit-log?username=${username}&memberId=${admin.id}`);
+  expect(entries.map(({ path }) => path.replace('/admin/v1', '')).reverse()).toEqual([...paths, refunds]);
+});
+
+test('of two payments recorded at once under one reference, the second does not replace the first', async () => {
+  const cash = { reference: 'TWICE-1', amount: '5.00', currency: 'EUR', date: '2026-12-01' };
+  const payers = [await server.addCustomer(), await server.addCustomer()];
+  const replies = await Promise.all(
+    payers.map(({ username }) => as(billing, 'POST', `/customers/${username}/payments`, cash)),
+  );
+  const outcomes = replies.map(({ status, body }) => body?.code ?? status);
+  expect(outcomes.toSorted()).toEqual([204, 'reference-taken']);
+  const { username } = await server.admin.get('/records/payments/TWICE-1');
+  expect(username).toBe(payers[outcomes.indexOf(204)].username);
+});
+
+test('an agent suspends and resumes an account, but neither closes nor reopens one', async () => {
+  const path = `/customers/${(await server.addCustomer()).username}`;
+  const outcomes = [];
+  for (const [staff, change] of [
+    [agent, { state: 'suspended' }],
+    [agent, { state: 'active' }],
+    [agent, { state: 'closed' }],
+    [server.admin, { state: 'closed' }],
+    [agent, { state: 'active' }],
+    [agent, { city: 'Bonn' }],
+  ]) {
+    const version = (await as(staff, 'GET', path)).headers.get('etag');
+    outcomes.push((await as(staff, 'PATCH', path, change, { 'if-match': version })).status);
+  }
+  expect(outcomes).toEqual([200, 200, 403, 200, 403, 200]);
+});
+
 test('colleagues in one conversation see each other until they leave', async () => {
   const present = async (staff, isAnswering) =>
     (await staff.api.post('/reports/1/presence', { isAnswering })).items;

@@ -94,7 +94,7 @@ function customerRoutes(api: Api, context: Context): void {
     async (request) => {
       const { username } = request.params;
       if (request.body.email !== undefined) await requireVerifiedCaller(context, staffOf(request), username);
-      return correctAsStaff(context, username, request.body);
+      return correctAsStaff(context, staffOf(request), username, request.body);
     },
   );
 

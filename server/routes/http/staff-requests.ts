@@ -4,14 +4,14 @@ import { text } from '../../../src/shared/contract/common';
 import { LIMITS } from '../../../src/shared/limits';
 import type { Context } from '../../services/plumbing/context';
 import { recheckPublicContent } from '../../services/plumbing/public-content';
-import { auditRequest, type AuditSubject } from '../../services/staff/audit-log';
+import { auditRequest } from '../../services/staff/audit-log';
 import { editedMeanwhile, holdRecord } from '../../services/staff/edit-claims';
 import { Refusal } from '../../utils/refusal';
 import { STAFF_TEXTS } from '../../utils/texts/staff.texts';
 import { sha256 } from '../../utils/tokens';
-import { normaliseUsername } from '../../utils/username';
 import { staffOf } from './access';
 import { around } from './around';
+import { subjectOf } from './audit-subject';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -24,22 +24,10 @@ declare module 'fastify' {
 
 /** Reads that show nothing of a customer. The audit log would fill itself if reading it counted. */
 const UNAUDITED_READS = /^\/admin\/v1\/(audit-log|checks|imports|news|notices|tokens)$/;
-const NAMES_USERNAME = /^\/admin\/v1\/(?:records\/)?customers\/([^/]+)/;
-const NAMES_ROW = /^\/admin\/v1\/(bills|payments|orders|reports)\/(\d{1,15})(?:\/|$)/;
 const Reason = text(LIMITS.reason);
 
 function pathOf(request: FastifyRequest): string {
   return request.url.replace(/\?.*/s, '');
-}
-
-function subjectOf(request: FastifyRequest): AuditSubject | undefined {
-  const path = pathOf(request);
-  const { username: filter } = request.query as { username?: string };
-  const named = NAMES_USERNAME.exec(path)?.[1];
-  const username = named === undefined ? filter : decodeURIComponent(named);
-  if (username !== undefined) return { username: normaliseUsername(username) };
-  const [, table, id] = NAMES_ROW.exec(path) ?? [];
-  return table ? { table: table as 'bills' | 'payments' | 'orders' | 'reports', id: Number(id) } : undefined;
 }
 
 function reasonOf(request: FastifyRequest): string | undefined {
@@ -75,7 +63,7 @@ export function trackStaffReads(context: Context, route: RouteOptions): void {
     auditRequest(context, staffOf(request), {
       method: request.method,
       path: pathOf(request),
-      subject: subjectOf(request),
+      subject: subjectOf(context, request),
     }),
   );
 }
@@ -84,7 +72,7 @@ export function auditStaffWrites(context: Context, route: RouteOptions): void {
   if (route.config?.audit === false) return;
   around(route, async (request) => {
     const { method, url: path } = request;
-    const entry = { method, path, subject: subjectOf(request), reason: reasonOf(request) };
+    const entry = { method, path, subject: subjectOf(context, request), reason: reasonOf(request) };
     const finish = await auditRequest(context, staffOf(request), entry);
     return (status) => {
       recheckPublicContent(context);

@@ -14,6 +14,7 @@ import { noSuchCustomer } from '../people/people';
 import type { Context } from '../plumbing/context';
 import { alertPerson } from '../sign-in/alerts';
 import { emailChanged } from '../sign-in/security.notifications';
+import { requireScope, type Staff } from '../staff/staff';
 
 /** For staff, who may be told that a username does not exist. */
 export async function requireAccount(context: Context, username: string): Promise<AccountRow> {
@@ -60,10 +61,17 @@ export async function readCustomerDetails(context: Context, typed: string): Prom
 
 export async function correctAsStaff(
   context: Context,
+  staff: Staff,
   username: string,
   changes: Correction,
 ): Promise<CustomerDetails> {
   const { id } = await requireAccount(context, username);
-  await context.db.transaction().execute((trx) => correctAccount(context, trx, id, changes));
+  await context.db.transaction().execute(async (trx) => {
+    const { state } = found(await lockAccount(trx, id));
+    // Those who care for customers suspend and resume. A correction outlasts the billing system's export,
+    // so closing or reopening is for those who could import it.
+    if (((changes.state ?? state) === 'closed') !== (state === 'closed')) requireScope(staff, 'customers');
+    await correctAccount(context, trx, id, changes);
+  });
   return readCustomerDetails(context, username);
 }

@@ -3,7 +3,7 @@ import { Refusal } from '../../utils/refusal';
 import { STAFF_TEXTS } from '../../utils/texts/staff.texts';
 import { requireAccount } from '../accounts/corrections';
 import { kindFor } from '../imports/kinds';
-import { readRecord, writeRecord } from '../imports/records';
+import { addRecord } from '../imports/records';
 import type { Context } from '../plumbing/context';
 import type { Staff } from '../staff/staff';
 
@@ -16,10 +16,12 @@ export async function recordPayment(
 ): Promise<void> {
   const kind = kindFor(staff, 'payments');
   const { username } = await requireAccount(context, typed);
-  const earlier = await readRecord(context, kind, payment.reference).catch((error: unknown) => {
-    if (!(error instanceof Refusal && error.kind === 'not-found')) throw error;
+  await addRecord(context, kind, staff.name, { ...payment, username }).catch((cause: unknown) => {
+    if (!(cause instanceof Refusal && cause.code === 'import-refused' && cause.kind === 'conflict'))
+      throw cause;
+    throw new Refusal('conflict', 'reference-taken', STAFF_TEXTS.referenceTaken, {
+      field: 'reference',
+      cause,
+    });
   });
-  if (earlier)
-    throw new Refusal('conflict', 'reference-taken', STAFF_TEXTS.referenceTaken, { field: 'reference' });
-  await writeRecord(context, kind, staff.name, { ...payment, username });
 }

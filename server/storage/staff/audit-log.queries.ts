@@ -2,9 +2,19 @@ import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Db } from '../database';
 import type { Schema } from '../schema';
 
-/** What a request names, from which the account that it concerns follows. */
-export type AuditSubject = { username: string } | { table: AccountTable; id: number };
-export type AccountTable = 'bills' | 'payments' | 'orders' | 'reports';
+/** What a request can name, from which the account that it concerns follows. */
+const NAMED = {
+  bill: ['bills', 'id'],
+  billNumber: ['bills', 'number'],
+  payment: ['payments', 'id'],
+  molliePayment: ['payments', 'provider_payment_id'],
+  importedPayment: ['imported_payments', 'reference'],
+  line: ['connections', 'number'],
+  order: ['orders', 'id'],
+  report: ['reports', 'id'],
+} as const;
+
+export type AuditSubject = { username: string } | { named: keyof typeof NAMED; key: string };
 
 export type AuditRow = Selectable<Schema['auditLog']> & { username: string | null };
 
@@ -16,9 +26,9 @@ export interface AuditFilter {
 }
 
 function accountOf(subject: AuditSubject): RawBuilder<number> {
-  return 'username' in subject
-    ? sql`(select id from accounts where username = ${subject.username})`
-    : sql`(select account_id from ${sql.id(subject.table)} where id = ${subject.id})`;
+  if ('username' in subject) return sql`(select id from accounts where username = ${subject.username})`;
+  const [table, column] = NAMED[subject.named];
+  return sql`(select account_id from ${sql.id(table)} where ${sql.id(column)} = ${subject.key} limit 1)`;
 }
 
 export async function insertAuditEntry(
