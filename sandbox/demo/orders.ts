@@ -78,11 +78,11 @@ export const seedOrders: Seed = async ({ admin, operator }) => {
   await importRecords(
     admin,
     'services',
-    PLANS_AND_PACKS.map(([code, soldAs, name, price, allowanceMb, description]) => {
+    PLANS_AND_PACKS.map(([code, type, name, price, allowanceMb, description]) => {
       return {
         code,
         kind: 'mobile',
-        soldAs,
+        type,
         name,
         description,
         allowanceMb,

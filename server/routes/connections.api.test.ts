@@ -7,12 +7,12 @@ import { useTestServer } from '../testing/test-server';
 import { DAY } from '../utils/durations';
 
 const server = useTestServer();
-const item = (code, soldAs, monthlyPrice, allowanceMb?) => ({
+const item = (code, type, monthlyPrice, allowanceMb?) => ({
   code,
   kind: 'mobile',
   name: `The ${code}`,
   description: 'Made up',
-  soldAs,
+  type,
   monthlyPrice,
   allowanceMb,
 });
@@ -188,11 +188,11 @@ test("a catalogue in 1.0.0's columns is read as it was, and leaves plans and pac
   const old = { name: 'The S', description: 'Made up', monthlyPrice: '9.00' };
   await importRecords(server.admin, 'services', [{ ...old, code: 'S', Type: 'mobile' }]);
   await importRecords(server.admin, 'services', [
-    { ...old, code: 'SPORT', kind: 'tv', Type: 'Pack', 'Service type': 'Sports', Allowance: '20 hours' },
+    { ...old, code: 'SPORT', kind: 'tv', 'Service type': 'Sports', Allowance: '20 hours' },
   ]);
   const stored = (code) => server.admin.get(`/records/services/${code}`);
-  expect(await stored('S')).toMatchObject({ kind: 'mobile', soldAs: 'plan', allowanceMb: 5000 });
-  expect(await stored('SPORT')).toMatchObject({ kind: 'tv', soldAs: 'add-on', allowanceMb: null });
+  expect(await stored('S')).toMatchObject({ kind: 'mobile', type: 'plan', allowanceMb: 5000 });
+  expect(await stored('SPORT')).toMatchObject({ kind: 'tv', type: 'add-on', allowanceMb: null });
 });
 
 test('a manager who is made a member no longer finds answers from the conversations that are closed to them', async () => {

@@ -240,6 +240,7 @@ describe('single records', () => {
       number: '+491713920001',
       plan: 'L',
       ...{ postcode: null, city: null, monthlyPrice: null, contractEnd: null },
+      ...{ discountEnd: null, blocked: null, roaming: null, spendingCap: null },
     });
     expect(await call('PATCH', 'connections/01713920001', { kind: 'pager' })).toMatchObject({
       status: 422,

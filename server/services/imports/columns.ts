@@ -82,7 +82,25 @@ function match(
     const chosen = exact.length > 0 ? exact : best;
     positions.set(name, anyColumn ? [...new Set([...chosen, ...candidates.flat()])] : chosen);
   }
+  yieldToRequired(fields, positions, (wanted) =>
+    positionsOf(keywords, wanted).filter((at) => !taken.has(at)),
+  );
   return { header, positions, declined };
+}
+
+/** An optional field gives up its own name to a required one that has no other column: "type" may be a service's kind. */
+function yieldToRequired(
+  fields: Fields,
+  positions: Map<string, number[]>,
+  find: (keyword: string) => number[],
+): void {
+  for (const [name, field] of Object.entries(fields)) {
+    if (field.optional || field.default !== undefined || positions.get(name)?.length !== 0) continue;
+    const owner = field.aliases?.find((alias) => fields[alias]?.optional && find(keyword(alias)).length > 0);
+    if (!owner) continue;
+    positions.set(name, find(keyword(owner)));
+    positions.set(owner, []);
+  }
 }
 
 function score({ positions }: Layout): number {

@@ -29,22 +29,17 @@ const services = tableKind({
     name: { type: text(), aliases: ['service name', 'title', 'bezeichnung'] },
     description: { type: text(2000, { multiline: true }), aliases: ['details', 'beschreibung'] },
     monthlyPrice: priceField,
-    // Released files say "type" for the kind, and "service type" or "allowance" for anything, so these two have no aliases.
-    soldAs: {
-      type: oneOf<ServiceType>({
-        'add-on': ['option', 'zusatz'],
-        plan: ['tariff', 'tarif'],
-        'one-off': ['pack', 'once', 'einmalig'],
-      }),
+    // In a catalogue, "service type" or "allowance" may mean anything, so these two have no aliases.
+    type: {
+      type: oneOf<ServiceType>({ 'add-on': [], plan: ['tarif'], 'one-off': ['einmalig'] }),
       optional: true,
-      column: 'type',
     },
     allowanceMb: { ...allowanceField, aliases: [] },
     onSale: { type: boolean, default: 'yes' },
   },
   refine(row) {
     // Not a `default`, with which a file that lacks the column would turn every plan into an add-on.
-    row.soldAs ??= 'add-on';
+    row.type ??= 'add-on';
     return undefined;
   },
   notices: [
