@@ -211,7 +211,8 @@ describe('conversations', () => {
     const { id, answerExpectedBy } = (await anna.send()).body;
     expect(answerExpectedBy).toBe('2027-02-06T09:00:00.000Z');
     await server.admin.post(`/reports/${id}/notes`, { body: 'Third call this week' });
-    await update(id, { reply: 'Which day suits for an engineer?', assignee: 'Sam' });
+    await update(id, { reply: 'Which day suits for an engineer?', assignee: 'Sam', assignedTo: null });
+    await expect(update(id, { assignee: 'Kim', assignedTo: null })).rejects.toThrow('A colleague has just');
     expect(await server.inbox(anna)).toMatchObject([
       {
         kind: 'report-answered',

@@ -57,14 +57,18 @@ export class ConversationStore {
     await this.write(
       isNote
         ? this.api.addNote(id, text)
-        : this.api.update(id, { reply: text, attachments, state, assignee, lastSeen }),
+        : this.api.update(id, { reply: text, attachments, state, assignee, assignedTo: null, lastSeen }),
     );
     this.drafts.discard(id);
   }
 
   change(update: Pick<ConversationUpdate, 'state' | 'assignee'>): Promise<void> {
     return this.write(
-      this.api.update(this.id(), { ...update, lastSeen: update.state && this.lastMessageId() }),
+      this.api.update(this.id(), {
+        ...update,
+        assignedTo: this.conversation.value()?.assignee ?? null,
+        lastSeen: update.state && this.lastMessageId(),
+      }),
     );
   }
 

@@ -112,7 +112,7 @@ export async function updateAsStaff(
   context: Context,
   staff: Pick<Staff, 'name'>,
   { id, writeId }: { id: number; writeId: string },
-  { state, reply: body, attachments, assignee, noticeId, lastSeen }: ReportUpdate,
+  { state, reply: body, attachments, assignee, assignedTo, noticeId, lastSeen }: ReportUpdate,
 ): Promise<StaffConversation> {
   const files = await cleanAttachments(context, attachments);
   await context.db.transaction().execute(async (trx) => {
@@ -121,6 +121,15 @@ export async function updateAsStaff(
     if (await hasMessageFromWrite(trx, writeId)) return;
     if (lastSeen !== undefined && (await measureConversation(trx, id)).lastId > lastSeen) {
       throw new Refusal('conflict', 'new-message', 'A new message has come in. Read it, then try again.');
+    }
+    const isOvertaken =
+      assignedTo !== undefined && report.assignee !== assignedTo && report.assignee !== assignee;
+    if (assignee !== undefined && isOvertaken) {
+      throw new Refusal(
+        'conflict',
+        'assignee-changed',
+        'A colleague has just changed who answers this. Look again, then try again.',
+      );
     }
     if (assignee !== undefined || noticeId !== undefined) await updateReport(trx, id, { assignee, noticeId });
     const reply = body === undefined ? undefined : { by: { staffName: staff.name }, writeId, body, files };

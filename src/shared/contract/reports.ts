@@ -195,6 +195,9 @@ export const ReportUpdate = z
     reply: text(LIMITS.message).optional(),
     attachments: Attachments,
     assignee: StaffName.nullish(),
+    assignedTo: StaffName.nullish().describe(
+      'Who was seen to have it, or null. A new assignee is refused if that has changed',
+    ),
     noticeId: Id.nullish().describe('Resolving that notice answers this report'),
     lastSeen: MessageId.optional().describe('The update is refused if there is a later message than this'),
   })
