@@ -10,8 +10,13 @@ export async function settle(page: Page) {
     await frame();
     await frame();
     await document.fonts.ready;
-    const ending = document
-      .getAnimations()
+    // A document lists none of the animations inside its shadow roots, where Ionic's controls have theirs.
+    const rootsIn = (root) => [
+      root,
+      ...[...root.querySelectorAll('*')].flatMap((it) => (it.shadowRoot ? rootsIn(it.shadowRoot) : [])),
+    ];
+    const ending = rootsIn(document)
+      .flatMap((root) => root.getAnimations())
       .filter((it) => it.playState === 'running' && it.effect?.getComputedTiming().endTime !== Infinity);
     await Promise.allSettled(ending.map((animation) => animation.finished));
   });

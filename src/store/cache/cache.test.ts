@@ -148,6 +148,28 @@ describe('a resource', () => {
     expect(shops.state()).toMatchObject({ snapshot: { value: 'written' }, loading: false });
   });
 
+  it('asks again when a change overtakes its first fetch', async () => {
+    const first = deferred<string>();
+    const fetch = vi.fn().mockReturnValueOnce(first.promise).mockResolvedValue('processing');
+    const bill = startStores().get(Cache).resource('memory', fetch);
+    const loading = bill.refresh();
+    await bill.update(() => 'processing');
+    first.resolve('unpaid');
+    await loading;
+    await vi.waitFor(() => expect(bill.value()).toBe('processing'));
+  });
+
+  it('asks again when it wakes up during a fetch that then fails', async () => {
+    const { get, wakeUps } = startStores();
+    const doomed = deferred<void>();
+    const fetch = vi.fn().mockReturnValueOnce(doomed.promise.then(offline)).mockResolvedValue('back');
+    const shops = get(Cache).resource('memory', fetch);
+    shops.watch();
+    wakeUps.next();
+    doomed.resolve();
+    await vi.waitFor(() => expect(shops.value()).toBe('back'));
+  });
+
   it('refreshes on waking up only while it is watched', async () => {
     const { get, wakeUps } = startStores();
     let fetches = 0;

@@ -79,7 +79,10 @@ export class Resource<T> implements Source<T> {
       const { snapshot, failure } = this.current();
       if (snapshot && !failure && this.setup.isFresh(snapshot)) return;
     }
+    const isJoining = this.pending !== undefined;
     await this.refresh();
+    // That fetch began earlier, perhaps just before the connection came back.
+    if (isJoining && this.isWatched && this.current().failure?.kind === 'offline') await this.refresh();
   }
 
   refresh(): Promise<void> {
@@ -103,7 +106,8 @@ export class Resource<T> implements Source<T> {
   /** Changes what is held, if anything is, and keeps its stamp. */
   async update(change: (value: T) => T): Promise<void> {
     const { snapshot, loading } = this.current();
-    if (!snapshot) return;
+    // A first fetch that is under way may have been answered before the change.
+    if (!snapshot) return void (this.pending && this.reload());
     await this.replace({ ...snapshot, value: change(snapshot.value) });
     if (loading) void this.reload();
   }
