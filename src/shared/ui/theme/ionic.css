@@ -328,3 +328,10 @@ ion-toast::part(button) {
   text-transform: none;
   pointer-events: auto;
 }
+
+/* The page's own rule for reduced motion does not reach inside Ionic's buttons. */
+@media (prefers-reduced-motion: reduce) {
+  ion-button::part(native) {
+    transition: none;
+  }
+}
