@@ -212,7 +212,9 @@ test('a first discussion gets suggestions, asks for a nickname, and stays text',
   await button(page, 'Join and post').click();
   await expect(page.getByText('Accept the terms to take part')).toBeVisible();
   await review(page, shot, 'forum-join');
-  await page.getByRole('checkbox', { name: 'I accept the forum terms' }).check();
+  const terms = page.getByRole('checkbox', { name: 'I accept the forum terms' });
+  await terms.click();
+  await expect(terms).toBeChecked();
   await button(page, 'Join and post').click();
 
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
