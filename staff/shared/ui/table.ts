@@ -77,7 +77,8 @@ export class Column<Row> {
 })
 export class Table<Row extends object> {
   readonly label = input.required<string>();
-  readonly rows = input.required<Row[]>();
+  /** Not required: the table library reads it in a microtask, which may come before the first binding. */
+  readonly rows = input<Row[]>([]);
 
   protected readonly orders = { asc: 'ascending', desc: 'descending' };
   protected readonly columns = contentChildren<Column<Row>>(Column);
