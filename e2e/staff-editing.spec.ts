@@ -137,6 +137,10 @@ test(
       await click('Fibre for Husom');
       await fill({ 'Publish at': '2026-01-01T09:00' });
       await submit('Publish now');
+      // The push that follows is a change of its own, which would overtake the next two.
+      await expect
+        .poll(async () => (await demo.admin.all('/news')).find(({ title }) => /Husom/.test(title))?.pushedAt)
+        .toBeTruthy();
       expect(await titles()).toContain('Fibre for Husom');
       await click('Fibre for Husom');
       await fill({ Title: 'Fibre for Husum' });
